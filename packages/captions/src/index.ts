@@ -1,0 +1,3 @@
+export { Child } from './child/child.ts';
+export { serveParent } from './child/serve-parent.ts';
+export { messageOf, Problem } from './problem.ts';

@@ -1,0 +1,21 @@
+import type { LanguageCode } from '@mvm/protocol';
+
+export interface TranslationRequest {
+  text: string;
+  from: LanguageCode;
+  to: LanguageCode;
+  /** The translation of an earlier form of this text. It makes the answer come sooner. */
+  draft?: string;
+  /** The text is unfinished and the answer will be replaced, so a bad one is not retried. */
+  partial?: boolean;
+}
+
+export interface Translator {
+  /** For messages and benchmark figures. */
+  readonly name: string;
+  /** Whether it computes on this machine's cores, and so must take turns with the recogniser. */
+  readonly usesCores: boolean;
+  /** Undefined when no answer passed the guards. After an abort it rejects, as soon as the cores are free. */
+  translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined>;
+  close(): Promise<void>;
+}

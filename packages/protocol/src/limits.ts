@@ -1,0 +1,28 @@
+export interface LengthLimit {
+  min: number;
+  max: number;
+}
+
+/** Lengths of what people type, in characters as they see them (`characterCount`). */
+export const LENGTHS = {
+  username: { min: 3, max: 32 },
+  password: { min: 8, max: 128 },
+  displayName: { min: 1, max: 40 },
+  title: { min: 1, max: 80 },
+  requestedLanguage: { min: 1, max: 60 },
+  requestNote: { min: 0, max: 500 },
+  /** Room for a whole invitation, pasted into the code field. */
+  pastedCode: { min: 1, max: 8000 },
+} as const satisfies Record<string, LengthLimit>;
+
+export const MAX_MEETING_LANGUAGES = 3;
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** The wait before each retry of a lost connection. After the last, the app shows "Connection lost". */
+export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000] as const;
+
+/** A live meeting with nobody in it ends after this long. */
+export const EMPTY_MEETING_MS = 10 * 60_000;
+
+/** How long after its end a meeting's transcript and guests' names are kept. */
+export const RETENTION_MS = 24 * 60 * 60_000;

@@ -1,0 +1,44 @@
+import type { z } from 'zod';
+import type { ROUTE_SCHEMAS } from './schemas/routes.ts';
+
+/**
+ * Who may call a route. Tokens travel as `Authorization: Bearer`.
+ * - `account`: the token from sign-in.
+ * - `seat`: the token from joining, for the meeting in the path.
+ */
+export type Caller = 'anyone' | 'account' | 'seat';
+
+export const ROUTES = {
+  signUp: { method: 'POST', path: '/auth/signup', caller: 'anyone' },
+  signIn: { method: 'POST', path: '/auth/signin', caller: 'anyone' },
+  signOut: { method: 'POST', path: '/auth/signout', caller: 'account' },
+  me: { method: 'GET', path: '/me', caller: 'account' },
+
+  listMeetings: { method: 'GET', path: '/meetings', caller: 'account' },
+  createMeeting: { method: 'POST', path: '/meetings', caller: 'account' },
+  getMeeting: { method: 'GET', path: '/meetings/:id', caller: 'account' },
+  editMeeting: { method: 'PATCH', path: '/meetings/:id', caller: 'account' },
+  deleteMeeting: { method: 'DELETE', path: '/meetings/:id', caller: 'account' },
+  startMeeting: { method: 'POST', path: '/meetings/:id/start', caller: 'account' },
+  endMeeting: { method: 'POST', path: '/meetings/:id/end', caller: 'account' },
+
+  previewMeeting: { method: 'POST', path: '/meetings/preview', caller: 'anyone' },
+  /** With the host's account token, the seat is the host's. Any other bearer token is ignored. */
+  joinMeeting: { method: 'POST', path: '/meetings/join', caller: 'anyone' },
+  mediaToken: { method: 'POST', path: '/meetings/:id/media-token', caller: 'seat' },
+  captionHistory: { method: 'GET', path: '/meetings/:id/captions', caller: 'seat' },
+
+  requestLanguage: { method: 'POST', path: '/language-requests', caller: 'account' },
+  reportError: { method: 'POST', path: '/errors', caller: 'anyone' },
+} as const satisfies Record<string, { method: string; path: string; caller: Caller }>;
+
+export type RouteName = keyof typeof ROUTES;
+
+type Part<Name extends RouteName, Key extends string> =
+  (typeof ROUTE_SCHEMAS)[Name] extends Record<Key, infer Schema> ? Schema : z.ZodUndefined;
+
+export type RouteParams<Name extends RouteName> = z.output<Part<Name, 'params'>>;
+export type RouteQuery<Name extends RouteName> = z.output<Part<Name, 'query'>>;
+export type RouteBody<Name extends RouteName> = z.output<Part<Name, 'body'>>;
+/** A route with no reply answers 204. */
+export type RouteReply<Name extends RouteName> = z.output<Part<Name, 'reply'>>;

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { UNDETERMINED } from '../languages.ts';
+import { id, instant, languageCode } from './fields.ts';
+
+export const user = z.object({
+  id,
+  /** The username, in the form that sign-in compares. */
+  providerSubject: z.string(),
+  displayName: z.string(),
+  createdAt: instant,
+});
+
+export const meeting = z.object({
+  id,
+  code: z.string(),
+  link: z.string(),
+  title: z.string(),
+  hostUserId: id,
+  startAt: instant.nullable(),
+  languages: z.array(languageCode),
+  autoAdmit: z.boolean(),
+  state: z.enum(['scheduled', 'live', 'ended']),
+  presenterParticipantId: id.nullable(),
+  createdAt: instant,
+  startedAt: instant.nullable(),
+  endedAt: instant.nullable(),
+});
+
+/** What anyone who holds the code may know before joining. */
+export const meetingPreview = meeting.pick({
+  code: true,
+  title: true,
+  startAt: true,
+  languages: true,
+  autoAdmit: true,
+  state: true,
+});
+
+export const participant = z.object({
+  id,
+  meetingId: id,
+  userId: id.nullable(),
+  displayName: z.string(),
+  captionLanguage: languageCode,
+  role: z.enum(['host', 'presenter', 'attendee']),
+  status: z.enum(['waiting', 'joined', 'left', 'removed']),
+  micOn: z.boolean(),
+  camOn: z.boolean(),
+  joinedAt: instant,
+});
+
+export const captionLine = z.object({
+  id,
+  meetingId: id,
+  speakerParticipantId: id,
+  sourceLanguage: z.enum([...languageCode.options, UNDETERMINED]),
+  sourceText: z.string(),
+  translations: z.partialRecord(languageCode, z.string()),
+  isFinal: z.boolean(),
+  /** When the speech began, counted from the start of the meeting or recording. */
+  offsetMs: z.number(),
+  /** The "?" mark: no language of the meeting matched. Such a line is `und` and has no translations. */
+  uncertain: z.boolean(),
+  /** Languages whose translation will not come. Absent when there are none. */
+  untranslated: z.array(languageCode).optional(),
+});
+
+/**
+ * - `starting`: the models are loading, or being restarted.
+ * - `english_only`: there is no translator, so only English readers get a translation.
+ * - `unavailable`: the recogniser can't start. The call goes on without captions.
+ */
+export const captionStatus = z.enum(['starting', 'ready', 'english_only', 'unavailable']);
+
+/** Final lines that were added or changed after a cursor, in the order of their last change. */
+export const captionPage = z.object({
+  lines: z.array(captionLine),
+  /** Ask again with this to get what came later. */
+  cursor: z.int(),
+  more: z.boolean(),
+});
+
+/** Carries no personal fields. */
+export const errorReport = z.object({
+  id,
+  kind: z.enum(['network', 'caption', 'media', 'upload']),
+  code: z.string().regex(/^[\w.-]{1,64}$/),
+  message: z.string().max(300),
+  at: instant,
+  appVersion: z.string().max(32),
+});
+
+export const languageRequest = z.object({
+  id,
+  userId: id,
+  language: z.string(),
+  note: z.string().nullable(),
+  sentAt: instant,
+});

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { ERRORS, type ErrorCode } from '../errors.ts';
+import { LENGTHS, MAX_MEETING_LANGUAGES } from '../limits.ts';
+import type { RouteName } from '../routes.ts';
+import { id, instant, languageTag, text } from './fields.ts';
+import * as records from './records.ts';
+
+const params = z.object({ id });
+const session = z.object({ token: z.string(), user: records.user });
+const password = (typed: string) => typed.normalize('NFKC');
+const pastedCode = text(LENGTHS.pastedCode, (pasted) => pasted.trim());
+
+/** A failed check that carries `params.refusal` is answered with that code, not `invalid_request`. */
+const refusal = (code: ErrorCode) => ({ message: ERRORS[code].message, params: { refusal: code } });
+
+const meetingSettings = z.object({
+  title: text(LENGTHS.title),
+  languages: z
+    .array(languageTag)
+    .min(1)
+    .overwrite((languages) => [...new Set(languages)])
+    .refine((languages) => languages.length <= MAX_MEETING_LANGUAGES, refusal('too_many_languages')),
+  autoAdmit: z.boolean(),
+  startAt: instant.nullish(),
+});
+
+export const ROUTE_SCHEMAS = {
+  signUp: {
+    body: z.object({ username: text(LENGTHS.username), password: text(LENGTHS.password, password) }),
+    reply: session,
+  },
+  signIn: {
+    // No lower limits here: what is too short is simply wrong.
+    body: z.object({
+      username: text({ ...LENGTHS.username, min: 1 }),
+      password: text({ ...LENGTHS.password, min: 1 }, password),
+    }),
+    reply: session,
+  },
+  signOut: {},
+  me: { reply: records.user },
+
+  listMeetings: { reply: z.array(records.meeting) },
+  createMeeting: { body: meetingSettings, reply: records.meeting },
+  getMeeting: { params, reply: records.meeting },
+  editMeeting: { params, body: meetingSettings.partial(), reply: records.meeting },
+  deleteMeeting: { params },
+  startMeeting: { params, reply: records.meeting },
+  endMeeting: { params, reply: records.meeting },
+
+  previewMeeting: { body: z.object({ code: pastedCode }), reply: records.meetingPreview },
+  joinMeeting: {
+    body: z.object({
+      code: pastedCode,
+      displayName: text(LENGTHS.displayName),
+      captionLanguage: languageTag,
+      /** The token of an earlier join to this meeting, to take the same seat again. */
+      seatToken: z.string().max(128).optional(),
+    }),
+    reply: z.object({ token: z.string(), participant: records.participant, meeting: records.meeting }),
+  },
+  mediaToken: { params, reply: z.object({ token: z.string() }) },
+  captionHistory: {
+    params,
+    query: z.object({ after: z.coerce.number().int().min(0).default(0) }),
+    reply: records.captionPage,
+  },
+
+  requestLanguage: {
+    body: z.object({
+      language: text(LENGTHS.requestedLanguage),
+      note: text(LENGTHS.requestNote, (note) => note.trim()).nullish(),
+    }),
+    reply: records.languageRequest,
+  },
+  reportError: { body: records.errorReport },
+} satisfies Record<RouteName, Partial<Record<'params' | 'query' | 'body' | 'reply', z.ZodType>>>;
