@@ -1,0 +1,31 @@
+const BAR_CELLS = 24;
+/** A log gets a line for each quarter, and a terminal a redraw for each hundredth. */
+const STEPS = { log: 4, terminal: 100 };
+/** Smaller files arrive before anyone could read a bar. */
+const SHOWN_FROM_BYTES = 5e6;
+
+const megabytes = (bytes: number) => Math.round(bytes / 1e6);
+
+/** A download's progress, on standard error. */
+export class Progress {
+  #step = -1;
+
+  constructor(private readonly name: string) {}
+
+  show(bytes: number, totalBytes: number): void {
+    if (totalBytes < SHOWN_FROM_BYTES) return;
+    const share = Math.min(1, bytes / totalBytes);
+    const step = Math.floor(share * (process.stderr.isTTY ? STEPS.terminal : STEPS.log));
+    if (step === this.#step) return;
+    this.#step = step;
+    const amount = `${megabytes(bytes)} of ${megabytes(totalBytes)} MB`;
+    if (!process.stderr.isTTY) return console.error(`Downloading ${this.name}: ${amount}`);
+    const bar = '█'.repeat(Math.floor(share * BAR_CELLS)).padEnd(BAR_CELLS, '░');
+    // A line that wraps can't be redrawn.
+    process.stderr.write(`\r${`${bar} ${amount}  ${this.name}`.slice(0, (process.stderr.columns || 80) - 1)}\x1b[K`);
+  }
+
+  end(): void {
+    if (process.stderr.isTTY && this.#step >= 0) process.stderr.write('\n');
+  }
+}
