@@ -1,0 +1,5 @@
+import '@/config/polyfills';
+import { registerRootComponent } from 'expo';
+import { Root } from '@/app/root';
+
+registerRootComponent(Root);

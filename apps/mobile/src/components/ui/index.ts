@@ -1,0 +1,17 @@
+export { Banner } from './banner';
+export { Button } from './button';
+export { Card } from './card';
+export { Chip } from './chip';
+export { Choice } from './choice';
+export { Dialog } from './dialog';
+export { Gradient } from './gradient';
+export { Icon, type IconName } from './icon';
+export { IconButton } from './icon-button';
+export { LanguagePicker } from './language-picker';
+export { Notice, Spinner } from './notice';
+export { Screen } from './screen';
+export { Sheet } from './sheet';
+export { Text } from './text';
+export { showToast, ToastHost } from './toast';
+export { Toggle } from './toggle';
+export { Touchable } from './touchable';

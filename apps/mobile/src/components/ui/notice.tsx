@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useTheme } from '@/hooks';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** An empty, finished or failed state, centred in the room that it has. */
+export function Notice({ icon, title, message, children }: Props) {
+  const { colors } = useTheme();
+  return (
+    <View aria-live="polite" className="grow items-center justify-center gap-3 px-6 py-10">
+      <View
+        className="h-16 w-16 items-center justify-center rounded-full"
+        style={{ backgroundColor: colors.primaryTint }}
+      >
+        <Icon name={icon} size={28} color="primary" />
+      </View>
+      <Text variant="strong" className="max-w-full text-center">
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text variant="original" color="muted" className="max-w-full text-center">
+          {message}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function Spinner() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View className="grow items-center justify-center py-10">
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useReducedMotion, useTheme } from '@/hooks';
+import { ToastHost } from './toast';
+
+interface Props {
+  visible: boolean;
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** What dialogs and sheets share: a scrim that closes them, as do Escape and Android's Back. */
+export function Overlay({ visible, label, onClose, children }: Props) {
+  const { colors } = useTheme();
+  const still = useReducedMotion();
+  return (
+    <Modal
+      visible={visible}
+      aria-label={label}
+      onRequestClose={onClose}
+      animationType={still ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        {children}
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+// react-native-web understands `box-none` only in a style sheet.
+const styles = StyleSheet.create({ content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' } });

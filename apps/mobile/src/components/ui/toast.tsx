@@ -1,0 +1,48 @@
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { useTheme } from '@/hooks';
+import { Text } from './text';
+
+const VISIBLE_MS = 4000;
+
+const useToast = create<{ message?: string; hosts: string[] }>(() => ({ hosts: [] }));
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function showToast(message: string): void {
+  clearTimeout(timer);
+  useToast.setState({ message });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  timer = setTimeout(() => useToast.setState({ message: undefined }), VISIBLE_MS);
+}
+
+/** A modal covers the root's host, so each has its own, and the newest shows the toast. */
+export function ToastHost() {
+  const id = useId();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const message = useToast((toast) => (toast.hosts.at(-1) === id ? toast.message : undefined));
+
+  useEffect(() => {
+    useToast.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useToast.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  return (
+    <View
+      aria-live="polite"
+      className="absolute inset-x-4 items-center"
+      style={{ top: top + 16, pointerEvents: 'none' }}
+    >
+      {message !== undefined && (
+        <View className="max-w-page rounded-3xl px-5 py-3" style={{ backgroundColor: colors.text }}>
+          <Text variant="label" color="background" className="text-center">
+            {message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

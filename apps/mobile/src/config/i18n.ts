@@ -1,0 +1,46 @@
+import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
+import { createInstance, type BackendModule, type ResourceKey } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import app from './locales/en/app.json';
+import call from './locales/en/call.json';
+
+const english = { app, call };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'app';
+    keySeparator: false;
+    resources: typeof english;
+  }
+}
+
+/** Every catalogue but English, each fetched when first needed. A new folder in `locales/` is a new language. */
+const catalogues = require.context('./locales', true, /^\.\/(?!en\/)\w+\/\w+\.json$/, 'lazy');
+
+export const INTERFACE_LANGUAGES: LanguageCode[] = LANGUAGE_CODES.filter(
+  (code) => code === 'en' || catalogues.keys().includes(`./${code}/app.json`),
+);
+
+const lazyCatalogues: BackendModule = {
+  type: 'backend',
+  init: () => undefined,
+  read: async (language, namespace) =>
+    (await catalogues<Promise<{ default: ResourceKey }>>(`./${language}/${namespace}.json`)).default,
+};
+
+export const i18n = createInstance().use(lazyCatalogues).use(initReactI18next);
+
+void i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  ns: Object.keys(english),
+  defaultNS: 'app',
+  resources: { en: english },
+  partialBundledLanguages: true,
+  initAsync: false,
+  keySeparator: false,
+  showSupportNotice: false,
+  // React never reads a string as markup.
+  interpolation: { escapeValue: false },
+  react: { useSuspense: false },
+});

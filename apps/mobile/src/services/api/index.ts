@@ -1,0 +1,2 @@
+export { request } from './client';
+export { ApiError, failureCode, type FailureCode } from './errors';

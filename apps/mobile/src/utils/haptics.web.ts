@@ -1,0 +1,2 @@
+/** Browsers offer only a buzz, which is too coarse for a tap. */
+export const tick = (): void => undefined;
