@@ -1,0 +1,51 @@
+import type { LiveKitAccess } from './livekit.ts';
+
+export const LOOPBACK = '127.0.0.1';
+
+/** Where other devices send their media. */
+export interface MediaAddress {
+  /** The address that they are told. It need not be on an interface of this machine, as behind NAT. */
+  ip: string;
+  udpPort: number;
+  /** The fallback for networks that block UDP. */
+  tcpPort: number;
+}
+
+export type MediaReach = { loopbackUdpPort: number } | MediaAddress;
+
+function rtcConfig(media: MediaReach) {
+  if ('ip' in media) {
+    return {
+      node_ip: media.ip,
+      udp_port: media.udpPort,
+      tcp_port: media.tcpPort,
+      stun_servers: [`${media.ip}:${media.udpPort}`],
+    };
+  }
+  return {
+    node_ip: LOOPBACK,
+    udp_port: media.loopbackUdpPort,
+    // LiveKit's TCP fallback listens on every interface, whatever the filters say. Loopback never blocks UDP.
+    tcp_port: 0,
+    stun_servers: [`${LOOPBACK}:${media.loopbackUdpPort}`],
+    enable_loopback_candidate: true,
+    // By address, as the interface's name differs between systems.
+    ips: { includes: [`${LOOPBACK}/32`] },
+  };
+}
+
+/**
+ * LiveKit's settings. Without `stun_servers` it sends clients to Google's and Twilio's, and with `use_external_ip` it
+ * asks them itself.
+ */
+export function liveKitConfig({ url, apiKey, apiSecret }: LiveKitAccess, media: MediaReach) {
+  return {
+    port: Number(new URL(url).port),
+    bind_addresses: [LOOPBACK],
+    keys: { [apiKey]: apiSecret },
+    // Otherwise an old token would revive an ended meeting.
+    room: { auto_create: false },
+    rtc: { use_external_ip: false, ...rtcConfig(media) },
+    logging: { level: 'error' },
+  };
+}
