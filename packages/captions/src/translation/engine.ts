@@ -1,0 +1,29 @@
+import type { LanguageCode } from '@mvm/protocol';
+
+/** One sentence for a model, with no line break in it. */
+export interface Job {
+  text: string;
+  from: LanguageCode;
+  to: LanguageCode;
+  draft?: string;
+  /** The likeliest answer was bad, so take another. */
+  vary?: boolean;
+}
+
+/** A model, wherever it runs. Its answers are not yet guarded. */
+export interface Engine {
+  readonly name: string;
+  readonly usesCores: boolean;
+  /** Languages of which a pair must hold one to be taken directly. Without them, every pair is. */
+  readonly hubs?: readonly LanguageCode[];
+  /** Undefined when the model didn't come to an end. */
+  answer(job: Job, signal?: AbortSignal): Promise<string | undefined>;
+  close(): Promise<void>;
+}
+
+/** What Hy-MT2's README advises. The seed makes a retry repeatable. */
+export const VARIED_SAMPLING = { temperature: 0.7, topK: 20, seed: 1 };
+
+/** A model's reply without the reasoning that some put first. Reasoning that hasn't ended leaves nothing. */
+export const withoutReasoning = (reply: string): string =>
+  reply.replace(/^\s*<think>[^]*?(<\/think>|$)/, '').trimStart();

@@ -1,0 +1,20 @@
+/** How many Latin letters say as much as one character of each script, from parallel news text. */
+const WEIGHTS: [RegExp, number][] = [
+  [/\p{sc=Han}/gu, 2.8],
+  [/\p{sc=Hangul}/gu, 2.2],
+  [/[\p{sc=Hiragana}\p{sc=Katakana}]/gu, 1.2],
+];
+/** Fitted so that people's translations pass. The slack, in letters, is for short phrases, which vary most. */
+const MAX_RATIO = 2.2;
+const SLACK = { longer: 24, shorter: 8 };
+
+export const count = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+
+/** A text's length in Latin letters, whatever its script. */
+export const weightOf = (text: string): number =>
+  WEIGHTS.reduce((sum, [script, weight]) => sum + count(text, script) * (weight - 1), count(text, /[\p{L}\p{N}]/gu));
+
+export function isOutOfProportion(source: string, answer: string): boolean {
+  const [said, written] = [weightOf(source), weightOf(answer)];
+  return written > said * MAX_RATIO + SLACK.longer || written < said / MAX_RATIO - SLACK.shorter;
+}

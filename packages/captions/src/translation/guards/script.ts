@@ -1,0 +1,28 @@
+import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { count, weightOf } from './length.ts';
+
+/** Names, brands and acronyms keep their Latin letters in any language. */
+const NAME = /[\p{sc=Latin}\d]*[\p{Lu}\d][\p{sc=Latin}\d]*/gu;
+const MAX_FOREIGN_SHARE = 0.3;
+/** Japanese goes without kana only in headings. Beyond this many characters, it is Chinese. */
+const LONGEST_WITHOUT_KANA = 12;
+/** In Latin letters. Up to this, two languages may well write the same. */
+const LONGEST_SHARED = 16;
+
+const plain = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+export function isInWrongScript(answer: string, to: LanguageCode): boolean {
+  const words = answer.normalize('NFKC');
+  if (!/[\p{L}\p{N}]/u.test(words) || words.includes('\ufffd')) return true;
+  const { script } = LANGUAGES[to];
+  const letters = (script.test('a') ? words : words.replace(NAME, '')).match(/\p{L}/gu) ?? [];
+  const foreign = letters.filter((letter) => !script.test(letter)).join('');
+  if (weightOf(foreign) > weightOf(letters.join('')) * MAX_FOREIGN_SHARE) return true;
+  const kana = count(words, /[\p{sc=Hiragana}\p{sc=Katakana}]/gu);
+  // Chinese keeps a Japanese name's katakana at times, but never its grammar.
+  if (to === 'zh') return count(words, /\p{sc=Hiragana}/gu) > 1;
+  return to === 'ja' && kana === 0 && letters.length > LONGEST_WITHOUT_KANA;
+}
+
+export const isEcho = (source: string, answer: string): boolean =>
+  plain(source) === plain(answer) && weightOf(source.replace(NAME, '')) > LONGEST_SHARED;
