@@ -35,7 +35,13 @@ export function Sheet({ visible, title, onClose, children }: Props) {
   return (
     <Overlay visible={visible} label={title} onClose={onClose}>
       <Animated.View
-        style={{ marginTop: 'auto', width: '100%', maxWidth: 560, maxHeight: '84%', transform: [{ translateY: offset }] }}
+        style={{
+          marginTop: 'auto',
+          width: '100%',
+          maxWidth: 560,
+          maxHeight: '84%',
+          transform: [{ translateY: offset }],
+        }}
       >
         <View
           className="shrink rounded-t-[28px] border border-b-0"

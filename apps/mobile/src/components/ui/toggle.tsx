@@ -32,7 +32,10 @@ export function Toggle({ label, hint, value, onChange }: Props) {
       </View>
       <View
         className="h-8 w-[52px] justify-center rounded-full px-1"
-        style={{ backgroundColor: value ? colors.primary : colors.muted, alignItems: value ? 'flex-end' : 'flex-start' }}
+        style={{
+          backgroundColor: value ? colors.primary : colors.muted,
+          alignItems: value ? 'flex-end' : 'flex-start',
+        }}
       >
         <View className="h-6 w-6 rounded-full" style={{ backgroundColor: colors.background }} />
       </View>

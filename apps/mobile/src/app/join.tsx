@@ -1,0 +1,89 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Form, SubmitButton, TextField } from '@/components/form';
+import { MeetingLookup } from '@/components/joining/meeting-lookup';
+import { LanguageButton } from '@/components/settings/language-button';
+import { Button, LanguagePicker, Notice, Screen } from '@/components/ui';
+import { CAN_CHANGE_SERVER } from '@/config/default-server';
+import { isDeadEnd } from '@/features/joining/dead-end';
+import { useJoin } from '@/features/joining/use-join';
+import { useGoBack } from '@/hooks';
+import { failureCode } from '@/services/api';
+import { usePreloadCall } from './lazy-call';
+import type { ScreenProps } from './navigation/routes';
+
+export function JoinScreen() {
+  return <Join />;
+}
+
+export function JoinLinkScreen({ route, navigation }: ScreenProps<'JoinLink'>) {
+  const { code, server = '' } = route.params;
+  const link = `${CAN_CHANGE_SERVER ? server : ''}/j/${code}`;
+  return <Join key={link} link={{ text: link, onAnotherCode: () => navigation.replace('Join') }} />;
+}
+
+function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const name = useRef<TextInput>(null);
+  const { form, captionLanguage, pickCaptionLanguage, ...lookup } = useJoin(link?.text ?? '');
+  const { destination, preview } = lookup;
+  const top = { title: t('join.title'), onBack: goBack, actions: <LanguageButton /> };
+  usePreloadCall();
+
+  const failure = destination.kind === 'none' ? 'meeting_not_found' : failureCode(preview.error);
+  if (link && isDeadEnd(failure)) {
+    const ended = failure === 'meeting_ended';
+    return (
+      <Screen {...top} footer={<Button label={t('join.anotherCode')} onPress={link.onAnotherCode} />}>
+        <Notice
+          icon={ended ? 'flag-outline' : 'search-outline'}
+          title={t(`error.${failure}`)}
+          message={t(ended ? 'join.endedHint' : 'join.notFoundHint')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Form value={form}>
+      <Screen {...top} footer={<SubmitButton label={t('join.continue')} />}>
+        {!link && (
+          <TextField
+            name="code"
+            label={t('join.code')}
+            hint={t('join.codeHint')}
+            autoFocus
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => name.current?.focus()}
+          />
+        )}
+        <MeetingLookup {...lookup} />
+        <TextField
+          ref={name}
+          name="displayName"
+          label={t('join.name')}
+          hint={t('join.nameHint')}
+          autoFocus={link !== undefined && form.initialValues.displayName === ''}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          enterKeyHint="go"
+        />
+        {preview.isSuccess && (
+          <LanguagePicker
+            label={t('join.captionLanguage')}
+            languages={preview.data.languages}
+            value={captionLanguage}
+            onPick={pickCaptionLanguage}
+          />
+        )}
+      </Screen>
+    </Form>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Meeting } from '@mvm/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteDialog } from '@/components/meetings/delete-dialog';
+import { MeetingSummary } from '@/components/meetings/meeting-summary';
+import { WithMeeting } from '@/components/meetings/with-meeting';
+import { Banner, Button, IconButton, Notice, Screen } from '@/components/ui';
+import { Invitation } from '@/features/invitations';
+import { useStartMeeting } from '@/features/meetings/use-start-meeting';
+import { useErrorText, useGoBack, useOnline } from '@/hooks';
+import { usePreloadCall } from './lazy-call';
+import type { ScreenProps } from './navigation/routes';
+
+export function MeetingDetailScreen({ route }: ScreenProps<'MeetingDetail'>) {
+  const { t } = useTranslation();
+  usePreloadCall();
+  return (
+    <WithMeeting id={route.params.id} title={t('detail.title')}>
+      {(meeting) => <MeetingDetail meeting={meeting} />}
+    </WithMeeting>
+  );
+}
+
+function MeetingDetail({ meeting }: { meeting: Meeting }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const errorText = useErrorText();
+  const offline = !useOnline();
+  const start = useStartMeeting(meeting);
+  const [deleting, setDeleting] = useState(false);
+  const { id, state } = meeting;
+
+  const actions = (
+    <>
+      {state !== 'ended' && (
+        <IconButton
+          icon="create-outline"
+          label={t('detail.edit')}
+          disabled={offline}
+          onPress={() => navigation.navigate('EditMeeting', { id })}
+        />
+      )}
+      {state !== 'live' && (
+        <IconButton
+          icon="trash-outline"
+          label={t('detail.delete')}
+          disabled={offline}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+    </>
+  );
+  const footer = state !== 'ended' && (
+    <>
+      {start.error && <Banner status="error" message={errorText(start.error)} />}
+      <Button
+        icon="videocam-outline"
+        label={t(state === 'live' ? 'detail.rejoin' : 'detail.start')}
+        disabled={offline}
+        busy={start.isPending}
+        onPress={() => start.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('detail.title')} onBack={goBack} actions={actions} footer={footer}>
+      {offline && <Banner status="muted" icon="cloud-offline-outline" message={t('home.offline')} />}
+      <MeetingSummary meeting={meeting} />
+      {state === 'ended' ? (
+        <Notice icon="flag-outline" title={t('error.meeting_ended')} />
+      ) : (
+        <Invitation meeting={meeting} />
+      )}
+      {deleting && <DeleteDialog meeting={meeting} onClose={() => setDeleting(false)} onDeleted={goBack} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Meeting } from '@mvm/protocol';
+import { useTranslation } from 'react-i18next';
+import { DiscardGuard, Form, SubmitButton, TextField } from '@/components/form';
+import { HostFormError } from '@/components/meetings/host-form-error';
+import { SpokenLanguagesField } from '@/components/meetings/spoken-languages-field';
+import { StartTimeField } from '@/components/meetings/start-time-field';
+import { WithMeeting } from '@/components/meetings/with-meeting';
+import { Screen, Toggle } from '@/components/ui';
+import { useMeetingForm } from '@/features/meetings/use-meeting-form';
+import { useGoBack } from '@/hooks';
+import type { ScreenProps } from './navigation/routes';
+
+export function CreateMeetingScreen({ navigation }: ScreenProps<'CreateMeeting'>) {
+  return <MeetingForm onSaved={({ id }) => navigation.replace('MeetingDetail', { id })} />;
+}
+
+export function EditMeetingScreen({ route, navigation }: ScreenProps<'EditMeeting'>) {
+  const { t } = useTranslation();
+  return (
+    <WithMeeting id={route.params.id} title={t('meetingForm.editTitle')}>
+      {(meeting) => <MeetingForm meeting={meeting} onSaved={({ id }) => navigation.popTo('MeetingDetail', { id })} />}
+    </WithMeeting>
+  );
+}
+
+function MeetingForm({ meeting, onSaved }: { meeting?: Meeting; onSaved: (saved: Meeting) => void }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const form = useMeetingForm(meeting, onSaved);
+  const { autoAdmit } = form.values;
+
+  return (
+    <Form value={form}>
+      <Screen
+        title={t(meeting ? 'meetingForm.editTitle' : 'meetingForm.createTitle')}
+        onBack={goBack}
+        footer={
+          <>
+            <HostFormError />
+            <SubmitButton label={t(meeting ? 'common.save' : 'meetingForm.create')} />
+          </>
+        }
+      >
+        <TextField name="title" label={t('meetingForm.title')} autoComplete="off" enterKeyHint="done" />
+        <StartTimeField />
+        <SpokenLanguagesField />
+        <Toggle
+          label={t('meetingForm.autoAdmit')}
+          hint={t(autoAdmit ? 'meetingForm.autoAdmitOn' : 'meetingForm.autoAdmitOff')}
+          value={autoAdmit}
+          onChange={(value) => void form.setFieldValue('autoAdmit', value)}
+        />
+      </Screen>
+      <DiscardGuard />
+    </Form>
+  );
+}

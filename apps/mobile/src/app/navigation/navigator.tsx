@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '@/hooks';
+import { CallRoute } from '../call-route';
+import { HomeScreen } from '../home';
+import { JoinLinkScreen, JoinScreen } from '../join';
+import { MeetingDetailScreen } from '../meeting-detail';
+import { CreateMeetingScreen, EditMeetingScreen } from '../meeting-form';
+import { RequestLanguageScreen } from '../request-language';
+import { SignInScreen } from '../sign-in';
+import { linking } from './linking';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator() {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
+      documentTitle={{ formatter: () => t('app.name') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="CreateMeeting" component={CreateMeetingScreen} />
+        <Stack.Screen name="EditMeeting" component={EditMeetingScreen} />
+        <Stack.Screen name="MeetingDetail" component={MeetingDetailScreen} />
+        <Stack.Screen name="RequestLanguage" component={RequestLanguageScreen} />
+        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="JoinLink" component={JoinLinkScreen} />
+        {/* A stray swipe must not hang up. */}
+        <Stack.Screen name="Call" component={CallRoute} options={{ gestureEnabled: false }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,24 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  Home: undefined;
+  /** Without `next`, signing in leads back to where it was asked for. */
+  SignIn: { next?: 'create' } | undefined;
+  CreateMeeting: undefined;
+  EditMeeting: { id: string };
+  MeetingDetail: { id: string };
+  RequestLanguage: undefined;
+  Join: undefined;
+  JoinLink: { code: string; server?: string };
+  Call: { code: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way of typing `useNavigation`.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,51 @@
+import { useFormik, useFormikContext, type FormikConfig, type FormikValues } from 'formik';
+import { useEffect, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button } from '@/components/ui';
+import { failureCode, type FailureCode } from '@/services/api';
+
+export { FormikProvider as Form } from 'formik';
+
+type Config<Values> = Omit<FormikConfig<Values>, 'onSubmit'> & { onSubmit: (values: Values) => void | Promise<void> };
+
+/** Formik, where a submit that throws keeps what was typed and leaves its reason for `FormError`. */
+export function useForm<Values extends FormikValues>({ onSubmit, ...config }: Config<Values>) {
+  const form = useFormik<Values>({
+    ...config,
+    onSubmit: async (values, { setStatus }) => {
+      setStatus(undefined);
+      try {
+        await onSubmit(values);
+      } catch (error) {
+        setStatus(failureCode(error));
+      }
+    },
+  });
+
+  // The errors on show are already translated.
+  const { language } = useTranslation().i18n;
+  const { validateForm } = form;
+  useEffect(() => void validateForm(), [language, validateForm]);
+
+  return form;
+}
+
+export function useSubmit(): () => void {
+  const { isSubmitting, submitForm } = useFormikContext();
+  return () => {
+    if (!isSubmitting) void submitForm();
+  };
+}
+
+export function SubmitButton({ label }: { label: string }) {
+  const { isSubmitting } = useFormikContext();
+  return <Button label={label} busy={isSubmitting} onPress={useSubmit()} />;
+}
+
+type Remedies = Partial<Record<FailureCode, ComponentProps<typeof Banner>['action']>>;
+
+export function FormError({ remedies }: { remedies?: Remedies }) {
+  const { t } = useTranslation();
+  const code = useFormikContext().status as FailureCode | undefined;
+  return code ? <Banner status="error" message={t(`error.${code}`)} action={remedies?.[code]} /> : null;
+}

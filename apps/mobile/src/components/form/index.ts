@@ -1,0 +1,5 @@
+export { DiscardGuard } from './discard-guard';
+export { FieldError } from './field-error';
+export { Form, FormError, SubmitButton, useForm } from './form';
+export { textRule } from './text-rule';
+export { TextField } from './text-field';

@@ -1,0 +1,53 @@
+import { LANGUAGES, type MeetingPreview } from '@mvm/protocol';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, Icon, Text } from '@/components/ui';
+import { formatStart } from '@/utils/format-time';
+
+const STATUS = { scheduled: 'idle', live: 'live', ended: undefined } as const;
+
+interface Props {
+  meeting: MeetingPreview;
+  /** In a list, the title is smaller and cut short. */
+  inList?: boolean;
+}
+
+/** A meeting's title, state, time and languages. */
+export function MeetingSummary({ meeting: { title, state, startAt, languages }, inList }: Props) {
+  const { t, i18n } = useTranslation();
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          {inList ? (
+            <Text variant="strong" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : (
+            <Text role="heading" aria-level={2} variant="subtitle">
+              {title}
+            </Text>
+          )}
+        </View>
+        <Chip status={STATUS[state]} label={t(`meeting.state.${state}`)} />
+      </View>
+      {startAt && (
+        <View className="flex-row items-center gap-2">
+          <Icon name="time-outline" size={16} color="muted" />
+          <Text variant="original" color="muted" className="flex-1">
+            {formatStart(startAt, i18n.language)}
+          </Text>
+        </View>
+      )}
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Icon name="language-outline" size={16} color="muted" />
+        {languages.map((code, index) => (
+          <Text key={code} variant="original" color="muted" lang={code}>
+            {LANGUAGES[code].nativeName}
+            {index < languages.length - 1 && '  ·'}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Meeting } from '@mvm/protocol';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Screen, Spinner } from '@/components/ui';
+import { useMeetings } from '@/features/meetings/meetings';
+import { useErrorText, useGoBack } from '@/hooks';
+import { useSession } from '@/state/session';
+
+interface Props {
+  id: string;
+  title: string;
+  children: (meeting: Meeting) => ReactNode;
+}
+
+/** Shows a screen about one of the host's meetings, or else why it can't. */
+export function WithMeeting({ id, title, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const errorText = useErrorText();
+  const session = useSession();
+  const { data, error, isFetching, refetch } = useMeetings();
+
+  const meeting = data?.find((candidate) => candidate.id === id);
+  if (meeting) return children(meeting);
+
+  function absence() {
+    if (isFetching) return <Spinner />;
+    if (!session) {
+      return (
+        <Notice icon="lock-closed-outline" title={t('detail.signInFirst')}>
+          <Button compact label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        </Notice>
+      );
+    }
+    if (error || !data) {
+      return (
+        <Notice icon="cloud-offline-outline" title={error ? errorText(error) : t('error.unreachable')}>
+          <Button compact label={t('common.retry')} onPress={() => void refetch()} />
+        </Notice>
+      );
+    }
+    return (
+      <Notice icon="search-outline" title={t('error.meeting_not_found')}>
+        <Button compact label={t('common.backToHome')} onPress={goBack} />
+      </Notice>
+    );
+  }
+
+  return (
+    <Screen title={title} onBack={goBack}>
+      {absence()}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { asHost, changeServer, signIn, signOut } from './session';

@@ -1,0 +1,46 @@
+import type { RouteBody } from '@mvm/protocol';
+import { ApiError, failureCode, request } from '@/services/api';
+import { queryClient } from '@/services/query-client';
+import { setCallEntry } from '@/state/call-entry';
+import { remember } from '@/state/preferences';
+import { currentServer } from '@/state/server';
+import { useSessionStore } from '@/state/session';
+
+export async function signIn(route: 'signIn' | 'signUp', body: RouteBody<'signIn'>): Promise<void> {
+  const server = currentServer();
+  if (!server) throw new ApiError('no_server');
+  const { token, user } = await request(route, { body, server });
+  useSessionStore.setState({ session: { server, token, user } });
+}
+
+function forgetAccount(): void {
+  useSessionStore.setState({ session: undefined });
+  queryClient.removeQueries({ predicate: ({ meta }) => meta?.persist === true });
+}
+
+/** Takes effect on this device at once, even offline. A token that the server never hears about expires by itself. */
+export function signOut(): void {
+  const { session } = useSessionStore.getState();
+  forgetAccount();
+  setCallEntry(undefined);
+  if (session) request('signOut', { token: session.token, server: session.server }).catch(() => undefined);
+}
+
+export function changeServer(server: string): void {
+  if (server === currentServer()) return;
+  signOut();
+  remember({ server });
+}
+
+/** Sends a request with the host's token. A 401 signs them out quietly: sign-in appears only when they ask for it. */
+export async function asHost<Reply>(send: (access: { token: string; server: string }) => Promise<Reply>) {
+  const { session } = useSessionStore.getState();
+  if (!session) throw new ApiError('unauthorized');
+  try {
+    return await send({ token: session.token, server: session.server });
+  } catch (error) {
+    const stillCurrent = useSessionStore.getState().session?.token === session.token;
+    if (stillCurrent && failureCode(error) === 'unauthorized') forgetAccount();
+    throw error;
+  }
+}

@@ -1,0 +1,26 @@
+import type { Meeting } from '@mvm/protocol';
+import { useMutation } from '@tanstack/react-query';
+import { useEnterCall } from '@/features/joining/use-enter-call';
+import { suggestCaptionLanguage } from '@/features/joining/caption-language';
+import { ApiError } from '@/services/api';
+import { usePreferences } from '@/state/preferences';
+import { useSession } from '@/state/session';
+import { startMeeting } from './meetings';
+
+/** Starts the meeting unless it is already live, and takes the host to Pre-join. */
+export function useStartMeeting(meeting: Meeting) {
+  const session = useSession();
+  const enterCall = useEnterCall();
+  return useMutation({
+    mutationFn: async () => {
+      if (!session) throw new ApiError('unauthorized');
+      const live = meeting.state === 'live' ? meeting : await startMeeting(meeting.id);
+      enterCall({
+        server: session.server,
+        preview: live,
+        displayName: usePreferences.getState().displayName ?? session.user.displayName,
+        captionLanguage: suggestCaptionLanguage(live.languages),
+      });
+    },
+  });
+}
