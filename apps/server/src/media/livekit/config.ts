@@ -1,3 +1,4 @@
+import { ownAddresses } from '../../platform/network.ts';
 import type { LiveKitAccess } from './livekit.ts';
 
 export const LOOPBACK = '127.0.0.1';
@@ -6,9 +7,8 @@ export const LOOPBACK = '127.0.0.1';
 export interface MediaAddress {
   /** The address that they are told. It need not be on an interface of this machine, as behind NAT. */
   ip: string;
-  udpPort: number;
-  /** The fallback for networks that block UDP. */
-  tcpPort: number;
+  /** For UDP, and for TCP where a network blocks that. */
+  port: number;
 }
 
 export type MediaReach = { loopbackUdpPort: number } | MediaAddress;
@@ -17,9 +17,10 @@ function rtcConfig(media: MediaReach) {
   if ('ip' in media) {
     return {
       node_ip: media.ip,
-      udp_port: media.udpPort,
-      tcp_port: media.tcpPort,
-      stun_servers: [`${media.ip}:${media.udpPort}`],
+      udp_port: media.port,
+      tcp_port: media.port,
+      stun_servers: [`${media.ip}:${media.port}`],
+      ...(ownAddresses().includes(media.ip) && { ips: { includes: [`${media.ip}/32`] } }),
     };
   }
   return {

@@ -1,0 +1,32 @@
+import { X509Certificate } from 'node:crypto';
+import { renderANSI } from 'uqr';
+import { AUTHORITY_PATH } from '../platform/tls.ts';
+import type { Reach } from './reach.ts';
+
+function explanation(reach: Reach, port: number): string[] {
+  if (reach.kind === 'computer') {
+    return [
+      'This server is open to this computer only, so its links work nowhere else.',
+      'To open it to your network: npm start -- --lan. To make it public: set MVM_PUBLIC_URL (see docs/running.md).',
+    ];
+  }
+  const opened = [
+    // In black and white whatever the terminal's colours, since many scanners can't read an inverted code.
+    renderANSI(reach.publicUrl, { border: 2 }),
+    `Open to ${reach.kind === 'lan' ? 'your local network' : 'everyone'} at ${reach.publicUrl}`,
+    `Sound and video go to ${reach.media.ip}, port ${reach.media.port}. Let UDP and TCP through to it.`,
+  ];
+  if (reach.kind === 'proxy') return [...opened, `Have your proxy pass HTTP and WebSockets to ${reach.host}:${port}.`];
+  if (reach.kind === 'public') return opened;
+  return [
+    ...opened,
+    `Browsers warn until a device trusts this server's own authority: ${reach.publicUrl}${AUTHORITY_PATH}`,
+    `Its SHA-256 fingerprint: ${new X509Certificate(reach.tls.authority).fingerprint256}`,
+  ];
+}
+
+/** What the operator reads once the server is up. Scripts wait for its `Ready:` line. */
+export function announcement(reach: Reach, port: number): string {
+  const address = reach.tls ? reach.publicUrl : `http://localhost:${port}`;
+  return [`Ready: ${address}`, ...explanation(reach, port)].join('\n');
+}

@@ -1,0 +1,29 @@
+import { constants } from 'node:os';
+
+export const EXIT_FAILURE = 1;
+export const EXIT_USAGE = 2;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
+// Exiting, unlike dying of the signal, runs the handlers that free locks and end children.
+let onStopSignal = (signal: (typeof STOP_SIGNALS)[number]): void => process.exit(128 + constants.signals[signal]);
+
+/** Leaves stopping to the caller from now on. Repeats are ignored, since Ctrl-C comes from the terminal and from npm. */
+export function stopRequest(): Promise<void> {
+  return new Promise((resolve) => (onStopSignal = () => resolve()));
+}
+
+const flushed = (stream: NodeJS.WriteStream) => new Promise((resolve) => stream.write('', resolve));
+
+/** Runs a command and ends the process. A `Problem` is one line; any other error is a bug, and keeps its stack. */
+export async function runToExit(command: () => Promise<unknown>): Promise<never> {
+  for (const signal of STOP_SIGNALS) process.on(signal, () => onStopSignal(signal));
+  try {
+    await command();
+  } catch (error) {
+    const { Problem } = await import('@mvm/captions');
+    console.error(error instanceof Problem ? error.message : error);
+    process.exitCode = EXIT_FAILURE;
+  }
+  await Promise.all([flushed(process.stdout), flushed(process.stderr)]);
+  process.exit();
+}

@@ -1,0 +1,44 @@
+import { mkdir, mkdtemp, rmdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { messageOf, Problem } from '@mvm/captions';
+import { tryPort } from '../media/livekit/ports.ts';
+import { flagOf, variableOf } from '../platform/settings.ts';
+import { EVERY_INTERFACE, type Reach } from './reach.ts';
+
+const PORT_TROUBLE: Partial<Record<string, string>> = {
+  EADDRINUSE: 'is in use by another program',
+  EACCES: 'needs rights that this user lacks',
+};
+
+const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code ?? messageOf(error);
+const settingNames = (name: string) => `${flagOf(name)} or ${variableOf(name)}`;
+
+async function checkPort(setting: string, protocol: 'tcp' | 'udp', host: string, port: number): Promise<void> {
+  await tryPort(protocol, host, port).catch((error: unknown) => {
+    const trouble = PORT_TROUBLE[codeOf(error)] ?? `can't be opened (${codeOf(error)})`;
+    const name = protocol === 'udp' ? 'UDP port' : 'Port';
+    throw new Problem(`${name} ${port} ${trouble}. Choose another with ${settingNames(setting)}.`);
+  });
+}
+
+export async function checkPorts({ host, port, media }: Reach): Promise<void> {
+  await checkPort('port', 'tcp', host, port);
+  if (!media) return;
+  if (media.port === port) {
+    throw new Problem(`Port ${port} can't carry media too. Choose another with ${settingNames('mediaPort')}.`);
+  }
+  await checkPort('mediaPort', 'udp', EVERY_INTERFACE, media.port);
+  await checkPort('mediaPort', 'tcp', EVERY_INTERFACE, media.port);
+}
+
+/** Creates the folder if need be, for its owner alone. */
+export async function checkDataFolder(dataDir: string): Promise<void> {
+  try {
+    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await rmdir(await mkdtemp(join(dataDir, '.check-')));
+  } catch (error) {
+    throw new Problem(
+      `Can't write to the data folder ${dataDir} (${codeOf(error)}). Choose another with ${settingNames('dataDir')}.`,
+    );
+  }
+}

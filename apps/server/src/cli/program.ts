@@ -1,0 +1,79 @@
+import { Command, CommanderError, Option } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
+import {
+  flagOf,
+  MODEL_SETTINGS,
+  readSettings,
+  readValues,
+  Refusal,
+  type Setting,
+  SETTINGS,
+  variableOf,
+} from '../platform/settings.ts';
+import { EXIT_USAGE, runToExit } from './exit.ts';
+import type { BuildWeb } from './web-build.ts';
+
+type Flags = Partial<Record<string, string | boolean>>;
+
+function withSettings(command: Command, table: Record<string, Setting>): Command {
+  for (const [name, { placeholder, help, fallback }] of Object.entries(table)) {
+    const flag = placeholder ? `${flagOf(name)} <${placeholder}>` : flagOf(name);
+    command.addOption(new Option(flag, `${help} (${variableOf(name)}${fallback ? `, default ${fallback}` : ''})`));
+  }
+  return command;
+}
+
+/** Each command's code is loaded only when it runs, which keeps help and refusals instant. */
+function createProgram(buildWeb?: BuildWeb): Command {
+  const program = new Command('mvm')
+    .description('Video meetings with live translated captions.')
+    .version(manifest.version)
+    .exitOverride();
+
+  withSettings(program.command('serve'), SETTINGS)
+    .description('run the server')
+    .action(async (flags: Flags) => {
+      const settings = readSettings(flags, process.env);
+      const { serve } = await import('./serve.ts');
+      await serve(settings, buildWeb);
+    });
+
+  const captionCommand = program
+    .command('caption')
+    .description('caption and translate recordings')
+    .argument('<file...>', 'WAV, FLAC or MP3 recordings')
+    .requiredOption('--languages <codes>', 'the languages spoken and read, such as en,ja,zh')
+    .option('--json', 'print each line as JSON');
+  withSettings(captionCommand, MODEL_SETTINGS).action(
+    async (files: string[], flags: Flags & { languages: string; json?: boolean }) => {
+      const models = readValues(MODEL_SETTINGS, flags, process.env);
+      const { caption } = await import('./caption.ts');
+      await caption(files, { languages: flags.languages, json: flags.json, models });
+    },
+  );
+
+  withSettings(program.command('doctor'), SETTINGS)
+    .description('check that this machine can run the server with these settings')
+    .action(async (flags: Flags) => {
+      const settings = readSettings(flags, process.env);
+      const { doctor } = await import('./doctor.ts');
+      await doctor(settings, buildWeb);
+    });
+
+  return program;
+}
+
+export function runMvm(buildWeb?: BuildWeb): Promise<never> {
+  return runToExit(async () => {
+    // npm runs scripts in the project's root, but relative paths mean the folder where the command was typed.
+    if (process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
+    try {
+      await createProgram(buildWeb).parseAsync();
+    } catch (error) {
+      if (error instanceof Refusal) console.error(error.message);
+      else if (!(error instanceof CommanderError)) throw error;
+      // Commander has printed its own message, and also throws after --help and --version.
+      if (error instanceof Refusal || error.exitCode !== 0) process.exitCode = EXIT_USAGE;
+    }
+  });
+}

@@ -1,0 +1,49 @@
+import type { Settings } from '../platform/settings.ts';
+import { announcement } from './announcement.ts';
+import { EXIT_FAILURE, stopRequest } from './exit.ts';
+import { checkDataFolder, checkPorts } from './preflight.ts';
+import { planReach } from './reach.ts';
+import { type BuildWeb, prepareWebBuild } from './web-build.ts';
+
+/** Under the 30 s after which Kubernetes and others send SIGKILL. */
+const STOP_LIMIT_MS = 20_000;
+
+const onProblem = (message: string) => console.error(message);
+
+function giveUpStopping(): never {
+  console.error("The server didn't stop in time, and was ended.");
+  process.exit(EXIT_FAILURE);
+}
+
+/** Runs the server until it is asked to stop. */
+export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<void> {
+  // What can be refused at once comes before anything is built, fetched or even loaded.
+  const { dataDir, logLevel, recognizer, translator, threads } = settings;
+  await checkDataFolder(dataDir);
+  const reach = await planReach(settings);
+  await checkPorts(reach);
+
+  const webDir = await prepareWebBuild(buildWeb);
+  const [{ startLiveKit }, { startCaptioner }, { startServer }] = await Promise.all([
+    import('../media/livekit/start.ts'),
+    import('../captions/captioner/start.ts'),
+    import('../server.ts'),
+  ]);
+
+  const { host, port, publicUrl, tls, media } = reach;
+  const livekit = await startLiveKit({ media, onProblem });
+  const stopped = stopRequest().then(() => void setTimeout(giveUpStopping, STOP_LIMIT_MS));
+  const captioner = startCaptioner({ livekit: livekit.access, models: { recognizer, translator, threads }, onProblem });
+  let server;
+  try {
+    server = await startServer({ host, port, dataDir, publicUrl, tls, webDir, livekit, captioner, logLevel });
+    const isReady = await Promise.race([captioner.settled.then(() => true), stopped.then(() => false)]);
+    if (isReady) console.log(announcement(reach, server.port));
+    await stopped;
+  } finally {
+    // The server first waits for the last captions, which need the other two.
+    await server?.close();
+    await captioner.close();
+    await livekit.stop();
+  }
+}

@@ -1,0 +1,3 @@
+import { runMvm } from './cli/program.ts';
+
+await runMvm();

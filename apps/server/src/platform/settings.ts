@@ -1,0 +1,136 @@
+import { isIPv4 } from 'node:net';
+import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+/** Each setting is a flag and a variable: `dataDir` is `--data-dir` and `MVM_DATA_DIR`. The flag wins. */
+export interface Setting<Value = unknown> {
+  /** Stands for the value in the help. A switch has none. */
+  placeholder?: string;
+  help: string;
+  fallback?: string;
+  /** Throws a `Refusal` that finishes the sentence "MVM_NAME …". */
+  read: (text: string) => Value;
+}
+
+/** A setting that can't be used. Its message never repeats the value, which may hold a password. */
+export class Refusal extends Error {}
+
+function refuse(reason: string): never {
+  throw new Refusal(reason);
+}
+
+const wholeNumber = (least: number, most: number) => (text: string) =>
+  /^\d+$/.test(text) && Number(text) >= least && Number(text) <= most
+    ? Number(text)
+    : refuse(`must be a whole number from ${least} to ${most}.`);
+
+const oneOf =
+  <const Choice extends string>(...choices: Choice[]) =>
+  (text: string) =>
+    choices.find((choice) => choice === text) ?? refuse(`must be one of: ${choices.join(', ')}.`);
+
+const onOrOff = (text: string) => ['1', 'true'].includes(oneOf('1', 'true', '0', 'false')(text));
+const path = (text: string) => resolve(text);
+const notSupported = (what: string) => () => refuse(`can't be used: ${what}. Leave it unset.`);
+
+function httpsOrigin(text: string): string {
+  const url = URL.canParse(text) ? new URL(text) : undefined;
+  if (url?.protocol === 'https:' && url.href === `${url.origin}/`) return url.origin;
+  return refuse('must be an https address with no path, such as https://meet.example.org.');
+}
+
+export const MODEL_SETTINGS = {
+  recognizer: { placeholder: 'model', help: "a Whisper model's name on the hub, or its folder", read: String },
+  translator: {
+    placeholder: 'model',
+    help: 'a translation model\'s name, a GGUF file, an OpenAI-compatible address, or "none"',
+    read: String,
+  },
+  threads: { placeholder: 'count', help: 'threads that the models share', read: wholeNumber(1, 256) },
+} satisfies Record<string, Setting>;
+
+export const SETTINGS = {
+  port: {
+    placeholder: 'port',
+    help: 'where to listen; 0 takes a free one',
+    fallback: '8080',
+    read: wholeNumber(0, 65535),
+  },
+  dataDir: {
+    placeholder: 'folder',
+    help: 'where accounts and meetings are kept',
+    fallback: fileURLToPath(new URL('../../../../data', import.meta.url)),
+    read: path,
+  },
+  lan: { help: 'open the server to the local network, over HTTPS', read: onOrOff },
+  publicUrl: { placeholder: 'url', help: 'make it a public server at this https address', read: httpsOrigin },
+  tlsCert: { placeholder: 'file', help: "the public address's certificate chain, unless a proxy has it", read: path },
+  tlsKey: { placeholder: 'file', help: "that certificate's private key", read: path },
+  ip: {
+    placeholder: 'address',
+    help: 'the IPv4 address at which other devices reach this machine, if the one found is wrong',
+    read: (text: string) => (isIPv4(text) ? text : refuse('must be an IPv4 address, such as 192.168.1.20.')),
+  },
+  mediaPort: {
+    placeholder: 'port',
+    help: "the UDP and TCP port for other devices' sound and video",
+    fallback: '7882',
+    read: wholeNumber(1, 65535),
+  },
+  ...MODEL_SETTINGS,
+  logLevel: {
+    placeholder: 'level',
+    help: 'how much the server logs',
+    fallback: 'warn',
+    read: oneOf('silent', 'error', 'warn', 'info', 'debug'),
+  },
+  databaseUrl: {
+    placeholder: 'url',
+    help: 'PostgreSQL (not supported yet)',
+    read: notSupported('this version keeps its records in SQLite, in the data folder'),
+  },
+  redisUrl: {
+    placeholder: 'url',
+    help: 'Redis or Valkey (not supported yet)',
+    read: notSupported('this version runs on one machine, without Redis'),
+  },
+} satisfies Record<string, Setting>;
+
+export type Values<Table extends Record<string, Setting>> = {
+  [Name in keyof Table]:
+    ReturnType<Table[Name]['read']> | (Table[Name] extends { fallback: string } ? never : undefined);
+};
+export type Settings = Values<typeof SETTINGS>;
+
+export const flagOf = (name: string): string => `--${name.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
+export const variableOf = (name: string): string => `MVM_${name.replace(/[A-Z]/g, '_$&').toUpperCase()}`;
+
+/** An empty variable counts as unset, as in a Compose file or a unit file. */
+export function readValues<Table extends Record<string, Setting>>(
+  table: Table,
+  flags: Partial<Record<string, string | boolean>>,
+  env: NodeJS.ProcessEnv,
+): Values<Table> {
+  const entries = Object.entries(table).map(([name, { read, fallback }]) => {
+    const flag = flags[name]?.toString();
+    const text = flag ?? (env[variableOf(name)] || fallback);
+    try {
+      if (text?.trim() === '') refuse('needs a value.');
+      return [name, text === undefined ? undefined : read(text)];
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return refuse(`${flag === undefined ? variableOf(name) : flagOf(name)} ${error.message}`);
+    }
+  });
+  return Object.fromEntries(entries) as Values<Table>;
+}
+
+export function readSettings(flags: Partial<Record<string, string | boolean>>, env: NodeJS.ProcessEnv): Settings {
+  const settings = readValues(SETTINGS, flags, env);
+  const { lan, publicUrl, tlsCert, tlsKey, ip } = settings;
+  if (lan && publicUrl) refuse('--lan and MVM_PUBLIC_URL are two ways to open the server. Choose one.');
+  if (!tlsCert !== !tlsKey) refuse('MVM_TLS_CERT and MVM_TLS_KEY go together. Set both, or neither.');
+  if (tlsCert && !publicUrl) refuse('MVM_TLS_CERT needs MVM_PUBLIC_URL, the address that it certifies.');
+  if (ip && !lan && !publicUrl) refuse('MVM_IP has no effect without --lan or MVM_PUBLIC_URL. Add one, or unset it.');
+  return settings;
+}

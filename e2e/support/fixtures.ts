@@ -1,0 +1,48 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { openPerson, type Person, type PersonOptions } from './person.ts';
+import { type Server, startServer } from './server.ts';
+
+/** Run on their own in a fresh clone, the tests wait here for the web build, LiveKit and the models. */
+const SERVER_START_LIMIT_MS = 900_000;
+
+interface TestFixtures {
+  /** Gives a blank page in someone's own browser. Paths such as `/` lead to the server. */
+  openPerson: (options?: PersonOptions) => Promise<Page>;
+}
+
+interface WorkerFixtures {
+  /** For `test.use({ settings: { MVM_TRANSLATOR: 'none' } })` at the top of a file, which then gets its own server. */
+  settings: Record<string, string>;
+  /** Shared by the tests, so each makes its own accounts and meetings. */
+  server: Server;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  settings: [{}, { scope: 'worker', option: true }],
+
+  server: [
+    async ({ settings }, use) => {
+      const server = await startServer(settings);
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: SERVER_START_LIMIT_MS },
+  ],
+
+  // Playwright's own `request` fixture then calls the server.
+  baseURL: ({ server }, use) => use(server.url),
+
+  openPerson: async ({ server }, use) => {
+    const people: Person[] = [];
+    await use(async (options) => {
+      const person = await openPerson(server.url, options);
+      people.push(person);
+      return person.page;
+    });
+    const faults = people.flatMap((person) => person.faults);
+    await Promise.all(people.map((person) => person.close()));
+    expect(faults, 'page errors and requests to other origins').toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,70 @@
+import { resolve } from 'node:path';
+import { type BrowserContextOptions, chromium, type Page } from '@playwright/test';
+import { obtainBrowser } from '../../scripts/setup/browser.ts';
+
+const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, isMobile: true, hasTouch: true };
+const FLAGS = [
+  '--use-fake-device-for-media-stream',
+  // Lets the tests run on a machine that has no other interface.
+  '--allow-loopback-in-peer-connection',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--no-first-run',
+];
+
+/** Also takes Playwright's context options, such as `locale`, `colorScheme` and `viewport`. */
+export interface PersonOptions extends BrowserContextOptions {
+  /** A WAV file that plays into the microphone from when it opens. Without one, the microphone beeps. */
+  speech?: string;
+  /** Whether the file starts again when it ends. */
+  repeatSpeech?: boolean;
+  /** Their answer when asked for the camera and microphone. */
+  devices?: 'allow' | 'refuse';
+}
+
+export interface Person {
+  page: Page;
+  /** Errors that their pages didn't catch, and requests to anywhere but the server. */
+  faults: string[];
+  close(): Promise<void>;
+}
+
+/** Someone with a phone. Each has their own Chromium, because its fake microphone plays one file for all pages. */
+export async function openPerson(serverUrl: string, options: PersonOptions = {}): Promise<Person> {
+  const { speech, repeatSpeech = false, devices = 'allow', ...contextOptions } = options;
+  const server = new URL(serverUrl);
+  const args = [
+    ...FLAGS,
+    `--use-fake-ui-for-media-stream${devices === 'refuse' ? '=deny' : ''}`,
+    // A request to another host is reported below, and never leaves the machine.
+    `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${server.hostname}, EXCLUDE 127.0.0.1`,
+  ];
+  if (speech) args.push(`--use-file-for-fake-audio-capture=${resolve(speech)}${repeatSpeech ? '' : '%noloop'}`);
+
+  const browser = await chromium.launch({ executablePath: await obtainBrowser(), args });
+  const context = await browser.newContext({
+    ...PHONE,
+    baseURL: serverUrl,
+    locale: 'en-US',
+    colorScheme: 'light',
+    permissions: ['clipboard-read', 'clipboard-write', ...(devices === 'allow' ? ['camera', 'microphone'] : [])],
+    ...contextOptions,
+  });
+
+  const faults: string[] = [];
+  function checkAddress(address: string) {
+    const { protocol, host, pathname } = new URL(address);
+    if (/^(http|ws)s?:$/.test(protocol) && host !== server.host) faults.push(`Request to ${host}${pathname}`);
+  }
+  context.on('weberror', (error) => faults.push(`Page error: ${error.error().stack ?? error.error().message}`));
+  context.on('request', (request) => checkAddress(request.url()));
+  context.on('page', (page) => page.on('websocket', (socket) => checkAddress(socket.url())));
+
+  async function close() {
+    await context.close();
+    await browser.close();
+  }
+  return { page: await context.newPage(), faults, close };
+}

@@ -1,0 +1,63 @@
+import { readdir, readFile, rename, rm, stat, symlink, utimes, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
+import { cached, Problem } from '@mvm/captions';
+import { hashAppInputs } from './app-inputs.ts';
+import { ROOT, succeeds, tool } from './run.ts';
+
+export type Platform = 'web' | 'ios' | 'android';
+
+const APP = join(ROOT, 'apps', 'mobile');
+const DIST = join(APP, 'dist');
+/** A server goes on serving the build that it started with, so some earlier ones stay. */
+const KEPT_BUILDS = 5;
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf)$/;
+const EXPO_ENV = { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+
+async function runExpo(platform: Platform, folder: string): Promise<void> {
+  console.error(`Building the app for ${platform}.`);
+  const args = ['export', '--platform', platform, '--output-dir', folder];
+  // Hermes' compiler is not published for Linux on Arm.
+  if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
+  if (!(await succeeds(tool('expo'), args, { cwd: APP, env: { ...process.env, ...EXPO_ENV } }))) {
+    throw new Problem(`The app didn't build for ${platform}. Mend what Expo reports above, then try again.`);
+  }
+}
+
+async function precompress(folder: string): Promise<void> {
+  const names = (await readdir(folder, { recursive: true })).filter((name) => COMPRESSIBLE.test(name));
+  await Promise.all(
+    names.map(async (name) => {
+      const path = join(folder, name);
+      await writeFile(`${path}.br`, await promisify(brotliCompress)(await readFile(path)));
+    }),
+  );
+}
+
+async function pointAt(build: string, link: string): Promise<void> {
+  const next = `${link}.${process.pid}`;
+  await symlink(relative(DIST, build), next);
+  // Only a folder from running `expo export` by hand is in the way of the rename.
+  await rename(next, link).catch(() => rm(link, { recursive: true }).then(() => rename(next, link)));
+}
+
+async function dropOldBuilds(folder: string): Promise<void> {
+  const paths = (await readdir(folder)).filter((name) => !name.includes('.')).map((name) => join(folder, name));
+  const builds = await Promise.all(paths.map(async (path) => ({ path, usedAt: (await stat(path)).mtimeMs })));
+  for (const { path } of builds.sort((a, b) => b.usedAt - a.usedAt).slice(KEPT_BUILDS)) {
+    await rm(path, { recursive: true, force: true });
+  }
+}
+
+/** Makes `apps/mobile/dist/PLATFORM` lead to a whole, current build. Nothing is built while the inputs are unchanged. */
+export async function exportApp(platform: Platform): Promise<void> {
+  const builds = join(DIST, 'builds', platform);
+  const build = await cached(join(builds, hashAppInputs()), async (folder) => {
+    await runExpo(platform, folder);
+    if (platform === 'web') await precompress(folder);
+    await dropOldBuilds(builds);
+  });
+  await utimes(build, new Date(), new Date());
+  await pointAt(build, join(DIST, platform));
+}

@@ -1,0 +1,22 @@
+import { prepareModels, Problem } from '@mvm/captions';
+import { runToExit } from '../apps/server/src/cli/exit.ts';
+import { obtainLiveKit } from '../apps/server/src/media/livekit/obtain.ts';
+import { obtainBrowser } from './setup/browser.ts';
+import { exportApp } from './setup/export-app.ts';
+import { succeeds, tool } from './setup/run.ts';
+import { testTranslator } from './test-translator-file.ts';
+
+await runToExit(async () => {
+  const translator = await testTranslator();
+  await obtainLiveKit();
+  await prepareModels({ recognizer: process.env.MVM_RECOGNIZER, translator });
+  await exportApp('web');
+  await obtainBrowser();
+
+  const options = { stdio: 'inherit', env: { ...process.env, NODE_ENV: 'test', MVM_TRANSLATOR: translator } } as const;
+  if (!(await succeeds(tool('vitest'), ['run'], options))) throw new Problem('Tests failed in Vitest: see above.');
+  // These catch imports that only the web accepts.
+  await exportApp('ios');
+  await exportApp('android');
+  if (!(await succeeds(tool('playwright'), ['test'], options))) throw new Problem('Browser tests failed: see above.');
+});
