@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { CallSession } from '@/features/call/call-session';
+import { CallContext } from '@/features/call/hooks/use-call';
+import { useRetryWhenOnline } from '@/features/call/hooks/use-retry-when-online';
+import type { CallEntry } from '@/state/call-entry';
+import { EndedScreen } from './ended';
+import { MeetingScreen } from './meeting';
+import { PrejoinScreen } from './prejoin';
+import { WaitingScreen } from './waiting';
+
+interface Props {
+  entry: CallEntry;
+  /** Goes to Home. */
+  onExit: () => void;
+  /** Goes back from Pre-join. */
+  onBack: () => void;
+}
+
+/** The app's one lazy import: everything from Pre-join to Meeting ended. */
+export default function CallScreens({ entry, onExit, onBack }: Props) {
+  const [session] = useState(() => new CallSession(entry));
+  const phase = useStore(session.call.store, (state) => state.phase);
+  useRetryWhenOnline(session.call);
+  useEffect(() => () => session.close(), [session]);
+
+  return (
+    <CallContext value={session}>
+      {(phase.name === 'prejoin' || phase.name === 'joining') && <PrejoinScreen phase={phase} onBack={onBack} />}
+      {phase.name === 'waiting' && <WaitingScreen seat={phase.seat} awaiting={phase.awaiting} />}
+      {phase.name === 'meeting' && <MeetingScreen seat={phase.seat} />}
+      {phase.name === 'over' && <EndedScreen phase={phase} onExit={onExit} />}
+    </CallContext>
+  );
+}

@@ -1,0 +1,88 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CaptionAnnouncer } from '@/components/call/caption-announcer';
+import { CaptionStatusBanner } from '@/components/call/caption-status-banner';
+import { CaptionStrip } from '@/components/call/caption-strip';
+import { ConnectionBanner } from '@/components/call/connection-banner';
+import { DeviceBanner } from '@/components/call/device-banner';
+import { LeaveDialog } from '@/components/call/leave-dialog';
+import { Stage } from '@/components/call/stage';
+import { Toolbar } from '@/components/call/toolbar';
+import { WaitingPrompt } from '@/components/call/waiting-prompt';
+import { useCallSession, useCaptions } from '@/features/call/hooks/use-call';
+import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
+import type { Seat } from '@/features/call/state/call-state';
+import { useInvite } from '@/features/invitations';
+import { useTheme } from '@/hooks';
+import { ParticipantsSheet } from './participants';
+import { SubtitlesPane } from './subtitles';
+
+/** From this width there is room for the subtitles beside the video. */
+const WIDE = 900;
+/** Below this height, as on a phone on its side, the captions stand beside the video. */
+const LOW = 480;
+
+export function MeetingScreen({ seat }: { seat: Seat }) {
+  const { colors } = useTheme();
+  const { devices } = useCallSession();
+  const { invite } = useInvite(seat.meeting);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [subtitles, setSubtitles] = useState(false);
+  const [overlay, setOverlay] = useState<'participants' | 'leave'>();
+  const hasCaptions = useCaptions(({ strip }) => strip.ids.length > 0);
+  const close = () => setOverlay(undefined);
+  const subtitlesOnly = subtitles && width < WIDE;
+  const sideways = height < LOW && width > height;
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => devices.enterCall(), [devices]);
+  useLeaveGuard(() => (subtitlesOnly ? setSubtitles(false) : setOverlay('leave')));
+
+  return (
+    <View
+      role="main"
+      className="flex-1 gap-2"
+      style={{
+        backgroundColor: colors.background,
+        paddingTop: insets.top + 8,
+        paddingBottom: insets.bottom + 12,
+        paddingLeft: insets.left + 8,
+        paddingRight: insets.right + 8,
+      }}
+    >
+      <ConnectionBanner />
+      <DeviceBanner />
+      <WaitingPrompt onView={() => setOverlay('participants')} />
+      <View className="flex-1 flex-row gap-2">
+        {!subtitlesOnly && (
+          <View className={`flex-1 gap-2 ${sideways ? 'flex-row' : ''}`}>
+            <Stage seat={seat} />
+            <View className={`gap-2 ${sideways ? 'flex-1 justify-end' : ''}`}>
+              {/* An empty strip says it itself. */}
+              {hasCaptions && <CaptionStatusBanner />}
+              <CaptionStrip />
+            </View>
+          </View>
+        )}
+        {subtitles && (
+          <View className={subtitlesOnly ? 'flex-1' : 'w-[400px]'}>
+            <SubtitlesPane meeting={seat.meeting} onClose={() => setSubtitles(false)} />
+          </View>
+        )}
+      </View>
+      <Toolbar
+        subtitlesOpen={subtitles}
+        onSubtitles={() => setSubtitles(!subtitles)}
+        onParticipants={() => setOverlay('participants')}
+        onInvite={invite}
+        onLeave={() => setOverlay('leave')}
+      />
+      <CaptionAnnouncer />
+      <ParticipantsSheet visible={overlay === 'participants'} seat={seat} onClose={close} />
+      <LeaveDialog visible={overlay === 'leave'} isHost={seat.self.role === 'host'} onClose={close} />
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import type { LanguageCode } from '@mvm/protocol';
+import { useTranslation } from 'react-i18next';
+import { LanguagePicker } from '@/components/ui';
+import { useCall, useCallSession } from '@/features/call/hooks/use-call';
+import { remember } from '@/state/preferences';
+
+export function CaptionLanguagePicker(props: { languages: readonly LanguageCode[]; hideLabel?: boolean }) {
+  const { t } = useTranslation('call');
+  const { call } = useCallSession();
+  const value = useCall(({ captionLanguage }) => captionLanguage);
+  const pick = (captionLanguage: LanguageCode) => {
+    call.setCaptionLanguage(captionLanguage);
+    remember({ captionLanguage });
+  };
+  return <LanguagePicker {...props} label={t('captions.myLanguage')} value={value} onPick={pick} />;
+}

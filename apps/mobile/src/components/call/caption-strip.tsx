@@ -1,0 +1,54 @@
+import { LANGUAGES } from '@mvm/protocol';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { useCall, useCaptions } from '@/features/call/hooks/use-call';
+import { LINE_GAP, stripLayout } from '@/features/captions/strip-layout';
+import { useTheme } from '@/hooks';
+import { StripLine } from './strip-line';
+
+const PADDING = 14;
+
+/** Lines rise from the bottom of a box that never changes its size, and fade as they leave it. */
+export function CaptionStrip() {
+  const { t } = useTranslation('call');
+  const { colors } = useTheme();
+  const layout = stripLayout(useWindowDimensions());
+  const { ids, shared } = useCaptions(({ strip }) => strip);
+  const status = useCall(({ captionStatus }) => captionStatus);
+  const language = useCall(({ captionLanguage }) => captionLanguage);
+  const hint = t('captions.hint', { language: LANGUAGES[language].nativeName });
+
+  return (
+    <View
+      testID="caption-strip"
+      role="region"
+      aria-label={t('captions.name')}
+      className="items-center overflow-hidden rounded-3xl border px-4"
+      style={{ height: layout.height + 2 * PADDING, borderColor: colors.border, backgroundColor: colors.raised }}
+    >
+      {ids.length === 0 ? (
+        <View className="flex-1 items-center justify-center gap-2">
+          <Icon name="language-outline" size={24} color="muted" />
+          <Text variant="original" color="muted" className="text-center">
+            {status === 'ready' ? hint : t(`captionStatus.${status}`)}
+          </Text>
+        </View>
+      ) : (
+        <View className="absolute inset-x-4 bottom-0 items-center">
+          <View className="w-full max-w-[860px]" style={{ gap: LINE_GAP, paddingBottom: PADDING }}>
+            {ids.map((id) => (
+              <StripLine key={id} id={id} {...(shared ? layout.shared : layout.alone)} />
+            ))}
+          </View>
+        </View>
+      )}
+      <LinearGradient
+        colors={[colors.raised, `${colors.raised}00`]}
+        locations={[0.35, 1]}
+        style={{ position: 'absolute', top: 0, left: 0, right: 0, height: PADDING, pointerEvents: 'none' }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { LANGUAGES, type Participant } from '@mvm/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { useName } from '@/features/call/hooks/use-call';
+import { Avatar } from './avatar';
+
+interface Props {
+  participant: Participant;
+  isSelf?: boolean;
+  /** What the host can do. */
+  children?: ReactNode;
+}
+
+export function ParticipantRow({ participant: { id, role, status, captionLanguage, micOn }, isSelf, children }: Props) {
+  const { t } = useTranslation('call');
+  const name = useName(id);
+  const waiting = status === 'waiting';
+  return (
+    <View testID="participant" className="min-h-11 flex-row items-center gap-3">
+      <Avatar name={name} size={40} />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {isSelf ? t('people.you', { name }) : name}
+        </Text>
+        <Text variant="note" color="muted">
+          {!waiting && `${t(`role.${role}`)} · `}
+          <Text variant="note" color="muted" lang={captionLanguage}>
+            {LANGUAGES[captionLanguage].nativeName}
+          </Text>
+        </Text>
+      </View>
+      {children}
+      {!waiting && (
+        <View accessible role="img" aria-label={t(micOn ? 'microphone.on' : 'microphone.off')} className="px-3">
+          <Icon name={micOn ? 'mic-outline' : 'mic-off-outline'} color={micOn ? 'success' : 'muted'} />
+        </View>
+      )}
+    </View>
+  );
+}

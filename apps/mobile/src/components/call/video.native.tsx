@@ -1,0 +1,9 @@
+/* eslint-disable @typescript-eslint/no-deprecated -- Its successor takes only published tracks, and one's own may not be. */
+import { VideoView } from '@livekit/react-native';
+import { StyleSheet } from 'react-native';
+import type { VideoProps } from './video.types';
+
+/** Fills its parent. */
+export function Video({ track, mirrored }: VideoProps) {
+  return <VideoView videoTrack={track} mirror={mirrored} objectFit="cover" style={StyleSheet.absoluteFill} />;
+}

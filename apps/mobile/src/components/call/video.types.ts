@@ -1,0 +1,6 @@
+import type { VideoTrack } from 'livekit-client';
+
+export interface VideoProps {
+  track: VideoTrack;
+  mirrored?: boolean;
+}

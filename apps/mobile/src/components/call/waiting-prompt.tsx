@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, Text } from '@/components/ui';
+import { useName } from '@/features/call/hooks/use-call';
+import { useWaitingList } from '@/features/call/hooks/use-waiting-list';
+
+export function WaitingPrompt({ onView }: { onView: () => void }) {
+  const { t } = useTranslation('call');
+  const { waiting, admitAll } = useWaitingList();
+  const name = useName(waiting[0]?.id);
+  if (waiting.length === 0) return null;
+
+  const one = waiting.length === 1;
+  return (
+    <Card role="alert" className="flex-row items-center gap-1" style={{ padding: 8, paddingLeft: 16 }}>
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={3}>
+          {one ? t('people.oneWaits', { name }) : t('people.manyWait', { number: waiting.length })}
+        </Text>
+      </View>
+      <Button compact variant="plain" label={t('people.view')} onPress={onView} />
+      <Button compact label={t(one ? 'people.admit' : 'people.admitAll')} busy={admitAll.busy} onPress={admitAll.run} />
+    </Card>
+  );
+}

@@ -1,0 +1,181 @@
+import {
+  createLocalAudioTrack,
+  createLocalVideoTrack,
+  MediaDeviceFailure,
+  TrackEvent,
+  type LocalAudioTrack,
+  type LocalVideoTrack,
+} from 'livekit-client';
+import { createStore } from 'zustand/vanilla';
+import { platform } from './platform';
+import type { DeviceKind } from './platform.types';
+
+export type DeviceProblem = 'denied' | 'missing' | 'busy' | 'unsupported';
+
+export type DeviceState =
+  /** Wanted, but permission has not been asked for yet. */
+  | { status: 'unasked' }
+  | { status: 'starting' }
+  /** A phone's camera on Pre-join, which the preview holds until the call takes it. */
+  | { status: 'previewing' }
+  | { status: 'on' }
+  | { status: 'off' }
+  | { status: 'failed'; problem: DeviceProblem };
+
+export interface DevicesState extends Record<DeviceKind, DeviceState> {
+  /** A track outlives muting and reconnecting. */
+  tracks: { microphone?: LocalAudioTrack; camera?: LocalVideoTrack };
+  chosen: Partial<Record<DeviceKind, string>>;
+  facing: 'user' | 'environment';
+}
+
+export const DEVICE_KINDS = ['microphone', 'camera'] as const;
+export const isWanted = ({ status }: DeviceState): boolean => status !== 'off' && status !== 'failed';
+
+const VOICE = { echoCancellation: true, noiseSuppression: true, autoGainControl: true };
+/** Sharp on a phone's screen, and light enough to encode beside everything else. */
+const PICTURE = { width: 960, height: 540, frameRate: 24 };
+
+function problemOf(error: unknown): DeviceProblem {
+  const failure = error instanceof Object ? MediaDeviceFailure.getFailure(error) : undefined;
+  if (failure === MediaDeviceFailure.PermissionDenied) return 'denied';
+  return failure === MediaDeviceFailure.NotFound ? 'missing' : 'busy';
+}
+
+/** One's own microphone and camera, from Pre-join to the end of the call. */
+export class Devices {
+  readonly store = createStore<DevicesState>(() => ({
+    microphone: { status: 'unasked' },
+    camera: { status: 'unasked' },
+    tracks: {},
+    chosen: {},
+    facing: 'user',
+  }));
+
+  private inCall = false;
+  /** Each device does one thing at a time, so that quick taps can't open it twice. */
+  private readonly work = { microphone: Promise.resolve(), camera: Promise.resolve() };
+
+  private get state(): DevicesState {
+    return this.store.getState();
+  }
+
+  /** Starts the devices for which no prompt would appear. */
+  async preview(): Promise<void> {
+    for (const kind of DEVICE_KINDS) {
+      const prompts = await platform.wouldPrompt(kind);
+      if (!prompts && this.state[kind].status === 'unasked') this.turnOn(kind);
+    }
+  }
+
+  ask(): void {
+    for (const kind of DEVICE_KINDS) if (this.state[kind].status === 'unasked') this.turnOn(kind);
+  }
+
+  /** Call this once the preview has left the screen. */
+  enterCall(): void {
+    this.inCall = true;
+    if (this.state.camera.status === 'previewing') this.turnOn('camera');
+  }
+
+  toggle(kind: DeviceKind): void {
+    if (isWanted(this.state[kind])) this.turnOff(kind);
+    else this.turnOn(kind);
+  }
+
+  /** Tries the devices that failed again, or accepts that they stay off. */
+  settleFailures(how: 'retry' | 'dismiss'): void {
+    for (const kind of DEVICE_KINDS) {
+      if (this.state[kind].status !== 'failed') continue;
+      if (how === 'retry') this.turnOn(kind);
+      else this.turnOff(kind);
+    }
+  }
+
+  choose(kind: DeviceKind, deviceId: string): void {
+    this.store.setState(({ chosen }) => ({ chosen: { ...chosen, [kind]: deviceId } }));
+    this.reopen(kind);
+  }
+
+  flip(): void {
+    this.store.setState(({ facing, chosen }) => ({
+      facing: facing === 'user' ? 'environment' : 'user',
+      chosen: { ...chosen, camera: undefined },
+    }));
+    this.reopen('camera');
+  }
+
+  /** Lets go of both devices, and leaves them `unasked` for another Pre-join, or `off` for someone who only listens. */
+  release(status: 'unasked' | 'off'): void {
+    this.inCall = false;
+    for (const kind of DEVICE_KINDS) {
+      this.set(kind, { status });
+      this.enqueue(kind, () => this.discard(kind));
+    }
+  }
+
+  private turnOn(kind: DeviceKind): void {
+    const starting = { status: 'starting' } as const;
+    const superseded = () => this.state[kind] !== starting;
+    this.set(kind, starting);
+    this.enqueue(kind, async () => {
+      if (superseded()) return;
+      const outcome = await this.open(kind, superseded).catch((error: unknown): DeviceState => {
+        this.discard(kind);
+        return { status: 'failed', problem: problemOf(error) };
+      });
+      if (!superseded()) this.set(kind, outcome);
+    });
+  }
+
+  private turnOff(kind: DeviceKind): void {
+    this.set(kind, { status: 'off' });
+    this.enqueue(kind, () => this.state.tracks[kind]?.mute());
+  }
+
+  private reopen(kind: DeviceKind): void {
+    this.enqueue(kind, () => this.discard(kind));
+    if (this.state[kind].status !== 'off') this.turnOn(kind);
+  }
+
+  private async open(kind: DeviceKind, superseded: () => boolean): Promise<DeviceState> {
+    if (!platform.canCapture()) return { status: 'failed', problem: 'unsupported' };
+    if (!(await platform.permit(kind))) return { status: 'failed', problem: 'denied' };
+    if (superseded()) return { status: 'off' };
+    if (kind === 'camera' && platform.previewHoldsCamera && !this.inCall) return { status: 'previewing' };
+
+    const { tracks, chosen, facing } = this.state;
+    if (tracks[kind]) {
+      await tracks[kind].unmute();
+      return { status: 'on' };
+    }
+    const deviceId = chosen[kind];
+    const source = deviceId ? { deviceId: { exact: deviceId } } : {};
+    const track = await (kind === 'microphone'
+      ? createLocalAudioTrack({ ...VOICE, ...source })
+      : createLocalVideoTrack({ resolution: PICTURE, ...(deviceId ? source : { facingMode: facing }) }));
+    // An unplugged device gives way to the system's default.
+    track.once(TrackEvent.Ended, () => {
+      if (this.state.tracks[kind] === track) this.choose(kind, '');
+    });
+    this.store.setState((state) => ({ tracks: { ...state.tracks, [kind]: track } }));
+    return { status: 'on' };
+  }
+
+  private discard(kind: DeviceKind): void {
+    this.state.tracks[kind]?.stop();
+    this.store.setState(({ tracks }) => ({ tracks: { ...tracks, [kind]: undefined } }));
+  }
+
+  private enqueue(kind: DeviceKind, step: () => unknown): void {
+    this.work[kind] = this.work[kind].then(step).then(
+      () => undefined,
+      // A device that would not mute is stopped, so that it can't stay live unseen.
+      () => this.discard(kind),
+    );
+  }
+
+  private set(kind: DeviceKind, state: DeviceState): void {
+    this.store.setState({ [kind]: state });
+  }
+}

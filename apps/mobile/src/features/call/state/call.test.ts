@@ -1,0 +1,205 @@
+import fc from 'fast-check';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { aLine, aMeeting, aParticipant } from '../testing/records';
+import { ScriptedServer } from '../testing/scripted-server';
+import { connectionOf } from './call-state';
+
+let server: ScriptedServer;
+const pass = (ms) => vi.advanceTimersByTimeAsync(ms);
+const state = () => server.call.store.getState();
+const connection = () => connectionOf(state());
+
+async function join() {
+  void server.call.join();
+  await pass(1000);
+}
+
+beforeEach(() => {
+  vi.useFakeTimers({ now: 0 });
+  server = new ScriptedServer();
+});
+afterEach(() => vi.useRealTimers());
+
+describe('joining', () => {
+  it('takes one seat however often Join is tapped, and says how its devices stand', async () => {
+    server.call.setDevices({ micOn: true, camOn: false });
+    void server.call.join();
+    await join();
+    expect(state().phase.name).toBe('meeting');
+    expect(connection()).toBe('live');
+    expect(server.handshakeTimes).toHaveLength(1);
+    expect(server.sent).toEqual([['participant.update', { micOn: true, camOn: false, captionLanguage: 'ja' }]]);
+  });
+
+  it('stays on Pre-join when the server is out of reach, and can try again', async () => {
+    server.online = false;
+    await join();
+    expect(state().phase).toMatchObject({ name: 'prejoin', failure: { code: 'unreachable' } });
+    server.online = true;
+    await join();
+    expect(state().phase.name).toBe('meeting');
+  });
+
+  it('waits for the start and then for the host, asking for no media, and goes on unaided', async () => {
+    server.meeting = aMeeting({ state: 'scheduled' });
+    server.self = aParticipant({ status: 'waiting' });
+    await join();
+    expect(state().phase).toMatchObject({ name: 'waiting', awaiting: 'start' });
+    server.change({ state: 'live' });
+    await pass(1000);
+    expect(state().phase).toMatchObject({ name: 'waiting', awaiting: 'admission' });
+    expect(server.mediaTokens).toBe(0);
+
+    server.self = aParticipant();
+    server.emit('meeting.snapshot', server.snapshot());
+    await pass(1000);
+    expect(state().phase.name).toBe('meeting');
+    expect(server.mediaTokens).toBe(1);
+  });
+
+  it('opens nothing for someone who went back while the join was on its way', async () => {
+    void server.call.join();
+    server.call.leave();
+    await pass(1000);
+    expect(server.handshakeTimes).toEqual([]);
+  });
+
+  it('moves to another caption language when the host takes this one away', async () => {
+    await join();
+    server.change({ languages: ['en', 'zh'] });
+    expect(state().captionLanguage).toBe('en');
+  });
+});
+
+describe('reconnecting', () => {
+  it('retries after 1, 2, 4, 8 and 16 s, then gives up until Retry', async () => {
+    await join();
+    const cutAt = Date.now();
+    server.cut();
+    await pass(30_999);
+    expect(connection()).toBe('reconnecting');
+    await pass(600_000);
+    expect(server.handshakeTimes.slice(1).map((at) => at - cutAt)).toEqual([1000, 3000, 7000, 15_000, 31_000]);
+    expect(connection()).toBe('lost');
+
+    server.online = true;
+    server.call.retry();
+    await pass(1000);
+    expect(connection()).toBe('live');
+  });
+
+  it('reports each failure once the network is back, with nothing personal', async () => {
+    await join();
+    server.cut();
+    await pass(2000);
+    expect(server.reports).toEqual([]);
+    server.online = true;
+    await pass(5000);
+    expect(server.reports.map(({ kind, code }) => `${kind} ${code}`)).toEqual([
+      'network events.transport_close',
+      'media media.dropped',
+      'network events.unreachable',
+      'media media.unreachable',
+    ]);
+    expect(JSON.stringify(server.reports)).not.toMatch(/Yuki|secret|192/);
+  });
+
+  it('keeps captions coming where media is blocked', async () => {
+    server.mediaWorks = false;
+    await join();
+    expect(connection()).toBe('captions_only');
+    await pass(60_000);
+    server.say(aLine());
+    expect(connection()).toBe('captions_only');
+    expect(server.call.captions.finalLines()).toEqual([aLine()]);
+  });
+
+  it('lets no late event of an old connection touch the new one', async () => {
+    await join();
+    const [old] = server.channels;
+    server.cut();
+    server.online = true;
+    await pass(2000);
+    old.onDown('transport_close');
+    old.handlers['seat.replaced']();
+    expect(state().phase.name).toBe('meeting');
+    expect(connection()).toBe('live');
+  });
+
+  it('ends with the server’s transcript and one connection, whatever was said and cut in between', async () => {
+    const step = fc.oneof(
+      { weight: 4, arbitrary: fc.record({ say: fc.nat(9) }) },
+      { weight: 1, arbitrary: fc.record({ partial: fc.nat(9) }) },
+      { weight: 4, arbitrary: fc.record({ wait: fc.constantFrom(10, 50, 60, 100, 1000, 1060, 40_000) }) },
+      { weight: 3, arbitrary: fc.constantFrom({ cut: true }, { mend: true }, { mend: true, retry: true }) },
+    );
+    const property = fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async (steps) => {
+      vi.clearAllTimers();
+      server = new ScriptedServer();
+      await join();
+      for (const [index, { say, partial, wait, cut, mend, retry }] of steps.entries()) {
+        const line = (number) => aLine({ id: `line-${number}`, offsetMs: number, sourceText: `take ${index}` });
+        if (say !== undefined) server.say(line(say));
+        if (partial !== undefined) server.emit('caption.partial', { ...line(partial), isFinal: false });
+        if (cut) server.cut();
+        if (mend) server.online = true;
+        if (retry) server.call.retry();
+        await pass(wait ?? 0);
+        expect(server.channels.size).toBeLessThanOrEqual(1);
+      }
+      server.online = true;
+      server.call.retry();
+      await pass(60_000);
+      const stored = [...server.lines.values()].map(({ line }) => line).sort((a, b) => a.offsetMs - b.offsetMs);
+      expect(server.call.captions.finalLines()).toEqual(stored);
+      expect(connection()).toBe('live');
+    });
+    await fc.assert(property, { seed: 20_270, numRuns: 200 });
+  });
+});
+
+describe('the end', () => {
+  const refusedOnReturn = (code) => () => {
+    server.cut();
+    Object.assign(server, { online: true, refusal: code });
+  };
+
+  it.each([
+    ['removed', 'removal', () => server.emit('participant.update', aParticipant({ status: 'removed' })), false],
+    ['removed', 'removal while offline', refusedOnReturn('removed'), false],
+    ['refused', 'an expired token', refusedOnReturn('unauthorized'), false],
+    ['replaced', 'a second tab', () => server.emit('seat.replaced'), false],
+    ['replaced', 'eviction from media', () => server.dropMedia('replaced'), false],
+    ['ended', 'an end while offline', refusedOnReturn('meeting_ended'), true],
+    ['ended', 'End for all', () => void server.call.endForAll(), true],
+    ['left', 'leaving', () => server.call.leave(), true],
+  ])('is "%s" after %s, and leaves nothing running', async (outcome, _, cause, mayRead) => {
+    await join();
+    cause();
+    await pass(5000);
+    expect(state().phase).toMatchObject({ name: 'over', outcome });
+    expect(state().phase.attended !== undefined).toBe(mayRead);
+    expect([server.channels.size, server.dropMedia, vi.getTimerCount()]).toEqual([0, undefined, 0]);
+  });
+
+  it('tells the server of leaving before it hangs up, and can come back', async () => {
+    await join();
+    server.call.leave();
+    expect(server.channels.size).toBe(1);
+    await pass(1000);
+    expect(server.sent.at(-1)).toEqual(['participant.leave', {}]);
+    server.call.comeBack();
+    await join();
+    expect(connection()).toBe('live');
+  });
+
+  it('gives the duration, and a transcript with the lines that were finished after the end', async () => {
+    await join();
+    server.change({ state: 'ended', endedAt: new Date(90_000).toISOString() });
+    server.say(aLine());
+    void server.call.completeTranscript();
+    await pass(1000);
+    expect(state().phase.attended.durationMs).toBe(90_000);
+    expect(server.call.captions.finalLines()).toEqual([aLine()]);
+  });
+});

@@ -1,0 +1,43 @@
+import type { ErrorReport } from '@mvm/protocol';
+import { codeOf, type CallApi, type Clock } from './ports';
+
+/** Enough for several outages, and a bound on what a very long one can pile up. */
+const MAX_QUEUED = 50;
+
+/** Holds reports while the network is away. A report is built from codes alone, so nothing personal can enter it. */
+export class ErrorReports {
+  private readonly queue: Parameters<CallApi['report']>[0][] = [];
+  private sending = false;
+
+  constructor(
+    private readonly api: Pick<CallApi, 'report'>,
+    private readonly clock: Clock,
+  ) {}
+
+  add(kind: ErrorReport['kind'], source: string, code: string): void {
+    if (this.queue.length >= MAX_QUEUED) return;
+    const now = this.clock.now();
+    this.queue.push({
+      id: `${now.toString(36)}-${Math.random().toString(36).slice(2)}`,
+      kind,
+      code: `${source}.${code}`,
+      message: `The call's ${source} failed: ${code}`,
+      at: new Date(now).toISOString(),
+    });
+  }
+
+  async flush(): Promise<void> {
+    if (this.sending) return;
+    this.sending = true;
+    for (let report = this.queue[0]; report; report = this.queue[0]) {
+      try {
+        await this.api.report(report);
+      } catch (error) {
+        // A report that the server will never take must not hold up the rest.
+        if (codeOf(error) !== 'invalid_request') break;
+      }
+      this.queue.shift();
+    }
+    this.sending = false;
+  }
+}

@@ -1,0 +1,94 @@
+import { RETRY_DELAYS_MS } from '@mvm/protocol';
+import type { Clock } from './ports';
+
+/** `failing` has never been up, while `retrying` has. Both end in `lost` once the retries are spent. */
+export type LinkStatus = 'idle' | 'connecting' | 'up' | 'failing' | 'retrying' | 'lost';
+
+/** One try at connecting. Once it is over, calls on it are ignored, so a stale close can't touch a newer one. */
+export interface Attempt {
+  isCurrent: () => boolean;
+  up: () => void;
+  down: (code: string) => void;
+}
+
+interface LinkOptions {
+  clock: Clock;
+  /** Starts an attempt, and may return what undoes it. It must not settle the attempt before returning. */
+  open(attempt: Attempt): (() => void) | undefined;
+  onStatus(status: LinkStatus): void;
+  onFailure(code: string): void;
+}
+
+/** Keeps one connection up, under the retry policy that events, media and caption history share. */
+export class Link {
+  private status: LinkStatus = 'idle';
+  private failures = 0;
+  private wasUp = false;
+  private attempt: Attempt | undefined;
+  private undo: (() => void) | undefined;
+
+  constructor(private readonly options: LinkOptions) {}
+
+  start(): void {
+    if (this.status !== 'idle') return;
+    this.setStatus('connecting');
+    this.open();
+  }
+
+  /** If the link is down, tries at once, with a fresh set of retries. */
+  retry(): void {
+    if (this.status !== 'failing' && this.status !== 'retrying' && this.status !== 'lost') return;
+    this.failures = 0;
+    this.setStatus(this.wasUp ? 'retrying' : 'failing');
+    this.open();
+  }
+
+  stop(): void {
+    this.release();
+    this.failures = 0;
+    this.wasUp = false;
+    this.setStatus('idle');
+  }
+
+  private open(): void {
+    this.release();
+    const attempt: Attempt = {
+      isCurrent: () => this.attempt === attempt,
+      up: () => {
+        if (!attempt.isCurrent()) return;
+        this.failures = 0;
+        this.wasUp = true;
+        this.setStatus('up');
+      },
+      down: (code) => {
+        if (attempt.isCurrent()) this.fail(code);
+      },
+    };
+    this.attempt = attempt;
+    this.undo = this.options.open(attempt);
+  }
+
+  private fail(code: string): void {
+    this.release();
+    const delay = RETRY_DELAYS_MS[this.failures++];
+    if (delay === undefined) {
+      this.setStatus('lost');
+    } else {
+      this.undo = this.options.clock.after(delay, () => this.open());
+      this.setStatus(this.wasUp ? 'retrying' : 'failing');
+    }
+    this.options.onFailure(code);
+  }
+
+  private release(): void {
+    const { undo } = this;
+    this.attempt = undefined;
+    this.undo = undefined;
+    undo?.();
+  }
+
+  private setStatus(status: LinkStatus): void {
+    this.status = status;
+    this.options.onStatus(status);
+  }
+}

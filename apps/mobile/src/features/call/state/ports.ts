@@ -1,0 +1,61 @@
+import type {
+  Acknowledgement,
+  CaptionPage,
+  ClientEventName,
+  ClientEventPayload,
+  ErrorReport,
+  LanguageCode,
+  Meeting,
+  RouteReply,
+  ServerEvents,
+} from '@mvm/protocol';
+
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the wait. */
+  after(ms: number, run: () => void): () => void;
+}
+
+/** What a request needs in order to speak for a seat. */
+export interface SeatKey {
+  meetingId: string;
+  token: string;
+}
+
+/** A refusal rejects with an error whose `code` is the server's. */
+export interface CallApi {
+  join(captionLanguage: LanguageCode): Promise<RouteReply<'joinMeeting'>>;
+  start(meetingId: string): Promise<Meeting>;
+  end(meetingId: string): Promise<Meeting>;
+  mediaToken(seat: SeatKey): Promise<string>;
+  captionsAfter(seat: SeatKey, cursor: number): Promise<CaptionPage>;
+  report(report: Omit<ErrorReport, 'appVersion'>): Promise<void>;
+}
+
+export interface EventChannel {
+  /** Rejects if no answer comes. */
+  send<Name extends ClientEventName>(name: Name, payload: ClientEventPayload<Name>): Promise<Acknowledgement>;
+  /** No handler is called after this. */
+  close(): void;
+}
+
+/** Connects once. `onDown` reports a failure to connect as well as a later drop. */
+export type OpenChannel = (token: string, handlers: ServerEvents, onDown: (code: string) => void) => EventChannel;
+
+export interface MediaTransport {
+  connect(token: string, onDown: (code: string) => void): Promise<void>;
+  disconnect(): void;
+}
+
+export interface CallPorts {
+  api: CallApi;
+  openChannel: OpenChannel;
+  media: MediaTransport;
+  clock: Clock;
+}
+
+/** Only a short code is taken from an error, since its message may hold an address or a token. */
+export function codeOf(error: unknown): string {
+  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
+  return typeof code === 'string' && /^[\w.-]{1,48}$/.test(code) ? code : 'failed';
+}

@@ -1,0 +1,34 @@
+import type { Participant } from '@mvm/protocol';
+
+export function withParticipant(roster: readonly Participant[], participant: Participant): readonly Participant[] {
+  return roster.some(({ id }) => id === participant.id)
+    ? roster.map((known) => (known.id === participant.id ? participant : known))
+    : [...roster, participant];
+}
+
+export const withStatus = (roster: readonly Participant[], status: Participant['status']): Participant[] =>
+  roster.filter((participant) => participant.status === status);
+
+/** Names by participant id. People who share a name are numbered in order of arrival, from the second. */
+function distinctNames(roster: readonly Participant[]): ReadonlyMap<string, string> {
+  const byArrival = [...roster].sort((a, b) => a.joinedAt.localeCompare(b.joinedAt) || a.id.localeCompare(b.id));
+  const taken = new Set<string>();
+  const key = (name: string) => name.normalize('NFKC').toLowerCase();
+  return new Map(
+    byArrival.map(({ id, displayName }) => {
+      let name = displayName;
+      for (let count = 2; taken.has(key(name)); count++) name = `${displayName} (${count})`;
+      taken.add(key(name));
+      return [id, name];
+    }),
+  );
+}
+
+const names = new WeakMap<readonly Participant[], ReadonlyMap<string, string>>();
+
+/** Worked out once for each roster, since every tile and caption line asks. */
+export function namesOf(roster: readonly Participant[]): ReadonlyMap<string, string> {
+  const known = names.get(roster) ?? distinctNames(roster);
+  names.set(roster, known);
+  return known;
+}

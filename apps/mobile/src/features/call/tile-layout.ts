@@ -1,0 +1,28 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export const TILE_GAP = 8;
+/** The least in which a face and a name can be made out. More people than fit at this size scroll. */
+const MIN_TILE = { width: 100, height: 88 };
+/** Tiles fill the room between these shapes, and the picture is cropped to fit. */
+const ASPECT = { tallest: 2 / 3, best: 4 / 3, widest: 16 / 9 };
+
+/** The largest tile with which `count` people fit the room. */
+export function tileSize(count: number, room: Size): Size {
+  const share = (length: number, parts: number) => (length - TILE_GAP * (parts - 1)) / parts;
+  const most = Math.max(1, Math.min(count, Math.floor((room.width + TILE_GAP) / (MIN_TILE.width + TILE_GAP))));
+  const score = ({ width, height }: Size) => Math.min(width / ASPECT.best, height);
+
+  const { width, height } = Array.from({ length: most }, (_, index) => ({
+    width: share(room.width, index + 1),
+    height: share(room.height, Math.max(1, Math.ceil(count / (index + 1)))),
+  })).reduce((best, cell) => (score(cell) >= score(best) ? cell : best));
+
+  const tall = Math.max(height, MIN_TILE.height);
+  return {
+    width: Math.floor(Math.min(width, tall * ASPECT.widest)),
+    height: Math.floor(Math.min(tall, width / ASPECT.tallest)),
+  };
+}
