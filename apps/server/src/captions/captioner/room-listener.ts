@@ -1,0 +1,111 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { type RemoteTrackPublication, Room, RoomEvent, TrackKind, TrackSource } from '@livekit/rtc-node';
+import type { Engine } from '@mvm/captions';
+import type { CaptionLine } from '@mvm/protocol';
+import { AccessToken } from 'livekit-server-sdk';
+import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
+import type { CaptionJob } from './captioner.ts';
+import { listenToTrack } from './track-listener.ts';
+
+const IDENTITY = 'captioner';
+/** LiveKit is on this machine or its network, so trying often costs nothing. */
+const REJOIN_PAUSE_MS = 500;
+
+export interface RoomReports {
+  line(line: CaptionLine): void;
+  drop(lineId: string): void;
+  error(error: unknown): void;
+}
+
+/** An unseen member of one meeting's room, who gives each microphone a speaker of its own. */
+export class RoomListener {
+  readonly #stopping = new AbortController();
+  readonly #listening: Promise<void>;
+
+  constructor(
+    public job: CaptionJob,
+    private readonly livekit: LiveKitAccess,
+    private readonly engine: Engine,
+    private readonly reports: RoomReports,
+  ) {
+    this.#listening = this.#keepListening();
+  }
+
+  /** Resolves once the last words have been reported. */
+  stop(): Promise<void> {
+    this.#stopping.abort();
+    return this.#listening;
+  }
+
+  async #keepListening(): Promise<void> {
+    const { signal } = this.#stopping;
+    while (!signal.aborted) {
+      // Joining fails while LiveKit restarts, and until the server has made the room again.
+      await this.#listen(signal).catch(() => undefined);
+      await sleep(REJOIN_PAUSE_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  /** Returns when the connection breaks. Joining afresh is quicker than the SDK's own attempts to resume. */
+  async #listen(signal: AbortSignal): Promise<void> {
+    const room = new Room();
+    const tracks = new Map<string | undefined, () => Promise<void>>();
+    const subscribe = (publication: RemoteTrackPublication) => {
+      const isMicrophone =
+        publication.kind === TrackKind.KIND_AUDIO && publication.source === TrackSource.SOURCE_MICROPHONE;
+      if (isMicrophone) publication.setSubscribed(true);
+    };
+    const stopTrack = async (sid: string | undefined) => {
+      const stop = tracks.get(sid);
+      await stop?.();
+      if (tracks.get(sid) === stop) tracks.delete(sid);
+    };
+    room.on(RoomEvent.TrackPublished, subscribe);
+    room.on(RoomEvent.TrackSubscribed, (track, { sid }, { identity }) => {
+      void stopTrack(sid);
+      tracks.set(sid, listenToTrack(track, this.#speaker(identity), Date.parse(this.job.startedAt)));
+    });
+    room.on(RoomEvent.TrackUnsubscribed, (_track, { sid }) => void stopTrack(sid));
+
+    let leave = () => undefined as unknown;
+    const left = new Promise<void>((resolve) => (leave = resolve));
+    room.on(RoomEvent.Reconnecting, leave).on(RoomEvent.Disconnected, () => leave());
+    signal.addEventListener('abort', leave);
+    try {
+      await room.connect(this.livekit.url, await this.#token(), { autoSubscribe: false, dynacast: false });
+      for (const participant of room.remoteParticipants.values()) participant.trackPublications.forEach(subscribe);
+      await left;
+    } finally {
+      signal.removeEventListener('abort', leave);
+      room.removeAllListeners();
+      await Promise.all([...tracks.keys()].map(stopTrack));
+      await room.disconnect();
+    }
+  }
+
+  #token(): Promise<string> {
+    const token = new AccessToken(this.livekit.apiKey, this.livekit.apiSecret, { identity: IDENTITY });
+    token.addGrant({
+      room: this.job.meetingId,
+      roomJoin: true,
+      hidden: true,
+      canPublish: false,
+      canPublishData: false,
+    });
+    return token.toJwt();
+  }
+
+  #speaker(speakerParticipantId: string) {
+    const { meetingId } = this.job;
+    return this.engine.speaker(
+      {
+        languages: () => this.job.languages,
+        readLanguages: () => this.job.readLanguages,
+        onCaption: (caption) => this.reports.line({ ...caption, meetingId, speakerParticipantId }),
+        onDrop: (lineId) => this.reports.drop(lineId),
+        onError: (error) => this.reports.error(error),
+      },
+      'live',
+    );
+  }
+}

@@ -1,0 +1,123 @@
+import { EventEmitter } from 'node:events';
+import { Child, messageOf } from '@mvm/captions';
+import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
+import type { CaptionerApi, CaptionerNotice, CaptionerSetup } from './captioner-process.ts';
+import type { Captioner, CaptionerEvents, CaptionJob } from './captioner.ts';
+
+/** Releasing a meeting waits for its last lines, which takes seconds even under load. */
+const CALL_LIMIT_MS = 60_000;
+
+interface CaptionerOptions extends CaptionerSetup {
+  /** One line for the operator. The call goes on regardless. */
+  onProblem: (message: string) => void;
+}
+
+/** The server's end of the captioner's process. */
+class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner {
+  status: CaptionStatus = 'starting';
+  /** Resolves once captions work, or are known not to. */
+  readonly settled: Promise<void>;
+  readonly #child: Child<CaptionerApi, CaptionerNotice>;
+  readonly #jobs = new Map<string, CaptionJob>();
+  /** Lines that viewers expect more of: partials, and finals that lack a translation. */
+  readonly #unfinished = new Map<string, CaptionLine>();
+  readonly #onProblem: CaptionerOptions['onProblem'];
+  #isUp = false;
+  #closed = false;
+
+  constructor({ onProblem, ...setup }: CaptionerOptions) {
+    super();
+    this.#onProblem = onProblem;
+    this.#child = new Child(new URL('captioner-process.ts', import.meta.url), {
+      setup,
+      callLimitMs: CALL_LIMIT_MS,
+      // Otherwise LiveKit's SDK logs at debug level, with addresses and tokens.
+      env: { NODE_ENV: 'production' },
+    });
+    this.#child.on('notice', (notice) => this.#receive(notice));
+    this.#child.on('down', () => this.#wentDown());
+    this.#child.on('up', () => this.#cameUp());
+    this.settled = this.#child.start().then(
+      () => this.#cameUp(),
+      (error: unknown) => {
+        if (!this.#closed) onProblem(messageOf(error));
+        this.#setStatus('unavailable');
+      },
+    );
+  }
+
+  follow(job: CaptionJob): void {
+    this.#jobs.set(job.meetingId, job);
+    // A call fails only with the process, whose successor is given every job.
+    if (this.#isUp) this.#child.call('follow', job).catch(() => undefined);
+  }
+
+  async release(meetingId: string): Promise<void> {
+    if (this.#isUp) await this.#child.call('release', meetingId).catch(() => undefined);
+    this.#giveUp((line) => line.meetingId === meetingId);
+    this.#jobs.delete(meetingId);
+  }
+
+  async close(): Promise<void> {
+    this.#closed = true;
+    await Promise.all([...this.#jobs.keys()].map((meetingId) => this.release(meetingId)));
+    await this.#child.close();
+  }
+
+  #cameUp(): void {
+    this.#isUp = true;
+    for (const job of this.#jobs.values()) this.follow(job);
+  }
+
+  #wentDown(): void {
+    this.#isUp = false;
+    this.#setStatus('starting');
+    this.#giveUp(() => true);
+  }
+
+  #receive(notice: CaptionerNotice): void {
+    switch (notice.type) {
+      case 'line':
+        return this.#report(notice.line);
+      case 'drop':
+        return this.#drop(notice.meetingId, notice.lineId);
+      case 'status':
+        return this.#setStatus(notice.status);
+      case 'problem':
+        return this.#onProblem(notice.message);
+    }
+  }
+
+  #report(line: CaptionLine): void {
+    if (line.isFinal && this.#missing(line).length === (line.untranslated?.length ?? 0))
+      this.#unfinished.delete(line.id);
+    else this.#unfinished.set(line.id, line);
+    this.emit('line', line);
+  }
+
+  #drop(meetingId: string, lineId: string): void {
+    this.#unfinished.delete(lineId);
+    this.emit('drop', meetingId, lineId);
+  }
+
+  #missing(line: CaptionLine): LanguageCode[] {
+    const languages = line.uncertain ? [] : (this.#jobs.get(line.meetingId)?.languages ?? []);
+    return languages.filter((language) => language !== line.sourceLanguage && !(language in line.translations));
+  }
+
+  /** Tells viewers that no more will come of these lines, so that none says "Translating…" for ever. */
+  #giveUp(isLost: (line: CaptionLine) => boolean): void {
+    for (const line of [...this.#unfinished.values()].filter(isLost)) {
+      if (line.isFinal) this.#report({ ...line, untranslated: this.#missing(line) });
+      else this.#drop(line.meetingId, line.id);
+    }
+  }
+
+  #setStatus(status: CaptionStatus): void {
+    this.status = status;
+    this.emit('status', status);
+  }
+}
+
+/** Never throws: if captions can't start, the status says so and `onProblem` says why. */
+export const startCaptioner = (options: CaptionerOptions) => new ChildCaptioner(options);

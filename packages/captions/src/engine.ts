@@ -1,0 +1,105 @@
+import { EventEmitter } from 'node:events';
+import { availableParallelism } from 'node:os';
+import type { CaptionStatus } from '@mvm/protocol';
+import { Child } from './child/child.ts';
+import type { Conversation } from './pipeline/conversation.ts';
+import type { Models } from './pipeline/models.ts';
+import { Scheduler } from './pipeline/scheduler.ts';
+import { type Pace, Speaker } from './pipeline/speaker.ts';
+import { messageOf, Problem } from './problem.ts';
+import { prepareRecognizer, unusableRecognizer } from './recognition/model-files.ts';
+import type { RecognizerApi, RecognizerSetup } from './recognition/recognizer-process.ts';
+import { openTranslator, prepareTranslator } from './translation/open.ts';
+import type { Translator } from './translation/translator.ts';
+import { loadVoiceDetectors } from './voice/detector.ts';
+
+export interface ModelSettings {
+  /** A Whisper size, hub name or folder. */
+  recognizer?: string;
+  /** A model's name, file or folder, an OpenAI-compatible address, or `none`. */
+  translator?: string;
+  threads?: number;
+}
+
+const NO_TRANSLATOR = 'none';
+/** The longest line takes a few seconds on one slow core. */
+const RECOGNITION_LIMIT_MS = 30_000;
+/** Beyond this, the models gain nothing from more threads. */
+const MAX_THREADS = 8;
+
+/** All cores but one, which is left for media. */
+const defaultThreads = () => Math.min(MAX_THREADS, Math.max(1, availableParallelism() - 1));
+
+/** Downloads and builds the models without loading them. */
+export async function prepareModels({ recognizer, translator }: ModelSettings): Promise<void> {
+  await prepareRecognizer(recognizer);
+  if (translator !== NO_TRANSLATOR) await prepareTranslator(translator);
+}
+
+async function startRecognizer(setting: string | undefined, threads: number) {
+  const model = await prepareRecognizer(setting);
+  const entry = new URL('recognition/recognizer-process.ts', import.meta.url);
+  const setup: RecognizerSetup = { model, threads };
+  const child = new Child<RecognizerApi>(entry, { setup, callLimitMs: RECOGNITION_LIMIT_MS });
+  await child.start().catch((error: unknown) => {
+    throw unusableRecognizer(model.name, messageOf(error));
+  });
+  return { name: model.name, child };
+}
+
+/** The loaded models, each in a child process, under one thread budget. */
+export class Engine extends EventEmitter<{ status: [CaptionStatus] }> {
+  readonly #models: Models;
+
+  private constructor(
+    readonly recognizerName: string,
+    private readonly recognizer: Child<RecognizerApi>,
+    newVoiceDetector: Models['newVoiceDetector'],
+    private readonly translator: Translator | Problem | undefined,
+  ) {
+    super();
+    this.#models = {
+      newVoiceDetector,
+      recognize: (request, signal) => recognizer.call('recognize', request, signal),
+      translator: translator instanceof Problem ? undefined : translator,
+      scheduler: new Scheduler(),
+    };
+    recognizer.on('down', () => this.emit('status', 'starting'));
+    recognizer.on('up', () => this.emit('status', this.status));
+  }
+
+  /** Throws a `Problem` if the recogniser can't start. A translator that can't is left out: see `translatorProblem`. */
+  static async start(settings: ModelSettings): Promise<Engine> {
+    const threads = settings.threads ?? defaultThreads();
+    const newVoiceDetector = await loadVoiceDetectors();
+    const { name, child } = await startRecognizer(settings.recognizer, threads);
+    const translator =
+      settings.translator === NO_TRANSLATOR
+        ? undefined
+        : await openTranslator({ source: settings.translator, threads }).catch(
+            (error: unknown) => new Problem(messageOf(error)),
+          );
+    return new Engine(name, child, newVoiceDetector, translator);
+  }
+
+  get status(): CaptionStatus {
+    return this.#models.translator ? 'ready' : 'english_only';
+  }
+
+  get translatorName(): string | undefined {
+    return this.#models.translator?.name;
+  }
+
+  /** Why the translator that was asked for is not in use. */
+  get translatorProblem(): string | undefined {
+    return this.translator instanceof Problem ? this.translator.message : undefined;
+  }
+
+  speaker(conversation: Conversation, pace: Pace): Speaker {
+    return new Speaker(this.#models, conversation, pace);
+  }
+
+  async close(): Promise<void> {
+    await Promise.all([this.recognizer.close(), this.#models.translator?.close()]);
+  }
+}

@@ -1,0 +1,109 @@
+import type { LanguageCode } from '@mvm/protocol';
+import { type Step, STEP_MS, type VoiceDetector } from '../voice/detector.ts';
+import { Utterance } from '../voice/utterance.ts';
+import type { Conversation } from './conversation.ts';
+import { Line } from './line.ts';
+import type { Models } from './models.ts';
+import { pauseThatEnds, SHORTEST_PAUSE_MS } from './sentence-end.ts';
+
+/** The detector notices speech a little late, so an utterance starts this long before. */
+const LEAD_IN_STEPS = Math.round(200 / STEP_MS);
+/** Live, the last reading starts this far into a pause, so that it overlaps the wait for the end of the sentence. */
+const READ_AT_PAUSE_MS = Number(process.env.X_READ ?? 32);
+/** How much new speech a partial waits for. */
+const PARTIAL_EVERY_MS = 480;
+/** Speech with no pause at all is cut here. */
+const MAX_LINE_MS = 13_000;
+
+/**
+ * - `live`: partials are shown, and `hear` never waits for a model.
+ * - `recorded`: only finals, and `hear` waits for them, so a long file takes no more memory than a short one.
+ */
+export type Pace = 'live' | 'recorded';
+
+/** Turns one person's audio into lines: decides where each starts and ends, and when it is read. */
+export class Speaker {
+  readonly #detect: VoiceDetector;
+  readonly #finishing = new Set<Promise<void>>();
+  #leadIn: Step[] = [];
+  #line?: Line;
+  #unreadMs = 0;
+  #habit?: LanguageCode;
+
+  constructor(
+    private readonly models: Models,
+    private readonly conversation: Conversation,
+    private readonly pace: Pace,
+  ) {
+    this.#detect = models.newVoiceDetector();
+  }
+
+  /** Takes the next 16 kHz samples, which begin `offsetMs` into the meeting. Calls must not overlap. */
+  async hear(pcm: Float32Array, offsetMs: number): Promise<void> {
+    let stepOffsetMs = offsetMs;
+    for await (const step of this.#detect(pcm)) {
+      const line = this.#line;
+      line?.utterance.add(step);
+      this.#unreadMs += STEP_MS;
+      if (!step.isSpeech) {
+        this.#leadIn = [...this.#leadIn, step].slice(-LEAD_IN_STEPS);
+        if (line) await this.#inPause(line);
+      } else {
+        if (line) this.#inSpeech(line);
+        else this.#open(new Utterance([...this.#leadIn, step]), stepOffsetMs);
+        this.#leadIn = [];
+      }
+      stepOffsetMs += STEP_MS;
+      if (this.pace === 'recorded') await Promise.all(this.#finishing);
+    }
+  }
+
+  /** Ends the open line, as when the audio stops. Resolves once every line is final and translated. */
+  async flush(): Promise<void> {
+    this.#close();
+    await Promise.all(this.#finishing);
+  }
+
+  #open(utterance: Utterance, offsetMs: number): void {
+    this.#line = new Line(utterance, Math.max(0, Math.round(offsetMs)), this.models, this.conversation, this.#habit);
+    this.#unreadMs = 0;
+  }
+
+  #inSpeech(line: Line): void {
+    line.speechResumed();
+    if (line.utterance.lengthMs >= MAX_LINE_MS) {
+      const rest = line.utterance.cut();
+      this.#close();
+      this.#open(rest, line.offsetMs + line.utterance.lengthMs);
+    } else if (this.pace === 'live' && this.#unreadMs >= PARTIAL_EVERY_MS && !line.busy) {
+      this.#unreadMs = 0;
+      void line.read(false);
+    }
+  }
+
+  async #inPause(line: Line): Promise<void> {
+    const readAtMs = this.pace === 'live' ? READ_AT_PAUSE_MS : SHORTEST_PAUSE_MS;
+    if (!line.upToDate && line.utterance.pauseMs >= readAtMs) {
+      this.#unreadMs = 0;
+      const known = line.read(true).then(() => this.#closeIfEnded(line));
+      if (this.pace === 'recorded') await known;
+    }
+    this.#closeIfEnded(line);
+  }
+
+  #closeIfEnded(line: Line): void {
+    const { pauseMs, lengthMs } = line.utterance;
+    if (line === this.#line && pauseMs >= pauseThatEnds(lengthMs - pauseMs, line.speech)) this.#close();
+  }
+
+  #close(): void {
+    const line = this.#line;
+    if (!line) return;
+    this.#line = undefined;
+    const finished = line.finish().then(() => {
+      this.#habit = line.speech?.language ?? this.#habit;
+      this.#finishing.delete(finished);
+    });
+    this.#finishing.add(finished);
+  }
+}

@@ -1,0 +1,108 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { open, readFile, stat, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import { cachePath } from '../downloads/cache-path.ts';
+import { cached } from '../downloads/cached.ts';
+import { hubFile } from '../downloads/hub-file.ts';
+import { messageOf, Problem } from '../problem.ts';
+import { buildDecoder } from './graphs/decoder.ts';
+import { buildEncoderStage, ENCODER_STAGES } from './graphs/encoder.ts';
+import { WhisperGraph } from './graphs/layers.ts';
+import { readSafetensors } from './graphs/weights.ts';
+
+const DEFAULT_MODEL = 'openai/whisper-small';
+/** Raise it with any change under `graphs/`, so that cached graphs are built again. */
+const GRAPHS_VERSION = 1;
+const REMEDY = `Set MVM_RECOGNIZER to a multilingual Whisper model's name or folder, or unset it to use ${DEFAULT_MODEL}.`;
+
+const whisperConfig = z.object({
+  model_type: z.literal('whisper'),
+  d_model: z.int(),
+  num_mel_bins: z.int(),
+  encoder_attention_heads: z.int(),
+  encoder_layers: z.int().min(ENCODER_STAGES),
+  decoder_layers: z.int(),
+});
+const generationConfig = z.object({
+  suppress_tokens: z.array(z.int()),
+  begin_suppress_tokens: z.array(z.int()),
+  lang_to_id: z.record(z.string(), z.int()),
+});
+export type WhisperConfig = z.infer<typeof whisperConfig>;
+
+/** A Whisper model on disk, ready to load. */
+export interface WhisperModel {
+  name: string;
+  config: WhisperConfig;
+  generation: z.infer<typeof generationConfig>;
+  paths: { tokenizer: string; encoderStages: string[]; decoder: string };
+}
+
+interface Source {
+  name: string;
+  /** Differs whenever the weights may. */
+  identity: string;
+  file(name: string): Promise<string>;
+}
+
+export const unusableRecognizer = (name: string, cause: string): Problem =>
+  new Problem(`The recogniser ${name} can't be used: ${cause}. ${REMEDY}`);
+
+async function findSource(setting: string): Promise<Source> {
+  if (existsSync(setting)) {
+    const folder = resolve(setting);
+    const file = (name: string) =>
+      existsSync(join(folder, name))
+        ? Promise.resolve(join(folder, name))
+        : Promise.reject(unusableRecognizer(folder, `it is not a folder that holds ${name}`));
+    const { size, mtimeMs } = await stat(await file('model.safetensors'));
+    return { name: folder, identity: `${folder} ${size} ${mtimeMs}`, file };
+  }
+  const size = /^(?:openai\/)?(?:whisper-)?((?:tiny|base|small|medium|large)[\w.-]*)$/i.exec(setting)?.[1];
+  const name = size ? `openai/whisper-${size.toLowerCase()}` : setting;
+  if (!/^\w[\w.-]*\/\w[\w.-]*$/.test(name)) throw unusableRecognizer(setting, 'there is no such folder');
+  return { name, identity: name, file: (file) => hubFile(name, file) };
+}
+
+async function readJson<Schema extends z.ZodType>(source: Source, file: string, schema: Schema) {
+  const parsed = schema.safeParse(JSON.parse(await readFile(await source.file(file), 'utf8')));
+  if (!parsed.success) throw unusableRecognizer(source.name, `its ${file} is not a multilingual Whisper model's`);
+  return parsed.data;
+}
+
+/** No ready-made export takes the sparse window's bias, so the graphs are built from the weights, once. */
+function cachedGraph(source: Source, config: WhisperConfig, name: string, build: (graph: WhisperGraph) => void) {
+  const key = createHash('sha256').update(`${GRAPHS_VERSION} ${source.identity}`).digest('hex').slice(0, 16);
+  return cached(cachePath('graphs', key, `${name}.onnx`), async (path) => {
+    const weights = await open(await source.file('model.safetensors'));
+    try {
+      console.error(`Building the recogniser's ${name}`);
+      const graph = new WhisperGraph(config, readSafetensors(weights.fd));
+      build(graph);
+      await writeFile(path, graph.encode());
+    } finally {
+      await weights.close();
+    }
+  });
+}
+
+/** Downloads and builds whatever is not cached yet. `setting` is a size, a hub name or a folder. */
+export async function prepareRecognizer(setting = DEFAULT_MODEL): Promise<WhisperModel> {
+  const source = await findSource(setting);
+  try {
+    const config = await readJson(source, 'config.json', whisperConfig);
+    const generation = await readJson(source, 'generation_config.json', generationConfig);
+    const tokenizer = await source.file('tokenizer.json');
+    const encoderStages = [];
+    for (let stage = 0; stage < ENCODER_STAGES; stage++) {
+      const build = (graph: WhisperGraph) => buildEncoderStage(graph, stage);
+      encoderStages.push(await cachedGraph(source, config, `encoder-${stage + 1}`, build));
+    }
+    const decoder = await cachedGraph(source, config, 'decoder', buildDecoder);
+    return { name: source.name, config, generation, paths: { tokenizer, encoderStages, decoder } };
+  } catch (error) {
+    throw error instanceof Problem ? error : unusableRecognizer(source.name, messageOf(error));
+  }
+}

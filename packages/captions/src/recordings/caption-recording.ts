@@ -1,0 +1,40 @@
+import type { LanguageCode } from '@mvm/protocol';
+import type { Engine } from '../engine.ts';
+import type { Caption } from '../pipeline/conversation.ts';
+import { messageOf, Problem } from '../problem.ts';
+import { millisecondsOf } from '../voice/audio.ts';
+import { readRecording } from './read-recording.ts';
+
+/** Sends a recording through the live pipeline as fast as it will go, and yields each line, final and translated. */
+export async function* captionRecording(
+  engine: Engine,
+  path: string,
+  languages: LanguageCode[],
+): AsyncGenerator<Caption> {
+  const finals = new Map<string, Caption>();
+  const errors: unknown[] = [];
+  const speaker = engine.speaker(
+    {
+      languages: () => languages,
+      readLanguages: () => [],
+      onCaption: (caption) => caption.isFinal && finals.set(caption.id, caption),
+      onDrop: () => undefined,
+      onError: (error) => errors.push(error),
+    },
+    'recorded',
+  );
+  function* takeFinals() {
+    yield* finals.values();
+    finals.clear();
+    if (errors.length > 0) throw new Problem(`A model failed on ${path}: ${messageOf(errors[0])}. Run mvm doctor.`);
+  }
+
+  let samples = 0;
+  for await (const pcm of readRecording(path)) {
+    await speaker.hear(pcm, millisecondsOf(samples));
+    samples += pcm.length;
+    yield* takeFinals();
+  }
+  await speaker.flush();
+  yield* takeFinals();
+}

@@ -1,0 +1,64 @@
+import { createReadStream } from 'node:fs';
+import libsamplerate from '@alexanderolsen/libsamplerate-js';
+import * as flac from '@audio/decode-flac';
+import * as mp3 from '@audio/decode-mp3';
+import * as wav from '@audio/decode-wav';
+import audioType from 'audio-type';
+import { messageOf, Problem } from '../problem.ts';
+import { SAMPLE_RATE } from '../voice/audio.ts';
+
+interface Decoder {
+  decode(bytes: Uint8Array): wav.AudioData;
+  flush?(): wav.AudioData;
+  free(): void;
+}
+
+const DECODERS: Partial<Record<string, () => Decoder | Promise<Decoder>>> = {
+  wav: wav.decoder,
+  flac: flac.decoder,
+  mp3: mp3.decoder,
+};
+const FILE_ERRORS: Partial<Record<string, string>> = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'it is a folder',
+  EACCES: 'permission is denied',
+};
+
+async function* decode(path: string): AsyncGenerator<wav.AudioData> {
+  let decoder: Decoder | undefined;
+  try {
+    for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
+      decoder ??= await DECODERS[audioType(bytes) ?? '']?.();
+      if (!decoder) throw new Error('it is not WAV, FLAC or MP3');
+      yield decoder.decode(bytes);
+    }
+    if (decoder?.flush) yield decoder.flush();
+  } finally {
+    decoder?.free();
+  }
+}
+
+const mixDown = (first: Float32Array, channels: Float32Array[]) =>
+  first.map((_, i) => channels.reduce((sum, channel) => sum + (channel[i] ?? 0), 0) / channels.length);
+
+/** Streams a WAV, FLAC or MP3 file as 16 kHz mono, whatever its rate, depth and channels. */
+export async function* readRecording(path: string): AsyncGenerator<Float32Array> {
+  let resampler: Awaited<ReturnType<typeof libsamplerate.create>> | undefined;
+  let isEmpty = true;
+  try {
+    for await (const { channelData, sampleRate } of decode(path)) {
+      const [first] = channelData;
+      if (!first?.length) continue;
+      isEmpty = false;
+      if (sampleRate !== SAMPLE_RATE) resampler ??= await libsamplerate.create(1, sampleRate, SAMPLE_RATE);
+      const mono = mixDown(first, channelData);
+      yield resampler?.full(mono) ?? mono;
+    }
+    if (isEmpty) throw new Error('it holds no sound');
+  } catch (error) {
+    const cause = FILE_ERRORS[(error as NodeJS.ErrnoException).code ?? ''] ?? messageOf(error);
+    throw new Problem(`Can't read ${path}: ${cause}. Give the path of a WAV, FLAC or MP3 recording.`);
+  } finally {
+    resampler?.destroy();
+  }
+}
