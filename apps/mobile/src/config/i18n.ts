@@ -24,8 +24,13 @@ export const INTERFACE_LANGUAGES: LanguageCode[] = LANGUAGE_CODES.filter(
 const lazyCatalogues: BackendModule = {
   type: 'backend',
   init: () => undefined,
-  read: async (language, namespace) =>
-    (await catalogues<Promise<{ default: ResourceKey }>>(`./${language}/${namespace}.json`)).default,
+  read: (language, namespace, done) => {
+    catalogues<Promise<{ default: ResourceKey }>>(`./${language}/${namespace}.json`).then(
+      (catalogue) => done(null, catalogue.default),
+      // i18next then falls back to English.
+      (error: unknown) => done(String(error), false),
+    );
+  },
 };
 
 export const i18n = createInstance().use(lazyCatalogues).use(initReactI18next);

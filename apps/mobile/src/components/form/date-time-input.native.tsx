@@ -34,7 +34,10 @@ export function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {
 
   const pick = () => {
     const start = value ? new Date(value) : nextHour();
-    if (Platform.OS === 'ios') return onChange(start.toISOString());
+    if (Platform.OS === 'ios') {
+      onChange(start.toISOString());
+      return;
+    }
     // Android has one dialog for the day and another for the time.
     DateTimePickerAndroid.open({
       mode: 'date',

@@ -58,7 +58,7 @@ export function useJoin(link: string) {
     onSubmit: async (values) => {
       const to = resolve(values.code);
       // A failure is shown from the query, in the meeting's place.
-      const preview = await queryClient.fetchQuery(previewQuery(to)).catch(() => undefined);
+      const preview = await queryClient.query(previewQuery(to)).catch(() => undefined);
       if (!preview || to.kind !== 'meeting' || !to.server) return;
 
       const displayName = singleLine(values.displayName);

@@ -1,0 +1,42 @@
+import { findCode, LANGUAGE_CODES, LANGUAGES } from '@mvm/protocol';
+import ICAL from 'ical.js';
+import { expect, it } from 'vitest';
+import { calendarFile } from './calendar-file';
+import { invitationText } from './invitation-text';
+
+const meeting = {
+  title: 'Weekly sync',
+  startAt: '2030-05-01T00:30:00.000Z',
+  languages: ['en', 'ja'],
+  code: 'ABCDEFGHJ',
+  link: 'https://meet.example.com/j/ABCDEFGHJ',
+};
+
+it('gives the title, the time with its zone in each language, and the link on a line of its own', () => {
+  const lines = invitationText(meeting, 'Asia/Tokyo').split('\n');
+  expect(lines.at(0)).toBe(meeting.title);
+  expect(lines).toContainEqual(expect.stringMatching(/May 1, 2030.* 9:30\sAM GMT\+9/));
+  expect(lines).toContainEqual(expect.stringMatching(/2030年5月1日.*9:30 JST/));
+  expect(lines.at(-1)).toBe(meeting.link);
+});
+
+it.each(LANGUAGE_CODES)('can be pasted into Join in %s, with or without its link', (language) => {
+  const text = invitationText({ ...meeting, languages: [language] });
+  expect(text.split('\n')[2]).toMatch(LANGUAGES[language].script);
+  expect(findCode(text)).toEqual({ found: 'one', code: meeting.code, server: 'https://meet.example.com' });
+  expect(findCode(text.replace(meeting.link, ''))).toEqual({ found: 'one', code: meeting.code });
+});
+
+it.each(['Q3; costs, prices \\n & <b>"more"</b>', 'x\r\nEND:VEVENT\r\nBEGIN:VEVENT', '週次定例👩‍👩‍👧'.repeat(15)])(
+  'keeps the title %j whole in the calendar file',
+  (title) => {
+    const description = invitationText({ ...meeting, title });
+    const file = calendarFile({ ...meeting, title, description });
+    const events = new ICAL.Component(ICAL.parse(Buffer.from(file).toString())).getAllSubcomponents('vevent');
+    expect(events).toHaveLength(1);
+    const event = new ICAL.Event(events[0]);
+    expect(event.summary).toBe(title.replaceAll('\r', ''));
+    expect(event.description).toBe(description.replaceAll('\r', ''));
+    expect(event.startDate.toJSDate().toISOString()).toBe(meeting.startAt);
+  },
+);

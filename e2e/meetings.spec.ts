@@ -1,0 +1,133 @@
+import { expect, test } from './support/fixtures.ts';
+import { button, expectAccessible, newHost, shown } from './support/hosting.ts';
+
+const language = (page, name) => page.getByRole('checkbox', { name });
+
+test('check 2: a new host creates a meeting, and Home lists it as scheduled with its code', async ({ openPerson }) => {
+  const page = await openPerson();
+  await page.goto('/');
+  await expect(shown(page, 'No meetings yet — create one.')).toBeVisible();
+  await expect(shown(page, 'Sign in')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await button(page, 'New meeting').click();
+  await page.getByRole('textbox', { name: 'Username' }).fill(`ana-${Date.now()}`);
+  await page.getByLabel('Password', { exact: true }).fill('correct horse battery');
+  await button(page, 'Sign in').click();
+  await expect(shown(page, 'Wrong username or password')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'New here? Create an account').click();
+  await button(page, 'Create account').click();
+
+  await button(page, 'Create').click();
+  await expect(shown(page, 'Fill this in')).toBeVisible();
+  await expect(shown(page, 'Choose at least one language')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('textbox', { name: 'Title' }).fill('Weekly sync');
+  for (const name of ['English', '日本語', '中文']) await language(page, name).click();
+  await button(page, 'Create').click();
+  await expect(button(page, 'Start')).toBeVisible();
+
+  await button(page, 'Back').click();
+  const row = page.getByRole('button', { name: /Weekly sync/ });
+  await expect(row).toContainText('Scheduled');
+  await expect(row).toContainText(/\w{3}-\w{3}-\w{3}/);
+  await expectAccessible(page);
+});
+
+test('check 3: a fourth language is blocked, and can be requested', async ({ openPerson, request }) => {
+  const page = await openPerson({ colorScheme: 'dark' });
+  await (await newHost(request)).open(page);
+  await button(page, 'New meeting').click();
+  for (const name of ['English', '日本語', '中文', '한국어']) await language(page, name).click();
+  await expect(language(page, '한국어')).not.toBeChecked();
+  await expect(shown(page, 'Up to 3 languages — request more')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('link', { name: 'Request a language' }).click();
+  await page.getByRole('textbox', { name: 'Language' }).fill('Tiếng Việt');
+  await expectAccessible(page);
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Request sent')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(language(page, '中文')).toBeChecked();
+
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'New meeting')).toBeVisible();
+});
+
+test('check 12: a deleted meeting disappears from Home', async ({ openPerson, request }) => {
+  const host = await newHost(request);
+  await host.create();
+  const page = await openPerson();
+  await host.open(page);
+  await page.getByRole('button', { name: /Weekly sync/ }).click();
+
+  await button(page, 'Delete').click();
+  await button(page, 'Cancel').click();
+  expect(await host.send('GET', '/meetings')).toHaveLength(1);
+
+  await button(page, 'Delete').click();
+  await expectAccessible(page);
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(shown(page, 'No meetings yet — create one.')).toBeVisible();
+  expect(await host.send('GET', '/meetings')).toEqual([]);
+});
+
+test('an edit that fails keeps the form, and one that succeeds shows at once', async ({ openPerson, request }) => {
+  const host = await newHost(request);
+  const { id } = await host.create();
+  const page = await openPerson({ timezoneId: 'Asia/Tokyo' });
+  await host.open(page, `/app/meetings/${id}`);
+  await button(page, 'Edit').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('<b>Q3</b> 価格');
+  await page.getByLabel('Start time (optional)').fill('2030-05-01T09:30');
+  await page.getByRole('switch', { name: 'Let guests in directly' }).click();
+
+  await page.route(`/meetings/${id}`, (route) => route.abort(), { times: 1 });
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Can’t reach the server')).toBeVisible();
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: '<b>Q3</b> 価格' })).toBeVisible();
+  const saved = await host.send('GET', `/meetings/${id}`);
+  expect(saved.autoAdmit).toBe(false);
+  expect(Date.parse(saved.startAt)).toBe(Date.parse('2030-05-01T00:30Z'));
+});
+
+test('Home keeps its list offline, read-only, until the host signs out', async ({ openPerson, request }) => {
+  const host = await newHost(request);
+  await host.create();
+  const page = await openPerson();
+  await host.open(page);
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain('Weekly sync');
+
+  await page.route('/meetings', (route) => route.abort());
+  await page.reload();
+  await expect(shown(page, 'Can’t reach the server')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Weekly sync')).toBeVisible();
+  await expect(button(page, 'Join meeting')).toBeDisabled();
+  await expect(button(page, 'New meeting')).toBeDisabled();
+  await page.context().setOffline(false);
+  await expect(button(page, 'New meeting')).toBeEnabled();
+
+  await button(page, 'Settings').click();
+  await expectAccessible(page);
+  await button(page, 'Sign out').click();
+  await expect(shown(page, 'No meetings yet — create one.')).toBeVisible();
+  await expect.poll(stored).not.toMatch(/Weekly sync|token/);
+});
+
+test('an expired session asks for sign-in only on New meeting', async ({ openPerson, request }) => {
+  const host = await newHost(request);
+  await host.send('POST', '/auth/signout');
+  const page = await openPerson();
+  await host.open(page);
+  await expect(shown(page, 'No meetings yet — create one.')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await button(page, 'New meeting').click();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { AxeBuilder } from '@axe-core/playwright';
+import { type APIRequestContext, expect, type Page } from '@playwright/test';
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+/** Screens lower in the stack stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+/** A new account, driven through the API. */
+export async function newHost(request: APIRequestContext) {
+  const credentials = { username: `host-${randomUUID().slice(0, 8)}`, password: 'correct horse battery' };
+  const session = await (await request.post('/auth/signup', { data: credentials })).json();
+
+  async function send(method: string, path: string, data?: object) {
+    const response = await request.fetch(path, { method, data, headers: { authorization: `Bearer ${session.token}` } });
+    await expect(response).toBeOK();
+    return response.status() === 204 ? undefined : response.json();
+  }
+
+  return {
+    ...credentials,
+    send,
+    create: (settings = {}) =>
+      send('POST', '/meetings', { title: 'Weekly sync', languages: ['en', 'ja'], autoAdmit: true, ...settings }),
+    /** Opens a page of the app as this host, already signed in. */
+    async open(page: Page, path = '/') {
+      await page.goto('/');
+      await page.evaluate((signedIn) => {
+        const state = { session: { ...signedIn, server: location.origin } };
+        localStorage.setItem('mvm.session', JSON.stringify({ state, version: 0 }));
+      }, session);
+      await page.goto(path);
+    },
+  };
+}
+
+export async function expectAccessible(page: Page) {
+  // Contrast can't be judged in the middle of a fade.
+  await page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
