@@ -5,7 +5,7 @@ import {
   MODEL_SETTINGS,
   readSettings,
   readValues,
-  Refusal,
+  BadSetting,
   type Setting,
   SETTINGS,
   variableOf,
@@ -70,10 +70,10 @@ export function runMvm(buildWeb?: BuildWeb): Promise<never> {
     try {
       await createProgram(buildWeb).parseAsync();
     } catch (error) {
-      if (error instanceof Refusal) console.error(error.message);
+      if (error instanceof BadSetting) console.error(error.message);
       else if (!(error instanceof CommanderError)) throw error;
       // Commander has printed its own message, and also throws after --help and --version.
-      if (error instanceof Refusal || error.exitCode !== 0) process.exitCode = EXIT_USAGE;
+      if (error instanceof BadSetting || error.exitCode !== 0) process.exitCode = EXIT_USAGE;
     }
   });
 }

@@ -8,15 +8,15 @@ export interface Setting<Value = unknown> {
   placeholder?: string;
   help: string;
   fallback?: string;
-  /** Throws a `Refusal` that finishes the sentence "MVM_NAME …". */
+  /** Throws a `BadSetting` that finishes the sentence "MVM_NAME …". */
   read: (text: string) => Value;
 }
 
 /** A setting that can't be used. Its message never repeats the value, which may hold a password. */
-export class Refusal extends Error {}
+export class BadSetting extends Error {}
 
 function refuse(reason: string): never {
-  throw new Refusal(reason);
+  throw new BadSetting(reason);
 }
 
 const wholeNumber = (least: number, most: number) => (text: string) =>
@@ -118,7 +118,7 @@ export function readValues<Table extends Record<string, Setting>>(
       if (text?.trim() === '') refuse('needs a value.');
       return [name, text === undefined ? undefined : read(text)];
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof BadSetting)) throw error;
       return refuse(`${flag === undefined ? variableOf(name) : flagOf(name)} ${error.message}`);
     }
   });

@@ -61,7 +61,7 @@ async function makeAuthority(): Promise<Pair> {
       privateAddressesOnly(),
     ],
   });
-  return { key: keyText(KeyObject.from(keys.privateKey)), cert: certificate.toString('pem') };
+  return { key: keyText(KeyObject.from(keys.privateKey)), cert: `${certificate.toString('pem')}\n` };
 }
 
 async function makeServerPair(authority: Pair, ip: string): Promise<Pair> {
@@ -82,7 +82,7 @@ async function makeServerPair(authority: Pair, ip: string): Promise<Pair> {
       await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
     ],
   });
-  return { key: keyText(KeyObject.from(keys.privateKey)), cert: certificate.toString('pem') };
+  return { key: keyText(KeyObject.from(keys.privateKey)), cert: `${certificate.toString('pem')}\n` };
 }
 
 /** The pair in the file if it still fits, else a new one. One file holds both halves, so they change together. */
@@ -97,7 +97,7 @@ async function keptPair(path: string, make: () => Promise<Pair>, fits?: (kept: X
   }
   const { key, cert } = await make();
   await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-  await writeFile(`${path}.new`, `${key}${cert}\n`, { mode: 0o600, flush: true });
+  await writeFile(`${path}.new`, key + cert, { mode: 0o600, flush: true });
   await rename(`${path}.new`, path);
   return { key, cert };
 }

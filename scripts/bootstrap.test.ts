@@ -1,0 +1,65 @@
+import { spawnSync } from 'node:child_process';
+import { copyFileSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { delimiter, dirname, join } from 'node:path';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+
+const STAND_IN_NPM = `#!/bin/sh
+echo "$* $ONNXRUNTIME_NODE_INSTALL" >> npm-calls
+echo installing
+mkdir -p node_modules/tsx && touch node_modules/tsx/index.js && cp package-lock.json node_modules/.package-lock.json`;
+
+let clone;
+
+function write(path, content) {
+  mkdirSync(dirname(join(clone, path)), { recursive: true });
+  writeFileSync(join(clone, path), content, { mode: 0o755 });
+}
+
+const lock = (packages) => write('package-lock.json', JSON.stringify({ packages }));
+const npmCalls = () => readFileSync(join(clone, 'npm-calls'), 'utf8').trim().split('\n');
+
+function bootstrap(...nodeArgs) {
+  const env = { ...process.env, PATH: `${join(clone, 'bin')}${delimiter}${process.env.PATH}` };
+  const args = [...nodeArgs, 'scripts/bootstrap.js', 'entry.js', '--flag', 'two words'];
+  return spawnSync(process.execPath, args, { cwd: clone, env, encoding: 'utf8' });
+}
+
+beforeEach(() => {
+  clone = mkdtempSync(join(tmpdir(), 'mvm-clone-'));
+  write('package.json', '{ "type": "module" }');
+  write('entry.js', 'console.log(JSON.stringify(process.argv.slice(2)))');
+  write('bin/npm', STAND_IN_NPM);
+  lock({ 'node_modules/tsx': { version: '1.0.0' } });
+  mkdirSync(join(clone, 'scripts'));
+  copyFileSync(new URL('bootstrap.js', import.meta.url), join(clone, 'scripts/bootstrap.js'));
+});
+afterEach(() => rmSync(clone, { recursive: true }));
+
+test("installs once, and leaves standard output to the entry's results", () => {
+  expect(bootstrap()).toMatchObject({ stdout: '["--flag","two words"]\n', status: 0 });
+  expect(bootstrap()).toMatchObject({ stderr: '', status: 0 });
+  expect(npmCalls()).toEqual([expect.stringMatching(/^ci --include=dev .* skip$/)]);
+});
+
+test("installs again when the lockfile changes, but not for another system's binaries", () => {
+  bootstrap();
+  lock({ 'node_modules/tsx': { version: '1.0.0' }, 'node_modules/other': { version: '1.0.0', optional: true } });
+  bootstrap();
+  expect(npmCalls()).toHaveLength(1);
+  lock({ 'node_modules/tsx': { version: '2.0.0' } });
+  bootstrap();
+  expect(npmCalls()[1]).toMatch(/^install --no-save/);
+});
+
+test('stops when the install fails', () => {
+  write('bin/npm', '#!/bin/sh\nexit 1');
+  expect(bootstrap()).toMatchObject({ stdout: '', stderr: expect.stringContaining("weren't installed"), status: 1 });
+});
+
+test('refuses too old a Node before installing', () => {
+  write('old.cjs', "Object.defineProperty(process.versions, 'node', { value: '20.9.0' })");
+  const { stderr, status } = bootstrap('--require', './old.cjs');
+  expect({ stderr, status }).toEqual({ stderr: expect.stringMatching(/^This needs Node.js 20.19.*\n$/), status: 1 });
+  expect(existsSync(join(clone, 'npm-calls'))).toBe(false);
+});
