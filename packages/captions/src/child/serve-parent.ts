@@ -14,8 +14,8 @@ async function answer(id: number, work: () => unknown) {
 }
 
 /** The body of a `Child`'s entry file. */
-export function serveParent<Api extends Methods<Api>, Notice = never>(
-  load: (setup: never, notify: (notice: Notice) => void) => Promise<Api>,
+export function serveParent<Api extends Methods<Api>>(
+  load: (setup: never, notify: (notice: unknown) => void) => Promise<Api>,
 ): void {
   const running = new Map<number, AbortController>();
   let api: Record<string, Method> = {};

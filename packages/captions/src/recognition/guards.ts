@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@mvm/protocol';
-import { Converter } from 'opencc-js/t2cn';
+import { toSimplified } from '../chinese-script.ts';
 import type { Clip } from '../voice/utterance.ts';
 import type { Heard } from './whisper.ts';
 
@@ -19,8 +19,6 @@ const WORDS = /[\p{L}\p{N}]/u;
 /** Names, "OK" and numbers are written this way in every language. */
 const UNIVERSAL = /[A-Za-z0-9]/;
 
-const toSimplified = Converter({ from: 't', to: 'cn' });
-
 /** Whether a clip is worth recognising at all. */
 export const soundsLikeSpeech = (clip: Clip): boolean => clip.speechMs >= MIN_SPEECH_MS && clip.voice >= MIN_VOICE;
 
@@ -37,6 +35,5 @@ export function trustedText(heard: Heard): string | undefined {
 
 /** Only for text that ran to the cap: "no, no, no, no" may well have been said. Without a loop, none of it is trusted. */
 function beforeLoop(text: string): string {
-  const loop = [...text.matchAll(LOOP)].at(-1);
-  return loop ? text.slice(0, loop.index + (loop[1]?.length ?? 0)).trim() : '';
+  return text.slice(0, [...text.matchAll(LOOP)].at(-1)?.index ?? 0).replace(/\s+\S?$/u, '');
 }

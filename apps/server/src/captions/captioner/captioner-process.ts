@@ -21,7 +21,7 @@ export type CaptionerNotice =
   | { type: 'status'; status: CaptionStatus }
   | { type: 'problem'; message: string };
 
-serveParent<CaptionerApi, CaptionerNotice>(async ({ livekit, models }: CaptionerSetup, notify) => {
+serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (notice: CaptionerNotice) => void) => {
   const engine = await Engine.start(models);
   const listeners = new Map<string, RoomListener>();
   if (engine.translatorProblem) notify({ type: 'problem', message: engine.translatorProblem });

@@ -76,16 +76,10 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   }
 
   #receive(notice: CaptionerNotice): void {
-    switch (notice.type) {
-      case 'line':
-        return this.#report(notice.line);
-      case 'drop':
-        return this.#drop(notice.meetingId, notice.lineId);
-      case 'status':
-        return this.#setStatus(notice.status);
-      case 'problem':
-        return this.#onProblem(notice.message);
-    }
+    if (notice.type === 'line') this.#report(notice.line);
+    else if (notice.type === 'drop') this.#drop(notice.meetingId, notice.lineId);
+    else if (notice.type === 'status') this.#setStatus(notice.status);
+    else this.#onProblem(notice.message);
   }
 
   #report(line: CaptionLine): void {

@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { trustedText } from './guards.ts';
+
+const shown = (text, language = 'en', signs = {}) =>
+  trustedText({
+    text,
+    spoken: language,
+    match: language,
+    noSpeechProbability: 0.1,
+    meanLogProbability: -0.3,
+    ...signs,
+  });
+
+test('a "thank you" made of noise is dropped, and one that was said is kept', () => {
+  expect(shown('Thank you.', 'en', { noSpeechProbability: 0.9, meanLogProbability: -1.2 })).toBeUndefined();
+  expect(shown('Thank you.')).toBe('Thank you.');
+});
+
+test.each(['', '...', '♪', '(applause)', '（拍手）', '谢谢'])('%j is no English line', (text) => {
+  expect(shown(text)).toBeUndefined();
+});
+
+test('names and numbers pass in any language', () => {
+  expect(shown('OK', 'ja')).toBe('OK');
+  expect(shown('8', 'zh')).toBe('8');
+});
+
+test('a loop is cut off, but a real repetition is not', () => {
+  expect(shown('We agreed. And so, and so, and so, and so, and so, and', 'en', { runaway: true })).toBe('We agreed.');
+  expect(shown('No, no, no, no, no.')).toBe('No, no, no, no, no.');
+});
+
+test('Chinese comes out in one script, and Japanese is never converted', () => {
+  expect(shown('這個会議很重要', 'zh')).toBe('这个会议很重要');
+  expect(shown('会議の時間', 'ja')).toBe('会議の時間');
+});
