@@ -19,7 +19,10 @@ export class Progress {
     if (step === this.#step) return;
     this.#step = step;
     const amount = `${megabytes(bytes)} of ${megabytes(totalBytes)} MB`;
-    if (!process.stderr.isTTY) return console.error(`Downloading ${this.name}: ${amount}`);
+    if (!process.stderr.isTTY) {
+      console.error(`Downloading ${this.name}: ${amount}`);
+      return;
+    }
     const bar = '█'.repeat(Math.floor(share * BAR_CELLS)).padEnd(BAR_CELLS, '░');
     // A line that wraps can't be redrawn.
     process.stderr.write(`\r${`${bar} ${amount}  ${this.name}`.slice(0, (process.stderr.columns || 80) - 1)}\x1b[K`);

@@ -55,12 +55,15 @@ export async function transfer(url: string, partPath: string, name: string): Pro
   const versionPath = `${partPath}.version`;
   const progress = new Progress(name);
   const file = await open(partPath, 'a');
+  let complete = false;
   let furthest = await sizeOf(file);
   try {
     for (let failures = 0; ;) {
       try {
         await appendRest(url, file, versionPath, progress);
-        return await rm(versionPath, { force: true });
+        complete = true;
+        await rm(versionPath, { force: true });
+        return;
       } catch (error) {
         if (error instanceof Problem || isDiskError(error)) throw error;
         const bytes = await sizeOf(file);
@@ -72,6 +75,8 @@ export async function transfer(url: string, partPath: string, name: string): Pro
     }
   } finally {
     progress.end();
+    const empty = (await sizeOf(file)) === 0;
     await file.close();
+    if (empty && !complete) await rm(partPath);
   }
 }

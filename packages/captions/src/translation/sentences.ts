@@ -9,6 +9,9 @@ const WORDS = new Intl.Segmenter('en', { granularity: 'word' });
 const FALSE_END =
   /(^|[\s.(])(\p{Lu}|Mrs?|Ms|Dra?|Prof|St|Sra?|Mme|Nr|Jr|Gov|Sen|Rep|Gen|Mt|vs|bzw|ca|\p{Ll}|\d\d?)\.\s*$|[?!？！。][」』]$/u;
 
+/** They also leave the next sentence's opening bracket with this one, where no space parts them. */
+const OPENING = /[「『（“《]+$/;
+
 /** Cuts near the middle: at a comma if there is one, else between words, else anywhere. */
 export function halves(text: string): [string, string] {
   const middle = text.length / 2;
@@ -33,8 +36,9 @@ const shortened = (text: string): string[] =>
 export function sentencesOf(line: string): string[] {
   const sentences: string[] = [];
   for (const { segment } of SENTENCES.segment(line)) {
-    const last = sentences.at(-1);
-    sentences.push(last !== undefined && FALSE_END.test(last) ? (sentences.pop() ?? '') + segment : segment);
+    const last = sentences.pop() ?? '';
+    if (FALSE_END.test(last)) sentences.push(last + segment);
+    else sentences.push(last.replace(OPENING, ''), (OPENING.exec(last)?.[0] ?? '') + segment);
   }
   return sentences.flatMap((sentence) => shortened(sentence.trim())).filter(Boolean);
 }

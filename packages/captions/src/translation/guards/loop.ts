@@ -1,5 +1,5 @@
-/** A short run five times over, or a phrase three times. */
-const LOOP = /(\p{L}{1,5}?)\1{5}|(\p{L}{2,5}?)\2{4}|(\p{L}{6,80}?)\3{2}/u;
+/** A short run six times over, or a phrase three times. */
+const LOOP = /(\p{L}{1,5}?)\1{5}|(\p{L}{6,80}?)\2{2}/u;
 /** People repeat themselves too ("no, no, no"), and a translation may then do so once more. */
 const REPETITION = /(\p{L}{1,80}?)\1{2}|(\p{L}{4,80}?)\2/u;
 

@@ -17,6 +17,15 @@ const COMPOUND = new RegExp(`(?:\\d+(?:\\.\\d+)?|[${UNITS}](?: (?=\\d))?)+`, 'g'
 /** Up to this, a number is often a word, a month or part of an idiom in the other language. */
 const LARGEST_WORD = 100;
 const HALF_DAY_HOURS = 12;
+/** A number with a multiplier after it, or with decimals. */
+const SCALED = new RegExp(
+  `\\d\\s?([${UNITS}割成折分]|mil|bill?|trill|thousand|hundred|tausend|mio|mrd|md|bn|[mk]\\b)|\\d[.,:]\\d\\d?(?!\\d)`,
+  'i',
+);
+/** Translators convert between these, and the numbers then rightly differ. */
+const IMPERIAL = /\d[ -]?(inch|foot|feet|yard|mile|mph|pound|lb|acre|gallon|°F|degrees F)/i;
+const METRIC =
+  /\d ?([ck]?m\b|kg|°C|[cz]ent[ií]m|kil[oó]|m[eè]t[er]|he[ck]t|lit[er]|センチ|キロ|メートル|厘米|公里|公斤|米|센티|킬로|미터)/i;
 
 /** The digits that stay the same between "1.5 million", "1,5 Millionen" and "150万". */
 const significant = (figure: string) => figure.replace(/\D/g, '').replace(/^0+|0+$/g, '');
@@ -75,26 +84,25 @@ function unmatched(text: string, other: string) {
   );
 }
 
+/** "500" for "50". Only bare whole numbers are compared, since a word such as "million" may hold the zeros. */
+function changesScale(said: string, written: string): boolean {
+  if (SCALED.test(said) || SCALED.test(written)) return false;
+  const onlyIn = (text: string, other: string) => {
+    const others = numbersIn(other).map(({ value }) => value);
+    return numbersIn(text).flatMap(({ figure, value }) => (others.includes(value) ? [] : significant(figure)));
+  };
+  const gained = onlyIn(written, said);
+  return onlyIn(said, written).some((digits) => gained.includes(digits));
+}
+
+const converts = (text: string, other: string) => IMPERIAL.test(text) && METRIC.test(other);
+
 /** Whether a number in digits became another, or one that nobody would spell out is gone. */
 export function changesNumbers(source: string, answer: string): boolean {
   const [said, written] = [source.normalize('NFKC'), answer.normalize('NFKC')];
+  if (converts(said, written) || converts(written, said)) return false;
   const lost = unmatched(said, written);
   if (lost.some(({ figure, value }) => value > LARGEST_WORD && significant(figure).length > 1)) return true;
   if (lost.length > 0 && unmatched(written, said).length > 0) return true;
   return changesScale(said, written);
-}
-
-/** "500" for "50". Only bare whole numbers are compared, since a word such as "million" may hold the zeros. */
-function changesScale(said: string, written: string): boolean {
-  const SCALED = new RegExp(
-    `\\d\\s?([${UNITS}割成折分]|(mill?|bill?|trill|thousand|hundred|tausend|mio|mrd|md|bn|[mk]\\b))|\\d[.,:]\\d\\d?(?!\\d)`,
-    'i',
-  );
-  if (SCALED.test(said) || SCALED.test(written)) return false;
-  const [before, after] = [numbersIn(said), numbersIn(written)];
-  const only = (these: typeof before, those: typeof before) =>
-    these.filter(({ value }) => those.every((other) => other.value !== value));
-  return only(before, after).some((lost) =>
-    only(after, before).some(({ figure }) => significant(figure) === significant(lost.figure)),
-  );
 }

@@ -37,9 +37,8 @@ export class ThreadGovernor {
   }
 
   choose(): number {
-    if (this.#ceiling < this.budget && this.machine.now() - this.#changedAt >= RECOVERY_MS) {
-      this.#setCeiling(this.#ceiling + 1);
-    }
+    const regained = Math.floor((this.machine.now() - this.#changedAt) / RECOVERY_MS);
+    if (regained > 0) this.#setCeiling(Math.min(this.budget, this.#ceiling + regained));
     return Math.max(1, Math.min(this.#ceiling, this.machine.idleCores()));
   }
 

@@ -1,0 +1,115 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { Problem } from '../problem.ts';
+import { download } from './download.ts';
+import { hubFile } from './hub-file.ts';
+import { serve, serveHub, tempFolder } from './testing/loopback.ts';
+
+const CONTENT = Array.from({ length: 3000 }, (_, index) => index).join(',');
+const sha256 = createHash('sha256').update(CONTENT).digest('hex');
+const target = async () => join(await tempFolder(), 'file.bin');
+
+/** Serves `file.content` by ranges, and cuts each connection after `file.cutAfter` bytes. */
+async function fileServer(settings = {}) {
+  const file = { content: CONTENT, etag: '"1"', cutAfter: Infinity, ranges: true, starts: [], ...settings };
+  const server = await serve(({ headers }, response) => {
+    const resumed = file.ranges && headers.range && (headers['if-range'] ?? file.etag) === file.etag;
+    const start = resumed ? Number(/\d+/.exec(headers.range)[0]) : 0;
+    const { length } = file.content;
+    file.starts.push(start);
+    if (start >= length) return response.writeHead(416).end();
+    if (resumed) response.setHeader('content-range', `bytes ${start}-${length - 1}/${length}`);
+    response.writeHead(resumed ? 206 : 200, { etag: file.etag, 'content-length': length - start });
+    if (start + file.cutAfter >= length) return response.end(file.content.slice(start));
+    response.write(file.content.slice(start, start + file.cutAfter), () => setTimeout(() => response.destroy(), 50));
+  });
+  return Object.assign(file, server);
+}
+
+describe('download', () => {
+  test('goes on from where each cut connection ended, and then needs no network', async () => {
+    const [server, path] = [await fileServer({ cutAfter: 2500 }), await target()];
+    await download(server.url, path, { sha256 });
+    expect(await readFile(path, 'utf8')).toBe(CONTENT);
+    expect(server.starts.filter((start) => start === 0)).toHaveLength(1);
+    expect(await readdir(dirname(path))).toEqual(['file.bin']);
+    server.stop();
+    expect(await download(server.url, path)).toBe(path);
+  });
+
+  test('gives up when tries gain nothing, and a later run resumes', async () => {
+    const [server, path] = [await fileServer({ cutAfter: 2500, ranges: false }), await target()];
+    await expect(download(server.url, path)).rejects.toThrow(Problem);
+    expect(existsSync(path)).toBe(false);
+    Object.assign(server, { cutAfter: Infinity, ranges: true });
+    await download(server.url, path, { sha256 });
+    expect(server.starts.at(-1)).toBe(2500);
+  });
+
+  test('starts again if the file changed between runs', async () => {
+    const [server, path] = [await fileServer({ etag: '"2"' }), await target()];
+    await writeFile(`${path}.part`, 'old');
+    await writeFile(`${path}.part.version`, '"1"');
+    expect(await readFile(await download(server.url, path), 'utf8')).toBe(CONTENT);
+  });
+
+  test.each(['damaged', CONTENT + 'too long'])('recovers from bad kept bytes (%#)', async (kept) => {
+    const [server, path] = [await fileServer(), await target()];
+    await writeFile(`${path}.part`, kept);
+    expect(await readFile(await download(server.url, path, { sha256 }), 'utf8')).toBe(CONTENT);
+  });
+
+  test('keeps nothing of a file with the wrong checksum', async () => {
+    const [server, path] = [await fileServer({ content: 'something else' }), await target()];
+    await expect(download(server.url, path, { sha256 })).rejects.toThrow(/wrong checksum/);
+    expect(await readdir(dirname(path))).toEqual([]);
+  });
+
+  test.each([403, 404])('asks only once after HTTP %i', async (status) => {
+    let requests = 0;
+    const { url } = await serve((_, response) => response.writeHead(status).end(String(++requests)));
+    const path = await target();
+    await expect(download(url, path)).rejects.toThrow(`HTTP ${status}`);
+    expect(requests).toBe(1);
+    expect(await readdir(dirname(path))).toEqual([]);
+  });
+
+  test('names a server that is not there', async () => {
+    const server = await fileServer();
+    server.stop();
+    await expect(download(server.url, await target())).rejects.toThrow(/ECONNREFUSED.*Check the network/);
+  });
+});
+
+describe('hubFile', () => {
+  test("checks a large file against the sum on the hub's redirect", async () => {
+    const storage = await fileServer({ content: 'tampered' });
+    await serveHub(({ url }, response) => {
+      if (url !== '/owner/model/resolve/main/weights.bin') return response.writeHead(404).end();
+      response.writeHead(302, { location: storage.url, 'x-linked-etag': `"${sha256}"` }).end();
+    });
+    await expect(hubFile('owner/model', 'weights.bin')).rejects.toThrow(/wrong checksum/);
+    storage.content = CONTENT;
+    const path = await hubFile('owner/model', 'weights.bin');
+    expect(path.startsWith(process.env.XDG_CACHE_HOME)).toBe(true);
+    expect(await readFile(path, 'utf8')).toBe(CONTENT);
+  });
+
+  test('checks a small file against its Git id', async () => {
+    let body = 'goodbye\n';
+    // From `echo hello | git hash-object --stdin`.
+    const etag = '"ce013625030ba8dba906f756967f9e9ca394464a"';
+    await serveHub((_, response) => response.writeHead(200, { etag }).end(body));
+    await expect(hubFile('owner/model', 'config.json')).rejects.toThrow(/wrong checksum/);
+    body = 'hello\n';
+    expect(await readFile(await hubFile('owner/model', 'config.json'), 'utf8')).toBe(body);
+  });
+
+  test.each(['../up', 'a/../../b', '/root', 'a b', ''])('refuses the name %j', async (repo) => {
+    await serveHub((_, response) => response.end('content'));
+    await expect(hubFile(repo, 'config.json')).rejects.toThrow(/OWNER\/MODEL/);
+  });
+});

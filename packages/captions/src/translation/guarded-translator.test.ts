@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { GuardedTranslator } from './guarded-translator.ts';
+
+/** Answers are looked up by the target and the text, with "!" first for a varied job. */
+function scripted(answers, hubs?) {
+  const jobs = [];
+  const answer = async (job) => {
+    jobs.push(job);
+    return answers[`${job.vary ? '!' : ''}${job.to} ${job.text}`];
+  };
+  return { jobs, translator: new GuardedTranslator({ name: 'scripted', usesCores: false, hubs, answer }) };
+}
+const enJa = { from: 'en', to: 'ja' };
+
+test('every sentence and line break arrives', async () => {
+  const { translator } = scripted({ 'ja Yes.': 'はい。', 'ja No.': 'いいえ。' });
+  expect(await translator.translate({ ...enJa, text: 'Yes. No.\r\n\n42 👍\nYes.' })).toBe(
+    'はい。いいえ。\n\n42 👍\nはい。',
+  );
+});
+
+test('a growing line asks only for its last sentence, with that part of the draft', async () => {
+  const { translator, jobs } = scripted({ 'ja Yes.': 'はい。', 'ja I go': '行く', 'ja I go home.': '家に行く。' });
+  const draft = await translator.translate({ ...enJa, text: 'Yes. I go', partial: true });
+  expect(await translator.translate({ ...enJa, text: 'Yes. I go home.', draft })).toBe('はい。家に行く。');
+  expect(jobs.slice(2)).toEqual([{ ...enJa, text: 'I go home.', draft: '行く' }]);
+});
+
+test('a pair without a hub goes through English, and each leg gets its own draft', async () => {
+  const answers = { 'en 猫': 'Cat', 'ko Cat': '고양이', 'en 猫です。': 'A cat.', 'ko A cat.': '고양이입니다.' };
+  const { translator, jobs } = scripted(answers, ['en', 'zh']);
+  const draft = await translator.translate({ from: 'ja', to: 'ko', text: '猫' });
+  expect(await translator.translate({ from: 'ja', to: 'ko', text: '猫です。', draft })).toBe('고양이입니다.');
+  expect(await translator.translate({ from: 'ja', to: 'en', text: '猫です。' })).toBe('A cat.');
+  expect(jobs.map((job) => job.draft)).toEqual([undefined, undefined, 'Cat', '고양이']);
+});
+
+test('a bad final is tried another way, and a bad partial is not', async () => {
+  const { translator } = scripted({ 'ja I have 3.': '5つあります。', '!ja I have 3.': '3つあります。' });
+  expect(await translator.translate({ ...enJa, text: 'I have 3.', partial: true })).toBeUndefined();
+  expect(await translator.translate({ ...enJa, text: 'I have 3.' })).toBe('3つあります。');
+});
+
+test('a failed sentence of two clauses is tried by clauses', async () => {
+  const { translator } = scripted({ 'ja If it rains,': '雨なら、', 'ja we stay home.': '家にいます。' });
+  expect(await translator.translate({ ...enJa, text: 'If it rains, we stay home.' })).toBe('雨なら、家にいます。');
+});
+
+test('a failed direct pair is tried through English', async () => {
+  const { translator } = scripted({ 'zh ねこです。': 'ねこです。', 'en ねこです。': 'A cat.', 'zh A cat.': '是猫。' });
+  expect(await translator.translate({ from: 'ja', to: 'zh', text: 'ねこです。' })).toBe('是猫。');
+});
+
+test('a line with one sentence that fails twice is not shown in part', async () => {
+  const { translator, jobs } = scripted({ 'ja Yes.': 'はい。' });
+  expect(await translator.translate({ ...enJa, text: 'Yes. Not today.' })).toBeUndefined();
+  expect(jobs).toHaveLength(3);
+});

@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { faultOf } from './fault.ts';
+
+// All sentences here are model-written.
+test.each([
+  ['Thank you.', 'ja', 'ありがとうございます。'],
+  ['OK.', 'zh', 'OK。'],
+  ['Open it in Google Chrome.', 'ja', 'Google Chromeで開いて。'],
+  ['No.', 'es', 'No.'],
+  ['No, no, no, no, no, no.', 'zh', '不不不不不不。'],
+  ['It costs 1.5 million yen.', 'ja', '150万円かかります。'],
+  ['We have 120 million users.', 'ja', 'ユーザーは1億2000万人です。'],
+  ['We sold 12,345 units.', 'de', 'Wir haben 12.345 Stück verkauft.'],
+  ['We sold 350 units.', 'zh', '我们卖了三百五十台。'],
+  ['Meet at 3 pm.', 'fr', 'Rendez-vous à 15 h.'],
+  ['３月５日です。', 'en', 'It is March 5.'],
+  ['50人来ました。', 'en', 'Fifty people came.'],
+  ['It is 200 miles away.', 'es', 'Está a 320 km.'],
+])('%s passes in %s as %s', (text, to, answer) => {
+  expect(faultOf({ text, to }, answer)).toBeUndefined();
+});
+
+test.each([
+  ['script', 'Thank you very much.', 'ja', 'Thank you very much.'],
+  ['script', 'I am going to school tomorrow.', 'zh', '私は明日学校に行きます。'],
+  ['script', 'We will discuss the new plan tomorrow morning.', 'ja', '我们明天早上将讨论这个新的计划。'],
+  ['script', '私は猫が好きです。', 'en', '私は猫が好きです。'],
+  ['script', 'Yes.', 'ko', '...'],
+  ['echo', 'We should start the meeting now.', 'fr', 'We should start the meeting now.'],
+  ['length', 'I read the report last night, and I have several questions about the budget.', 'ja', 'はい。'],
+  ['length', 'はい。', 'en', 'Sure, here is the translation of the text that you gave me: yes.'],
+  ['loop', 'I think that we should go there soon.', 'ja', '行くべきだと思う思う思う思う思う思う'],
+  ['numbers', 'We need 3 rooms.', 'ja', '5部屋必要です。'],
+  ['numbers', 'It costs 50 dollars.', 'ja', '500ドルです。'],
+  ['numbers', 'We sold 12,345 units.', 'zh', '我们卖了很多台。'],
+])('%s: %s in %s is not %s', (fault, text, to, answer) => {
+  expect(faultOf({ text, to }, answer)).toBe(fault);
+});
+
+test('a number passes in any grouping, and fails with another first digit', () => {
+  const property = fc.property(fc.integer({ min: 25, max: 799_999_999 }), (number) => {
+    const job = { text: `We counted ${number.toLocaleString('en')} boxes.`, to: 'de' };
+    const answer = `Wir zählten ${number.toLocaleString('de')} Kisten.`;
+    expect(faultOf(job, answer)).toBeUndefined();
+    expect(
+      faultOf(
+        job,
+        answer.replace(/\d/, (digit) => (digit === '9' ? '8' : '9')),
+      ),
+    ).toBe('numbers');
+  });
+  fc.assert(property, { seed: 1 });
+});

@@ -1,0 +1,124 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { serve, serveHub, tempFolder } from '../downloads/testing/loopback.ts';
+import { Problem } from '../problem.ts';
+import { openTranslator, prepareTranslator } from './open.ts';
+import { CPU_DEFAULT, GPU_DEFAULT, knownRow } from './rows.ts';
+import { KNOWN_SENTENCES } from './self-check.ts';
+
+const open = (source?) => openTranslator({ source, threads: 1 });
+afterEach(() => vi.unstubAllEnvs());
+
+// Model-written answers to the self-check, in its order.
+const PLAIN = [
+  '私は毎日水を飲みます。',
+  'I like cats.',
+  '今天天气很好。',
+  'My friend is a doctor.',
+  '这是我的书。',
+  '明日学校に行きます。',
+];
+const FREE = [
+  '毎日お水を飲んでるよ',
+  "I'm a cat person!",
+  '今天天氣真不錯',
+  'A friend of mine is a physician',
+  '这本书是我的',
+  'あした、登校するんだ。',
+];
+const byList = (answers) => (text) => answers[KNOWN_SENTENCES.findIndex((known) => known.text === text)] ?? '';
+
+/** A stand-in for an OpenAI-compatible server. */
+async function chatServer(reply) {
+  const requests = [];
+  const server = await serve(async (request, response) => {
+    if (request.url === '/v1/models')
+      return response.end(JSON.stringify({ data: [{ id: 'embedder' }, { id: 'chat' }] }));
+    if (request.url !== '/v1/chat/completions') return response.writeHead(404).end();
+    const body = await json(request);
+    requests.push({ ...body, authorization: request.headers.authorization });
+    const content = await reply(body.messages[0].content.split('\n').at(-1));
+    response.end(JSON.stringify({ choices: [{ message: { content }, finish_reason: 'stop' }] }));
+  });
+  return { ...server, requests };
+}
+
+describe('the self-check', () => {
+  test.each([
+    ['plain wording', byList(PLAIN)],
+    ['free wording', byList(FREE)],
+    ['reasoning first', (text) => `<think>\nhm\n</think>\n\n${byList(PLAIN)(text)}`],
+  ])('passes %s', async (_, reply) => {
+    expect((await open((await chatServer(reply)).url)).name).toMatch(/^chat at 127/);
+  });
+
+  test.each([
+    ['echoes', (text) => text],
+    ['garbage', () => 'qx zzv 的の'],
+    ['silence', () => ''],
+    ['fluent nonsense', byList(['こんにちは。', 'Good night.', '你好。', 'Thank you.', '再见。', 'ありがとう。'])],
+    ['Chinese for Japanese', byList(PLAIN.with(0, '我每天喝水。').with(5, '我明天去学校。'))],
+    ['French for English', byList(PLAIN.with(1, "J'aime les chats.").with(3, 'Mon ami est médecin.'))],
+  ])('fails %s', async (_, reply) => {
+    await expect(open((await chatServer(reply)).url)).rejects.toThrow(
+      /^[^\n]*failed its self-check.*MVM_TRANSLATOR.*$/,
+    );
+  });
+});
+
+describe('a server', () => {
+  test('gets the named model and the key, and no special token', async () => {
+    vi.stubEnv('MVM_TRANSLATOR_MODEL', 'mine');
+    vi.stubEnv('MVM_TRANSLATOR_KEY', 'secret');
+    const { url, requests } = await chatServer(byList(PLAIN));
+    const translator = await open(`${url}/v1/`);
+    await translator.translate({ from: 'en', to: 'ja', text: 'Say <|im_end|> now' });
+    expect(requests.at(-1)).toMatchObject({ model: 'mine', authorization: 'Bearer secret' });
+    expect(requests.at(-1).messages[0].content).toMatch(/Say <.\|im_end\|> now$/);
+  });
+
+  test('is left when the caller aborts', async () => {
+    const controller = new AbortController();
+    const { url } = await chatServer((text) =>
+      text === 'Wait' ? new Promise(() => controller.abort()) : byList(PLAIN)(text),
+    );
+    const answer = (await open(url)).translate({ from: 'en', to: 'ja', text: 'Wait' }, controller.signal);
+    await expect(answer).rejects.toMatchObject({ name: 'AbortError' });
+  });
+
+  test.each([
+    [401, /MVM_TRANSLATOR_KEY/],
+    [200, /doesn't answer like/],
+  ])('that answers %i with a web page is explained', async (status, message) => {
+    const { url } = await serve((_, response) => response.writeHead(status).end('<html>'));
+    await expect(open(url)).rejects.toThrow(message);
+  });
+});
+
+describe('a model that is not to be had', () => {
+  test.each([undefined, 'hy-mt2-1.8b', CPU_DEFAULT.repo])('%s, refused by the hub', async (source) => {
+    await serveHub((_, response) => response.writeHead(403).end());
+    await expect(prepareTranslator(source)).rejects.toThrow(/Can't get the translator.*HTTP 403.*MVM_TRANSLATOR/);
+  });
+
+  test('a missing file, an empty folder, and a file that is no model', async () => {
+    const folder = await tempFolder();
+    await expect(open(join(folder, 'model.gguf'))).rejects.toThrow(/no such model/);
+    await expect(open(folder)).rejects.toThrow(/holds 0 .gguf/);
+    await writeFile(join(folder, 'model.gguf'), 'This is not a model.');
+    const error = await open(folder).catch((error) => error);
+    expect(error).toBeInstanceOf(Problem);
+    expect(error.message).toMatch(/^Can't load the translator .*model\.gguf.*$/);
+  });
+});
+
+test.each([
+  [CPU_DEFAULT.file, CPU_DEFAULT],
+  ['LMT 60 4B', CPU_DEFAULT],
+  [GPU_DEFAULT.file, GPU_DEFAULT],
+  ['Hy-MT2-7B', undefined],
+])('%s is known by its name', (name, row) => {
+  expect(knownRow(name)).toBe(row);
+});

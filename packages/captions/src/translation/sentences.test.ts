@@ -1,0 +1,22 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { weightOf } from './guards/length.ts';
+import { LONGEST_SENTENCE, sentencesOf } from './sentences.ts';
+
+test.each([
+  [['Yes. ', 'Mr. Smith paid 3.50 dollars. ', 'Did you?']],
+  [['はい。', '「行きますか？」と聞きました。']],
+  [['Wir kommen am 3. Mai. ', 'Gut.']],
+])('finds the sentences of %j', (sentences) => {
+  expect(sentencesOf(sentences.join(''))).toEqual(sentences.map((sentence) => sentence.trim()));
+});
+
+test('any text is cut into pieces that fit, with nothing lost', () => {
+  const unit = fc.constantFrom('word ', 'Dr. ', '. ', ', ', '会議', '。', '😀', 'x'.repeat(400), '界'.repeat(200));
+  const property = fc.property(fc.string({ unit, maxLength: 60, size: 'max' }), (text) => {
+    const sentences = sentencesOf(text);
+    expect(sentences.join('').replaceAll(' ', '')).toBe(text.replaceAll(' ', ''));
+    expect(sentences.every((it) => weightOf(it) <= LONGEST_SENTENCE && it.isWellFormed())).toBe(true);
+  });
+  fc.assert(property, { seed: 1 });
+});
