@@ -60,10 +60,10 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
         {!subtitlesOnly && (
           <View className={`flex-1 gap-2 ${sideways ? 'flex-row' : ''}`}>
             <Stage seat={seat} />
-            <View className={`gap-2 ${sideways ? 'flex-1 justify-end' : ''}`}>
+            <View className={`gap-2 ${sideways ? 'flex-1' : ''}`}>
               {/* An empty strip says it itself. */}
               {hasCaptions && <CaptionStatusBanner />}
-              <CaptionStrip />
+              <CaptionStrip beside={sideways} />
             </View>
           </View>
         )}

@@ -10,11 +10,15 @@ import { StripLine } from './strip-line';
 
 const PADDING = 14;
 
-/** Lines rise from the bottom of a box that never changes its size, and fade as they leave it. */
-export function CaptionStrip() {
+/**
+ * Lines rise from the bottom of a box that never changes its size, and fade as they leave it.
+ * When it stands `beside` the video, it takes the whole height.
+ */
+export function CaptionStrip({ beside }: { beside: boolean }) {
   const { t } = useTranslation('call');
   const { colors } = useTheme();
-  const layout = stripLayout(useWindowDimensions());
+  const layout = stripLayout(useWindowDimensions(), beside);
+  const size = beside ? { flex: 1 } : { height: layout.height + 2 * PADDING };
   const { ids, shared } = useCaptions(({ strip }) => strip);
   const status = useCall(({ captionStatus }) => captionStatus);
   const language = useCall(({ captionLanguage }) => captionLanguage);
@@ -26,7 +30,7 @@ export function CaptionStrip() {
       role="region"
       aria-label={t('captions.name')}
       className="items-center overflow-hidden rounded-3xl border px-4"
-      style={{ height: layout.height + 2 * PADDING, borderColor: colors.border, backgroundColor: colors.raised }}
+      style={{ ...size, borderColor: colors.border, backgroundColor: colors.raised }}
     >
       {ids.length === 0 ? (
         <View className="flex-1 items-center justify-center gap-2">
@@ -39,7 +43,12 @@ export function CaptionStrip() {
         <View className="absolute inset-x-4 bottom-0 items-center">
           <View className="w-full max-w-[860px]" style={{ gap: LINE_GAP, paddingBottom: PADDING }}>
             {ids.map((id) => (
-              <StripLine key={id} id={id} {...(shared ? layout.shared : layout.alone)} />
+              <StripLine
+                key={id}
+                id={id}
+                past={!shared && id !== ids.at(-1)}
+                {...(shared ? layout.shared : layout.alone)}
+              />
             ))}
           </View>
         </View>

@@ -33,7 +33,7 @@ export function ParticipantRow({ participant: { id, role, status, captionLanguag
       </View>
       {children}
       {!waiting && (
-        <View accessible role="img" aria-label={t(micOn ? 'microphone.on' : 'microphone.off')} className="px-3">
+        <View accessible role="img" aria-label={t(micOn ? 'microphone.on' : 'microphone.off')}>
           <Icon name={micOn ? 'mic-outline' : 'mic-off-outline'} color={micOn ? 'success' : 'muted'} />
         </View>
       )}

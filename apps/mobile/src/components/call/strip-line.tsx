@@ -16,7 +16,13 @@ function Tail({ height, children }: { height: number; children: ReactNode }) {
   );
 }
 
-export const StripLine = memo(function StripLine({ id, main, original }: { id: string } & Rows) {
+interface Props extends Rows {
+  id: string;
+  /** A later line has taken over, so this one steps back. */
+  past: boolean;
+}
+
+export const StripLine = memo(function StripLine({ id, past, main, original }: Props) {
   const reading = useReading(id);
   if (!reading) return null;
   return (
@@ -28,7 +34,7 @@ export const StripLine = memo(function StripLine({ id, main, original }: { id: s
         <CaptionMark mark={reading.mark} />
       </View>
       <Tail height={main * TYPE.caption.lineHeight}>
-        <Text testID="caption-main" variant="caption" lang={reading.main.language}>
+        <Text testID="caption-main" variant="caption" color={past ? 'muted' : 'text'} lang={reading.main.language}>
           {reading.main.text}
         </Text>
       </Tail>

@@ -12,6 +12,7 @@ export function TileGrid({ others, self }: { others: Participant[]; self: Partic
   return (
     <ScrollView
       onLayout={({ nativeEvent: { layout } }) => setRoom({ width: layout.width, height: layout.height })}
+      tabIndex={0}
       showsVerticalScrollIndicator={false}
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}

@@ -33,7 +33,9 @@ export const Tile = memo(function Tile({ participant: { id, micOn }, isSelf, wid
       className="items-center justify-center overflow-hidden rounded-[22px]"
       style={{ width, height, backgroundColor: colors.videoGround }}
     >
-      <Avatar name={name} size={Math.min(88, Math.round(Math.min(width, height) * 0.38))} />
+      <View className="pb-5">
+        <Avatar name={name} size={Math.min(88, Math.round(Math.min(width, height) * 0.38))} />
+      </View>
       {isSelf ? <OwnVideo /> : track && <Video track={track} />}
       <View className="absolute inset-x-2 bottom-2 flex-row">
         <View

@@ -19,7 +19,7 @@ export function Transcript() {
 
   return (
     <View testID="transcript" className="flex-1">
-      <FlashList {...listProps} data={order} renderItem={renderLine} keyExtractor={keyOf} />
+      <FlashList {...listProps} tabIndex={0} data={order} renderItem={renderLine} keyExtractor={keyOf} />
       {!following && (
         <View className="absolute bottom-3 self-center">
           <Button compact icon="arrow-down" label={t('subtitles.backToLive')} onPress={backToLive} />

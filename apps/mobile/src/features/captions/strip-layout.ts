@@ -21,8 +21,12 @@ const ROWS = {
   many: { alone: { main: 4, original: 2 }, shared: { main: 2, original: 1 } },
 };
 
-export function stripLayout(window: { width: number; height: number; fontScale: number }): StripLayout {
-  const { alone, shared } = window.width >= 700 || window.height / window.fontScale < 620 ? ROWS.few : ROWS.many;
+export function stripLayout(
+  window: { width: number; height: number; fontScale: number },
+  beside: boolean,
+): StripLayout {
+  const tight = window.width >= 700 || window.height / window.fontScale < 620;
+  const { alone, shared } = tight && !beside ? ROWS.few : ROWS.many;
   const line =
     TYPE.label.lineHeight + shared.main * TYPE.caption.lineHeight + shared.original * TYPE.original.lineHeight;
   return { height: 2 * line * window.fontScale + LINE_GAP, alone, shared };

@@ -203,9 +203,12 @@ export class Call {
   private updateSeat(change: Partial<Seat>): void {
     if (!this.seat) return;
     const seat = { ...this.seat, ...change };
-    if (seat.self.status === 'removed') return this.finish('removed');
-    if (seat.meeting.state === 'ended') return this.finish('ended', seat);
+    if (seat.self.status === 'removed') this.finish('removed');
+    else if (seat.meeting.state === 'ended') this.finish('ended', seat);
+    else this.occupy(seat);
+  }
 
+  private occupy(seat: Seat): void {
     const phase = phaseOfSeat(seat);
     const { captionLanguage } = this.state;
     const { languages } = seat.meeting;
