@@ -1,11 +1,13 @@
 import type { Meeting } from '@mvm/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard, Form, SubmitButton, TextField } from '@/components/form';
 import { HostFormError } from '@/components/meetings/host-form-error';
 import { SpokenLanguagesField } from '@/components/meetings/spoken-languages-field';
 import { StartTimeField } from '@/components/meetings/start-time-field';
 import { WithMeeting } from '@/components/meetings/with-meeting';
-import { Screen, Toggle } from '@/components/ui';
+import { Banner, Screen, Toggle } from '@/components/ui';
 import { useMeetingForm } from '@/features/meetings/use-meeting-form';
 import { useGoBack } from '@/hooks';
 import type { ScreenProps } from './navigation/routes';
@@ -27,6 +29,8 @@ function MeetingForm({ meeting, onSaved }: { meeting?: Meeting; onSaved: (saved:
   const { t } = useTranslation();
   const goBack = useGoBack();
   const form = useMeetingForm(meeting, onSaved);
+  const navigation = useNavigation();
+  const [overLimit, setOverLimit] = useState(false);
   const { autoAdmit } = form.values;
 
   return (
@@ -36,6 +40,16 @@ function MeetingForm({ meeting, onSaved }: { meeting?: Meeting; onSaved: (saved:
         onBack={goBack}
         footer={
           <>
+            {overLimit && (
+              <Banner
+                message={t('error.too_many_languages')}
+                action={{
+                  role: 'link',
+                  label: t('languageRequest.title'),
+                  onPress: () => navigation.navigate('RequestLanguage'),
+                }}
+              />
+            )}
             <HostFormError />
             <SubmitButton label={t(meeting ? 'common.save' : 'meetingForm.create')} />
           </>
@@ -43,7 +57,7 @@ function MeetingForm({ meeting, onSaved }: { meeting?: Meeting; onSaved: (saved:
       >
         <TextField name="title" label={t('meetingForm.title')} autoComplete="off" enterKeyHint="done" />
         <StartTimeField />
-        <SpokenLanguagesField />
+        <SpokenLanguagesField onLimit={setOverLimit} />
         <Toggle
           label={t('meetingForm.autoAdmit')}
           hint={t(autoAdmit ? 'meetingForm.autoAdmitOn' : 'meetingForm.autoAdmitOff')}

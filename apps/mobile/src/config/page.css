@@ -12,3 +12,18 @@ body {
 #root {
   display: flex;
 }
+
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: 1px;
+}
+
+/* Break lines between phrases, not in the middle of a word. */
+:lang(ja) {
+  word-break: auto-phrase;
+  line-break: strict;
+}
+
+:lang(ko) {
+  word-break: keep-all;
+}

@@ -13,5 +13,6 @@ export function useSystemChrome(): void {
     page.lang = language;
     page.style.colorScheme = scheme;
     page.style.backgroundColor = colors.background;
+    page.style.setProperty('--focus', colors.primary);
   }, [colors, language, scheme]);
 }

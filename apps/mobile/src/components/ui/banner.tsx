@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { STATUS_COLORS, type Status } from '@/config/theme';
+import { useTheme } from '@/hooks';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -20,13 +21,16 @@ interface Props {
 }
 
 export function Banner({ message, status = 'idle', icon = ICONS[status], action }: Props) {
-  const { text, fill } = STATUS_COLORS[status];
+  const { scheme, colors } = useTheme();
+  const tone = STATUS_COLORS[status];
+  // A pale block would glare on black, so there the pale colour goes to the words.
+  const { text, fill } = scheme === 'dark' ? { text: tone.fill, fill: colors.raised } : tone;
   return (
     <View
       role={status === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl px-3"
-      style={{ backgroundColor: fill }}
+      className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl border px-3"
+      style={{ backgroundColor: fill, borderColor: scheme === 'dark' ? tone.text : fill }}
     >
       <View className="shrink grow basis-44 flex-row gap-2 py-3">
         <Icon name={icon} tint={text} />

@@ -19,7 +19,7 @@ export function Choice({ label, chosen, onPress, role = 'radio', lang }: Props) 
       role={role}
       aria-checked={chosen}
       onPress={onPress}
-      className="max-w-full flex-row items-center gap-1.5 rounded-[22px] border py-2 pl-3 pr-4"
+      className="max-w-full flex-row items-center gap-1 rounded-[22px] border py-2 pl-2.5 pr-3"
       style={{
         borderColor: chosen ? colors.primary : colors.border,
         backgroundColor: chosen ? colors.primaryTint : colors.raised,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks';
 import { IconButton } from './icon-button';
@@ -20,6 +20,8 @@ interface Props {
   children: ReactNode;
 }
 
+/** From this width on there is no thumb to reach, so the main action follows the content. */
+const WIDE_WINDOW = 768;
 const COLUMN = 'w-full max-w-page self-center px-4';
 
 /** A page: one centred column, clear of the system's bars and the keyboard. */
@@ -27,6 +29,7 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
@@ -56,7 +59,11 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
           )}
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+          <ScrollView
+            style={{ flexGrow: wide && footer ? 0 : 1 }}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1 }}
+          >
             <View className={`${COLUMN} grow gap-4 pb-4 pt-2`}>{children}</View>
           </ScrollView>
         ) : (

@@ -6,6 +6,7 @@ import { useTheme } from '@/hooks';
 import { Text } from './text';
 
 const VISIBLE_MS = 4000;
+const HEADER_HEIGHT = 68;
 
 const useToast = create<{ message?: string; hosts: string[] }>(() => ({ hosts: [] }));
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -34,7 +35,7 @@ export function ToastHost() {
     <View
       aria-live="polite"
       className="absolute inset-x-4 items-center"
-      style={{ top: top + 16, pointerEvents: 'none' }}
+      style={{ top: top + HEADER_HEIGHT, pointerEvents: 'none' }}
     >
       {message !== undefined && (
         <View className="max-w-page rounded-3xl px-5 py-3" style={{ backgroundColor: colors.text }}>
