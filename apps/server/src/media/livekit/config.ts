@@ -19,7 +19,6 @@ function rtcConfig(media: MediaReach) {
       node_ip: media.ip,
       udp_port: media.port,
       tcp_port: media.port,
-      stun_servers: [`${media.ip}:${media.port}`],
       ...(ownAddresses().includes(media.ip) && { ips: { includes: [`${media.ip}/32`] } }),
     };
   }
@@ -28,7 +27,6 @@ function rtcConfig(media: MediaReach) {
     udp_port: media.loopbackUdpPort,
     // LiveKit's TCP fallback listens on every interface, whatever the filters say. Loopback never blocks UDP.
     tcp_port: 0,
-    stun_servers: [`${LOOPBACK}:${media.loopbackUdpPort}`],
     enable_loopback_candidate: true,
     // By address, as the interface's name differs between systems.
     ips: { includes: [`${LOOPBACK}/32`] },
@@ -37,16 +35,19 @@ function rtcConfig(media: MediaReach) {
 
 /**
  * LiveKit's settings. Without `stun_servers` it sends clients to Google's and Twilio's, and with `use_external_ip` it
- * asks them itself.
+ * asks them itself. Clients need no STUN to reach us, so they are given a port of ours where none answers. It must not
+ * be the media port: libwebrtc takes every packet from a STUN server's address for a STUN reply, and UDP then fails.
  */
 export function liveKitConfig({ url, apiKey, apiSecret }: LiveKitAccess, media: MediaReach) {
+  const port = Number(new URL(url).port);
+  const rtc = rtcConfig(media);
   return {
-    port: Number(new URL(url).port),
+    port,
     bind_addresses: [LOOPBACK],
     keys: { [apiKey]: apiSecret },
     // Otherwise an old token would revive an ended meeting.
     room: { auto_create: false },
-    rtc: { use_external_ip: false, ...rtcConfig(media) },
+    rtc: { ...rtc, use_external_ip: false, stun_servers: [`${rtc.node_ip}:${port}`] },
     logging: { level: 'error' },
   };
 }
