@@ -50,7 +50,7 @@ async function publishRelease({ checksum } = {}) {
   return { releaseUrl, requests, source };
 }
 
-describe.skipIf(process.platform === 'win32')('obtainLiveKit', () => {
+describe('obtainLiveKit', () => {
   test('prefers the one on PATH', async () => {
     const { source, requests } = await publishRelease();
     writeScript('bin/livekit-server', 'echo installed');

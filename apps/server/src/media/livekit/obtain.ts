@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { cached, cachePath, messageOf, Problem } from '@mvm/captions';
 import which from 'which';
 import { buildFromSource, fetchRelease, LIVEKIT_VERSION, PROGRAM_NAME } from './sources.ts';
@@ -11,28 +10,23 @@ const REMEDY =
 export interface ObtainOptions {
   /** Where the fetched program is kept. */
   path?: string;
-  /** The ways to make it, tried in order. */
+  /** The ways to make it, tried in order. Each may leave other files beside it, which are then discarded. */
   sources?: ((path: string) => Promise<void>)[];
 }
 
-const keptPath = () => cachePath('livekit', LIVEKIT_VERSION, PROGRAM_NAME);
-
-/** The `livekit-server` on PATH, else the one fetched before. */
-export async function findLiveKit(path = keptPath()): Promise<string | undefined> {
-  return (await which('livekit-server', { nothrow: true })) ?? (existsSync(path) ? path : undefined);
-}
-
-/** The path of a `livekit-server`, which is fetched once per user if there is none. */
+/** The `livekit-server` on PATH, else one that is fetched once per user. */
 export async function obtainLiveKit(options: ObtainOptions = {}): Promise<string> {
-  const { path = keptPath(), sources = [fetchRelease, buildFromSource] } = options;
-  const found = await findLiveKit(path);
+  const { path = cachePath('livekit', LIVEKIT_VERSION, PROGRAM_NAME), sources = [fetchRelease, buildFromSource] } =
+    options;
+  const found = await which(PROGRAM_NAME, { nothrow: true });
   if (found) return found;
 
   return cached(path, async (tempPath) => {
     const failures = [];
     for (const source of sources) {
       try {
-        return await source(tempPath);
+        await source(tempPath);
+        return;
       } catch (error) {
         failures.push(messageOf(error));
       }

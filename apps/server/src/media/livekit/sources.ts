@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rename, rm } from 'node:fs/promises';
+import { rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { download } from '@mvm/captions';
@@ -7,24 +7,13 @@ import { extract } from 'tar';
 import which from 'which';
 
 export const LIVEKIT_VERSION = '1.13.5';
-const EXTENSION = process.platform === 'win32' ? '.exe' : '';
-export const PROGRAM_NAME = `livekit-server${EXTENSION}`;
+export const PROGRAM_NAME = 'livekit-server';
 
 const RELEASE_URL = `https://github.com/livekit/livekit/releases/download/v${LIVEKIT_VERSION}`;
 const GO_PACKAGE = `github.com/livekit/livekit-server/cmd/server@v${LIVEKIT_VERSION}`;
-/** The makers publish no archive for macOS, and only a zip for Windows. */
+/** The makers publish no archive for macOS. */
 const RELEASE_TARGETS: Partial<Record<string, string>> = { 'linux-x64': 'linux_amd64', 'linux-arm64': 'linux_arm64' };
 const CHECKSUMS_LIMIT_MS = 15_000;
-
-/** Has `make` produce a file in a scratch folder on the same disk, and moves only that file to `path`. */
-async function makeBeside(path: string, make: (folder: string) => Promise<string>): Promise<void> {
-  const folder = await mkdtemp(join(dirname(path), 'scratch-'));
-  try {
-    await rename(join(folder, await make(folder)), path);
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
-}
 
 async function publishedChecksum(releaseUrl: string, archiveName: string): Promise<string> {
   const signal = AbortSignal.timeout(CHECKSUMS_LIMIT_MS);
@@ -45,11 +34,10 @@ export async function fetchRelease(
   if (!target) throw new Error(`it has no release archive for ${system}`);
   const name = `livekit_${LIVEKIT_VERSION}_${target}.tar.gz`;
   const sha256 = await publishedChecksum(releaseUrl, name);
-  await makeBeside(path, async (folder) => {
-    const file = await download(`${releaseUrl}/${name}`, join(folder, name), { sha256 });
-    await extract({ file, cwd: folder, strict: true }, [PROGRAM_NAME]);
-    return PROGRAM_NAME;
-  });
+  const folder = dirname(path);
+  const file = await download(`${releaseUrl}/${name}`, join(folder, name), { sha256 });
+  await extract({ file, cwd: folder, strict: true }, [PROGRAM_NAME]);
+  await rename(join(folder, PROGRAM_NAME), path);
 }
 
 /** Compiles the program with Go, which checks the source against its own checksum database. */
@@ -57,11 +45,10 @@ export async function buildFromSource(path: string): Promise<void> {
   const go = await which('go', { nothrow: true });
   if (!go) throw new Error('Go is not installed');
   console.error(`Building LiveKit ${LIVEKIT_VERSION} with Go. This takes a minute or two, once.`);
-  await makeBeside(path, async (folder) => {
-    const env = { ...process.env, GOBIN: folder };
-    await promisify(execFile)(go, ['install', GO_PACKAGE], { cwd: folder, env }).catch((error: unknown) => {
-      throw new Error(`Go failed with "${String(error).trim().split('\n').at(-1) ?? ''}"`);
-    });
-    return `server${EXTENSION}`;
+  const folder = dirname(path);
+  const env = { ...process.env, GOBIN: folder };
+  await promisify(execFile)(go, ['install', GO_PACKAGE], { cwd: folder, env }).catch((error: unknown) => {
+    throw new Error(`Go failed with "${String(error).trim().split('\n').at(-1) ?? ''}"`);
   });
+  await rename(join(folder, 'server'), path);
 }

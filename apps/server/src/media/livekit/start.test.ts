@@ -43,12 +43,12 @@ async function joinReply({ url, apiKey, apiSecret }, room) {
 
 const answers = (url) => fetch(url).then(Boolean, () => false);
 
-describe.skipIf(process.platform === 'win32')('startLiveKit', () => {
+describe('startLiveKit', () => {
   test('sends clients to no third party for STUN', async () => {
     const { livekit, rooms } = await start();
     await rooms.createRoom({ name: 'room' });
     const { iceServers } = await joinReply(livekit.access, 'room');
-    expect(iceServers.flatMap(({ urls }) => urls)).toEqual([expect.stringMatching(/^stun:127\.0\.0\.1:\d+$/)]);
+    expect(iceServers.flatMap(({ urls }) => urls)).toEqual(['stun:127.0.0.1:3478']);
   });
 
   test('lets no token create a room', async () => {

@@ -8,7 +8,5 @@ const TETHER = 'exec 3<&0; (read _ <&3; kill -s KILL 0) >/dev/null 2>&1 & exec "
  * get the terminal's Ctrl-C, so we choose when it stops.
  */
 export function spawnTethered(program: string, env: NodeJS.ProcessEnv): ChildProcessWithoutNullStreams {
-  // On Windows, Node already puts its children in a job that ends with it.
-  if (process.platform === 'win32') return spawn(program, { env, windowsHide: true });
   return spawn('/bin/sh', ['-c', TETHER, program], { env, detached: true });
 }
