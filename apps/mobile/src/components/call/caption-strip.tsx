@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useCall, useCaptions } from '@/features/call/hooks/use-call';
+import { useCaptionTrouble } from '@/features/call/hooks/use-caption-trouble';
 import { LINE_GAP, stripLayout } from '@/features/captions/strip-layout';
 import { useTheme } from '@/hooks';
 import { StripLine } from './strip-line';
@@ -20,7 +21,7 @@ export function CaptionStrip({ beside }: { beside: boolean }) {
   const layout = stripLayout(useWindowDimensions(), beside);
   const size = beside ? { flex: 1 } : { height: layout.height + 2 * PADDING };
   const { ids, shared } = useCaptions(({ strip }) => strip);
-  const status = useCall(({ captionStatus }) => captionStatus);
+  const trouble = useCaptionTrouble();
   const language = useCall(({ captionLanguage }) => captionLanguage);
   const hint = t('captions.hint', { language: LANGUAGES[language].nativeName });
 
@@ -36,7 +37,7 @@ export function CaptionStrip({ beside }: { beside: boolean }) {
         <View className="flex-1 items-center justify-center gap-2">
           <Icon name="language-outline" size={24} color="muted" />
           <Text variant="original" color="muted" className="text-center">
-            {status === 'ready' ? hint : t(`captionStatus.${status}`)}
+            {trouble ? t(`captionStatus.${trouble}`) : hint}
           </Text>
         </View>
       ) : (

@@ -1,4 +1,5 @@
 import type { CallEntry } from '@/state/call-entry';
+// Before the devices, so that a phone's globals are in place when livekit-client loads.
 import { MediaRoom } from './media/media-room';
 import { DEVICE_KINDS, Devices } from './media/devices';
 import { callApiFor } from './services/call-api';
