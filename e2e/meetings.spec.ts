@@ -88,6 +88,14 @@ test('an edit that fails keeps the form, and one that succeeds shows at once', a
   await page.route(`/meetings/${id}`, (route) => route.abort(), { times: 1 });
   await button(page, 'Save').click();
   await expect(shown(page, 'Can’t reach the server')).toBeVisible();
+
+  const expired = { status: 401, json: { code: 'unauthorized', message: '' } };
+  await page.route(`/meetings/${id}`, (route) => route.fulfill(expired), { times: 1 });
+  await button(page, 'Save').click();
+  await button(page, 'Sign in').click();
+  await page.getByRole('textbox', { name: 'Username' }).fill(host.username);
+  await page.getByLabel('Password', { exact: true }).fill(host.password);
+  await page.keyboard.press('Enter');
   await button(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: '<b>Q3</b> 価格' })).toBeVisible();
@@ -130,4 +138,16 @@ test('an expired session asks for sign-in only on New meeting', async ({ openPer
   await expect(page.getByRole('alert')).toHaveCount(0);
   await button(page, 'New meeting').click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('Start makes the meeting live, which can then be rejoined but not deleted', async ({ openPerson, request }) => {
+  const host = await newHost(request);
+  const { id } = await host.create();
+  const page = await openPerson();
+  await host.open(page, `/app/meetings/${id}`);
+  await button(page, 'Start').click();
+  await expect(button(page, 'Join now')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Rejoin')).toBeVisible();
+  await expect(button(page, 'Delete')).toHaveCount(0);
 });

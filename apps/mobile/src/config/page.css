@@ -18,6 +18,11 @@ body {
   outline-offset: 1px;
 }
 
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -1px;
+}
+
 /* Break lines between phrases, not in the middle of a word. */
 :lang(ja) {
   word-break: auto-phrase;

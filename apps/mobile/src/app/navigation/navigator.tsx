@@ -10,6 +10,7 @@ import { CreateMeetingScreen, EditMeetingScreen } from '../meeting-form';
 import { RequestLanguageScreen } from '../request-language';
 import { SignInScreen } from '../sign-in';
 import { linking } from './linking';
+import { navigationRef } from './navigation-ref';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -21,6 +22,7 @@ export function Navigator() {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
       documentTitle={{ formatter: () => t('app.name') }}

@@ -1,6 +1,6 @@
 import type { Meeting } from '@mvm/protocol';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, Spinner } from '@/components/ui';
 import { useMeetings } from '@/features/meetings/meetings';
@@ -20,10 +20,17 @@ export function WithMeeting({ id, title, children }: Props) {
   const goBack = useGoBack();
   const errorText = useErrorText();
   const session = useSession();
+  const focused = useIsFocused();
   const { data, error, isFetching, refetch } = useMeetings();
 
   const meeting = data?.find((candidate) => candidate.id === id);
-  if (meeting) return children(meeting);
+  const [lastSeen, setLastSeen] = useState(meeting);
+  if (meeting && meeting !== lastSeen) setLastSeen(meeting);
+
+  // An expired session takes the list away, but must not take a half-edited form with it. Nor should a deleted
+  // meeting's screen change as it slides out.
+  const shown = meeting ?? (!data || !focused ? lastSeen : undefined);
+  if (shown) return children(shown);
 
   function absence() {
     if (isFetching) return <Spinner />;
