@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ERRORS, type ErrorCode } from '../errors.ts';
 import { UNDETERMINED } from '../languages.ts';
 import { id, instant, languageCode } from './fields.ts';
 
@@ -97,3 +98,5 @@ export const languageRequest = z.object({
   note: z.string().nullable(),
   sentAt: instant,
 });
+
+export const errorBody = z.object({ code: z.enum(Object.keys(ERRORS) as ErrorCode[]), message: z.string() });

@@ -1,0 +1,111 @@
+import { setTimeout } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { testServers } from '../testing/test-server.ts';
+import { PAGE_LINES } from './transcript.ts';
+
+const start = testServers();
+const texts = ({ lines }) => lines.map(({ sourceText }) => sourceText);
+
+async function call() {
+  const mvm = await start();
+  const meeting = await mvm.meeting();
+  const guest = await mvm.enter(meeting, { captionLanguage: 'ja' });
+  return { mvm, meeting, guest, say: (text, fields?) => mvm.captioner.say(guest.participant, text, fields) };
+}
+
+test('the captioner follows live meetings and what is read in them, also after a restart', async () => {
+  const { mvm, meeting, guest } = await call();
+  await mvm.meeting({ start: false });
+  const job = { meetingId: meeting.id, startedAt: meeting.startedAt, languages: ['en', 'ja'], readLanguages: ['ja'] };
+  expect([...mvm.captioner.jobs.values()]).toEqual([job]);
+
+  await guest.send('participant.update', { captionLanguage: 'en' });
+  await meeting.asHost('editMeeting', { languages: ['en', 'zh'] });
+  const changed = { ...job, languages: ['en', 'zh'], readLanguages: ['en'] };
+  expect([...mvm.captioner.jobs.values()]).toEqual([changed]);
+
+  const restarted = await mvm.restart();
+  expect([...restarted.captioner.jobs.values()]).toEqual([changed]);
+  await restarted.ok('endMeeting', { id: meeting.id, token: meeting.hostToken });
+  expect(restarted.captioner.jobs.size).toBe(0);
+});
+
+test('partials, finals, drops and status reach the meeting in order, and lines reach no other', async () => {
+  const { mvm, meeting, guest, say } = await call();
+  const stranger = await mvm.enter(await mvm.meeting());
+  const partial = say('Good', { isFinal: false });
+  const final = say('Good morning', { id: partial.id });
+  const noise = say('Uh', { isFinal: false });
+  mvm.captioner.emit('drop', meeting.id, noise.id);
+  mvm.captioner.emit('status', 'unavailable');
+
+  const history = await mvm.ok('captionHistory', guest);
+  expect(history.lines).toEqual([final]);
+  await guest.heard('caption.status');
+  expect(guest.events.slice(1)).toEqual([
+    { name: 'caption.partial', details: [partial] },
+    { name: 'caption.final', details: [final, history.cursor] },
+    { name: 'caption.partial', details: [noise] },
+    { name: 'caption.drop', details: [noise.id] },
+    { name: 'caption.status', details: ['unavailable'] },
+  ]);
+  expect(await stranger.heard('caption.final')).toEqual([]);
+  expect(texts(await mvm.ok('captionHistory', stranger))).toEqual([]);
+});
+
+test('a line that changes comes again after the cursor, and is stored once', async () => {
+  const { mvm, guest, say } = await call();
+  const { id } = say('One');
+  say('Two');
+  const { cursor } = await mvm.ok('captionHistory', guest);
+  const translated = say('One', { id, translations: { ja: '一' } });
+  expect((await mvm.ok('captionHistory', { ...guest, query: `?after=${cursor}` })).lines).toEqual([translated]);
+  expect(texts(await mvm.ok('captionHistory', guest))).toEqual(['Two', 'One']);
+});
+
+test('history comes by pages, with no gap or repeat across a restart', async () => {
+  const { mvm, guest, say } = await call();
+  const said = Array.from({ length: PAGE_LINES }, (_, i) => say(`Line ${i}`));
+  const restarted = await mvm.restart();
+  const last = restarted.captioner.say(guest.participant, 'Last');
+
+  const first = await restarted.ok('captionHistory', guest);
+  expect(first).toMatchObject({ lines: said, more: true });
+  const second = await restarted.ok('captionHistory', { ...guest, query: `?after=${first.cursor}` });
+  expect(second).toMatchObject({ lines: [last], more: false });
+  const third = await restarted.ok('captionHistory', { ...guest, query: `?after=${second.cursor}` });
+  expect(third).toEqual({ lines: [], cursor: second.cursor, more: false });
+});
+
+test('someone who left reads only what came before, with its later translations', async () => {
+  const { mvm, guest, say } = await call();
+  const { id } = say('Before');
+  await guest.send('participant.leave');
+  await mvm.clock.advance(1);
+  say('After');
+  const translated = say('Before', { id, translations: { ja: '前' } });
+  expect((await mvm.ok('captionHistory', guest)).lines).toEqual([translated]);
+});
+
+test('pending speech is finished before the transcript closes', async () => {
+  const { mvm, meeting, guest, say } = await call();
+  mvm.captioner.lastWords = () => setTimeout(20).then(() => say('Goodbye'));
+  await meeting.asHost('endMeeting');
+  say('Too late');
+  await guest.closed;
+  expect(guest.events.slice(1).map(({ name }) => name)).toEqual(['caption.final', 'meeting.update']);
+  expect(texts(await mvm.ok('captionHistory', guest))).toEqual(['Goodbye']);
+});
+
+test('pending speech is finished before the server stops', async () => {
+  const { mvm, guest, say } = await call();
+  mvm.captioner.lastWords = () => setTimeout(20).then(() => say('One moment'));
+  const restarted = await mvm.restart();
+  expect(texts(await restarted.ok('captionHistory', guest))).toEqual(['One moment']);
+});
+
+test('a captioner that fails does not keep a meeting from ending', async () => {
+  const { mvm, meeting } = await call();
+  mvm.captioner.lastWords = () => Promise.reject(new Error('gone'));
+  expect((await meeting.asHost('endMeeting')).state).toBe('ended');
+});

@@ -1,0 +1,41 @@
+import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
+import type { Platform } from '../platform/platform.ts';
+import { AUDIENCE, type Sockets } from '../platform/realtime/sockets.ts';
+import type { Captioner } from './captioner/captioner.ts';
+import type { CaptionJobs } from './jobs.ts';
+import type { Transcript } from './transcript.ts';
+
+interface Parts {
+  captioner: Captioner;
+  jobs: CaptionJobs;
+  transcript: Transcript;
+}
+
+/** Passes what the captioner reports to those who have joined. Nothing on this path waits. */
+export function deliverCaptions({ bus }: Platform, io: Sockets, { captioner, jobs, transcript }: Parts): void {
+  const viewers = (meetingId: string) => io.to(AUDIENCE.joined(meetingId));
+
+  function onLine(line: CaptionLine) {
+    if (!jobs.has(line.meetingId)) return;
+    if (line.isFinal) viewers(line.meetingId).emit('caption.final', line, transcript.add(line));
+    else viewers(line.meetingId).emit('caption.partial', line);
+  }
+  function onDrop(meetingId: string, lineId: string) {
+    viewers(meetingId).emit('caption.drop', lineId);
+  }
+  function onStatus(status: CaptionStatus) {
+    for (const meetingId of jobs.meetingIds()) viewers(meetingId).emit('caption.status', status);
+  }
+
+  captioner.on('line', onLine).on('drop', onDrop).on('status', onStatus);
+
+  // A host who connected before the start has missed the changes since.
+  bus.on('meeting.changed', (meeting, before) => {
+    if (before.state === 'scheduled' && meeting.state === 'live')
+      viewers(meeting.id).emit('caption.status', captioner.status);
+  });
+  bus.on('server.stopping', async () => {
+    await jobs.finishAll();
+    captioner.off('line', onLine).off('drop', onDrop).off('status', onStatus);
+  });
+}

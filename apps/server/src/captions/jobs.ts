@@ -1,0 +1,63 @@
+import { setTimeout } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import type { Meeting } from '@mvm/protocol';
+import type { MeetingStore } from '../meetings/store.ts';
+import type { ParticipantStore } from '../participants/store.ts';
+import { SECOND_MS } from '../platform/clock.ts';
+import type { Platform } from '../platform/platform.ts';
+import type { CaptionJob, Captioner } from './captioner/captioner.ts';
+
+/** The longest wait for the last words. A stuck model must not hold "End for all" past the client's timeout. */
+const LAST_WORDS_MS = 10 * SECOND_MS;
+
+/** Keeps the captioner listening to exactly the meetings that are live. */
+export class CaptionJobs {
+  private readonly jobs = new Map<string, CaptionJob>();
+
+  constructor(
+    { bus, inTurn }: Platform,
+    private readonly captioner: Captioner,
+    meetings: MeetingStore,
+    private readonly participants: ParticipantStore,
+  ) {
+    const refresh = async (meetingId: string) => this.follow(await meetings.find(meetingId));
+
+    bus.on('server.started', async () => {
+      for (const { id } of await meetings.live()) await inTurn(id, () => refresh(id));
+    });
+    bus.on('meeting.changed', (meeting) => this.follow(meeting));
+    bus.on('participant.changed', async ({ meetingId }) => {
+      if (this.has(meetingId)) await refresh(meetingId);
+    });
+    bus.on('meeting.ending', ({ id }) => this.finish(id));
+  }
+
+  has(meetingId: string): boolean {
+    return this.jobs.has(meetingId);
+  }
+
+  meetingIds(): string[] {
+    return [...this.jobs.keys()];
+  }
+
+  async finishAll(): Promise<void> {
+    await Promise.allSettled(this.meetingIds().map((id) => this.finish(id)));
+  }
+
+  private async follow(meeting: Meeting | undefined): Promise<void> {
+    if (meeting?.state !== 'live' || !meeting.startedAt) return;
+    const { id: meetingId, startedAt, languages } = meeting;
+    const job = { meetingId, startedAt, languages, readLanguages: await this.participants.readLanguages(meetingId) };
+    if (isDeepStrictEqual(job, this.jobs.get(meetingId))) return;
+    this.jobs.set(meetingId, job);
+    this.captioner.follow(job);
+  }
+
+  private async finish(meetingId: string): Promise<void> {
+    try {
+      await Promise.race([this.captioner.release(meetingId), setTimeout(LAST_WORDS_MS, undefined, { ref: false })]);
+    } finally {
+      this.jobs.delete(meetingId);
+    }
+  }
+}

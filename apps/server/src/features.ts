@@ -1,0 +1,88 @@
+import type { FastifyInstance } from 'fastify';
+import { Accounts } from './accounts/accounts.ts';
+import { accountRoutes } from './accounts/routes.ts';
+import type { Captioner } from './captions/captioner/captioner.ts';
+import { deliverCaptions } from './captions/delivery.ts';
+import { CaptionJobs } from './captions/jobs.ts';
+import { captionRoutes } from './captions/routes.ts';
+import { Transcript } from './captions/transcript.ts';
+import { MediaAccess } from './media/access.ts';
+import { signallingGate } from './media/gate.ts';
+import type { LiveKit } from './media/livekit/livekit.ts';
+import { Rooms } from './media/rooms.ts';
+import { mediaRoutes } from './media/routes.ts';
+import { codeLookup } from './meetings/code-lookup.ts';
+import { Meetings } from './meetings/meetings.ts';
+import { enforceRetention } from './meetings/retention.ts';
+import { meetingRoutes } from './meetings/routes.ts';
+import { requireNotEnded } from './meetings/rules.ts';
+import { participantEvents } from './participants/events.ts';
+import { joinRoute } from './participants/join.ts';
+import { Presence } from './participants/presence.ts';
+import { Roster } from './participants/roster.ts';
+import { SeatTokens } from './participants/seat-tokens.ts';
+import { sendUpdates } from './participants/updates.ts';
+import type { Api } from './platform/api.ts';
+import { rateLimits } from './platform/http/rate-limit.ts';
+import { createRouter } from './platform/http/route.ts';
+import type { Platform } from './platform/platform.ts';
+import { createEventRouter } from './platform/realtime/event.ts';
+import { attachSockets } from './platform/realtime/sockets.ts';
+import { reportRoutes } from './reports/routes.ts';
+
+export interface Engines {
+  livekit: LiveKit;
+  captioner: Captioner;
+}
+
+/** Builds every feature and joins them up. They hear the bus in the order in which they are made here. */
+export async function addFeatures(
+  app: FastifyInstance,
+  platform: Platform,
+  { livekit, captioner }: Engines,
+): Promise<void> {
+  const accounts = new Accounts(platform);
+  const meetings = new Meetings(platform);
+  const roster = new Roster(platform);
+  const seatTokens = new SeatTokens(platform, roster.store);
+  const presence = new Presence(platform, roster, seatTokens);
+
+  const io = attachSockets(app, async (token) => {
+    const seat = await seatTokens.identify(token);
+    requireNotEnded(await meetings.get(seat.participant.meetingId));
+    return seat;
+  });
+  // First to hear of a connection, so that it is welcomed before its events are handled. It also comes before the
+  // rooms, so that people learn why their call ends before it does.
+  sendUpdates(platform, io, { meetings, roster, presence, captionStatus: () => captioner.status });
+
+  const api: Api = {
+    route: createRouter(app, {
+      account: (token) => accounts.identify(token),
+      seat: (token) => seatTokens.identify(token),
+    }),
+    event: createEventRouter(platform, io, (id) => roster.store.find(id)),
+    rateLimit: rateLimits(app),
+  };
+
+  accountRoutes(api, accounts);
+  reportRoutes(platform, api);
+
+  const lookUpCode = codeLookup(api, meetings.store);
+  meetingRoutes(platform, api, meetings, lookUpCode);
+  enforceRetention(platform);
+
+  joinRoute(platform, api, { accounts, meetings, lookUpCode, roster, seatTokens, presence });
+  participantEvents(api, meetings, roster);
+
+  const rooms = new Rooms(platform, livekit, meetings.store, roster.store);
+  const access = new MediaAccess(livekit.access, meetings, roster.store);
+  mediaRoutes(api, access, rooms);
+  await signallingGate(app, livekit.access.url, access);
+
+  // After the rooms, so that the captioner is sent to a room that exists.
+  const jobs = new CaptionJobs(platform, captioner, meetings.store, roster.store);
+  const transcript = new Transcript(platform);
+  deliverCaptions(platform, io, { captioner, jobs, transcript });
+  captionRoutes(api, transcript, roster.store);
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { EMPTY_MEETING_MS, meetingLink, Refusal, type Meeting, type RouteBody } from '@mvm/protocol';
+import { SECOND_MS, timestamp } from '../platform/clock.ts';
+import { scrubDeleted } from '../platform/database/sqlite.ts';
+import type { Platform } from '../platform/platform.ts';
+import { newCode, requireLive, requireNotEnded } from './rules.ts';
+import { MeetingStore } from './store.ts';
+
+const EMPTY_CHECK_MS = 5 * SECOND_MS;
+
+/** A meeting's life: scheduled, live, ended. Methods that take a meeting are called in its turn. */
+export class Meetings {
+  readonly store: MeetingStore;
+
+  constructor(private readonly platform: Platform) {
+    this.store = new MeetingStore(platform.db, platform.origin);
+    platform.chores.every(EMPTY_CHECK_MS, 'end empty meetings', () => this.endEmpty());
+  }
+
+  async get(id: string): Promise<Meeting> {
+    const meeting = await this.store.find(id);
+    if (!meeting) throw new Refusal('meeting_not_found');
+    return meeting;
+  }
+
+  async create(hostUserId: string, settings: RouteBody<'createMeeting'>): Promise<Meeting> {
+    const code = newCode();
+    const meeting: Meeting = {
+      ...settings,
+      id: randomUUID(),
+      code,
+      link: meetingLink(this.platform.origin(), code),
+      hostUserId,
+      startAt: settings.startAt ?? null,
+      state: 'scheduled',
+      presenterParticipantId: null,
+      createdAt: timestamp(this.platform.clock),
+      startedAt: null,
+      endedAt: null,
+    };
+    return (await this.store.add(meeting)) ? meeting : this.create(hostUserId, settings);
+  }
+
+  edit(meeting: Meeting, settings: RouteBody<'editMeeting'>): Promise<Meeting> {
+    requireNotEnded(meeting);
+    return this.change(meeting, settings);
+  }
+
+  setPresenter(meeting: Meeting, presenterParticipantId: string): Promise<Meeting> {
+    return this.change(meeting, { presenterParticipantId });
+  }
+
+  /** Like ending, it may be repeated by a client that missed the reply. */
+  async start(meeting: Meeting): Promise<Meeting> {
+    requireNotEnded(meeting);
+    if (meeting.state === 'live') return meeting;
+    return this.change(meeting, { state: 'live', startedAt: timestamp(this.platform.clock) });
+  }
+
+  async end(meeting: Meeting): Promise<Meeting> {
+    if (meeting.state === 'ended') return meeting;
+    requireLive(meeting);
+    await this.platform.bus.publish('meeting.ending', meeting);
+    return this.change(meeting, { state: 'ended', endedAt: timestamp(this.platform.clock) });
+  }
+
+  async delete(meeting: Meeting): Promise<void> {
+    if (meeting.state === 'live') throw new Refusal('meeting_is_live');
+    await this.store.delete(meeting.id);
+    await this.platform.bus.publish('meeting.deleted', meeting);
+    await scrubDeleted(this.platform.db);
+  }
+
+  private async change(before: Meeting, changes: Partial<Meeting>): Promise<Meeting> {
+    const meeting = { ...before, ...changes };
+    await this.store.save(meeting);
+    await this.platform.bus.publish('meeting.changed', meeting, before);
+    return meeting;
+  }
+
+  /** The wait is read from stored times, so it carries on across a restart. */
+  private async endEmpty(): Promise<void> {
+    const empty = () => this.store.emptySince(timestamp(this.platform.clock, -EMPTY_MEETING_MS));
+    for (const id of await empty()) {
+      await this.platform.inTurn(id, async () => {
+        // Someone may have joined while this waited for its turn.
+        if ((await empty()).includes(id)) await this.end(await this.get(id));
+      });
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import { RETENTION_MS } from '@mvm/protocol';
+import { MINUTE_MS, timestamp } from '../platform/clock.ts';
+import { scrubDeleted } from '../platform/database/sqlite.ts';
+import type { Database } from '../platform/database/tables.ts';
+import type { Platform } from '../platform/platform.ts';
+
+/** The tables that hold what was said in a meeting, and by whom. The meeting itself stays in its host's list. */
+const CONTENT = ['captionLines', 'participants'] as const;
+
+async function deleteOlderThan(db: Database, time: string): Promise<void> {
+  const expired = db.selectFrom('meetings').select('id').where('endedAt', '<=', time);
+  const deletions = [
+    ...CONTENT.map((table) => db.deleteFrom(table).where('meetingId', 'in', expired)),
+    // A meeting may never start, and so never end. The names of those who gave up waiting go all the same.
+    db
+      .deleteFrom('participants')
+      .where('status', '=', 'left')
+      .where('admittedAt', 'is', null)
+      .where('leftAt', '<=', time),
+  ];
+  let deletedRows = 0n;
+  for (const deletion of deletions) deletedRows += (await deletion.executeTakeFirstOrThrow()).numDeletedRows;
+  if (deletedRows > 0n) await scrubDeleted(db);
+}
+
+export function enforceRetention({ db, chores, clock }: Platform): void {
+  chores.every(MINUTE_MS, 'delete expired content', () => deleteOlderThan(db, timestamp(clock, -RETENTION_MS)));
+}

@@ -1,0 +1,82 @@
+import { meetingLink, type LanguageCode, type Meeting } from '@mvm/protocol';
+import { flag, type Database, type Tables } from '../platform/database/tables.ts';
+
+type Row = Tables['meetings'];
+
+function toRow({ link, languages, autoAdmit, ...rest }: Meeting): Row {
+  return { ...rest, languages: JSON.stringify(languages), autoAdmit: flag(autoAdmit) };
+}
+
+export class MeetingStore {
+  constructor(
+    private readonly db: Database,
+    private readonly origin: () => string,
+  ) {}
+
+  /** False if the code is taken. */
+  async add(meeting: Meeting): Promise<boolean> {
+    const { numInsertedOrUpdatedRows } = await this.db
+      .insertInto('meetings')
+      .values(toRow(meeting))
+      .onConflict((conflict) => conflict.column('code').doNothing())
+      .executeTakeFirstOrThrow();
+    return numInsertedOrUpdatedRows === 1n;
+  }
+
+  async save(meeting: Meeting): Promise<void> {
+    const { id, ...row } = toRow(meeting);
+    await this.db.updateTable('meetings').set(row).where('id', '=', id).execute();
+  }
+
+  async delete(id: string): Promise<void> {
+    await this.db.deleteFrom('meetings').where('id', '=', id).execute();
+  }
+
+  async find(id: string): Promise<Meeting | undefined> {
+    return (await this.where('id', id))[0];
+  }
+
+  async findByCode(code: string): Promise<Meeting | undefined> {
+    return (await this.where('code', code))[0];
+  }
+
+  hostedBy(userId: string): Promise<Meeting[]> {
+    return this.where('hostUserId', userId);
+  }
+
+  live(): Promise<Meeting[]> {
+    return this.where('state', 'live');
+  }
+
+  /** The ids of live meetings that have had nobody in them since `time`. */
+  async emptySince(time: string): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom('meetings')
+      .select('id')
+      .where('state', '=', 'live')
+      .where('startedAt', '<=', time)
+      .where(({ not, exists, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('participants')
+              .select('participants.id')
+              .whereRef('meetingId', '=', 'meetings.id')
+              .where('admittedAt', 'is not', null)
+              .where((eb) => eb('status', '=', 'joined').or('leftAt', '>', time)),
+          ),
+        ),
+      )
+      .execute();
+    return rows.map(({ id }) => id);
+  }
+
+  private async where(column: 'id' | 'code' | 'hostUserId' | 'state', value: string): Promise<Meeting[]> {
+    const rows = await this.db.selectFrom('meetings').selectAll().where(column, '=', value).execute();
+    return rows.map((row) => ({
+      ...row,
+      link: meetingLink(this.origin(), row.code),
+      languages: JSON.parse(row.languages) as LanguageCode[],
+      autoAdmit: row.autoAdmit === 1,
+    }));
+  }
+}

@@ -1,0 +1,19 @@
+import type { Meetings } from '../meetings/meetings.ts';
+import { requireLanguage } from '../meetings/rules.ts';
+import type { Api } from '../platform/api.ts';
+import type { Roster } from './roster.ts';
+
+export function participantEvents({ event }: Api, meetings: Meetings, roster: Roster): void {
+  event('participant.update', 'seated', async (self, changes) => {
+    if (changes.captionLanguage) requireLanguage(await meetings.get(self.meetingId), changes.captionLanguage);
+    await roster.update(self, changes);
+  });
+
+  event('participant.leave', 'seated', (self) => roster.leave(self));
+
+  event('participant.admit', 'host', async (host, { participantId }) => {
+    await roster.admit(await meetings.get(host.meetingId), participantId);
+  });
+
+  event('participant.remove', 'host', (host, { participantId }) => roster.remove(host.meetingId, participantId));
+}

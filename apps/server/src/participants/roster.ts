@@ -1,0 +1,81 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Refusal, type Meeting, type Participant } from '@mvm/protocol';
+import { requireLive } from '../meetings/rules.ts';
+import { timestamp } from '../platform/clock.ts';
+import type { Platform } from '../platform/platform.ts';
+import { ParticipantStore } from './store.ts';
+
+export const isPresent = ({ status }: Participant): boolean => status === 'waiting' || status === 'joined';
+
+const opensDirectly = (meeting: Meeting) => meeting.state === 'live' && meeting.autoAdmit;
+
+/** Who is in a meeting, and how they come and go. Every method is called in the meeting's turn. */
+export class Roster {
+  readonly store: ParticipantStore;
+
+  constructor(private readonly platform: Platform) {
+    this.store = new ParticipantStore(platform.db);
+    platform.bus.on('meeting.changed', (meeting) => this.followSettings(meeting));
+  }
+
+  /** Brings in a newcomer, or someone who is back. The host, and anyone who was let in before, never waits. */
+  async enter(meeting: Meeting, person: Omit<Participant, 'status'>): Promise<Participant> {
+    const before = await this.store.find(person.id);
+    if (before?.status === 'removed') throw new Refusal('removed');
+    const { admittedAt } = await this.store.attendance(person.id);
+    const direct = person.role === 'host' || admittedAt !== null || opensDirectly(meeting);
+    return this.save(withLanguageOf(meeting, { ...person, status: direct ? 'joined' : 'waiting' }), before);
+  }
+
+  update(before: Participant, changes: Partial<Participant>): Promise<Participant> {
+    return this.save({ ...before, ...changes }, before);
+  }
+
+  async leave(participant: Participant): Promise<void> {
+    if (isPresent(participant)) await this.update(participant, { status: 'left', micOn: false, camOn: false });
+  }
+
+  async admit(meeting: Meeting, participantId: string): Promise<void> {
+    const guest = await this.get(meeting.id, participantId);
+    requireLive(meeting);
+    if (!isPresent(guest)) throw new Refusal('participant_not_found');
+    await this.update(guest, { status: 'joined' });
+  }
+
+  async remove(meetingId: string, participantId: string): Promise<void> {
+    const guest = await this.get(meetingId, participantId);
+    if (guest.role === 'host') throw new Refusal('forbidden');
+    await this.update(guest, { status: 'removed', micOn: false, camOn: false });
+  }
+
+  private async get(meetingId: string, id: string): Promise<Participant> {
+    const participant = await this.store.find(id);
+    if (participant?.meetingId !== meetingId) throw new Refusal('participant_not_found');
+    return participant;
+  }
+
+  /** Starting the meeting, or opening it, lets in those who wait. Dropping a language moves its readers to another. */
+  private async followSettings(meeting: Meeting): Promise<void> {
+    for (const before of (await this.store.roster(meeting.id)).filter(isPresent)) {
+      const status = opensDirectly(meeting) ? 'joined' : before.status;
+      await this.save(withLanguageOf(meeting, { ...before, status }), before);
+    }
+  }
+
+  private async save(participant: Participant, before: Participant | undefined): Promise<Participant> {
+    if (isDeepStrictEqual(participant, before)) return participant;
+    const now = timestamp(this.platform.clock);
+    const { admittedAt, leftAt } = await this.store.attendance(participant.id);
+    await this.store.save(participant, {
+      admittedAt: admittedAt ?? (participant.status === 'joined' ? now : null),
+      leftAt: isPresent(participant) ? null : (leftAt ?? now),
+    });
+    await this.platform.bus.publish('participant.changed', participant, before);
+    return participant;
+  }
+}
+
+function withLanguageOf({ languages }: Meeting, participant: Participant): Participant {
+  const [first = participant.captionLanguage] = languages;
+  return languages.includes(participant.captionLanguage) ? participant : { ...participant, captionLanguage: first };
+}

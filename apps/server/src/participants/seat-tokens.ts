@@ -1,0 +1,84 @@
+import { Refusal, RETENTION_MS } from '@mvm/protocol';
+import type { Seat } from '../platform/callers.ts';
+import { HOUR_MS, timestamp } from '../platform/clock.ts';
+import type { Platform } from '../platform/platform.ts';
+import { hashToken, newToken } from '../platform/tokens.ts';
+import type { ParticipantStore } from './store.ts';
+
+/** How long a seat's token lasts without a connection. */
+export const SEAT_TOKEN_MS = HOUR_MS;
+
+/** Well under the number of parameters that one SQL statement takes. */
+const RENEWAL_BATCH = 1000;
+
+/** The tokens that tie a device to a participant. Expired ones are kept, so that a removal outlasts them. */
+export class SeatTokens {
+  constructor(
+    private readonly platform: Platform,
+    private readonly participants: ParticipantStore,
+  ) {
+    platform.bus.on('meeting.changed', async (meeting) => {
+      if (meeting.state === 'ended') await this.keepForReading(meeting.id);
+    });
+  }
+
+  async issue(participantId: string): Promise<string> {
+    const token = newToken();
+    const expiresAt = timestamp(this.platform.clock, SEAT_TOKEN_MS);
+    await this.platform.db
+      .insertInto('seatTokens')
+      .values({ tokenHash: hashToken(token), participantId, expiresAt })
+      .execute();
+    return token;
+  }
+
+  /** The seat of a token that is still good, or that belongs to someone who was removed. */
+  async find(token: string): Promise<Seat | undefined> {
+    const tokenHash = hashToken(token);
+    const row = await this.platform.db
+      .selectFrom('seatTokens')
+      .selectAll()
+      .where('tokenHash', '=', tokenHash)
+      .executeTakeFirst();
+    const participant = row && (await this.participants.find(row.participantId));
+    if (!participant) return undefined;
+    const expired = row.expiresAt <= timestamp(this.platform.clock);
+    return expired && participant.status !== 'removed' ? undefined : { participant, tokenHash };
+  }
+
+  async identify(token: string): Promise<Seat> {
+    const seat = await this.find(token);
+    if (!seat) throw new Refusal('unauthorized');
+    if (seat.participant.status === 'removed') throw new Refusal('removed');
+    return seat;
+  }
+
+  /** Gives tokens their full life again. One with most of it left is passed over, which saves a write. */
+  async renew(tokenHashes: string[]): Promise<void> {
+    const { db, clock } = this.platform;
+    for (let start = 0; start < tokenHashes.length; start += RENEWAL_BATCH) {
+      await db
+        .updateTable('seatTokens')
+        .set({ expiresAt: timestamp(clock, SEAT_TOKEN_MS) })
+        .where('tokenHash', 'in', tokenHashes.slice(start, start + RENEWAL_BATCH))
+        .where('expiresAt', '<', timestamp(clock, 0.9 * SEAT_TOKEN_MS))
+        .execute();
+    }
+  }
+
+  /** Those present at the end may read the transcript for as long as it is kept. */
+  private async keepForReading(meetingId: string): Promise<void> {
+    const { db, clock } = this.platform;
+    const present = db
+      .selectFrom('participants')
+      .select('id')
+      .where('meetingId', '=', meetingId)
+      .where('status', '=', 'joined');
+    await db
+      .updateTable('seatTokens')
+      .set({ expiresAt: timestamp(clock, RETENTION_MS) })
+      .where('participantId', 'in', present)
+      .where('expiresAt', '>', timestamp(clock))
+      .execute();
+  }
+}

@@ -1,0 +1,84 @@
+import type { LanguageCode, Participant } from '@mvm/protocol';
+import { flag, type Database, type Tables } from '../platform/database/tables.ts';
+
+type Row = Tables['participants'];
+
+/** When someone was first let in, and when they last left. Null if never, and while they are back. */
+export type Attendance = Pick<Row, 'admittedAt' | 'leftAt'>;
+
+const PRESENT = ['waiting', 'joined'] as const;
+
+const toRow = (participant: Participant) => ({
+  ...participant,
+  micOn: flag(participant.micOn),
+  camOn: flag(participant.camOn),
+});
+
+const fromRow = ({ admittedAt, leftAt, micOn, camOn, ...rest }: Row): Participant => ({
+  ...rest,
+  micOn: micOn === 1,
+  camOn: camOn === 1,
+});
+
+export class ParticipantStore {
+  constructor(private readonly db: Database) {}
+
+  async save(participant: Participant, attendance: Attendance): Promise<void> {
+    const { id, ...row } = { ...toRow(participant), ...attendance };
+    await this.db
+      .insertInto('participants')
+      .values({ id, ...row })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+      .execute();
+  }
+
+  async find(id: string): Promise<Participant | undefined> {
+    const row = await this.all().where('id', '=', id).executeTakeFirst();
+    return row && fromRow(row);
+  }
+
+  async findHost(meetingId: string): Promise<Participant | undefined> {
+    const row = await this.all().where('meetingId', '=', meetingId).where('role', '=', 'host').executeTakeFirst();
+    return row && fromRow(row);
+  }
+
+  async attendance(id: string): Promise<Attendance> {
+    const row = await this.db
+      .selectFrom('participants')
+      .select(['admittedAt', 'leftAt'])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    return row ?? { admittedAt: null, leftAt: null };
+  }
+
+  /** Everyone who was ever let in, and those who wait now. */
+  async roster(meetingId: string): Promise<Participant[]> {
+    const rows = await this.all()
+      .where('meetingId', '=', meetingId)
+      .where((eb) => eb('admittedAt', 'is not', null).or('status', '=', 'waiting'))
+      .execute();
+    return rows.map(fromRow);
+  }
+
+  /** Those who wait in, or have joined, any meeting that has not ended. */
+  async presentAnywhere(): Promise<Participant[]> {
+    const open = this.db.selectFrom('meetings').select('id').where('state', '!=', 'ended');
+    return (await this.all().where('status', 'in', PRESENT).where('meetingId', 'in', open).execute()).map(fromRow);
+  }
+
+  async readLanguages(meetingId: string): Promise<LanguageCode[]> {
+    const rows = await this.db
+      .selectFrom('participants')
+      .select('captionLanguage')
+      .distinct()
+      .where('meetingId', '=', meetingId)
+      .where('status', '=', 'joined')
+      .orderBy('captionLanguage')
+      .execute();
+    return rows.map(({ captionLanguage }) => captionLanguage);
+  }
+
+  private all() {
+    return this.db.selectFrom('participants').selectAll().orderBy('joinedAt').orderBy('id');
+  }
+}

@@ -1,0 +1,78 @@
+import type { CaptionStatus, Meeting, Participant } from '@mvm/protocol';
+import type { Meetings } from '../meetings/meetings.ts';
+import { timestamp } from '../platform/clock.ts';
+import type { Platform } from '../platform/platform.ts';
+import { AUDIENCE, drop, type SeatSocket, type Sockets } from '../platform/realtime/sockets.ts';
+import type { Presence } from './presence.ts';
+import { isPresent, type Roster } from './roster.ts';
+
+interface Parts {
+  meetings: Meetings;
+  roster: Roster;
+  presence: Presence;
+  captionStatus: () => CaptionStatus;
+}
+
+/** Keeps each connection's picture of its meeting true: a snapshot first, then every change that it may see. */
+export function sendUpdates({ bus, chores, clock, inTurn }: Platform, io: Sockets, parts: Parts): void {
+  const { meetings, roster, presence, captionStatus } = parts;
+
+  async function visibleTo({ meetingId, role, status }: Participant): Promise<Participant[]> {
+    if (status !== 'joined') return [];
+    const everyone = await roster.store.roster(meetingId);
+    return role === 'host' ? everyone : everyone.filter((other) => other.status !== 'waiting');
+  }
+
+  async function showMeeting(socket: SeatSocket, meeting: Meeting, self: Participant): Promise<void> {
+    const participants = await visibleTo(self);
+    // A closed socket would never be taken out of a room that it joined now.
+    if (!socket.connected) return;
+    void socket.join(AUDIENCE.everyone(meeting.id));
+    if (self.status === 'joined') void socket.join(AUDIENCE.joined(meeting.id));
+    if (self.role === 'host') void socket.join(AUDIENCE.host(meeting.id));
+    socket.emit('meeting.snapshot', { meeting, self, participants, captionStatus: captionStatus() });
+  }
+
+  async function welcome(socket: SeatSocket): Promise<void> {
+    const meeting = await meetings.store.find(socket.data.meetingId);
+    const known = await roster.store.find(socket.data.participantId);
+    // Since the handshake, the meeting may have ended or the guest been removed. The next handshake says which.
+    if (!meeting || meeting.state === 'ended' || !known || known.status === 'removed') return drop(socket);
+    const self = await roster.enter(meeting, known);
+    await presence.attach(socket);
+    await showMeeting(socket, meeting, self);
+  }
+
+  io.on('connection', (socket) => {
+    void chores.run('welcome a connection', () =>
+      inTurn(socket.data.meetingId, () => welcome(socket)).catch((error: unknown) => {
+        drop(socket);
+        throw error;
+      }),
+    );
+  });
+
+  bus.on('participant.changed', async (participant, before) => {
+    const { id, meetingId, status } = participant;
+    const { admittedAt } = await roster.store.attendance(id);
+    const socket = presence.socketOf(id);
+    const audience = admittedAt ? AUDIENCE.joined : AUDIENCE.host;
+    io.to([audience(meetingId), ...(socket ? [socket.id] : [])]).emit('participant.update', participant);
+
+    if (!isPresent(participant)) presence.close(id);
+    else if (socket && status !== before?.status) await showMeeting(socket, await meetings.get(meetingId), participant);
+  });
+
+  const announce = (meeting: Meeting) => io.to(AUDIENCE.everyone(meeting.id)).emit('meeting.update', meeting);
+
+  bus.on('meeting.changed', (meeting) => {
+    announce(meeting);
+    if (meeting.state === 'ended') presence.closeMeeting(meeting.id);
+  });
+
+  // To those who were waiting for it, a deleted meeting is one that has ended.
+  bus.on('meeting.deleted', (meeting) => {
+    announce({ ...meeting, state: 'ended', endedAt: timestamp(clock) });
+    presence.closeMeeting(meeting.id);
+  });
+}

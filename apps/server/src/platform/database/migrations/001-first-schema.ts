@@ -1,0 +1,101 @@
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+
+const key = (column: ColumnDefinitionBuilder) => column.primaryKey().notNull();
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const unique = (column: ColumnDefinitionBuilder) => column.notNull().unique();
+const ownedBy = (table: string) => (column: ColumnDefinitionBuilder) =>
+  column.notNull().references(`${table}.id`).onDelete('cascade');
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  const index = (table: string, ...columns: string[]) =>
+    schema
+      .createIndex([table, ...columns].join('_'))
+      .on(table)
+      .columns(columns);
+
+  const statements = [
+    schema
+      .createTable('users')
+      .addColumn('id', 'text', key)
+      .addColumn('providerSubject', 'text', unique)
+      .addColumn('displayName', 'text', required)
+      .addColumn('passwordHash', 'text', required)
+      .addColumn('createdAt', 'text', required),
+
+    schema
+      .createTable('sessions')
+      .addColumn('tokenHash', 'text', key)
+      .addColumn('userId', 'text', ownedBy('users'))
+      .addColumn('expiresAt', 'text', required),
+    index('sessions', 'userId'),
+
+    schema
+      .createTable('meetings')
+      .addColumn('id', 'text', key)
+      .addColumn('code', 'text', unique)
+      .addColumn('title', 'text', required)
+      .addColumn('hostUserId', 'text', ownedBy('users'))
+      .addColumn('startAt', 'text')
+      .addColumn('languages', 'text', required)
+      .addColumn('autoAdmit', 'integer', required)
+      .addColumn('state', 'text', required)
+      .addColumn('presenterParticipantId', 'text')
+      .addColumn('createdAt', 'text', required)
+      .addColumn('startedAt', 'text')
+      .addColumn('endedAt', 'text'),
+    index('meetings', 'hostUserId'),
+    index('meetings', 'state'),
+
+    schema
+      .createTable('participants')
+      .addColumn('id', 'text', key)
+      .addColumn('meetingId', 'text', ownedBy('meetings'))
+      .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('cascade'))
+      .addColumn('displayName', 'text', required)
+      .addColumn('captionLanguage', 'text', required)
+      .addColumn('role', 'text', required)
+      .addColumn('status', 'text', required)
+      .addColumn('micOn', 'integer', required)
+      .addColumn('camOn', 'integer', required)
+      .addColumn('joinedAt', 'text', required)
+      .addColumn('admittedAt', 'text')
+      .addColumn('leftAt', 'text'),
+    index('participants', 'meetingId', 'userId').unique(),
+
+    schema
+      .createTable('seatTokens')
+      .addColumn('tokenHash', 'text', key)
+      .addColumn('participantId', 'text', ownedBy('participants'))
+      .addColumn('expiresAt', 'text', required),
+    index('seatTokens', 'participantId'),
+
+    schema
+      .createTable('captionLines')
+      .addColumn('meetingId', 'text', ownedBy('meetings'))
+      .addColumn('id', 'text', required)
+      .addColumn('cursor', 'bigint', required)
+      .addColumn('firstSentAt', 'text', required)
+      .addColumn('line', 'text', required)
+      .addPrimaryKeyConstraint('captionLines_key', ['meetingId', 'id']),
+    index('captionLines', 'meetingId', 'cursor'),
+
+    schema
+      .createTable('errorReports')
+      .addColumn('id', 'text', key)
+      .addColumn('kind', 'text', required)
+      .addColumn('code', 'text', required)
+      .addColumn('message', 'text', required)
+      .addColumn('at', 'text', required)
+      .addColumn('appVersion', 'text', required)
+      .addColumn('receivedAt', 'text', required),
+
+    schema
+      .createTable('languageRequests')
+      .addColumn('id', 'text', key)
+      .addColumn('userId', 'text', ownedBy('users'))
+      .addColumn('language', 'text', required)
+      .addColumn('note', 'text')
+      .addColumn('sentAt', 'text', required),
+  ];
+  for (const statement of statements) await statement.execute();
+}

@@ -1,0 +1,72 @@
+import { mkdir, open } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
+import { messageOf, Problem } from '@mvm/captions';
+import Sqlite from 'better-sqlite3';
+import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { migrate, refuseNewerSchema } from './migrate.ts';
+import type { Database, Tables } from './tables.ts';
+
+export interface DatabaseOptions {
+  dataDir: string;
+  /** `sqlite:PATH`. By default, a file in the data folder. */
+  databaseUrl?: string;
+}
+
+/** An acknowledged write survives a power cut, and what is deleted is overwritten. */
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'foreign_keys = ON'];
+
+/** Kysely runs SQLite's migrations outside a transaction, where a crash would leave half a schema. */
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new AtomicMigrationsAdapter();
+  }
+}
+
+function databaseFile({ dataDir, databaseUrl }: DatabaseOptions): string {
+  if (!databaseUrl) return resolve(dataDir, 'mvm.sqlite');
+  const path = /^(?:sqlite|file):(?:\/\/)?(.+)$/.exec(databaseUrl)?.[1];
+  // The URL is not repeated, since it may hold a password.
+  if (!path)
+    throw new Problem('The database URL is not a SQLite one. Set MVM_DATABASE_URL to sqlite:PATH, or unset it.');
+  return resolve(path);
+}
+
+function problemOf(error: unknown, file: string): Problem {
+  if (error instanceof Problem) return error;
+  if (error instanceof Sqlite.SqliteError && /^SQLITE_(NOTADB|CORRUPT)/.test(error.code)) {
+    return new Problem(`The database ${file} is damaged. Restore it from a backup, or move it away to start afresh.`);
+  }
+  return new Problem(
+    `Can't write to the data folder ${dirname(file)} (${messageOf(error)}). Make it writable, or set MVM_DATA_DIR to another.`,
+  );
+}
+
+/** Opens the database, creating it for its owner's eyes only, and brings its schema up to date. */
+export async function openDatabase(options: DatabaseOptions): Promise<Database> {
+  const file = databaseFile(options);
+  let db: Database | undefined;
+  try {
+    await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+    await (await open(file, 'a', 0o600)).close();
+    const database = new Sqlite(file);
+    db = new Kysely<Tables>({ dialect: new Dialect({ database }) });
+    await refuseNewerSchema(db, file);
+    for (const pragma of PRAGMAS) database.pragma(pragma);
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    throw problemOf(error, file);
+  }
+}
+
+/** Deleted rows live on in the write-ahead log until it is emptied. */
+export async function scrubDeleted(db: Database): Promise<void> {
+  await sql`pragma wal_checkpoint(TRUNCATE)`.execute(db);
+}

@@ -1,0 +1,36 @@
+import type { ErrorReport, LanguageRequest, Meeting, Participant, User } from '@mvm/protocol';
+import type { Kysely } from 'kysely';
+
+/** SQLite has no booleans. PostgreSQL takes the same integers. */
+export type Flag = 0 | 1;
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+export interface Tables {
+  users: User & { passwordHash: string };
+  sessions: { tokenHash: string; userId: string; expiresAt: string };
+  meetings: Omit<Meeting, 'link' | 'languages' | 'autoAdmit'> & {
+    /** A JSON array. */
+    languages: string;
+    autoAdmit: Flag;
+  };
+  participants: Omit<Participant, 'micOn' | 'camOn'> & {
+    micOn: Flag;
+    camOn: Flag;
+    /** Null for someone who was never let in. */
+    admittedAt: string | null;
+    leftAt: string | null;
+  };
+  seatTokens: { tokenHash: string; participantId: string; expiresAt: string };
+  captionLines: {
+    meetingId: string;
+    id: string;
+    cursor: number;
+    firstSentAt: string;
+    /** The `CaptionLine` as JSON. Nothing is looked up by its fields. */
+    line: string;
+  };
+  errorReports: ErrorReport & { receivedAt: string };
+  languageRequests: LanguageRequest;
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,36 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import { Refusal } from '@mvm/protocol';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { MINUTE_MS } from '../clock.ts';
+
+export interface RateLimit {
+  /** Counts the request, and refuses it if it is one too many. */
+  spend(request: FastifyRequest): Promise<void>;
+  /** Refuses the request if the allowance is used up, without counting it. */
+  check(request: FastifyRequest): Promise<void>;
+  refund(request: FastifyRequest): Promise<void>;
+}
+
+/** An allowance for each network address or, with `subject`, for each subject at each address. */
+export type CreateRateLimit = (perMinute: number, subject?: (request: FastifyRequest) => string) => RateLimit;
+
+export function rateLimits(app: FastifyInstance): CreateRateLimit {
+  return (perMinute, subject) => {
+    const limiter = app.createRateLimit({
+      max: perMinute,
+      timeWindow: MINUTE_MS,
+      ...(subject && { keyGenerator: (request) => `${normalizeIP(request.ip)} ${subject(request)}` }),
+    });
+    async function enforce(request: FastifyRequest, increment: boolean) {
+      const verdict = await limiter(request, { increment });
+      if (!verdict.isAllowed && verdict.isExceeded) throw new Refusal('rate_limited');
+    }
+    return {
+      spend: (request) => enforce(request, true),
+      check: (request) => enforce(request, false),
+      async refund(request) {
+        await limiter(request, { refund: true });
+      },
+    };
+  };
+}

@@ -1,0 +1,73 @@
+import { Refusal, ROUTES } from '@mvm/protocol';
+import type { Caller, RouteBody, RouteName, RouteParams, RouteQuery, RouteReply } from '@mvm/protocol';
+import { errorBody, ROUTE_SCHEMAS } from '@mvm/protocol/schemas';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Identify, Seat, Session } from '../callers.ts';
+
+interface Callers {
+  anyone: undefined;
+  account: Session;
+  seat: Seat;
+}
+
+interface Call<Name extends RouteName> {
+  caller: Callers[(typeof ROUTES)[Name]['caller']];
+  params: RouteParams<Name>;
+  query: RouteQuery<Name>;
+  body: RouteBody<Name>;
+  request: FastifyRequest;
+}
+
+type Answer<Name extends RouteName> =
+  RouteReply<Name> extends undefined ? Promise<void> : Promise<RouteReply<Name>> | RouteReply<Name>;
+
+/** Serves one of the protocol's routes. The handler runs only for the stated caller, with checked input. */
+export type AddRoute = <Name extends RouteName>(name: Name, handle: (call: Call<Name>) => Answer<Name>) => void;
+
+type Schemas = Partial<Record<'params' | 'query' | 'body' | 'reply', z.ZodType>>;
+
+export const bearerToken = (request: Pick<FastifyRequest, 'headers'>): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+async function checkCaller(kind: Caller, request: FastifyRequest, identify: Identify): Promise<Callers[Caller]> {
+  if (kind === 'anyone') return undefined;
+  const token = bearerToken(request);
+  if (!token) throw new Refusal('unauthorized');
+  if (kind === 'account') return identify.account(token);
+  const seat = await identify.seat(token);
+  if (seat.participant.meetingId !== (request.params as { id: string }).id) throw new Refusal('forbidden');
+  return seat;
+}
+
+export function createRouter(app: FastifyInstance, identify: Identify): AddRoute {
+  app.decorateRequest('caller');
+
+  return (name, handle) => {
+    const { method, path, caller } = ROUTES[name];
+    const { params, query, body, reply: answer }: Schemas = ROUTE_SCHEMAS[name];
+    app.route({
+      method,
+      url: path,
+      schema: {
+        operationId: name,
+        security: caller === 'anyone' ? [] : [{ [caller]: [] }],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { ...(answer ? { 200: answer } : { 204: z.undefined() }), '4xx': errorBody, '5xx': errorBody },
+      },
+      // Before the body is read, so that a stranger can't make the server parse one.
+      onRequest: async (request, reply) => {
+        void reply.header('cache-control', 'no-store');
+        request.setDecorator('caller', await checkCaller(caller, request, identify));
+      },
+      handler: async (request, reply) => {
+        const { params, query, body } = request;
+        // The schemas and the hook above have made these what the route's types say.
+        const call = { caller: request.getDecorator('caller'), params, query, body, request } as Call<typeof name>;
+        return reply.status(answer ? 200 : 204).send(await handle(call));
+      },
+    });
+  };
+}

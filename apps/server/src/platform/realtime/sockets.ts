@@ -1,0 +1,82 @@
+import { Refusal, type ServerEvents } from '@mvm/protocol';
+import { handshake } from '@mvm/protocol/schemas';
+import type { FastifyInstance } from 'fastify';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import type { Identify } from '../callers.ts';
+import { asRefusal } from '../refusals.ts';
+
+/** Either side notices a silent link within the sum of these two. */
+const PING_INTERVAL_MS = 2000;
+const PING_TIMEOUT_MS = 3000;
+const MAX_MESSAGE_BYTES = 64 * 1024;
+/** Socket.IO closes an upgrade that nobody has answered by then. The media gate needs time to answer its own. */
+const FOREIGN_UPGRADE_MS = 5000;
+
+interface SeatData {
+  meetingId: string;
+  participantId: string;
+  tokenHash: string;
+  /** Set once the server has decided to close this connection. From then on it acts for nobody. */
+  dismissed: boolean;
+}
+
+/** What clients send is unknown until it is checked, so it has no types here. */
+export type Sockets = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, SeatData>;
+export type SeatSocket = Socket<DefaultEventsMap, ServerEvents, DefaultEventsMap, SeatData>;
+
+/** Socket.IO's rooms, named for who is in them. */
+export const AUDIENCE = {
+  /** Those who wait, too. */
+  everyone: (meetingId: string) => `everyone:${meetingId}`,
+  joined: (meetingId: string) => `joined:${meetingId}`,
+  host: (meetingId: string) => `host:${meetingId}`,
+};
+
+/** Socket.IO beside the HTTP routes. Only the holder of a seat gets a connection. */
+export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat']): Sockets {
+  const io: Sockets = new Server(app.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    pingInterval: PING_INTERVAL_MS,
+    pingTimeout: PING_TIMEOUT_MS,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    destroyUpgradeTimeout: FOREIGN_UPGRADE_MS,
+  });
+
+  async function identify(socket: SeatSocket) {
+    const auth = handshake.safeParse(socket.handshake.auth);
+    if (!auth.success) throw new Refusal('unauthorized');
+    const { participant, tokenHash } = await identifySeat(auth.data.token);
+    socket.data = { meetingId: participant.meetingId, participantId: participant.id, tokenHash, dismissed: false };
+  }
+
+  io.use((socket, next) => {
+    identify(socket).then(
+      () => next(),
+      (error: unknown) => {
+        const { body } = asRefusal(error, app.log);
+        next(Object.assign(new Error(body.message), { data: body }));
+      },
+    );
+  });
+
+  // Only the transports are closed, so that clients take it for a drop and come back when the server does.
+  app.addHook('preClose', (done) => {
+    io.engine.close();
+    done();
+  });
+  return io;
+}
+
+/** Cuts a connection off at once, and closes it after the acknowledgement that may still be due. */
+export function dismiss(socket: SeatSocket): void {
+  socket.data.dismissed = true;
+  for (const audience of Object.values(AUDIENCE)) void socket.leave(audience(socket.data.meetingId));
+  setImmediate(() => socket.disconnect(true));
+}
+
+/** Closes the link as a network fault would, so that the client tries again. */
+export function drop(socket: SeatSocket): void {
+  socket.data.dismissed = true;
+  socket.conn.close();
+}

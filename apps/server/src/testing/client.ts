@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { ERRORS, ROUTES } from '@mvm/protocol';
+import { io } from 'socket.io-client';
+import { expect, onTestFinished } from 'vitest';
+
+export const PASSWORD = 'correct horse battery';
+
+/** What `call` resolves to when it is refused with `code`. */
+export const refused = (code) => ({ status: ERRORS[code].status, body: { code, message: expect.any(String) } });
+
+/** Speaks to a server as the app does: over real HTTP and WebSocket connections. */
+export class Client {
+  constructor(readonly url: string) {}
+
+  async call(name, { token, id, body, query = '' } = {}) {
+    const { method, path } = ROUTES[name];
+    const response = await fetch(this.url + path.replace(':id', id) + query, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+    });
+    return { status: response.status, body: response.status === 204 ? undefined : await response.json() };
+  }
+
+  async ok(name, options) {
+    const { status, body } = await this.call(name, options);
+    if (status >= 300) throw new Error(`${name} was refused: ${JSON.stringify(body)}`);
+    return body;
+  }
+
+  signUp(username = randomUUID().slice(0, 18)) {
+    return this.ok('signUp', { body: { username, password: PASSWORD } });
+  }
+
+  /** A meeting with a new host. `asHost` calls a route on it. */
+  async meeting({ start = true, ...settings } = {}) {
+    const { token } = await this.signUp();
+    const body = { title: 'Weekly sync', languages: ['en', 'ja'], autoAdmit: true, ...settings };
+    const created = await this.ok('createMeeting', { token, body });
+    const asHost = (name, body?) => this.ok(name, { token, id: created.id, body });
+    return { ...(start ? await asHost('startMeeting') : created), hostToken: token, asHost };
+  }
+
+  tryJoin({ code }, { token, ...form } = {}) {
+    return this.call('joinMeeting', { token, body: { code, displayName: 'Aiko', captionLanguage: 'en', ...form } });
+  }
+
+  /** A seat, which is also the `token` and `id` of a seat's routes. */
+  async join(meeting, form?) {
+    const { status, body } = await this.tryJoin(meeting, form);
+    if (status !== 200) throw new Error(`Joining was refused: ${JSON.stringify(body)}`);
+    return { ...body, id: meeting.id };
+  }
+
+  /** Joins and connects. */
+  async enter(meeting, form?) {
+    const seat = await this.join(meeting, form);
+    return { ...seat, ...(await this.connect(seat)) };
+  }
+
+  enterAsHost(meeting) {
+    return this.enter(meeting, { token: meeting.hostToken, displayName: 'Host' });
+  }
+
+  /** Resolves with the first snapshot, or rejects with the server's `{code, message}`. */
+  async connect({ token }) {
+    const socket = io(this.url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+    onTestFinished(() => void socket.close());
+    const events = [];
+    socket.onAny((name, ...details) => events.push({ name, details }));
+    const closed = new Promise((resolve) => socket.once('disconnect', resolve));
+    const snapshot = await new Promise((resolve, reject) => {
+      socket.once('meeting.snapshot', resolve).once('connect_error', (error) => reject(error.data ?? error));
+    });
+    const send = (name, payload = {}) => socket.timeout(10_000).emitWithAck(name, payload);
+    const received = (name) => events.filter((event) => event.name === name).map(({ details }) => details[0]);
+    /** The events of one name, after a round trip has flushed all that the server sent before it. */
+    async function heard(name) {
+      if (socket.connected) await Promise.race([send('participant.update').catch(() => {}), closed]);
+      return received(name);
+    }
+    return { socket, snapshot, events, closed, send, heard };
+  }
+}

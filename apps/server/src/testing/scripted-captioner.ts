@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+
+/** A captioner that hears nothing, and says what a test tells it to. */
+export class ScriptedCaptioner extends EventEmitter {
+  status = 'ready';
+  readonly jobs = new Map();
+  /** Runs while a meeting is being released. */
+  lastWords = async () => {};
+
+  follow(job) {
+    this.jobs.set(job.meetingId, job);
+  }
+
+  async release(meetingId) {
+    await this.lastWords();
+    this.jobs.delete(meetingId);
+  }
+
+  say(speaker, sourceText, fields = {}) {
+    const line = {
+      id: randomUUID(),
+      meetingId: speaker.meetingId,
+      speakerParticipantId: speaker.id,
+      sourceLanguage: 'en',
+      sourceText,
+      translations: {},
+      isFinal: true,
+      offsetMs: 0,
+      uncertain: false,
+      ...fields,
+    };
+    this.emit('line', line);
+    return line;
+  }
+}
