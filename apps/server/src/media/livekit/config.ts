@@ -2,11 +2,6 @@ import { ownAddresses } from '../../platform/network.ts';
 import type { LiveKitAccess } from './livekit.ts';
 
 export const LOOPBACK = '127.0.0.1';
-/**
- * Nothing need answer here, as clients reach LiveKit directly. It must not be the media port: Chromium takes all that
- * comes from a STUN server's address for STUN replies, and so never connects over UDP.
- */
-const STUN_PORT = 3478;
 
 /** Where other devices send their media. */
 export interface MediaAddress {

@@ -48,7 +48,7 @@ describe('startLiveKit', () => {
     const { livekit, rooms } = await start();
     await rooms.createRoom({ name: 'room' });
     const { iceServers } = await joinReply(livekit.access, 'room');
-    expect(iceServers.flatMap(({ urls }) => urls)).toEqual(['stun:127.0.0.1:3478']);
+    expect(iceServers.flatMap(({ urls }) => urls)).toEqual([`stun:${new URL(livekit.access.url).host}`]);
   });
 
   test('lets no token create a room', async () => {
