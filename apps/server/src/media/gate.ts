@@ -35,11 +35,11 @@ export async function signallingGate(app: FastifyInstance, livekitUrl: string, a
     routes: PATHS,
     httpMethods: ['GET'],
     proxyPayloads: false,
-    proxyPayloads: false,
     websocket: true,
     wsServerOptions: { maxPayload: MAX_MESSAGE_BYTES },
     wsClientOptions: FORWARDING,
     replyOptions: { ...FORWARDING, onError: (reply) => void reply.send(new Refusal('media_unavailable')) },
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- Fastify awaits it; the plugin's types don't say so.
     preHandler: async (request) => {
       const query = queryOf(request);
       const [token, ...others] = query.getAll('access_token');

@@ -55,10 +55,11 @@ export class MeetingStore {
       .select('id')
       .where('state', '=', 'live')
       .where('startedAt', '<=', time)
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('participants')
+      .where((meeting) =>
+        meeting.not(
+          meeting.exists(
+            meeting
+              .selectFrom('participants')
               .select('participants.id')
               .whereRef('meetingId', '=', 'meetings.id')
               .where('admittedAt', 'is not', null)

@@ -50,7 +50,10 @@ export class Presence {
   /** Gives the seat to this connection, taking it from an earlier one. */
   async attach(socket: SeatSocket): Promise<void> {
     const { participantId: id, meetingId, tokenHash } = socket.data;
-    if (!socket.connected) return this.expect({ id, meetingId });
+    if (!socket.connected) {
+      this.expect({ id, meetingId });
+      return;
+    }
     this.sockets.get(id)?.emit('seat.replaced');
     this.close(id);
     this.sockets.set(id, socket);

@@ -37,7 +37,10 @@ export function sendUpdates({ bus, chores, clock, inTurn }: Platform, io: Socket
     const meeting = await meetings.store.find(socket.data.meetingId);
     const known = await roster.store.find(socket.data.participantId);
     // Since the handshake, the meeting may have ended or the guest been removed. The next handshake says which.
-    if (!meeting || meeting.state === 'ended' || !known || known.status === 'removed') return drop(socket);
+    if (!meeting || meeting.state === 'ended' || !known || known.status === 'removed') {
+      drop(socket);
+      return;
+    }
     const self = await roster.enter(meeting, known);
     await presence.attach(socket);
     await showMeeting(socket, meeting, self);

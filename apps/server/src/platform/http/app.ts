@@ -1,4 +1,3 @@
-import type { Server } from 'node:http';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { ERRORS, Refusal, REQUEST_TIMEOUT_MS } from '@mvm/protocol';
@@ -42,7 +41,7 @@ function acceptJson(app: FastifyInstance): void {
 
 /** Fastify, with all that routes have in common. */
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
-  const settings: FastifyServerOptions<Server> = {
+  const settings: FastifyServerOptions = {
     logger: loggerOptions(options),
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,

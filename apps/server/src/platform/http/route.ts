@@ -66,7 +66,7 @@ export function createRouter(app: FastifyInstance, identify: Identify): AddRoute
         const { params, query, body } = request;
         // The schemas and the hook above have made these what the route's types say.
         const call = { caller: request.getDecorator('caller'), params, query, body, request } as Call<typeof name>;
-        return reply.status(answer ? 200 : 204).send(await handle(call));
+        return reply.status(answer ? 200 : 204).send(await Promise.resolve(handle(call)));
       },
     });
   };
