@@ -3,6 +3,7 @@ import { runToExit } from '../apps/server/src/cli/exit.ts';
 import { obtainLiveKit } from '../apps/server/src/media/livekit/obtain.ts';
 import { obtainBrowser } from './setup/browser.ts';
 import { exportApp } from './setup/export-app.ts';
+import { inOwnNetwork } from './setup/own-network.ts';
 import { succeeds, tool } from './setup/run.ts';
 import { testTranslator } from './test-translator-file.ts';
 
@@ -14,9 +15,11 @@ await runToExit(async () => {
   await obtainBrowser();
 
   const options = { stdio: 'inherit', env: { ...process.env, NODE_ENV: 'test', MVM_TRANSLATOR: translator } } as const;
-  if (!(await succeeds(tool('vitest'), ['run'], options))) throw new Problem('Tests failed in Vitest: see above.');
+  if (!(await succeeds(...inOwnNetwork(tool('vitest'), ['run']), options)))
+    throw new Problem('Tests failed in Vitest: see above.');
   // These catch imports that only the web accepts.
   await exportApp('ios');
   await exportApp('android');
-  if (!(await succeeds(tool('playwright'), ['test'], options))) throw new Problem('Browser tests failed: see above.');
+  if (!(await succeeds(...inOwnNetwork(tool('playwright'), ['test']), options)))
+    throw new Problem('Browser tests failed: see above.');
 });

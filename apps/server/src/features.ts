@@ -54,7 +54,7 @@ export async function addFeatures(
   });
   // First to hear of a connection, so that it is welcomed before its events are handled. It also comes before the
   // rooms, so that people learn why their call ends before it does.
-  sendUpdates(platform, io, { meetings, roster, presence, captionStatus: () => captioner.status });
+  sendUpdates(platform, io, { meetings, roster, presence, captionStatus: (id) => captioner.statusOf(id) });
 
   const api: Api = {
     route: createRouter(app, {

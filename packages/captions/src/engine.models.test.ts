@@ -19,6 +19,7 @@ async function finalsOf(engine, pcm) {
   const conversation = {
     languages: () => ['en', 'ja'],
     readLanguages: () => [],
+    terms: () => [],
     onCaption,
     onDrop() {},
     onError: expect.unreachable,

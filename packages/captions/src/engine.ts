@@ -1,16 +1,15 @@
-import { EventEmitter } from 'node:events';
 import { availableParallelism } from 'node:os';
 import type { CaptionStatus } from '@mvm/protocol';
 import { Child } from './child/child.ts';
 import type { Conversation } from './pipeline/conversation.ts';
 import type { Models } from './pipeline/models.ts';
-import { Scheduler } from './pipeline/scheduler.ts';
+import { type Claim, Scheduler } from './pipeline/scheduler.ts';
 import { type Pace, Speaker } from './pipeline/speaker.ts';
 import { messageOf, Problem } from './problem.ts';
 import { prepareRecognizer, unusableRecognizer } from './recognition/model-files.ts';
 import type { RecognizerApi, RecognizerSetup } from './recognition/recognizer-process.ts';
 import { openTranslator, prepareTranslator } from './translation/open.ts';
-import type { Translator } from './translation/translator.ts';
+import type { TranslationRequest, Translator } from './translation/translator.ts';
 import { loadVoiceDetectors } from './voice/detector.ts';
 
 export interface ModelSettings {
@@ -48,8 +47,9 @@ async function startRecognizer(setting: string | undefined, threads: number) {
 }
 
 /** The loaded models, each in a child process, under one thread budget. */
-export class Engine extends EventEmitter<{ status: [CaptionStatus] }> {
+export class Engine {
   readonly #models: Models;
+  #isRestarting = false;
 
   private constructor(
     readonly recognizerName: string,
@@ -57,15 +57,13 @@ export class Engine extends EventEmitter<{ status: [CaptionStatus] }> {
     newVoiceDetector: Models['newVoiceDetector'],
     private readonly translator: Translator | Problem | undefined,
   ) {
-    super();
     this.#models = {
       newVoiceDetector,
       recognize: (request, signal) => recognizer.call('recognize', request, signal),
       translator: translator instanceof Problem ? undefined : translator,
       scheduler: new Scheduler(),
     };
-    recognizer.on('down', () => this.emit('status', 'starting'));
-    recognizer.on('up', () => this.emit('status', this.status));
+    recognizer.on('down', () => (this.#isRestarting = true)).on('up', () => (this.#isRestarting = false));
   }
 
   /** Throws a `Problem` if the recogniser can't start. A translator that can't is left out: see `translatorProblem`. */
@@ -83,6 +81,7 @@ export class Engine extends EventEmitter<{ status: [CaptionStatus] }> {
   }
 
   get status(): CaptionStatus {
+    if (this.#isRestarting) return 'starting';
     return this.#models.translator ? 'ready' : 'english_only';
   }
 
@@ -97,6 +96,14 @@ export class Engine extends EventEmitter<{ status: [CaptionStatus] }> {
 
   speaker(conversation: Conversation, pace: Pace): Speaker {
     return new Speaker(this.#models, conversation, pace);
+  }
+
+  /** Translates typed text, in turn with the captions. Undefined when there is no trustworthy translation. */
+  async translate(request: TranslationRequest, conversationId: string): Promise<string | undefined> {
+    const { translator, scheduler } = this.#models;
+    if (!translator?.usesCores) return translator?.translate(request);
+    const claim: Claim = { owner: conversationId, urgency: () => 'unread' };
+    return scheduler.run(claim, new AbortController().signal, (signal) => translator.translate(request, signal));
   }
 
   async close(): Promise<void> {

@@ -16,7 +16,13 @@ async function call() {
 test('the captioner follows live meetings and what is read in them, also after a restart', async () => {
   const { mvm, meeting, guest } = await call();
   await mvm.meeting({ start: false });
-  const job = { meetingId: meeting.id, startedAt: meeting.startedAt, languages: ['en', 'ja'], readLanguages: ['ja'] };
+  const job = {
+    meetingId: meeting.id,
+    startedAt: meeting.startedAt,
+    languages: ['en', 'ja'],
+    readLanguages: ['ja'],
+    terms: [],
+  };
   expect([...mvm.captioner.jobs.values()]).toEqual([job]);
 
   await guest.send('participant.update', { captionLanguage: 'en' });
@@ -37,7 +43,7 @@ test('partials, finals, drops and status reach the meeting in order, and lines r
   const final = say('Good morning', { id: partial.id });
   const noise = say('Uh', { isFinal: false });
   mvm.captioner.emit('drop', meeting.id, noise.id);
-  mvm.captioner.emit('status', 'unavailable');
+  mvm.captioner.emit('status', meeting.id, 'unavailable');
 
   const history = await mvm.ok('captionHistory', guest);
   expect(history.lines).toEqual([final]);

@@ -23,8 +23,8 @@ export function deliverCaptions({ bus }: Platform, io: Sockets, { captioner, job
   function onDrop(meetingId: string, lineId: string) {
     viewers(meetingId).emit('caption.drop', lineId);
   }
-  function onStatus(status: CaptionStatus) {
-    for (const meetingId of jobs.meetingIds()) viewers(meetingId).emit('caption.status', status);
+  function onStatus(meetingId: string, status: CaptionStatus) {
+    viewers(meetingId).emit('caption.status', status);
   }
 
   captioner.on('line', onLine).on('drop', onDrop).on('status', onStatus);
@@ -32,7 +32,7 @@ export function deliverCaptions({ bus }: Platform, io: Sockets, { captioner, job
   // A host who connected before the start has missed the changes since.
   bus.on('meeting.changed', (meeting, before) => {
     if (before.state === 'scheduled' && meeting.state === 'live')
-      viewers(meeting.id).emit('caption.status', captioner.status);
+      viewers(meeting.id).emit('caption.status', captioner.statusOf(meeting.id));
   });
   bus.on('server.stopping', async () => {
     await jobs.finishAll();

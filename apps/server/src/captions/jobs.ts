@@ -47,7 +47,13 @@ export class CaptionJobs {
   private async follow(meeting: Meeting | undefined): Promise<void> {
     if (meeting?.state !== 'live' || !meeting.startedAt) return;
     const { id: meetingId, startedAt, languages } = meeting;
-    const job = { meetingId, startedAt, languages, readLanguages: await this.participants.readLanguages(meetingId) };
+    const job = {
+      meetingId,
+      startedAt,
+      languages,
+      terms: [],
+      readLanguages: await this.participants.readLanguages(meetingId),
+    };
     if (isDeepStrictEqual(job, this.jobs.get(meetingId))) return;
     this.jobs.set(meetingId, job);
     this.captioner.follow(job);

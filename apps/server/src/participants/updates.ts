@@ -10,7 +10,7 @@ interface Parts {
   meetings: Meetings;
   roster: Roster;
   presence: Presence;
-  captionStatus: () => CaptionStatus;
+  captionStatus: (meetingId: string) => CaptionStatus;
 }
 
 /** Keeps each connection's picture of its meeting true: a snapshot first, then every change that it may see. */
@@ -30,7 +30,7 @@ export function sendUpdates({ bus, chores, clock, inTurn }: Platform, io: Socket
     void socket.join(AUDIENCE.everyone(meeting.id));
     if (self.status === 'joined') void socket.join(AUDIENCE.joined(meeting.id));
     if (self.role === 'host') void socket.join(AUDIENCE.host(meeting.id));
-    socket.emit('meeting.snapshot', { meeting, self, participants, captionStatus: captionStatus() });
+    socket.emit('meeting.snapshot', { meeting, self, participants, captionStatus: captionStatus(meeting.id) });
   }
 
   async function welcome(socket: SeatSocket): Promise<void> {

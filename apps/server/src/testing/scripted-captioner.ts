@@ -8,6 +8,10 @@ export class ScriptedCaptioner extends EventEmitter {
   /** Runs while a meeting is being released. */
   lastWords = async () => {};
 
+  statusOf() {
+    return this.status;
+  }
+
   follow(job) {
     this.jobs.set(job.meetingId, job);
   }

@@ -5,6 +5,7 @@ import type { Utterance } from '../voice/utterance.ts';
 import type { Caption, Conversation } from './conversation.ts';
 import type { Models } from './models.ts';
 import { Reading, type Speech } from './reading.ts';
+import { SteadyText } from './steady-text.ts';
 
 type Translations = Caption['translations'];
 
@@ -24,8 +25,9 @@ export class Line {
   readonly #id = randomUUID();
   #attempt?: Attempt;
   #draft?: Heard;
-  /** The newest translations of any reading, which a partial shows until its own arrive. */
   #draftTranslations: Translations = {};
+  /** What the partial shows in each language, the spoken one included. */
+  readonly #partial = new Map<LanguageCode, SteadyText>();
   #state: 'unseen' | 'partial' | 'final' = 'unseen';
 
   constructor(
@@ -71,13 +73,13 @@ export class Line {
     }
     const translated = this.#translate(attempt, speech, this.conversation.languages());
     this.#state = 'final';
-    this.#publish(attempt);
+    this.#publishFinal(attempt);
     await translated;
   }
 
   #begin(mayBeFinal: boolean): Attempt {
     this.#attempt?.reading.cancel();
-    const reading = new Reading(this.models, mayBeFinal);
+    const reading = new Reading(this.models, this.conversation, mayBeFinal);
     const context = { languages: [...this.conversation.languages()], habit: this.habit };
     const recognized = reading.recognize(this.utterance, context, this.#draft).then(
       (speech) => (attempt.speech = speech),
@@ -96,9 +98,13 @@ export class Line {
   }
 
   async #showPartial(attempt: Attempt, speech: Speech): Promise<void> {
-    if (speech.language !== this.#draft?.match) this.#draftTranslations = {};
+    if (speech.language !== this.#draft?.match) {
+      this.#draftTranslations = {};
+      this.#partial.clear();
+    }
     this.#draft = speech.heard;
-    this.#publish(attempt);
+    // The first second of a sentence often seems to be in another language, so only a final line may say so.
+    if (speech.language) this.#publishPartial(attempt, speech.language, speech.text);
     await this.#translate(attempt, speech, this.conversation.readLanguages());
   }
 
@@ -117,7 +123,8 @@ export class Line {
       .catch((error: unknown) => this.#failed(attempt, error));
     if (text === undefined) attempt.untranslated.push(to);
     else attempt.translations[to] = this.#draftTranslations[to] = text;
-    if (text !== undefined || this.#state === 'final') this.#publish(attempt);
+    if (this.#state === 'final') this.#publishFinal(attempt);
+    else if (text !== undefined) this.#publishPartial(attempt, to, text);
   }
 
   /** Partials are aborted all the time, and lose nothing by it. */
@@ -125,21 +132,35 @@ export class Line {
     if (attempt === this.#attempt && attempt.reading.mayBeFinal) this.conversation.onError(error);
   }
 
-  #publish(attempt: Attempt): void {
+  #publishPartial(attempt: Attempt, language: LanguageCode, text: string): void {
+    const sourceLanguage = attempt.speech?.language;
+    if (attempt !== this.#attempt || !sourceLanguage) return;
+    const steady = this.#partial.get(language) ?? new SteadyText(language);
+    this.#partial.set(language, steady);
+    const before = steady.text;
+    steady.update(text, attempt.reading.mayBeFinal);
+    if (steady.text === before) return;
+
+    const texts: Translations = Object.fromEntries([...this.#partial].map(([code, shown]) => [code, shown.text]));
+    const { [sourceLanguage]: sourceText = '', ...translations } = texts;
+    this.#state = 'partial';
+    this.#publish({ sourceLanguage, sourceText, translations, isFinal: false, uncertain: false });
+  }
+
+  #publishFinal(attempt: Attempt): void {
     const { speech, translations, untranslated } = attempt;
-    const isFinal = this.#state === 'final';
-    // The first second of a sentence often seems to be in another language, so only a final line may say so.
-    if (attempt !== this.#attempt || !speech || (!isFinal && !speech.language)) return;
-    if (!isFinal) this.#state = 'partial';
-    this.conversation.onCaption({
-      id: this.#id,
+    if (attempt !== this.#attempt || !speech) return;
+    this.#publish({
       sourceLanguage: speech.language ?? UNDETERMINED,
       sourceText: speech.text,
-      translations: { ...(isFinal ? translations : this.#draftTranslations) },
-      isFinal,
-      offsetMs: this.offsetMs,
+      translations: { ...translations },
+      isFinal: true,
       uncertain: !speech.language,
-      ...(isFinal && untranslated.length > 0 && { untranslated: [...untranslated] }),
+      ...(untranslated.length > 0 && { untranslated: [...untranslated] }),
     });
+  }
+
+  #publish(content: Omit<Caption, 'id' | 'offsetMs'>): void {
+    this.conversation.onCaption({ id: this.#id, offsetMs: this.offsetMs, ...content });
   }
 }

@@ -3,6 +3,7 @@ import { soundsLikeSpeech, trustedText } from '../recognition/guards.ts';
 import type { LanguageContext } from '../recognition/language-choice.ts';
 import type { Heard } from '../recognition/whisper.ts';
 import type { Utterance } from '../voice/utterance.ts';
+import type { Conversation } from './conversation.ts';
 import type { Models } from './models.ts';
 import type { Urgency } from './scheduler.ts';
 
@@ -22,6 +23,7 @@ export class Reading {
 
   constructor(
     private readonly models: Models,
+    private readonly conversation: Conversation,
     mayBeFinal: boolean,
   ) {
     this.mayBeFinal = mayBeFinal;
@@ -36,7 +38,11 @@ export class Reading {
     return this.#inTurn('final', async (signal) => {
       const clip = utterance.clip();
       if (!soundsLikeSpeech(clip)) return undefined;
-      const heard = await this.models.recognize({ ...context, pcm: clip.pcm, task: 'transcribe', draft }, signal);
+      const terms = this.conversation.terms();
+      const heard = await this.models.recognize(
+        { ...context, pcm: clip.pcm, task: 'transcribe', terms, draft },
+        signal,
+      );
       const text = trustedText(heard);
       return text === undefined ? undefined : { text, language: heard.match, heard, pcm: clip.pcm };
     });
@@ -51,7 +57,10 @@ export class Reading {
       return to === 'en' ? this.#inTurn(urgency, (signal) => this.#inEnglish(speech, from, signal)) : undefined;
 
     const work = (signal: AbortSignal) =>
-      translator.translate({ text, from, to, draft, partial: !this.mayBeFinal }, signal);
+      translator.translate(
+        { text, from, to, terms: this.conversation.terms(), draft, partial: !this.mayBeFinal },
+        signal,
+      );
     return translator.usesCores ? this.#inTurn(urgency, work) : work(this.#cancel.signal);
   }
 
@@ -62,6 +71,7 @@ export class Reading {
   }
 
   #inTurn<Result>(urgency: Urgency, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
-    return this.models.scheduler.run(() => (this.mayBeFinal ? urgency : 'partial'), this.#cancel.signal, work);
+    const claim = { owner: this.conversation.id, urgency: () => (this.mayBeFinal ? urgency : 'partial') };
+    return this.models.scheduler.run(claim, this.#cancel.signal, work);
   }
 }

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Scheduler } from './scheduler.ts';
 
+const claim = (urgency, owner = 'meeting') => ({ owner, urgency: () => urgency });
 const never = new AbortController().signal;
 
 test('calls run one at a time, the most urgent first, then the oldest', async () => {
@@ -17,7 +18,7 @@ test('calls run one at a time, the most urgent first, then the oldest', async ()
         await turn();
         log.push(i);
       };
-      await Promise.all(urgencies.map((urgency, i) => scheduler.run(() => urgency, never, work(i))));
+      await Promise.all(urgencies.map((urgency, i) => scheduler.run(claim(urgency), never, work(i))));
       expect(log).toEqual(
         order.flatMap((wanted) => urgencies.flatMap((urgency, i) => (urgency === wanted ? [i, i] : []))),
       );
@@ -28,42 +29,29 @@ test('calls run one at a time, the most urgent first, then the oldest', async ()
 
 test('a running partial gives way to a final', async () => {
   const scheduler = new Scheduler();
-  const partial = scheduler.run(
-    () => 'partial',
-    never,
-    (signal) => once(signal, 'abort').then(() => 'interrupted'),
-  );
+  const partial = scheduler.run(claim('partial'), never, (signal) => once(signal, 'abort').then(() => 'interrupted'));
   await turn();
-  expect(
-    await Promise.all([
-      partial,
-      scheduler.run(
-        () => 'final',
-        never,
-        async () => 'done',
-      ),
-    ]),
-  ).toEqual(['interrupted', 'done']);
+  expect(await Promise.all([partial, scheduler.run(claim('final'), never, async () => 'done')])).toEqual([
+    'interrupted',
+    'done',
+  ]);
 });
 
 test('a call that fails or was cancelled does not hold up the next', async () => {
   const scheduler = new Scheduler();
   const results = await Promise.allSettled([
-    scheduler.run(
-      () => 'final',
-      never,
-      () => Promise.reject(new Error('broken')),
-    ),
-    scheduler.run(
-      () => 'final',
-      AbortSignal.abort(),
-      async () => 'cancelled',
-    ),
-    scheduler.run(
-      () => 'final',
-      never,
-      async () => 'done',
-    ),
+    scheduler.run(claim('final'), never, () => Promise.reject(new Error('broken'))),
+    scheduler.run(claim('final'), AbortSignal.abort(), async () => 'cancelled'),
+    scheduler.run(claim('final'), never, async () => 'done'),
   ]);
   expect(results.map((result) => result.value)).toEqual([undefined, undefined, 'done']);
+});
+
+test('a busy meeting takes turns with the others', async () => {
+  const scheduler = new Scheduler();
+  const log = [];
+  await Promise.all(
+    [...'AAAABCB'].map((owner) => scheduler.run(claim('final', owner), never, async () => log.push(owner))),
+  );
+  expect(log.join('')).toBe('ABCABAA');
 });

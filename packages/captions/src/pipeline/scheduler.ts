@@ -2,30 +2,35 @@
 const ORDER = ['final', 'unread', 'partial'] as const;
 export type Urgency = (typeof ORDER)[number];
 
-interface Task {
+export interface Claim {
+  owner: string;
+  /** Asked again at each choice, as a pause may turn out not to be the end of the sentence. */
   urgency: () => Urgency;
+}
+
+interface Task extends Claim {
   start: () => Promise<void>;
   interrupt: () => void;
 }
 
 /**
  * Gives the thread budget to one model call at a time, because models that compete for cores slow down manyfold.
- * The most urgent call goes first, then the oldest. A running partial is aborted for anything more urgent.
+ * The most urgent call goes first. Among equals, owners take turns, so that one busy meeting can't starve another.
+ * A running partial is aborted for anything more urgent.
  */
 export class Scheduler {
-  readonly #waiting: Task[] = [];
+  #waiting: Task[] = [];
   #running?: Task;
 
-  /** `urgency` is asked again at each choice, as a pause may turn out not to be the end of the sentence. */
-  run<Result>(urgency: () => Urgency, signal: AbortSignal, work: (signal: AbortSignal) => Promise<Result>) {
+  run<Result>(claim: Claim, signal: AbortSignal, work: (signal: AbortSignal) => Promise<Result>) {
     return new Promise<Result>((resolve, reject) => {
       const interruption = new AbortController();
       const start = async () => {
         signal.throwIfAborted();
         resolve(await work(AbortSignal.any([signal, interruption.signal])));
       };
-      this.#waiting.push({ urgency, start: () => start().catch(reject), interrupt: () => interruption.abort() });
-      if (urgency() !== 'partial' && this.#running?.urgency() === 'partial') this.#running.interrupt();
+      this.#waiting.push({ ...claim, start: () => start().catch(reject), interrupt: () => interruption.abort() });
+      if (claim.urgency() !== 'partial' && this.#running?.urgency() === 'partial') this.#running.interrupt();
       this.#startNextSoon();
     });
   }
@@ -34,10 +39,12 @@ export class Scheduler {
   #startNextSoon(): void {
     setImmediate(() => {
       if (this.#running) return;
-      this.#waiting.sort((a, b) => ORDER.indexOf(a.urgency()) - ORDER.indexOf(b.urgency()));
-      this.#running = this.#waiting.shift();
-      void this.#running?.start().then(() => {
+      const [task] = this.#waiting.toSorted((a, b) => ORDER.indexOf(a.urgency()) - ORDER.indexOf(b.urgency()));
+      this.#waiting = this.#waiting.filter((other) => other !== task);
+      this.#running = task;
+      void task?.start().then(() => {
         this.#running = undefined;
+        this.#waiting.sort((a, b) => Number(a.owner === task.owner) - Number(b.owner === task.owner));
         this.#startNextSoon();
       });
     });

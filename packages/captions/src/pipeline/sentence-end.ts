@@ -2,7 +2,7 @@ import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
 import type { Speech } from './reading.ts';
 
 /** The pause that ends a line after a complete clause, and after one that seems to go on. */
-export const SHORTEST_PAUSE_MS = Number(process.env.X_SHORT ?? 288);
+export const SHORTEST_PAUSE_MS = 288;
 const LONGEST_PAUSE_MS = 800;
 /** The longer a line, the sooner it ends, so that only the last few seconds are ever decoded again. */
 const LONG_LINE_MS = 7000;

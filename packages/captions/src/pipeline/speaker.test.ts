@@ -35,6 +35,7 @@ function converse({
     {
       languages: () => ['en', 'ja', 'zh'],
       readLanguages: () => ['zh'],
+      terms: () => [],
       onCaption: (caption) => events.push(caption),
       onDrop: (id) => events.push({ id, dropped: true }),
       onError: (error) => errors.push(error),

@@ -9,7 +9,7 @@ import { pauseThatEnds, SHORTEST_PAUSE_MS } from './sentence-end.ts';
 /** The detector notices speech a little late, so an utterance starts this long before. */
 const LEAD_IN_STEPS = Math.round(200 / STEP_MS);
 /** Live, the last reading starts this far into a pause, so that it overlaps the wait for the end of the sentence. */
-const READ_AT_PAUSE_MS = Number(process.env.X_READ ?? 32);
+const READ_AT_PAUSE_MS = 32;
 /** How much new speech a partial waits for. */
 const PARTIAL_EVERY_MS = 480;
 /** Speech with no pause at all is cut here. */
@@ -24,7 +24,8 @@ export type Pace = 'live' | 'recorded';
 /** Turns one person's audio into lines: decides where each starts and ends, and when it is read. */
 export class Speaker {
   readonly #detect: VoiceDetector;
-  readonly #finishing = new Set<Promise<void>>();
+  /** Lines that have ended and are not yet final and translated, with the time at which each ended. */
+  readonly #finishing = new Map<Promise<void>, number>();
   #leadIn: Step[] = [];
   #line?: Line;
   #unreadMs = 0;
@@ -36,6 +37,12 @@ export class Speaker {
     private readonly pace: Pace,
   ) {
     this.#detect = models.newVoiceDetector();
+  }
+
+  /** How long the oldest line that has ended has been waiting for the models. */
+  get backlogMs(): number {
+    const [endedAt] = this.#finishing.values();
+    return endedAt === undefined ? 0 : performance.now() - endedAt;
   }
 
   /** Takes the next 16 kHz samples, which begin `offsetMs` into the meeting. Calls must not overlap. */
@@ -54,14 +61,14 @@ export class Speaker {
         this.#leadIn = [];
       }
       stepOffsetMs += STEP_MS;
-      if (this.pace === 'recorded') await Promise.all(this.#finishing);
+      if (this.pace === 'recorded') await Promise.all(this.#finishing.keys());
     }
   }
 
   /** Ends the open line, as when the audio stops. Resolves once every line is final and translated. */
   async flush(): Promise<void> {
     this.#close();
-    await Promise.all(this.#finishing);
+    await Promise.all(this.#finishing.keys());
   }
 
   #open(utterance: Utterance, offsetMs: number): void {
@@ -104,6 +111,6 @@ export class Speaker {
       this.#habit = line.speech?.language ?? this.#habit;
       this.#finishing.delete(finished);
     });
-    this.#finishing.add(finished);
+    this.#finishing.set(finished, performance.now());
   }
 }

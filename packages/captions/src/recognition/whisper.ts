@@ -1,3 +1,4 @@
+import type { Term } from '@mvm/protocol';
 import { millisecondsOf } from '../voice/audio.ts';
 import { chooseLanguage, type LanguageChoice, type LanguageContext } from './language-choice.ts';
 import type { WhisperModel } from './model-files.ts';
@@ -16,6 +17,7 @@ export interface RecognitionRequest extends LanguageContext {
   pcm: Float32Array;
   /** `translate` writes English, whatever was spoken. */
   task: Task;
+  terms?: readonly Term[];
   /** What was heard in the start of the same audio. It is checked in one pass and not written token by token. */
   draft?: { spoken: string; tokens: number[] };
 }

@@ -15,8 +15,10 @@ export async function* captionRecording(
   const errors: unknown[] = [];
   const speaker = engine.speaker(
     {
+      id: path,
       languages: () => languages,
       readLanguages: () => [],
+      terms: () => [],
       onCaption: (caption) => caption.isFinal && finals.set(caption.id, caption),
       onDrop: () => undefined,
       onError: (error) => errors.push(error),

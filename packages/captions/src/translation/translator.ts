@@ -1,9 +1,11 @@
-import type { LanguageCode } from '@mvm/protocol';
+import type { LanguageCode, Term } from '@mvm/protocol';
 
 export interface TranslationRequest {
   text: string;
   from: LanguageCode;
   to: LanguageCode;
+  /** All of the meeting's, whether or not the text holds them. */
+  terms?: readonly Term[];
   /** The translation of an earlier form of this text. It makes the answer come sooner. */
   draft?: string;
   /** The text is unfinished and the answer will be replaced, so a bad one is not retried. */

@@ -50,6 +50,9 @@ export const participant = z.object({
   joinedAt: instant,
 });
 
+/** A name or term that the host expects in the meeting, with its wording in other languages where that matters. */
+export const term = z.object({ text: z.string(), translations: z.partialRecord(languageCode, z.string()) });
+
 export const captionLine = z.object({
   id,
   meetingId: id,
@@ -68,10 +71,11 @@ export const captionLine = z.object({
 
 /**
  * - `starting`: the models are loading, or being restarted.
+ * - `behind`: lines are more than a few seconds late. None is lost.
  * - `english_only`: there is no translator, so only English readers get a translation.
  * - `unavailable`: the recogniser can't start. The call goes on without captions.
  */
-export const captionStatus = z.enum(['starting', 'ready', 'english_only', 'unavailable']);
+export const captionStatus = z.enum(['starting', 'ready', 'behind', 'english_only', 'unavailable']);
 
 /** Final lines that were added or changed after a cursor, in the order of their last change. */
 export const captionPage = z.object({

@@ -1,8 +1,9 @@
 // Audio never enters the server's own process, so neither the work nor a crash in native code can hold up a meeting.
-import { Engine, messageOf, type ModelSettings, serveParent } from '@mvm/captions';
+import { Engine, type ModelSettings, serveParent } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
 import type { CaptionJob } from './captioner.ts';
+import { retranslate } from './retranslate.ts';
 import { RoomListener } from './room-listener.ts';
 
 export interface CaptionerSetup {
@@ -12,35 +13,43 @@ export interface CaptionerSetup {
 
 export interface CaptionerApi {
   follow(job: CaptionJob): void;
+  retranslate(request: { line: CaptionLine; job: CaptionJob }): Promise<void>;
   release(meetingId: string): Promise<void>;
 }
 
 export type CaptionerNotice =
   | { type: 'line'; line: CaptionLine }
   | { type: 'drop'; meetingId: string; lineId: string }
-  | { type: 'status'; status: CaptionStatus }
+  /** `general` is what a meeting that is not among `meetings` can expect. */
+  | { type: 'status'; general: CaptionStatus; meetings: Map<string, CaptionStatus> }
   | { type: 'problem'; message: string };
+
+const STATUS_EVERY_MS = 500;
 
 serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (notice: CaptionerNotice) => void) => {
   const engine = await Engine.start(models);
   const listeners = new Map<string, RoomListener>();
-  if (engine.translatorProblem) notify({ type: 'problem', message: engine.translatorProblem });
-  engine.on('status', (status) => notify({ type: 'status', status }));
-  notify({ type: 'status', status: engine.status });
+  const report = (line: CaptionLine) => notify({ type: 'line', line });
+  const problem = (message: string) => notify({ type: 'problem', message });
+  function reportStatus() {
+    const meetings = new Map([...listeners].map(([meetingId, { status }]) => [meetingId, status]));
+    notify({ type: 'status', general: engine.status, meetings });
+  }
+
+  if (engine.translatorProblem) problem(engine.translatorProblem);
+  reportStatus();
+  setInterval(reportStatus, STATUS_EVERY_MS);
 
   return {
     follow(job) {
       const { meetingId } = job;
+      const drop = (lineId: string) => notify({ type: 'drop', meetingId, lineId });
       const listener =
-        listeners.get(meetingId) ??
-        new RoomListener(job, livekit, engine, {
-          line: (line) => notify({ type: 'line', line }),
-          drop: (lineId) => notify({ type: 'drop', meetingId, lineId }),
-          error: (error) => notify({ type: 'problem', message: `A model failed on a line: ${messageOf(error)}` }),
-        });
+        listeners.get(meetingId) ?? new RoomListener(job, livekit, engine, { line: report, drop, problem });
       listener.job = job;
       listeners.set(meetingId, listener);
     },
+    retranslate: ({ line, job }) => retranslate(engine, line, job, report),
     async release(meetingId) {
       const listener = listeners.get(meetingId);
       listeners.delete(meetingId);

@@ -1,5 +1,5 @@
 import type { EventEmitter } from 'node:events';
-import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
+import type { CaptionLine, CaptionStatus, LanguageCode, Term } from '@mvm/protocol';
 
 export interface CaptionJob {
   /** Also the name of the LiveKit room, in which each identity is a participant's id. */
@@ -8,20 +8,23 @@ export interface CaptionJob {
   languages: LanguageCode[];
   /** What those present are reading. These translations are made first. */
   readLanguages: LanguageCode[];
+  terms: Term[];
 }
 
 export interface CaptionerEvents {
   /** A partial or final line. A final comes again under the same id as its translations arrive. */
   line: [line: CaptionLine];
   drop: [meetingId: string, lineId: string];
-  status: [status: CaptionStatus];
+  status: [meetingId: string, status: CaptionStatus];
 }
 
 /** Listens to live meetings and reports what is said. */
 export interface Captioner extends EventEmitter<CaptionerEvents> {
-  readonly status: CaptionStatus;
+  statusOf(meetingId: string): CaptionStatus;
   /** Starts listening, or updates the job. It joins the room again by itself after any break. */
   follow(job: CaptionJob): void;
+  /** Translates a corrected final line afresh. It comes back as `line` events, with the same `sourceText`. */
+  retranslate(line: CaptionLine): void;
   /** Stops listening. Resolves once the last words have been reported. */
   release(meetingId: string): Promise<void>;
 }

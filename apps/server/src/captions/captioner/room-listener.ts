@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type RemoteTrackPublication, Room, RoomEvent, TrackKind, TrackSource } from '@livekit/rtc-node';
-import type { Engine } from '@mvm/captions';
-import type { CaptionLine } from '@mvm/protocol';
+import { type Engine, messageOf, type Speaker } from '@mvm/captions';
+import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
 import { AccessToken } from 'livekit-server-sdk';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
 import type { CaptionJob } from './captioner.ts';
@@ -10,15 +10,22 @@ import { listenToTrack } from './track-listener.ts';
 const IDENTITY = 'captioner';
 /** LiveKit is on this machine or its network, so trying often costs nothing. */
 const REJOIN_PAUSE_MS = 500;
+/** Longer than LiveKit takes to restart. */
+const DEAF_AFTER_MS = 10_000;
+/** The point at which a line counts as late. */
+const BEHIND_AFTER_MS = 3000;
 
 export interface RoomReports {
   line(line: CaptionLine): void;
   drop(lineId: string): void;
-  error(error: unknown): void;
+  problem(message: string): void;
 }
 
 /** An unseen member of one meeting's room, who gives each microphone a speaker of its own. */
 export class RoomListener {
+  readonly #speakers = new Set<Speaker>();
+  #isDeaf = false;
+  #heardAt = Date.now();
   readonly #stopping = new AbortController();
   readonly #listening: Promise<void>;
 
@@ -31,6 +38,12 @@ export class RoomListener {
     this.#listening = this.#keepListening();
   }
 
+  get status(): CaptionStatus {
+    if (this.#isDeaf) return 'unavailable';
+    const isBehind = [...this.#speakers].some((speaker) => speaker.backlogMs > BEHIND_AFTER_MS);
+    return isBehind && this.engine.status !== 'starting' ? 'behind' : this.engine.status;
+  }
+
   /** Resolves once the last words have been reported. */
   stop(): Promise<void> {
     this.#stopping.abort();
@@ -41,7 +54,11 @@ export class RoomListener {
     const { signal } = this.#stopping;
     while (!signal.aborted) {
       // Joining fails while LiveKit restarts, and until the server has made the room again.
-      await this.#listen(signal).catch(() => undefined);
+      await this.#listen(signal).catch((error: unknown) => {
+        if (this.#isDeaf || signal.aborted || Date.now() - this.#heardAt < DEAF_AFTER_MS) return;
+        this.#isDeaf = true;
+        this.reports.problem(`Captions can't hear a meeting (${messageOf(error)}). Check that a network is connected.`);
+      });
       await sleep(REJOIN_PAUSE_MS, undefined, { signal }).catch(() => undefined);
     }
   }
@@ -63,7 +80,10 @@ export class RoomListener {
     room.on(RoomEvent.TrackPublished, subscribe);
     room.on(RoomEvent.TrackSubscribed, (track, { sid }, { identity }) => {
       void stopTrack(sid);
-      tracks.set(sid, listenToTrack(track, this.#speaker(identity), Date.parse(this.job.startedAt)));
+      const speaker = this.#speaker(identity);
+      const stop = listenToTrack(track, speaker, Date.parse(this.job.startedAt));
+      this.#speakers.add(speaker);
+      tracks.set(sid, () => stop().then(() => void this.#speakers.delete(speaker)));
     });
     room.on(RoomEvent.TrackUnsubscribed, (_track, { sid }) => void stopTrack(sid));
 
@@ -74,7 +94,9 @@ export class RoomListener {
     try {
       await room.connect(this.livekit.url, await this.#token(), { autoSubscribe: false, dynacast: false });
       for (const participant of room.remoteParticipants.values()) participant.trackPublications.forEach(subscribe);
+      this.#isDeaf = false;
       await left;
+      this.#heardAt = Date.now();
     } finally {
       signal.removeEventListener('abort', leave);
       room.removeAllListeners();
@@ -99,11 +121,13 @@ export class RoomListener {
     const { meetingId } = this.job;
     return this.engine.speaker(
       {
+        id: meetingId,
         languages: () => this.job.languages,
         readLanguages: () => this.job.readLanguages,
+        terms: () => this.job.terms,
         onCaption: (caption) => this.reports.line({ ...caption, meetingId, speakerParticipantId }),
         onDrop: (lineId) => this.reports.drop(lineId),
-        onError: (error) => this.reports.error(error),
+        onError: (error) => this.reports.problem(`A model failed on a line: ${messageOf(error)}`),
       },
       'live',
     );

@@ -14,7 +14,6 @@ interface CaptionerOptions extends CaptionerSetup {
 
 /** The server's end of the captioner's process. */
 class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner {
-  status: CaptionStatus = 'starting';
   /** Resolves once captions work, or are known not to. */
   readonly settled: Promise<void>;
   readonly #child: Child<CaptionerApi, CaptionerNotice>;
@@ -22,6 +21,8 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   /** Lines that viewers expect more of: partials, and finals that lack a translation. */
   readonly #unfinished = new Map<string, CaptionLine>();
   readonly #onProblem: CaptionerOptions['onProblem'];
+  #general: CaptionStatus = 'starting';
+  #statuses = new Map<string, CaptionStatus>();
   #isUp = false;
   #closed = false;
 
@@ -46,10 +47,22 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     );
   }
 
+  statusOf(meetingId: string): CaptionStatus {
+    return this.#statuses.get(meetingId) ?? this.#general;
+  }
+
   follow(job: CaptionJob): void {
     this.#jobs.set(job.meetingId, job);
     // A call fails only with the process, whose successor is given every job.
     if (this.#isUp) this.#child.call('follow', job).catch(() => undefined);
+  }
+
+  retranslate(line: CaptionLine): void {
+    const job = this.#jobs.get(line.meetingId);
+    if (!job) return;
+    this.#unfinished.set(line.id, line);
+    if (this.#isUp) this.#child.call('retranslate', { line, job }).catch(() => undefined);
+    else this.#giveUp(({ id }) => id === line.id);
   }
 
   async release(meetingId: string): Promise<void> {
@@ -78,7 +91,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   #receive(notice: CaptionerNotice): void {
     if (notice.type === 'line') this.#report(notice.line);
     else if (notice.type === 'drop') this.#drop(notice.meetingId, notice.lineId);
-    else if (notice.type === 'status') this.#setStatus(notice.status);
+    else if (notice.type === 'status') this.#setStatus(notice.general, notice.meetings);
     else this.#onProblem(notice.message);
   }
 
@@ -107,9 +120,13 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     }
   }
 
-  #setStatus(status: CaptionStatus): void {
-    this.status = status;
-    this.emit('status', status);
+  #setStatus(general: CaptionStatus, statuses = new Map<string, CaptionStatus>()): void {
+    const before = [...this.#jobs.keys()].map((meetingId) => ({ meetingId, status: this.statusOf(meetingId) }));
+    this.#general = general;
+    this.#statuses = statuses;
+    for (const { meetingId, status } of before) {
+      if (this.statusOf(meetingId) !== status) this.emit('status', meetingId, this.statusOf(meetingId));
+    }
   }
 }
 

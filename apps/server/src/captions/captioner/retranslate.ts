@@ -1,0 +1,24 @@
+import type { Engine } from '@mvm/captions';
+import { type CaptionLine, UNDETERMINED } from '@mvm/protocol';
+import type { CaptionJob } from './captioner.ts';
+
+/** Translates a corrected line into the meeting's other languages, and reports it again as each is ready or given up. */
+export async function retranslate(
+  engine: Engine,
+  corrected: CaptionLine,
+  { meetingId, languages, readLanguages, terms }: CaptionJob,
+  report: (line: CaptionLine) => void,
+): Promise<void> {
+  const { sourceLanguage: from, sourceText: text } = corrected;
+  if (from === UNDETERMINED) return;
+  let line = corrected;
+  for (const to of new Set([...readLanguages, ...languages])) {
+    if (to === from) continue;
+    const translation = await engine.translate({ text, from, to, terms }, meetingId).catch(() => undefined);
+    line =
+      translation === undefined
+        ? { ...line, untranslated: [...(line.untranslated ?? []), to] }
+        : { ...line, translations: { ...line.translations, [to]: translation } };
+    report(line);
+  }
+}
