@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteDialog } from '@/components/meetings/delete-dialog';
 import { MeetingSummary } from '@/components/meetings/meeting-summary';
+import { TermsLink } from '@/components/meetings/terms-link';
 import { WithMeeting } from '@/components/meetings/with-meeting';
 import { Banner, Button, IconButton, Notice, Screen } from '@/components/ui';
 import { Invitation } from '@/features/invitations';
@@ -74,6 +75,7 @@ function MeetingDetail({ meeting }: { meeting: Meeting }) {
       ) : (
         <Invitation meeting={meeting} />
       )}
+      {state !== 'ended' && <TermsLink meetingId={id} />}
       {deleting && <DeleteDialog meeting={meeting} onClose={() => setDeleting(false)} onDeleted={goBack} />}
     </Screen>
   );

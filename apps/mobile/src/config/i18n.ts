@@ -3,6 +3,7 @@ import { createInstance, type BackendModule, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import app from './locales/en/app.json';
 import call from './locales/en/call.json';
+import type captions from './locales/en/captions.json';
 
 const english = { app, call };
 
@@ -10,7 +11,7 @@ declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'app';
     keySeparator: false;
-    resources: typeof english;
+    resources: typeof english & { captions: typeof captions };
   }
 }
 

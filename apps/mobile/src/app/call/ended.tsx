@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice, Screen, Text, type IconName } from '@/components/ui';
 import { useCallSession } from '@/features/call/hooks/use-call';
-import { useSaveTranscript } from '@/features/call/hooks/use-save-transcript';
+import { useSaveTranscript } from '@/features/captions/hooks/use-save-transcript';
 import type { Outcome, Phase } from '@/features/call/state/call-state';
 import { clockTime } from '@/features/captions/transcript-text';
 
@@ -16,7 +16,7 @@ const VIEWS: Record<Outcome, { icon: IconName; canReturn: boolean }> = {
 };
 
 function SaveTranscript({ meeting }: { meeting: Meeting }) {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation('captions');
   const save = useSaveTranscript(meeting);
   return <Button icon="download-outline" label={t('ended.save')} busy={save.busy} onPress={save.run} />;
 }
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation('captions');
   const { call, entry } = useCallSession();
   const { icon, canReturn } = VIEWS[outcome];
   // Someone who was never in the meeting is told that they came too late.

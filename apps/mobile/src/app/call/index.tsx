@@ -3,11 +3,14 @@ import { useStore } from 'zustand';
 import { CallSession } from '@/features/call/call-session';
 import { CallContext } from '@/features/call/hooks/use-call';
 import { useRetryWhenOnline } from '@/features/call/hooks/use-retry-when-online';
+import '@/features/captions/catalogue';
 import type { CallEntry } from '@/state/call-entry';
 import { EndedScreen } from './ended';
 import { MeetingScreen } from './meeting';
 import { PrejoinScreen } from './prejoin';
 import { WaitingScreen } from './waiting';
+
+export { TermsScreen } from './terms';
 
 interface Props {
   entry: CallEntry;
@@ -22,7 +25,10 @@ export default function CallScreens({ entry, onExit, onBack }: Props) {
   const [session] = useState(() => new CallSession(entry));
   const phase = useStore(session.call.store, (state) => state.phase);
   useRetryWhenOnline(session.call);
-  useEffect(() => () => session.close(), [session]);
+  useEffect(() => {
+    session.resumeWaiting();
+    return () => session.close();
+  }, [session]);
 
   return (
     <CallContext value={session}>

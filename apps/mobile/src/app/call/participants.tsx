@@ -1,6 +1,7 @@
 import type { Participant } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AutoAdmitToggle } from '@/components/call/auto-admit-toggle';
 import { HostActions } from '@/components/call/host-actions';
 import { InviteOptions } from '@/components/call/invite-options';
 import { ParticipantRow } from '@/components/call/participant-row';
@@ -53,6 +54,7 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
       </Text>
       <ParticipantRow participant={self} isSelf />
       {others.map(row)}
+      {self.role === 'host' && <AutoAdmitToggle meeting={meeting} />}
       <InviteOptions meeting={meeting} />
     </Sheet>
   );

@@ -1,17 +1,16 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CaptionLanguagePicker } from '@/components/call/caption-language-picker';
-import { DeviceBanner } from '@/components/call/device-banner';
-import { DevicePicker } from '@/components/call/device-picker';
-import { DeviceToggle } from '@/components/call/device-toggle';
-import { SelfPreview } from '@/components/call/self-preview';
+import { DeviceCheck } from '@/components/call/device-check';
+import { CaptionLanguagePicker } from '@/components/captions/caption-language-picker';
+import { ChineseScriptChoice } from '@/components/captions/chinese-script-choice';
+import { Form, TextField } from '@/components/form';
 import { Banner, Button, Icon, Screen, Text } from '@/components/ui';
 import { useCallSession } from '@/features/call/hooks/use-call';
+import { usePrejoin } from '@/features/call/hooks/use-prejoin';
 import type { Phase } from '@/features/call/state/call-state';
 import { useErrorText } from '@/hooks';
 
-const CONTROL = 52;
+const LABELS = { with_devices: 'prejoin.join', listening: 'prejoin.listen', reading: 'prejoin.read' } as const;
 
 interface Props {
   phase: Extract<Phase, { name: 'prejoin' | 'joining' }>;
@@ -19,39 +18,52 @@ interface Props {
 }
 
 export function PrejoinScreen({ phase, onBack }: Props) {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation(['call', 'app']);
   const errorText = useErrorText();
-  const session = useCallSession();
-  const { title, languages } = session.entry.preview;
+  const { preview, asksName } = useCallSession().entry;
+  const { form, ways, join } = usePrejoin();
+  const [fullest, ...lesser] = ways;
   const joining = phase.name === 'joining';
-  useEffect(() => void session.devices.preview(), [session]);
 
   return (
     <Screen
-      title={title}
+      title={preview.title}
       onBack={onBack}
       footer={
         <>
           {'failure' in phase && <Banner status="error" message={errorText(phase.failure)} />}
-          <Button label={t('prejoin.join')} busy={joining} onPress={() => session.join('with_devices')} />
-          <Button
-            compact
-            variant="plain"
-            label={t('prejoin.listen')}
-            disabled={joining}
-            onPress={() => session.join('listening')}
-          />
+          <Button label={t(LABELS[fullest])} busy={joining} onPress={() => join(fullest)} />
+          <View className="flex-row justify-center">
+            {lesser.map((way) => (
+              <Button
+                key={way}
+                compact
+                variant="plain"
+                className="shrink"
+                label={t(LABELS[way])}
+                disabled={joining}
+                onPress={() => join(way)}
+              />
+            ))}
+          </View>
         </>
       }
     >
-      <SelfPreview />
-      <View className="flex-row justify-center gap-3">
-        <DeviceToggle kind="microphone" size={CONTROL} />
-        <DeviceToggle kind="camera" size={CONTROL} />
-        <DevicePicker size={CONTROL} />
-      </View>
-      <DeviceBanner />
-      <CaptionLanguagePicker languages={languages} />
+      <DeviceCheck />
+      {asksName && (
+        <Form value={form}>
+          <TextField
+            name="displayName"
+            label={t('app:join.name')}
+            autoCapitalize="words"
+            autoComplete="name"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        </Form>
+      )}
+      <CaptionLanguagePicker languages={preview.languages} />
+      <ChineseScriptChoice />
       <View className="flex-row gap-2">
         <Icon name="information-circle-outline" size={18} color="muted" />
         <Text variant="note" color="muted" className="flex-1">

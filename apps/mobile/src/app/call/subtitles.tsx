@@ -1,15 +1,15 @@
 import type { Meeting } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CaptionLanguagePicker } from '@/components/call/caption-language-picker';
-import { CaptionStatusBanner } from '@/components/call/caption-status-banner';
-import { Transcript } from '@/components/call/transcript';
+import { CaptionLanguagePicker } from '@/components/captions/caption-language-picker';
+import { CaptionStatusBanner } from '@/components/captions/caption-status-banner';
+import { Transcript } from '@/components/captions/transcript';
 import { IconButton, Text } from '@/components/ui';
-import { useSaveTranscript } from '@/features/call/hooks/use-save-transcript';
+import { useSaveTranscript } from '@/features/captions/hooks/use-save-transcript';
 import { useTheme } from '@/hooks';
 
 export function SubtitlesPane({ meeting, onClose }: { meeting: Meeting; onClose: () => void }) {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation('captions');
   const { colors } = useTheme();
   const save = useSaveTranscript(meeting);
   return (

@@ -17,6 +17,7 @@ export const linking: LinkingOptions<Routes> = {
       CreateMeeting: 'app/new',
       MeetingDetail: 'app/meetings/:id',
       EditMeeting: 'app/meetings/:id/edit',
+      Terms: 'app/meetings/:id/terms',
       RequestLanguage: 'app/request-language',
       Call: 'app/call/:code',
     },

@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '@/hooks';
 import { CallRoute } from '../call-route';
@@ -9,11 +8,10 @@ import { MeetingDetailScreen } from '../meeting-detail';
 import { CreateMeetingScreen, EditMeetingScreen } from '../meeting-form';
 import { RequestLanguageScreen } from '../request-language';
 import { SignInScreen } from '../sign-in';
+import { TermsRoute } from '../terms-route';
 import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
-import type { Routes } from './routes';
-
-const Stack = createNativeStackNavigator<Routes>();
+import { Stack } from './stack';
 
 export function Navigator() {
   const { t } = useTranslation();
@@ -33,6 +31,7 @@ export function Navigator() {
         <Stack.Screen name="CreateMeeting" component={CreateMeetingScreen} />
         <Stack.Screen name="EditMeeting" component={EditMeetingScreen} />
         <Stack.Screen name="MeetingDetail" component={MeetingDetailScreen} />
+        <Stack.Screen name="Terms" component={TermsRoute} />
         <Stack.Screen name="RequestLanguage" component={RequestLanguageScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="JoinLink" component={JoinLinkScreen} />

@@ -7,6 +7,7 @@ export type Routes = {
   CreateMeeting: undefined;
   EditMeeting: { id: string };
   MeetingDetail: { id: string };
+  Terms: { id: string };
   RequestLanguage: undefined;
   Join: undefined;
   JoinLink: { code: string; server?: string };

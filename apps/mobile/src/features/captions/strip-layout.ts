@@ -31,3 +31,5 @@ export function stripLayout(
     TYPE.label.lineHeight + shared.main * TYPE.caption.lineHeight + shared.original * TYPE.original.lineHeight;
   return { height: 2 * line * window.fontScale + LINE_GAP, alone, shared };
 }
+
+export type TextSize = 'small' | 'medium' | 'large' | 'huge';

@@ -51,15 +51,22 @@ export class Call {
     return seatOf(this.state.phase);
   }
 
-  async join(): Promise<void> {
+  private get isAdmitted(): boolean {
+    const { phase } = this.state;
+    return phase.name === 'meeting' && phase.seat.self.status === 'joined';
+  }
+
+  async join({ readsOnly = false } = {}): Promise<void> {
     if (this.state.phase.name !== 'prejoin') return;
     const joining = { name: 'joining' } as const;
     const abandoned = () => this.state.phase !== joining;
-    this.store.setState({ phase: joining });
+    this.store.setState({ phase: joining, readsOnly });
     try {
       const { token, meeting, participant } = await this.ports.api.join(this.state.captionLanguage);
       if (abandoned()) return;
       this.store.setState({ phase: phaseOfSeat({ token, meeting, self: participant }) });
+      // Side by side with the socket, as hearing the others needs nothing from it.
+      this.startMedia();
       this.links.events.start();
     } catch (failure) {
       if (abandoned()) return;
@@ -93,6 +100,16 @@ export class Call {
     if (this.seat) this.updateSeat({ meeting: await this.ports.api.end(this.seat.meeting.id) });
   }
 
+  async setAutoAdmit(autoAdmit: boolean): Promise<void> {
+    if (this.seat) this.updateSeat({ meeting: await this.ports.api.setAutoAdmit(this.seat.meeting.id, autoAdmit) });
+  }
+
+  /** Connects sound and video for someone who came only to read. */
+  turnOnMedia(): void {
+    this.store.setState({ readsOnly: false });
+    this.startMedia();
+  }
+
   admit(participantId: string): Promise<void> {
     return this.ask('participant.admit', { participantId });
   }
@@ -113,6 +130,7 @@ export class Call {
   setDevices(devices: { micOn: boolean; camOn: boolean }): void {
     if (devices.micOn === this.devices.micOn && devices.camOn === this.devices.camOn) return;
     this.devices = devices;
+    if (this.state.readsOnly && (devices.micOn || devices.camOn)) this.turnOnMedia();
     this.announce();
   }
 
@@ -216,10 +234,12 @@ export class Call {
       phase,
       captionLanguage: languages.includes(captionLanguage) ? captionLanguage : (languages[0] ?? captionLanguage),
     });
-    if (phase.name === 'meeting' && seat.self.status === 'joined') {
-      this.links.media.start();
-      this.links.history.start();
-    }
+    this.startMedia();
+    if (this.isAdmitted) this.links.history.start();
+  }
+
+  private startMedia(): void {
+    if (this.isAdmitted && !this.state.readsOnly) this.links.media.start();
   }
 
   private finish(outcome: Outcome, seat = this.seat): void {
@@ -244,7 +264,8 @@ export class Call {
     this.channel?.send('participant.update', { ...this.devices, captionLanguage }).catch(ignore);
   }
 
-  private async ask<Name extends ClientEventName>(name: Name, payload: ClientEventPayload<Name>): Promise<void> {
+  /** Sends an event that must be answered, and rejects with the server's refusal. */
+  async ask<Name extends ClientEventName>(name: Name, payload: ClientEventPayload<Name>): Promise<void> {
     if (!this.channel || this.state.links.events !== 'up') throw new ApiError('unreachable');
     const answer = await this.channel.send(name, payload);
     if (!answer.ok) throw new ApiError(answer.code);

@@ -5,7 +5,7 @@ import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { remember } from '@/state/preferences';
 
 export function CaptionLanguagePicker(props: { languages: readonly LanguageCode[]; hideLabel?: boolean }) {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation('captions');
   const { call } = useCallSession();
   const value = useCall(({ captionLanguage }) => captionLanguage);
   const pick = (captionLanguage: LanguageCode) => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
-import { useReading } from '@/features/call/hooks/use-reading';
+import { useReading } from '@/features/captions/hooks/use-reading';
 import { clockTime } from '@/features/captions/transcript-text';
 import { CaptionMark } from './caption-mark';
 

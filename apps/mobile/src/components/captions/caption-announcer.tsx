@@ -8,7 +8,7 @@ import { readingOf, type Passage } from '@/features/captions/reading';
 
 /** Tells screen readers each line once it is final and in the viewer's language. Partials would only babble. */
 export function CaptionAnnouncer() {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation('captions');
   const { call } = useCallSession();
   const [said, setSaid] = useState<Passage & { id: string }>();
 
@@ -21,7 +21,7 @@ export function CaptionAnnouncer() {
       const { main, settled } = readingOf(entry, captionLanguage);
       if (!settled) return;
       announced.add(id);
-      const text = `${namesOf(participants).get(entry.line.speakerParticipantId) ?? t('people.unknown')}: ${main.text}`;
+      const text = `${namesOf(participants).get(entry.line.speakerParticipantId) ?? t('captions.unknownSpeaker')}: ${main.text}`;
       if (Platform.OS === 'web') setSaid({ id, text, language: main.language });
       else AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     });

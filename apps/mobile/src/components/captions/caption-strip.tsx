@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useCall, useCaptions } from '@/features/call/hooks/use-call';
-import { useCaptionTrouble } from '@/features/call/hooks/use-caption-trouble';
+import { useCaptionTrouble } from '@/features/captions/hooks/use-caption-trouble';
 import { LINE_GAP, stripLayout } from '@/features/captions/strip-layout';
 import { useTheme } from '@/hooks';
 import { StripLine } from './strip-line';
@@ -16,7 +16,7 @@ const PADDING = 14;
  * When it stands `beside` the video, it takes the whole height.
  */
 export function CaptionStrip({ beside }: { beside: boolean }) {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation('captions');
   const { colors } = useTheme();
   const layout = stripLayout(useWindowDimensions(), beside);
   const size = beside ? { flex: 1 } : { height: layout.height + 2 * PADDING };

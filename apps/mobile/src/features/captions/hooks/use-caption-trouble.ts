@@ -1,5 +1,5 @@
 import type { CaptionStatus } from '@mvm/protocol';
-import { useCall } from './use-call';
+import { useCall } from '@/features/call/hooks/use-call';
 
 /** Why this viewer's captions are missing or untranslated, if they are. */
 export const useCaptionTrouble = (): Exclude<CaptionStatus, 'ready'> | undefined =>

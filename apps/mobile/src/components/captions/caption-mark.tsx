@@ -5,7 +5,7 @@ import type { Reading } from '@/features/captions/reading';
 
 /** Says why a line is not, or not yet, in the viewer's language. */
 export function CaptionMark({ mark }: Pick<Reading, 'mark'>) {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation('captions');
   if (!mark) return null;
   if (mark === 'translating') {
     return (

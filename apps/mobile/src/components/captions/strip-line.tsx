@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { TYPE } from '@/config/theme';
-import { useReading } from '@/features/call/hooks/use-reading';
+import { useReading } from '@/features/captions/hooks/use-reading';
 import type { Rows } from '@/features/captions/strip-layout';
 import { CaptionMark } from './caption-mark';
 

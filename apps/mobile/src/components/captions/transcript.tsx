@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice } from '@/components/ui';
 import { useCaptions } from '@/features/call/hooks/use-call';
-import { useFollowLive } from '@/features/call/hooks/use-follow-live';
+import { useFollowLive } from '@/features/captions/hooks/use-follow-live';
 import { TranscriptLine } from './transcript-line';
 
 const renderLine = ({ item }: { item: string }) => <TranscriptLine id={item} />;
 const keyOf = (id: string) => id;
 
 export function Transcript() {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation('captions');
   const order = useCaptions((captions) => captions.order);
   const { following, backToLive, listProps } = useFollowLive<string>();
   if (order.length === 0) {

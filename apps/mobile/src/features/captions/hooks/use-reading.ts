@@ -1,5 +1,5 @@
 import { readingOf, type Reading } from '@/features/captions/reading';
-import { useCall, useCaptions, useName } from './use-call';
+import { useCall, useCaptions, useName } from '@/features/call/hooks/use-call';
 
 /** One caption line as this viewer reads it. Only a change to that line redraws the caller. */
 export function useReading(lineId: string | undefined): (Reading & { speaker: string; offsetMs: number }) | undefined {

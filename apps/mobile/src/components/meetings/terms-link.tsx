@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Icon, Text, Touchable } from '@/components/ui';
+
+export function TermsLink({ meetingId }: { meetingId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('Terms', { id: meetingId })}>
+      <Card>
+        <View className="flex-row items-center gap-3">
+          <Icon name="book-outline" size={22} color="primary" />
+          <View className="flex-1">
+            <Text variant="label">{t('detail.terms')}</Text>
+            <Text variant="note" color="muted">
+              {t('detail.termsHint')}
+            </Text>
+          </View>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
