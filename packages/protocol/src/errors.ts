@@ -11,6 +11,7 @@ export const ERRORS = {
   not_found: { status: 404, message: 'Not found' },
   meeting_not_found: { status: 404, message: 'Meeting not found' },
   participant_not_found: { status: 404, message: 'Participant not found' },
+  line_not_found: { status: 404, message: 'Caption line not found' },
   username_taken: { status: 409, message: 'That username is taken' },
   meeting_not_started: { status: 409, message: 'Meeting has not started' },
   meeting_is_live: { status: 409, message: 'End the meeting before deleting it' },

@@ -39,7 +39,7 @@ export interface ServerEvents {
 
   /** Words so far. Replaced, by its id, with a later partial or the final line. Never stored. */
   'caption.partial': (line: CaptionLine) => void;
-  /** Sent once the original is known, and again under the same id as translations arrive. */
+  /** Sent once the original is known, and again under the same id as translations arrive, and when corrected or withdrawn. */
   'caption.final': (line: CaptionLine, cursor: number) => void;
   /** A partial line came to nothing. */
   'caption.drop': (lineId: string) => void;

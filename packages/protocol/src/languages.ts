@@ -31,3 +31,30 @@ export function languageOfTag(tag: string): LanguageCode | undefined {
   const [primary] = tag.normalize('NFKC').trim().toLowerCase().split(/[-_]/);
   return LANGUAGE_CODES.find((code) => code === primary);
 }
+
+const LANGUAGE_TAG = /^[a-z]{2}([-_]([a-z]{2}|han[st]|\d{3}))*$/;
+
+/** The language that a person means by `ja`, `zh-TW`, `JAPANESE`, `日本語`, `简体中文` or `Chinese (Simplified)`. */
+export function languageNamed(name: string): LanguageCode | undefined {
+  const plain = name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\([^()]*\)|simplified|traditional|[简簡繁][体體]/g, '')
+    .trim();
+  if (LANGUAGE_TAG.test(plain)) return languageOfTag(plain);
+  return LANGUAGE_CODES.find((code) =>
+    [LANGUAGES[code].englishName, LANGUAGES[code].nativeName].some((known) => known.toLowerCase() === plain),
+  );
+}
+
+/** The last code point of the Latin letters, which turn up in the writing of every language. */
+const LAST_LATIN = '\u024f';
+
+/** Those of `languages` whose script fits the text best. Several fit `Tokyo` or `東京`, and none fits `2027`. */
+export function languagesByScript(text: string, languages: readonly LanguageCode[]): LanguageCode[] {
+  const letters = Array.from(text.normalize('NFKC').match(/\p{L}/gu) ?? []);
+  const telling = letters.some((letter) => letter > LAST_LATIN) ? letters.filter((l) => l > LAST_LATIN) : letters;
+  const fits = languages.map((code) => telling.filter((letter) => LANGUAGES[code].script.test(letter)).length);
+  const best = Math.max(1, ...fits);
+  return languages.filter((_, i) => fits[i] === best);
+}

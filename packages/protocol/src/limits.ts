@@ -11,11 +11,15 @@ export const LENGTHS = {
   title: { min: 1, max: 80 },
   requestedLanguage: { min: 1, max: 60 },
   requestNote: { min: 0, max: 500 },
+  /** A name or term, and each of its translations. */
+  term: { min: 1, max: 60 },
+  correction: { min: 1, max: 1000 },
   /** Room for a whole invitation, pasted into the code field. */
   pastedCode: { min: 1, max: 8000 },
 } as const satisfies Record<string, LengthLimit>;
 
 export const MAX_MEETING_LANGUAGES = 3;
+export const MAX_TERMS = 200;
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The wait before each retry of a lost connection. After the last, the app shows "Connection lost". */

@@ -21,6 +21,9 @@ export const ROUTES = {
   deleteMeeting: { method: 'DELETE', path: '/meetings/:id', caller: 'account' },
   startMeeting: { method: 'POST', path: '/meetings/:id/start', caller: 'account' },
   endMeeting: { method: 'POST', path: '/meetings/:id/end', caller: 'account' },
+  getTerms: { method: 'GET', path: '/meetings/:id/terms', caller: 'account' },
+  /** Replaces the whole list. A live meeting's captions use it at once. */
+  setTerms: { method: 'PUT', path: '/meetings/:id/terms', caller: 'account' },
 
   previewMeeting: { method: 'POST', path: '/meetings/preview', caller: 'anyone' },
   /** With the host's account token, the seat is the host's. Any other bearer token is ignored. */

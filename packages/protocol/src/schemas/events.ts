@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id, languageTag } from './fields.ts';
+import { LENGTHS } from '../limits.ts';
+import { id, languageTag, text } from './fields.ts';
 
 /** Socket.IO's `auth`: the token from joining. */
 export const handshake = z.object({ token: z.string().min(1).max(128) });
@@ -13,4 +14,8 @@ export const EVENT_SCHEMAS = {
   'participant.admit': z.object({ participantId: id }),
   /** Host only. It also declines someone who is waiting. */
   'participant.remove': z.object({ participantId: id }),
+  /** Replaces the words of one's own final line. It is marked, and translated again. */
+  'caption.correct': z.object({ lineId: id, text: text(LENGTHS.correction) }),
+  /** Takes one's own final line back, for good. */
+  'caption.withdraw': z.object({ lineId: id }),
 };

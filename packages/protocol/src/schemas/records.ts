@@ -67,6 +67,10 @@ export const captionLine = z.object({
   uncertain: z.boolean(),
   /** Languages whose translation will not come. Absent when there are none. */
   untranslated: z.array(languageCode).optional(),
+  /** The speaker has replaced the recognised words. */
+  corrected: z.literal(true).optional(),
+  /** The speaker has taken the line back. It has no text or translations, and is not to be shown. */
+  withdrawn: z.literal(true).optional(),
 });
 
 /**

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { ERRORS, type ErrorCode } from '../errors.ts';
-import { LENGTHS, MAX_MEETING_LANGUAGES } from '../limits.ts';
+import { LENGTHS, MAX_MEETING_LANGUAGES, MAX_TERMS } from '../limits.ts';
 import type { RouteName } from '../routes.ts';
-import { id, instant, languageTag, text } from './fields.ts';
+import { id, instant, languageCode, languageTag, text } from './fields.ts';
 import * as records from './records.ts';
 
 const params = z.object({ id });
@@ -23,6 +23,9 @@ const meetingSettings = z.object({
   autoAdmit: z.boolean(),
   startAt: instant.nullish(),
 });
+
+const termList = z.object({ terms: z.array(records.term) });
+const newTerm = z.object({ text: text(LENGTHS.term), translations: z.partialRecord(languageCode, text(LENGTHS.term)) });
 
 export const ROUTE_SCHEMAS = {
   signUp: {
@@ -47,6 +50,8 @@ export const ROUTE_SCHEMAS = {
   deleteMeeting: { params },
   startMeeting: { params, reply: records.meeting },
   endMeeting: { params, reply: records.meeting },
+  getTerms: { params, reply: termList },
+  setTerms: { params, body: z.object({ terms: z.array(newTerm).max(MAX_TERMS) }), reply: termList },
 
   previewMeeting: { body: z.object({ code: pastedCode }), reply: records.meetingPreview },
   joinMeeting: {
