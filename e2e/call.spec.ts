@@ -1,16 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { expectToSeeAndHear, joinCall, openLink } from './support/call.ts';
+import { expectToSeeAndHear, hostMeeting, joinCall, joinToRead, openLink } from './support/call.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, expectAccessible, newHost } from './support/hosting.ts';
+import { button, expectAccessible } from './support/hosting.ts';
 import { openPerson as openPersonAt } from './support/person.ts';
 import { startRelay } from './support/relay.ts';
-
-async function hostMeeting(request, { autoAdmit = true, started = true } = {}) {
-  const account = await newHost(request);
-  const { id, code } = await account.create({ autoAdmit });
-  if (started) await account.send('POST', `/meetings/${id}/start`);
-  return { code, signIn: account.open };
-}
 
 test('two people see and hear each other, a reload keeps the seat, and the host ends it for all', async ({
   request,
@@ -131,18 +124,22 @@ test('check 6: refusing permission leads into the meeting with the camera off an
   await expect(guest.getByText('Allow camera and microphone')).toBeVisible();
 });
 
-test('someone joins to read with no permission asked and WebRTC blocked, then moves to a second tab', async ({
+test('someone joins to listen with no permission asked, reads where WebRTC is blocked, then moves to a second tab', async ({
   request,
   openPerson,
 }) => {
   const { code } = await hostMeeting(request);
   const guest = await openPerson({ permissions: [] });
   await guest.addInitScript(() => {
-    // This browser has never been asked, and has no WebRTC.
+    // This browser has never been asked, and a policy forbids WebRTC.
     navigator.permissions.query = async () => ({ state: 'prompt' }) as PermissionStatus;
     navigator.mediaDevices.enumerateDevices = async () => [];
     navigator.mediaDevices.getUserMedia = () => new Promise(() => reportError(new Error('Permission was asked')));
-    Object.assign(window, { RTCPeerConnection: undefined, webkitRTCPeerConnection: undefined });
+    window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
+      construct() {
+        throw new DOMException('Blocked', 'NotAllowedError');
+      },
+    });
   });
   await openLink(guest, code, 'Yuki');
   await button(guest, 'Just listen and read').click();
@@ -150,7 +147,7 @@ test('someone joins to read with no permission asked and WebRTC blocked, then mo
   await expect(guest.getByTestId('caption-strip')).toBeVisible();
 
   const tab = await guest.context().newPage();
-  await joinCall(tab, code, 'Yuki');
+  await joinToRead(tab, code, 'Yuki');
   await expect(guest.getByText('You joined from somewhere else')).toBeVisible();
   await expect(tab.getByTestId('alone-invitation')).toBeVisible();
 });

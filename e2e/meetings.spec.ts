@@ -24,7 +24,8 @@ test('check 2: a new host creates a meeting, and Home lists it as scheduled with
   await expect(shown(page, 'Choose at least one language')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('textbox', { name: 'Title' }).fill('Weekly sync');
-  for (const name of ['English', '日本語', '中文']) await language(page, name).click();
+  await expect(language(page, 'English'), 'the host’s own language').toBeChecked();
+  for (const name of ['日本語', '中文']) await language(page, name).click();
   await button(page, 'Create').click();
   await expect(button(page, 'Start')).toBeVisible();
 
@@ -39,7 +40,7 @@ test('check 3: a fourth language is blocked, and can be requested', async ({ ope
   const page = await openPerson({ colorScheme: 'dark' });
   await (await newHost(request)).open(page);
   await button(page, 'New meeting').click();
-  for (const name of ['English', '日本語', '中文', '한국어']) await language(page, name).click();
+  for (const name of ['日本語', '中文', '한국어']) await language(page, name).click();
   await expect(language(page, '한국어')).not.toBeChecked();
   await expect(shown(page, 'Up to 3 languages — request more')).toBeVisible();
   await expectAccessible(page);

@@ -1,6 +1,6 @@
 import { expectToSeeAndHear } from './support/call.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button } from './support/hosting.ts';
+import { button, signUp } from './support/hosting.ts';
 import { saying } from './support/speech.ts';
 
 /** A line in the strip that shows this translation above this original. */
@@ -24,12 +24,7 @@ test('check 4: a host and a guest with no account see, hear and read each other,
   const guest = await openPerson({ ...(await saying('ja.wav', 6)), locale: 'ja-JP' });
 
   const link = await test.step('the host signs up, creates a meeting, copies its link and starts it', async () => {
-    await host.goto('/');
-    await button(host, 'New meeting').click();
-    await button(host, 'New here? Create an account').click();
-    await host.getByRole('textbox', { name: 'Username' }).fill(`host-${Date.now()}`);
-    await host.getByLabel('Password', { exact: true }).fill('correct horse battery');
-    await button(host, 'Create account').click();
+    await signUp(host);
     await host.getByRole('textbox', { name: 'Title' }).fill('Autumn prices');
     for (const name of ['English', '日本語']) await host.getByRole('checkbox', { name }).check();
     await button(host, 'Create').click();

@@ -1,17 +1,29 @@
-import { expect, type Page } from '@playwright/test';
-import { button } from './hosting.ts';
+import { type APIRequestContext, expect, type Page } from '@playwright/test';
+import { button, newHost } from './hosting.ts';
+
+export async function hostMeeting(request: APIRequestContext, { autoAdmit = true, started = true } = {}) {
+  const account = await newHost(request);
+  const { id, code } = await account.create({ autoAdmit });
+  if (started) await account.send('POST', `/meetings/${id}/start`);
+  return { code, signIn: account.open };
+}
 
 /** From the link to Pre-join. */
 export async function openLink(page: Page, code: string, name: string) {
   await page.goto(`/j/${code}`);
   await page.getByLabel('Your name').fill(name);
   await button(page, 'Continue').click();
-  await expect(button(page, 'Join now')).toBeVisible();
+  await expect(button(page, 'Just read')).toBeVisible();
 }
 
 export async function joinCall(page: Page, code: string, name: string) {
   await openLink(page, code, name);
   await button(page, 'Join now').click();
+}
+
+export async function joinToRead(page: Page, code: string, name: string) {
+  await openLink(page, code, name);
+  await button(page, 'Just read').click();
 }
 
 /** Waits until the one other person's picture has moved, and their sound has been heard. */

@@ -34,6 +34,16 @@ export async function newHost(request: APIRequestContext) {
   };
 }
 
+/** From Home, through a new account, to Create meeting. */
+export async function signUp(page: Page) {
+  await page.goto('/');
+  await button(page, 'New meeting').click();
+  await button(page, 'New here? Create an account').click();
+  await page.getByRole('textbox', { name: 'Username' }).fill(`host-${randomUUID().slice(0, 8)}`);
+  await page.getByLabel('Password', { exact: true }).fill('correct horse battery');
+  await button(page, 'Create account').click();
+}
+
 export async function expectAccessible(page: Page) {
   // Contrast can't be judged in the middle of a fade.
   await page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));

@@ -22,6 +22,8 @@ export interface PersonOptions extends BrowserContextOptions {
   repeatSpeech?: boolean;
   /** Their answer when asked for the camera and microphone. */
   devices?: 'allow' | 'refuse';
+  /** Starts their browser in place of the usual Chromium. */
+  executablePath?: string;
 }
 
 export interface Person {
@@ -33,7 +35,7 @@ export interface Person {
 
 /** Someone with a phone. Each has their own Chromium, because its fake microphone plays one file for all pages. */
 export async function openPerson(serverUrl: string, options: PersonOptions = {}): Promise<Person> {
-  const { speech, repeatSpeech = false, devices = 'allow', ...contextOptions } = options;
+  const { speech, repeatSpeech = false, devices = 'allow', executablePath, ...contextOptions } = options;
   const server = new URL(serverUrl);
   const args = [
     ...FLAGS,
@@ -43,7 +45,7 @@ export async function openPerson(serverUrl: string, options: PersonOptions = {})
   ];
   if (speech) args.push(`--use-file-for-fake-audio-capture=${resolve(speech)}${repeatSpeech ? '' : '%noloop'}`);
 
-  const browser = await chromium.launch({ executablePath: await obtainBrowser(), args });
+  const browser = await chromium.launch({ executablePath: executablePath ?? (await obtainBrowser()), args });
   const context = await browser.newContext({
     ...PHONE,
     baseURL: serverUrl,

@@ -11,26 +11,34 @@ import { testTranslator } from '../../scripts/test-translator-file.ts';
 const INHERITED = /^(?!MVM_)|^MVM_(RECOGNIZER|TRANSLATOR|THREADS|APP_.*)$/;
 
 export interface Server {
-  /** `http://localhost:PORT` */
+  /** `http://localhost:PORT`, unless the settings open it up. */
   url: string;
   dataDir: string;
   pid: number;
+  /** Its standard output so far. */
+  printed(): string;
   /** Stops it and removes its data. */
   stop(): Promise<void>;
 }
 
-/** Runs the real `mvm serve` on a free port, with an empty data folder and an up-to-date web build. */
-export async function startServer(settings: Record<string, string> = {}): Promise<Server> {
+/**
+ * Runs the real `mvm serve` on a free port, with an empty data folder and an up-to-date web build. `launcher` is a
+ * command that it runs under.
+ */
+export async function startServer(settings: Record<string, string> = {}, launcher: string[] = []): Promise<Server> {
   const inherited = Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
   const dataDir = await mkdtemp(join(tmpdir(), 'mvm-e2e-'));
   const env: NodeJS.ProcessEnv = { ...inherited, MVM_PORT: '0', MVM_DATA_DIR: dataDir, ...settings };
   env.MVM_TRANSLATOR ||= await testTranslator();
 
-  const child = spawn(process.execPath, ['--import', 'tsx', 'scripts/mvm.ts', 'serve'], {
+  const [program = process.execPath, ...args] = [...launcher, process.execPath, '--import', 'tsx', 'scripts/mvm.ts'];
+  const child = spawn(program, [...args, 'serve'], {
     cwd: ROOT,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  let output = '';
+  child.stdout.on('data', (chunk: Buffer) => (output += chunk.toString()));
   const exited = once(child, 'exit');
   process.once('exit', () => child.kill());
   async function stop() {
@@ -43,7 +51,7 @@ export async function startServer(settings: Record<string, string> = {}): Promis
     const url = /^Ready: (\S+)$/.exec(line)?.[1];
     if (!url) continue;
     child.stdout.resume();
-    return { url, dataDir, pid: child.pid ?? 0, stop };
+    return { url, dataDir, pid: child.pid ?? 0, printed: () => output, stop };
   }
   await stop();
   throw new Error(`mvm serve ended before it was ready (exit code ${child.exitCode}).`);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Form, SubmitButton, TextField } from '@/components/form';
 import { MeetingLookup } from '@/components/joining/meeting-lookup';
+import { OtherApps } from '@/components/joining/other-apps';
 import { LanguageButton } from '@/components/settings/language-button';
 import { Button, LanguagePicker, Notice, Screen } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
@@ -30,7 +31,7 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
   const { form, captionLanguage, pickCaptionLanguage, ...lookup } = useJoin(link?.text ?? '');
   const { destination, preview } = lookup;
   const top = { title: t('join.title'), onBack: goBack, actions: <LanguageButton /> };
-  usePreloadCall();
+  usePreloadCall(!preview.isLoading);
 
   const failure = destination.kind === 'none' ? 'meeting_not_found' : failureCode(preview.error);
   if (link && isDeadEnd(failure)) {
@@ -83,6 +84,7 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
             onPick={pickCaptionLanguage}
           />
         )}
+        {preview.isSuccess && <OtherApps destination={destination} />}
       </Screen>
     </Form>
   );

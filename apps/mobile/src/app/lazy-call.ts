@@ -1,4 +1,5 @@
 import { lazy, useEffect, type ComponentType } from 'react';
+import { i18n } from '@/config/i18n';
 import type { CallEntry } from '@/state/call-entry';
 
 type Call = ComponentType<{ entry: CallEntry; onExit: () => void; onBack: () => void }>;
@@ -7,7 +8,7 @@ let loaded: Call | undefined;
 
 /** The call's one lazy boundary. Metro moves whatever two lazy chunks share into the first page, so don't add another. */
 async function loadCall(): Promise<{ default: Call }> {
-  const module = await import('@/app/call');
+  const [module] = await Promise.all([import('@/app/call'), i18n.loadNamespaces(['call', 'captions'])]);
   loaded = module.default;
   return module;
 }
@@ -15,7 +16,12 @@ async function loadCall(): Promise<{ default: Call }> {
 /** A `lazy` remembers a failure for good, and suspends even when its code has come, so each visit asks anew. */
 export const callComponent = (): Call => loaded ?? lazy(loadCall);
 
-/** Fetches the call's code while the person types. If that fails, entering the call tries again and says so. */
-export function usePreloadCall(): void {
-  useEffect(() => void loadCall().catch(() => undefined), []);
+/**
+ * Fetches the call's code while the person types, once the screen has what it needs itself. If that fails, entering the
+ * call tries again and says so.
+ */
+export function usePreloadCall(ready = true): void {
+  useEffect(() => {
+    if (ready) loadCall().catch(() => undefined);
+  }, [ready]);
 }

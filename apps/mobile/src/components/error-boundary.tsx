@@ -1,6 +1,8 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen } from '@/components/ui';
+import { postErrorReport } from '@/services/error-report';
+import { crashReport } from '@/utils/error-reports';
 
 interface Props {
   onBack?: () => void;
@@ -14,6 +16,10 @@ export class ErrorBoundary extends Component<Props, { failed: boolean }> {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    postErrorReport(crashReport(error, Date.now())).catch(() => undefined);
   }
 
   private readonly retry = () => {

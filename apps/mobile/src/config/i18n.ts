@@ -2,21 +2,26 @@ import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import { createInstance, type BackendModule, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import app from './locales/en/app.json';
-import call from './locales/en/call.json';
+import type call from './locales/en/call.json';
 import type captions from './locales/en/captions.json';
-
-const english = { app, call };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'app';
     keySeparator: false;
-    resources: typeof english & { captions: typeof captions };
+    resources: { app: typeof app; call: typeof call; captions: typeof captions };
   }
 }
 
 /** Every catalogue but English, each fetched when first needed. A new folder in `locales/` is a new language. */
 const catalogues = require.context('./locales', true, /^\.\/(?!en\/)\w+\/\w+\.json$/, 'lazy');
+/** Traditional Chinese, which metro.config.js derives from Simplified. */
+const derived = require.context('./.locales', true, /\.json$/, 'lazy');
+
+async function loadCatalogue(path: string): Promise<ResourceKey> {
+  const source = derived.keys().includes(path) ? derived : catalogues;
+  return (await source<Promise<{ default: ResourceKey }>>(path)).default;
+}
 
 export const INTERFACE_LANGUAGES: LanguageCode[] = LANGUAGE_CODES.filter(
   (code) => code === 'en' || catalogues.keys().includes(`./${code}/app.json`),
@@ -26,8 +31,8 @@ const lazyCatalogues: BackendModule = {
   type: 'backend',
   init: () => undefined,
   read: (language, namespace, done) => {
-    catalogues<Promise<{ default: ResourceKey }>>(`./${language}/${namespace}.json`).then(
-      (catalogue) => done(null, catalogue.default),
+    loadCatalogue(`./${language}/${namespace}.json`).then(
+      (catalogue) => done(null, catalogue),
       // i18next then falls back to English.
       (error: unknown) => done(String(error), false),
     );
@@ -39,9 +44,10 @@ export const i18n = createInstance().use(lazyCatalogues).use(initReactI18next);
 void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
-  ns: Object.keys(english),
+  load: 'currentOnly',
+  ns: ['app'],
   defaultNS: 'app',
-  resources: { en: english },
+  resources: { en: { app } },
   partialBundledLanguages: true,
   initAsync: false,
   keySeparator: false,

@@ -32,3 +32,15 @@ textarea:focus-visible {
 :lang(ko) {
   word-break: keep-all;
 }
+
+@media (prefers-reduced-motion: no-preference) {
+  .rise {
+    animation: rise 220ms ease-out;
+  }
+}
+
+@keyframes rise {
+  from {
+    transform: translateY(48px);
+  }
+}

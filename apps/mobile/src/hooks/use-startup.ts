@@ -1,13 +1,17 @@
 import { useEffect, useState } from 'react';
 import { i18n, INTERFACE_LANGUAGES } from '@/config/i18n';
+import { scriptOfTags } from '@/features/captions/chinese-script';
+import { openingLinkLookedUp } from '@/features/joining/opening-link';
 import { usePreferences } from '@/state/preferences';
 import { useSessionStore } from '@/state/session';
 import { deviceLanguages } from '@/utils/device-languages';
+import { deviceTags } from '@/utils/device-tags';
 
 async function applyLanguage(): Promise<void> {
   const wanted = [usePreferences.getState().interfaceLanguage, ...deviceLanguages()];
   const language = wanted.find((code) => code && INTERFACE_LANGUAGES.includes(code)) ?? 'en';
-  await i18n.changeLanguage(language);
+  const traditional = language === 'zh' && scriptOfTags(deviceTags()) === 'zh-Hant';
+  await i18n.changeLanguage(traditional ? 'zh-Hant' : language);
 }
 
 /** True once what was remembered has been read, so that the first screen is in the right theme and language. */
@@ -16,7 +20,7 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     void Promise.allSettled([usePreferences.persist.rehydrate(), useSessionStore.persist.rehydrate()])
-      .then(applyLanguage)
+      .then(() => Promise.all([applyLanguage(), openingLinkLookedUp]))
       .finally(() => setReady(true));
 
     return usePreferences.subscribe((now, before) => {

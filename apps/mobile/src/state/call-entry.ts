@@ -10,6 +10,10 @@ export interface CallEntry {
   displayName: string;
   captionLanguage: LanguageCode;
   accountToken?: string;
+  /** The host comes from Meeting detail, past the Join form, so Pre-join asks for the name. */
+  asksName?: boolean;
+  /** How someone who waits means to go in. With it, a reload puts them back on the waiting list unaided. */
+  waitingAs?: { readsOnly: boolean; microphone: boolean; camera: boolean };
 }
 
 export const useCallEntry = create<{ entry?: CallEntry }>()(
@@ -17,3 +21,6 @@ export const useCallEntry = create<{ entry?: CallEntry }>()(
 );
 
 export const setCallEntry = (entry: CallEntry | undefined): void => void useCallEntry.setState({ entry });
+
+export const changeCallEntry = (changes: Partial<CallEntry>): void =>
+  void useCallEntry.setState(({ entry }) => ({ entry: entry && { ...entry, ...changes } }));

@@ -1,6 +1,5 @@
 import { languageOfTag, type LanguageCode } from '@mvm/protocol';
-import { getLocales } from 'expo-localization';
+import { deviceTags } from './device-tags';
 
 /** The supported languages that the device is set to, the most wanted first. */
-export const deviceLanguages = (): LanguageCode[] =>
-  getLocales().flatMap(({ languageTag }) => languageOfTag(languageTag) ?? []);
+export const deviceLanguages = (): LanguageCode[] => deviceTags().flatMap((tag) => languageOfTag(tag) ?? []);

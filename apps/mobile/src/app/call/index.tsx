@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { CallSession } from '@/features/call/call-session';
+import '@/features/call/catalogue';
 import { CallContext } from '@/features/call/hooks/use-call';
 import { useRetryWhenOnline } from '@/features/call/hooks/use-retry-when-online';
 import '@/features/captions/catalogue';

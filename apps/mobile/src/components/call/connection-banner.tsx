@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useCall, useCallSession, useMedia } from '@/features/call/hooks/use-call';
 import { connectionOf } from '@/features/call/state/call-state';
+import { hasWebRtc } from '@/utils/browser';
 
 /** One banner for every connection of the call. */
 export function ConnectionBanner() {
   const { t } = useTranslation('call');
-  const { call, media } = useCallSession();
+  const session = useCallSession();
+  const { call, media } = session;
   const connection = useCall(connectionOf);
   const mediaUp = useCall(({ links }) => links.media === 'up');
   const soundBlocked = useMedia((state) => state.soundBlocked);
@@ -16,6 +18,10 @@ export function ConnectionBanner() {
   if (connection === 'lost') return <Banner status="error" message={t('connection.lost')} action={retry} />;
   if (connection === 'captions_only') {
     return <Banner status="muted" message={t('connection.captionsOnly')} action={retry} />;
+  }
+  if (connection === 'reading' && hasWebRtc()) {
+    const listen = { label: t('connection.turnOnSound'), onPress: () => session.startListening() };
+    return <Banner icon="volume-mute-outline" message={t('connection.reading')} action={listen} />;
   }
   if (!mediaUp || !soundBlocked) return null;
   const hear = { label: t('sound.tap'), onPress: () => media.startSound() };

@@ -5,9 +5,10 @@ import { Banner, Button, Dialog } from '@/components/ui';
 import { useCallSession, useDevices } from '@/features/call/hooks/use-call';
 import { deviceTrouble } from '@/features/call/media/device-trouble';
 import { platform } from '@/features/call/media/platform';
+import { WaysToBrowser } from './ways-to-browser';
 
 export function DeviceBanner() {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation(['call', 'app']);
   const { devices } = useCallSession();
   const trouble = useDevices(useShallow(deviceTrouble));
   const [explaining, setExplaining] = useState(false);
@@ -18,33 +19,37 @@ export function DeviceBanner() {
     setExplaining(false);
     devices.settleFailures(how);
   };
-  const action =
-    problem === 'denied'
-      ? { label: t('devices.settings'), onPress: platform.openSettings ?? (() => setExplaining(true)) }
-      : problem === 'busy'
-        ? { label: t('action.retry'), onPress: settle('retry') }
-        : { label: t('action.ok'), onPress: settle('dismiss') };
+  const explain = () => setExplaining(true);
+  const actions = {
+    denied: { label: t('devices.settings'), onPress: platform.openSettings ?? explain },
+    unsupported: { label: t('builtIn.help'), onPress: explain },
+    busy: { label: t('action.retry'), onPress: settle('retry') },
+    missing: { label: t('action.ok'), onPress: settle('dismiss') },
+  };
+  const unsupported = problem === 'unsupported';
 
   return (
     <>
       <Banner
         status="muted"
-        message={problem === 'unsupported' ? t('devices.unsupported') : t(`devices.${problem}.${subject}`)}
-        action={action}
+        message={unsupported ? t('app:join.cannotCapture') : t(`devices.${problem}.${subject}`)}
+        action={actions[problem]}
       />
       <Dialog
         visible={explaining}
         icon="settings-outline"
-        title={t('devices.stepsTitle')}
-        message={t('devices.steps')}
+        title={t(unsupported ? 'builtIn.title' : 'devices.stepsTitle')}
+        message={unsupported ? undefined : t('devices.steps')}
         onClose={() => setExplaining(false)}
         actions={
           <>
             <Button compact variant="outline" label={t('devices.keepOff')} onPress={settle('dismiss')} />
-            <Button compact label={t('action.retry')} onPress={settle('retry')} />
+            {!unsupported && <Button compact label={t('action.retry')} onPress={settle('retry')} />}
           </>
         }
-      />
+      >
+        {unsupported && <WaysToBrowser />}
+      </Dialog>
     </>
   );
 }

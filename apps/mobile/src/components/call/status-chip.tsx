@@ -11,6 +11,7 @@ const LOOKS: Record<Connection | 'muted', Status> = {
   live: 'live',
   muted: 'muted',
   captions_only: 'idle',
+  reading: 'idle',
   lost: 'error',
 };
 
@@ -19,5 +20,5 @@ export function StatusChip() {
   const connection = useCall(connectionOf);
   const muted = useDevices(({ microphone }) => !isWanted(microphone));
   const state = connection === 'live' && muted ? 'muted' : connection;
-  return <Chip status={LOOKS[state]} label={t(`status.${state}`)} />;
+  return <Chip status={LOOKS[state]} label={t(`status.${state === 'reading' ? 'captions_only' : state}`)} />;
 }

@@ -1,6 +1,7 @@
 import type { Participant } from '@mvm/protocol';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useFollowSpeaker } from '@/features/call/hooks/use-follow-speaker';
 import { TILE_GAP, tileSize, type Size } from '@/features/call/tile-layout';
 import { Tile } from './tile';
 
@@ -8,9 +9,11 @@ export function TileGrid({ others, self }: { others: Participant[]; self: Partic
   const [room, setRoom] = useState<Size>();
   const people = [...others, self];
   const size = room && tileSize(people.length, room);
+  const scrolling = useFollowSpeaker(others, size, room);
 
   return (
     <ScrollView
+      {...scrolling}
       onLayout={({ nativeEvent: { layout } }) => setRoom({ width: layout.width, height: layout.height })}
       tabIndex={0}
       showsVerticalScrollIndicator={false}

@@ -17,7 +17,7 @@ interface Props {
   message: string;
   status?: Status;
   icon?: IconName;
-  action?: { label: string; onPress: () => void; role?: 'button' | 'link' };
+  action?: { label: string; onPress?: () => void; href?: string; role?: 'button' | 'link' };
 }
 
 export function Banner({ message, status = 'idle', icon = ICONS[status], action }: Props) {
@@ -39,7 +39,12 @@ export function Banner({ message, status = 'idle', icon = ICONS[status], action 
         </Text>
       </View>
       {action && (
-        <Touchable role={action.role} onPress={action.onPress} className="items-center justify-center">
+        <Touchable
+          role={action.role}
+          href={action.href}
+          onPress={action.onPress}
+          className="items-center justify-center"
+        >
           <Text variant="label" className="underline" style={{ color: text }}>
             {action.label}
           </Text>

@@ -7,7 +7,9 @@ import { Touchable } from './touchable';
 
 interface Props {
   label: string;
-  onPress: () => void;
+  onPress?: () => void;
+  /** In a browser, makes it a real link, which is the only way into another app that messengers allow. */
+  href?: string;
   variant?: 'solid' | 'outline' | 'destructive' | 'plain';
   icon?: IconName;
   /** Shows a spinner and ignores taps. */
@@ -35,9 +37,10 @@ export function Button(props: Props) {
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={busy}
+      href={props.href}
       disabled={disabled}
       onPress={() => {
-        if (!busy) onPress();
+        if (!busy) onPress?.();
       }}
       className={`items-center justify-center overflow-hidden rounded-full py-2 ${compact ? 'px-4' : 'px-5'} ${className}`}
       style={[ground, { minHeight: compact ? 44 : 52 }]}

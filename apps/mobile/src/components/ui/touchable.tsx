@@ -3,16 +3,24 @@ import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyl
 import { tick } from '@/utils/haptics';
 
 interface Props extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
-  onPress: () => void;
+  onPress?: () => void;
+  href?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of all that can be tapped: 44 points at least, dimmed while pressed, with a haptic tick. */
-export function Touchable({ onPress, role = 'button', className = '', disabled, ...rest }: Props) {
+export function Touchable({
+  onPress,
+  href,
+  role = href ? 'link' : 'button',
+  className = '',
+  disabled,
+  ...rest
+}: Props) {
   const press = () => {
     tick();
-    onPress();
+    onPress?.();
   };
   // react-native-web answers Space on buttons only, though people expect it of radios and switches too.
   const onKeyDown = (event: KeyboardEvent) => {
@@ -20,11 +28,11 @@ export function Touchable({ onPress, role = 'button', className = '', disabled, 
     event.preventDefault();
     press();
   };
-  const keys: object = Platform.OS === 'web' && role !== 'button' ? { onKeyDown } : {};
+  const web: object = Platform.OS === 'web' && role !== 'button' ? { onKeyDown, href } : {};
 
   return (
     <Pressable
-      {...keys}
+      {...web}
       {...rest}
       role={role}
       disabled={disabled}

@@ -1,7 +1,8 @@
-import type { CallEntry } from '@/state/call-entry';
+import { changeCallEntry, type CallEntry } from '@/state/call-entry';
+import { remember } from '@/state/preferences';
 // Before the devices, so that a phone's globals are in place when livekit-client loads.
 import { MediaRoom } from './media/media-room';
-import { DEVICE_KINDS, Devices } from './media/devices';
+import { DEVICE_KINDS, Devices, isWanted } from './media/devices';
 import { callApiFor } from './services/call-api';
 import { eventChannelTo } from './services/event-channel';
 import { Call } from './state/call';
@@ -15,19 +16,26 @@ const clock: Clock = {
   },
 };
 
+export type WayIn = 'with_devices' | 'listening' | 'reading';
+
 /** A call, joined to the real network, devices and clock. */
 export class CallSession {
   readonly devices = new Devices();
   readonly media: MediaRoom;
   readonly call: Call;
+  displayName: string;
+  private closed = false;
 
   constructor(readonly entry: CallEntry) {
     this.media = new MediaRoom(entry.server, this.devices);
-    const ports = { api: callApiFor(entry), openChannel: eventChannelTo(entry.server), media: this.media, clock };
+    this.displayName = entry.displayName;
+    const api = callApiFor(entry, () => this.displayName);
+    const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock };
     this.call = new Call(ports, entry.captionLanguage);
 
     this.devices.store.subscribe((state, before) => {
       this.call.setDevices({ micOn: state.microphone.status === 'on', camOn: state.camera.status === 'on' });
+      this.keepForReload();
       for (const kind of DEVICE_KINDS) {
         const device = state[kind];
         // A refusal or a missing camera is no fault.
@@ -36,22 +44,54 @@ export class CallSession {
         }
       }
     });
-    this.call.store.subscribe(({ phase }, before) => {
+    this.call.store.subscribe(({ phase, captionLanguage }, before) => {
+      if (phase.name !== before.phase.name || captionLanguage !== before.captionLanguage) this.keepForReload();
       if (phase.name === 'over' && before.phase.name !== 'over') this.devices.release('unasked');
     });
   }
 
   /** Call this from inside a tap. */
-  join(how: 'with_devices' | 'listening'): void {
+  join(how: WayIn): void {
+    if (how !== 'reading') this.media.startSound();
+    if (how === 'with_devices') this.devices.ask();
+    else this.devices.release('off');
+    void this.call.join({ readsOnly: how === 'reading' });
+  }
+
+  /** For someone who came only to read. Call this from inside a tap. */
+  startListening(): void {
     this.media.startSound();
-    if (how === 'listening') this.devices.release('off');
-    else this.devices.ask();
-    void this.call.join();
+    this.call.turnOnMedia();
+  }
+
+  /** Takes up waiting again after a reload, with the devices as they were. */
+  resumeWaiting(): void {
+    const { waitingAs } = this.entry;
+    if (!waitingAs) return;
+    this.devices.release('off');
+    for (const kind of DEVICE_KINDS) if (waitingAs[kind]) this.devices.toggle(kind);
+    void this.call.join({ readsOnly: waitingAs.readsOnly });
+  }
+
+  rename(displayName: string): void {
+    this.displayName = displayName;
+    remember({ displayName });
+    changeCallEntry({ displayName });
   }
 
   /** Lets go of the seat and the devices, when the call's screens are taken away. */
   close(): void {
+    this.closed = true;
     if (this.call.store.getState().phase.name === 'prejoin') this.devices.release('unasked');
     else this.call.leave();
+  }
+
+  private keepForReload(): void {
+    const { phase, captionLanguage, readsOnly } = this.call.store.getState();
+    // By the time that a closed call has let go of its devices, the entry may be the next call's.
+    if (this.closed || phase.name === 'joining') return;
+    const { microphone, camera } = this.devices.store.getState();
+    const choices = { readsOnly, microphone: isWanted(microphone), camera: isWanted(camera) };
+    changeCallEntry({ captionLanguage, waitingAs: phase.name === 'waiting' ? choices : undefined });
   }
 }

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { TILE_GAP, tileSize } from './tile-layout';
+import { offsetToShow, TILE_GAP, tileSize } from './tile-layout';
 
 const PHONE = { width: 326, height: 380 };
 const DESKTOP = { width: 1240, height: 480 };
@@ -22,4 +22,13 @@ it('keeps 1 to 25 people large enough to make out, and scrolls only when they ca
       expect(rows * (height + TILE_GAP) - TILE_GAP <= room.height).toBe(count <= fits);
     }
   }
+});
+
+it('scrolls to a tile that is out of view, and no further than it must', () => {
+  const room = { width: 316, height: 200 };
+  const tile = tileSize(30, room);
+  expect(tile).toEqual({ width: 100, height: 88 });
+  expect(offsetToShow(5, tile, room, 0)).toBeUndefined();
+  expect(offsetToShow(29, tile, room, 0)).toBe(9 * 96 + 88 - 200);
+  expect(offsetToShow(3, tile, room, 500)).toBe(96);
 });

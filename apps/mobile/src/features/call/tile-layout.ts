@@ -26,3 +26,11 @@ export function tileSize(count: number, room: Size): Size {
     height: Math.floor(Math.min(tall, width / ASPECT.tallest)),
   };
 }
+
+/** Where to scroll so that a tile is wholly in view, by the shortest way. Undefined if it already is. */
+export function offsetToShow(index: number, tile: Size, room: Size, offset: number): number | undefined {
+  const columns = Math.max(1, Math.floor((room.width + TILE_GAP) / (tile.width + TILE_GAP)));
+  const top = Math.floor(index / columns) * (tile.height + TILE_GAP);
+  if (top < offset) return top;
+  return top + tile.height > offset + room.height ? top + tile.height - room.height : undefined;
+}

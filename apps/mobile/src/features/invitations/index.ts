@@ -1,3 +1,3 @@
 export { Invitation } from './invitation';
 export type { InvitedMeeting } from './invitation-text';
-export { useInvite } from './use-invite';
+export { copyLink, useInvite } from './use-invite';

@@ -8,3 +8,7 @@ export function suggestCaptionLanguage(offered: LanguageCode[]): LanguageCode {
   const likely = [captionLanguage, interfaceLanguage, ...deviceLanguages(), ...offered];
   return likely.find((code) => code && offered.includes(code)) ?? 'en';
 }
+
+/** The language that this person most likely speaks. Unlike their last caption language, no meeting has narrowed it. */
+export const ownLanguage = (): LanguageCode =>
+  usePreferences.getState().interfaceLanguage ?? deviceLanguages()[0] ?? 'en';

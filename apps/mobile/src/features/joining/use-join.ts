@@ -1,35 +1,19 @@
 import { LENGTHS, meetingLink, singleLine, type LanguageCode } from '@mvm/protocol';
-import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { object, string } from 'yup';
 import { textRule, useForm } from '@/components/form';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
-import { request } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { remember, usePreferences } from '@/state/preferences';
 import { useServer } from '@/state/server';
 import { useSession } from '@/state/session';
 import { suggestCaptionLanguage } from './caption-language';
-import { destinationOf, type Destination } from './destination';
+import { destinationOf } from './destination';
+import { previewQuery } from './preview';
 import { useEnterCall } from './use-enter-call';
-
-/** Long enough to type a name, so that Continue needn't ask the server again. */
-const PREVIEW_FRESH_MS = 20_000;
-
-const previewQuery = (to: Destination) =>
-  queryOptions({
-    queryKey: ['preview', to],
-    queryFn:
-      to.kind === 'meeting'
-        ? () => request('previewMeeting', { body: { code: to.code }, server: to.server })
-        : skipToken,
-    staleTime: PREVIEW_FRESH_MS,
-    gcTime: 0,
-    // A wrong code counts against the server's guessing limit each time that it is sent.
-    refetchOnWindowFocus: false,
-  });
 
 /** The Join form. `link` is what the app was opened with, if anything. */
 export function useJoin(link: string) {

@@ -1,14 +1,15 @@
-import { LENGTHS, type LanguageCode, type Meeting } from '@mvm/protocol';
+import { LENGTHS, type Meeting } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { array, object, string } from 'yup';
 import { textRule, useForm } from '@/components/form';
 import { INCOMPLETE } from '@/components/form/date-time-props';
+import { ownLanguage } from '@/features/joining/caption-language';
 import { createMeeting, editMeeting } from './meetings';
 
 /** Creates a meeting, or edits the one given. */
 export function useMeetingForm(meeting: Meeting | undefined, onSaved: (saved: Meeting) => void) {
   const { t } = useTranslation();
-  const languages: LanguageCode[] = meeting?.languages ?? [];
+  const languages = meeting?.languages ?? [ownLanguage()];
 
   return useForm({
     initialValues: {

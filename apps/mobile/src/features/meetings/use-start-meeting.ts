@@ -19,6 +19,7 @@ export function useStartMeeting(meeting: Meeting) {
         server: session.server,
         preview: live,
         displayName: usePreferences.getState().displayName ?? session.user.displayName,
+        asksName: true,
         captionLanguage: suggestCaptionLanguage(live.languages),
       });
     },

@@ -7,6 +7,7 @@ import {
   type LocalVideoTrack,
 } from 'livekit-client';
 import { createStore } from 'zustand/vanilla';
+import { canCapture } from '@/utils/browser';
 import { platform } from './platform';
 import type { DeviceKind } from './platform.types';
 
@@ -38,7 +39,8 @@ const PICTURE = { width: 960, height: 540, frameRate: 24 };
 
 function problemOf(error: unknown): DeviceProblem {
   const failure = error instanceof Object ? MediaDeviceFailure.getFailure(error) : undefined;
-  if (failure === MediaDeviceFailure.PermissionDenied) return 'denied';
+  if (failure === MediaDeviceFailure.PermissionDenied) return platform.mayBeDeniedUnasked ? 'unsupported' : 'denied';
+  if (error instanceof Error && error.name === 'NotSupportedError') return 'unsupported';
   return failure === MediaDeviceFailure.NotFound ? 'missing' : 'busy';
 }
 
@@ -139,7 +141,7 @@ export class Devices {
   }
 
   private async open(kind: DeviceKind, superseded: () => boolean): Promise<DeviceState> {
-    if (!platform.canCapture()) return { status: 'failed', problem: 'unsupported' };
+    if (!canCapture()) return { status: 'failed', problem: 'unsupported' };
     if (!(await platform.permit(kind))) return { status: 'failed', problem: 'denied' };
     if (superseded()) return { status: 'off' };
     if (kind === 'camera' && platform.previewHoldsCamera && !this.inCall) return { status: 'previewing' };

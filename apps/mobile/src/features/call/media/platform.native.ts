@@ -15,7 +15,7 @@ let lastRequest = Promise.resolve(true);
 
 export const platform: MediaPlatform = {
   previewHoldsCamera: true,
-  canCapture: () => true,
+  mayBeDeniedUnasked: false,
   wouldPrompt: async (kind) => (await PERMISSIONS[kind].get()).status === PermissionStatus.UNDETERMINED,
   permit(kind) {
     lastRequest = lastRequest
@@ -29,6 +29,7 @@ export const platform: MediaPlatform = {
   choices: () => Promise.resolve([]),
   canFlip: () => Promise.resolve(true),
   openSettings: () => void openSettings(),
+  warmUp: () => undefined,
   async startAudioSession() {
     await AudioSession.configureAudio({
       android: {

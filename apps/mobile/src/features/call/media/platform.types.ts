@@ -10,7 +10,8 @@ export interface DeviceChoice {
 /** What media needs that differs between a phone and a browser. */
 export interface MediaPlatform {
   previewHoldsCamera: boolean;
-  canCapture(): boolean;
+  /** A messenger's built-in browser can refuse without asking, and then no setting of the person's would help. */
+  mayBeDeniedUnasked: boolean;
   wouldPrompt(kind: DeviceKind): Promise<boolean>;
   /** False if refused. A browser asks only when the device is opened. */
   permit(kind: DeviceKind): Promise<boolean>;
@@ -19,6 +20,8 @@ export interface MediaPlatform {
   canFlip(): Promise<boolean>;
   /** Absent where an app can't open the settings, and must explain the steps. */
   openSettings?: () => void;
+  /** Does on Pre-join what would otherwise delay the first connection. */
+  warmUp(): void;
   startAudioSession(): Promise<void>;
   stopAudioSession(): Promise<void>;
   /** Makes a remote audio track heard, and returns what stops it. */

@@ -1,9 +1,8 @@
+import { isBuiltInBrowser } from '@/features/joining/other-apps';
+import { canCapture, hasWebRtc, USER_AGENT } from '@/utils/browser';
 import type { DeviceKind, MediaPlatform } from './platform.types';
 
 const INPUT = { microphone: 'audioinput', camera: 'videoinput' } as const;
-
-/** Insecure pages and some messengers' built-in browsers have no `mediaDevices`. */
-const canCapture = () => 'mediaDevices' in navigator && 'getUserMedia' in navigator.mediaDevices;
 
 async function choices(kind: DeviceKind) {
   const devices = canCapture() ? await navigator.mediaDevices.enumerateDevices() : [];
@@ -14,7 +13,7 @@ async function choices(kind: DeviceKind) {
 
 export const platform: MediaPlatform = {
   previewHoldsCamera: false,
-  canCapture,
+  mayBeDeniedUnasked: isBuiltInBrowser(USER_AGENT),
   async wouldPrompt(name) {
     // Devices have labels only once permission is given, which also covers browsers that can't be queried.
     try {
@@ -27,6 +26,17 @@ export const platform: MediaPlatform = {
   permit: () => Promise.resolve(true),
   choices,
   canFlip: async () => matchMedia('(pointer: coarse)').matches && (await choices('camera')).length > 1,
+  warmUp() {
+    if (!hasWebRtc()) return;
+    // A page's first connection starts WebRTC's threads and lists the codecs. With no local description, nothing is sent.
+    const rehearse = async () => {
+      const connection = new RTCPeerConnection();
+      await connection
+        .createOffer({ offerToReceiveAudio: true, offerToReceiveVideo: true })
+        .finally(() => connection.close());
+    };
+    rehearse().catch(() => undefined);
+  },
   startAudioSession: () => Promise.resolve(),
   stopAudioSession: () => Promise.resolve(),
   play(track) {

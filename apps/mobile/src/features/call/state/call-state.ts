@@ -25,6 +25,8 @@ export interface CallState {
   participants: readonly Participant[];
   captionStatus: CaptionStatus;
   captionLanguage: LanguageCode;
+  /** This person chose captions alone, so no media connection is made. */
+  readsOnly: boolean;
   links: Record<LinkName, LinkStatus>;
 }
 
@@ -33,6 +35,7 @@ export const initialCallState = (captionLanguage: LanguageCode): CallState => ({
   participants: [],
   captionStatus: 'starting',
   captionLanguage,
+  readsOnly: false,
   links: { events: 'idle', media: 'idle', history: 'idle' },
 });
 
@@ -56,14 +59,15 @@ const FINAL_CODES: Partial<Record<string, Outcome>> = {
 /** The end that a failure stands for, if no retry could mend it. */
 export const outcomeOfCode = (code: string): Outcome | undefined => FINAL_CODES[code];
 
-export type Connection = 'connecting' | 'live' | 'reconnecting' | 'lost' | 'captions_only';
+export type Connection = 'connecting' | 'live' | 'reconnecting' | 'lost' | 'captions_only' | 'reading';
 
 /** All links as the one state that the chip and the banner show. */
-export function connectionOf({ links: { events, media, history } }: CallState): Connection {
+export function connectionOf({ links: { events, media, history }, readsOnly }: CallState): Connection {
   if (events === 'lost' || history === 'lost') return 'lost';
   if (events === 'failing' || events === 'retrying' || history === 'failing' || media === 'retrying') {
     return 'reconnecting';
   }
   if (media === 'failing' || media === 'lost') return 'captions_only';
-  return events === 'connecting' || media === 'connecting' ? 'connecting' : 'live';
+  if (events === 'connecting' || media === 'connecting') return 'connecting';
+  return readsOnly ? 'reading' : 'live';
 }

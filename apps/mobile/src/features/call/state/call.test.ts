@@ -57,6 +57,25 @@ describe('joining', () => {
     expect(server.mediaTokens).toBe(1);
   });
 
+  it('makes no media connection for a reader, even across a drop, until they turn a device on', async () => {
+    void server.call.join({ readsOnly: true });
+    await pass(1000);
+    server.cut();
+    server.online = true;
+    await pass(5000);
+    expect([connection(), server.mediaTokens]).toEqual(['reading', 0]);
+
+    server.call.setDevices({ micOn: true, camOn: false });
+    await pass(1000);
+    expect([connection(), server.mediaTokens]).toEqual(['live', 1]);
+  });
+
+  it('connects media without waiting for the socket', async () => {
+    server.ports.openChannel = () => ({ send: async () => ({ ok: true }), close: () => undefined });
+    await join();
+    expect(state().links).toMatchObject({ events: 'connecting', media: 'up' });
+  });
+
   it('opens nothing for someone who went back while the join was on its way', async () => {
     void server.call.join();
     server.call.leave();

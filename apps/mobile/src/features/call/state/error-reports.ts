@@ -1,4 +1,5 @@
 import type { ErrorReport } from '@mvm/protocol';
+import { stamped, type Report } from '@/utils/error-reports';
 import { codeOf, type CallApi, type Clock } from './ports';
 
 /** Enough for several outages, and a bound on what a very long one can pile up. */
@@ -6,7 +7,7 @@ const MAX_QUEUED = 50;
 
 /** Holds reports while the network is away. A report is built from codes alone, so nothing personal can enter it. */
 export class ErrorReports {
-  private readonly queue: Parameters<CallApi['report']>[0][] = [];
+  private readonly queue: Report[] = [];
   private sending = false;
 
   constructor(
@@ -16,14 +17,8 @@ export class ErrorReports {
 
   add(kind: ErrorReport['kind'], source: string, code: string): void {
     if (this.queue.length >= MAX_QUEUED) return;
-    const now = this.clock.now();
-    this.queue.push({
-      id: `${now.toString(36)}-${Math.random().toString(36).slice(2)}`,
-      kind,
-      code: `${source}.${code}`,
-      message: `The call's ${source} failed: ${code}`,
-      at: new Date(now).toISOString(),
-    });
+    const message = `The call's ${source} failed: ${code}`;
+    this.queue.push(stamped({ kind, code: `${source}.${code}`, message }, this.clock.now()));
   }
 
   async flush(): Promise<void> {

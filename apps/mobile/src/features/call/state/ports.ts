@@ -27,6 +27,7 @@ export interface CallApi {
   join(captionLanguage: LanguageCode): Promise<RouteReply<'joinMeeting'>>;
   start(meetingId: string): Promise<Meeting>;
   end(meetingId: string): Promise<Meeting>;
+  setAutoAdmit(meetingId: string, autoAdmit: boolean): Promise<Meeting>;
   mediaToken(seat: SeatKey): Promise<string>;
   captionsAfter(seat: SeatKey, cursor: number): Promise<CaptionPage>;
   report(report: Omit<ErrorReport, 'appVersion'>): Promise<void>;

@@ -44,6 +44,7 @@ export class ScriptedServer {
         }),
       start: () => this.answer(() => this.change({ state: 'live' })),
       end: () => this.answer(() => this.change({ state: 'ended', endedAt: new Date().toISOString() })),
+      setAutoAdmit: (_, autoAdmit) => this.answer(() => this.change({ autoAdmit })),
       mediaToken: () => this.answer(() => `media-${++this.mediaTokens}`),
       report: (report) => this.answer(() => void this.reports.push(report)),
       captionsAfter: (_, after) =>

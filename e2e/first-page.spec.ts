@@ -1,0 +1,35 @@
+import { hostMeeting } from './support/call.ts';
+import { expect, test } from './support/fixtures.ts';
+import { button } from './support/hosting.ts';
+
+const BUDGET_BYTES = 300_000;
+
+test('the Join form works on 300 KB of script, and the call’s code comes while the guest types', async ({
+  request,
+  openPerson,
+}) => {
+  const { code } = await hostMeeting(request);
+  // Not English, whose words are in the first script already.
+  const page = await openPerson({ locale: 'ja-JP' });
+  const scriptBytes = () =>
+    page.evaluate(() =>
+      (performance.getEntriesByType('resource') as PerformanceResourceTiming[])
+        .filter(({ name }) => name.endsWith('.js'))
+        .reduce((sum, { encodedBodySize }) => sum + encodedBodySize, 0),
+    );
+  // The call's code waits for the meeting's details, so holding those back holds it back too.
+  const preview = new Promise((resolve) => void page.route('**/meetings/preview', resolve, { times: 1 }));
+
+  await page.goto(`/j/${code}`);
+  await page.getByRole('textbox', { name: 'あなたの名前' }).fill('山田');
+  const beforeForm = await scriptBytes();
+  expect(beforeForm).toBeGreaterThan(0);
+  expect(beforeForm).toBeLessThanOrEqual(BUDGET_BYTES);
+
+  await (await preview).continue();
+  await page.waitForLoadState('networkidle');
+  await expect.poll(scriptBytes).toBeGreaterThan(beforeForm + 100_000);
+  await page.route('**/*.js', (route) => route.abort());
+  await button(page, '次へ').click();
+  await expect(button(page, '今すぐ参加')).toBeVisible();
+});
