@@ -16,6 +16,8 @@ const IN_CALL = { ...SEATS, waiting: 'forbidden', left: 'forbidden', otherHost: 
 // Connecting gives someone who left their seat back, and another meeting's people reach only their own.
 const SEATED = { ...SEATS, waiting: 'ok', left: 'ok', otherHost: 'ok', otherGuest: 'ok' };
 const HOST = { ...IN_CALL, attendee: 'forbidden', otherHost: 'participant_not_found' };
+// The line is the attendee's.
+const SPEAKER = { ...IN_CALL, host: 'forbidden', otherHost: 'meeting_not_started' };
 
 /** The answer that each caller gets in a live meeting. A route or event that is missing here fails its test. */
 const RULES = {
@@ -30,6 +32,8 @@ const RULES = {
   deleteMeeting: { ...OWNER, hostAccount: 'meeting_is_live' },
   startMeeting: OWNER,
   endMeeting: OWNER,
+  getTerms: OWNER,
+  setTerms: OWNER,
   previewMeeting: ANYONE,
   joinMeeting: ANYONE,
   mediaToken: IN_CALL,
@@ -40,6 +44,8 @@ const RULES = {
   'participant.leave': SEATED,
   'participant.admit': HOST,
   'participant.remove': HOST,
+  'caption.correct': SPEAKER,
+  'caption.withdraw': SPEAKER,
 };
 
 /** A live meeting, with a token for each kind of caller. */
@@ -57,7 +63,16 @@ async function scene() {
   await meeting.asHost('editMeeting', { autoAdmit: false });
   const [waiting, target] = await Promise.all([mvm.join(meeting), mvm.join(meeting)]);
 
+  const line = mvm.captioner.say(attendee.participant, 'Hello');
+  const { token: signedOut } = await mvm.ok('signIn', {
+    body: { username: (await meeting.asHost('me')).displayName, password: PASSWORD },
+  });
+  const signedOutSeat = await mvm.join(meeting, { token: signedOut });
+  await mvm.ok('signOut', { token: signedOut });
+
   const tokens = {
+    signedOut,
+    signedOutSeat: signedOutSeat.token,
     nobody: undefined,
     madeUp: 'made-up',
     expired: expired.token,
@@ -71,7 +86,7 @@ async function scene() {
     host: host.token,
     hostAccount: meeting.hostToken,
   };
-  return { mvm, meeting, target, tokens };
+  return { mvm, meeting, target, line, tokens };
 }
 
 async function expectRule(name, tokens, attempt) {
@@ -92,6 +107,7 @@ test.each(Object.keys(ROUTES))('the route %s answers each caller by its rule', a
       signIn: { username, password: PASSWORD },
       createMeeting: { title: 'New', languages: ['en'], autoAdmit: true },
       editMeeting: { title: 'Renamed' },
+      setTerms: { terms: [] },
       previewMeeting: { code: meeting.code },
       joinMeeting: { code: meeting.code, displayName: 'Ben', captionLanguage: 'en' },
       requestLanguage: { language: 'Tagalog' },
@@ -104,10 +120,10 @@ test.each(Object.keys(ROUTES))('the route %s answers each caller by its rule', a
 });
 
 test.each(Object.keys(EVENT_SCHEMAS))('the event %s answers each caller by its rule', async (name) => {
-  const { mvm, target, tokens } = await scene();
+  const { mvm, target, line, tokens } = await scene();
   await expectRule(name, tokens, async (token) => {
     const answer = await mvm.connect({ token }).then(
-      ({ send }) => send(name, { participantId: target.participant.id }),
+      ({ send }) => send(name, { participantId: target.participant.id, lineId: line.id, text: 'Hi' }),
       (refusal) => refusal,
     );
     return answer.ok ? 'ok' : answer.code;

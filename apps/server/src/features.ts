@@ -3,8 +3,10 @@ import { Accounts } from './accounts/accounts.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import type { Captioner } from './captions/captioner/captioner.ts';
 import { deliverCaptions } from './captions/delivery.ts';
+import { captionEvents } from './captions/events.ts';
 import { CaptionJobs } from './captions/jobs.ts';
 import { captionRoutes } from './captions/routes.ts';
+import { Terms } from './captions/terms.ts';
 import { Transcript } from './captions/transcript.ts';
 import { MediaAccess } from './media/access.ts';
 import { signallingGate } from './media/gate.ts';
@@ -21,6 +23,7 @@ import { joinRoute } from './participants/join.ts';
 import { Presence } from './participants/presence.ts';
 import { Roster } from './participants/roster.ts';
 import { SeatTokens } from './participants/seat-tokens.ts';
+import { leaveOnSignOut } from './participants/sign-out.ts';
 import { sendUpdates } from './participants/updates.ts';
 import type { Api } from './platform/api.ts';
 import { rateLimits } from './platform/http/rate-limit.ts';
@@ -28,19 +31,23 @@ import { createRouter } from './platform/http/route.ts';
 import type { Platform } from './platform/platform.ts';
 import { createEventRouter } from './platform/realtime/event.ts';
 import { attachSockets } from './platform/realtime/sockets.ts';
+import type { Tls } from './platform/tls.ts';
 import { reportRoutes } from './reports/routes.ts';
+import { type AppLinkOptions, appLinks } from './sharing/app-links.ts';
+import { authorityDownload } from './sharing/authority.ts';
+import { linkPage } from './sharing/link-page.ts';
 
-export interface Engines {
+export interface FeatureOptions extends AppLinkOptions {
   livekit: LiveKit;
   captioner: Captioner;
+  /** The web build of the app. */
+  webDir: string;
+  tls?: Tls;
 }
 
 /** Builds every feature and joins them up. They hear the bus in the order in which they are made here. */
-export async function addFeatures(
-  app: FastifyInstance,
-  platform: Platform,
-  { livekit, captioner }: Engines,
-): Promise<void> {
+export async function addFeatures(app: FastifyInstance, platform: Platform, options: FeatureOptions): Promise<void> {
+  const { livekit, captioner } = options;
   const accounts = new Accounts(platform);
   const meetings = new Meetings(platform);
   const roster = new Roster(platform);
@@ -74,6 +81,7 @@ export async function addFeatures(
 
   joinRoute(platform, api, { accounts, meetings, lookUpCode, roster, seatTokens, presence });
   participantEvents(api, meetings, roster);
+  leaveOnSignOut(platform, { roster, seatTokens, presence });
 
   const rooms = new Rooms(platform, livekit, meetings.store, roster.store);
   const access = new MediaAccess(livekit.access, meetings, roster.store);
@@ -81,8 +89,14 @@ export async function addFeatures(
   await signallingGate(app, livekit.access.url, access);
 
   // After the rooms, so that the captioner is sent to a room that exists.
-  const jobs = new CaptionJobs(platform, captioner, meetings.store, roster.store);
+  const terms = new Terms(platform);
+  const jobs = new CaptionJobs(platform, captioner, meetings.store, roster.store, terms);
   const transcript = new Transcript(platform);
-  deliverCaptions(platform, io, { captioner, jobs, transcript });
-  captionRoutes(api, transcript, roster.store);
+  const revise = deliverCaptions(platform, io, { captioner, jobs, transcript });
+  captionRoutes(platform, api, { meetings, participants: roster.store, transcript, terms });
+  captionEvents(api, { meetings, transcript, captioner, revise });
+
+  await linkPage(app, platform, options.webDir, lookUpCode);
+  appLinks(app, options);
+  authorityDownload(app, options.tls);
 }

@@ -1,4 +1,4 @@
-import { addFeatures, type Engines } from './features.ts';
+import { addFeatures, type FeatureOptions } from './features.ts';
 import { Bus } from './platform/bus.ts';
 import { Chores } from './platform/chores.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
@@ -8,12 +8,10 @@ import { listen } from './platform/http/listen.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
 import { createTurns } from './platform/turns.ts';
 
-export interface ServerOptions extends AppOptions, DatabaseOptions, Engines {
+export interface ServerOptions extends AppOptions, DatabaseOptions, FeatureOptions {
   host: string;
   /** 0 takes any free port. */
   port: number;
-  /** The web build of the app. */
-  webDir: string;
   clock?: Clock;
 }
 

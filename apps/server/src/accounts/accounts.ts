@@ -44,8 +44,9 @@ export class Accounts {
     return this.openSession(user);
   }
 
-  signOut(session: Session): Promise<void> {
-    return this.store.deleteSession(session.tokenHash);
+  async signOut(session: Session): Promise<void> {
+    await this.store.deleteSession(session.tokenHash);
+    await this.platform.bus.publish('session.ended', session.tokenHash);
   }
 
   async findSession(token: string): Promise<Session | undefined> {

@@ -3,6 +3,7 @@ import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, type Sockets } from '../platform/realtime/sockets.ts';
 import type { Captioner } from './captioner/captioner.ts';
 import type { CaptionJobs } from './jobs.ts';
+import { Revisions } from './revisions.ts';
 import type { Transcript } from './transcript.ts';
 
 interface Parts {
@@ -11,12 +12,17 @@ interface Parts {
   transcript: Transcript;
 }
 
+/** Puts a speaker's own version in a line's place. Viewers get it at once, and the promise says that it is stored. */
+export type Revise = (line: CaptionLine) => Promise<void>;
+
 /** Passes what the captioner reports to those who have joined. Nothing on this path waits. */
-export function deliverCaptions({ bus }: Platform, io: Sockets, { captioner, jobs, transcript }: Parts): void {
+export function deliverCaptions(platform: Platform, io: Sockets, { captioner, jobs, transcript }: Parts): Revise {
+  const { bus } = platform;
+  const revisions = new Revisions(platform);
   const viewers = (meetingId: string) => io.to(AUDIENCE.joined(meetingId));
 
   function onLine(line: CaptionLine) {
-    if (!jobs.has(line.meetingId)) return;
+    if (!jobs.has(line.meetingId) || revisions.outdates(line)) return;
     if (line.isFinal) viewers(line.meetingId).emit('caption.final', line, transcript.add(line));
     else viewers(line.meetingId).emit('caption.partial', line);
   }
@@ -38,4 +44,11 @@ export function deliverCaptions({ bus }: Platform, io: Sockets, { captioner, job
     await jobs.finishAll();
     captioner.off('line', onLine).off('drop', onDrop).off('status', onStatus);
   });
+
+  return (line) => {
+    revisions.note(line);
+    const { cursor, stored } = transcript.overwrite(line);
+    viewers(line.meetingId).emit('caption.final', line, cursor);
+    return stored;
+  };
 }

@@ -6,6 +6,7 @@ import type { ParticipantStore } from '../participants/store.ts';
 import { SECOND_MS } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import type { CaptionJob, Captioner } from './captioner/captioner.ts';
+import type { Terms } from './terms.ts';
 
 /** The longest wait for the last words. A stuck model must not hold "End for all" past the client's timeout. */
 const LAST_WORDS_MS = 10 * SECOND_MS;
@@ -19,6 +20,7 @@ export class CaptionJobs {
     private readonly captioner: Captioner,
     meetings: MeetingStore,
     private readonly participants: ParticipantStore,
+    private readonly terms: Terms,
   ) {
     const refresh = async (meetingId: string) => this.follow(await meetings.find(meetingId));
 
@@ -29,6 +31,7 @@ export class CaptionJobs {
     bus.on('participant.changed', async ({ meetingId }) => {
       if (this.has(meetingId)) await refresh(meetingId);
     });
+    bus.on('terms.changed', refresh);
     bus.on('meeting.ending', ({ id }) => this.finish(id));
   }
 
@@ -51,7 +54,7 @@ export class CaptionJobs {
       meetingId,
       startedAt,
       languages,
-      terms: [],
+      terms: await this.terms.of(meetingId),
       readLanguages: await this.participants.readLanguages(meetingId),
     };
     if (isDeepStrictEqual(job, this.jobs.get(meetingId))) return;

@@ -1,6 +1,7 @@
 import type { CaptionLine, CaptionPage } from '@mvm/protocol';
 import { setImmediate } from 'node:timers/promises';
 import { timestamp } from '../platform/clock.ts';
+import { scrubDeleted } from '../platform/database/sqlite.ts';
 import type { Platform } from '../platform/platform.ts';
 import { createTurns } from '../platform/turns.ts';
 
@@ -27,21 +28,43 @@ export class Transcript {
    * Cursors keep pace with the clock, so one that was sent but lost in a crash is never given out again.
    */
   add(line: CaptionLine): number {
-    const { db, chores, clock } = this.platform;
+    const { cursor, stored } = this.write(line);
+    void this.platform.chores.run('store a caption', () => stored);
+    return cursor;
+  }
+
+  /** Like `add`, but `stored` resolves once the line's earlier words are gone from the disk. */
+  overwrite(line: CaptionLine): { cursor: number; stored: Promise<void> } {
+    const { cursor, stored } = this.write(line);
+    return { cursor, stored: stored.then(() => scrubDeleted(this.platform.db)) };
+  }
+
+  find(meetingId: string, id: string): Promise<CaptionLine | undefined> {
+    return this.inOrder(meetingId, async () => {
+      const row = await this.platform.db
+        .selectFrom('captionLines')
+        .select('line')
+        .where('meetingId', '=', meetingId)
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return row && (JSON.parse(row.line) as CaptionLine);
+    });
+  }
+
+  private write(line: CaptionLine): { cursor: number; stored: Promise<void> } {
+    const { db, clock } = this.platform;
     const cursor = (this.lastCursor = Math.max(this.lastCursor + 1, clock.now()));
     const firstSentAt = timestamp(clock);
     const version = { cursor, line: JSON.stringify(line) };
-    void chores.run('store a caption', () =>
-      this.inOrder(line.meetingId, async () => {
-        await setImmediate();
-        await db
-          .insertInto('captionLines')
-          .values({ meetingId: line.meetingId, id: line.id, firstSentAt, ...version })
-          .onConflict((conflict) => conflict.columns(['meetingId', 'id']).doUpdateSet(version))
-          .execute();
-      }),
-    );
-    return cursor;
+    const stored = this.inOrder(line.meetingId, async () => {
+      await setImmediate();
+      await db
+        .insertInto('captionLines')
+        .values({ meetingId: line.meetingId, id: line.id, firstSentAt, ...version })
+        .onConflict((conflict) => conflict.columns(['meetingId', 'id']).doUpdateSet(version))
+        .execute();
+    });
+    return { cursor, stored };
   }
 
   /** Waits for the writes in hand, so that it holds every line that was sent. `until` leaves out later lines. */

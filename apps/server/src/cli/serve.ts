@@ -36,7 +36,9 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   const captioner = startCaptioner({ livekit: livekit.access, models: { recognizer, translator, threads }, onProblem });
   let server;
   try {
-    server = await startServer({ host, port, dataDir, publicUrl, tls, webDir, livekit, captioner, logLevel });
+    const { iosApp, androidApp, androidFingerprints } = settings;
+    const apps = { iosApp, androidApp, androidFingerprints };
+    server = await startServer({ ...apps, host, port, dataDir, publicUrl, tls, webDir, livekit, captioner, logLevel });
     const isReady = await Promise.race([captioner.settled.then(() => true), stopped.then(() => false)]);
     if (isReady) console.log(announcement(reach, server.port));
     await stopped;

@@ -23,6 +23,13 @@ export class Meetings {
     return meeting;
   }
 
+  /** To another host, a meeting does not exist. */
+  async getOwn(id: string, hostUserId: string): Promise<Meeting> {
+    const meeting = await this.get(id);
+    if (meeting.hostUserId !== hostUserId) throw new Refusal('meeting_not_found');
+    return meeting;
+  }
+
   async create(hostUserId: string, settings: RouteBody<'createMeeting'>): Promise<Meeting> {
     const code = newCode();
     const meeting: Meeting = {

@@ -5,7 +5,7 @@ import type { Database } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
 
 /** The tables that hold what was said in a meeting, and by whom. The meeting itself stays in its host's list. */
-const CONTENT = ['captionLines', 'participants'] as const;
+const CONTENT = ['captionLines', 'participants', 'termLists'] as const;
 
 async function deleteOlderThan(db: Database, time: string): Promise<void> {
   const expired = db.selectFrom('meetings').select('id').where('endedAt', '<=', time);

@@ -1,4 +1,4 @@
-import { Refusal, type Meeting } from '@mvm/protocol';
+import type { Meeting } from '@mvm/protocol';
 import type { Api } from '../platform/api.ts';
 import type { Session } from '../platform/callers.ts';
 import type { Platform } from '../platform/platform.ts';
@@ -17,12 +17,7 @@ export function meetingRoutes(
   meetings: Meetings,
   lookUpCode: LookUpCode,
 ): void {
-  /** To another host, a meeting does not exist. */
-  async function own({ caller, params }: MeetingCall): Promise<Meeting> {
-    const meeting = await meetings.get(params.id);
-    if (meeting.hostUserId !== caller.user.id) throw new Refusal('meeting_not_found');
-    return meeting;
-  }
+  const own = ({ caller, params }: MeetingCall) => meetings.getOwn(params.id, caller.user.id);
 
   const change = <Result>(call: MeetingCall, action: (meeting: Meeting) => Promise<Result>) =>
     inTurn(call.params.id, async () => action(await own(call)));

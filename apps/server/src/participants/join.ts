@@ -5,6 +5,7 @@ import type { LookUpCode } from '../meetings/code-lookup.ts';
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireLanguage, requireNotEnded } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
+import type { Session } from '../platform/callers.ts';
 import { timestamp } from '../platform/clock.ts';
 import { bearerToken } from '../platform/http/route.ts';
 import type { Platform } from '../platform/platform.ts';
@@ -24,19 +25,21 @@ interface Parts {
 export function joinRoute({ clock, inTurn }: Platform, { route }: Api, parts: Parts): void {
   const { accounts, meetings, lookUpCode, roster, seatTokens, presence } = parts;
 
-  async function earlierSeat(meeting: Meeting, isHost: boolean, seatToken: string | undefined) {
-    if (isHost) return roster.store.findHost(meeting.id);
+  async function earlierSeat(meeting: Meeting, host: Session | undefined, seatToken: string | undefined) {
+    if (host) return { participant: await roster.store.findHost(meeting.id), sessionHash: host.tokenHash };
     const seat = seatToken ? await seatTokens.find(seatToken) : undefined;
-    return seat?.participant.meetingId === meeting.id ? seat.participant : undefined;
+    return seat?.participant.meetingId === meeting.id ? seat : undefined;
   }
 
   async function join(
     meeting: Meeting,
-    isHost: boolean,
+    session: Session | undefined,
     form: RouteBody<'joinMeeting'>,
   ): Promise<RouteReply<'joinMeeting'>> {
     requireNotEnded(meeting);
     requireLanguage(meeting, form.captionLanguage);
+    const isHost = session?.user.id === meeting.hostUserId;
+    const earlier = await earlierSeat(meeting, isHost ? session : undefined, form.seatToken);
     const participant = await roster.enter(meeting, {
       id: randomUUID(),
       meetingId: meeting.id,
@@ -45,23 +48,25 @@ export function joinRoute({ clock, inTurn }: Platform, { route }: Api, parts: Pa
       micOn: false,
       camOn: false,
       joinedAt: timestamp(clock),
-      ...(await earlierSeat(meeting, isHost, form.seatToken)),
+      ...earlier?.participant,
       displayName: form.displayName,
       captionLanguage: form.captionLanguage,
     });
     presence.expect(participant);
     const presents = isHost && !meeting.presenterParticipantId;
     return {
-      token: await seatTokens.issue(participant.id),
+      token: await seatTokens.issue(participant.id, earlier?.sessionHash ?? null),
       participant,
       meeting: presents ? await meetings.setPresenter(meeting, participant.id) : meeting,
     };
   }
 
   route('joinMeeting', async ({ body, request }) => {
-    const { id, hostUserId } = await lookUpCode(body.code, request);
+    const { id } = await lookUpCode(body.code, request);
     const accountToken = bearerToken(request);
-    const session = accountToken ? await accounts.findSession(accountToken) : undefined;
-    return inTurn(id, async () => join(await meetings.get(id), session?.user.id === hostUserId, body));
+    return inTurn(id, async () => {
+      const session = accountToken ? await accounts.findSession(accountToken) : undefined;
+      return join(await meetings.get(id), session, body);
+    });
   });
 }

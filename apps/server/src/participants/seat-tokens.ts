@@ -22,12 +22,12 @@ export class SeatTokens {
     });
   }
 
-  async issue(participantId: string): Promise<string> {
+  async issue(participantId: string, sessionHash: string | null): Promise<string> {
     const token = newToken();
     const expiresAt = timestamp(this.platform.clock, SEAT_TOKEN_MS);
     await this.platform.db
       .insertInto('seatTokens')
-      .values({ tokenHash: hashToken(token), participantId, expiresAt })
+      .values({ tokenHash: hashToken(token), participantId, expiresAt, sessionHash })
       .execute();
     return token;
   }
@@ -43,7 +43,9 @@ export class SeatTokens {
     const participant = row && (await this.participants.find(row.participantId));
     if (!participant) return undefined;
     const expired = row.expiresAt <= timestamp(this.platform.clock);
-    return expired && participant.status !== 'removed' ? undefined : { participant, tokenHash };
+    return expired && participant.status !== 'removed'
+      ? undefined
+      : { participant, tokenHash, sessionHash: row.sessionHash };
   }
 
   async identify(token: string): Promise<Seat> {
@@ -51,6 +53,24 @@ export class SeatTokens {
     if (!seat) throw new Refusal('unauthorized');
     if (seat.participant.status === 'removed') throw new Refusal('removed');
     return seat;
+  }
+
+  /** The host's seats that were taken under one sign-in. */
+  takenIn(sessionHash: string): Promise<{ tokenHash: string; participantId: string; meetingId: string }[]> {
+    return this.platform.db
+      .selectFrom('seatTokens')
+      .innerJoin('participants', 'participants.id', 'participantId')
+      .select(['tokenHash', 'participantId', 'meetingId'])
+      .where('sessionHash', '=', sessionHash)
+      .execute();
+  }
+
+  async revoke(sessionHash: string, participantId: string): Promise<void> {
+    await this.platform.db
+      .deleteFrom('seatTokens')
+      .where('sessionHash', '=', sessionHash)
+      .where('participantId', '=', participantId)
+      .execute();
   }
 
   /** Gives tokens their full life again. One with most of it left is passed over, which saves a write. */

@@ -10,6 +10,8 @@ export interface BusEvents {
   'meeting.ending': [meeting: Meeting];
   'meeting.deleted': [meeting: Meeting];
   'participant.changed': [participant: Participant, before: Participant | undefined];
+  'terms.changed': [meetingId: string];
+  'session.ended': [sessionHash: string];
 }
 
 type Listener<Name extends keyof BusEvents> = (...details: BusEvents[Name]) => unknown;
@@ -23,6 +25,8 @@ export class Bus {
     'meeting.ending': [],
     'meeting.deleted': [],
     'participant.changed': [],
+    'terms.changed': [],
+    'session.ended': [],
   };
 
   constructor(private readonly log: Log) {}

@@ -8,6 +8,8 @@ export interface Session {
 export interface Seat {
   participant: Participant;
   tokenHash: string;
+  /** The sign-in by which a host took the seat. Null for a guest. */
+  sessionHash: string | null;
 }
 
 /** Each turns a token into its holder, or throws a `Refusal`. */

@@ -39,6 +39,18 @@ function httpsOrigin(text: string): string {
   return refuse('must be an https address with no path, such as https://meet.example.org.');
 }
 
+const like = (pattern: RegExp, example: string) => (text: string) =>
+  pattern.test(text) ? text : refuse(`must look like ${example}.`);
+
+/** Android takes only upper case with colons, which is not how every tool prints them. */
+function fingerprints(text: string): string[] {
+  return text.split(',').map((fingerprint) => {
+    const digits = fingerprint.trim().replaceAll(':', '').toUpperCase();
+    if (!/^[0-9A-F]{64}$/.test(digits)) refuse('must be SHA-256 fingerprints of 32 bytes in hex, with commas between.');
+    return digits.replace(/..(?!$)/g, '$&:');
+  });
+}
+
 export const MODEL_SETTINGS = {
   recognizer: { placeholder: 'model', help: "a Whisper model's name on the hub, or its folder", read: String },
   translator: {
@@ -76,6 +88,21 @@ export const SETTINGS = {
     help: "the UDP and TCP port for other devices' sound and video",
     fallback: '7882',
     read: wholeNumber(1, 65535),
+  },
+  iosApp: {
+    placeholder: 'id',
+    help: 'the iOS app that may open links: its team id, a dot and its bundle id',
+    read: like(/^[A-Z0-9]{10}(\.[\w-]+)+$/, 'ABCDE12345.org.example.mvm'),
+  },
+  androidApp: {
+    placeholder: 'package',
+    help: 'the Android app that may open links',
+    read: like(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'org.example.mvm'),
+  },
+  androidFingerprints: {
+    placeholder: 'list',
+    help: "the SHA-256 fingerprints of that app's signing certificates",
+    read: fingerprints,
   },
   ...MODEL_SETTINGS,
   logLevel: {
@@ -132,5 +159,7 @@ export function readSettings(flags: Partial<Record<string, string | boolean>>, e
   if (!tlsCert !== !tlsKey) refuse('MVM_TLS_CERT and MVM_TLS_KEY go together. Set both, or neither.');
   if (tlsCert && !publicUrl) refuse('MVM_TLS_CERT needs MVM_PUBLIC_URL, the address that it certifies.');
   if (ip && !lan && !publicUrl) refuse('MVM_IP has no effect without --lan or MVM_PUBLIC_URL. Add one, or unset it.');
+  if (!settings.androidApp !== !settings.androidFingerprints)
+    refuse('MVM_ANDROID_APP and MVM_ANDROID_FINGERPRINTS go together. Set both, or neither.');
   return settings;
 }

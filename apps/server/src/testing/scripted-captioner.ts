@@ -5,6 +5,7 @@ import { EventEmitter } from 'node:events';
 export class ScriptedCaptioner extends EventEmitter {
   status = 'ready';
   readonly jobs = new Map();
+  readonly retranslating = [];
   /** Runs while a meeting is being released. */
   lastWords = async () => {};
 
@@ -14,6 +15,10 @@ export class ScriptedCaptioner extends EventEmitter {
 
   follow(job) {
     this.jobs.set(job.meetingId, job);
+  }
+
+  retranslate(line) {
+    this.retranslating.push(line);
   }
 
   async release(meetingId) {

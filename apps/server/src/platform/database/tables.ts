@@ -20,7 +20,18 @@ export interface Tables {
     admittedAt: string | null;
     leftAt: string | null;
   };
-  seatTokens: { tokenHash: string; participantId: string; expiresAt: string };
+  seatTokens: {
+    tokenHash: string;
+    participantId: string;
+    expiresAt: string;
+    /** The sign-in by which a host took the seat. Null for a guest. */
+    sessionHash: string | null;
+  };
+  termLists: {
+    meetingId: string;
+    /** A JSON array of `Term`. */
+    terms: string;
+  };
   captionLines: {
     meetingId: string;
     id: string;

@@ -6,13 +6,14 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { loggerOptions, type LogOptions } from '../log.ts';
 import { asRefusal, refusalOfInput } from '../refusals.ts';
+import type { Tls } from '../tls.ts';
 import { describeApi } from './openapi.ts';
 import { securityHeaders } from './security-headers.ts';
 
 export interface AppOptions extends LogOptions {
   publicUrl?: string;
   /** PEM text. With it, the server speaks HTTPS only. */
-  tls?: { key: string | Buffer; cert: string | Buffer };
+  tls?: Tls;
 }
 
 /** The longest request is a pasted invitation: 8,000 characters, of up to 6 bytes each in JSON. */
@@ -46,6 +47,8 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 2 * REQUEST_TIMEOUT_MS,
+    // A public address with no certificate here means a proxy on this machine, which names each client.
+    trustProxy: options.publicUrl && !options.tls ? 'loopback' : false,
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => refuse(reply, error),
   };

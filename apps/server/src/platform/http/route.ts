@@ -27,6 +27,9 @@ export type AddRoute = <Name extends RouteName>(name: Name, handle: (call: Call<
 
 type Schemas = Partial<Record<'params' | 'query' | 'body' | 'reply', z.ZodType>>;
 
+/** Routes whose bodies may pass the server's limit. A full list of terms in three-byte scripts takes 150 KiB. */
+const BODY_BYTES: Partial<Record<RouteName, number>> = { setTerms: 256 * 1024 };
+
 export const bearerToken = (request: Pick<FastifyRequest, 'headers'>): string | undefined =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
@@ -49,6 +52,7 @@ export function createRouter(app: FastifyInstance, identify: Identify): AddRoute
     app.route({
       method,
       url: path,
+      bodyLimit: BODY_BYTES[name],
       schema: {
         operationId: name,
         security: caller === 'anyone' ? [] : [{ [caller]: [] }],

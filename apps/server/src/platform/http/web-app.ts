@@ -2,8 +2,8 @@ import { resolve } from 'node:path';
 import files from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-/** The web app's own paths. It finds its screen from the URL, so each gets the same page. */
-const PAGES = ['/', '/j/*', '/app/*'];
+/** The web app's own paths, besides meetings' links. It finds its screen from the URL, so each gets the same page. */
+const PAGES = ['/', '/app/*'];
 
 /** Expo puts a hash of a file's content into its name. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]+$/;

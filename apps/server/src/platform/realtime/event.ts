@@ -4,12 +4,14 @@ import { EVENT_SCHEMAS } from '@mvm/protocol/schemas';
 import type { z } from 'zod';
 import type { Platform } from '../platform.ts';
 import { asRefusal, parseInput } from '../refusals.ts';
+import { eventAllowance } from './allowance.ts';
 import type { SeatSocket, Sockets } from './sockets.ts';
 
 /** Who may send an event. */
 const SENDERS = {
   /** Those who wait, too. */
   seated: () => true,
+  joined: ({ status }: Participant) => status === 'joined',
   host: ({ role }: Participant) => role === 'host',
 };
 
@@ -23,7 +25,7 @@ export type AddEvent = <Name extends ClientEventName>(
 type Handler = (sender: Participant, payload: unknown) => Promise<unknown>;
 
 export function createEventRouter(
-  { chores, inTurn, log }: Platform,
+  { chores, clock, inTurn, log }: Platform,
   io: Sockets,
   findParticipant: (id: string) => Promise<Participant | undefined>,
 ): AddEvent {
@@ -46,9 +48,14 @@ export function createEventRouter(
   }
 
   io.on('connection', (socket) => {
+    const isAllowed = eventAllowance(clock);
     socket.onAny((name: unknown, ...rest: unknown[]) => {
       const acknowledge =
         typeof rest.at(-1) === 'function' ? (rest.pop() as (result: Acknowledgement) => void) : undefined;
+      if (!isAllowed()) {
+        acknowledge?.({ ok: false, ...new Refusal('rate_limited').body });
+        return;
+      }
       void chores.run('answer an event', async () => {
         const result = await dispatch(socket, name, rest[0] ?? {});
         acknowledge?.(result);

@@ -66,8 +66,15 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .createTable('seatTokens')
       .addColumn('tokenHash', 'text', key)
       .addColumn('participantId', 'text', ownedBy('participants'))
-      .addColumn('expiresAt', 'text', required),
+      .addColumn('expiresAt', 'text', required)
+      .addColumn('sessionHash', 'text'),
     index('seatTokens', 'participantId'),
+    index('seatTokens', 'sessionHash'),
+
+    schema
+      .createTable('termLists')
+      .addColumn('meetingId', 'text', (column) => ownedBy('meetings')(column.primaryKey()))
+      .addColumn('terms', 'text', required),
 
     schema
       .createTable('captionLines')

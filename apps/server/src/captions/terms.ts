@@ -1,0 +1,30 @@
+import type { Term } from '@mvm/protocol';
+import { scrubDeleted } from '../platform/database/sqlite.ts';
+import type { Platform } from '../platform/platform.ts';
+
+/** The names and terms that a host has listed for each meeting. */
+export class Terms {
+  constructor(private readonly platform: Platform) {}
+
+  async of(meetingId: string): Promise<Term[]> {
+    const row = await this.platform.db
+      .selectFrom('termLists')
+      .select('terms')
+      .where('meetingId', '=', meetingId)
+      .executeTakeFirst();
+    return row ? (JSON.parse(row.terms) as Term[]) : [];
+  }
+
+  /** Called in the meeting's turn. */
+  async replace(meetingId: string, list: Term[]): Promise<void> {
+    const { db, bus } = this.platform;
+    const terms = JSON.stringify(list);
+    await db
+      .insertInto('termLists')
+      .values({ meetingId, terms })
+      .onConflict((conflict) => conflict.column('meetingId').doUpdateSet({ terms }))
+      .execute();
+    await bus.publish('terms.changed', meetingId);
+    await scrubDeleted(db);
+  }
+}

@@ -1,0 +1,51 @@
+import { RETENTION_MS } from '@mvm/protocol';
+import { expect, test } from 'vitest';
+import { MINUTE_MS } from '../platform/clock.ts';
+import { EVENTS_PER_MINUTE } from '../platform/realtime/allowance.ts';
+import { PASSWORD, refused } from '../testing/client.ts';
+import { testServers } from '../testing/test-server.ts';
+
+const start = testServers();
+
+test('a token lasts through a meeting of twelve hours, and expires after it', async () => {
+  const mvm = await start();
+  const meeting = await mvm.meeting();
+  const [guest, absent] = [await mvm.enter(meeting), await mvm.join(meeting)];
+  for (let minutes = 0; minutes < 12 * 60; minutes += 20) await mvm.clock.advance(20 * MINUTE_MS);
+  expect((await mvm.connect(guest)).snapshot.self).toMatchObject({ id: guest.participant.id, status: 'joined' });
+  expect(await mvm.call('captionHistory', absent)).toEqual(refused('unauthorized'));
+
+  await meeting.asHost('endMeeting');
+  await mvm.clock.advance(RETENTION_MS - 1);
+  expect((await mvm.call('captionHistory', guest)).status).toBe(200);
+  await mvm.clock.advance(1);
+  expect(await mvm.call('captionHistory', guest)).toEqual(refused('unauthorized'));
+});
+
+test("signing out ends that device's hold on the host's seat, and no other's", async () => {
+  const mvm = await start();
+  const meeting = await mvm.meeting();
+  const { displayName: username } = await meeting.asHost('me');
+  const { token } = await mvm.ok('signIn', { body: { username, password: PASSWORD } });
+  const otherDevice = await mvm.join(meeting, { token });
+  const first = await mvm.join(meeting, { token: meeting.hostToken });
+  const rejoined = await mvm.enter(meeting, { seatToken: first.token });
+  expect(rejoined.participant.role).toBe('host');
+
+  await meeting.asHost('signOut');
+  await rejoined.closed;
+  for (const seat of [first, rejoined]) await expect(mvm.connect(seat)).rejects.toMatchObject({ code: 'unauthorized' });
+  expect((await mvm.join(meeting, { seatToken: rejoined.token })).participant.role).toBe('attendee');
+  expect((await mvm.connect(otherDevice)).snapshot.self).toMatchObject({ role: 'host', status: 'joined' });
+});
+
+test('a flood of events is refused for the rest of the minute, on that connection only', async () => {
+  const mvm = await start();
+  const meeting = await mvm.meeting();
+  const [noisy, quiet] = [await mvm.enter(meeting), await mvm.enter(meeting)];
+  await Promise.all(Array.from({ length: EVENTS_PER_MINUTE }, () => noisy.send('unknown')));
+  expect(await noisy.send('participant.update')).toMatchObject({ code: 'rate_limited' });
+  expect(await quiet.send('participant.update')).toEqual({ ok: true });
+  await mvm.clock.advance(MINUTE_MS);
+  expect(await noisy.send('participant.update')).toEqual({ ok: true });
+});
