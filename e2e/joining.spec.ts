@@ -34,11 +34,11 @@ test('a reader makes no media connection and is asked nothing, then turns the so
   await expect(speaker.getByTestId('tile')).toContainText('Yuki');
   await expect(reader.getByTestId('tile')).toContainText('Sam');
   await expect(reader.getByTestId('caption-strip')).toBeVisible();
-  await expect(reader.getByText('Sound and video are off.')).toBeVisible();
+  await expect(reader.getByText('You’re only reading.')).toBeVisible();
   await expectAccessible(reader);
   expect(mediaRequests).toEqual([]);
 
-  await button(reader, 'Turn on').click();
+  await button(reader, 'Listen and watch').click();
   await button(reader, 'Tap to hear').click();
   await expect(button(reader, 'Tap to hear')).toBeHidden();
   await expectToSeeAndHear(reader);
@@ -189,7 +189,7 @@ test('the Join form outlasts an unreachable server, keeps names as text, and ask
     expect(await page.evaluate(() => String(window.opened))).toBe('https://other.invalid/j/ABCDEFGHJ');
   });
 
-  await test.step('a screen that crashes is reported, without its words, and can be tried again', async () => {
+  await test.step('a screen that crashes offers Retry, and is reported without the error’s words', async () => {
     const broken = { code, title: 'Weekly sync', startAt: null, languages: ['xx'], state: 'live' };
     await page.route('**/meetings/preview', (route) => route.fulfill({ json: broken }), { times: 1 });
     const report = page.waitForResponse((response) => response.url().endsWith('/errors') && response.ok());

@@ -4,18 +4,21 @@ import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/call/connection-banner';
 import { DeviceToggle } from '@/components/call/device-toggle';
 import { LeaveDialog } from '@/components/call/leave-dialog';
-import { Button, Notice, Screen } from '@/components/ui';
+import { Button, Notice, Screen, Text } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCallSession } from '@/features/call/hooks/use-call';
+import { useCannotCapture } from '@/features/call/hooks/use-cannot-capture';
 import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
 import type { Seat } from '@/features/call/state/call-state';
+import { formatStart } from '@/utils/format-time';
 
 export function WaitingScreen({ seat: { meeting, self }, awaiting }: { seat: Seat; awaiting: 'start' | 'admission' }) {
-  const { t } = useTranslation('call');
+  const { t, i18n } = useTranslation('call');
   const { call } = useCallSession();
   const [leaving, setLeaving] = useState(false);
   const start = useAction(() => call.startMeeting());
   const canStart = self.role === 'host' && awaiting === 'start';
+  const cannotCapture = useCannotCapture();
   useLeaveGuard(() => setLeaving(true));
 
   return (
@@ -34,10 +37,17 @@ export function WaitingScreen({ seat: { meeting, self }, awaiting }: { seat: Sea
         title={t(`waiting.${awaiting}`)}
         message={t(canStart ? 'waiting.hostHint' : `waiting.${awaiting}Hint`)}
       >
-        <View className="flex-row gap-3 pt-3">
-          <DeviceToggle kind="microphone" size={52} />
-          <DeviceToggle kind="camera" size={52} />
-        </View>
+        {awaiting === 'start' && meeting.startAt && (
+          <Text variant="label" className="text-center">
+            {formatStart(meeting.startAt, i18n.language)}
+          </Text>
+        )}
+        {!cannotCapture && (
+          <View className="flex-row gap-3 pt-3">
+            <DeviceToggle kind="microphone" size={52} />
+            <DeviceToggle kind="camera" size={52} />
+          </View>
+        )}
       </Notice>
       <LeaveDialog visible={leaving} isHost={false} onClose={() => setLeaving(false)} />
     </Screen>

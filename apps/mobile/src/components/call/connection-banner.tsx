@@ -10,6 +10,7 @@ export function ConnectionBanner() {
   const session = useCallSession();
   const { call, media } = session;
   const connection = useCall(connectionOf);
+  const inMeeting = useCall(({ phase }) => phase.name === 'meeting');
   const mediaUp = useCall(({ links }) => links.media === 'up');
   const soundBlocked = useMedia((state) => state.soundBlocked);
   const retry = { label: t('action.retry'), onPress: () => call.retry() };
@@ -19,7 +20,7 @@ export function ConnectionBanner() {
   if (connection === 'captions_only') {
     return <Banner status="muted" message={t('connection.captionsOnly')} action={retry} />;
   }
-  if (connection === 'reading' && hasWebRtc()) {
+  if (connection === 'reading' && inMeeting && hasWebRtc()) {
     const listen = { label: t('connection.turnOnSound'), onPress: () => session.startListening() };
     return <Banner icon="volume-mute-outline" message={t('connection.reading')} action={listen} />;
   }

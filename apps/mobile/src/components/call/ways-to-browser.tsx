@@ -16,7 +16,7 @@ export function WaysToBrowser() {
 
   return (
     <View className="gap-3">
-      {href && <Button compact icon="open-outline" label={t('app:join.openInBrowser')} href={href} />}
+      {href && <Button compact variant="outline" icon="open-outline" label={t('app:join.openInBrowser')} href={href} />}
       <Text variant="original" color="muted">
         {t('builtIn.steps')}
       </Text>
@@ -29,7 +29,7 @@ export function WaysToBrowser() {
             {formatCode(preview.code)}
           </Text>
         </View>
-        <Button compact variant="outline" icon="link-outline" label={t('app:invitation.copyLink')} onPress={copy} />
+        <Button compact variant="plain" icon="link-outline" label={t('app:invitation.copyLink')} onPress={copy} />
       </View>
     </View>
   );

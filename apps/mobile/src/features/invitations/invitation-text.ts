@@ -1,4 +1,4 @@
-import { formatCode, type LanguageCode, type Meeting } from '@mvm/protocol';
+import { findCode, formatCode, type LanguageCode, type Meeting } from '@mvm/protocol';
 import { formatStart } from '@/utils/format-time';
 
 export type InvitedMeeting = Pick<Meeting, 'title' | 'startAt' | 'languages' | 'code' | 'link'>;
@@ -17,6 +17,12 @@ const WORDING: Record<LanguageCode, { join: string; code: string }> = {
   de: { join: 'Nehmen Sie über den Link unten am Videomeeting teil. Kein Konto nötig.', code: 'Code: ' },
 };
 
+/** A meeting link in the title would be tapped, previewed or found in a paste in place of the real one. */
+function withoutMeetingLinks(title: string, link: string): string {
+  const misleads = JSON.stringify(findCode(`${title}\n${link}`)) !== JSON.stringify(findCode(link));
+  return misleads ? title.normalize('NFKC').replace(/[/%_]+/g, ' ') : title;
+}
+
 /** The link stands alone on the last line, so that no messenger takes a neighbouring character for part of it. */
 export function invitationText({ title, startAt, languages, code, link }: InvitedMeeting, timeZone?: string): string {
   const paragraphs = languages.map((language) =>
@@ -26,5 +32,5 @@ export function invitationText({ title, startAt, languages, code, link }: Invite
       WORDING[language].code + formatCode(code),
     ].join('\n'),
   );
-  return [title, ...paragraphs, link].join('\n\n');
+  return [withoutMeetingLinks(title, link), ...paragraphs, link].join('\n\n');
 }

@@ -27,6 +27,22 @@ it.each(LANGUAGE_CODES)('can be pasted into Join in %s, with or without its link
   expect(findCode(text.replace(meeting.link, ''))).toEqual({ found: 'one', code: meeting.code });
 });
 
+it.each([
+  'Moved to https://other.example.org/j/ZZZZZZZZZ',
+  'https://other.example.org/j/ABCDEFGHJ',
+  'ｈｔｔｐｓ：／／other.example.org／ｊ／ZZZZZZZZZ',
+  'https%3A%2F%2Fother.example.org%2Fj%2FZZZZZZZZZ',
+  'u=https-3A__other.example.org_j_ZZZZZZZZZ',
+  'Code: ZZZ-ZZZ-ZZZ',
+])('leads to its own meeting though the title is %j', (title) => {
+  const found = findCode(invitationText({ ...meeting, title }));
+  expect(found).toEqual({ found: 'one', code: meeting.code, server: 'https://meet.example.com' });
+});
+
+it.each(['Q3/Q4: 100% on_time', '<b>"$&"</b> {{link}}'])('leaves the title %j as it was typed', (title) => {
+  expect(invitationText({ ...meeting, title }).split('\n')[0]).toBe(title);
+});
+
 it.each(['Q3; costs, prices \\n & <b>"more"</b>', 'x\r\nEND:VEVENT\r\nBEGIN:VEVENT', '週次定例👩‍👩‍👧'.repeat(15)])(
   'keeps the title %j whole in the calendar file',
   (title) => {
