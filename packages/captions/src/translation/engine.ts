@@ -1,10 +1,20 @@
 import type { LanguageCode } from '@mvm/protocol';
 
+/** A term as a sentence says it, and as its translation should. */
+export interface Wording {
+  said: string;
+  wanted: string;
+  /** For a pair that goes through English. */
+  english?: string;
+}
+
 /** One sentence for a model, with no line break in it. */
 export interface Job {
   text: string;
   from: LanguageCode;
   to: LanguageCode;
+  /** Only those that the text holds. */
+  wordings?: Wording[];
   draft?: string;
   /** The likeliest answer was bad, so take another. */
   vary?: boolean;

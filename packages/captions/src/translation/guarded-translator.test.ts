@@ -56,3 +56,38 @@ test('a line with one sentence that fails twice is not shown in part', async () 
   expect(await translator.translate({ ...enJa, text: 'Yes. Not today.' })).toBeUndefined();
   expect(jobs).toHaveLength(3);
 });
+
+const BUDGET = [{ text: 'budget', translations: { ja: '予算案', ko: '예산안' } }];
+
+test("one meeting's wording is not remembered for another", async () => {
+  const answer = async ({ wordings }) => `${wordings?.[0].wanted ?? 'お金'}です。`;
+  const translator = new GuardedTranslator({ name: 'obedient', usesCores: false, answer });
+  const request = { ...enJa, text: 'The budget.' };
+  expect(await translator.translate({ ...request, terms: BUDGET })).toBe('予算案です。');
+  expect(await translator.translate(request)).toBe('お金です。');
+});
+
+test('a final that lacks the wording is tried with a stand-in, and a partial is not', async () => {
+  const { translator } = scripted({ 'ja The budget.': 'お金です。', 'ja The QXA.': 'QXAです。' });
+  const request = { ...enJa, text: 'The budget.', terms: BUDGET };
+  expect(await translator.translate({ ...request, partial: true })).toBe('お金です。');
+  expect(await translator.translate(request)).toBe('予算案です。');
+});
+
+test('if the stand-in is lost too, the first translation is kept', async () => {
+  const { translator } = scripted({ 'ja The budget.': 'お金です。', 'ja The QXA.': 'それです。' });
+  expect(await translator.translate({ ...enJa, text: 'The budget.', terms: BUDGET })).toBe('お金です。');
+});
+
+test('a term goes through English by its English form', async () => {
+  const { translator, jobs } = scripted({ 'en 予算案です。': 'The budget.', 'ko The budget.': '예산안입니다.' }, [
+    'en',
+  ]);
+  expect(await translator.translate({ from: 'ja', to: 'ko', text: '予算案です。', terms: BUDGET })).toBe(
+    '예산안입니다.',
+  );
+  expect(jobs.map((job) => job.wordings)).toEqual([
+    [{ said: '予算案', wanted: 'budget' }],
+    [{ said: 'budget', wanted: '예산안' }],
+  ]);
+});

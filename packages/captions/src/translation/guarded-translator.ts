@@ -3,6 +3,7 @@ import type { Engine, Job } from './engine.ts';
 import { faultOf } from './guards/fault.ts';
 import { halves, sentencesOf } from './sentences.ts';
 import type { TranslationRequest, Translator } from './translator.ts';
+import { hasWordings, masked, wordingsFor } from './wordings.ts';
 
 const PIVOT = 'en';
 const LINE_BREAK = /\r\n|[\n\v\f\r\x85\u2028\u2029]/;
@@ -10,7 +11,9 @@ const LINE_BREAK = /\r\n|[\n\v\f\r\x85\u2028\u2029]/;
 const REMEMBERED = 64;
 const CLAUSES = /.{8}([,;]\s|[、，；]).{8}/;
 
-const keyOf = ({ from, to, text }: Job) => `${from} ${to} ${text}`;
+/** Meetings share the memory, and their terms differ. */
+const keyOf = ({ from, to, text, wordings = [] }: Job) =>
+  JSON.stringify([from, to, text, ...wordings.map(({ said, wanted }) => [said, wanted])]);
 const gapIn = (language: LanguageCode) => (LANGUAGES[language].spaced ? ' ' : '');
 
 function remember(memory: Map<string, string>, key: string, value: string): void {
@@ -35,7 +38,7 @@ export class GuardedTranslator implements Translator {
   }
 
   async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {
-    const { text, from, to, partial } = request;
+    const { text, from, to, partial, terms = [] } = request;
     signal?.throwIfAborted();
     if (from === to) return text;
     const drafts = sentencesOf(request.draft ?? '');
@@ -43,8 +46,9 @@ export class GuardedTranslator implements Translator {
     for (const line of text.split(LINE_BREAK)) {
       const answers: string[] = [];
       for (const sentence of sentencesOf(line)) {
-        const job = { text: sentence, from, to, draft: drafts[0] };
-        const answer = (await this.#firstTry(job, signal)) ?? (partial ? undefined : await this.#retry(job, signal));
+        const plain = { text: sentence, from, to, draft: drafts[0] };
+        const job = { ...plain, wordings: wordingsFor(plain, terms) };
+        const answer = await (partial ? this.#firstTry(job, signal) : this.#final(job, signal));
         if (answer === undefined) return undefined;
         remember(this.#answers, keyOf(job), answer);
         drafts.splice(0, sentencesOf(answer).length);
@@ -70,6 +74,17 @@ export class GuardedTranslator implements Translator {
     );
   }
 
+  /** A sound translation that lacks a term's wording is still better than none. */
+  async #final(job: Job, signal?: AbortSignal): Promise<string | undefined> {
+    const first = await this.#firstTry(job, signal);
+    if (first !== undefined && hasWordings(job, first)) return first;
+    if (!job.wordings) return this.#retry(job, signal);
+    const plain = { ...job, wordings: undefined };
+    const { text, unmask } = masked(job);
+    const answer = await this.#firstTry({ ...plain, text, draft: undefined }, signal);
+    return unmask(answer ?? '') ?? first ?? this.#final(plain, signal);
+  }
+
   /** Asking the same again would give the same, so this goes through English, or by clauses, or samples. */
   async #retry(first: Job, signal?: AbortSignal): Promise<string | undefined> {
     const job = { ...first, draft: undefined };
@@ -90,11 +105,16 @@ export class GuardedTranslator implements Translator {
   }
 
   async #pivoted(job: Job, signal?: AbortSignal): Promise<string | undefined> {
-    const firstLeg: Job = { ...job, to: PIVOT, draft: this.#pivots.get(job.draft ?? '') };
+    const intoEnglish = job.wordings?.map(({ said, wanted, english = wanted }) => ({ said, wanted: english }));
+    const outOfEnglish = job.wordings?.map(({ wanted, english = wanted }) => ({ said: english, wanted }));
+    const firstLeg: Job = { ...job, to: PIVOT, wordings: intoEnglish, draft: this.#pivots.get(job.draft ?? '') };
     const english = this.#answers.get(keyOf(firstLeg)) ?? (await this.#direct(firstLeg, signal));
     if (english === undefined) return undefined;
     remember(this.#answers, keyOf(firstLeg), english);
-    const answer = passed(job, await this.#direct({ ...job, from: PIVOT, text: english }, signal));
+    const answer = passed(
+      job,
+      await this.#direct({ ...job, from: PIVOT, text: english, wordings: outOfEnglish }, signal),
+    );
     if (answer !== undefined) remember(this.#pivots, answer, english);
     return answer;
   }

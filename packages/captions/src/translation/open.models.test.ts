@@ -27,3 +27,10 @@ test('requests made at once get their own answers, and one that is aborted spoil
     { value: expect.stringMatching(/teacher/) },
   ]);
 });
+
+test("a term's wording replaces the model's own", async () => {
+  const request = { from: 'zh', to: 'en', text: '我的朋友是医生。' };
+  const terms = [{ text: 'clinician', translations: { zh: '医生' } }];
+  expect(await translator.translate(request)).toMatch(/doctor/);
+  expect(await translator.translate({ ...request, terms })).toMatch(/friend.*clinician/);
+});

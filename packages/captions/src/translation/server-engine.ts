@@ -81,7 +81,7 @@ export async function openServerEngine(address: URL, env = process.env): Promise
     usesCores: false,
     hubs: row.hubs,
     async answer(job, signal) {
-      const messages = [{ role: 'user', content: row.prompt({ ...job, text: disarmed(job.text) }) }];
+      const messages = [{ role: 'user', content: disarmed(row.prompt(job)) }];
       const temperature = job.vary ? VARIED_SAMPLING.temperature : 0;
       const request = { model, messages, temperature, max_tokens: MAX_TOKENS };
       const [choice] = (await ask('chat/completions', Completion, request, signal)).choices;

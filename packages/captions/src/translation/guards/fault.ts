@@ -1,4 +1,5 @@
 import type { Job } from '../engine.ts';
+import { prefilled, withoutTerms } from '../wordings.ts';
 import { isOutOfProportion } from './length.ts';
 import { isLooping } from './loop.ts';
 import { changesNumbers } from './numbers.ts';
@@ -7,10 +8,14 @@ import { isEcho, isInWrongScript } from './script.ts';
 export type Fault = 'length' | 'script' | 'echo' | 'loop' | 'numbers';
 
 /** Why `answer` can't be a translation of the job's text, if that shows without knowing what either means. */
-export function faultOf({ text, to }: Job, answer: string): Fault | undefined {
+export function faultOf(job: Job, answer: string): Fault | undefined {
+  const text = prefilled(job);
+  // The host's wordings are right in whatever script, and may be all that was said.
+  const [said, written] = withoutTerms(job, answer);
+  const isOnlyTerms = written !== answer && !/\p{L}/u.test(written);
   if (isOutOfProportion(text, answer)) return 'length';
-  if (isInWrongScript(answer, to)) return 'script';
-  if (isEcho(text, answer)) return 'echo';
+  if (!isOnlyTerms && isInWrongScript(written, job.to)) return 'script';
+  if (isEcho(said, written)) return 'echo';
   if (isLooping(text, answer)) return 'loop';
   if (changesNumbers(text, answer)) return 'numbers';
   return undefined;

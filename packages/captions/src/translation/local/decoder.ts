@@ -7,6 +7,7 @@ import type {
 } from 'node-llama-cpp';
 import { type Job, VARIED_SAMPLING, withoutReasoning } from '../engine.ts';
 import { isLooping } from '../guards/loop.ts';
+import { prefilled } from '../wordings.ts';
 import type { Prompter } from './prompter.ts';
 import { ThreadGovernor } from './thread-governor.ts';
 
@@ -63,7 +64,7 @@ export class Decoder {
   async answer(job: Job, signal: AbortSignal): Promise<string | undefined> {
     const { model } = this.context;
     const prompt = this.prompter.prompt(job);
-    const limit = Math.min(answerLimit(this.prompter.plain(job.text).length), CONTEXT_TOKENS - prompt.length - 2);
+    const limit = Math.min(answerLimit(this.prompter.plain(prefilled(job)).length), CONTEXT_TOKENS - prompt.length - 2);
     if (limit <= 0) return undefined;
     const draft = this.prompter.answer(job.vary ? '' : (job.draft ?? '')).slice(0, limit);
     const tokens: Token[] = [];
