@@ -1,7 +1,12 @@
-import { Converter } from 'opencc-js/t2cn';
+import { Converter as FromSimplified } from 'opencc-js/cn2t';
+import { Converter as ToSimplified } from 'opencc-js/t2cn';
 
 /** The package's own types don't resolve under Node's module rules. */
-const converter = Converter as (options: { from: string; to: string }) => (text: string) => string;
+type Converter = (options: { from: string; to: string }) => (text: string) => string;
 
 /** For Chinese only: it would spoil Japanese. */
-export const toSimplified = converter({ from: 't', to: 'cn' });
+export const toSimplified = (ToSimplified as Converter)({ from: 't', to: 'cn' });
+
+/** Makes a converter to the characters of Taiwan or Hong Kong. Words stay as they were said. */
+export const toTraditional = (region: 'tw' | 'hk'): ((text: string) => string) =>
+  (FromSimplified as Converter)({ from: 'cn', to: region });

@@ -17,4 +17,4 @@ export { matchesChecksum } from './downloads/checksum.ts';
 export { faultOf } from './translation/guards/fault.ts';
 export { openTranslator, prepareTranslator } from './translation/open.ts';
 export type { TranslationRequest, Translator } from './translation/translator.ts';
-export { toSimplified } from './chinese-script.ts';
+export { toSimplified, toTraditional } from './chinese-script.ts';

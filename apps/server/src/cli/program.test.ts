@@ -59,6 +59,8 @@ describe('mvm', () => {
     [['serve', '--port', 'eighty'], {}, '--port must be a whole number'],
     [['serve'], { MVM_DATABASE_URL: 'postgres://db/mvm' }, "MVM_DATABASE_URL can't be used"],
     [['caption', 'talk.wav'], {}, '--languages'],
+    [['caption', 'talk.wav', '--languages', 'en,tlh'], {}, 'not a caption language'],
+    [['caption', 'talk.wav', '--languages', 'en', '--json', '--format', 'vtt'], {}, 'cannot be used with'],
   ])('refuses %j %j as a usage error', async (args, settings, cause) => {
     expect(await mvm(args, settings)).toEqual({ stdout: '', stderr: oneLine(cause), code: 2 });
     expect(readdirSync(folder)).toEqual([]);

@@ -10,6 +10,7 @@ import {
   SETTINGS,
   variableOf,
 } from '../platform/settings.ts';
+import type { CaptionFlags } from './caption/caption.ts';
 import { EXIT_USAGE, runToExit } from './exit.ts';
 import type { BuildWeb } from './web-build.ts';
 
@@ -43,14 +44,15 @@ function createProgram(buildWeb?: BuildWeb): Command {
     .description('caption and translate recordings')
     .argument('<file...>', 'WAV, FLAC or MP3 recordings')
     .requiredOption('--languages <codes>', 'the languages spoken and read, such as en,ja,zh')
-    .option('--json', 'print each line as JSON');
-  withSettings(captionCommand, MODEL_SETTINGS).action(
-    async (files: string[], flags: Flags & { languages: string; json?: boolean }) => {
-      const models = readValues(MODEL_SETTINGS, flags, process.env);
-      const { caption } = await import('./caption.ts');
-      await caption(files, { languages: flags.languages, json: flags.json, models });
-    },
-  );
+    .addOption(new Option('--format <format>', 'print a transcript, as the app saves it').choices(['text', 'vtt']))
+    .option('--read <code>', "the transcript's language beside the original (default: the first of --languages)")
+    .addOption(new Option('--json', 'print each line as JSON').conflicts(['format', 'read']))
+    .option('--terms <file>', 'names and terms to expect: one on a line, "term = translation", or CSV');
+  withSettings(captionCommand, MODEL_SETTINGS).action(async (files: string[], flags: Flags & CaptionFlags) => {
+    const models = readValues(MODEL_SETTINGS, flags, process.env);
+    const { caption } = await import('./caption/caption.ts');
+    await caption(files, flags, models);
+  });
 
   withSettings(program.command('doctor'), SETTINGS)
     .description('check that this machine can run the server with these settings')

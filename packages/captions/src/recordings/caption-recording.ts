@@ -1,15 +1,22 @@
-import type { LanguageCode } from '@mvm/protocol';
+import type { LanguageCode, Term } from '@mvm/protocol';
 import type { Engine } from '../engine.ts';
 import type { Caption } from '../pipeline/conversation.ts';
 import { messageOf, Problem } from '../problem.ts';
 import { millisecondsOf } from '../voice/audio.ts';
 import { readRecording } from './read-recording.ts';
 
+interface RecordingOptions {
+  terms?: readonly Term[];
+  /** `share` is how much of the file has been read, from 0 to 1. */
+  onProgress?: (heardMs: number, share: number) => void;
+}
+
 /** Sends a recording through the live pipeline as fast as it will go, and yields each line, final and translated. */
 export async function* captionRecording(
   engine: Engine,
   path: string,
   languages: LanguageCode[],
+  { terms = [], onProgress }: RecordingOptions = {},
 ): AsyncGenerator<Caption> {
   const finals = new Map<string, Caption>();
   const errors: unknown[] = [];
@@ -18,7 +25,7 @@ export async function* captionRecording(
       id: path,
       languages: () => languages,
       readLanguages: () => [],
-      terms: () => [],
+      terms: () => terms,
       onCaption: (caption) => caption.isFinal && finals.set(caption.id, caption),
       onDrop: () => undefined,
       onError: (error) => errors.push(error),
@@ -32,7 +39,7 @@ export async function* captionRecording(
   }
 
   let samples = 0;
-  for await (const pcm of readRecording(path)) {
+  for await (const pcm of readRecording(path, (share) => onProgress?.(millisecondsOf(samples), share))) {
     await speaker.hear(pcm, millisecondsOf(samples));
     samples += pcm.length;
     yield* takeFinals();

@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import libsamplerate from '@alexanderolsen/libsamplerate-js';
 import * as flac from '@audio/decode-flac';
 import * as mp3 from '@audio/decode-mp3';
@@ -24,13 +25,20 @@ const FILE_ERRORS: Partial<Record<string, string>> = {
   EACCES: 'permission is denied',
 };
 
-async function* decode(path: string): AsyncGenerator<wav.AudioData> {
+/** Told the share of the file that has been read, from 0 to 1. */
+type OnRead = (share: number) => void;
+
+async function* decode(path: string, onRead?: OnRead): AsyncGenerator<wav.AudioData> {
   let decoder: Decoder | undefined;
   try {
+    const { size } = await stat(path);
+    let bytesRead = 0;
     for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
       decoder ??= await DECODERS[audioType(bytes) ?? '']?.();
       if (!decoder) throw new Error('it is not WAV, FLAC or MP3');
       yield decoder.decode(bytes);
+      bytesRead += bytes.length;
+      onRead?.(Math.min(1, bytesRead / size));
     }
     if (decoder?.flush) yield decoder.flush();
   } finally {
@@ -42,11 +50,11 @@ const mixDown = (first: Float32Array, channels: Float32Array[]) =>
   first.map((_, i) => channels.reduce((sum, channel) => sum + (channel[i] ?? 0), 0) / channels.length);
 
 /** Streams a WAV, FLAC or MP3 file as 16 kHz mono, whatever its rate, depth and channels. */
-export async function* readRecording(path: string): AsyncGenerator<Float32Array> {
+export async function* readRecording(path: string, onRead?: OnRead): AsyncGenerator<Float32Array> {
   let resampler: Awaited<ReturnType<typeof libsamplerate.create>> | undefined;
   let isEmpty = true;
   try {
-    for await (const { channelData, sampleRate } of decode(path)) {
+    for await (const { channelData, sampleRate } of decode(path, onRead)) {
       const [first] = channelData;
       if (!first?.length) continue;
       isEmpty = false;

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { singleLine } from '../text.ts';
+import { isHeader } from './header.ts';
 import { refuse } from './problem.ts';
 
 export interface Row {
@@ -11,6 +12,7 @@ export interface Row {
 const DELIMITERS = { '\t': /\t/, '=': /[=＝]/, ';': /[;；]/, ',': /[,，、]/ };
 type Delimiter = keyof typeof DELIMITERS;
 
+const HEADER_WITHIN_ROWS = 10;
 const QUOTED = /"[^"\n]*"/g;
 
 export const needsQuotes = (cell: string): boolean =>
@@ -25,18 +27,35 @@ function delimiterOf(text: string): Delimiter {
   return (['=', ';', ','] as const).reduce((best, next) => (uses(next) > uses(best) ? next : best));
 }
 
+/** A spreadsheet's header shows its delimiter beyond doubt. */
+function delimiterOfHeader(text: string): Delimiter | undefined {
+  return (['\t', ';', ','] as const).find((delimiter) =>
+    Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: HEADER_WITHIN_ROWS }).data.some(isHeader),
+  );
+}
+
+/** Makes every form of the delimiter, outside quotes, the plain one with no space around it. */
+function unify(line: string, delimiter: Delimiter, isSheet: boolean): string {
+  // A spreadsheet writes its own delimiter on every row, and leaves a full-width one in a cell unquoted.
+  const form = isSheet && line.includes(delimiter) ? delimiter : DELIMITERS[delimiter].source;
+  const separators = new RegExp(`${QUOTED.source}| ?${form} ?`, 'g');
+  return line.replace(separators, (found) => (found.startsWith('"') ? found : delimiter));
+}
+
 /** The rows that hold anything, and whether they were typed as `term = translation`. */
 export function readRows(input: string): { rows: Row[]; typed: boolean } {
   const plain = input
     .replace(/^\ufeff+/, '')
     .replace(/\r\n?/g, '\n')
     // Excel's note of its delimiter.
-    .replace(/^"?sep=."?$/im, '')
+    .replace(/^"?sep=[,;\t]"?$/m, '')
+    // The fence around a list that was copied from a chat.
+    .replace(/^```\w*$/gm, '')
     .replace(/[^\S\t\n]+/g, ' ')
     .replace(/^ | $/gm, '');
-  const delimiter = delimiterOf(plain);
-  const separators = new RegExp(`${QUOTED.source}| ?${DELIMITERS[delimiter].source} ?`, 'g');
-  const text = plain.replace(separators, (found) => (found.startsWith('"') ? found : delimiter));
+  const ofHeader = delimiterOfHeader(plain);
+  const delimiter = ofHeader ?? delimiterOf(plain);
+  const text = plain.replace(/[^\n]+/g, (line) => unify(line, delimiter, ofHeader !== undefined));
 
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   const rows: Row[] = [];
