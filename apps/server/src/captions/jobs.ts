@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import type { Meeting } from '@mvm/protocol';
+import type { Meeting, Participant } from '@mvm/protocol';
 import type { MeetingStore } from '../meetings/store.ts';
 import type { ParticipantStore } from '../participants/store.ts';
 import { SECOND_MS } from '../platform/clock.ts';
@@ -10,6 +10,15 @@ import type { Terms } from './terms.ts';
 
 /** The longest wait for the last words. A stuck model must not hold "End for all" past the client's timeout. */
 const LAST_WORDS_MS = 10 * SECOND_MS;
+
+const readingOf = (participant?: Participant) =>
+  participant?.status === 'joined' ? participant.captionLanguage : undefined;
+
+/** Spares a look at the whole roster when someone mutes, or joins to read what others already do. */
+function mayChangeReading({ readLanguages }: CaptionJob, participant: Participant, before?: Participant): boolean {
+  const [now, earlier] = [readingOf(participant), readingOf(before)];
+  return now !== earlier && (earlier !== undefined || !readLanguages.some((language) => language === now));
+}
 
 /** Keeps the captioner listening to exactly the meetings that are live. */
 export class CaptionJobs {
@@ -28,8 +37,9 @@ export class CaptionJobs {
       for (const { id } of await meetings.live()) await inTurn(id, () => refresh(id));
     });
     bus.on('meeting.changed', (meeting) => this.follow(meeting));
-    bus.on('participant.changed', async ({ meetingId }) => {
-      if (this.has(meetingId)) await refresh(meetingId);
+    bus.on('participant.changed', async (participant, before) => {
+      const job = this.jobs.get(participant.meetingId);
+      if (job && mayChangeReading(job, participant, before)) await refresh(job.meetingId);
     });
     bus.on('terms.changed', refresh);
     bus.on('meeting.ending', ({ id }) => this.finish(id));

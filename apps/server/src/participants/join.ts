@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Meeting, RouteBody, RouteReply } from '@mvm/protocol';
+import type { Meeting, Participant, RouteBody, RouteReply } from '@mvm/protocol';
 import type { Accounts } from '../accounts/accounts.ts';
 import type { LookUpCode } from '../meetings/code-lookup.ts';
 import type { Meetings } from '../meetings/meetings.ts';
@@ -40,7 +40,7 @@ export function joinRoute({ clock, inTurn }: Platform, { route }: Api, parts: Pa
     requireLanguage(meeting, form.captionLanguage);
     const isHost = session?.user.id === meeting.hostUserId;
     const earlier = await earlierSeat(meeting, isHost ? session : undefined, form.seatToken);
-    const participant = await roster.enter(meeting, {
+    const person: Omit<Participant, 'status'> = {
       id: randomUUID(),
       meetingId: meeting.id,
       userId: isHost ? meeting.hostUserId : null,
@@ -51,11 +51,13 @@ export function joinRoute({ clock, inTurn }: Platform, { route }: Api, parts: Pa
       ...earlier?.participant,
       displayName: form.displayName,
       captionLanguage: form.captionLanguage,
-    });
+    };
+    const { token, write } = seatTokens.draw(person.id, earlier?.sessionHash ?? null);
+    const participant = await roster.enter(meeting, person, write);
     presence.expect(participant);
     const presents = isHost && !meeting.presenterParticipantId;
     return {
-      token: await seatTokens.issue(participant.id, earlier?.sessionHash ?? null),
+      token,
       participant,
       meeting: presents ? await meetings.setPresenter(meeting, participant.id) : meeting,
     };

@@ -210,3 +210,17 @@ test('the end is announced to everyone, and closes the meeting to connections', 
   expect(await guest.heard('meeting.update')).toMatchObject([{ state: 'ended' }]);
   await expect(mvm.connect(guest)).rejects.toEqual({ code: 'meeting_ended', message: 'Meeting has ended' });
 });
+
+test('each snapshot holds the changes since the last one', async () => {
+  const mvm = await start();
+  const meeting = await mvm.meeting({ autoAdmit: false });
+  const host = await mvm.enterAsHost(meeting);
+  const [admitted, declined] = [await mvm.enter(meeting), await mvm.join(meeting)];
+  await host.send('participant.admit', { participantId: admitted.participant.id });
+  await host.send('participant.remove', { participantId: declined.participant.id });
+  await admitted.send('participant.update', { micOn: true });
+  expect((await mvm.connect(host)).snapshot.participants).toEqual([
+    host.participant,
+    { ...admitted.participant, status: 'joined', micOn: true },
+  ]);
+});

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal, type Meeting, type Participant } from '@mvm/protocol';
 import { requireLive } from '../meetings/rules.ts';
 import { timestamp } from '../platform/clock.ts';
+import type { Write } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
 import { ParticipantStore } from './store.ts';
 
@@ -19,12 +20,12 @@ export class Roster {
   }
 
   /** Brings in a newcomer, or someone who is back. The host, and anyone who was let in before, never waits. */
-  async enter(meeting: Meeting, person: Omit<Participant, 'status'>): Promise<Participant> {
+  async enter(meeting: Meeting, person: Omit<Participant, 'status'>, alongside?: Write): Promise<Participant> {
     const before = await this.store.find(person.id);
     if (before?.status === 'removed') throw new Refusal('removed');
     const { admittedAt } = await this.store.attendance(person.id);
     const direct = person.role === 'host' || admittedAt !== null || opensDirectly(meeting);
-    return this.save(withLanguageOf(meeting, { ...person, status: direct ? 'joined' : 'waiting' }), before);
+    return this.save(withLanguageOf(meeting, { ...person, status: direct ? 'joined' : 'waiting' }), before, alongside);
   }
 
   update(before: Participant, changes: Partial<Participant>): Promise<Participant> {
@@ -62,14 +63,22 @@ export class Roster {
     }
   }
 
-  private async save(participant: Participant, before: Participant | undefined): Promise<Participant> {
-    if (isDeepStrictEqual(participant, before)) return participant;
+  private async save(
+    participant: Participant,
+    before: Participant | undefined,
+    alongside?: Write,
+  ): Promise<Participant> {
+    if (isDeepStrictEqual(participant, before)) {
+      await alongside?.(this.platform.db);
+      return participant;
+    }
     const now = timestamp(this.platform.clock);
     const { admittedAt, leftAt } = await this.store.attendance(participant.id);
-    await this.store.save(participant, {
+    const attendance = {
       admittedAt: admittedAt ?? (participant.status === 'joined' ? now : null),
       leftAt: isPresent(participant) ? null : (leftAt ?? now),
-    });
+    };
+    await this.store.save(participant, attendance, alongside);
     await this.platform.bus.publish('participant.changed', participant, before);
     return participant;
   }

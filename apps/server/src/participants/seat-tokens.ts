@@ -1,6 +1,7 @@
 import { Refusal, RETENTION_MS } from '@mvm/protocol';
 import type { Seat } from '../platform/callers.ts';
 import { HOUR_MS, timestamp } from '../platform/clock.ts';
+import type { Write } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
 import { hashToken, newToken } from '../platform/tokens.ts';
 import type { ParticipantStore } from './store.ts';
@@ -22,14 +23,12 @@ export class SeatTokens {
     });
   }
 
-  async issue(participantId: string, sessionHash: string | null): Promise<string> {
+  /** The token is good once `write` has run. */
+  draw(participantId: string, sessionHash: string | null): { token: string; write: Write } {
     const token = newToken();
     const expiresAt = timestamp(this.platform.clock, SEAT_TOKEN_MS);
-    await this.platform.db
-      .insertInto('seatTokens')
-      .values({ tokenHash: hashToken(token), participantId, expiresAt, sessionHash })
-      .execute();
-    return token;
+    const row = { tokenHash: hashToken(token), participantId, expiresAt, sessionHash };
+    return { token, write: (db) => db.insertInto('seatTokens').values(row).execute() };
   }
 
   /** The seat of a token that is still good, or that belongs to someone who was removed. */

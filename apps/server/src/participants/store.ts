@@ -1,5 +1,5 @@
 import type { LanguageCode, Participant } from '@mvm/protocol';
-import { flag, type Database, type Tables } from '../platform/database/tables.ts';
+import { flag, type Database, type Tables, type Write } from '../platform/database/tables.ts';
 
 type Row = Tables['participants'];
 
@@ -23,13 +23,16 @@ const fromRow = ({ admittedAt, leftAt, micOn, camOn, ...rest }: Row): Participan
 export class ParticipantStore {
   constructor(private readonly db: Database) {}
 
-  async save(participant: Participant, attendance: Attendance): Promise<void> {
+  async save(participant: Participant, attendance: Attendance, alongside?: Write): Promise<void> {
     const { id, ...row } = { ...toRow(participant), ...attendance };
-    await this.db
-      .insertInto('participants')
-      .values({ id, ...row })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-      .execute();
+    await this.db.transaction().execute(async (db) => {
+      await db
+        .insertInto('participants')
+        .values({ id, ...row })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+        .execute();
+      await alongside?.(db);
+    });
   }
 
   async find(id: string): Promise<Participant | undefined> {

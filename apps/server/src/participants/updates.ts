@@ -4,6 +4,7 @@ import { timestamp } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, drop, type SeatSocket, type Sockets } from '../platform/realtime/sockets.ts';
 import type { Presence } from './presence.ts';
+import { RecentRosters } from './recent-rosters.ts';
 import { isPresent, type Roster } from './roster.ts';
 
 interface Parts {
@@ -14,12 +15,14 @@ interface Parts {
 }
 
 /** Keeps each connection's picture of its meeting true: a snapshot first, then every change that it may see. */
-export function sendUpdates({ bus, chores, clock, inTurn }: Platform, io: Sockets, parts: Parts): void {
+export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void {
   const { meetings, roster, presence, captionStatus } = parts;
+  const { bus, chores, clock, inTurn } = platform;
+  const rosters = new RecentRosters(platform, roster.store);
 
   async function visibleTo({ meetingId, role, status }: Participant): Promise<Participant[]> {
     if (status !== 'joined') return [];
-    const everyone = await roster.store.roster(meetingId);
+    const everyone = await rosters.of(meetingId);
     return role === 'host' ? everyone : everyone.filter((other) => other.status !== 'waiting');
   }
 
@@ -58,6 +61,7 @@ export function sendUpdates({ bus, chores, clock, inTurn }: Platform, io: Socket
   bus.on('participant.changed', async (participant, before) => {
     const { id, meetingId, status } = participant;
     const { admittedAt } = await roster.store.attendance(id);
+    rosters.note(participant, admittedAt !== null);
     const socket = presence.socketOf(id);
     const audience = admittedAt ? AUDIENCE.joined : AUDIENCE.host;
     io.to([audience(meetingId), ...(socket ? [socket.id] : [])]).emit('participant.update', participant);

@@ -2,7 +2,7 @@ import { mkdir, open } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { messageOf, Problem } from '@mvm/captions';
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteAdapter, type SqliteDatabase, SqliteDialect } from 'kysely';
 import { migrate, refuseNewerSchema } from './migrate.ts';
 import type { Database, Tables } from './tables.ts';
 
@@ -15,6 +15,9 @@ export interface DatabaseOptions {
 /** An acknowledged write survives a power cut, and what is deleted is overwritten. */
 const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'foreign_keys = ON'];
 
+/** The code has far fewer, but a list of parameters makes one for each length. */
+const MAX_STATEMENTS = 500;
+
 /** Kysely runs SQLite's migrations outside a transaction, where a crash would leave half a schema. */
 class AtomicMigrationsAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
@@ -26,6 +29,19 @@ class Dialect extends SqliteDialect {
   override createAdapter(): SqliteAdapter {
     return new AtomicMigrationsAdapter();
   }
+}
+
+/** Kysely compiles a statement anew for each query, which takes longer than running most of them. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => void database.close(),
+    prepare(text) {
+      const statement = statements.get(text) ?? database.prepare(text);
+      if (statements.size < MAX_STATEMENTS) statements.set(text, statement);
+      return statement;
+    },
+  };
 }
 
 function databaseFile({ dataDir, databaseUrl }: DatabaseOptions): string {
@@ -55,7 +71,7 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });
     await (await open(file, 'a', 0o600)).close();
     const database = new Sqlite(file);
-    db = new Kysely<Tables>({ dialect: new Dialect({ database }) });
+    db = new Kysely<Tables>({ dialect: new Dialect({ database: reusingStatements(database) }) });
     await refuseNewerSchema(db, file);
     for (const pragma of PRAGMAS) database.pragma(pragma);
     await migrate(db);

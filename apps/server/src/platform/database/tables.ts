@@ -45,3 +45,6 @@ export interface Tables {
 }
 
 export type Database = Kysely<Tables>;
+
+/** A write that another's transaction can carry, so that both cost one sync to the disk. */
+export type Write = (db: Database) => Promise<unknown>;
