@@ -36,3 +36,14 @@ test.each([
   const path = make();
   await expect(readAll(path)).rejects.toThrow(`Can't read ${path}: ${cause}.`);
 });
+
+test('a float WAV whose header leaves its samples unaligned is read, even if it was cut short', async () => {
+  const samples = Float32Array.from({ length: 40_000 }, (_, i) => Math.sin(i / 9) / 2);
+  // As sox writes it: an 18-byte format chunk, for mono 32-bit floats at 16 kHz.
+  const format = Buffer.from('12000000' + '03000100' + '803e0000' + '00fa0000' + '040020000000', 'hex');
+  const size = Buffer.from(Uint32Array.of(samples.byteLength).buffer);
+  const parts = ['RIFF', size, 'WAVEfmt ', format, 'data', size, samples.buffer];
+  const wav = Buffer.concat(parts.map((part) => Buffer.from(part)));
+  expect(await readAll(saved('float.wav', wav))).toEqual(samples);
+  expect(await readAll(saved('cut.wav', wav.subarray(0, -6)))).toEqual(samples.slice(0, -2));
+});

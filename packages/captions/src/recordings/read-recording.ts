@@ -36,7 +36,8 @@ async function* decode(path: string, onRead?: OnRead): AsyncGenerator<wav.AudioD
     for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
       decoder ??= await DECODERS[audioType(bytes) ?? '']?.();
       if (!decoder) throw new Error('it is not WAV, FLAC or MP3');
-      yield decoder.decode(bytes);
+      // The WAV decoder aligns wide samples with `slice`, which on a Buffer makes no copy.
+      yield decoder.decode(new Uint8Array(bytes));
       bytesRead += bytes.length;
       onRead?.(Math.min(1, bytesRead / size));
     }
