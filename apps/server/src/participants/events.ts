@@ -15,5 +15,10 @@ export function participantEvents({ event }: Api, meetings: Meetings, roster: Ro
     await roster.admit(await meetings.get(host.meetingId), participantId);
   });
 
-  event('participant.remove', 'host', (host, { participantId }) => roster.remove(host.meetingId, participantId));
+  event('participant.remove', 'host', async ({ meetingId }, { participantId }) => {
+    await roster.remove(meetingId, participantId);
+    // A guest has no account, and could come back under a new name. So newcomers wait until the host says otherwise.
+    const meeting = await meetings.get(meetingId);
+    if (meeting.autoAdmit) await meetings.edit(meeting, { autoAdmit: false });
+  });
 }

@@ -224,3 +224,15 @@ test('each snapshot holds the changes since the last one', async () => {
     { ...admitted.participant, status: 'joined', micOn: true },
   ]);
 });
+
+test('after a removal newcomers wait, until the host says otherwise, and those who are in stay', async () => {
+  const mvm = await start();
+  const meeting = await mvm.meeting();
+  const [host, removed, other] = [await mvm.enterAsHost(meeting), await mvm.join(meeting), await mvm.join(meeting)];
+  await host.send('participant.remove', { participantId: removed.participant.id });
+  expect((await host.heard('meeting.update')).at(-1)).toMatchObject({ autoAdmit: false });
+  expect((await mvm.join(meeting, { displayName: 'New name' })).participant.status).toBe('waiting');
+  expect((await mvm.connect(other)).snapshot.self.status).toBe('joined');
+  await meeting.asHost('editMeeting', { autoAdmit: true });
+  expect((await mvm.join(meeting)).participant.status).toBe('joined');
+});
