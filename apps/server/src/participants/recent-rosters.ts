@@ -11,7 +11,10 @@ export class RecentRosters {
     { chores }: Platform,
     private readonly store: ParticipantStore,
   ) {
-    chores.every(MINUTE_MS, 'forget rosters', () => Promise.resolve(this.rosters.clear()));
+    chores.every(MINUTE_MS, 'forget rosters', () => {
+      this.rosters.clear();
+      return Promise.resolve();
+    });
   }
 
   /** As `ParticipantStore.roster`. Called in the meeting's turn, like `note`. */
