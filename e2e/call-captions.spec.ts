@@ -1,97 +1,276 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { openLink } from './support/call.ts';
+import { hostMeeting, joinCall, joinToRead } from './support/call.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, expectAccessible, newHost } from './support/hosting.ts';
+import { button, expectAccessible } from './support/hosting.ts';
+import { scriptedMeeting } from './support/scripted-captions.ts';
+import { saying } from './support/speech.ts';
 
-/** Slips caption events into the page's real socket, so that the screens meet lines that speech can't give on demand. */
-async function scriptCaptions(page: Page) {
-  let socket;
-  let cursor = 0;
-  await page.routeWebSocket(/socket\.io/, (route) => {
-    route.connectToServer();
-    socket = route;
-  });
-  return (number: number, sourceText: string, fields = {}) => {
-    const line = {
-      id: `line-${number}`,
-      speakerParticipantId: 'speaker',
-      sourceLanguage: 'ja',
-      sourceText,
-      translations: {},
-      isFinal: true,
-      offsetMs: number * 1000,
-      uncertain: false,
-      ...fields,
-    };
-    socket.send(`42${JSON.stringify(line.isFinal ? ['caption.final', line, ++cursor] : ['caption.partial', line])}`);
-  };
+const WHOLE_SENTENCE = /The price is a little too high/i;
+/** The clip and its pause, with time for a line to follow. */
+const ONE_ROUND_MS = 7000;
+
+const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+const lineOf = (page: Page, text: string) => page.getByTestId('transcript').getByText(text, { exact: true });
+
+async function withSettings(page: Page, change: () => Promise<unknown>) {
+  await button(page, 'Caption settings').click();
+  await change();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('captions hold steady in the strip, and Subtitles follows, holds its place and saves', async ({
+async function saved(page: Page, name: string) {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+  return readFile(await file.path(), 'utf8');
+}
+
+test('the strip holds still, wraps at any size, names each speaker and remembers choices', async ({
   request,
   openPerson,
 }) => {
-  const account = await newHost(request);
-  const { id, code } = await account.create();
-  await account.send('POST', `/meetings/${id}/start`);
   const page = await openPerson({ viewport: { width: 360, height: 740 } });
-  const say = await scriptCaptions(page);
-  await openLink(page, code, 'Sam');
-  await button(page, 'Just listen and read').click();
-  await expect(page.getByTestId('alone-invitation')).toBeVisible();
+  const { join, say, emit } = await scriptedMeeting(request, page);
+  await join();
   const strip = page.getByTestId('caption-strip');
+  const [main, original] = [page.getByTestId('caption-main'), page.getByTestId('caption-original')];
+  const announced = page.getByTestId('announcer').locator('> *');
   const emptyBox = await strip.boundingBox();
+
+  await test.step('words stay where they appeared while a partial grows', async () => {
+    const places = () =>
+      main.evaluate((element) =>
+        Array.from({ length: 13 }, (_, index) => {
+          const range = new Range();
+          range.setStart(element.firstChild, index);
+          range.setEnd(element.firstChild, index + 1);
+          return range.getBoundingClientRect().toJSON();
+        }),
+      );
+    say(0, '来週の会議についてはスケジ', { isFinal: false });
+    await expect(strip).toContainText('Translating…');
+    await page.evaluate(() => document.fonts.ready);
+    const before = await places();
+    say(0, '来週の会議についてはスケジュールを確認します', { isFinal: false });
+    await expect(main).toContainText('確認します');
+    expect(await places()).toEqual(before);
+  });
 
   await test.step('a long partial keeps its newest words in view, and the strip its size', async () => {
     say(0, 'とても長い文です。'.repeat(30), { isFinal: false });
-    await expect(strip).toContainText('Translating…');
-    const words = await page.getByTestId('caption-main').boundingBox();
+    await expect(main).toContainText('とても');
+    const words = await main.boundingBox();
     expect(words.height).toBeGreaterThan(emptyBox.height);
     expect(words.y + words.height).toBeLessThan(emptyBox.y + emptyBox.height);
     expect(await strip.boundingBox()).toEqual(emptyBox);
   });
 
-  await test.step('the translation takes over, each text tagged with its language', async () => {
+  await test.step('only the translated final line is announced, once, and each text has its language', async () => {
+    say(0, 'おはようございます');
+    await expect(main).toHaveText('おはようございます');
+    await expect(announced).toHaveCount(0);
     say(0, 'おはようございます', { translations: { en: '<b>Good morning</b>' } });
-    await expect(page.getByTestId('caption-main')).toHaveText('<b>Good morning</b>');
-    await expect(page.getByTestId('caption-main')).toHaveAttribute('lang', 'en');
-    await expect(page.getByTestId('caption-original')).toHaveAttribute('lang', 'ja');
+    say(0, 'おはようございます', { translations: { en: '<b>Good morning</b>', zh: '早上好' } });
+    await expect(main).toHaveText('<b>Good morning</b>');
+    await expect(main).toHaveAttribute('lang', 'en');
+    await expect(original).toHaveAttribute('lang', 'ja');
     await expect(strip).not.toContainText('Translating…');
+    await expect(announced).toHaveText(['Aiko: <b>Good morning</b>']);
+    await expect(announced.locator('[lang=en]')).toHaveText('<b>Good morning</b>');
   });
 
-  await test.step('the "?" mark explains itself', async () => {
+  await test.step('the "?" mark explains itself, and lateness is a status', async () => {
     say(1, 'Hej på dig', { sourceLanguage: 'und', uncertain: true });
     await strip.getByText('?', { exact: true }).click();
     await expect(page.getByText('didn’t sound like any of the meeting’s languages')).toBeVisible();
+    emit('caption.status', 'behind');
+    await expect(page.getByText('Captions are running behind')).toBeVisible();
+    expect(await strip.boundingBox()).toEqual(emptyBox);
+    emit('caption.status', 'ready');
+    await expect(page.getByText('Captions are running behind')).toBeHidden();
   });
 
-  const transcript = page.getByTestId('transcript');
-  const line = (text: string) => transcript.getByText(text, { exact: true });
-  const sayNumber = (number: number) => say(number, `文${number}`, { translations: { en: `Line ${number}` } });
+  await test.step('two speakers get a named line each, which wraps at every size', async () => {
+    for (const repeats of [10, 20]) {
+      say(2, 'アプリケーションプログラミング'.repeat(repeats), { isFinal: false });
+      say(3, '我们下个星期发货'.repeat(repeats), { isFinal: false, speakerParticipantId: 'Wei', sourceLanguage: 'zh' });
+      await expect(main.last()).toHaveText('我们下个星期发货'.repeat(repeats));
+    }
+    for (const size of ['Small', 'Medium', 'Large', 'Extra large']) {
+      await withSettings(page, () => radio(page, size).click());
+      await expect(strip.getByTestId('speaker')).toHaveText(['Aiko', 'Wei']);
+      for (const name of await strip.getByTestId('speaker').all()) await expect(name).toBeInViewport({ ratio: 1 });
+      const widths = await main.evaluateAll((texts) => texts.map(({ scrollWidth }) => scrollWidth));
+      expect(Math.max(...widths)).toBeLessThan(emptyBox.width);
+      await expect(button(page, 'Leave')).toBeInViewport({ ratio: 1 });
+    }
+  });
 
-  await test.step('Subtitles follows live until it is scrolled back', async () => {
-    for (let number = 2; number < 30; number++) sayNumber(number);
+  await test.step('the size and the hidden original are remembered', async () => {
+    await withSettings(page, async () => {
+      await page.getByRole('switch', { name: 'Show the original' }).click();
+      await expectAccessible(page);
+    });
+    page.on('dialog', (dialog) => void dialog.accept());
+    await join();
+    say(4, 'はい', { translations: { en: 'Yes' } });
+    await expect(main).toHaveText('Yes');
+    await expect(main).toHaveCSS('font-size', '31px');
+    await expect(original).toHaveCount(0);
+  });
+});
+
+test('Subtitles gives a late joiner 5,000 lines to follow, search, copy and save', async ({ request, openPerson }) => {
+  const page = await openPerson();
+  const { join, say, sayNumber, cut, end } = await scriptedMeeting(request, page);
+  for (let number = 1; number <= 5000; number++) sayNumber(number);
+  await join();
+  const line = (text: string) => lineOf(page, text);
+  const topOf = async (text: string) => (await line(text).boundingBox()).y;
+
+  await test.step('it opens at the newest line, and draws only those near it', async () => {
     await button(page, 'Subtitles').click();
-    sayNumber(30);
-    await expect(line('Line 30')).toBeInViewport();
+    await expect(line('Line 5000')).toBeInViewport();
+    sayNumber(5001);
+    await expect(line('Line 5001')).toBeInViewport();
+    expect(await page.getByTestId('transcript-line').count()).toBeLessThan(60);
     await expectAccessible(page);
-
-    await transcript.hover();
-    await page.mouse.wheel(0, -5000);
-    await expect(line('Line 2')).toBeInViewport();
-    sayNumber(31);
-    await expect(page.locator('[aria-live]').getByText('Line 31')).toBeAttached();
-    await expect(line('Line 2')).toBeInViewport();
-    await button(page, 'Back to live').click();
-    await expect(line('Line 31')).toBeInViewport();
   });
 
-  await test.step('the saved file holds both languages, and the switcher changes the history', async () => {
-    const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Save transcript').click()]);
-    expect(await readFile(await file.path(), 'utf8')).toContain('文31\nLine 31\n');
-    await page.getByRole('radio', { name: '日本語' }).click();
-    await expect(line('Line 31')).toBeHidden();
-    await expect(line('文31')).toBeInViewport();
+  await test.step('scrolled back, it holds its place through new and late lines', async () => {
+    await page.getByTestId('transcript').hover();
+    await page.mouse.wheel(0, -600);
+    await expect(button(page, 'Back to live')).toBeVisible();
+    await expect(line('Line 4992')).toBeInViewport();
+    const top = await topOf('Line 4992');
+    sayNumber(5002);
+    sayNumber(4980.5);
+    await expect(page.getByTestId('announcer')).toContainText('Line 4980.5');
+    await expect.poll(() => topOf('Line 4992')).toBeCloseTo(top, 0);
+    await button(page, 'Back to live').click();
+    await expect(line('Line 5002')).toBeInViewport();
+  });
+
+  await test.step('what was said during an outage arrives afterwards', async () => {
+    await cut();
+    sayNumber(5003);
+    await expect(line('Line 5003')).toBeInViewport();
+    say(5004, 'ガイドの件', { translations: { en: 'About the Café guide' } });
+  });
+
+  await test.step('search ignores case and width, and a line can be copied', async () => {
+    await button(page, 'Search subtitles').click();
+    const search = page.getByRole('searchbox');
+    await search.fill('ＬＩＮＥ 4980');
+    await expect(page.getByText('Lines found: 2')).toBeVisible();
+    expect(await topOf('文4980')).toBeLessThan(await topOf('文4980.5'));
+    await search.fill('ｶﾞｲﾄﾞ');
+    await expect(page.getByTestId('match')).toHaveText(['ガイド']);
+    await button(page, 'Copy line').click();
+    await expect
+      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .toBe('ガイドの件\nAbout the Café guide');
+    await search.fill('never said');
+    await expect(page.getByText('No line matches')).toBeVisible();
+    await button(page, 'Close search').click();
+  });
+
+  await test.step('the saved file has every line once and in order, in both languages', async () => {
+    await button(page, 'Save transcript').click();
+    const text = await saved(page, 'Save as text');
+    const numbers = [...text.matchAll(/^文(\S+)\nLine \1$/gm)].map(([, number]) => Number(number));
+    expect(numbers).toEqual([...Array.from({ length: 5003 }, (_, index) => index + 1), 4980.5].sort((a, b) => a - b));
+  });
+
+  await test.step('the switcher changes the history, and WebVTT is saved after the end', async () => {
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await radio(page, '日本語').click();
+    await expect(line('Line 5003')).toBeHidden();
+    await expect(line('文5003')).toBeInViewport();
+    await end();
+    await expect(page.getByTestId('duration')).toBeVisible();
+    await radio(page, 'English').click();
+    expect(await saved(page, 'Save as WebVTT subtitles')).toMatch(/^WEBVTT.*01:23:23\.000 --> .*Aiko.*Line 5003/s);
+  });
+});
+
+test('a viewer in Taiwan reads all Chinese in one script, and Japanese as it is', async ({ request, openPerson }) => {
+  const page = await openPerson({ locale: 'zh-TW' });
+  await page.addInitScript(() =>
+    localStorage.setItem('mvm.preferences', JSON.stringify({ state: { interfaceLanguage: 'en' }, version: 0 })),
+  );
+  const { join, say } = await scriptedMeeting(request, page);
+  await join();
+  await withSettings(page, async () => {
+    await radio(page, '中文').click();
+    await expect(radio(page, '繁體中文')).toBeChecked();
+  });
+  say(0, '国際会議の写真', { translations: { zh: '国际会议的照片' } });
+  say(1, '头发和发展', { speakerParticipantId: 'Wei', sourceLanguage: 'zh', translations: { en: 'Hair and growth' } });
+  await expect(page.getByTestId('caption-main').and(page.locator('[lang=zh-Hant]'))).toHaveText([
+    '國際會議的照片',
+    '頭髮和發展',
+  ]);
+  await expect(page.getByTestId('caption-original')).toHaveText('国際会議の写真');
+
+  await button(page, 'Subtitles').click();
+  await button(page, 'Save transcript').click();
+  expect(await saved(page, 'Save as text')).toMatch(/国際会議の写真\n國際會議的照片\n.*頭髮和發展\n/s);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await radio(page, 'English').click();
+  await expect(lineOf(page, '頭髮和發展')).toHaveAttribute('lang', 'zh-Hant');
+  await withSettings(page, () => radio(page, '简体中文').click());
+  await expect(lineOf(page, '头发和发展')).toHaveAttribute('lang', 'zh-Hans');
+});
+
+test('a speaker corrects and withdraws a real line, and is not captioned while muted', async ({
+  request,
+  openPerson,
+}) => {
+  const { code } = await hostMeeting(request);
+  const [speaker, reader] = await Promise.all([openPerson(await saying('en.wav', 3)), openPerson()]);
+  await joinToRead(reader, code, 'Ken');
+  await button(reader, 'Subtitles').click();
+  await radio(reader, '日本語').click();
+  await joinCall(speaker, code, 'Ann');
+  const lines = reader.getByTestId('transcript-line');
+  // Only a final line can be copied.
+  const sentences = lines.filter({ has: button(reader, 'Copy line'), hasText: WHOLE_SENTENCE });
+
+  await test.step('the speaker sees their own words, and mutes', async () => {
+    await expect(sentences.first()).toBeVisible({ timeout: 60_000 });
+    await button(speaker, 'Turn off microphone').click();
+    await expect(speaker.getByTestId('caption-strip')).toContainText(WHOLE_SENTENCE);
+    await expect(lines.filter({ hasText: 'Translating…' })).toHaveCount(0);
+  });
+  const mutedAt = Date.now();
+  const heard = await lines.count();
+
+  await test.step('a correction is marked and translated again', async () => {
+    await button(speaker, 'Correct my line').click();
+    await speaker.getByLabel('What you said').fill('The meeting is tomorrow.');
+    await button(speaker, 'Save correction').click();
+    const corrected = lines.filter({ hasText: 'The meeting is tomorrow.' });
+    await expect(corrected).toContainText('Corrected');
+    await expect(corrected.locator('[lang=ja]')).toContainText(/明日|会議/);
+    await expect(button(reader, 'Correct my line')).toHaveCount(0);
+  });
+
+  await test.step('a line withdrawn from Subtitles is gone for the other', async () => {
+    await button(speaker, 'Subtitles').click();
+    const own = speaker.getByTestId('transcript-line').filter({ hasText: 'tomorrow' });
+    await own.getByRole('button', { name: 'Correct my line' }).click();
+    await button(speaker, 'Withdraw this line').click();
+    await button(speaker, 'Withdraw').click();
+    await expect(lines.filter({ hasText: 'Line withdrawn' })).toHaveCount(1);
+    await expect(reader.getByText('tomorrow')).toHaveCount(0);
+  });
+
+  await test.step('a whole sentence passes unheard, and the first words after unmuting appear', async () => {
+    await reader.waitForTimeout(Math.max(0, mutedAt + ONE_ROUND_MS - Date.now()));
+    await expect(lines).toHaveCount(heard);
+    const before = await sentences.count();
+    await button(speaker, 'Turn on microphone').click();
+    await expect(sentences).toHaveCount(before + 1, { timeout: 60_000 });
   });
 });

@@ -1,11 +1,13 @@
+import { clockTime } from '@mvm/protocol/transcript';
 import type { Meeting } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, Screen, Text, type IconName } from '@/components/ui';
+import { CaptionLanguagePicker } from '@/components/captions/caption-language-picker';
+import { ChineseScriptChoice } from '@/components/captions/chinese-script-choice';
+import { Button, Card, Notice, Screen, Text, type IconName } from '@/components/ui';
 import { useCallSession } from '@/features/call/hooks/use-call';
 import { useSaveTranscript } from '@/features/captions/hooks/use-save-transcript';
 import type { Outcome, Phase } from '@/features/call/state/call-state';
-import { clockTime } from '@/features/captions/transcript-text';
 
 const VIEWS: Record<Outcome, { icon: IconName; canReturn: boolean }> = {
   ended: { icon: 'checkmark-done-outline', canReturn: false },
@@ -17,8 +19,20 @@ const VIEWS: Record<Outcome, { icon: IconName; canReturn: boolean }> = {
 
 function SaveTranscript({ meeting }: { meeting: Meeting }) {
   const { t } = useTranslation('captions');
-  const save = useSaveTranscript(meeting);
+  const save = useSaveTranscript(meeting, 'txt');
   return <Button icon="download-outline" label={t('ended.save')} busy={save.busy} onPress={save.run} />;
+}
+
+function TranscriptOptions({ meeting }: { meeting: Meeting }) {
+  const { t } = useTranslation('captions');
+  const save = useSaveTranscript(meeting, 'vtt');
+  return (
+    <Card className="gap-3 pb-2">
+      <CaptionLanguagePicker label={t('save.language')} languages={meeting.languages} />
+      <ChineseScriptChoice />
+      <Button compact variant="plain" icon="film-outline" label={t('save.vtt')} busy={save.busy} onPress={save.run} />
+    </Card>
+  );
 }
 
 interface Props {
@@ -62,6 +76,7 @@ export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
           </View>
         )}
       </Notice>
+      {attended && <TranscriptOptions meeting={attended.seat.meeting} />}
     </Screen>
   );
 }

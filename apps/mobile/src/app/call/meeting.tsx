@@ -11,9 +11,12 @@ import { LeaveDialog } from '@/components/call/leave-dialog';
 import { Stage } from '@/components/call/stage';
 import { Toolbar } from '@/components/call/toolbar';
 import { WaitingPrompt } from '@/components/call/waiting-prompt';
+import { CaptionOptions } from '@/components/captions/caption-options';
+import { CorrectionSheet } from '@/components/captions/correction-sheet';
 import { useCallSession, useCaptions } from '@/features/call/hooks/use-call';
 import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
 import type { Seat } from '@/features/call/state/call-state';
+import { usePrepareScript } from '@/features/captions/hooks/use-viewer';
 import { useInvite } from '@/features/invitations';
 import { useTheme } from '@/hooks';
 import { ParticipantsSheet } from './participants';
@@ -31,12 +34,15 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [subtitles, setSubtitles] = useState(false);
-  const [overlay, setOverlay] = useState<'participants' | 'leave'>();
+  const [overlay, setOverlay] = useState<'participants' | 'captions' | 'leave'>();
+  const [correcting, setCorrecting] = useState<string>();
   const hasCaptions = useCaptions(({ strip }) => strip.ids.length > 0);
   const close = () => setOverlay(undefined);
+  const captionActions = { onOptions: () => setOverlay('captions'), onCorrect: setCorrecting };
   const subtitlesOnly = subtitles && width < WIDE;
   const sideways = height < LOW && width > height;
 
+  usePrepareScript();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => devices.enterCall(), [devices]);
   useLeaveGuard(() => (subtitlesOnly ? setSubtitles(false) : setOverlay('leave')));
@@ -63,13 +69,13 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
             <View className={`gap-2 ${sideways ? 'flex-1' : ''}`}>
               {/* An empty strip says it itself. */}
               {hasCaptions && <CaptionStatusBanner />}
-              <CaptionStrip beside={sideways} />
+              <CaptionStrip beside={sideways} {...captionActions} />
             </View>
           </View>
         )}
         {subtitles && (
           <View className={subtitlesOnly ? 'flex-1' : 'w-[400px]'}>
-            <SubtitlesPane meeting={seat.meeting} onClose={() => setSubtitles(false)} />
+            <SubtitlesPane meeting={seat.meeting} {...captionActions} onClose={() => setSubtitles(false)} />
           </View>
         )}
       </View>
@@ -81,6 +87,8 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
         onLeave={() => setOverlay('leave')}
       />
       <CaptionAnnouncer />
+      <CaptionOptions visible={overlay === 'captions'} seat={seat} onClose={close} />
+      {correcting !== undefined && <CorrectionSheet lineId={correcting} onClose={() => setCorrecting(undefined)} />}
       <ParticipantsSheet visible={overlay === 'participants'} seat={seat} onClose={close} />
       <LeaveDialog visible={overlay === 'leave'} isHost={seat.self.role === 'host'} onClose={close} />
     </View>

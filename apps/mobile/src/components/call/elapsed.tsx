@@ -1,6 +1,6 @@
+import { clockTime } from '@mvm/protocol/transcript';
 import { useEffect, useState } from 'react';
 import { Text } from '@/components/ui';
-import { clockTime } from '@/features/captions/transcript-text';
 
 export function Elapsed({ since }: { since: string }) {
   const [now, setNow] = useState(Date.now);

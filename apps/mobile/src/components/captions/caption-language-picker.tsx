@@ -4,7 +4,13 @@ import { LanguagePicker } from '@/components/ui';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { remember } from '@/state/preferences';
 
-export function CaptionLanguagePicker(props: { languages: readonly LanguageCode[]; hideLabel?: boolean }) {
+interface Props {
+  languages: readonly LanguageCode[];
+  label?: string;
+  hideLabel?: boolean;
+}
+
+export function CaptionLanguagePicker({ label, ...props }: Props) {
   const { t } = useTranslation('captions');
   const { call } = useCallSession();
   const value = useCall(({ captionLanguage }) => captionLanguage);
@@ -12,5 +18,5 @@ export function CaptionLanguagePicker(props: { languages: readonly LanguageCode[
     call.setCaptionLanguage(captionLanguage);
     remember({ captionLanguage });
   };
-  return <LanguagePicker {...props} label={t('captions.myLanguage')} value={value} onPick={pick} />;
+  return <LanguagePicker {...props} label={label ?? t('captions.myLanguage')} value={value} onPick={pick} />;
 }

@@ -2,63 +2,96 @@ import { LANGUAGES } from '@mvm/protocol';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon, IconButton, Text } from '@/components/ui';
 import { useCall, useCaptions } from '@/features/call/hooks/use-call';
 import { useCaptionTrouble } from '@/features/captions/hooks/use-caption-trouble';
+import { isCorrectable } from '@/features/captions/hooks/use-reading';
+import { useSelfId } from '@/features/captions/hooks/use-viewer';
+import { useCaptionPreferences } from '@/features/captions/preferences';
 import { LINE_GAP, stripLayout } from '@/features/captions/strip-layout';
 import { useTheme } from '@/hooks';
 import { StripLine } from './strip-line';
 
-const PADDING = 14;
+const PADDING = 12;
+
+interface Props {
+  /** It stands beside the video, and takes the whole height. */
+  beside: boolean;
+  onOptions: () => void;
+  onCorrect: (lineId: string) => void;
+}
 
 /**
- * Lines rise from the bottom of a box that never changes its size, and fade as they leave it.
- * When it stands `beside` the video, it takes the whole height.
+ * Lines fill a box of fixed size from its top, so that words stay where they first appeared. Only once it is full do
+ * they rise, and fade as they leave. The buttons stand apart at the side, where they never move under a thumb.
  */
-export function CaptionStrip({ beside }: { beside: boolean }) {
+export function CaptionStrip({ beside, onOptions, onCorrect }: Props) {
   const { t } = useTranslation('captions');
   const { colors } = useTheme();
-  const layout = stripLayout(useWindowDimensions(), beside);
+  const layout = stripLayout(useWindowDimensions(), { ...useCaptionPreferences(), beside });
   const size = beside ? { flex: 1 } : { height: layout.height + 2 * PADDING };
   const { ids, shared } = useCaptions(({ strip }) => strip);
-  const trouble = useCaptionTrouble();
-  const language = useCall(({ captionLanguage }) => captionLanguage);
-  const hint = t('captions.hint', { language: LANGUAGES[language].nativeName });
+  const selfId = useSelfId();
+  const ownId = useCaptions(({ strip, entries }) =>
+    strip.ids.filter((id) => isCorrectable(entries.get(id)?.line, selfId)).at(-1),
+  );
 
   return (
     <View
       testID="caption-strip"
       role="region"
       aria-label={t('captions.name')}
-      className="items-center overflow-hidden rounded-3xl border px-4"
+      className="flex-row overflow-hidden rounded-3xl border pl-4"
       style={{ ...size, borderColor: colors.border, backgroundColor: colors.raised }}
     >
-      {ids.length === 0 ? (
-        <View className="flex-1 items-center justify-center gap-2">
-          <Icon name="language-outline" size={24} color="muted" />
-          <Text variant="original" color="muted" className="text-center">
-            {trouble ? t(`captionStatus.${trouble}`) : hint}
-          </Text>
-        </View>
-      ) : (
-        <View className="absolute inset-x-4 bottom-0 items-center">
-          <View className="w-full max-w-[860px]" style={{ gap: LINE_GAP, paddingBottom: PADDING }}>
-            {ids.map((id) => (
-              <StripLine
-                key={id}
-                id={id}
-                past={!shared && id !== ids.at(-1)}
-                {...(shared ? layout.shared : layout.alone)}
-              />
-            ))}
+      <View className="flex-1">
+        {ids.length === 0 ? (
+          <EmptyStrip />
+        ) : (
+          <View className="absolute inset-x-0 bottom-0 min-h-full items-center">
+            <View className="w-full max-w-[860px]" style={{ gap: LINE_GAP, paddingVertical: PADDING - 1 }}>
+              {ids.map((id) => (
+                <StripLine
+                  key={id}
+                  id={id}
+                  past={!shared && id !== ids.at(-1)}
+                  {...(shared ? layout.shared : layout.alone)}
+                />
+              ))}
+            </View>
           </View>
-        </View>
-      )}
-      <LinearGradient
-        colors={[colors.raised, `${colors.raised}00`]}
-        locations={[0.35, 1]}
-        style={{ position: 'absolute', top: 0, left: 0, right: 0, height: PADDING, pointerEvents: 'none' }}
-      />
+        )}
+        <LinearGradient
+          colors={[colors.raised, `${colors.raised}00`]}
+          locations={[0.35, 1]}
+          style={{ position: 'absolute', top: 0, left: 0, right: 0, height: PADDING, pointerEvents: 'none' }}
+        />
+      </View>
+      <View className="justify-between p-0.5">
+        <IconButton variant="plain" icon="text-outline" label={t('options.title')} onPress={onOptions} />
+        {ownId !== undefined && (
+          <IconButton
+            variant="plain"
+            icon="create-outline"
+            label={t('correct.title')}
+            onPress={() => onCorrect(ownId)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function EmptyStrip() {
+  const { t } = useTranslation('captions');
+  const trouble = useCaptionTrouble();
+  const language = useCall(({ captionLanguage }) => LANGUAGES[captionLanguage].nativeName);
+  return (
+    <View className="flex-1 items-center justify-center gap-2 pl-8">
+      <Icon name="language-outline" size={24} color="muted" />
+      <Text variant="original" color="muted" className="text-center">
+        {trouble ? t(`captionStatus.${trouble}`) : t('captions.hint', { language })}
+      </Text>
     </View>
   );
 }

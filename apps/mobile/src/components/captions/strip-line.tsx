@@ -1,17 +1,42 @@
-import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { useWindowDimensions, View, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui';
-import { TYPE } from '@/config/theme';
 import { useReading } from '@/features/captions/hooks/use-reading';
-import type { Rows } from '@/features/captions/strip-layout';
-import { CaptionMark } from './caption-mark';
+import { useCaptionPreferences } from '@/features/captions/preferences';
+import type { Passage } from '@/features/captions/reading';
+import { captionType, type Rows } from '@/features/captions/strip-layout';
+import { LineHeading, WithdrawnNote } from './line-heading';
 
-/** Shows the last `height` of a text, so that its newest words stay in view. */
-function Tail({ height, children }: { height: number; children: ReactNode }) {
+/** A browser that keeps Japanese phrases whole would move a growing one to the next row as it is being read. */
+const BREAK_ANYWHERE = { wordBreak: 'normal', lineBreak: 'normal' } as TextStyle;
+
+interface TailProps {
+  part: keyof Rows;
+  passage: Passage;
+  rows: number;
+  muted: boolean;
+}
+
+/** Shows the last rows of a text, so that its newest words stay in view. */
+function Tail({ part, passage: { text, language }, rows, muted }: TailProps) {
   const { fontScale } = useWindowDimensions();
+  const textSize = useCaptionPreferences((preferences) => preferences.textSize);
+  const type = captionType(part, textSize);
   return (
-    <View className="justify-end overflow-hidden" style={{ maxHeight: height * fontScale }}>
-      <View className="shrink-0">{children}</View>
+    <View className="justify-end overflow-hidden" style={{ maxHeight: rows * type.lineHeight * fontScale }}>
+      <View className="shrink-0">
+        <Text
+          testID={`caption-${part}`}
+          variant={part === 'main' ? 'caption' : 'original'}
+          color={muted ? 'muted' : 'text'}
+          lang={language}
+          // Android would otherwise even out the earlier rows whenever a word is added.
+          textBreakStrategy="simple"
+          style={[type, language === 'ja' && BREAK_ANYWHERE]}
+        >
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -22,29 +47,18 @@ interface Props extends Rows {
   past: boolean;
 }
 
-export const StripLine = memo(function StripLine({ id, past, main, original }: Props) {
+export const StripLine = memo(function StripLine({ id, past, ...rows }: Props) {
   const reading = useReading(id);
+  const showOriginal = useCaptionPreferences((preferences) => preferences.showOriginal);
   if (!reading) return null;
+  const { main, original, own, line } = reading;
+  // Speakers always see their own words, so that they can tell when they were misheard.
+  const large = own && !showOriginal ? (original ?? main) : main;
   return (
     <View testID="caption-line" className="shrink-0">
-      <View className="z-10 flex-row items-center gap-2">
-        <Text variant="label" color="primary" numberOfLines={1} className="shrink">
-          {reading.speaker}
-        </Text>
-        <CaptionMark mark={reading.mark} />
-      </View>
-      <Tail height={main * TYPE.caption.lineHeight}>
-        <Text testID="caption-main" variant="caption" color={past ? 'muted' : 'text'} lang={reading.main.language}>
-          {reading.main.text}
-        </Text>
-      </Tail>
-      {reading.original && (
-        <Tail height={original * TYPE.original.lineHeight}>
-          <Text testID="caption-original" variant="original" color="muted" lang={reading.original.language}>
-            {reading.original.text}
-          </Text>
-        </Tail>
-      )}
+      <LineHeading reading={reading} />
+      {line.withdrawn ? <WithdrawnNote /> : <Tail part="main" passage={large} rows={rows.main} muted={past} />}
+      {showOriginal && original && <Tail part="original" passage={original} rows={rows.original} muted />}
     </View>
   );
 });

@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 
-export function TermsLink({ meetingId }: { meetingId: string }) {
+export function TermsLink({ meetingId, onOpen }: { meetingId: string; onOpen?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const open = () => {
+    onOpen?.();
+    navigation.navigate('Terms', { id: meetingId });
+  };
   return (
-    <Touchable onPress={() => navigation.navigate('Terms', { id: meetingId })}>
+    <Touchable onPress={open}>
       <Card>
         <View className="flex-row items-center gap-3">
           <Icon name="book-outline" size={22} color="primary" />

@@ -4,7 +4,7 @@ import { chooseStrip, EMPTY_STRIP, withTouch, type Strip, type Touch } from './s
 
 export interface CaptionEntry {
   line: CaptionLine;
-  /** Translations of earlier partials, shown until the final line's own arrive. */
+  /** The latest partial words in each language, shown until the final line's own arrive. */
   drafts: CaptionLine['translations'];
   /** The history cursor at which this version was current; 0 for a partial. */
   version: number;
@@ -18,6 +18,13 @@ export interface CaptionState {
   strip: Strip;
   /** The last final line that came live. */
   latestFinalId: string | undefined;
+  /** Goes up whenever a final line comes or changes, and never for a partial. */
+  revision: number;
+}
+
+function draftsOf(line: CaptionLine, known: CaptionEntry | undefined): CaptionEntry['drafts'] {
+  if (line.isFinal) return line.corrected || line.withdrawn ? {} : (known?.drafts ?? {});
+  return { ...known?.drafts, ...line.translations, [line.sourceLanguage]: line.sourceText };
 }
 
 /** Merges live caption events and pages of history into one transcript, with no gap and no repeat. */
@@ -28,6 +35,7 @@ export class CaptionLog {
     order: [],
     strip: EMPTY_STRIP,
     latestFinalId: undefined,
+    revision: 0,
   }));
 
   private touches: readonly Touch[] = [];
@@ -36,6 +44,7 @@ export class CaptionLog {
   /** Live finals may move the cursor only while no gap lies before them. */
   private caughtUp = false;
   private interruptions = 0;
+  private revision = 0;
 
   constructor(private readonly now: () => number) {}
 
@@ -47,7 +56,8 @@ export class CaptionLog {
 
   final(line: CaptionLine, cursor: number): void {
     if (this.caughtUp) this.cursor = Math.max(this.cursor, cursor);
-    this.touches = withTouch(this.touches, line, this.now());
+    // Withdrawing a line must not bring it back into the strip.
+    if (!line.withdrawn) this.touches = withTouch(this.touches, line, this.now());
     this.publish(this.put(line, cursor), line.id);
   }
 
@@ -86,8 +96,8 @@ export class CaptionLog {
   private put(line: CaptionLine, version: number): boolean {
     const known = this.entries.get(line.id);
     if (known && known.version > version) return false;
-    const drafts = line.isFinal ? (known?.drafts ?? {}) : { ...known?.drafts, ...line.translations };
-    this.entries.set(line.id, { line, drafts, version });
+    this.entries.set(line.id, { line, drafts: draftsOf(line, known), version });
+    if (line.isFinal) this.revision++;
     return known?.line.offsetMs !== line.offsetMs;
   }
 
@@ -102,6 +112,7 @@ export class CaptionLog {
       order: reordered ? this.sortedIds() : order,
       strip: chooseStrip(this.touches, strip),
       latestFinalId: finalId ?? latestFinalId,
+      revision: this.revision,
     }));
   }
 

@@ -5,7 +5,12 @@ export type ChineseScript = keyof typeof CHINESE_SCRIPTS;
 
 /** The script of the first Chinese among a device's languages. A named script outranks the region, as in `zh-Hans-HK`. */
 export function scriptOfTags(tags: readonly string[]): ChineseScript {
-  const chinese = tags.map((tag) => tag.toLowerCase().split(/[-_]/)).find(([first]) => first === 'zh' || first === 'yue');
+  const chinese = tags
+    .map((tag) => tag.toLowerCase().split(/[-_]/))
+    .find(([first]) => first === 'zh' || first === 'yue');
   if (!chinese || chinese.includes('hans')) return 'zh-Hans';
   return chinese.some((part) => ['hant', 'tw', 'hk', 'mo'].includes(part)) ? 'zh-Hant' : 'zh-Hans';
 }
+
+/** From the Simplified characters that the server sends, to Traditional ones. */
+export type Convert = (simplified: string) => string;

@@ -1,9 +1,17 @@
 import type { CaptionLine, LanguageCode } from '@mvm/protocol';
 import type { CaptionEntry } from './caption-log';
+import type { Convert } from './chinese-script';
+
+export interface Viewer {
+  language: LanguageCode;
+  /** There for a reader of Traditional Chinese. */
+  convert?: Convert;
+}
 
 export interface Passage {
   text: string;
-  language: CaptionLine['sourceLanguage'];
+  /** A BCP-47 tag, which for Chinese names the script. */
+  language: string;
 }
 
 /** A line as one viewer reads it. */
@@ -13,21 +21,31 @@ export interface Reading {
   /** What was said, when `main` is a translation of it. */
   original?: Passage;
   mark?: 'translating' | 'uncertain' | 'untranslated';
-  /** Nothing more will change for this viewer. */
+  /** Nothing more will change for this viewer, unless the speaker corrects it. */
   settled: boolean;
 }
 
-export function readingOf({ line, drafts }: Pick<CaptionEntry, 'line' | 'drafts'>, language: LanguageCode): Reading {
-  const said = { text: line.sourceText, language: line.sourceLanguage };
-  if (line.uncertain) return { main: said, mark: 'uncertain', settled: line.isFinal };
-  if (line.sourceLanguage === language) return { main: said, settled: line.isFinal };
+export function passageOf(text: string, language: CaptionLine['sourceLanguage'], convert?: Convert): Passage {
+  if (language !== 'zh') return { text, language };
+  return convert ? { text: convert(text), language: 'zh-Hant' } : { text, language: 'zh-Hans' };
+}
 
-  const translation = line.translations[language];
-  if (translation && line.isFinal) return { main: { text: translation, language }, original: said, settled: true };
-  if (line.untranslated?.includes(language)) return { main: said, mark: 'untranslated', settled: line.isFinal };
+export function readingOf({ line, drafts }: Pick<CaptionEntry, 'line' | 'drafts'>, viewer: Viewer): Reading {
+  const { language, convert } = viewer;
+  const said = passageOf(line.sourceText, line.sourceLanguage, convert);
+  const translated = (text: string) => ({ main: passageOf(text, language, convert), original: said });
+  if (line.withdrawn || line.sourceLanguage === language) return { main: said, settled: line.isFinal };
 
-  const draft = translation ?? drafts[language];
-  return draft
-    ? { main: { text: draft, language }, original: said, mark: 'translating', settled: false }
-    : { main: said, mark: 'translating', settled: false };
+  if (line.isFinal) {
+    const translation = line.translations[language];
+    if (line.uncertain) return { main: said, mark: 'uncertain', settled: true };
+    if (translation) return { ...translated(translation), settled: true };
+    if (line.untranslated?.includes(language)) return { main: said, mark: 'untranslated', settled: true };
+  }
+
+  // Once there are words in the viewer's language, only the final line can take them away.
+  const draft = drafts[language];
+  if (draft) return { ...translated(draft), mark: 'translating', settled: false };
+  if (line.untranslated?.includes(language)) return { main: said, mark: 'untranslated', settled: false };
+  return { main: said, mark: line.uncertain ? 'uncertain' : 'translating', settled: false };
 }

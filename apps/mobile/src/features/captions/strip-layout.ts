@@ -1,12 +1,16 @@
 import { TYPE } from '@/config/theme';
 
+/** Each is a multiple of the theme's caption type. */
+export const TEXT_SIZES = { small: 0.85, medium: 1, large: 1.25, huge: 1.55 } as const;
+export type TextSize = keyof typeof TEXT_SIZES;
+
+export const LINE_GAP = 8;
+
 /** How many rows of text a line may take for its translation, and for its original. */
 export interface Rows {
   main: number;
   original: number;
 }
-
-export const LINE_GAP = 8;
 
 export interface StripLayout {
   /** The same whatever is said. */
@@ -15,21 +19,30 @@ export interface StripLayout {
   shared: Rows;
 }
 
-/** A wide strip needs few rows, and a low window can spare no more. */
-const ROWS = {
-  few: { alone: { main: 3, original: 1 }, shared: { main: 1, original: 1 } },
-  many: { alone: { main: 4, original: 2 }, shared: { main: 2, original: 1 } },
-};
-
-export function stripLayout(
-  window: { width: number; height: number; fontScale: number },
-  beside: boolean,
-): StripLayout {
-  const tight = window.width >= 700 || window.height / window.fontScale < 620;
-  const { alone, shared } = tight && !beside ? ROWS.few : ROWS.many;
-  const line =
-    TYPE.label.lineHeight + shared.main * TYPE.caption.lineHeight + shared.original * TYPE.original.lineHeight;
-  return { height: 2 * line * window.fontScale + LINE_GAP, alone, shared };
+/** The original grows half as fast, so that the translation stays the largest text. */
+export function captionType(part: keyof Rows, size: TextSize): { fontSize: number; lineHeight: number } {
+  const { fontSize, lineHeight } = part === 'main' ? TYPE.caption : TYPE.original;
+  const scale = part === 'main' ? TEXT_SIZES[size] : Math.max(1, (1 + TEXT_SIZES[size]) / 2);
+  return { fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale) };
 }
 
-export type TextSize = 'small' | 'medium' | 'large' | 'huge';
+/** The strip gives up its second rows before it takes more of the window than this. */
+const MOST_OF_WINDOW = 0.33;
+/** From this width, a sentence mostly fits one row. */
+const WIDE = 700;
+
+/** Always has room for two speakers' lines. */
+export function stripLayout(
+  window: { width: number; height: number; fontScale: number },
+  { textSize, showOriginal, beside }: { textSize: TextSize; showOriginal: boolean; beside: boolean },
+): StripLayout {
+  const mainRow = captionType('main', textSize).lineHeight;
+  const originalRow = showOriginal ? captionType('original', textSize).lineHeight : 0;
+  const heightWith = (rows: number) =>
+    2 * (TYPE.label.lineHeight + rows * mainRow + originalRow) * window.fontScale + LINE_GAP;
+  const roomy = beside || (window.width < WIDE && heightWith(2) <= window.height * MOST_OF_WINDOW);
+  const rows = roomy ? 2 : 1;
+  const height = heightWith(rows);
+  const left = height / window.fontScale - TYPE.label.lineHeight - rows * originalRow;
+  return { height, alone: { main: Math.floor(left / mainRow), original: rows }, shared: { main: rows, original: 1 } };
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import type { NamedReading } from '@/features/captions/hooks/use-reading';
+import { CaptionMark } from './caption-mark';
+
+/** Who spoke, and what there is to know about their line. */
+export function LineHeading({ reading: { speaker, mark, line }, time }: { reading: NamedReading; time?: string }) {
+  const { t } = useTranslation('captions');
+  const notes = [time, line.corrected && !line.withdrawn && t('line.corrected')].filter(Boolean);
+  return (
+    <View className="z-10 shrink flex-row items-center gap-2">
+      <Text testID="speaker" variant="label" color="primary" numberOfLines={1} className="shrink">
+        {speaker}
+      </Text>
+      {notes.length > 0 && (
+        <Text variant="note" color="muted" numberOfLines={1} className="shrink-0">
+          {notes.join(' · ')}
+        </Text>
+      )}
+      <CaptionMark mark={mark} />
+    </View>
+  );
+}
+
+export function WithdrawnNote() {
+  const { t } = useTranslation('captions');
+  return (
+    <Text variant="original" color="muted">
+      {t('line.withdrawn')}
+    </Text>
+  );
+}
