@@ -15,6 +15,8 @@ export interface Vocabulary {
   suppressed(isFirst: boolean): number[];
   prompt(language: string, task: Task): number[];
   text(tokens: number[]): string;
+  /** Ordinary tokens only, even for text that spells a special one. */
+  tokens(text: string): number[];
 }
 
 export async function loadVocabulary({ paths, generation }: WhisperModel): Promise<Vocabulary> {
@@ -37,5 +39,7 @@ export async function loadVocabulary({ paths, generation }: WhisperModel): Promi
       tokens.length === 0
         ? ''
         : tokenizer.decode(tokens, { clean_up_tokenization_spaces: false }).replaceAll('\ufffd', '').trim(),
+    tokens: (text) =>
+      text.split(/(?<=<)(?=\|)/).flatMap((part) => tokenizer.encode(part, { add_special_tokens: false }).ids),
   };
 }

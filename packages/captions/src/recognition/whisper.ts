@@ -4,6 +4,7 @@ import { chooseLanguage, type LanguageChoice, type LanguageContext } from './lan
 import type { WhisperModel } from './model-files.ts';
 import { type EncodedAudio, Network } from './network.ts';
 import { logProbability, softmax } from './softmax.ts';
+import { bonusFor, TermBias, TermTries } from './term-bias.ts';
 import { loadVocabulary, type Task, type Vocabulary } from './vocabulary.ts';
 
 /** Twice the fastest speech, so that only a loop reaches it. */
@@ -35,6 +36,7 @@ export interface Heard extends LanguageChoice {
 export class Whisper {
   /** Kept because an utterance that was just transcribed may be translated next. */
   #last?: { bytes: Buffer; audio: EncodedAudio };
+  readonly #tries = new TermTries((text) => this.vocabulary.tokens(text));
 
   private constructor(
     private readonly network: Network,
@@ -65,17 +67,24 @@ export class Whisper {
     rows = rows.slice(prompt.length - 1);
 
     const limit = Math.min(MAX_TOKENS, 10 + (MAX_TOKENS_PER_SECOND * audioMs) / 1000);
+    const written = request.task === 'translate' ? 'en' : choice.spoken;
+    const bias = new TermBias(this.#tries.of(request.terms ?? [], written), bonusFor(written));
     const tokens: number[] = [];
     let guesses = [...draft];
-    let sum = 0;
+    const logProbabilities: number[] = [];
     while (tokens.length < limit) {
-      const next = this.#pick(rows.shift() as Float32Array, tokens.length === 0);
-      sum += next.logProbability;
-      if (next.token === vocabulary.end) break;
-      tokens.push(next.token);
-      if (next.token === guesses.shift()) continue;
-      guesses = resumeDraft(draft, tokens);
-      rows = await feed(prompt.length + tokens.length - 1, [next.token, ...guesses]);
+      const next = this.#pick(rows.shift() as Float32Array, tokens.length === 0, bias);
+      const kept = bias.retreat();
+      if (kept === undefined) {
+        logProbabilities.push(next.logProbability);
+        if (next.token === vocabulary.end) break;
+        tokens.push(next.token);
+        if (next.token === guesses.shift()) continue;
+      } else {
+        tokens.length = logProbabilities.length = kept;
+      }
+      guesses = tokens.length > 0 ? resumeDraft(draft, tokens) : [...draft];
+      rows = await feed(prompt.length + tokens.length - 1, [...[...prompt, ...tokens].slice(-1), ...guesses]);
     }
 
     return {
@@ -83,7 +92,7 @@ export class Whisper {
       text: vocabulary.text(tokens),
       tokens,
       noSpeechProbability,
-      meanLogProbability: sum / (tokens.length + 1),
+      meanLogProbability: logProbabilities.reduce((sum, each) => sum + each, 0) / (tokens.length + 1),
       runaway: tokens.length >= limit,
     };
   }
@@ -103,11 +112,12 @@ export class Whisper {
     };
   }
 
-  #pick(row: Float32Array, isFirst: boolean) {
+  #pick(row: Float32Array, isFirst: boolean, bias: TermBias) {
     const logits = row.subarray(0, this.vocabulary.end + 1);
     for (const id of this.vocabulary.suppressed(isFirst)) logits[id] = -Infinity;
     const { best, logSum } = softmax(logits);
-    return { token: best, logProbability: logProbability(logits, best, logSum) };
+    const token = bias.choose(logits, best);
+    return { token, logProbability: logProbability(logits, token, logSum) };
   }
 }
 

@@ -73,7 +73,7 @@ export function masked({ text, wordings = [] }: Job) {
   const swaps = chosen.map(({ wanted }, index) => ({ said: STAND_INS[index] ?? '', wanted }));
   return {
     text: rewrite(text, chosen, (wording) => STAND_INS[chosen.indexOf(wording)] ?? ''),
-    unmask(answer: string): string | undefined {
+    unmask: (answer: string): string | undefined => {
       const restored = rewrite(answer, swaps, ({ wanted }) => wanted);
       const isWhole = swaps.every(({ said }) => answer.includes(said) && !restored.includes(said));
       return isWhole ? restored : undefined;

@@ -1,0 +1,44 @@
+import { beforeAll, expect, test } from 'vitest';
+import { clipPath, readAll } from '../testing/clips.ts';
+import { prepareRecognizer } from './model-files.ts';
+import { loadVocabulary } from './vocabulary.ts';
+import { Whisper } from './whisper.ts';
+
+let model, whisper, english, named;
+beforeAll(async () => {
+  model = await prepareRecognizer();
+  whisper = await Whisper.load(model, 1);
+  [english, named] = await Promise.all(['en.wav', 'en-name.flac'].map((name) => readAll(clipPath(name))));
+});
+
+const hear = (pcm, words, draft?) => {
+  const terms = words.map((text) => ({ text, translations: {} }));
+  const request = { pcm, languages: ['en', 'ja'], task: 'transcribe', terms, draft };
+  return whisper.recognize(request, new AbortController().signal);
+};
+
+test('a listed spelling is written, whatever the draft says, and the guards see its own probability', async () => {
+  const plain = await hear(named, []);
+  expect(plain.text).toContain('Catherine');
+  const guided = await hear(named, ['Katherine']);
+  expect(guided.text).toBe(plain.text.replace('Catherine', 'Katherine'));
+  expect(guided.noSpeechProbability).toBe(plain.noSpeechProbability);
+  expect(guided.meanLogProbability).toBeLessThan(plain.meanLogProbability);
+  for (const draft of [plain, guided]) expect((await hear(named, ['Katherine'], draft)).text).toBe(guided.text);
+});
+
+test('a term that is begun and not said leaves the text as it was', async () => {
+  expect((await hear(named, ['Katherine Okonkwo'])).text).toBe((await hear(named, [])).text);
+});
+
+test('terms that nobody said change nothing, even those that start like the speech', async () => {
+  const words = ['Priceline', 'a little tool', 'Theodore', 'too hyper', 'Tanaka', '<|endoftext|>'];
+  expect((await hear(english, words)).text).toBe((await hear(english, [])).text);
+});
+
+test('a special token in a term is text', async () => {
+  const vocabulary = await loadVocabulary(model);
+  const tokens = vocabulary.tokens('a <|endoftext|><|ja|><|0.00|>');
+  expect(Math.max(...tokens)).toBeLessThan(vocabulary.end);
+  expect(vocabulary.text(tokens)).toBe('a <|endoftext|><|ja|><|0.00|>');
+});
