@@ -11,6 +11,7 @@ import {
   Track,
   type LocalTrack,
   type RemoteTrack,
+  type RoomOptions,
   type VideoTrack,
 } from 'livekit-client';
 import { createStore } from 'zustand/vanilla';
@@ -29,25 +30,29 @@ export interface MediaState {
   soundBlocked: boolean;
 }
 
+const ROOM_OPTIONS: RoomOptions = {
+  adaptiveStream: true,
+  dynacast: true,
+  // With DTX the first sounds after a silence reach the captioner late.
+  publishDefaults: { dtx: false },
+  // The call retries, under one policy with its other connections, and the tracks must last until then.
+  reconnectPolicy: { nextRetryDelayInMs: () => null },
+  stopLocalTrackOnUnpublish: false,
+  // LiveKit would hang up on `beforeunload`, even when the person then chooses to stay.
+  disconnectOnPageLeave: false,
+};
+
+const SILENT: MediaState = { cameras: {}, speakerIds: [], soundBlocked: false };
+
 const failure = (code: string) => Object.assign(new Error('Media could not connect'), { code });
 const ignore = () => undefined;
 
 /** Carries sound and pictures through LiveKit. Who is in the meeting is the backend's to say. */
 export class MediaRoom implements MediaTransport {
-  readonly store = createStore<MediaState>(() => ({ cameras: {}, speakerIds: [], soundBlocked: false }));
+  readonly store = createStore<MediaState>(() => SILENT);
 
-  private readonly room = new Room({
-    adaptiveStream: true,
-    dynacast: true,
-    // With DTX the first sounds after a silence reach the captioner late.
-    publishDefaults: { dtx: false },
-    // The call retries, under one policy with its other connections, and the tracks must last until then.
-    reconnectPolicy: { nextRetryDelayInMs: () => null },
-    stopLocalTrackOnUnpublish: false,
-    // LiveKit would hang up on `beforeunload`, even when the person then chooses to stay.
-    disconnectOnPageLeave: false,
-  });
-
+  /** Each connection gets its own. One that dropped while publishing would skip that track the next time. */
+  private room: Room | undefined;
   private readonly playing = new Map<RemoteTrack, () => void>();
   private readonly published = new Map<DeviceKind, LocalTrack>();
   private onDown: ((code: string) => void) | undefined;
@@ -56,8 +61,46 @@ export class MediaRoom implements MediaTransport {
     private readonly server: string,
     private readonly devices: Devices,
   ) {
+    this.room = this.createRoom();
+    devices.store.subscribe(() => this.publish());
+  }
+
+  /** Browsers allow sound only from inside a tap. A refusal shows as `soundBlocked`. */
+  startSound(): void {
+    (this.room ??= this.createRoom()).startAudio().catch(ignore);
+  }
+
+  async connect(token: string, onDown: (code: string) => void): Promise<void> {
+    const room = (this.room ??= this.createRoom());
+    try {
+      await platform.startAudioSession();
+      if (room !== this.room) return;
+      // The media server is reached directly. An empty list keeps LiveKit from offering a third party's STUN.
+      await room.connect(this.server.replace(/^http/, 'ws'), token, {
+        maxRetries: 0,
+        rtcConfig: { iceServers: [] },
+      });
+    } catch (error) {
+      throw failure(error instanceof ConnectionError ? error.reasonName : 'unsupported');
+    }
+    if (room !== this.room) return;
+    this.onDown = onDown;
+    this.publish();
+  }
+
+  disconnect(): void {
+    this.onDown = undefined;
+    this.room?.disconnect(false).catch(ignore);
+    this.room = undefined;
+    this.published.clear();
+    this.store.setState(SILENT);
+    platform.stopAudioSession().catch(ignore);
+  }
+
+  private createRoom(): Room {
     const showCameras = () => this.showCameras();
-    this.room
+    const room = new Room(ROOM_OPTIONS);
+    return room
       .on(RoomEvent.TrackSubscribed, (track) => {
         if (track.kind === Track.Kind.Audio) this.playing.set(track, platform.play(track));
         showCameras();
@@ -76,44 +119,15 @@ export class MediaRoom implements MediaTransport {
       )
       .on(RoomEvent.AudioPlaybackStatusChanged, (playing) => this.store.setState({ soundBlocked: !playing }))
       .on(RoomEvent.Disconnected, (reason) => {
-        this.published.clear();
-        this.store.setState({ cameras: {}, speakerIds: [] });
-        if (reason === DisconnectReason.CLIENT_INITIATED) return;
+        if (room !== this.room) return;
         this.onDown?.(reason === DisconnectReason.DUPLICATE_IDENTITY ? 'replaced' : 'dropped');
       });
-    devices.store.subscribe(() => this.publish());
-  }
-
-  /** Browsers allow sound only from inside a tap. A refusal shows as `soundBlocked`. */
-  startSound(): void {
-    this.room.startAudio().catch(ignore);
-  }
-
-  async connect(token: string, onDown: (code: string) => void): Promise<void> {
-    try {
-      await platform.startAudioSession();
-      // The media server is reached directly. An empty list keeps LiveKit from offering a third party's STUN.
-      await this.room.connect(this.server.replace(/^http/, 'ws'), token, {
-        maxRetries: 0,
-        rtcConfig: { iceServers: [] },
-      });
-    } catch (error) {
-      throw failure(error instanceof ConnectionError ? error.reasonName : 'unsupported');
-    }
-    this.onDown = onDown;
-    this.publish();
-  }
-
-  disconnect(): void {
-    this.onDown = undefined;
-    this.room.disconnect(false).catch(ignore);
-    platform.stopAudioSession().catch(ignore);
   }
 
   /** Brings what is published into line with the devices. A muted track stays published. */
   private publish(): void {
     const { onDown } = this;
-    if (!onDown || this.room.state !== ConnectionState.Connected) return;
+    if (!onDown || this.room?.state !== ConnectionState.Connected) return;
     const { localParticipant } = this.room;
     const devices = this.devices.store.getState();
     for (const kind of DEVICE_KINDS) {
@@ -134,7 +148,7 @@ export class MediaRoom implements MediaTransport {
 
   private showCameras(): void {
     const cameras: MediaState['cameras'] = {};
-    for (const [identity, participant] of this.room.remoteParticipants) {
+    for (const [identity, participant] of this.room?.remoteParticipants ?? []) {
       const camera = participant.getTrackPublication(Track.Source.Camera);
       if (camera?.isMuted === false && isVideoTrack(camera.track)) cameras[identity] = camera.track;
     }
