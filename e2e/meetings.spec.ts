@@ -19,13 +19,14 @@ test('check 2: a new host creates a meeting, and Home lists it as scheduled with
   await button(page, 'New here? Create an account').click();
   await button(page, 'Create account').click();
 
+  await expect(language(page, 'English'), 'the host’s own language').toBeChecked();
+  await language(page, 'English').click();
   await button(page, 'Create').click();
   await expect(shown(page, 'Fill this in')).toBeVisible();
   await expect(shown(page, 'Choose at least one language')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('textbox', { name: 'Title' }).fill('Weekly sync');
-  await expect(language(page, 'English'), 'the host’s own language').toBeChecked();
-  for (const name of ['日本語', '中文']) await language(page, name).click();
+  for (const name of ['English', '日本語', '中文']) await language(page, name).click();
   await button(page, 'Create').click();
   await expect(button(page, 'Start')).toBeVisible();
 

@@ -77,7 +77,7 @@ test('the waiting list survives reloads, the host stays the host, and a removal 
       await joinToRead(ana, code, 'Not Ana');
       await expect(ana.getByText(WAITING)).toBeVisible();
       await button(host, 'Decline Not Ana').click();
-      await expect(ana.getByText(/The host (didn’t let you in|removed you)/)).toBeVisible();
+      await expect(ana.getByText('The host removed you from this meeting')).toBeVisible();
 
       await host.getByRole('switch').click();
       await expect(host.getByRole('switch')).toBeChecked();

@@ -1,4 +1,4 @@
-export const USER_AGENT: string = navigator.userAgent;
+export const USER_AGENT = navigator.userAgent;
 
 export const hasWebRtc = (): boolean => typeof RTCPeerConnection === 'function';
 
