@@ -44,7 +44,8 @@ test('the strip holds still, wraps at any size, names each speaker and remembers
           const range = new Range();
           range.setStart(element.firstChild, index);
           range.setEnd(element.firstChild, index + 1);
-          return range.getBoundingClientRect().toJSON();
+          const { x, y } = range.getBoundingClientRect();
+          return { x, y };
         }),
       );
     say(0, '来週の会議についてはスケジ', { isFinal: false });

@@ -1,3 +1,4 @@
+import { clockTime } from '@mvm/protocol/transcript';
 import { setStringAsync } from 'expo-clipboard';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';

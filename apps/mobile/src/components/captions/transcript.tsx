@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice, Text } from '@/components/ui';
@@ -18,8 +18,6 @@ interface ListProps {
 function Lines({ ids, query, onCorrect }: ListProps) {
   const { t } = useTranslation('captions');
   const { following, backToLive, listProps } = useFollowLive<string>();
-  // Otherwise the first lines are drawn, only to be scrolled away.
-  const [newest] = useState(ids.length - 1);
   const renderLine = useCallback(
     ({ item }: { item: string }) => <TranscriptLine id={item} query={query} onCorrect={onCorrect} />,
     [query, onCorrect],
@@ -30,7 +28,6 @@ function Lines({ ids, query, onCorrect }: ListProps) {
         {...listProps}
         tabIndex={0}
         data={ids}
-        initialScrollIndex={newest}
         renderItem={renderLine}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"

@@ -17,11 +17,10 @@ export function useTermsForm({ id, languages }: Meeting, saved: readonly Term[],
   const { t } = useTranslation('captions');
   const [initialValues] = useState(() => ({ text: formatTerms(saved, languages) }));
   const describe = ({ reason, line, value }: TermsProblem) =>
-    t(`termsProblem.${reason}`, {
-      line,
-      value: excerpt(value),
-      max: reason === 'too_many' ? MAX_TERMS : LENGTHS.term.max,
-    });
+    // A key that ends in `_many` would be taken for a plural form.
+    reason === 'too_many'
+      ? t('termsProblem.overLimit', { line, max: MAX_TERMS })
+      : t(`termsProblem.${reason}`, { line, value: excerpt(value), max: LENGTHS.term.max });
 
   const form = useForm({
     initialValues,
