@@ -22,6 +22,9 @@ export const callComponent = (): Call => loaded ?? lazy(loadCall);
  */
 export function usePreloadCall(ready = true): void {
   useEffect(() => {
-    if (ready) loadCall().catch(() => undefined);
+    if (!ready) return;
+    // After the next frame, so that it never holds up the screen's first paint.
+    const frame = requestAnimationFrame(() => setTimeout(() => void loadCall().catch(() => undefined)));
+    return () => cancelAnimationFrame(frame);
   }, [ready]);
 }
