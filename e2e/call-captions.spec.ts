@@ -191,7 +191,7 @@ test('Subtitles gives a late joiner 5,000 lines to follow, search, copy and save
     await end();
     await expect(page.getByTestId('duration')).toBeVisible();
     await radio(page, 'English').click();
-    expect(await saved(page, 'Save as WebVTT subtitles')).toMatch(/^WEBVTT.*01:23:23\.000 --> .*Aiko.*Line 5003/s);
+    expect(await saved(page, 'Save as WebVTT subtitles')).toMatch(/^WEBVTT.*01:23:23\.000 --> .*文5003.*Line 5003/s);
   });
 });
 

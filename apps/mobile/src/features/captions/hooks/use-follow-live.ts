@@ -8,7 +8,7 @@ const SLACK = 48;
 /** Keeps a growing list at its end, until the reader scrolls back. */
 export function useFollowLive<Item>() {
   const list = useRef<FlashListRef<Item>>(null);
-  const lastOffset = useRef(0);
+  const last = useRef({ offset: 0, height: 0 });
   const [following, setFollowing] = useState(true);
 
   const toEnd = () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
@@ -17,10 +17,11 @@ export function useFollowLive<Item>() {
   };
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    // Growing content also opens a gap below, so only a move upwards means that the reader has left the end.
+    // The list also moves as it measures new rows, so only a move upwards in unchanged content is the reader's.
+    const byReader = contentOffset.y < last.current.offset && contentSize.height === last.current.height;
     if (contentSize.height - layoutMeasurement.height - contentOffset.y <= SLACK) setFollowing(true);
-    else if (contentOffset.y < lastOffset.current) setFollowing(false);
-    lastOffset.current = contentOffset.y;
+    else if (byReader) setFollowing(false);
+    last.current = { offset: contentOffset.y, height: contentSize.height };
   };
   const backToLive = () => {
     setFollowing(true);
