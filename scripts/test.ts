@@ -10,7 +10,9 @@ import { testTranslator } from './test-translator-file.ts';
 await runToExit(async () => {
   const translator = await testTranslator();
   await obtainLiveKit();
-  await prepareModels({ recognizer: process.env.MVM_RECOGNIZER, translator });
+  // The tests of the models themselves always load the default.
+  for (const recognizer of new Set([undefined, process.env.MVM_RECOGNIZER]))
+    await prepareModels({ recognizer, translator });
   await exportApp('web');
   await obtainBrowser();
 

@@ -9,6 +9,7 @@ import { messageOf, Problem } from './problem.ts';
 import { prepareRecognizer, unusableRecognizer } from './recognition/model-files.ts';
 import type { RecognizerApi, RecognizerSetup } from './recognition/recognizer-process.ts';
 import { openTranslator, prepareTranslator } from './translation/open.ts';
+import { sentencesOf } from './translation/sentences.ts';
 import type { TranslationRequest, Translator } from './translation/translator.ts';
 import { loadVoiceDetectors } from './voice/detector.ts';
 
@@ -103,7 +104,13 @@ export class Engine {
     const { translator, scheduler } = this.#models;
     if (!translator?.usesCores) return translator?.translate(request);
     const claim: Claim = { owner: conversationId, urgency: () => 'unread' };
-    return scheduler.run(claim, new AbortController().signal, (signal) => translator.translate(request, signal));
+    const inTurn = (text: string) =>
+      scheduler.run(claim, new AbortController().signal, (signal) =>
+        translator.translate({ ...request, text }, signal),
+      );
+    // A turn for each sentence, so that a long text holds up no caption. The translator remembers them for the whole.
+    for (const sentence of sentencesOf(request.text)) if ((await inTurn(sentence)) === undefined) return undefined;
+    return inTurn(request.text);
   }
 
   async close(): Promise<void> {

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { testServers } from '../testing/test-server.ts';
+import { TRANSLATED_BACK_LINES } from './added-languages.ts';
 import { PAGE_LINES } from './transcript.ts';
 
 const start = testServers();
@@ -114,4 +115,14 @@ test('a captioner that fails does not keep a meeting from ending', async () => {
   const { mvm, meeting } = await call();
   mvm.captioner.lastWords = () => Promise.reject(new Error('gone'));
   expect((await meeting.asHost('endMeeting')).state).toBe('ended');
+});
+
+test('a language added during the meeting reaches recent lines, and older ones say that it will not', async () => {
+  const { mvm, meeting, guest, say } = await call();
+  const said = Array.from({ length: TRANSLATED_BACK_LINES + 1 }, (_, offsetMs) =>
+    say(`Line ${offsetMs}`, { offsetMs, translations: { ja: '行' } }),
+  );
+  await meeting.asHost('editMeeting', { languages: ['en', 'ja', 'zh'] });
+  expect(mvm.captioner.retranslating).toEqual(said.slice(1).reverse());
+  expect((await mvm.ok('captionHistory', guest)).lines.at(-1)).toEqual({ ...said[0], untranslated: ['zh'] });
 });

@@ -1,6 +1,7 @@
 import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
 import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, type Sockets } from '../platform/realtime/sockets.ts';
+import { catchUpHistory } from './added-languages.ts';
 import type { Captioner } from './captioner/captioner.ts';
 import type { CaptionJobs } from './jobs.ts';
 import { Revisions } from './revisions.ts';
@@ -39,6 +40,10 @@ export function deliverCaptions(platform: Platform, io: Sockets, { captioner, jo
   bus.on('meeting.changed', (meeting, before) => {
     if (before.state === 'scheduled' && meeting.state === 'live')
       viewers(meeting.id).emit('caption.status', captioner.statusOf(meeting.id));
+  });
+  bus.on('meeting.changed', async ({ id, languages }, before) => {
+    const added = languages.filter((language) => !before.languages.includes(language));
+    if (added.length > 0 && jobs.has(id)) await catchUpHistory(id, added, { transcript, captioner, send: onLine });
   });
   bus.on('server.stopping', async () => {
     await jobs.finishAll();

@@ -25,12 +25,13 @@ export class CaptionJobs {
   private readonly jobs = new Map<string, CaptionJob>();
 
   constructor(
-    { bus, inTurn }: Platform,
+    private readonly platform: Platform,
     private readonly captioner: Captioner,
     meetings: MeetingStore,
     private readonly participants: ParticipantStore,
     private readonly terms: Terms,
   ) {
+    const { bus, inTurn } = platform;
     const refresh = async (meetingId: string) => this.follow(await meetings.find(meetingId));
 
     bus.on('server.started', async () => {
@@ -73,10 +74,11 @@ export class CaptionJobs {
   }
 
   private async finish(meetingId: string): Promise<void> {
-    try {
-      await Promise.race([this.captioner.release(meetingId), setTimeout(LAST_WORDS_MS, undefined, { ref: false })]);
-    } finally {
+    // Lines that outlast the wait still reach the transcript.
+    const released = this.captioner.release(meetingId).finally(() => {
       this.jobs.delete(meetingId);
-    }
+      return this.platform.bus.publish('captions.finished', meetingId);
+    });
+    await Promise.race([released, setTimeout(LAST_WORDS_MS, undefined, { ref: false })]);
   }
 }

@@ -26,7 +26,7 @@ export class Revisions {
   private readonly byMeeting = new Map<string, Map<string, CaptionLine>>();
 
   constructor({ bus }: Platform) {
-    bus.on('meeting.changed', ({ id, state }) => state === 'ended' && this.byMeeting.delete(id));
+    bus.on('captions.finished', (meetingId) => this.byMeeting.delete(meetingId));
   }
 
   note(line: CaptionLine): void {

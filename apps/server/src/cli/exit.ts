@@ -17,6 +17,8 @@ const flushed = (stream: NodeJS.WriteStream) => new Promise((resolve) => stream.
 /** Runs a command and ends the process. A `Problem` is one line; any other error is a bug, and keeps its stack. */
 export async function runToExit(command: () => Promise<unknown>): Promise<never> {
   for (const signal of STOP_SIGNALS) process.on(signal, () => onStopSignal(signal));
+  // The reader has gone, as with `| head`.
+  process.stdout.on('error', () => process.exit());
   try {
     await command();
   } catch (error) {

@@ -11,6 +11,8 @@ export interface BusEvents {
   'meeting.deleted': [meeting: Meeting];
   'participant.changed': [participant: Participant, before: Participant | undefined];
   'terms.changed': [meetingId: string];
+  /** The last line of a meeting has been reported, which under load may be after its end. */
+  'captions.finished': [meetingId: string];
   'session.ended': [sessionHash: string];
 }
 
@@ -26,6 +28,7 @@ export class Bus {
     'meeting.deleted': [],
     'participant.changed': [],
     'terms.changed': [],
+    'captions.finished': [],
     'session.ended': [],
   };
 

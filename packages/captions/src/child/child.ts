@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { createRequire } from 'node:module';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
+import { messageOf } from '../problem.ts';
 import { type FromChild, LOAD_ID, type Methods, type ToChild } from './messages.ts';
 
 const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
@@ -24,6 +25,8 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
   notice: [Notice];
   down: [];
   up: [];
+  /** A successor could not load. Another is tried soon. */
+  stuck: [message: string];
 }> {
   readonly #pending = new Map<number, { resolve: (value: unknown) => void; reject: (error: Error) => void }>();
   #process?: ChildProcess;
@@ -91,7 +94,7 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
 
   #send(message: ToChild): void {
     // Sending fails only when the child is gone, and its exit rejects every call.
-    this.#process?.send(message, () => undefined);
+    if (this.#process?.connected) this.#process.send(message, () => undefined);
   }
 
   async #spawn(): Promise<void> {
@@ -105,12 +108,13 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
     let wasUp = false;
     this.#process = child;
     child.on('message', (message: FromChild) => this.#receive(message));
-    child.once('exit', (code, signal) => {
+    const onGone = (cause: string) => {
       if (this.#process !== child) return;
-      const error = new Died(`the process stopped (${signal ?? `exit code ${code ?? 0}`})`);
-      for (const { reject } of this.#pending.values()) reject(error);
+      for (const { reject } of this.#pending.values()) reject(new Died(`the process stopped (${cause})`));
       if (wasUp && !this.#closed) this.#replace();
-    });
+    };
+    child.once('exit', (code, signal) => onGone(signal ?? `exit code ${code ?? 0}`));
+    child.on('error', (error) => onGone(error.message));
     try {
       await this.#ask(LOAD_ID, { type: 'load', setup: this.options.setup });
       wasUp = true;
@@ -123,7 +127,8 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
   #replace(): void {
     this.#loaded = this.#spawn().then(() => this.emit('up'));
     this.emit('down');
-    this.#loaded.catch(async () => {
+    this.#loaded.catch(async (error: unknown) => {
+      if (!this.#closed) this.emit('stuck', messageOf(error));
       await sleep(RESTART_PAUSE_MS, undefined, { ref: false });
       if (!this.#closed) this.#replace();
     });

@@ -55,7 +55,9 @@ export class Line {
 
   /** The pause was not the end. The reading in hand goes on as a partial. */
   speechResumed(): void {
-    if (this.#attempt) this.#attempt.reading.mayBeFinal = false;
+    if (!this.#attempt?.reading.mayBeFinal) return;
+    this.#attempt.reading.mayBeFinal = false;
+    this.models.scheduler.review();
   }
 
   /** Starts a new reading. Resolves once its words are known; their translation into what people read goes on. */

@@ -30,9 +30,16 @@ export class Scheduler {
         resolve(await work(AbortSignal.any([signal, interruption.signal])));
       };
       this.#waiting.push({ ...claim, start: () => start().catch(reject), interrupt: () => interruption.abort() });
-      if (claim.urgency() !== 'partial' && this.#running?.urgency() === 'partial') this.#running.interrupt();
+      this.review();
       this.#startNextSoon();
     });
+  }
+
+  /** To be called when an urgency has changed. */
+  review(): void {
+    const isOutranked =
+      this.#running?.urgency() === 'partial' && this.#waiting.some((task) => task.urgency() !== 'partial');
+    if (isOutranked) this.#running?.interrupt();
   }
 
   /** Not at once, so that the work which follows from a result can take its place in the queue first. */

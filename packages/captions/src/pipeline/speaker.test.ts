@@ -25,7 +25,7 @@ function converse({
     async recognize({ pcm }, signal) {
       for (let i = 0; i < slowness; i++) await turn();
       signal.throwIfAborted();
-      const words = pcm.filter((sample, i) => i % STEP === 0 && sample > 0);
+      const words = pcm.filter((sample, i) => i % STEP === 0 && sample >= 1);
       const heard = { text: `${words.join(' ')}.`, tokens: [], spoken: 'en', match: 'en' };
       return { ...heard, noSpeechProbability: 0, meanLogProbability: -0.1, ...hear };
     },
@@ -56,6 +56,8 @@ function converse({
     speaker,
     speak: (count) => play(count, () => ++words),
     pause: (count) => play(count, () => 0),
+    /** Too faint to hear, but the detector still calls it speech. */
+    hush: (count) => play(count, () => 0.001),
     wordCount: () => words,
     lines: () =>
       [...new Map(events.map((event) => [event.id, event])).values()].sort((a, b) => a.offsetMs - b.offsetMs),
@@ -151,4 +153,23 @@ test('a partial that turns out to be noise is taken back', async () => {
   await talk.speaker.flush();
   expect(talk.events[0].isFinal).toBe(false);
   expect(talk.lines()).toEqual([{ id: talk.events[0].id, dropped: true }]);
+});
+
+test('the last reading starts as the sound dies away, before the detector reports a pause', async () => {
+  const talk = converse();
+  await talk.speak(10);
+  await talk.hush(5);
+  expect(talk.events.at(-1)).toMatchObject({ isFinal: false, sourceText: '1 2 3 4 5 6 7 8 9 10' });
+  await talk.speak(2);
+  await talk.speaker.flush();
+  expect(talk.lines()).toMatchObject([{ isFinal: true, sourceText: '1 2 3 4 5 6 7 8 9 10 11 12.' }]);
+});
+
+test('partials still come when each reading outlasts the gap between two hushes', async () => {
+  const talk = converse({ slowness: 25 });
+  for (let word = 0; word < 12; word++) {
+    await talk.speak(9);
+    await talk.hush(1);
+  }
+  expect(talk.events.length).toBeGreaterThan(1);
 });

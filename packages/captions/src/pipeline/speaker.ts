@@ -8,8 +8,8 @@ import { pauseThatEnds, SHORTEST_PAUSE_MS } from './sentence-end.ts';
 
 /** The detector notices speech a little late, so an utterance starts this long before. */
 const LEAD_IN_STEPS = Math.round(200 / STEP_MS);
-/** Live, the last reading starts this far into a pause, so that it overlaps the wait for the end of the sentence. */
-const READ_AT_PAUSE_MS = 32;
+/** How much new speech a reading at a hush waits for. Most hushes are gaps between words. */
+const HUSH_READING_AFTER_MS = 256;
 /** How much new speech a partial waits for. */
 const PARTIAL_EVERY_MS = 480;
 /** Speech with no pause at all is cut here. */
@@ -29,6 +29,7 @@ export class Speaker {
   #leadIn: Step[] = [];
   #line?: Line;
   #unreadMs = 0;
+  #isReadingAtHush = false;
   #habit?: LanguageCode;
 
   constructor(
@@ -77,23 +78,33 @@ export class Speaker {
   }
 
   #inSpeech(line: Line): void {
-    line.speechResumed();
-    if (line.utterance.lengthMs >= MAX_LINE_MS) {
+    const isHushed = this.pace === 'live' && line.utterance.isHushed;
+    if (!isHushed) line.speechResumed();
+    if (!isHushed && line.utterance.lengthMs >= MAX_LINE_MS) {
       const rest = line.utterance.cut();
       this.#close();
       this.#open(rest, line.offsetMs + line.utterance.lengthMs);
+    } else if (isHushed) {
+      // One never cancels another, or on a slow machine none would finish.
+      if (line.upToDate || this.#isReadingAtHush || this.#unreadMs < HUSH_READING_AFTER_MS) return;
+      this.#isReadingAtHush = true;
+      void this.#read(line, true).then(() => (this.#isReadingAtHush = false));
     } else if (this.pace === 'live' && this.#unreadMs >= PARTIAL_EVERY_MS && !line.busy) {
-      this.#unreadMs = 0;
-      void line.read(false);
+      void this.#read(line, false);
     }
   }
 
+  async #read(line: Line, mayBeFinal: boolean): Promise<void> {
+    this.#unreadMs = 0;
+    await line.read(mayBeFinal);
+    this.#closeIfEnded(line);
+  }
+
   async #inPause(line: Line): Promise<void> {
-    const readAtMs = this.pace === 'live' ? READ_AT_PAUSE_MS : SHORTEST_PAUSE_MS;
-    if (!line.upToDate && line.utterance.pauseMs >= readAtMs) {
-      this.#unreadMs = 0;
-      const known = line.read(true).then(() => this.#closeIfEnded(line));
-      if (this.pace === 'recorded') await known;
+    if (!line.upToDate) {
+      // Live, the reading overlaps the wait for the end of the sentence, and becomes a partial if speech goes on.
+      if (this.pace === 'live') void this.#read(line, true);
+      else if (line.utterance.pauseMs >= SHORTEST_PAUSE_MS) await this.#read(line, true);
     }
     this.#closeIfEnded(line);
   }

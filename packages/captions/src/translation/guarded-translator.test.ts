@@ -91,3 +91,9 @@ test('a term goes through English by its English form', async () => {
     [{ said: 'budget', wanted: '예산안' }],
   ]);
 });
+
+test('Chinese comes out Simplified, and Japanese as it was written', async () => {
+  const { translator } = scripted({ 'zh This meeting.': '這個会議。', 'ja This meeting.': 'この会議。' });
+  expect(await translator.translate({ from: 'en', to: 'zh', text: 'This meeting.' })).toBe('这个会议。');
+  expect(await translator.translate({ ...enJa, text: 'This meeting.' })).toBe('この会議。');
+});

@@ -1,4 +1,5 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { toSimplified } from '../chinese-script.ts';
 import type { Engine, Job } from './engine.ts';
 import { faultOf } from './guards/fault.ts';
 import { halves, sentencesOf } from './sentences.ts';
@@ -56,7 +57,8 @@ export class GuardedTranslator implements Translator {
       }
       lines.push(answers.join(gapIn(to)));
     }
-    return lines.join('\n');
+    // Models mix the two Chinese scripts, and each reader's device converts from this one.
+    return to === 'zh' ? toSimplified(lines.join('\n')) : lines.join('\n');
   }
 
   close(): Promise<void> {

@@ -6,6 +6,11 @@ const TAIL_STEPS = 3;
 /** How far back a forced cut looks for the quietest moment. */
 const CUT_SEARCH_STEPS = Math.round(3000 / STEP_MS);
 
+/** 25 dB under the speech's mean. Ending the corpus's sentences there changed their errors by less than the noise. */
+const HUSH_ENERGY = 10 ** -2.5;
+/** The detector lags the voice by less than this, so a longer hush that it calls speech is soft speech. */
+const MAX_HUSH_STEPS = 6;
+
 export interface Clip {
   pcm: Float32Array;
   speechMs: number;
@@ -17,10 +22,24 @@ const energy = ({ pcm }: Step) => pcm.reduce((sum, sample) => sum + sample * sam
 
 /** One stretch of speech, from a little before its start up to now. */
 export class Utterance {
+  #speechEnergy = 0;
+  #speechSteps = 0;
+  #hushedSteps = 0;
+
   constructor(private readonly steps: Step[]) {}
 
   add(step: Step): void {
     this.steps.push(step);
+    if (!step.isSpeech) return;
+    const stepEnergy = energy(step);
+    this.#speechEnergy += stepEnergy;
+    const isHushed = stepEnergy < (HUSH_ENERGY * this.#speechEnergy) / ++this.#speechSteps;
+    this.#hushedSteps = isHushed ? this.#hushedSteps + 1 : 0;
+  }
+
+  /** Whether the sound has just died away, which shows about two steps before the detector says so. */
+  get isHushed(): boolean {
+    return this.#hushedSteps > 0 && this.#hushedSteps <= MAX_HUSH_STEPS;
   }
 
   get lengthMs(): number {

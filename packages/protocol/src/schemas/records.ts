@@ -69,7 +69,7 @@ export const captionLine = z.object({
   untranslated: z.array(languageCode).optional(),
   /** The speaker has replaced the recognised words. */
   corrected: z.literal(true).optional(),
-  /** The speaker has taken the line back. It has no text or translations, and is not to be shown. */
+  /** The speaker has taken the line back. It has no text or translations. */
   withdrawn: z.literal(true).optional(),
 });
 

@@ -13,7 +13,7 @@ export interface CaptionerSetup {
 
 export interface CaptionerApi {
   follow(job: CaptionJob): void;
-  retranslate(request: { line: CaptionLine; job: CaptionJob }): Promise<void>;
+  retranslate(request: { line: CaptionLine; job: CaptionJob }): void;
   release(meetingId: string): Promise<void>;
 }
 
@@ -49,7 +49,7 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
       listener.job = job;
       listeners.set(meetingId, listener);
     },
-    retranslate: ({ line, job }) => retranslate(engine, line, job, report),
+    retranslate: ({ line, job }) => void retranslate(engine, line, job, report),
     async release(meetingId) {
       const listener = listeners.get(meetingId);
       listeners.delete(meetingId);

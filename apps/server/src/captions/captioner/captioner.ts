@@ -23,7 +23,7 @@ export interface Captioner extends EventEmitter<CaptionerEvents> {
   statusOf(meetingId: string): CaptionStatus;
   /** Starts listening, or updates the job. It joins the room again by itself after any break. */
   follow(job: CaptionJob): void;
-  /** Translates a corrected final line afresh. It comes back as `line` events, with the same `sourceText`. */
+  /** Gives a final line the translations that it lacks. It comes back as `line` events, with the same `sourceText`. */
   retranslate(line: CaptionLine): void;
   /** Stops listening. Resolves once the last words have been reported. */
   release(meetingId: string): Promise<void>;

@@ -4,8 +4,8 @@ import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
 import type { CaptionerApi, CaptionerNotice, CaptionerSetup } from './captioner-process.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from './captioner.ts';
 
-/** Releasing a meeting waits for its last lines, which takes seconds even under load. */
-const CALL_LIMIT_MS = 60_000;
+/** Releasing a meeting waits for its whole backlog. The models, which are what may hang, have limits of their own. */
+const CALL_LIMIT_MS = 10 * 60_000;
 
 interface CaptionerOptions extends CaptionerSetup {
   /** One line for the operator. The call goes on regardless. */
@@ -38,12 +38,10 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     this.#child.on('notice', (notice) => this.#receive(notice));
     this.#child.on('down', () => this.#wentDown());
     this.#child.on('up', () => this.#cameUp());
+    this.#child.on('stuck', (message) => this.#failed(message));
     this.settled = this.#child.start().then(
       () => this.#cameUp(),
-      (error: unknown) => {
-        if (!this.#closed) onProblem(messageOf(error));
-        this.#setStatus('unavailable');
-      },
+      (error: unknown) => this.#failed(messageOf(error)),
     );
   }
 
@@ -84,8 +82,13 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
 
   #wentDown(): void {
     this.#isUp = false;
-    this.#setStatus('starting');
+    if (this.#general !== 'unavailable') this.#setStatus('starting');
     this.#giveUp(() => true);
+  }
+
+  #failed(message: string): void {
+    if (!this.#closed && this.#general !== 'unavailable') this.#onProblem(message);
+    this.#setStatus('unavailable');
   }
 
   #receive(notice: CaptionerNotice): void {

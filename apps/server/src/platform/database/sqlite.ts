@@ -8,8 +8,6 @@ import type { Database, Tables } from './tables.ts';
 
 export interface DatabaseOptions {
   dataDir: string;
-  /** `sqlite:PATH`. By default, a file in the data folder. */
-  databaseUrl?: string;
 }
 
 /** An acknowledged write survives a power cut, and what is deleted is overwritten. */
@@ -44,15 +42,6 @@ function reusingStatements(database: Sqlite.Database): SqliteDatabase {
   };
 }
 
-function databaseFile({ dataDir, databaseUrl }: DatabaseOptions): string {
-  if (!databaseUrl) return resolve(dataDir, 'mvm.sqlite');
-  const path = /^(?:sqlite|file):(?:\/\/)?(.+)$/.exec(databaseUrl)?.[1];
-  // The URL is not repeated, since it may hold a password.
-  if (!path)
-    throw new Problem('The database URL is not a SQLite one. Set MVM_DATABASE_URL to sqlite:PATH, or unset it.');
-  return resolve(path);
-}
-
 function problemOf(error: unknown, file: string): Problem {
   if (error instanceof Problem) return error;
   if (error instanceof Sqlite.SqliteError && /^SQLITE_(NOTADB|CORRUPT)/.test(error.code)) {
@@ -64,8 +53,8 @@ function problemOf(error: unknown, file: string): Problem {
 }
 
 /** Opens the database, creating it for its owner's eyes only, and brings its schema up to date. */
-export async function openDatabase(options: DatabaseOptions): Promise<Database> {
-  const file = databaseFile(options);
+export async function openDatabase({ dataDir }: DatabaseOptions): Promise<Database> {
+  const file = resolve(dataDir, 'mvm.sqlite');
   let db: Database | undefined;
   try {
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });
