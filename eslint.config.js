@@ -39,6 +39,6 @@ export default defineConfig(
 
   mayImport('packages/protocol'),
   mayImport('packages/captions', 'protocol', 'protocol/schemas'),
-  mayImport('apps/server', 'protocol', 'protocol/(schemas|terms|transcript)', 'captions', 'captions/testing'),
-  mayImport('apps/mobile', 'protocol', 'protocol/(terms|transcript)'),
+  mayImport('apps/server', 'protocol', 'protocol/(note|schemas|terms|transcript)', 'captions', 'captions/testing'),
+  mayImport('apps/mobile', 'protocol', 'protocol/(note|terms|transcript)'),
 );

@@ -13,6 +13,7 @@ const ACCOUNTS = { hostAccount: 'ok', otherAccount: 'ok', otherwise: 'unauthoriz
 const OWNER = { hostAccount: 'ok', otherAccount: 'meeting_not_found', otherwise: 'unauthorized' };
 const SEATS = { host: 'ok', attendee: 'ok', removed: 'removed', otherwise: 'unauthorized' };
 const IN_CALL = { ...SEATS, waiting: 'forbidden', left: 'forbidden', otherHost: 'forbidden', otherGuest: 'forbidden' };
+const MEMBERS = { ...IN_CALL, left: 'ok', hostAccount: 'ok', otherAccount: 'meeting_not_found' };
 // Connecting gives someone who left their seat back, and another meeting's people reach only their own.
 const SEATED = { ...SEATS, waiting: 'ok', left: 'ok', otherHost: 'ok', otherGuest: 'ok' };
 const HOST = { ...IN_CALL, attendee: 'forbidden', otherHost: 'participant_not_found' };
@@ -37,7 +38,8 @@ const RULES = {
   previewMeeting: ANYONE,
   joinMeeting: ANYONE,
   mediaToken: IN_CALL,
-  captionHistory: { ...IN_CALL, left: 'ok' },
+  listParticipants: MEMBERS,
+  captionHistory: MEMBERS,
   requestLanguage: ACCOUNTS,
   reportError: ANYONE,
   'participant.update': SEATED,

@@ -8,6 +8,8 @@ import { CaptionJobs } from './captions/jobs.ts';
 import { captionRoutes } from './captions/routes.ts';
 import { Terms } from './captions/terms.ts';
 import { Transcript } from './captions/transcript.ts';
+import { addChat } from './chat/chat.ts';
+import { addFiles } from './files/files.ts';
 import { MediaAccess } from './media/access.ts';
 import { signallingGate } from './media/gate.ts';
 import type { LiveKit } from './media/livekit/livekit.ts';
@@ -18,10 +20,13 @@ import { Meetings } from './meetings/meetings.ts';
 import { enforceRetention } from './meetings/retention.ts';
 import { meetingRoutes } from './meetings/routes.ts';
 import { requireNotEnded } from './meetings/rules.ts';
+import { addNotes } from './notes/notes.ts';
 import { participantEvents } from './participants/events.ts';
 import { joinRoute } from './participants/join.ts';
+import { identifyMember } from './participants/members.ts';
 import { Presence } from './participants/presence.ts';
 import { Roster } from './participants/roster.ts';
+import { participantRoutes } from './participants/routes.ts';
 import { SeatTokens } from './participants/seat-tokens.ts';
 import { leaveOnSignOut } from './participants/sign-out.ts';
 import { sendUpdates } from './participants/updates.ts';
@@ -42,6 +47,7 @@ export interface FeatureOptions extends AppLinkOptions {
   captioner: Captioner;
   /** The web build of the app. */
   webDir: string;
+  dataDir: string;
   tls?: Tls;
 }
 
@@ -67,12 +73,13 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
     route: createRouter(app, {
       account: (token) => accounts.identify(token),
       seat: (token) => seatTokens.identify(token),
+      member: identifyMember({ accounts, meetings, participants: roster.store, seatTokens }),
     }),
     event: createEventRouter(platform, io, (id) => roster.store.find(id)),
     rateLimit: rateLimits(app),
   };
 
-  accountRoutes(api, accounts);
+  accountRoutes(platform, api, { accounts, meetings });
   reportRoutes(platform, api);
 
   const lookUpCode = codeLookup(api, meetings.store);
@@ -80,6 +87,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   enforceRetention(platform);
 
   joinRoute(platform, api, { accounts, meetings, lookUpCode, roster, seatTokens, presence });
+  participantRoutes(api, roster.store);
   participantEvents(api, meetings, roster);
   leaveOnSignOut(platform, { roster, seatTokens, presence });
 
@@ -93,8 +101,12 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   const jobs = new CaptionJobs(platform, captioner, meetings.store, roster.store, terms);
   const transcript = new Transcript(platform);
   const revise = deliverCaptions(platform, io, { captioner, jobs, transcript });
-  captionRoutes(platform, api, { meetings, participants: roster.store, transcript, terms });
+  captionRoutes(platform, api, { meetings, transcript, terms });
   captionEvents(api, { meetings, transcript, captioner, revise });
+
+  addChat(platform, api, { io, meetings, participants: roster.store, captioner, terms });
+  addNotes(platform, api, { io, meetings });
+  await addFiles(platform, api, { app, io, meetings, roster, dataDir: options.dataDir });
 
   await linkPage(app, platform, options.webDir, lookUpCode);
   appLinks(app, options);

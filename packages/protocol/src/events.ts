@@ -1,5 +1,8 @@
 import type { z } from 'zod';
+import type { ChatEvents } from './chat.ts';
 import type { ErrorBody } from './errors.ts';
+import type { FileEvents } from './files.ts';
+import type { NoteEvents } from './note.ts';
 import type { CaptionLine, CaptionStatus, Meeting, Participant } from './records.ts';
 import type { EVENT_SCHEMAS, handshake } from './schemas/events.ts';
 
@@ -29,11 +32,15 @@ export interface MeetingSnapshot {
   captionStatus: CaptionStatus;
 }
 
-export interface ServerEvents {
+export interface ServerEvents extends ChatEvents, FileEvents, NoteEvents {
   /** Sent on each connection, and again on being let in. Earlier captions come from the `captionHistory` route. */
   'meeting.snapshot': (snapshot: MeetingSnapshot) => void;
   'meeting.update': (meeting: Meeting) => void;
   'participant.update': (participant: Participant) => void;
+  /** To the one person: the host has muted their microphone. They may turn it on again. */
+  'participant.muted': () => void;
+  /** Control has passed to this participant. */
+  'presenter.set': (participantId: string) => void;
   /** The same seat was taken on another device or tab. This connection is closed and must not retry by itself. */
   'seat.replaced': () => void;
 

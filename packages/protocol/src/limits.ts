@@ -14,12 +14,17 @@ export const LENGTHS = {
   /** A name or term, and each of its translations. */
   term: { min: 1, max: 60 },
   correction: { min: 1, max: 1000 },
+  chatMessage: { min: 1, max: 2000 },
+  fileName: { min: 1, max: 255 },
   /** Room for a whole invitation, pasted into the code field. */
   pastedCode: { min: 1, max: 8000 },
 } as const satisfies Record<string, LengthLimit>;
 
 export const MAX_MEETING_LANGUAGES = 3;
 export const MAX_TERMS = 200;
+export const MAX_FILE_BYTES = 25 * 1024 * 1024;
+/** With more people than this in a meeting, newcomers join muted. */
+export const MUTE_NEWCOMERS_ABOVE = 10;
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The wait before each retry of a lost connection. After the last, the app shows "Connection lost". */
@@ -28,5 +33,5 @@ export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000] as const;
 /** A live meeting with nobody in it ends after this long. */
 export const EMPTY_MEETING_MS = 10 * 60_000;
 
-/** How long after its end a meeting's transcript and guests' names are kept. */
+/** How long after its end a meeting's transcript, chat, note, files and guests' names are kept. */
 export const RETENTION_MS = 24 * 60 * 60_000;

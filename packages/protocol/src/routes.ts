@@ -5,14 +5,18 @@ import type { ROUTE_SCHEMAS } from './schemas/routes.ts';
  * Who may call a route. Tokens travel as `Authorization: Bearer`.
  * - `account`: the token from sign-in.
  * - `seat`: the token from joining, for the meeting in the path.
+ * - `member`: the seat of someone who was let in, or the account of the meeting's host.
  */
-export type Caller = 'anyone' | 'account' | 'seat';
+export type Caller = 'anyone' | 'account' | 'seat' | 'member';
 
 export const ROUTES = {
   signUp: { method: 'POST', path: '/auth/signup', caller: 'anyone' },
   signIn: { method: 'POST', path: '/auth/signin', caller: 'anyone' },
   signOut: { method: 'POST', path: '/auth/signout', caller: 'account' },
   me: { method: 'GET', path: '/me', caller: 'account' },
+  /** Ends the account's other sessions. */
+  changePassword: { method: 'PUT', path: '/me/password', caller: 'account' },
+  deleteAccount: { method: 'DELETE', path: '/me', caller: 'account' },
 
   listMeetings: { method: 'GET', path: '/meetings', caller: 'account' },
   createMeeting: { method: 'POST', path: '/meetings', caller: 'account' },
@@ -29,7 +33,17 @@ export const ROUTES = {
   /** With the host's account token, the seat is the host's. Any other bearer token is ignored. */
   joinMeeting: { method: 'POST', path: '/meetings/join', caller: 'anyone' },
   mediaToken: { method: 'POST', path: '/meetings/:id/media-token', caller: 'seat' },
-  captionHistory: { method: 'GET', path: '/meetings/:id/captions', caller: 'seat' },
+
+  /** Everyone who was let in. */
+  listParticipants: { method: 'GET', path: '/meetings/:id/participants', caller: 'member' },
+  captionHistory: { method: 'GET', path: '/meetings/:id/captions', caller: 'member' },
+  chatHistory: { method: 'GET', path: '/meetings/:id/chat', caller: 'member' },
+  getNote: { method: 'GET', path: '/meetings/:id/note', caller: 'member' },
+  listFiles: { method: 'GET', path: '/meetings/:id/files', caller: 'member' },
+  /** Multipart, with the file in the field `file`. */
+  uploadFile: { method: 'POST', path: '/meetings/:id/files', caller: 'member' },
+  /** Answers with the file's bytes. */
+  openFile: { method: 'GET', path: '/meetings/:id/files/:fileId', caller: 'member' },
 
   requestLanguage: { method: 'POST', path: '/language-requests', caller: 'account' },
   reportError: { method: 'POST', path: '/errors', caller: 'anyone' },

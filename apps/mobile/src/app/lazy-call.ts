@@ -8,7 +8,10 @@ let loaded: Call | undefined;
 
 /** The call's one lazy boundary. Metro moves whatever two lazy chunks share into the first page, so don't add another. */
 async function loadCall(): Promise<{ default: Call }> {
-  const [module] = await Promise.all([import('@/app/call'), i18n.loadNamespaces(['call', 'captions'])]);
+  const [module] = await Promise.all([
+    import('@/app/call'),
+    i18n.loadNamespaces(['call', 'captions', 'chat', 'files', 'note']),
+  ]);
   loaded = module.default;
   return module;
 }

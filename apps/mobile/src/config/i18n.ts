@@ -4,12 +4,22 @@ import { initReactI18next } from 'react-i18next';
 import app from './locales/en/app.json';
 import type call from './locales/en/call.json';
 import type captions from './locales/en/captions.json';
+import type chat from './locales/en/chat.json';
+import type files from './locales/en/files.json';
+import type note from './locales/en/note.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'app';
     keySeparator: false;
-    resources: { app: typeof app; call: typeof call; captions: typeof captions };
+    resources: {
+      app: typeof app;
+      call: typeof call;
+      captions: typeof captions;
+      chat: typeof chat;
+      files: typeof files;
+      note: typeof note;
+    };
   }
 }
 

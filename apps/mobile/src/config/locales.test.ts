@@ -26,7 +26,7 @@ const builtKeys = [...source.matchAll(/`((?:[\w.:]|\${[^}`]+})+)`/g)]
 
 const isUsed = (key) => new RegExp(`['":]${key}['"]`).test(source) || builtKeys.some((built) => built.test(key));
 
-describe.each(['app', 'call', 'captions'])('the %s catalogue', (name) => {
+describe.each(readdirSync(join(LOCALES, 'en')).map((file) => file.replace('.json', '')))('the %s catalogue', (name) => {
   const english = read('en', name);
 
   it('holds no key that the app never shows', () => {

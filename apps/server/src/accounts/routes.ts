@@ -1,5 +1,7 @@
 import { usernameKey, type RouteBody } from '@mvm/protocol';
+import type { Meetings } from '../meetings/meetings.ts';
 import type { Api } from '../platform/api.ts';
+import type { Platform } from '../platform/platform.ts';
 import type { Accounts } from './accounts.ts';
 
 /** Enough for a classroom behind one address. */
@@ -8,7 +10,11 @@ const FAILED_SIGN_INS_PER_MINUTE = 120;
 /** Counted for each address, so that a stranger elsewhere can't lock a host out. */
 export const WRONG_PASSWORDS_PER_MINUTE = 10;
 
-export function accountRoutes({ route, rateLimit }: Api, accounts: Accounts): void {
+export function accountRoutes(
+  _: Platform,
+  { route, rateLimit }: Api,
+  { accounts }: { accounts: Accounts; meetings: Meetings },
+): void {
   const signUps = rateLimit(SIGN_UPS_PER_MINUTE);
   const signInLimits = [
     rateLimit(WRONG_PASSWORDS_PER_MINUTE, ({ body }) => usernameKey((body as RouteBody<'signIn'>).username)),

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { EMPTY_MEETING_MS, meetingLink, Refusal, type Meeting, type RouteBody } from '@mvm/protocol';
+import {
+  EMPTY_MEETING_MS,
+  meetingLink,
+  Refusal,
+  type Meeting,
+  type PresentedFile,
+  type RouteBody,
+} from '@mvm/protocol';
 import { SECOND_MS, timestamp } from '../platform/clock.ts';
 import { scrubDeleted } from '../platform/database/sqlite.ts';
 import type { Platform } from '../platform/platform.ts';
@@ -39,8 +46,10 @@ export class Meetings {
       link: meetingLink(this.platform.origin(), code),
       hostUserId,
       startAt: settings.startAt ?? null,
+      everyoneContributes: settings.everyoneContributes ?? true,
       state: 'scheduled',
       presenterParticipantId: null,
+      presentedFile: null,
       createdAt: timestamp(this.platform.clock),
       startedAt: null,
       endedAt: null,
@@ -53,8 +62,12 @@ export class Meetings {
     return this.change(meeting, settings);
   }
 
-  setPresenter(meeting: Meeting, presenterParticipantId: string): Promise<Meeting> {
-    return this.change(meeting, { presenterParticipantId });
+  setPresenter(meeting: Meeting, presenterParticipantId: string | null): Promise<Meeting> {
+    return this.change(meeting, { presenterParticipantId, presentedFile: null });
+  }
+
+  present(meeting: Meeting, presentedFile: PresentedFile | null): Promise<Meeting> {
+    return this.change(meeting, { presentedFile });
   }
 
   /** Like ending, it may be repeated by a client that missed the reply. */

@@ -1,13 +1,20 @@
 import { RETENTION_MS } from '@mvm/protocol';
 import { MINUTE_MS, timestamp } from '../platform/clock.ts';
 import { scrubDeleted } from '../platform/database/sqlite.ts';
-import type { Database } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
 
 /** The tables that hold what was said in a meeting, and by whom. The meeting itself stays in its host's list. */
-const CONTENT = ['captionLines', 'participants', 'termLists'] as const;
+const CONTENT = [
+  'captionLines',
+  'chatMessages',
+  'noteSteps',
+  'participants',
+  'sharedFiles',
+  'sharedNotes',
+  'termLists',
+] as const;
 
-async function deleteOlderThan(db: Database, time: string): Promise<void> {
+async function deleteOlderThan({ db, bus }: Platform, time: string): Promise<void> {
   const expired = db.selectFrom('meetings').select('id').where('endedAt', '<=', time);
   const deletions = [
     ...CONTENT.map((table) => db.deleteFrom(table).where('meetingId', 'in', expired)),
@@ -20,9 +27,12 @@ async function deleteOlderThan(db: Database, time: string): Promise<void> {
   ];
   let deletedRows = 0n;
   for (const deletion of deletions) deletedRows += (await deletion.executeTakeFirstOrThrow()).numDeletedRows;
-  if (deletedRows > 0n) await scrubDeleted(db);
+  if (deletedRows === 0n) return;
+  await scrubDeleted(db);
+  await bus.publish('content.expired');
 }
 
-export function enforceRetention({ db, chores, clock }: Platform): void {
-  chores.every(MINUTE_MS, 'delete expired content', () => deleteOlderThan(db, timestamp(clock, -RETENTION_MS)));
+export function enforceRetention(platform: Platform): void {
+  const { chores, clock } = platform;
+  chores.every(MINUTE_MS, 'delete expired content', () => deleteOlderThan(platform, timestamp(clock, -RETENTION_MS)));
 }

@@ -1,10 +1,16 @@
-import { meetingLink, type LanguageCode, type Meeting } from '@mvm/protocol';
+import { meetingLink, type LanguageCode, type Meeting, type PresentedFile } from '@mvm/protocol';
 import { flag, type Database, type Tables } from '../platform/database/tables.ts';
 
 type Row = Tables['meetings'];
 
-function toRow({ link, languages, autoAdmit, ...rest }: Meeting): Row {
-  return { ...rest, languages: JSON.stringify(languages), autoAdmit: flag(autoAdmit) };
+function toRow({ link, languages, autoAdmit, everyoneContributes, presentedFile, ...rest }: Meeting): Row {
+  return {
+    ...rest,
+    languages: JSON.stringify(languages),
+    autoAdmit: flag(autoAdmit),
+    everyoneContributes: flag(everyoneContributes),
+    presentedFile: JSON.stringify(presentedFile),
+  };
 }
 
 export class MeetingStore {
@@ -78,6 +84,8 @@ export class MeetingStore {
       link: meetingLink(this.origin(), row.code),
       languages: JSON.parse(row.languages) as LanguageCode[],
       autoAdmit: row.autoAdmit === 1,
+      everyoneContributes: row.everyoneContributes === 1,
+      presentedFile: JSON.parse(row.presentedFile) as PresentedFile | null,
     }));
   }
 }

@@ -9,6 +9,8 @@ export interface BusEvents {
   /** The meeting is still live, and ends once every listener is done. */
   'meeting.ending': [meeting: Meeting];
   'meeting.deleted': [meeting: Meeting];
+  /** The records of one or more meetings have been deleted for their age. */
+  'content.expired': [];
   'participant.changed': [participant: Participant, before: Participant | undefined];
   'terms.changed': [meetingId: string];
   /** The last line of a meeting has been reported, which under load may be after its end. */
@@ -26,6 +28,7 @@ export class Bus {
     'meeting.changed': [],
     'meeting.ending': [],
     'meeting.deleted': [],
+    'content.expired': [],
     'participant.changed': [],
     'terms.changed': [],
     'captions.finished': [],

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { LENGTHS } from '../limits.ts';
+import { chatSend } from './chat.ts';
 import { id, languageTag, text } from './fields.ts';
+import { presentedFile } from './files.ts';
+import { noteSave } from './note.ts';
 
 /** Socket.IO's `auth`: the token from joining. */
 export const handshake = z.object({ token: z.string().min(1).max(128) });
@@ -14,6 +17,14 @@ export const EVENT_SCHEMAS = {
   'participant.admit': z.object({ participantId: id }),
   /** Host only. It also declines someone who is waiting. */
   'participant.remove': z.object({ participantId: id }),
+  /** Host only. Without an id, everyone else is muted. */
+  'participant.mute': z.object({ participantId: id.optional() }),
+  /** Host only. */
+  'presenter.set': z.object({ participantId: id }),
+  /** Presenter only. Puts a shared file on everyone's stage, or takes it off. */
+  'presenter.show': z.object({ file: presentedFile.nullable() }),
+  'chat.send': chatSend,
+  'note.save': noteSave,
   /** Replaces the words of one's own final line. It is marked, and translated again. */
   'caption.correct': z.object({ lineId: id, text: text(LENGTHS.correction) }),
   /** Takes one's own final line back, for good. */

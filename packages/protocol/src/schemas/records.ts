@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ERRORS, type ErrorCode } from '../errors.ts';
 import { UNDETERMINED } from '../languages.ts';
 import { id, instant, languageCode } from './fields.ts';
+import { presentedFile } from './files.ts';
 
 export const user = z.object({
   id,
@@ -20,8 +21,11 @@ export const meeting = z.object({
   startAt: instant.nullable(),
   languages: z.array(languageCode),
   autoAdmit: z.boolean(),
+  /** When false, only the host and the presenter upload files and edit the note. */
+  everyoneContributes: z.boolean(),
   state: z.enum(['scheduled', 'live', 'ended']),
   presenterParticipantId: id.nullable(),
+  presentedFile: presentedFile.nullable(),
   createdAt: instant,
   startedAt: instant.nullable(),
   endedAt: instant.nullable(),

@@ -2,12 +2,18 @@ import { z } from 'zod';
 import { ERRORS, type ErrorCode } from '../errors.ts';
 import { LENGTHS, MAX_MEETING_LANGUAGES, MAX_TERMS } from '../limits.ts';
 import type { RouteName } from '../routes.ts';
+import { chatPage } from './chat.ts';
 import { id, instant, languageCode, languageTag, text } from './fields.ts';
+import { sharedFile } from './files.ts';
+import { noteQuery, noteReply } from './note.ts';
 import * as records from './records.ts';
 
 const params = z.object({ id });
+const afterCursor = z.object({ after: z.coerce.number().int().min(0).default(0) });
 const session = z.object({ token: z.string(), user: records.user });
 const password = (typed: string) => typed.normalize('NFKC');
+/** No lower limit here: what is too short is simply wrong. */
+const knownPassword = text({ ...LENGTHS.password, min: 1 }, password);
 const pastedCode = text(LENGTHS.pastedCode, (pasted) => pasted.trim());
 
 /** A failed check that carries `params.refusal` is answered with that code, not `invalid_request`. */
@@ -21,6 +27,7 @@ const meetingSettings = z.object({
     .overwrite((languages) => [...new Set(languages)])
     .refine((languages) => languages.length <= MAX_MEETING_LANGUAGES, refusal('too_many_languages')),
   autoAdmit: z.boolean(),
+  everyoneContributes: z.boolean().optional(),
   startAt: instant.nullish(),
 });
 
@@ -33,15 +40,13 @@ export const ROUTE_SCHEMAS = {
     reply: session,
   },
   signIn: {
-    // No lower limits here: what is too short is simply wrong.
-    body: z.object({
-      username: text({ ...LENGTHS.username, min: 1 }),
-      password: text({ ...LENGTHS.password, min: 1 }, password),
-    }),
+    body: z.object({ username: text({ ...LENGTHS.username, min: 1 }), password: knownPassword }),
     reply: session,
   },
   signOut: {},
   me: { reply: records.user },
+  changePassword: { body: z.object({ password: knownPassword, newPassword: text(LENGTHS.password, password) }) },
+  deleteAccount: { body: z.object({ password: knownPassword }) },
 
   listMeetings: { reply: z.array(records.meeting) },
   createMeeting: { body: meetingSettings, reply: records.meeting },
@@ -65,11 +70,14 @@ export const ROUTE_SCHEMAS = {
     reply: z.object({ token: z.string(), participant: records.participant, meeting: records.meeting }),
   },
   mediaToken: { params, reply: z.object({ token: z.string() }) },
-  captionHistory: {
-    params,
-    query: z.object({ after: z.coerce.number().int().min(0).default(0) }),
-    reply: records.captionPage,
-  },
+
+  listParticipants: { params, reply: z.array(records.participant) },
+  captionHistory: { params, query: afterCursor, reply: records.captionPage },
+  chatHistory: { params, query: afterCursor, reply: chatPage },
+  getNote: { params, query: noteQuery, reply: noteReply },
+  listFiles: { params, reply: z.array(sharedFile) },
+  uploadFile: { params, reply: sharedFile },
+  openFile: { params: params.extend({ fileId: id }) },
 
   requestLanguage: {
     body: z.object({

@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { CallSession } from '@/features/call/call-session';
-import '@/features/call/catalogue';
 import { CallContext } from '@/features/call/hooks/use-call';
 import { useRetryWhenOnline } from '@/features/call/hooks/use-retry-when-online';
-import '@/features/captions/catalogue';
 import type { CallEntry } from '@/state/call-entry';
+import './catalogues';
 import { EndedScreen } from './ended';
 import { MeetingScreen } from './meeting';
 import { PrejoinScreen } from './prejoin';
 import { WaitingScreen } from './waiting';
 
+export { RecordsScreen } from './records';
 export { TermsScreen } from './terms';
 
 interface Props {

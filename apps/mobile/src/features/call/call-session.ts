@@ -1,3 +1,6 @@
+import { Chat } from '@/features/chat/chat';
+import { SharedFiles } from '@/features/files/shared-files';
+import { Note } from '@/features/note/note';
 import { changeCallEntry, type CallEntry } from '@/state/call-entry';
 import { remember } from '@/state/preferences';
 // Before the devices, so that a phone's globals are in place when livekit-client loads.
@@ -23,6 +26,9 @@ export class CallSession {
   readonly devices = new Devices();
   readonly media: MediaRoom;
   readonly call: Call;
+  readonly chat: Chat;
+  readonly files: SharedFiles;
+  readonly note: Note;
   displayName: string;
   private closed = false;
 
@@ -32,6 +38,9 @@ export class CallSession {
     const api = callApiFor(entry, () => this.displayName);
     const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock };
     this.call = new Call(ports, entry.captionLanguage);
+    this.chat = new Chat(this.call, entry.server);
+    this.files = new SharedFiles(this.call, entry.server);
+    this.note = new Note(this.call, entry.server);
 
     this.devices.store.subscribe((state, before) => {
       this.call.setDevices({ micOn: state.microphone.status === 'on', camOn: state.camera.status === 'on' });

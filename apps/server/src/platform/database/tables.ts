@@ -1,4 +1,4 @@
-import type { ErrorReport, LanguageRequest, Meeting, Participant, User } from '@mvm/protocol';
+import type { ErrorReport, LanguageRequest, Meeting, Participant, SharedFile, SharedNote, User } from '@mvm/protocol';
 import type { Kysely } from 'kysely';
 
 /** SQLite has no booleans. PostgreSQL takes the same integers. */
@@ -8,10 +8,13 @@ export const flag = (value: boolean): Flag => (value ? 1 : 0);
 export interface Tables {
   users: User & { passwordHash: string };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
-  meetings: Omit<Meeting, 'link' | 'languages' | 'autoAdmit'> & {
+  meetings: Omit<Meeting, 'link' | 'languages' | 'autoAdmit' | 'everyoneContributes' | 'presentedFile'> & {
     /** A JSON array. */
     languages: string;
     autoAdmit: Flag;
+    everyoneContributes: Flag;
+    /** JSON, which may be `null`. */
+    presentedFile: string;
   };
   participants: Omit<Participant, 'micOn' | 'camOn'> & {
     micOn: Flag;
@@ -39,6 +42,23 @@ export interface Tables {
     firstSentAt: string;
     /** The `CaptionLine` as JSON. Nothing is looked up by its fields. */
     line: string;
+  };
+  chatMessages: {
+    meetingId: string;
+    id: string;
+    cursor: number;
+    sentAt: string;
+    /** The `ChatMessage` as JSON. */
+    message: string;
+  };
+  sharedFiles: Omit<SharedFile, 'url'>;
+  sharedNotes: SharedNote;
+  noteSteps: {
+    meetingId: string;
+    /** The note's version once this step is applied. */
+    version: number;
+    /** JSON. */
+    step: string;
   };
   errorReports: ErrorReport & { receivedAt: string };
   languageRequests: LanguageRequest;

@@ -12,6 +12,11 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
         securitySchemes: {
           account: { type: 'http', scheme: 'bearer', description: 'The token from signing in or up' },
           seat: { type: 'http', scheme: 'bearer', description: 'The token from joining this meeting' },
+          member: {
+            type: 'http',
+            scheme: 'bearer',
+            description: 'An admitted seat’s token, or the host’s account token',
+          },
         },
       },
     },

@@ -3,12 +3,13 @@ import type { Caller, RouteBody, RouteName, RouteParams, RouteQuery, RouteReply 
 import { errorBody, ROUTE_SCHEMAS } from '@mvm/protocol/schemas';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Identify, Seat, Session } from '../callers.ts';
+import type { Identify, Member, Seat, Session } from '../callers.ts';
 
 interface Callers {
   anyone: undefined;
   account: Session;
   seat: Seat;
+  member: Member;
 }
 
 interface Call<Name extends RouteName> {
@@ -38,8 +39,10 @@ async function checkCaller(kind: Caller, request: FastifyRequest, identify: Iden
   const token = bearerToken(request);
   if (!token) throw new Refusal('unauthorized');
   if (kind === 'account') return identify.account(token);
+  const { id: meetingId } = request.params as { id: string };
+  if (kind === 'member') return identify.member(token, meetingId);
   const seat = await identify.seat(token);
-  if (seat.participant.meetingId !== (request.params as { id: string }).id) throw new Refusal('forbidden');
+  if (seat.participant.meetingId !== meetingId) throw new Refusal('forbidden');
   return seat;
 }
 

@@ -14,18 +14,19 @@ import {
 } from './call-state';
 import { ErrorReports } from './error-reports';
 import { Link, type Attempt } from './link';
-import { codeOf, type CallPorts, type EventChannel, type SeatKey } from './ports';
+import { codeOf, type CallPorts, type EventChannel, type SeatKey, type Stream, type StreamHost } from './ports';
 import { withParticipant } from './roster';
 
 const keyOf = ({ meeting, token }: Seat): SeatKey => ({ meetingId: meeting.id, token });
 const ignore = () => undefined;
 
 /** One person's way through one meeting, from Pre-join to its end. */
-export class Call {
+export class Call implements StreamHost {
   readonly store: StoreApi<CallState>;
   readonly captions: CaptionLog;
   private readonly reports: ErrorReports;
   private readonly links: Record<LinkName, Link>;
+  private readonly streams: Stream[] = [];
   private channel: EventChannel | undefined;
   private devices = { micOn: false, camOn: false };
 
@@ -35,6 +36,15 @@ export class Call {
   ) {
     this.store = createStore(() => initialCallState(captionLanguage));
     this.captions = new CaptionLog(() => ports.clock.now());
+    this.follow({
+      handlers: {
+        'caption.partial': (line) => this.captions.partial(line),
+        'caption.final': (line, cursor) => this.captions.final(line, cursor),
+        'caption.drop': (lineId) => this.captions.drop(lineId),
+      },
+      catchUp: (seat) => this.captions.catchUp((cursor) => ports.api.captionsAfter(seat, cursor)),
+      interrupt: () => this.captions.interrupt(),
+    });
     this.reports = new ErrorReports(ports.api, ports.clock);
     this.links = {
       events: this.link('events', 'network', (seat, attempt) => this.openEvents(seat, attempt)),
@@ -54,6 +64,10 @@ export class Call {
   private get isAdmitted(): boolean {
     const { phase } = this.state;
     return phase.name === 'meeting' && phase.seat.self.status === 'joined';
+  }
+
+  follow(stream: Stream): void {
+    this.streams.push(stream);
   }
 
   async join({ readsOnly = false } = {}): Promise<void> {
@@ -166,7 +180,7 @@ export class Call {
     return () => {
       // History is fetched anew after the next snapshot, which is when the gap is known to be closed.
       this.links.history.stop();
-      this.captions.interrupt();
+      for (const stream of this.streams) stream.interrupt();
       if (this.channel !== channel) return;
       this.channel = undefined;
       channel.close();
@@ -183,20 +197,15 @@ export class Call {
   }
 
   private openHistory(seat: Seat, attempt: Attempt): () => void {
-    this.captions
-      .catchUp((cursor) => this.ports.api.captionsAfter(keyOf(seat), cursor))
-      .then(attempt.up, (error: unknown) => attempt.down(codeOf(error)));
+    Promise.all(this.streams.map((stream) => stream.catchUp(keyOf(seat)))).then(attempt.up, (error: unknown) =>
+      attempt.down(codeOf(error)),
+    );
     return ignore;
   }
 
-  private handlers(attempt: Attempt): ServerEvents {
-    const whileCurrent =
-      <Args extends unknown[]>(handle: (...args: Args) => void) =>
-      (...args: Args) => {
-        if (attempt.isCurrent()) handle(...args);
-      };
-    return {
-      'meeting.snapshot': whileCurrent(({ meeting, self, participants, captionStatus }) => {
+  private handlers(attempt: Attempt): Partial<ServerEvents> {
+    const own: Partial<ServerEvents> = {
+      'meeting.snapshot': ({ meeting, self, participants, captionStatus }) => {
         attempt.up();
         this.store.setState({ participants, captionStatus });
         this.updateSeat({ meeting, self });
@@ -204,18 +213,21 @@ export class Call {
         // The network is back, so media need not sit out the rest of its wait.
         this.links.media.retry();
         void this.reports.flush();
-      }),
-      'meeting.update': whileCurrent((meeting) => this.updateSeat({ meeting })),
-      'participant.update': whileCurrent((participant) => {
+      },
+      'meeting.update': (meeting) => this.updateSeat({ meeting }),
+      'participant.update': (participant) => {
         this.store.setState({ participants: withParticipant(this.state.participants, participant) });
         if (participant.id === this.seat?.self.id) this.updateSeat({ self: participant });
-      }),
-      'seat.replaced': whileCurrent(() => this.finish('replaced')),
-      'caption.partial': whileCurrent((line) => this.captions.partial(line)),
-      'caption.final': whileCurrent((line, cursor) => this.captions.final(line, cursor)),
-      'caption.drop': whileCurrent((lineId) => this.captions.drop(lineId)),
-      'caption.status': whileCurrent((captionStatus) => this.store.setState({ captionStatus })),
+      },
+      'seat.replaced': () => this.finish('replaced'),
+      'caption.status': (captionStatus) => this.store.setState({ captionStatus }),
     };
+    const all = [own, ...this.streams.map(({ handlers }) => handlers)].flatMap(
+      Object.entries<(...args: never[]) => void>,
+    );
+    return Object.fromEntries(
+      all.map(([name, handle]) => [name, (...args: never[]) => attempt.isCurrent() && handle(...args)]),
+    );
   }
 
   private updateSeat(change: Partial<Seat>): void {
@@ -267,7 +279,9 @@ export class Call {
   /** Sends an event that must be answered, and rejects with the server's refusal. */
   async ask<Name extends ClientEventName>(name: Name, payload: ClientEventPayload<Name>): Promise<void> {
     if (!this.channel || this.state.links.events !== 'up') throw new ApiError('unreachable');
-    const answer = await this.channel.send(name, payload);
+    const answer = await this.channel.send(name, payload).catch(() => {
+      throw new ApiError('timeout');
+    });
     if (!answer.ok) throw new ApiError(answer.code);
   }
 }

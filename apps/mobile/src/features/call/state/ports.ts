@@ -41,11 +41,32 @@ export interface EventChannel {
 }
 
 /** Connects once. `onDown` reports a failure to connect as well as a later drop. */
-export type OpenChannel = (token: string, handlers: ServerEvents, onDown: (code: string) => void) => EventChannel;
+export type OpenChannel = (
+  token: string,
+  handlers: Partial<ServerEvents>,
+  onDown: (code: string) => void,
+) => EventChannel;
 
 export interface MediaTransport {
   connect(token: string, onDown: (code: string) => void): Promise<void>;
   disconnect(): void;
+}
+
+/** Something that the call keeps up to date over its socket: captions, chat, files, the note. */
+export interface Stream {
+  handlers: Partial<ServerEvents>;
+  /** Fetches what was missed, once live events are flowing. A rejection is retried under the call's banner. */
+  catchUp(seat: SeatKey): Promise<void>;
+  /** The live events have stopped, and a catch-up in hand is out of date. */
+  interrupt(): void;
+}
+
+/** What a stream may ask of its call. */
+export interface StreamHost {
+  follow(stream: Stream): void;
+  /** Rejects with an `ApiError`: the server's refusal, or `unreachable` or `timeout` if no answer came. */
+  ask<Name extends ClientEventName>(name: Name, payload: ClientEventPayload<Name>): Promise<void>;
+  report(kind: ErrorReport['kind'], source: string, code: string): void;
 }
 
 export interface CallPorts {

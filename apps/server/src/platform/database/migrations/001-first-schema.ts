@@ -38,8 +38,10 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('startAt', 'text')
       .addColumn('languages', 'text', required)
       .addColumn('autoAdmit', 'integer', required)
+      .addColumn('everyoneContributes', 'integer', required)
       .addColumn('state', 'text', required)
       .addColumn('presenterParticipantId', 'text')
+      .addColumn('presentedFile', 'text', required)
       .addColumn('createdAt', 'text', required)
       .addColumn('startedAt', 'text')
       .addColumn('endedAt', 'text'),
@@ -85,6 +87,42 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('line', 'text', required)
       .addPrimaryKeyConstraint('captionLines_key', ['meetingId', 'id']),
     index('captionLines', 'meetingId', 'cursor'),
+
+    schema
+      .createTable('chatMessages')
+      .addColumn('meetingId', 'text', ownedBy('meetings'))
+      .addColumn('id', 'text', required)
+      .addColumn('cursor', 'bigint', required)
+      .addColumn('sentAt', 'text', required)
+      .addColumn('message', 'text', required)
+      .addPrimaryKeyConstraint('chatMessages_key', ['meetingId', 'id']),
+    index('chatMessages', 'meetingId', 'cursor'),
+
+    schema
+      .createTable('sharedFiles')
+      .addColumn('id', 'text', key)
+      .addColumn('meetingId', 'text', ownedBy('meetings'))
+      .addColumn('uploaderParticipantId', 'text', required)
+      .addColumn('name', 'text', required)
+      .addColumn('mimeType', 'text', required)
+      .addColumn('sizeBytes', 'integer', required)
+      .addColumn('uploadedAt', 'text', required),
+    index('sharedFiles', 'meetingId'),
+
+    schema
+      .createTable('sharedNotes')
+      .addColumn('meetingId', 'text', (column) => ownedBy('meetings')(column.primaryKey()))
+      .addColumn('contentJson', 'text', required)
+      .addColumn('updatedBy', 'text')
+      .addColumn('updatedAt', 'text')
+      .addColumn('version', 'integer', required),
+
+    schema
+      .createTable('noteSteps')
+      .addColumn('meetingId', 'text', ownedBy('meetings'))
+      .addColumn('version', 'integer', required)
+      .addColumn('step', 'text', required)
+      .addPrimaryKeyConstraint('noteSteps_key', ['meetingId', 'version']),
 
     schema
       .createTable('errorReports')

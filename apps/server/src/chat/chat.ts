@@ -1,0 +1,1 @@
+export function addChat(..._: unknown[]): void {}

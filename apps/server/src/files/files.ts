@@ -1,0 +1,1 @@
+export async function addFiles(..._: unknown[]): Promise<void> {}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { LENGTHS } from '../limits.ts';
+import { id, instant, languageCode, text } from './fields.ts';
+
+export const chatMessage = z.object({
+  /** Made by the sender's device, so that a repeat can be recognised. */
+  id,
+  meetingId: id,
+  senderParticipantId: id,
+  text: z.string(),
+  sentAt: instant,
+  /** The server knows only `sent`. */
+  status: z.enum(['pending', 'sent', 'failed']),
+  /** Its place in the one order that everyone sees. */
+  position: z.int(),
+  translations: z.partialRecord(languageCode, z.string()),
+});
+
+/** Messages that were added or translated after a cursor, in the order of their last change. */
+export const chatPage = z.object({ messages: z.array(chatMessage), cursor: z.int(), more: z.boolean() });
+
+export const chatSend = z.object({ id, text: text(LENGTHS.chatMessage, (typed) => typed.trim()) });
