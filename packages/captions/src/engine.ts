@@ -24,6 +24,8 @@ export interface ModelSettings {
 const NO_TRANSLATOR = 'none';
 /** The longest line takes a few seconds on one slow core. */
 const RECOGNITION_LIMIT_MS = 30_000;
+/** Partials fill the cores while anyone talks, so background work that has waited this long takes turns with them. */
+const BACKGROUND_PATIENCE_MS = 3000;
 /** Beyond this, the models gain nothing from more threads. */
 const MAX_THREADS = 8;
 
@@ -99,15 +101,22 @@ export class Engine {
     return new Speaker(this.#models, conversation, pace);
   }
 
-  /** Translates typed text, in turn with the captions. Undefined when there is no trustworthy translation. */
-  async translate(request: TranslationRequest, conversationId: string): Promise<string | undefined> {
+  /**
+   * Translates typed text, in turn with the captions, or in the `background`, where it always gives way to final lines.
+   * Undefined when there is no trustworthy translation.
+   */
+  async translate(
+    request: TranslationRequest,
+    conversationId: string,
+    { background = false } = {},
+  ): Promise<string | undefined> {
     const { translator, scheduler } = this.#models;
     if (!translator?.usesCores) return translator?.translate(request);
-    const claim: Claim = { owner: conversationId, urgency: () => 'unread' };
+    const patientUntil = performance.now() + BACKGROUND_PATIENCE_MS;
+    const inBackground = () => (performance.now() < patientUntil ? 'background' : 'partial');
+    const claim: Claim = { owner: conversationId, urgency: background ? inBackground : () => 'unread' };
     const inTurn = (text: string) =>
-      scheduler.run(claim, new AbortController().signal, (signal) =>
-        translator.translate({ ...request, text }, signal),
-      );
+      scheduler.runToEnd(claim, (signal) => translator.translate({ ...request, text }, signal));
     // A turn for each sentence, so that a long text holds up no caption. The translator remembers them for the whole.
     for (const sentence of sentencesOf(request.text)) if ((await inTurn(sentence)) === undefined) return undefined;
     return inTurn(request.text);

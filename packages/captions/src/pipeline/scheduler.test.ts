@@ -55,3 +55,17 @@ test('a busy meeting takes turns with the others', async () => {
   );
   expect(log.join('')).toBe('ABCABAA');
 });
+
+test('background work gives way even to a partial, and is then done again', async () => {
+  const scheduler = new Scheduler();
+  const log = [];
+  const background = scheduler.runToEnd(claim('background'), async (signal) => {
+    if (log.push('background') === 1) await once(signal, 'abort');
+    signal.throwIfAborted();
+    return 'done';
+  });
+  await turn();
+  await scheduler.run(claim('partial'), never, async () => log.push('partial'));
+  expect(await background).toBe('done');
+  expect(log).toEqual(['background', 'partial', 'background']);
+});

@@ -1,5 +1,5 @@
-/** Sooner first. `unread` is a translation that nobody present is reading. */
-const ORDER = ['final', 'unread', 'partial'] as const;
+/** Sooner first. `unread` is a translation that nobody present is reading, and `background` is no caption at all. */
+const ORDER = ['final', 'unread', 'partial', 'background'] as const;
 export type Urgency = (typeof ORDER)[number];
 
 export interface Claim {
@@ -7,6 +7,8 @@ export interface Claim {
   /** Asked again at each choice, as a pause may turn out not to be the end of the sentence. */
   urgency: () => Urgency;
 }
+
+const rank = (claim: Claim) => ORDER.indexOf(claim.urgency());
 
 interface Task extends Claim {
   start: () => Promise<void>;
@@ -16,7 +18,7 @@ interface Task extends Claim {
 /**
  * Gives the thread budget to one model call at a time, because models that compete for cores slow down manyfold.
  * The most urgent call goes first. Among equals, owners take turns, so that one busy meeting can't starve another.
- * A running partial is aborted for anything more urgent.
+ * A running partial, or background work, is aborted for anything more urgent.
  */
 export class Scheduler {
   #waiting: Task[] = [];
@@ -35,18 +37,33 @@ export class Scheduler {
     });
   }
 
+  /** Like `run`, for work that is begun again after each interruption. */
+  async runToEnd<Result>(claim: Claim, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+    for (;;) {
+      const outcome = await this.run(claim, new AbortController().signal, (signal) =>
+        work(signal).then(
+          (result) => ({ result }),
+          (error: unknown) => {
+            if (!signal.aborted) throw error;
+          },
+        ),
+      );
+      if (outcome) return outcome.result;
+    }
+  }
+
   /** To be called when an urgency has changed. */
   review(): void {
-    const isOutranked =
-      this.#running?.urgency() === 'partial' && this.#waiting.some((task) => task.urgency() !== 'partial');
-    if (isOutranked) this.#running?.interrupt();
+    const running = this.#running;
+    if (!running || rank(running) < ORDER.indexOf('partial')) return;
+    if (this.#waiting.some((task) => rank(task) < rank(running))) running.interrupt();
   }
 
   /** Not at once, so that the work which follows from a result can take its place in the queue first. */
   #startNextSoon(): void {
     setImmediate(() => {
       if (this.#running) return;
-      const [task] = this.#waiting.toSorted((a, b) => ORDER.indexOf(a.urgency()) - ORDER.indexOf(b.urgency()));
+      const [task] = this.#waiting.toSorted((a, b) => rank(a) - rank(b));
       this.#waiting = this.#waiting.filter((other) => other !== task);
       this.#running = task;
       void task?.start().then(() => {
