@@ -1,52 +1,82 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { useCallSession, useDevices } from '@/features/call/hooks/use-call';
 import { useCanFlip } from '@/features/call/hooks/use-device-choices';
 import { isWanted } from '@/features/call/media/devices';
+import { TOOLBAR_ROW, type PaneName } from '@/features/call/meeting-layout';
+import { useUnreadCount } from '@/features/chat/use-unread-count';
+import { useTheme } from '@/hooks';
 import { DeviceToggle } from './device-toggle';
-
-const BUTTON = { least: 44, most: 56, gap: 6 };
+import { ShareButton } from './share-button';
+import { ToolbarTab } from './toolbar-tab';
 
 interface Props {
-  subtitlesOpen: boolean;
-  onSubtitles: () => void;
+  oneRow: boolean;
+  pane: PaneName | undefined;
+  onPane: (pane: PaneName | undefined) => void;
   onParticipants: () => void;
   onInvite: () => void;
   onLeave: () => void;
 }
 
-export function Toolbar({ subtitlesOpen, onSubtitles, onParticipants, onInvite, onLeave }: Props) {
+/** A capsule of what can be opened, and under it, nearest the thumb, what one sends. */
+export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onLeave }: Props) {
   const { t } = useTranslation('call');
-  const { devices } = useCallSession();
-  const canFlip = useCanFlip();
-  const cameraOn = useDevices(({ camera }) => isWanted(camera));
-  const share = (useWindowDimensions().width - 16) / (canFlip ? 7 : 6) - BUTTON.gap;
-  const size = Math.floor(Math.max(BUTTON.least, Math.min(BUTTON.most, share)));
+  const { colors } = useTheme();
+  const unread = useUnreadCount();
+  const tab = (name: PaneName, open = pane === name) => ({ open, onPress: () => onPane(open ? undefined : name) });
 
   return (
-    <View role="toolbar" className="w-full max-w-[440px] flex-row justify-between self-center">
-      <DeviceToggle kind="microphone" size={size} />
-      <DeviceToggle kind="camera" size={size} />
-      {canFlip && (
-        <IconButton
-          icon="camera-reverse-outline"
-          label={t('camera.flip')}
-          size={size}
-          disabled={!cameraOn}
-          onPress={() => devices.flip()}
+    <View role="toolbar" className={`items-center justify-center ${oneRow ? 'flex-row gap-4' : 'gap-2'}`}>
+      <View
+        className="w-full max-w-[344px] shrink flex-row rounded-full border p-px"
+        style={{ height: TOOLBAR_ROW, borderColor: colors.border, backgroundColor: colors.raised }}
+      >
+        <ToolbarTab icon="language-outline" label={t('subtitles.title')} {...tab('subtitles')} />
+        <ToolbarTab
+          icon="chatbubble-outline"
+          label={unread > 0 ? t('toolbar.chatUnread', { number: unread }) : t('toolbar.chat')}
+          badge={unread}
+          {...tab('chat')}
         />
-      )}
-      <IconButton
-        icon="language-outline"
-        label={t('subtitles.title')}
-        variant={subtitlesOpen ? 'solid' : 'outline'}
-        size={size}
-        onPress={onSubtitles}
-      />
-      <IconButton icon="people-outline" label={t('people.title')} size={size} onPress={onParticipants} />
-      <IconButton icon="person-add-outline" label={t('invite.invite')} size={size} onPress={onInvite} />
-      <IconButton icon="exit-outline" label={t('leave.leave')} variant="destructive" size={size} onPress={onLeave} />
+        <ToolbarTab
+          icon="folder-outline"
+          label={t('toolbar.files')}
+          {...tab('files', pane === 'files' || pane === 'note')}
+        />
+        <ToolbarTab icon="people-outline" label={t('people.title')} onPress={onParticipants} />
+        <ToolbarTab icon="person-add-outline" label={t('invite.invite')} onPress={onInvite} />
+      </View>
+      <View className={`flex-row ${oneRow ? 'gap-2' : 'w-full max-w-[344px] justify-around'}`}>
+        <DeviceToggle kind="microphone" size={TOOLBAR_ROW} />
+        <DeviceToggle kind="camera" size={TOOLBAR_ROW} />
+        <FlipButton />
+        <ShareButton size={TOOLBAR_ROW} />
+        <IconButton
+          icon="exit-outline"
+          label={t('leave.leave')}
+          variant="destructive"
+          size={TOOLBAR_ROW}
+          onPress={onLeave}
+        />
+      </View>
     </View>
+  );
+}
+
+function FlipButton() {
+  const { t } = useTranslation('call');
+  const { devices } = useCallSession();
+  const cameraOn = useDevices(({ camera }) => isWanted(camera));
+  if (!useCanFlip()) return null;
+  return (
+    <IconButton
+      icon="camera-reverse-outline"
+      label={t('camera.flip')}
+      size={TOOLBAR_ROW}
+      disabled={!cameraOn}
+      onPress={() => devices.flip()}
+    />
   );
 }

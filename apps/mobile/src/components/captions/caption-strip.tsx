@@ -1,22 +1,19 @@
 import { LANGUAGES } from '@mvm/protocol';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, IconButton, Text } from '@/components/ui';
 import { useCall, useCaptions } from '@/features/call/hooks/use-call';
 import { useCaptionTrouble } from '@/features/captions/hooks/use-caption-trouble';
 import { isCorrectable } from '@/features/captions/hooks/use-reading';
 import { useSelfId } from '@/features/captions/hooks/use-viewer';
-import { useCaptionPreferences } from '@/features/captions/preferences';
-import { LINE_GAP, stripLayout } from '@/features/captions/strip-layout';
+import { useStripLayout } from '@/features/captions/hooks/use-strip-layout';
+import { LINE_GAP, STRIP_PADDING, type StripPlace } from '@/features/captions/strip-layout';
 import { useTheme } from '@/hooks';
 import { StripLine } from './strip-line';
 
-const PADDING = 12;
-
 interface Props {
-  /** It stands beside the video, and takes the whole height. */
-  beside: boolean;
+  place: StripPlace;
   onOptions: () => void;
   onCorrect: (lineId: string) => void;
 }
@@ -25,11 +22,11 @@ interface Props {
  * Lines fill a box of fixed size from its top, so that words stay where they first appeared. Only once it is full do
  * they rise, and fade as they leave. The buttons stand apart at the side, where they never move under a thumb.
  */
-export function CaptionStrip({ beside, onOptions, onCorrect }: Props) {
+export function CaptionStrip({ place, onOptions, onCorrect }: Props) {
   const { t } = useTranslation('captions');
   const { colors } = useTheme();
-  const layout = stripLayout(useWindowDimensions(), { ...useCaptionPreferences(), beside });
-  const size = beside ? { flex: 1 } : { height: layout.height + 2 * PADDING };
+  const layout = useStripLayout(place);
+  const size = place === 'beside' ? { flex: 1 } : { height: layout.height + 2 * STRIP_PADDING };
   const { ids, shared } = useCaptions(({ strip }) => strip);
   const selfId = useSelfId();
   const ownId = useCaptions(({ strip, entries }) =>
@@ -49,7 +46,7 @@ export function CaptionStrip({ beside, onOptions, onCorrect }: Props) {
           <EmptyStrip />
         ) : (
           <View className="absolute inset-x-0 bottom-0 min-h-full items-center">
-            <View className="w-full max-w-[860px]" style={{ gap: LINE_GAP, paddingVertical: PADDING - 1 }}>
+            <View className="w-full max-w-[860px]" style={{ gap: LINE_GAP, paddingVertical: STRIP_PADDING - 1 }}>
               {ids.map((id) => (
                 <StripLine
                   key={id}
@@ -64,7 +61,7 @@ export function CaptionStrip({ beside, onOptions, onCorrect }: Props) {
         <LinearGradient
           colors={[colors.raised, `${colors.raised}00`]}
           locations={[0.35, 1]}
-          style={{ position: 'absolute', top: 0, left: 0, right: 0, height: PADDING, pointerEvents: 'none' }}
+          style={{ position: 'absolute', top: 0, left: 0, right: 0, height: STRIP_PADDING, pointerEvents: 'none' }}
         />
       </View>
       <View className="justify-between p-0.5">

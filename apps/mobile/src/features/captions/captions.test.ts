@@ -155,7 +155,7 @@ it.each([
 
 it.each(Object.keys(TEXT_SIZES))('the strip leaves most of a small phone to the video with %s text', (textSize) => {
   const window = { width: 320, height: 568, fontScale: 1 };
-  const { height, alone } = stripLayout(window, { textSize, showOriginal: true, beside: false });
+  const { height, alone } = stripLayout(window, { textSize, showOriginal: true, place: 'below' });
   expect(height).toBeLessThan(0.35 * window.height);
   expect(alone.main).toBeGreaterThanOrEqual(3);
 });

@@ -1,8 +1,7 @@
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { deviceStorage } from '@/services/storage';
-
+import { deviceTags } from '@/utils/device-tags';
 import { scriptOfTags, type ChineseScript } from './chinese-script';
 import type { TextSize } from './strip-layout';
 
@@ -24,7 +23,7 @@ export const useCaptionPreferences = create<CaptionPreferences>()(
 export const rememberForCaptions = (choices: Partial<CaptionPreferences>): void =>
   void useCaptionPreferences.setState(choices);
 
-const DEVICE_SCRIPT = scriptOfTags(getLocales().map(({ languageTag }) => languageTag));
+const DEVICE_SCRIPT = scriptOfTags(deviceTags());
 
 export const useChineseScript = (): ChineseScript =>
   useCaptionPreferences(({ chineseScript }) => chineseScript) ?? DEVICE_SCRIPT;

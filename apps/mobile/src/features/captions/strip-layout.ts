@@ -5,6 +5,10 @@ export const TEXT_SIZES = { small: 0.85, medium: 1, large: 1.25, huge: 1.55 } as
 export type TextSize = keyof typeof TEXT_SIZES;
 
 export const LINE_GAP = 8;
+export const STRIP_PADDING = 12;
+
+/** Beside the video the strip takes the whole height, and under a pane as little as it can. */
+export type StripPlace = 'below' | 'beside' | 'underPane';
 
 /** How many rows of text a line may take for its translation, and for its original. */
 export interface Rows {
@@ -34,13 +38,14 @@ const WIDE = 700;
 /** Always has room for two speakers' lines. */
 export function stripLayout(
   window: { width: number; height: number; fontScale: number },
-  { textSize, showOriginal, beside }: { textSize: TextSize; showOriginal: boolean; beside: boolean },
+  { textSize, showOriginal, place }: { textSize: TextSize; showOriginal: boolean; place: StripPlace },
 ): StripLayout {
   const mainRow = captionType('main', textSize).lineHeight;
   const originalRow = showOriginal ? captionType('original', textSize).lineHeight : 0;
   const heightWith = (rows: number) =>
     2 * (TYPE.label.lineHeight + rows * mainRow + originalRow) * window.fontScale + LINE_GAP;
-  const roomy = beside || (window.width < WIDE && heightWith(2) <= window.height * MOST_OF_WINDOW);
+  const fits = window.width < WIDE && heightWith(2) <= window.height * MOST_OF_WINDOW;
+  const roomy = place === 'beside' || (place === 'below' && fits);
   const rows = roomy ? 2 : 1;
   const height = heightWith(rows);
   const left = height / window.fontScale - TYPE.label.lineHeight - rows * originalRow;

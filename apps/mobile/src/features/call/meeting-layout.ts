@@ -1,0 +1,32 @@
+import type { Size } from './tile-layout';
+
+export type PaneName = 'subtitles' | 'chat' | 'files' | 'note';
+
+export const TOOLBAR_ROW = 48;
+const GAP = 8;
+/** From this width there is room for a pane beside the video. */
+const WIDE = 880;
+/** From this width the toolbar's ten buttons fit one row. */
+const ONE_ROW = 520;
+/** Below this height, as on a phone on its side, the captions stand beside the video. */
+const LOW = 460;
+/** A pane's heading, its field and a few lines between them. */
+const LEAST_PANE = 290;
+
+export interface MeetingLayout {
+  /** False while a pane takes the video's place. */
+  stage: boolean;
+  strip: 'below' | 'beside' | 'underPane' | 'none';
+  toolbar: 'oneRow' | 'twoRows' | 'none';
+}
+
+/** What fits in the room that the system's bars and the keyboard leave. A pane displaces the strip, then the toolbar. */
+export function meetingLayout({ width, height }: Size, pane: PaneName | undefined, stripHeight: number): MeetingLayout {
+  const toolbar = width >= ONE_ROW ? 'oneRow' : 'twoRows';
+  if (!pane || width >= WIDE) {
+    return { stage: true, strip: height < LOW && width > height ? 'beside' : 'below', toolbar };
+  }
+  const spare = height - LEAST_PANE - (toolbar === 'oneRow' ? 1 : 2) * (TOOLBAR_ROW + GAP);
+  const captioned = pane !== 'subtitles' && spare >= stripHeight + GAP;
+  return { stage: false, strip: captioned ? 'underPane' : 'none', toolbar: spare >= 0 ? toolbar : 'none' };
+}
