@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, usernameKey, type RouteBody, type RouteReply, type User } from '@mvm/protocol';
-import { hash, verify } from '@node-rs/argon2';
+import { verify } from '@node-rs/argon2';
 import type { Session } from '../platform/callers.ts';
-import { DAY_MS, HOUR_MS, timestamp } from '../platform/clock.ts';
+import { DAY_MS, HOUR_MS, SECOND_MS, timestamp } from '../platform/clock.ts';
+import { scrubDeleted } from '../platform/database/sqlite.ts';
 import type { Platform } from '../platform/platform.ts';
 import { hashToken, newToken } from '../platform/tokens.ts';
-import { AccountStore } from './store.ts';
+import { hashPassword } from './passwords.ts';
+import { AccountStore, type Account } from './store.ts';
 
 export const SESSION_MS = 30 * DAY_MS;
-
-/** OWASP's figures for argon2id, the library's default algorithm. The memory is in KiB. */
-const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+/** How soon the server learns that `mvm reset-password`, in a process of its own, has ended sessions. */
+export const ENDED_SESSIONS_CHECK_MS = 2 * SECOND_MS;
 
 type Credentials = RouteBody<'signIn'>;
 type SignedIn = RouteReply<'signIn'>;
@@ -23,30 +24,52 @@ export class Accounts {
     platform.chores.every(HOUR_MS, 'forget sessions', () =>
       this.store.deleteExpiredSessions(timestamp(platform.clock)),
     );
+    platform.chores.every(ENDED_SESSIONS_CHECK_MS, 'notice ended sessions', () => this.announceEndedSessions());
   }
 
   async signUp({ username, password }: Credentials): Promise<SignedIn> {
-    const user: User = {
+    const account: Account = {
       id: randomUUID(),
       providerSubject: usernameKey(username),
       displayName: username,
+      passwordHash: await hashPassword(password),
       createdAt: timestamp(this.platform.clock),
     };
-    if (!(await this.store.addUser(user, await hash(password, ARGON2)))) throw new Refusal('username_taken');
-    return this.openSession(user);
+    if (!(await this.store.addUser(account))) throw new Refusal('username_taken');
+    return this.openSession(account);
   }
 
   /** An unknown name is refused sooner than a wrong password. That tells nothing that sign-up doesn't. */
   async signIn({ username, password }: Credentials): Promise<SignedIn> {
     const account = await this.store.findAccount(usernameKey(username));
     if (!account || !(await verify(account.passwordHash, password))) throw new Refusal('wrong_credentials');
-    const { passwordHash, ...user } = account;
-    return this.openSession(user);
+    return this.openSession(account);
   }
 
   async signOut(session: Session): Promise<void> {
     await this.store.deleteSession(session.tokenHash);
     await this.platform.bus.publish('session.ended', session.tokenHash);
+  }
+
+  /** Refuses unless this is the user's current password. */
+  async confirm(user: User, password: string): Promise<Account> {
+    const account = await this.store.findAccount(user.providerSubject);
+    if (account?.id !== user.id) throw new Refusal('unauthorized');
+    if (!(await verify(account.passwordHash, password))) throw new Refusal('wrong_password');
+    return account;
+  }
+
+  /** Only the session that asks stays signed in. */
+  async changePassword(account: Account, newPassword: string, session: Session): Promise<void> {
+    const replaced = await this.store.replacePassword(account, await hashPassword(newPassword), session.tokenHash);
+    if (!replaced) throw new Refusal('wrong_password');
+    await this.announceEndedSessions();
+  }
+
+  /** Its sessions and language requests go with it. */
+  async delete({ id }: Account): Promise<void> {
+    await this.store.deleteUser(id);
+    await scrubDeleted(this.platform.db);
   }
 
   async findSession(token: string): Promise<Session | undefined> {
@@ -61,10 +84,15 @@ export class Accounts {
     return session;
   }
 
-  private async openSession(user: User): Promise<SignedIn> {
+  private async openSession(account: Account): Promise<SignedIn> {
     const token = newToken();
     const expiresAt = timestamp(this.platform.clock, SESSION_MS);
-    await this.store.addSession({ tokenHash: hashToken(token), userId: user.id, expiresAt });
+    if (!(await this.store.addSession(account, hashToken(token), expiresAt))) throw new Refusal('wrong_credentials');
+    const { passwordHash, ...user } = account;
     return { token, user };
+  }
+
+  private async announceEndedSessions(): Promise<void> {
+    for (const hash of await this.store.endedSeatedSessions()) await this.platform.bus.publish('session.ended', hash);
   }
 }

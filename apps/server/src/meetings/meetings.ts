@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import {
   EMPTY_MEETING_MS,
   meetingLink,
@@ -86,9 +87,34 @@ export class Meetings {
 
   async delete(meeting: Meeting): Promise<void> {
     if (meeting.state === 'live') throw new Refusal('meeting_is_live');
+    await this.erase(meeting);
+    await scrubDeleted(this.platform.db);
+  }
+
+  /** Ends those that are live, and deletes all. It takes each one's turn itself, and leaves scrubbing to the caller. */
+  async deleteHostedBy(hostUserId: string): Promise<void> {
+    const endAndErase = ({ id }: Meeting) =>
+      this.platform.inTurn(id, async () => {
+        const meeting = await this.store.find(id);
+        if (meeting) await this.erase(meeting.state === 'live' ? await this.end(meeting) : meeting);
+      });
+
+    const hosted = await this.store.hostedBy(hostUserId);
+    if (hosted.length === 0) return;
+    // Together, since each waits for its last captions.
+    await Promise.all(hosted.filter(({ state }) => state === 'live').map(endAndErase));
+    for (const meeting of hosted) {
+      await endAndErase(meeting);
+      // SQLite's writes hold the thread, and other meetings' captions must pass between them.
+      await setImmediate();
+    }
+    // Another device may have created one meanwhile.
+    await this.deleteHostedBy(hostUserId);
+  }
+
+  private async erase(meeting: Meeting): Promise<void> {
     await this.store.delete(meeting.id);
     await this.platform.bus.publish('meeting.deleted', meeting);
-    await scrubDeleted(this.platform.db);
   }
 
   private async change(before: Meeting, changes: Partial<Meeting>): Promise<Meeting> {
