@@ -1,42 +1,21 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import manifest from '../../package.json' with { type: 'json' };
+import { runMvm, startMvm } from '../testing/command.ts';
 import { checkNode } from './node-version.ts';
 
-const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
 let folder;
 
 beforeEach(() => void (folder = mkdtempSync(join(tmpdir(), 'mvm-cli-'))));
 afterEach(() => rmSync(folder, { recursive: true }));
 
-/** Runs the command as npm would if it were typed in `folder`. Its models are missing, so none is fetched. */
-function start(args, settings = {}) {
-  const env = {
-    ...Object.fromEntries(Object.entries(process.env).filter(([name]) => !name.startsWith('MVM_'))),
-    INIT_CWD: folder,
-    MVM_PORT: '0',
-    MVM_DATA_DIR: 'kept',
-    MVM_RECOGNIZER: './no-model',
-    MVM_TRANSLATOR: 'none',
-    ...settings,
-  };
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], { env });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return child;
-}
-
-async function mvm(args, settings) {
-  const child = start(args, settings);
-  const [stdout, stderr, [code]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]);
-  return { stdout, stderr, code };
-}
+const start = (args, settings?) => startMvm(folder, args, settings);
+const mvm = (args, settings?) => runMvm(folder, args, settings);
 
 async function busyPort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -58,6 +37,8 @@ describe('mvm', () => {
     [['serve', '--colour'], {}, 'unknown option'],
     [['serve', '--port', 'eighty'], {}, '--port must be a whole number'],
     [['serve'], { MVM_DATABASE_URL: 'postgres://db/mvm' }, "MVM_DATABASE_URL can't be used"],
+    [['reset-password'], {}, 'missing required argument'],
+    [['errors', '--data-dir', ''], {}, '--data-dir needs a value'],
     [['caption', 'talk.wav'], {}, '--languages'],
     [['caption', 'talk.wav', '--languages', 'en,tlh'], {}, 'not a caption language'],
     [['caption', 'talk.wav', '--languages', 'en', '--json', '--format', 'vtt'], {}, 'cannot be used with'],

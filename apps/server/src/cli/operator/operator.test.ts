@@ -1,0 +1,69 @@
+import { readdirSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { ENDED_SESSIONS_CHECK_MS } from '../../accounts/accounts.ts';
+import { PASSWORD, refused } from '../../testing/client.ts';
+import { runMvm } from '../../testing/command.ts';
+import { temporaryFolder, testServers } from '../../testing/test-server.ts';
+
+const start = testServers();
+const run = ({ dataDir }, ...args) => runMvm(dataDir, [...args, '--data-dir', '.']);
+
+const HOSTILE = '\u001b[2J\u009b31m\u202eok\r\u007f\nsecond line';
+const SPELT_OUT = '    \\u001b[2J\\u009b31m\\u202eok\\u000d\\u007f\n    second line\n';
+
+test('a running server’s requests and errors are listed, and what people wrote stays text', async () => {
+  const mvm = await start();
+  expect(await run(mvm, 'requests')).toEqual({ stdout: '', stderr: 'No language requests.\n', code: 0 });
+
+  const { token } = await mvm.signUp('Aiko');
+  const request = await mvm.ok('requestLanguage', { token, body: { language: 'Tiếng Việt', note: HOSTILE } });
+  const report = { id: 'a', kind: 'media', code: 'ice_failed', message: HOSTILE, appVersion: '1\n2' };
+  await mvm.ok('reportError', { body: { ...report, at: '2030-01-01T09:00:00+09:00' } });
+
+  const [requests, errors, requestsJson, errorsJson] = await Promise.all([
+    run(mvm, 'requests'),
+    run(mvm, 'errors'),
+    run(mvm, 'requests', '--json'),
+    run(mvm, 'errors', '--json'),
+  ]);
+  const printed = (stdout) => ({ stdout, stderr: '', code: 0 });
+  expect(requests).toEqual(printed(`${request.sentAt.slice(0, 19)}Z  Tiếng Việt  from Aiko\n${SPELT_OUT}`));
+  expect(errors).toEqual(printed(`2030-01-01T00:00:00Z  media  ice_failed  app 1\\u000a2\n${SPELT_OUT}`));
+  expect(JSON.parse(requestsJson.stdout)).toEqual({ ...request, username: 'Aiko' });
+  expect(JSON.parse(errorsJson.stdout)).toMatchObject(report);
+  expect(errorsJson.stdout).toMatch(/^[ -~]+\n$/);
+});
+
+test('a reset locks out the old password, sessions and host’s seat, while the meeting goes on', async () => {
+  const mvm = await start();
+  const [meeting, other] = await Promise.all([mvm.meeting(), mvm.meeting()]);
+  const { displayName: username } = await meeting.asHost('me');
+  const [host, guest] = [await mvm.enterAsHost(meeting), await mvm.enter(meeting)];
+
+  const { stdout, code } = await run(mvm, 'reset-password', username.toUpperCase(), '--json');
+  expect(code).toBe(0);
+  expect(await mvm.call('me', { token: meeting.hostToken })).toEqual(refused('unauthorized'));
+  expect(await mvm.call('mediaToken', host)).toEqual(refused('unauthorized'));
+  expect((await mvm.join(meeting, { seatToken: host.token })).participant.role).toBe('attendee');
+  expect(await mvm.call('signIn', { body: { username, password: PASSWORD } })).toEqual(refused('wrong_credentials'));
+
+  await mvm.clock.advance(ENDED_SESSIONS_CHECK_MS);
+  await host.closed;
+  expect(await guest.heard('participant.update')).toContainEqual(
+    expect.objectContaining({ role: 'host', status: 'left' }),
+  );
+  const { token } = await mvm.ok('signIn', { body: JSON.parse(stdout) });
+  expect((await mvm.enter(meeting, { token })).participant.role).toBe('host');
+  await other.asHost('me');
+});
+
+test('an unknown name, and a folder with no database, fail in one line and change nothing', async () => {
+  const dataDir = temporaryFolder();
+  const [unknown, missing] = await Promise.all([
+    run(await start(), 'reset-password', 'nobody'),
+    run({ dataDir }, 'errors'),
+  ]);
+  expect(unknown).toEqual({ stdout: '', stderr: 'There is no account named "nobody".\n', code: 1 });
+  expect(missing).toEqual({ stdout: '', stderr: expect.stringMatching(/^There is no database.*\n$/), code: 1 });
+  expect(readdirSync(dataDir)).toEqual([]);
+});

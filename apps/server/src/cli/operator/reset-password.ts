@@ -1,0 +1,30 @@
+import { randomBytes } from 'node:crypto';
+import { Problem } from '@mvm/captions';
+import { usernameKey } from '@mvm/protocol';
+import { hashPassword } from '../../accounts/passwords.ts';
+import { AccountStore } from '../../accounts/store.ts';
+import { withDatabase } from './database.ts';
+import { inert, print, type OperatorOptions } from './output.ts';
+
+const PASSWORD_BYTES = 10;
+
+/** The password is drawn here, since one that was typed would stay in the shell's history. */
+export async function resetPassword(name: string, options: OperatorOptions): Promise<void> {
+  const password = randomBytes(PASSWORD_BYTES)
+    .toString('hex')
+    .replace(/.{5}(?!$)/g, '$&-');
+  const passwordHash = await hashPassword(password);
+
+  const username = await withDatabase(options.dataDir, async (db) => {
+    const store = new AccountStore(db);
+    const account = await store.findAccount(usernameKey(name));
+    if (!account) throw new Problem(`There is no account named "${inert(name)}".`);
+    if (await store.replacePassword(account, passwordHash)) return account.displayName;
+    throw new Problem('The account changed at the same moment, and was not reset. Try again.');
+  });
+
+  print({ username, password }, options, () => [
+    `New password for ${username}: ${password}`,
+    'All their devices are signed out. They can choose a password of their own in Settings.',
+  ]);
+}
