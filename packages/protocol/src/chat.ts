@@ -1,5 +1,7 @@
 import type { z } from 'zod';
+import { LENGTHS } from './limits.ts';
 import type * as schemas from './schemas/chat.ts';
+import { fitsLength, singleLine } from './text.ts';
 
 export type ChatMessage = z.infer<typeof schemas.chatMessage>;
 export type ChatPage = z.infer<typeof schemas.chatPage>;
@@ -10,3 +12,12 @@ export interface ChatEvents {
   /** To everyone, and again under the same id as translations arrive. */
   'chat.message': (message: ChatMessage, cursor: number) => void;
 }
+
+/** Leaves room in a socket message of 64 KiB, beyond which the connection is closed. Only piles of marks come near. */
+const MAX_MESSAGE_BYTES = 60_000;
+
+/** What is sent of typed text. It keeps its lines, and is empty if nothing in it would show. */
+export const messageText = (typed: string): string => (singleLine(typed) === '' ? '' : typed.trim());
+
+export const fitsMessage = (text: string): boolean =>
+  fitsLength(text, LENGTHS.chatMessage) && new TextEncoder().encode(JSON.stringify(text)).length <= MAX_MESSAGE_BYTES;

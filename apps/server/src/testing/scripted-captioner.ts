@@ -9,6 +9,9 @@ export class ScriptedCaptioner extends EventEmitter {
   /** Runs while a meeting is being released. */
   lastWords = async () => {};
 
+  /** Answers for typed text. */
+  translate = async () => undefined;
+
   statusOf() {
     return this.status;
   }

@@ -1,5 +1,6 @@
 // Audio never enters the server's own process, so neither the work nor a crash in native code can hold up a meeting.
-import { Engine, type ModelSettings, serveParent } from '@mvm/captions';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Engine, type ModelSettings, serveParent, type TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
 import type { CaptionJob } from './captioner.ts';
@@ -14,6 +15,7 @@ export interface CaptionerSetup {
 export interface CaptionerApi {
   follow(job: CaptionJob): void;
   retranslate(request: { line: CaptionLine; job: CaptionJob }): void;
+  translate(typed: { request: TranslationRequest; meetingId: string }): Promise<string | undefined>;
   release(meetingId: string): Promise<void>;
 }
 
@@ -25,6 +27,8 @@ export type CaptionerNotice =
   | { type: 'problem'; message: string };
 
 const STATUS_EVERY_MS = 500;
+/** Captions may keep typed text waiting for any time, and a call that long would have this process taken for hung. */
+const TYPED_TEXT_LIMIT_MS = 5 * 60_000;
 
 serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (notice: CaptionerNotice) => void) => {
   const engine = await Engine.start(models);
@@ -50,6 +54,11 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
       listeners.set(meetingId, listener);
     },
     retranslate: ({ line, job }) => void retranslate(engine, line, job, report),
+    translate: ({ request, meetingId }) =>
+      Promise.race([
+        engine.translate(request, meetingId, { background: true }),
+        sleep(TYPED_TEXT_LIMIT_MS, undefined, { ref: false }),
+      ]),
     async release(meetingId) {
       const listener = listeners.get(meetingId);
       listeners.delete(meetingId);

@@ -1,4 +1,5 @@
 import type { EventEmitter } from 'node:events';
+import type { TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus, LanguageCode, Term } from '@mvm/protocol';
 
 export interface CaptionJob {
@@ -25,6 +26,8 @@ export interface Captioner extends EventEmitter<CaptionerEvents> {
   follow(job: CaptionJob): void;
   /** Gives a final line the translations that it lacks. It comes back as `line` events, with the same `sourceText`. */
   retranslate(line: CaptionLine): void;
+  /** Translates a line of typed text, giving way to captions. Undefined when there is no trustworthy translation. */
+  translate(request: TranslationRequest, meetingId: string): Promise<string | undefined>;
   /** Stops listening. Resolves once the last words have been reported. */
   release(meetingId: string): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { Child, messageOf } from '@mvm/captions';
+import { Child, messageOf, type TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
 import type { CaptionerApi, CaptionerNotice, CaptionerSetup } from './captioner-process.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from './captioner.ts';
@@ -61,6 +61,10 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     this.#unfinished.set(line.id, line);
     if (this.#isUp) this.#child.call('retranslate', { line, job }).catch(() => undefined);
     else this.#giveUp(({ id }) => id === line.id);
+  }
+
+  translate(request: TranslationRequest, meetingId: string): Promise<string | undefined> {
+    return this.#child.call('translate', { request, meetingId }).catch(() => undefined);
   }
 
   async release(meetingId: string): Promise<void> {
