@@ -1,1 +1,3 @@
-export const useUnreadCount = (): number => 0;
+import { useChat } from './use-chat';
+
+export const useUnreadCount = (): number => useChat(({ unread }) => unread);
