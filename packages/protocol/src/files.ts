@@ -7,3 +7,37 @@ export type PresentedFile = z.infer<typeof schemas.presentedFile>;
 export interface FileEvents {
   'file.added': (file: SharedFile) => void;
 }
+
+/** What one meeting may hold, so that no meeting can fill the server's disk. */
+export const MEETING_STORAGE = { files: 200, bytes: 500 * 1024 * 1024 } as const;
+
+export const OPAQUE_TYPE = 'application/octet-stream';
+
+/** What every browser and phone can draw. SVG is left out, because it can hold scripts. */
+const IMAGE_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp'];
+
+/** How a file is drawn on the stage, if it can be. */
+export function presentationOf({ mimeType }: Pick<SharedFile, 'mimeType'>): 'image' | 'pdf' | undefined {
+  if (mimeType === 'application/pdf') return 'pdf';
+  return IMAGE_TYPES.includes(mimeType) ? 'image' : undefined;
+}
+
+/** The type under which a file's bytes reach a browser. It is never one that would run as a page of our site. */
+export const harmlessTypeOf = (file: Pick<SharedFile, 'mimeType'>): string =>
+  presentationOf(file) ? file.mimeType : OPAQUE_TYPE;
+
+/** The server's page that draws a PDF. Browsers frame it, phones show it in a web view, and both talk to it in JSON. */
+export const PDF_VIEWER_PATH = '/pdf-viewer/';
+
+export interface PdfViewerOrder {
+  /** The file's `openFile` path, which only the first order sets. */
+  path: string;
+  token: string;
+  page: number;
+}
+
+export type PdfViewerReport =
+  | { status: 'ready' }
+  | { status: 'drawn'; pages: number }
+  /** `unreadable` is a damaged or locked file, which no retry would mend. */
+  | { status: 'failed'; reason: 'unreachable' | 'unreadable' };

@@ -10,6 +10,8 @@ const BY_STATUS: Partial<Record<number, ErrorCode>> = {
   415: 'unsupported_media_type',
 };
 
+const DISK_FULL: unknown[] = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
+
 const isErrorCode = (code: unknown): code is ErrorCode => typeof code === 'string' && code in ERRORS;
 
 export function refusalOfInput({ issues: [issue] }: z.ZodError): Refusal {
@@ -30,5 +32,7 @@ export function asRefusal(error: unknown, log: Log): Refusal {
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
   if (status >= 400 && status < 500) return new Refusal(BY_STATUS[status] ?? 'invalid_request');
   log.error({ err: error }, 'A request failed');
-  return new Refusal('internal');
+  return new Refusal(
+    error instanceof Error && 'code' in error && DISK_FULL.includes(error.code) ? 'storage_full' : 'internal',
+  );
 }

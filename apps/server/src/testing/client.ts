@@ -8,21 +8,31 @@ export const PASSWORD = 'correct horse battery';
 /** What `call` resolves to when it is refused with `code`. */
 export const refused = (code) => ({ status: ERRORS[code].status, body: { code, message: expect.any(String) } });
 
+/** The body of `uploadFile`. */
+export function fileForm({ name = 'notes.txt', type = 'text/plain', content = 'Hello' } = {}) {
+  const form = new FormData();
+  form.append('file', new Blob([content], { type }), name);
+  return form;
+}
+
 /** Speaks to a server as the app does: over real HTTP and WebSocket connections. */
 export class Client {
   constructor(readonly url: string) {}
 
-  async call(name, { token, id, body, query = '' } = {}) {
+  async call(name, { token, id, fileId, body, query = '' } = {}) {
     const { method, path } = ROUTES[name];
-    const response = await fetch(this.url + path.replace(':id', id) + query, {
+    const isJson = body && !(body instanceof FormData);
+    const response = await fetch(this.url + path.replace(':id', id).replace(':fileId', fileId) + query, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body && { 'content-type': 'application/json' }),
+        ...(isJson && { 'content-type': 'application/json' }),
       },
-      body: body && JSON.stringify(body),
+      body: isJson ? JSON.stringify(body) : body,
     });
-    return { status: response.status, body: response.status === 204 ? undefined : await response.json() };
+    const { status, headers } = response;
+    if (name === 'openFile' && response.ok) return { status, headers, body: Buffer.from(await response.arrayBuffer()) };
+    return { status, body: status === 204 ? undefined : await response.json() };
   }
 
   async ok(name, options) {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { id, instant } from './fields.ts';
+import { OPAQUE_TYPE } from '../files.ts';
+import { LENGTHS } from '../limits.ts';
+import { id, instant, text } from './fields.ts';
 
 export const sharedFile = z.object({
   id,
@@ -11,6 +13,20 @@ export const sharedFile = z.object({
   /** Needs the same token as the list. */
   url: z.string(),
   uploadedAt: instant,
+});
+
+/** A download's header holds the name percent-encoded, and proxies allow 4 KB for all of a reply's headers. */
+const MAX_ENCODED_NAME = 2400;
+
+/** What a sender says about a file. The name is kept as it is, or refused. */
+export const uploadedFile = z.object({
+  name: text(LENGTHS.fileName, (name) => name)
+    .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), { message: 'Must hold no control characters', abort: true })
+    .refine((name) => encodeURIComponent(name).length <= MAX_ENCODED_NAME, 'Too long'),
+  mimeType: z
+    .string()
+    .regex(/^[\w.+-]{1,127}\/[\w.+-]{1,127}$/)
+    .catch(OPAQUE_TYPE),
 });
 
 /** The image or PDF on everyone's stage. Pages count from 1. */

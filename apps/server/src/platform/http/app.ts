@@ -1,12 +1,13 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import { ERRORS, Refusal, REQUEST_TIMEOUT_MS } from '@mvm/protocol';
+import { ERRORS, Refusal } from '@mvm/protocol';
 import Fastify, { LogController, type FastifyInstance, type FastifyReply, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { loggerOptions, type LogOptions } from '../log.ts';
 import { asRefusal, refusalOfInput } from '../refusals.ts';
 import type { Tls } from '../tls.ts';
+import { limitSlowRequests, LONGEST_REQUEST_MS } from './deadlines.ts';
 import { describeApi } from './openapi.ts';
 import { securityHeaders } from './security-headers.ts';
 
@@ -46,7 +47,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     logger: loggerOptions(options),
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 2 * REQUEST_TIMEOUT_MS,
+    requestTimeout: LONGEST_REQUEST_MS,
     // A public address with no certificate here means a proxy on this machine, which names each client.
     trustProxy: options.publicUrl && !options.tls ? 'loopback' : false,
     return503OnClosing: false,
@@ -55,6 +56,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const app: FastifyInstance = Fastify({ ...settings, ...(options.tls && { https: options.tls }) });
 
   acceptJson(app);
+  limitSlowRequests(app);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const result = schema.safeParse(input);
     return result.success ? { value: result.data } : { error: refusalOfInput(result.error) };

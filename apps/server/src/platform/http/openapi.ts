@@ -2,6 +2,19 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
+/** JSON Schema for the parts of a route that zod doesn't check. */
+export interface Description {
+  consumes?: string[];
+  body?: object;
+  response?: object;
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    describedAs?: Description;
+  }
+}
+
 /** Serves a description of every route that is added after this call. */
 export async function describeApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
@@ -20,12 +33,14 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
         },
       },
     },
-    transform: ({ schema, ...route }) =>
-      // Routes without a name serve files and media signalling, which are no part of the API.
-      jsonSchemaTransform({
-        ...route,
-        schema: (schema as typeof schema | undefined)?.operationId ? schema : { hide: true },
-      }),
+    transform: ({ schema, ...rest }) => {
+      // Routes without a name serve the web app and media signalling, which are no part of the API.
+      const named = (schema as typeof schema | undefined)?.operationId ? schema : { hide: true };
+      const { schema: checked, url } = jsonSchemaTransform({ ...rest, schema: named });
+      const more = rest.route.config?.describedAs;
+      if (!more || checked.hide) return { schema: checked, url };
+      return { schema: { ...checked, ...more, response: { ...more.response, ...(checked.response as object) } }, url };
+    },
   });
   app.get('/openapi.json', () => app.swagger());
 }

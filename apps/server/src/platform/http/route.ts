@@ -1,9 +1,12 @@
 import { Refusal, ROUTES } from '@mvm/protocol';
 import type { Caller, RouteBody, RouteName, RouteParams, RouteQuery, RouteReply } from '@mvm/protocol';
 import { errorBody, ROUTE_SCHEMAS } from '@mvm/protocol/schemas';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { z } from 'zod';
 import type { Identify, Member, Seat, Session } from '../callers.ts';
+import { DOWNLOAD_SCHEMA, sendDownload, type Download } from './download.ts';
+import type { Description } from './openapi.ts';
+import { addUploadRoute, UPLOAD_SCHEMA } from './upload.ts';
 
 interface Callers {
   anyone: undefined;
@@ -20,8 +23,17 @@ interface Call<Name extends RouteName> {
   request: FastifyRequest;
 }
 
-type Answer<Name extends RouteName> =
-  RouteReply<Name> extends undefined ? Promise<void> : Promise<RouteReply<Name>> | RouteReply<Name>;
+/** The two routes that carry a file in place of JSON. The first one's handler reads it with `readUpload`. */
+const UPLOAD = 'uploadFile' satisfies RouteName;
+const DOWNLOAD = 'openFile' satisfies RouteName;
+
+const FILE_SCHEMAS: Partial<Record<RouteName, Description>> = { [UPLOAD]: UPLOAD_SCHEMA, [DOWNLOAD]: DOWNLOAD_SCHEMA };
+
+type Answer<Name extends RouteName> = Name extends typeof DOWNLOAD
+  ? Promise<Download>
+  : RouteReply<Name> extends undefined
+    ? Promise<void>
+    : Promise<RouteReply<Name>> | RouteReply<Name>;
 
 /** Serves one of the protocol's routes. The handler runs only for the stated caller, with checked input. */
 export type AddRoute = <Name extends RouteName>(name: Name, handle: (call: Call<Name>) => Answer<Name>) => void;
@@ -52,17 +64,19 @@ export function createRouter(app: FastifyInstance, identify: Identify): AddRoute
   return (name, handle) => {
     const { method, path, caller } = ROUTES[name];
     const { params, query, body, reply: answer }: Schemas = ROUTE_SCHEMAS[name];
-    app.route({
+    const success = name === DOWNLOAD ? {} : answer ? { 200: answer } : { 204: z.undefined() };
+    const route: RouteOptions = {
       method,
       url: path,
       bodyLimit: BODY_BYTES[name],
+      config: { describedAs: FILE_SCHEMAS[name] },
       schema: {
         operationId: name,
         security: caller === 'anyone' ? [] : [{ [caller]: [] }],
         ...(params && { params }),
         ...(query && { querystring: query }),
         ...(body && { body }),
-        response: { ...(answer ? { 200: answer } : { 204: z.undefined() }), '4xx': errorBody, '5xx': errorBody },
+        response: { ...success, '4xx': errorBody, '5xx': errorBody },
       },
       // Before the body is read, so that a stranger can't make the server parse one.
       onRequest: async (request, reply) => {
@@ -73,8 +87,13 @@ export function createRouter(app: FastifyInstance, identify: Identify): AddRoute
         const { params, query, body } = request;
         // The schemas and the hook above have made these what the route's types say.
         const call = { caller: request.getDecorator('caller'), params, query, body, request } as Call<typeof name>;
-        return reply.status(answer ? 200 : 204).send(await Promise.resolve(handle(call)));
+        const result: unknown = await Promise.resolve(handle(call));
+        return name === DOWNLOAD
+          ? sendDownload(reply, result as Download)
+          : reply.status(answer ? 200 : 204).send(result);
       },
-    });
+    };
+    if (name === UPLOAD) addUploadRoute(app, route);
+    else app.route(route);
   };
 }

@@ -1,0 +1,97 @@
+/* global addEventListener, devicePixelRatio, document, innerHeight, innerWidth, location, parent, window */
+/** @import { PdfViewerOrder, PdfViewerReport } from '@mvm/protocol' */
+/** @import * as PdfJs from 'pdfjs-dist' */
+
+/** Sharp enough to be pinched larger, and well under the 16 million pixels at which iOS draws nothing. */
+const MAX_SIDE_PIXELS = 3000;
+const MIN_PIXEL_RATIO = 2;
+
+/** @type {PdfViewerOrder | undefined} */
+let order;
+/** @type {Promise<PdfJs.PDFDocumentProxy> | undefined} */
+let opened;
+/** @type {PdfJs.RenderTask | undefined} */
+let rendering;
+/** Counts the drawings, so that one that was overtaken can tell. */
+let latest = 0;
+
+/** @param {string} path */
+const beside = (path) => new URL(path, import.meta.url).href;
+
+/** @param {PdfViewerReport} message */
+function report(message) {
+  const { ReactNativeWebView: phone } = /** @type {{ ReactNativeWebView?: { postMessage(text: string): void } }} */ (
+    window
+  );
+  if (phone) phone.postMessage(JSON.stringify(message));
+  else parent.postMessage(JSON.stringify(message), location.origin);
+}
+
+/** @param {PdfViewerOrder} order */
+async function open({ path, token }) {
+  /** @type {Promise<typeof PdfJs>} */
+  const library = import(beside('legacy/build/pdf.min.mjs'));
+  const [pdfjs, response] = await Promise.all([
+    library,
+    fetch(path, { headers: { authorization: `Bearer ${token}` } }),
+  ]);
+  if (!response.ok) throw new TypeError('The file was refused');
+  pdfjs.GlobalWorkerOptions.workerSrc = beside('legacy/build/pdf.worker.min.mjs');
+  return pdfjs.getDocument({
+    data: await response.arrayBuffer(),
+    cMapUrl: beside('cmaps/'),
+    iccUrl: beside('iccs/'),
+    standardFontDataUrl: beside('standard_fonts/'),
+    wasmUrl: beside('wasm/'),
+    isEvalSupported: false,
+  }).promise;
+}
+
+/**
+ * Draws on a new canvas, so that the page before stays until this one is whole.
+ * @param {PdfJs.PDFPageProxy} page
+ */
+async function paint(page) {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const fitted = Math.min(innerWidth / width, innerHeight / height) * Math.max(devicePixelRatio, MIN_PIXEL_RATIO);
+  const viewport = page.getViewport({ scale: Math.min(fitted, MAX_SIDE_PIXELS / Math.max(width, height)) });
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.max(1, viewport.width);
+  canvas.height = Math.max(1, viewport.height);
+  rendering = page.render({ canvas, viewport });
+  await rendering.promise;
+  // A screen reader reads what a canvas holds.
+  const { items } = await page.getTextContent().catch(() => ({ items: [] }));
+  canvas.textContent = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+  page.cleanup();
+  return canvas;
+}
+
+async function draw() {
+  if (!order) return;
+  const drawing = ++latest;
+  rendering?.cancel();
+  try {
+    const pdf = await (opened ??= open(order));
+    const page = await pdf.getPage(Math.min(order.page, pdf.numPages));
+    if (drawing !== latest) return;
+    const canvas = await paint(page);
+    if (drawing !== latest) return;
+    document.body.replaceChildren(canvas);
+    report({ status: 'drawn', pages: pdf.numPages });
+  } catch (error) {
+    // A failed fetch or import is a TypeError. pdf.js has kinds of its own.
+    if (drawing === latest)
+      report({ status: 'failed', reason: error instanceof TypeError ? 'unreachable' : 'unreadable' });
+  }
+}
+
+addEventListener('message', (/** @type {MessageEvent<string>} */ { origin, data }) => {
+  if (origin !== location.origin) return;
+  /** @type {unknown} */
+  const message = JSON.parse(data);
+  order = /** @type {PdfViewerOrder} */ (message);
+  void draw();
+});
+addEventListener('resize', () => void draw());
+report({ status: 'ready' });

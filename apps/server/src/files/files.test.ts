@@ -1,0 +1,341 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { EMPTY_MEETING_MS, MAX_FILE_BYTES, MEETING_STORAGE, PDF_VIEWER_PATH, RETENTION_MS } from '@mvm/protocol';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { fileForm, refused } from '../testing/client.ts';
+import { testServers } from '../testing/test-server.ts';
+
+const start = testServers();
+
+const partHead = (disposition) => `--cut\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
+const FILE_HEAD = partHead('name="file"; filename="slow.bin"');
+const FORM_END = '\r\n--cut--\r\n';
+
+async function scene(settings) {
+  const mvm = await start();
+  const meeting = await mvm.meeting(settings);
+  const folder = join(mvm.dataDir, 'files');
+  return {
+    mvm,
+    meeting,
+    folder,
+    account: { id: meeting.id, token: meeting.hostToken },
+    stored: () => (existsSync(folder) ? readdirSync(folder) : []),
+    upload: ({ id, token }, file?) => mvm.call('uploadFile', { id, token, body: fileForm(file) }),
+    /** An upload whose body the test writes bit by bit. */
+    begin({ id, token }, headers = {}) {
+      const sending = request(`${mvm.url}/meetings/${id}/files`, {
+        method: 'POST',
+        headers: { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=cut', ...headers },
+      });
+      onTestFinished(() => void sending.destroy());
+      const answer = once(sending, 'response').then(
+        async ([response]) => ({ status: response.statusCode, body: await json(response) }),
+        () => 'cut',
+      );
+      return Object.assign(sending, { answer });
+    },
+  };
+}
+
+describe('sharing', () => {
+  test('a file is announced to those in the meeting, listed, and opened after a restart', async () => {
+    const { mvm, meeting, upload } = await scene();
+    const [host, guest] = [await mvm.enterAsHost(meeting), await mvm.enter(meeting)];
+    await meeting.asHost('editMeeting', { autoAdmit: false });
+    const waiting = await mvm.enter(meeting);
+    const content = randomBytes(300_000);
+
+    const { body: file } = await upload(guest, { name: 'plan.pdf', type: 'application/pdf', content });
+    expect(file).toEqual({
+      id: expect.any(String),
+      meetingId: meeting.id,
+      uploaderParticipantId: guest.participant.id,
+      name: 'plan.pdf',
+      mimeType: 'application/pdf',
+      sizeBytes: 300_000,
+      url: `${mvm.server.url}/meetings/${meeting.id}/files/${file.id}`,
+      uploadedAt: new Date(mvm.clock.now()).toISOString(),
+    });
+    expect(await host.heard('file.added')).toEqual([file]);
+    expect(await waiting.heard('file.added')).toEqual([]);
+    expect(await mvm.ok('listFiles', host)).toEqual([file]);
+
+    const opened = await (await mvm.restart()).call('openFile', { ...host, fileId: file.id });
+    expect(opened.body.equals(content)).toBe(true);
+    expect(opened.headers.get('content-type')).toBe('application/pdf');
+  });
+
+  test('names in any script survive upload, list and download', async () => {
+    const { mvm, account, upload } = await scene();
+    const names = [
+      '議事録　第1回.txt',
+      'عقد.pdf',
+      'e\u0301te\u0301 👨‍👩‍👧.png',
+      `it's "final" (2); a=b.txt`,
+      '../../a/b\\c',
+      '字'.repeat(255),
+      ' 100%25 ',
+    ];
+    const files = [];
+    for (const name of [...names, names[0]]) {
+      await mvm.clock.advance(1);
+      files.push((await upload(account, { name, content: String(files.length) })).body);
+    }
+    expect((await mvm.ok('listFiles', account)).map(({ name }) => name)).toEqual([...names, names[0]]);
+    for (const [index, { id: fileId, name }] of files.entries()) {
+      const { headers, body } = await mvm.call('openFile', { ...account, fileId });
+      expect(decodeURIComponent(headers.get('content-disposition').split("filename*=UTF-8''")[1])).toBe(name);
+      expect(body.toString()).toBe(String(index));
+    }
+  });
+
+  test('the field `name` carries what a filename cannot', async () => {
+    const { account, begin } = await scene();
+    const sending = begin(account).end(`${partHead('name="name"')}"%22\\\\\r\n${FILE_HEAD}${FORM_END}`);
+    expect((await sending.answer).body).toMatchObject({ name: '"%22\\\\', sizeBytes: 0 });
+  });
+
+  test.each(['text/html', 'image/svg+xml', 'text/javascript'])('%s is served so that it cannot run', async (type) => {
+    const { mvm, account, upload } = await scene();
+    const { body: file } = await upload(account, { type, content: '<script>alert(1)</script>' });
+    const { headers } = await mvm.call('openFile', { ...account, fileId: file.id });
+    expect(file.mimeType).toBe(type);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-type': 'application/octet-stream',
+      'content-disposition': expect.stringMatching(/^attachment;/),
+      'content-security-policy': "sandbox; default-src 'none'",
+      'x-content-type-options': 'nosniff',
+      'cache-control': 'no-store',
+    });
+  });
+
+  test('the OpenAPI document describes the form and the bytes', async () => {
+    const { paths } = await (await fetch(`${(await start()).url}/openapi.json`)).json();
+    expect(paths['/meetings/{id}/files'].post.requestBody.content['multipart/form-data'].schema.required).toEqual([
+      'file',
+    ]);
+    expect(paths['/meetings/{id}/files/{fileId}'].get.responses[200].content).toHaveProperty([
+      'application/octet-stream',
+    ]);
+  });
+});
+
+describe('limits', () => {
+  test('25 MB is taken, and a byte more is not', async () => {
+    const { account, upload, stored } = await scene();
+    expect(await upload(account, { content: Buffer.alloc(MAX_FILE_BYTES + 1) })).toEqual(refused('file_too_large'));
+    expect(await upload(account, { content: Buffer.alloc(30 * 1024 ** 2) })).toEqual(refused('file_too_large'));
+    expect(stored()).toEqual([]);
+    expect((await upload(account, { content: Buffer.alloc(MAX_FILE_BYTES) })).body.sizeBytes).toBe(MAX_FILE_BYTES);
+  });
+
+  test('too large a file is refused without waiting for its end, and the rest is let through', async () => {
+    const { account, begin, stored } = await scene();
+    const announced = begin(account, { 'content-length': 2 * MAX_FILE_BYTES });
+    announced.write(FILE_HEAD);
+    expect(await announced.answer).toEqual(refused('file_too_large'));
+
+    const endless = begin(account);
+    endless.write(FILE_HEAD);
+    endless.write(Buffer.alloc(MAX_FILE_BYTES + 1024));
+    expect(await endless.answer).toEqual(refused('file_too_large'));
+    await once(endless.end(Buffer.alloc(MAX_FILE_BYTES)), 'finish');
+    expect(stored()).toEqual([]);
+  });
+
+  test('a malformed form is refused, and leaves nothing', async () => {
+    const { mvm, account, begin, stored } = await scene();
+    const forms = [
+      '',
+      'not a form',
+      `${FILE_HEAD}cut short`,
+      `${partHead('name="file"')}only text${FORM_END}`,
+      `${partHead('name="other"; filename="a"')}a${FORM_END}`,
+      `${partHead('name="file"; filename=""')}a${FORM_END}`,
+      `${partHead('name="file"; filename="a\u0000b"')}a${FORM_END}`,
+      `${partHead(`name="file"; filename="${'a'.repeat(256)}"`)}a${FORM_END}`,
+      `${FILE_HEAD}one\r\n${FILE_HEAD}two${FORM_END}`,
+    ];
+    for (const form of forms) expect(await begin(account).end(form).answer, form).toEqual(refused('invalid_request'));
+    expect(await begin(account, { 'content-type': 'multipart/form-data' }).end('a').answer).toEqual(
+      refused('invalid_request'),
+    );
+    expect(await mvm.call('uploadFile', { ...account, body: { file: 'a' } })).toEqual(
+      refused('unsupported_media_type'),
+    );
+    expect(await mvm.call('uploadFile', account)).toEqual(refused('unsupported_media_type'));
+    expect(await mvm.call('signUp', { body: fileForm() })).toEqual(refused('unsupported_media_type'));
+    expect([stored(), await mvm.ok('listFiles', account), mvm.logs]).toEqual([[], [], []]);
+  });
+
+  test('an upload that is cut off leaves nothing', async () => {
+    const { mvm, account, begin, stored } = await scene();
+    const sending = begin(account);
+    sending.write(FILE_HEAD + 'a'.repeat(100_000));
+    await expect.poll(stored).toHaveLength(1);
+    sending.destroy();
+    await expect.poll(stored).toEqual([]);
+    expect([await mvm.ok('listFiles', account), mvm.logs]).toEqual([[], []]);
+  });
+
+  test('uploads in hand count towards a meeting’s room, and give it back when they fail', async () => {
+    const { mvm, account, begin, upload, stored } = await scene();
+    const uploads = Array.from({ length: MEETING_STORAGE.bytes / MAX_FILE_BYTES }, () => begin(account));
+    for (const sending of uploads) sending.write(`${FILE_HEAD}a`);
+    await expect.poll(stored).toHaveLength(uploads.length);
+    expect(await upload(account)).toEqual(refused('storage_full'));
+    const other = await mvm.meeting();
+    expect((await upload({ id: other.id, token: other.hostToken })).status).toBe(200);
+
+    uploads[0].destroy();
+    await expect.poll(async () => (await upload(account)).status).toBe(200);
+  });
+
+  test('a meeting holds a limited number of files', async () => {
+    const { account, upload } = await scene();
+    for (let count = 0; count < MEETING_STORAGE.files; count++) expect((await upload(account)).status).toBe(200);
+    expect(await upload(account)).toEqual(refused('storage_full'));
+  });
+});
+
+describe('who may', () => {
+  test('the host can keep uploads to the host and the presenter', async () => {
+    const { mvm, meeting, upload } = await scene({ everyoneContributes: false });
+    const [host, guest] = [await mvm.enterAsHost(meeting), await mvm.enter(meeting)];
+    expect(await upload(guest)).toEqual(refused('presenters_only'));
+    await host.send('presenter.set', { participantId: guest.participant.id });
+    expect([(await upload(guest)).status, (await upload(host)).status]).toEqual([200, 200]);
+  });
+
+  test('a guest who left uploads nothing, and sees only what came before', async () => {
+    const { mvm, meeting, account, upload } = await scene();
+    const guest = await mvm.enter(meeting);
+    const { body: before } = await upload(account);
+    await guest.send('participant.leave');
+    await mvm.clock.advance(1);
+    const { body: after } = await upload(account);
+
+    expect(await upload(guest)).toEqual(refused('forbidden'));
+    expect(await mvm.ok('listFiles', guest)).toEqual([before]);
+    expect((await mvm.call('openFile', { ...guest, fileId: before.id })).status).toBe(200);
+    expect(await mvm.call('openFile', { ...guest, fileId: after.id })).toEqual(refused('file_not_found'));
+  });
+
+  test('a file cannot be opened through another meeting', async () => {
+    const { mvm, account, upload } = await scene();
+    const { id: fileId } = (await upload(account)).body;
+    const stranger = await mvm.join(await mvm.meeting());
+    expect(await mvm.call('openFile', { ...stranger, fileId })).toEqual(refused('file_not_found'));
+  });
+
+  test('a removal, or the end, stops an upload that is under way', async () => {
+    const { mvm, meeting, begin, upload, stored } = await scene();
+    const [host, guest] = [await mvm.enterAsHost(meeting), await mvm.enter(meeting)];
+    const [guests, hosts] = [begin(guest), begin(host)];
+    for (const sending of [guests, hosts]) sending.write(`${FILE_HEAD}a`);
+    await expect.poll(stored).toHaveLength(2);
+
+    await host.send('participant.remove', { participantId: guest.participant.id });
+    expect(await guests.end(FORM_END).answer).toEqual(refused('removed'));
+    await meeting.asHost('endMeeting');
+    expect(await hosts.end(FORM_END).answer).toEqual(refused('meeting_ended'));
+    expect(await upload(host)).toEqual(refused('meeting_ended'));
+    expect(stored()).toEqual([]);
+  });
+
+  test('a host uploads before starting or joining, and the files are theirs when they do', async () => {
+    const { mvm, meeting, account, upload } = await scene({ start: false });
+    const files = await Promise.all([upload(account), upload(account)]);
+    await meeting.asHost('startMeeting');
+    const guest = await mvm.enter(meeting);
+    expect(guest.snapshot.participants).toContainEqual(expect.objectContaining({ role: 'host', status: 'left' }));
+
+    const host = await mvm.enter(meeting, { token: meeting.hostToken, displayName: 'Sam' });
+    expect(host.snapshot.self).toMatchObject({ displayName: 'Sam', status: 'joined' });
+    expect(host.snapshot.meeting.presenterParticipantId).toBe(host.participant.id);
+    expect(files.map(({ body }) => body.uploaderParticipantId)).toEqual([host.participant.id, host.participant.id]);
+  });
+
+  test('an absent host’s upload doesn’t keep an empty meeting open', async () => {
+    const { mvm, meeting, account, upload } = await scene();
+    await mvm.clock.advance(EMPTY_MEETING_MS / 2);
+    await upload(account);
+    await mvm.clock.advance(EMPTY_MEETING_MS / 2);
+    expect((await meeting.asHost('getMeeting')).state).toBe('ended');
+  });
+});
+
+describe('bytes go with their records', () => {
+  test('24 hours after the end', async () => {
+    const { mvm, meeting, account, upload, stored } = await scene();
+    const { id: fileId } = (await upload(account)).body;
+    await meeting.asHost('endMeeting');
+    await mvm.clock.advance(RETENTION_MS - 60_000);
+    expect((await mvm.call('openFile', { ...account, fileId })).status).toBe(200);
+    await mvm.clock.advance(60_000);
+    expect([stored(), await mvm.ok('listFiles', account)]).toEqual([[], []]);
+  });
+
+  test('with the meeting, and no other meeting’s', async () => {
+    const { mvm, meeting, account, upload, stored } = await scene({ start: false });
+    const other = await mvm.meeting();
+    await upload(account);
+    const { body: kept } = await upload({ id: other.id, token: other.hostToken });
+    await meeting.asHost('deleteMeeting');
+    expect(stored()).toEqual([expect.stringContaining(kept.id)]);
+  });
+
+  test('at the start, if a crash left them without one', async () => {
+    const { mvm, meeting, account, folder, upload, stored } = await scene();
+    const { body: kept } = await upload(account);
+    writeFileSync(join(folder, `${meeting.id}.half-written`), 'a');
+    await mvm.restart();
+    expect(stored()).toEqual([expect.stringContaining(kept.id)]);
+  });
+
+  test('but not while they are arriving', async () => {
+    const { mvm, account, begin, stored } = await scene({ start: false });
+    const sending = begin(account);
+    sending.write(`${FILE_HEAD}slow`);
+    await expect.poll(stored).toHaveLength(1);
+    await mvm.clock.advance(RETENTION_MS);
+    const { body: file } = await sending.end(FORM_END).answer;
+    expect((await mvm.ok('openFile', { ...account, fileId: file.id })).toString()).toBe('slow');
+  });
+});
+
+describe('presenting', () => {
+  test('only the presenter shows a file, and only an image or PDF of this meeting', async () => {
+    const { mvm, meeting, upload } = await scene();
+    const [host, guest] = [await mvm.enterAsHost(meeting), await mvm.enter(meeting)];
+    const shared = async (seat, type) => ({ fileId: (await upload(seat, { type })).body.id, page: 2 });
+    const file = await shared(guest, 'application/pdf');
+    const refusalOf = async (seat, file) => (await seat.send('presenter.show', { file })).code;
+
+    expect(await refusalOf(guest, file)).toBe('forbidden');
+    expect(await refusalOf(host, await shared(host, 'image/svg+xml'))).toBe('invalid_request');
+    expect(await refusalOf(host, await shared(await mvm.join(await mvm.meeting()), 'image/png'))).toBe(
+      'file_not_found',
+    );
+
+    await host.send('presenter.show', { file });
+    expect((await mvm.enter(meeting)).snapshot.meeting.presentedFile).toEqual(file);
+    expect(await refusalOf(guest, null)).toBe('forbidden');
+    await host.send('presenter.show', { file: null });
+    expect((await guest.heard('meeting.update')).map(({ presentedFile }) => presentedFile)).toEqual([file, null]);
+  });
+
+  test('the PDF viewer comes compressed, with the parts of pdf.js that it needs and no others', async () => {
+    const { url } = await start();
+    const get = (path) => fetch(url + PDF_VIEWER_PATH + path);
+    expect((await get('')).headers.get('content-security-policy')).toContain("frame-ancestors 'self'");
+    expect((await get('legacy/build/pdf.worker.min.mjs')).headers.get('content-encoding')).toBe('gzip');
+    expect((await get('cmaps/UniJIS-UCS2-H.bcmap')).status).toBe(200);
+    expect((await get('package.json')).status).toBe(404);
+  });
+});

@@ -1,0 +1,54 @@
+import { ROUTES, type SharedFile } from '@mvm/protocol';
+import type { Database, Tables } from '../platform/database/tables.ts';
+
+type Row = Tables['sharedFiles'];
+
+export interface Usage {
+  files: number;
+  bytes: number;
+}
+
+/** The records of shared files. Their bytes are in the file store. */
+export class FileRecords {
+  constructor(
+    private readonly db: Database,
+    private readonly origin: () => string,
+  ) {}
+
+  async add(row: Row): Promise<SharedFile> {
+    await this.db.insertInto('sharedFiles').values(row).execute();
+    return this.fromRow(row);
+  }
+
+  /** Oldest first. `until` leaves out later files. */
+  async list(meetingId: string, until: string | null): Promise<SharedFile[]> {
+    const rows = await this.of(meetingId, until).selectAll().orderBy('uploadedAt').orderBy('id').execute();
+    return rows.map((row) => this.fromRow(row));
+  }
+
+  async find(meetingId: string, id: string, until: string | null): Promise<SharedFile | undefined> {
+    const row = await this.of(meetingId, until).selectAll().where('id', '=', id).executeTakeFirst();
+    return row && this.fromRow(row);
+  }
+
+  async usage(meetingId: string): Promise<Usage> {
+    const rows = await this.of(meetingId, null).select('sizeBytes').execute();
+    return { files: rows.length, bytes: rows.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) };
+  }
+
+  everywhere(): Promise<Pick<Row, 'meetingId' | 'id'>[]> {
+    return this.db.selectFrom('sharedFiles').select(['meetingId', 'id']).execute();
+  }
+
+  private of(meetingId: string, until: string | null) {
+    const query = this.db.selectFrom('sharedFiles').where('meetingId', '=', meetingId);
+    return until ? query.where('uploadedAt', '<=', until) : query;
+  }
+
+  private fromRow(row: Row): SharedFile {
+    return {
+      ...row,
+      url: this.origin() + ROUTES.openFile.path.replace(':id', row.meetingId).replace(':fileId', row.id),
+    };
+  }
+}
