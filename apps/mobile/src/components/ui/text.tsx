@@ -6,7 +6,10 @@ import { useTheme } from '@/hooks';
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   color?: ColorName;
-  /** A BCP-47 tag, for text that is not in the interface's language. It picks glyph shapes and a screen reader's voice. */
+  /**
+   * A BCP-47 tag, for text that is not in the interface's language. A browser picks glyph shapes and a screen reader's
+   * voice by it. iOS picks only VoiceOver's voice and Android nothing: there the device's languages decide the shapes.
+   */
   lang?: string;
 }
 
