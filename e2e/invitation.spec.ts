@@ -10,7 +10,7 @@ const START = '2030-05-01T00:30:00.000Z';
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 const fullWidth = (text) => text.replace(/[!-~]/g, (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0));
 
-test('check 1: a code and a name lead to Pre-join, with no sign-in', async ({ openPerson, request }) => {
+test('Check 1: a code and a name lead to Pre-join, with no sign-in', async ({ openPerson, request }) => {
   const { code } = await (await newHost(request)).create();
   const page = await openPerson();
   await page.goto('/');
@@ -59,7 +59,7 @@ test('a link opens in the guest’s language and zone, and remembers them', asyn
   await expect(anotherTab.getByRole('textbox', { name: 'Your name' })).toHaveValue('山田 花子');
 });
 
-test('check 11: the link of an ended meeting says so, and nothing else', async ({ openPerson, request }) => {
+test('Check 11: the link of an ended meeting says so, and nothing else', async ({ openPerson, request }) => {
   const host = await newHost(request);
   const { id, link } = await host.create();
   await host.send('POST', `/meetings/${id}/start`);
@@ -80,7 +80,7 @@ test('check 11: the link of an ended meeting says so, and nothing else', async (
   await expect(shown(page, 'another server, other.invalid')).toBeVisible();
 });
 
-test('check 5: Invite opens the share sheet holding the link', async ({ openPerson, request }) => {
+test('Check 5: Invite opens the share sheet holding the link', async ({ openPerson, request }) => {
   const host = await newHost(request);
   const { id, link } = await host.create();
   const page = await openPerson();

@@ -3,7 +3,7 @@ import { button, expectAccessible, newHost, shown } from './support/hosting.ts';
 
 const language = (page, name) => page.getByRole('checkbox', { name });
 
-test('check 2: a new host creates a meeting, and Home lists it as scheduled with its code', async ({ openPerson }) => {
+test('Check 2: a new host creates a meeting, and Home lists it as scheduled with its code', async ({ openPerson }) => {
   const page = await openPerson();
   await page.goto('/');
   await expect(shown(page, 'No meetings yet — create one.')).toBeVisible();
@@ -37,7 +37,7 @@ test('check 2: a new host creates a meeting, and Home lists it as scheduled with
   await expectAccessible(page);
 });
 
-test('check 3: a fourth language is blocked, and can be requested', async ({ openPerson, request }) => {
+test('Check 3: a fourth language is blocked, and can be requested', async ({ openPerson, request }) => {
   const page = await openPerson({ colorScheme: 'dark' });
   await (await newHost(request)).open(page);
   await button(page, 'New meeting').click();
@@ -59,7 +59,7 @@ test('check 3: a fourth language is blocked, and can be requested', async ({ ope
   await expect(button(page, 'New meeting')).toBeVisible();
 });
 
-test('check 12: a deleted meeting disappears from Home', async ({ openPerson, request }) => {
+test('Check 12: a deleted meeting disappears from Home', async ({ openPerson, request }) => {
   const host = await newHost(request);
   await host.create();
   const page = await openPerson();
@@ -86,6 +86,23 @@ test('an edit that fails keeps the form, and one that succeeds shows at once', a
   await page.getByRole('textbox', { name: 'Title' }).fill('<b>Q3</b> 価格');
   await page.getByLabel('Start time (optional)').fill('2030-05-01T09:30');
   await page.getByRole('switch', { name: 'Let guests in directly' }).click();
+  await page.getByRole('switch', { name: 'Let everyone add files and edit the note' }).click();
+
+  // The browser's own timer still ends the request, but at a tenth of the limit that the app asked for.
+  await page.evaluate(() => {
+    const send = XMLHttpRequest.prototype.send;
+    XMLHttpRequest.prototype.send = function (body) {
+      XMLHttpRequest.prototype.send = send;
+      document.body.dataset.timeout = String(this.timeout);
+      this.timeout /= 10;
+      send.call(this, body);
+    };
+  });
+  await page.route(`/meetings/${id}`, () => undefined, { times: 1 });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toHaveAttribute('aria-busy', 'true');
+  await expect(shown(page, 'The server took too long to answer')).toBeVisible();
+  await expect(page.locator('body')).toHaveAttribute('data-timeout', '15000');
 
   await page.route(`/meetings/${id}`, (route) => route.abort(), { times: 1 });
   await button(page, 'Save').click();
@@ -102,7 +119,7 @@ test('an edit that fails keeps the form, and one that succeeds shows at once', a
 
   await expect(page.getByRole('heading', { name: '<b>Q3</b> 価格' })).toBeVisible();
   const saved = await host.send('GET', `/meetings/${id}`);
-  expect(saved.autoAdmit).toBe(false);
+  expect(saved).toMatchObject({ autoAdmit: false, everyoneContributes: false });
   expect(Date.parse(saved.startAt)).toBe(Date.parse('2030-05-01T00:30Z'));
 });
 
@@ -142,7 +159,10 @@ test('an expired session asks for sign-in only on New meeting', async ({ openPer
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
 
-test('Start makes the meeting live, which can then be rejoined but not deleted', async ({ openPerson, request }) => {
+test('Start makes the meeting live, which can then be rejoined and edited, not deleted', async ({
+  openPerson,
+  request,
+}) => {
   const host = await newHost(request);
   const { id } = await host.create();
   const page = await openPerson();
@@ -152,4 +172,24 @@ test('Start makes the meeting live, which can then be rejoined but not deleted',
   await button(page, 'Back').click();
   await expect(button(page, 'Rejoin')).toBeVisible();
   await expect(button(page, 'Delete')).toHaveCount(0);
+
+  await button(page, 'Edit').click();
+  await language(page, '한국어').click();
+  await page.getByRole('switch', { name: 'Let guests in directly' }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Rejoin')).toBeVisible();
+  const edited = { state: 'live', languages: ['en', 'ja', 'ko'], autoAdmit: false };
+  expect(await host.send('GET', `/meetings/${id}`)).toMatchObject(edited);
+});
+
+test('a long list starts with the next meetings, and shows the rest when asked', async ({ openPerson, request }) => {
+  const host = await newHost(request);
+  const titles = Array.from({ length: 25 }, (_, i) => `Day ${i + 1} review`);
+  await Promise.all(titles.map((title, i) => host.create({ title, startAt: new Date(Date.UTC(2099, 0, i + 1)) })));
+  const page = await openPerson();
+  await host.open(page);
+  await expect(shown(page, /review$/)).toHaveText(titles.slice(0, 20));
+  await button(page, 'Show more').click();
+  await expect(shown(page, /review$/)).toHaveText(titles);
+  await expect(button(page, 'Show more')).toHaveCount(0);
 });

@@ -7,7 +7,7 @@ type Call = ComponentType<{ entry: CallEntry; onExit: () => void; onBack: () => 
 let loaded: Call | undefined;
 
 /** The call's one lazy boundary. Metro moves whatever two lazy chunks share into the first page, so don't add another. */
-async function loadCall(): Promise<{ default: Call }> {
+export async function loadCall() {
   const [module] = await Promise.all([
     import('@/app/call'),
     i18n.loadNamespaces(['call', 'captions', 'chat', 'files', 'note']),

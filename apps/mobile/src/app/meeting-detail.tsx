@@ -6,7 +6,8 @@ import { DeleteDialog } from '@/components/meetings/delete-dialog';
 import { MeetingSummary } from '@/components/meetings/meeting-summary';
 import { TermsLink } from '@/components/meetings/terms-link';
 import { WithMeeting } from '@/components/meetings/with-meeting';
-import { Banner, Button, IconButton, Notice, Screen } from '@/components/ui';
+import { RecordsCard } from '@/components/records/records-card';
+import { Banner, Button, IconButton, Screen } from '@/components/ui';
 import { Invitation } from '@/features/invitations';
 import { useStartMeeting } from '@/features/meetings/use-start-meeting';
 import { useErrorText, useGoBack, useOnline } from '@/hooks';
@@ -70,11 +71,7 @@ function MeetingDetail({ meeting }: { meeting: Meeting }) {
     <Screen title={t('detail.title')} onBack={goBack} actions={actions} footer={footer}>
       {offline && <Banner status="muted" icon="cloud-offline-outline" message={t('home.offline')} />}
       <MeetingSummary meeting={meeting} />
-      {state === 'ended' ? (
-        <Notice icon="flag-outline" title={t('error.meeting_ended')} />
-      ) : (
-        <Invitation meeting={meeting} />
-      )}
+      {state === 'ended' ? <RecordsCard meeting={meeting} /> : <Invitation meeting={meeting} />}
       {state !== 'ended' && <TermsLink meetingId={id} />}
       {deleting && <DeleteDialog meeting={meeting} onClose={() => setDeleting(false)} onDeleted={goBack} />}
     </Screen>

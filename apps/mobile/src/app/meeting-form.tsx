@@ -31,7 +31,7 @@ function MeetingForm({ meeting, onSaved }: { meeting?: Meeting; onSaved: (saved:
   const form = useMeetingForm(meeting, onSaved);
   const navigation = useNavigation();
   const [overLimit, setOverLimit] = useState(false);
-  const { autoAdmit } = form.values;
+  const { autoAdmit, everyoneContributes } = form.values;
 
   return (
     <Form value={form}>
@@ -63,6 +63,12 @@ function MeetingForm({ meeting, onSaved }: { meeting?: Meeting; onSaved: (saved:
           hint={t(autoAdmit ? 'meetingForm.autoAdmitOn' : 'meetingForm.autoAdmitOff')}
           value={autoAdmit}
           onChange={(value) => void form.setFieldValue('autoAdmit', value)}
+        />
+        <Toggle
+          label={t('meetingForm.contribute')}
+          hint={t(everyoneContributes ? 'meetingForm.contributeOn' : 'meetingForm.contributeOff')}
+          value={everyoneContributes}
+          onChange={(value) => void form.setFieldValue('everyoneContributes', value)}
         />
       </Screen>
       <DiscardGuard />

@@ -2,9 +2,9 @@ import { LENGTHS } from '@mvm/protocol';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Form, FormError, SubmitButton, TextField } from '@/components/form';
+import { Form, FormError, PasswordField, SubmitButton, TextField } from '@/components/form';
 import { ServerForm } from '@/components/settings/server-form';
-import { Button, IconButton, Screen, Text } from '@/components/ui';
+import { Button, Screen, Text } from '@/components/ui';
 import { useSignInForm } from '@/features/accounts/use-sign-in-form';
 import { useGoBack } from '@/hooks';
 import { useServer } from '@/state/server';
@@ -16,7 +16,6 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
   const server = useServer();
   const password = useRef<TextInput>(null);
   const [isNew, setIsNew] = useState(false);
-  const [revealed, setRevealed] = useState(false);
   const mode = isNew ? 'signUp' : 'signIn';
   const form = useSignInForm(mode, () => (route.params?.next ? navigation.replace('CreateMeeting') : goBack()));
 
@@ -55,24 +54,13 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
           submitBehavior="submit"
           onSubmitEditing={() => password.current?.focus()}
         />
-        <TextField
+        <PasswordField
           ref={password}
           name="password"
           label={t('account.password')}
           hint={isNew ? t('account.passwordHint', { min: LENGTHS.password.min }) : undefined}
-          secureTextEntry={!revealed}
           autoComplete={isNew ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
           enterKeyHint="go"
-          trailing={
-            <IconButton
-              variant="plain"
-              icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-              label={t(revealed ? 'account.hidePassword' : 'account.showPassword')}
-              onPress={() => setRevealed(!revealed)}
-            />
-          }
         />
       </Screen>
     </Form>

@@ -1,3 +1,80 @@
-export function RecordsScreen() {
-  return null;
+import type { Meeting } from '@mvm/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeptFiles } from '@/components/files/kept-files';
+import { WithMeeting } from '@/components/meetings/with-meeting';
+import { KeptNote } from '@/components/note/kept-note';
+import { Fetched } from '@/components/records/fetched';
+import { KeptTranscript } from '@/components/records/kept-transcript';
+import { RecordsGone } from '@/components/records/records-card';
+import { Notice, Screen } from '@/components/ui';
+import { namesOf } from '@/features/call/state/roster';
+import type { MemberAccess } from '@/features/meetings/member-access';
+import type { RecordKind } from '@/features/records/kinds';
+import { useKeptLines, useKeptParticipants } from '@/features/records/records';
+import { useKeptUntil } from '@/features/records/use-kept-until';
+import { useGoBack } from '@/hooks';
+import { useSession } from '@/state/session';
+
+interface Props {
+  meeting: Meeting;
+  access: MemberAccess;
 }
+
+/** The transcript, the note or the files of one of the host's ended meetings. */
+export function RecordsScreen({ meetingId, kind }: { meetingId: string; kind: RecordKind }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const session = useSession();
+  const title = t(`records.kind.${kind}`);
+  const View = VIEWS[kind];
+
+  return (
+    // The key takes what was on show away with the session.
+    <WithMeeting key={session?.token} id={meetingId} title={title}>
+      {(meeting) => (
+        <Screen title={title} onBack={goBack} scroll={kind === 'files'}>
+          <WhileKept meeting={meeting}>
+            {session && <View meeting={meeting} access={{ server: session.server, token: session.token, meetingId }} />}
+          </WhileKept>
+        </Screen>
+      )}
+    </WithMeeting>
+  );
+}
+
+function WhileKept({ meeting, children }: { meeting: Meeting; children: ReactNode }) {
+  const { t } = useTranslation();
+  const keptUntil = useKeptUntil(meeting);
+  if (meeting.state !== 'ended') return <Notice icon="time-outline" title={t('records.notEnded')} />;
+  return keptUntil ? children : <RecordsGone />;
+}
+
+function WithNames({ id, children }: { id: string; children: (nameOf: (id: string) => string) => ReactNode }) {
+  const { t } = useTranslation('captions');
+  return (
+    <Fetched query={useKeptParticipants(id)}>
+      {(roster) => children((participantId) => namesOf(roster).get(participantId) ?? t('captions.unknownSpeaker'))}
+    </Fetched>
+  );
+}
+
+function Transcript({ meeting }: Props) {
+  return (
+    <Fetched query={useKeptLines(meeting.id)}>
+      {(lines) => (
+        <WithNames id={meeting.id}>
+          {(nameOf) => <KeptTranscript meeting={meeting} lines={lines} nameOf={nameOf} />}
+        </WithNames>
+      )}
+    </Fetched>
+  );
+}
+
+const VIEWS: Record<RecordKind, (props: Props) => ReactNode> = {
+  transcript: Transcript,
+  note: ({ meeting, access }) => <KeptNote access={access} title={meeting.title} />,
+  files: ({ meeting, access }) => (
+    <WithNames id={meeting.id}>{(nameOf) => <KeptFiles access={access} nameOf={nameOf} />}</WithNames>
+  ),
+};

@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { APP_PREFIX } from '@/features/joining/app-link';
+import { RECORD_KINDS } from '@/features/records/kinds';
 import { incomingLinks } from './incoming-links';
 import type { Routes } from './routes';
 
@@ -14,10 +15,13 @@ export const linking: LinkingOptions<Routes> = {
       JoinLink: 'j/:code',
       Join: 'app/join',
       SignIn: 'app/sign-in',
+      ChangePassword: 'app/account/password',
+      DeleteAccount: 'app/account/delete',
       CreateMeeting: 'app/new',
       MeetingDetail: 'app/meetings/:id',
       EditMeeting: 'app/meetings/:id/edit',
       Terms: 'app/meetings/:id/terms',
+      Records: `app/meetings/:id/:kind(${RECORD_KINDS.join('|')})`,
       RequestLanguage: 'app/request-language',
       Call: 'app/call/:code',
     },

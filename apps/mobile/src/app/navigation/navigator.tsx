@@ -2,13 +2,15 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '@/hooks';
 import { CallRoute } from '../call-route';
+import { ChangePasswordScreen } from '../change-password';
+import { DeleteAccountScreen } from '../delete-account';
 import { HomeScreen } from '../home';
 import { JoinLinkScreen, JoinScreen } from '../join';
+import { RecordsRoute, TermsRoute } from '../lazy-routes';
 import { MeetingDetailScreen } from '../meeting-detail';
 import { CreateMeetingScreen, EditMeetingScreen } from '../meeting-form';
 import { RequestLanguageScreen } from '../request-language';
 import { SignInScreen } from '../sign-in';
-import { TermsRoute } from '../terms-route';
 import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
 import { Stack } from './stack';
@@ -28,10 +30,13 @@ export function Navigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="CreateMeeting" component={CreateMeetingScreen} />
         <Stack.Screen name="EditMeeting" component={EditMeetingScreen} />
         <Stack.Screen name="MeetingDetail" component={MeetingDetailScreen} />
         <Stack.Screen name="Terms" component={TermsRoute} />
+        <Stack.Screen name="Records" component={RecordsRoute} />
         <Stack.Screen name="RequestLanguage" component={RequestLanguageScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="JoinLink" component={JoinLinkScreen} />

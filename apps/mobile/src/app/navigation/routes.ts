@@ -1,13 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RecordKind } from '@/features/records/kinds';
 
 export type Routes = {
   Home: undefined;
   /** Without `next`, signing in leads back to where it was asked for. */
   SignIn: { next?: 'create' } | undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
   CreateMeeting: undefined;
   EditMeeting: { id: string };
   MeetingDetail: { id: string };
   Terms: { id: string };
+  Records: { id: string; kind: RecordKind };
   RequestLanguage: undefined;
   Join: undefined;
   JoinLink: { code: string; server?: string };

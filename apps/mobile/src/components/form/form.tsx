@@ -37,9 +37,9 @@ export function useSubmit(): () => void {
   };
 }
 
-export function SubmitButton({ label }: { label: string }) {
+export function SubmitButton(props: Pick<ComponentProps<typeof Button>, 'label' | 'variant'>) {
   const { isSubmitting } = useFormikContext();
-  return <Button label={label} busy={isSubmitting} onPress={useSubmit()} />;
+  return <Button {...props} busy={isSubmitting} onPress={useSubmit()} />;
 }
 
 type Remedies = Partial<Record<FailureCode, ComponentProps<typeof Banner>['action']>>;

@@ -27,7 +27,9 @@ export function DeleteDialog({ meeting, onClose, onDeleted }: Props) {
       visible
       icon="trash-outline"
       title={t('detail.deleteTitle')}
-      message={t('detail.deleteMessage', { title: meeting.title })}
+      message={t(meeting.state === 'ended' ? 'detail.deleteEndedMessage' : 'detail.deleteMessage', {
+        title: meeting.title,
+      })}
       onClose={onClose}
       actions={
         <>

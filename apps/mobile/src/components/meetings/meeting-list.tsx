@@ -1,13 +1,19 @@
 import { formatCode, type Meeting } from '@mvm/protocol';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Card, Icon, Notice, Spinner, Text, Touchable } from '@/components/ui';
+import { Banner, Button, Card, Icon, Notice, Spinner, Text, Touchable } from '@/components/ui';
 import { useMeetings } from '@/features/meetings/meetings';
 import { orderMeetings } from '@/features/meetings/order';
 import { useErrorText, useOnline } from '@/hooks';
 import { useSession } from '@/state/session';
 import { MeetingSummary } from './meeting-summary';
+
+/** A few screens' worth, so that Home opens as fast with a thousand meetings as with twenty. */
+const FIRST_ROWS = 20;
+const MORE_ROWS = 100;
 
 export function MeetingList() {
   const { t } = useTranslation();
@@ -15,16 +21,19 @@ export function MeetingList() {
   const signedIn = useSession() !== undefined;
   const online = useOnline();
   const { data, dataUpdatedAt, error, isLoading, refetch } = useMeetings();
-  const { upcoming, ended } = orderMeetings(data ?? [], dataUpdatedAt);
+  const { upcoming, ended } = useMemo(() => orderMeetings(data ?? [], dataUpdatedAt), [data, dataUpdatedAt]);
+  // Only a retry that was asked for shows its progress.
+  const retry = useMutation({ mutationFn: () => refetch() });
 
   if (isLoading) return <Spinner />;
   return (
     <>
-      {error && online && (
+      {retry.isPending && <Spinner />}
+      {error && online && !retry.isPending && (
         <Banner
           status="error"
           message={errorText(error)}
-          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+          action={{ label: t('common.retry'), onPress: () => retry.mutate() }}
         />
       )}
       {(!signedIn || data?.length === 0) && (
@@ -37,14 +46,16 @@ export function MeetingList() {
 }
 
 function Section({ title, meetings }: { title: string; meetings: Meeting[] }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const [rows, setRows] = useState(FIRST_ROWS);
   if (meetings.length === 0) return null;
   return (
     <View className="gap-3 pt-3">
       <Text role="heading" aria-level={2} variant="label" color="muted">
         {title}
       </Text>
-      {meetings.map((meeting) => (
+      {meetings.slice(0, rows).map((meeting) => (
         <Touchable key={meeting.id} onPress={() => navigation.navigate('MeetingDetail', { id: meeting.id })}>
           <Card className="gap-2">
             <MeetingSummary inList meeting={meeting} />
@@ -58,6 +69,9 @@ function Section({ title, meetings }: { title: string; meetings: Meeting[] }) {
           </Card>
         </Touchable>
       ))}
+      {meetings.length > rows && (
+        <Button compact variant="plain" label={t('home.more')} onPress={() => setRows(rows + MORE_ROWS)} />
+      )}
     </View>
   );
 }

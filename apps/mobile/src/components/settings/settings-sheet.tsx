@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Choice, Sheet, Text } from '@/components/ui';
+import { Choice, Sheet, Text } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
-import { signOut } from '@/features/accounts';
 import { remember, usePreferences } from '@/state/preferences';
 import { useSession } from '@/state/session';
+import { AccountCard } from './account-card';
 import { InterfaceLanguagePicker } from './interface-language-picker';
 import { ServerForm } from './server-form';
 
@@ -32,22 +32,7 @@ export function SettingsSheet({ visible, onClose }: { visible: boolean; onClose:
         </View>
       </View>
       {CAN_CHANGE_SERVER && <ServerForm />}
-      {session && (
-        <Card className="flex-row items-center gap-3">
-          <Text variant="original" className="flex-1">
-            {t('settings.signedInAs', { name: session.user.displayName })}
-          </Text>
-          <Button
-            compact
-            variant="outline"
-            label={t('settings.signOut')}
-            onPress={() => {
-              signOut();
-              onClose();
-            }}
-          />
-        </Card>
-      )}
+      {session && <AccountCard user={session.user} onLeave={onClose} />}
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ export { Gradient } from './gradient';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { LanguagePicker } from './language-picker';
+export { LinkRow } from './link-row';
 export { Notice, Spinner } from './notice';
 export { Screen } from './screen';
 export { Sheet } from './sheet';

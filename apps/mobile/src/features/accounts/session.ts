@@ -26,6 +26,12 @@ export function signOut(): void {
   if (session) request('signOut', { token: session.token, server: session.server }).catch(() => undefined);
 }
 
+export async function deleteAccount(body: RouteBody<'deleteAccount'>): Promise<void> {
+  await asHost((access) => request('deleteAccount', { ...access, body }));
+  forgetAccount();
+  setCallEntry(undefined);
+}
+
 export function changeServer(server: string): void {
   if (server === currentServer()) return;
   signOut();

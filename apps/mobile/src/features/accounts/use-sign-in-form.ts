@@ -2,6 +2,7 @@ import { LENGTHS } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { textRule, useForm } from '@/components/form';
+import { knownPasswordRule, newPasswordRule } from './password-rules';
 import { signIn } from './session';
 
 export function useSignInForm(route: 'signIn' | 'signUp', onDone: () => void) {
@@ -13,7 +14,7 @@ export function useSignInForm(route: 'signIn' | 'signUp', onDone: () => void) {
     initialValues: { username: '', password: '' },
     validationSchema: object({
       username: textRule(t, { ...LENGTHS.username, ...floor }),
-      password: textRule(t, { ...LENGTHS.password, ...floor }, (typed) => typed.normalize('NFKC')),
+      password: route === 'signIn' ? knownPasswordRule(t) : newPasswordRule(t),
     }),
     onSubmit: async (credentials) => {
       await signIn(route, credentials);

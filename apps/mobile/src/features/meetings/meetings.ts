@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { asHost } from '@/features/accounts';
 import { useOnline } from '@/hooks';
-import { request } from '@/services/api';
+import { failureCode, request } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { useSession, useSessionStore } from '@/state/session';
 
@@ -52,6 +52,9 @@ export const startMeeting = (id: string) =>
   asHost((access) => request('startMeeting', { ...access, params: { id } })).then(keep);
 
 export async function deleteMeeting(id: string): Promise<void> {
-  await asHost((access) => request('deleteMeeting', { ...access, params: { id } }));
+  await asHost((access) => request('deleteMeeting', { ...access, params: { id } })).catch((error: unknown) => {
+    // Another device, or a try whose answer was lost, has done it already.
+    if (failureCode(error) !== 'meeting_not_found') throw error;
+  });
   await replaceInList(id, []);
 }

@@ -17,6 +17,7 @@ export function useMeetingForm(meeting: Meeting | undefined, onSaved: (saved: Me
       startAt: meeting?.startAt ?? '',
       languages,
       autoAdmit: meeting?.autoAdmit ?? true,
+      everyoneContributes: meeting?.everyoneContributes ?? true,
     },
     validationSchema: object({
       title: textRule(t, LENGTHS.title),

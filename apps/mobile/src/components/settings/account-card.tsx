@@ -1,0 +1,37 @@
+import type { User } from '@mvm/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, LinkRow, Text } from '@/components/ui';
+import { signOut } from '@/features/accounts';
+
+/** `onLeave` closes whatever holds the card, before each of its actions. */
+export function AccountCard({ user, onLeave }: { user: User; onLeave: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const leaveTo = (action: () => void) => () => {
+    onLeave();
+    action();
+  };
+
+  return (
+    <Card className="pb-1">
+      <View className="flex-row items-center gap-3 pb-2">
+        <Text variant="original" className="flex-1">
+          {t('settings.signedInAs', { name: user.displayName })}
+        </Text>
+        <Button compact variant="outline" label={t('settings.signOut')} onPress={leaveTo(signOut)} />
+      </View>
+      <LinkRow
+        icon="key-outline"
+        label={t('account.changePassword')}
+        onPress={leaveTo(() => navigation.navigate('ChangePassword'))}
+      />
+      <LinkRow
+        icon="trash-outline"
+        label={t('account.delete')}
+        onPress={leaveTo(() => navigation.navigate('DeleteAccount'))}
+      />
+    </Card>
+  );
+}
