@@ -121,6 +121,36 @@ describe('the gate', () => {
   });
 });
 
+describe('control', () => {
+  const DEVICES = [TrackSource.CAMERA, TrackSource.MICROPHONE];
+
+  test('moves the right to share at LiveKit, and a former presenter’s token opens nothing', async () => {
+    const { mvm, meeting, host, guest, token, service } = await call();
+    const { token: hostToken } = await mvm.ok('mediaToken', host);
+    await Promise.all([token, hostToken].map((each) => signal(mvm, `access_token=${each}`)));
+    const sources = async () => {
+      const people = await service.listParticipants(meeting.id);
+      const of = ({ participant }) => people.find(({ identity }) => identity === participant.id);
+      return [host, guest].map((person) => of(person)?.permission.canPublishSources);
+    };
+    await expect.poll(sources, PATIENCE).toEqual([[...DEVICES, TrackSource.SCREEN_SHARE], DEVICES]);
+
+    await host.send('presenter.set', { participantId: guest.participant.id });
+    await expect.poll(sources, PATIENCE).toEqual([DEVICES, [...DEVICES, TrackSource.SCREEN_SHARE]]);
+    expect(await validate(mvm, `access_token=${hostToken}`)).toEqual(refused('forbidden'));
+    expect((await validate(mvm, `access_token=${(await mvm.ok('mediaToken', host)).token}`)).status).toBe(200);
+  });
+
+  test('is taken from someone who slipped in while losing it', async () => {
+    const { mvm, meeting, host, guest, service } = await call();
+    const { token } = await mvm.ok('mediaToken', host);
+    await host.send('presenter.set', { participantId: guest.participant.id });
+    await signal(mvm.livekit.access, `access_token=${token}`);
+    const sources = async () => (await service.listParticipants(meeting.id))[0]?.permission.canPublishSources;
+    await expect.poll(() => mvm.clock.advance(MINUTE_MS).then(sources), PATIENCE).toEqual(DEVICES);
+  });
+});
+
 describe('a room', () => {
   test.each([
     ['is removed', ({ host, guest }) => host.send('participant.remove', { participantId: guest.participant.id })],

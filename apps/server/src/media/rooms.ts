@@ -1,9 +1,13 @@
+import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_MEETING_MS } from '@mvm/protocol';
-import { RoomServiceClient, ServerError } from 'livekit-server-sdk';
+import { RoomServiceClient, ServerError, TrackSource } from 'livekit-server-sdk';
 import type { MeetingStore } from '../meetings/store.ts';
+import { isHostMute } from '../participants/host-mute.ts';
 import type { ParticipantStore } from '../participants/store.ts';
 import { SECOND_MS } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
+import { createTurns } from '../platform/turns.ts';
+import { permissionFor } from './grant.ts';
 import type { LiveKit } from './livekit/livekit.ts';
 
 const API_TIMEOUT_SECONDS = 3;
@@ -15,10 +19,12 @@ function ignoreNotFound(error: unknown): void {
   if (!(error instanceof ServerError && error.code === 'not_found')) throw error;
 }
 
-/** Keeps a LiveKit room for each live meeting, named by its id, with nobody in it who has left or been removed. */
+/** Keeps a LiveKit room for each live meeting, named by its id, in which people may do what the roster says. */
 export class Rooms {
   private readonly service: RoomServiceClient;
   private readonly opening = new Map<string, Promise<unknown>>();
+  /** One check of a room at a time, so that an older verdict can't land after a newer one. */
+  private readonly inOrder = createTurns();
 
   constructor(
     { bus, chores }: Platform,
@@ -33,9 +39,15 @@ export class Rooms {
       if (state === before.state) return;
       await (state === 'live' ? this.open(id) : this.close(id));
     });
-    bus.on('participant.changed', ({ id, meetingId, status }, before) => {
-      // Not awaited, so that a slow LiveKit doesn't hold up the roster.
+    // These are not awaited, so that a slow LiveKit doesn't hold up the roster.
+    bus.on('meeting.changed', ({ id, presenterParticipantId }, before) => {
+      if (presenterParticipantId !== before.presenterParticipantId)
+        void chores.run('pass control', () => this.align(id));
+    });
+    bus.on('participant.changed', (participant, before) => {
+      const { id, meetingId, status } = participant;
       if (before?.status === 'joined' && status !== 'joined') void chores.run('evict', () => this.evict(meetingId, id));
+      if (isHostMute(participant)) void chores.run('mute', () => this.mute(meetingId, id).catch(ignoreNotFound));
     });
 
     // The timer mends what a failed call left behind, and catches whoever slipped in while being removed.
@@ -64,19 +76,38 @@ export class Rooms {
     await this.service.removeParticipant(room, identity).catch(ignoreNotFound);
   }
 
-  /** Rooms and identities that the database doesn't know, such as the captioner's, are left alone. */
+  private async mute(room: string, identity: string): Promise<void> {
+    const { tracks } = await this.service.getParticipant(room, identity);
+    for (const { sid, source, muted } of tracks) {
+      if (source === TrackSource.MICROPHONE && !muted) await this.service.mutePublishedTrack(room, identity, sid, true);
+    }
+  }
+
+  /** LiveKit itself ends a track whose source is no longer permitted. The captioner, being unknown, is left alone. */
+  private align(room: string): Promise<void> {
+    return this.inOrder(room, async () => {
+      const meeting = await this.meetings.find(room);
+      if (meeting?.state !== 'live') return;
+      for (const { identity, permission: held } of await this.service.listParticipants(room)) {
+        const participant = await this.participants.find(identity);
+        if (!participant) continue;
+        const permission = permissionFor(meeting, participant);
+        if (participant.status !== 'joined') await this.evict(room, identity);
+        else if (!isDeepStrictEqual(held?.canPublishSources, permission.canPublishSources)) {
+          await this.service.updateParticipant(room, identity, { permission }).catch(ignoreNotFound);
+        }
+      }
+    });
+  }
+
+  /** Rooms that the database doesn't know are left alone. */
   private async reconcile(): Promise<void> {
     const names = new Set((await this.service.listRooms()).map(({ name }) => name));
     for (const { id } of await this.meetings.live()) if (!names.has(id)) await this.open(id);
 
     for (const name of names) {
       const meeting = await this.meetings.find(name);
-      if (meeting?.state === 'ended') await this.close(name);
-      if (meeting?.state !== 'live') continue;
-      for (const { identity } of await this.service.listParticipants(name)) {
-        const participant = await this.participants.find(identity);
-        if (participant && participant.status !== 'joined') await this.evict(name, identity);
-      }
+      await (meeting?.state === 'ended' ? this.close(name) : this.align(name));
     }
   }
 }

@@ -1,9 +1,11 @@
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireLanguage } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
+import { passControl } from './presenter.ts';
 import type { Roster } from './roster.ts';
 
-export function participantEvents({ event }: Api, meetings: Meetings, roster: Roster): void {
+export function participantEvents(api: Api, meetings: Meetings, roster: Roster): void {
+  const { event } = api;
   event('participant.update', 'seated', async (self, changes) => {
     if (changes.captionLanguage) requireLanguage(await meetings.get(self.meetingId), changes.captionLanguage);
     await roster.update(self, changes);
@@ -21,4 +23,13 @@ export function participantEvents({ event }: Api, meetings: Meetings, roster: Ro
     const meeting = await meetings.get(meetingId);
     if (meeting.autoAdmit) await meetings.edit(meeting, { autoAdmit: false });
   });
+
+  event('participant.mute', 'host', async ({ id: hostId, meetingId }, { participantId }) => {
+    const chosen = participantId
+      ? [await roster.getJoined(meetingId, participantId)]
+      : (await roster.store.roster(meetingId)).filter(({ id, status }) => status === 'joined' && id !== hostId);
+    for (const participant of chosen) await roster.mute(participant);
+  });
+
+  passControl(api, meetings, roster);
 }

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { Refusal, type Meeting, type Participant } from '@mvm/protocol';
+import { isPresenter, Refusal, type Meeting, type Participant } from '@mvm/protocol';
 import { requireLive } from '../meetings/rules.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Write } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
+import { mutedByHost } from './host-mute.ts';
 import { ParticipantStore } from './store.ts';
 
 export const isPresent = ({ status }: Participant): boolean => status === 'waiting' || status === 'joined';
@@ -33,7 +34,7 @@ export class Roster {
   }
 
   async leave(participant: Participant): Promise<void> {
-    if (isPresent(participant)) await this.update(participant, { status: 'left', micOn: false, camOn: false });
+    if (isPresent(participant)) await this.depart(participant, 'left');
   }
 
   async admit(meeting: Meeting, participantId: string): Promise<void> {
@@ -46,7 +47,29 @@ export class Roster {
   async remove(meetingId: string, participantId: string): Promise<void> {
     const guest = await this.get(meetingId, participantId);
     if (guest.role === 'host') throw new Refusal('forbidden');
-    await this.update(guest, { status: 'removed', micOn: false, camOn: false });
+    await this.depart(guest, 'removed');
+  }
+
+  /** Published even if the record says muted already, since only the person's own device vouches for that. */
+  async mute(before: Participant): Promise<void> {
+    const participant = mutedByHost(before);
+    if (before.micOn) await this.save(participant, before);
+    else await this.platform.bus.publish('participant.changed', participant, before);
+  }
+
+  onDeparture(listener: (participant: Participant) => Promise<void>): void {
+    this.platform.bus.on('participant.changed', (participant) => isPresent(participant) || listener(participant));
+  }
+
+  async getJoined(meetingId: string, id: string): Promise<Participant> {
+    const participant = await this.get(meetingId, id);
+    if (participant.status !== 'joined') throw new Refusal('participant_not_found');
+    return participant;
+  }
+
+  private async depart(participant: Participant, status: 'left' | 'removed'): Promise<void> {
+    const role = participant.role === 'host' ? 'host' : 'attendee';
+    await this.update(participant, { status, role, micOn: false, camOn: false });
   }
 
   private async get(meetingId: string, id: string): Promise<Participant> {
@@ -59,7 +82,7 @@ export class Roster {
   private async followSettings(meeting: Meeting): Promise<void> {
     for (const before of (await this.store.roster(meeting.id)).filter(isPresent)) {
       const status = opensDirectly(meeting) ? 'joined' : before.status;
-      await this.save(withLanguageOf(meeting, { ...before, status }), before);
+      await this.save(withLanguageOf(meeting, { ...before, status, role: roleIn(meeting, before) }), before);
     }
   }
 
@@ -82,6 +105,12 @@ export class Roster {
     await this.platform.bus.publish('participant.changed', participant, before);
     return participant;
   }
+}
+
+/** The host is the host whether or not they present. */
+function roleIn(meeting: Meeting, participant: Participant): Participant['role'] {
+  if (participant.role === 'host') return 'host';
+  return isPresenter(meeting, participant) ? 'presenter' : 'attendee';
 }
 
 function withLanguageOf({ languages }: Meeting, participant: Participant): Participant {

@@ -3,6 +3,7 @@ import type { Meetings } from '../meetings/meetings.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, drop, type SeatSocket, type Sockets } from '../platform/realtime/sockets.ts';
+import { isHostMute } from './host-mute.ts';
 import type { Presence } from './presence.ts';
 import { RecentRosters } from './recent-rosters.ts';
 import { isPresent, type Roster } from './roster.ts';
@@ -65,6 +66,7 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     const socket = presence.socketOf(id);
     const audience = admittedAt ? AUDIENCE.joined : AUDIENCE.host;
     io.to([audience(meetingId), ...(socket ? [socket.id] : [])]).emit('participant.update', participant);
+    if (before?.micOn && isHostMute(participant)) socket?.emit('participant.muted');
 
     if (!isPresent(participant)) presence.close(id);
     else if (socket && status !== before?.status) await showMeeting(socket, await meetings.get(meetingId), participant);
@@ -72,8 +74,12 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
 
   const announce = (meeting: Meeting) => io.to(AUDIENCE.everyone(meeting.id)).emit('meeting.update', meeting);
 
-  bus.on('meeting.changed', (meeting) => {
+  bus.on('meeting.changed', (meeting, before) => {
     announce(meeting);
+    const presenterId = meeting.presenterParticipantId;
+    if (presenterId && presenterId !== before.presenterParticipantId) {
+      io.to(AUDIENCE.joined(meeting.id)).emit('presenter.set', presenterId);
+    }
     if (meeting.state === 'ended') presence.closeMeeting(meeting.id);
   });
 
