@@ -1,6 +1,7 @@
 import type { LanguageCode, MeetingPreview } from '@mvm/protocol';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Over } from '@/features/call/state/call-state';
 import { tabStorage } from '@/services/storage';
 
 /** All that the call needs to take a seat. */
@@ -14,6 +15,8 @@ export interface CallEntry {
   asksName?: boolean;
   /** How someone who waits means to go in. With it, a reload puts them back on the waiting list unaided. */
   waitingAs?: { readsOnly: boolean; microphone: boolean; camera: boolean };
+  /** How the call ended for someone who attended, so that a reload still lets them save the transcript. */
+  over?: Over;
 }
 
 export const useCallEntry = create<{ entry?: CallEntry }>()(

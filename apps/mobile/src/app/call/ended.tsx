@@ -1,18 +1,24 @@
 import { clockTime } from '@mvm/protocol/transcript';
 import type { Meeting } from '@mvm/protocol';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CaptionLanguagePicker } from '@/components/captions/caption-language-picker';
 import { ChineseScriptChoice } from '@/components/captions/chinese-script-choice';
+import { KeptFiles } from '@/components/files/kept-files';
+import { KeptNote } from '@/components/note/kept-note';
 import { Button, Card, Notice, Screen, Text, type IconName } from '@/components/ui';
-import { useCallSession } from '@/features/call/hooks/use-call';
+import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { useSaveTranscript } from '@/features/captions/hooks/use-save-transcript';
-import type { Outcome, Phase } from '@/features/call/state/call-state';
+import type { Outcome, Over, Seat } from '@/features/call/state/call-state';
+import { namesOf } from '@/features/call/state/roster';
 
 const VIEWS: Record<Outcome, { icon: IconName; canReturn: boolean }> = {
   ended: { icon: 'checkmark-done-outline', canReturn: false },
   left: { icon: 'exit-outline', canReturn: true },
   removed: { icon: 'person-remove-outline', canReturn: false },
+  declined: { icon: 'hand-left-outline', canReturn: false },
+  barred: { icon: 'hand-left-outline', canReturn: false },
   replaced: { icon: 'swap-horizontal-outline', canReturn: true },
   refused: { icon: 'lock-closed-outline', canReturn: true },
 };
@@ -35,8 +41,22 @@ function TranscriptOptions({ meeting }: { meeting: Meeting }) {
   );
 }
 
+/** Someone who left early can't read the note, which has gone on changing without them. */
+function KeptRecords({ seat: { meeting, token }, withNote }: { seat: Seat; withNote: boolean }) {
+  const { t } = useTranslation('call');
+  const { server } = useCallSession().entry;
+  const names = useCall(({ participants }) => namesOf(participants));
+  const access = useMemo(() => ({ server, meetingId: meeting.id, token }), [server, meeting.id, token]);
+  return (
+    <>
+      {withNote && <KeptNote access={access} title={meeting.title} />}
+      <KeptFiles access={access} nameOf={(id) => names.get(id) ?? t('people.unknown')} />
+    </>
+  );
+}
+
 interface Props {
-  phase: Extract<Phase, { name: 'over' }>;
+  phase: Over;
   onExit: () => void;
 }
 
@@ -46,6 +66,7 @@ export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
   const { icon, canReturn } = VIEWS[outcome];
   // Someone who was never in the meeting is told that they came too late.
   const view = outcome === 'ended' && !attended ? 'missed' : outcome;
+  const hint = view === 'declined' || view === 'barred' ? 'removed' : view;
 
   return (
     <Screen
@@ -64,7 +85,7 @@ export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
         </>
       }
     >
-      <Notice icon={icon} title={t(`outcome.${view}`)} message={t(`outcome.${view}Hint`)}>
+      <Notice icon={icon} title={t(`outcome.${view}`)} message={t(`outcome.${hint}Hint`)}>
         {attended && (
           <View className="items-center pt-4">
             <Text variant="note" color="muted">
@@ -77,6 +98,7 @@ export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
         )}
       </Notice>
       {attended && <TranscriptOptions meeting={attended.seat.meeting} />}
+      {attended && <KeptRecords seat={attended.seat} withNote={outcome === 'ended'} />}
     </Screen>
   );
 }

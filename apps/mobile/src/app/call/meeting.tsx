@@ -15,6 +15,7 @@ import { CaptionOptions } from '@/components/captions/caption-options';
 import { CorrectionSheet } from '@/components/captions/correction-sheet';
 import { useCallSession, useCaptions } from '@/features/call/hooks/use-call';
 import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
+import { useNotices } from '@/features/call/hooks/use-notices';
 import { meetingLayout, type PaneName } from '@/features/call/meeting-layout';
 import type { Seat } from '@/features/call/state/call-state';
 import type { Size } from '@/features/call/tile-layout';
@@ -43,6 +44,7 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
   const { stage, strip, toolbar } = meetingLayout(room ?? window, pane, stripHeight);
 
   usePrepareScript();
+  useNotices();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => devices.enterCall(), [devices]);
   useLeaveGuard(() => (stage ? setOverlay('leave') : setPane(undefined)));

@@ -1,12 +1,14 @@
-import type { Participant } from '@mvm/protocol';
+import { isPresenter, type Participant } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AutoAdmitToggle } from '@/components/call/auto-admit-toggle';
 import { HostActions } from '@/components/call/host-actions';
 import { InviteOptions } from '@/components/call/invite-options';
+import { MeetingToggles } from '@/components/call/meeting-toggles';
 import { ParticipantRow } from '@/components/call/participant-row';
+import { WaitingActions } from '@/components/call/waiting-actions';
 import { Button, Sheet, Text } from '@/components/ui';
-import { useCall } from '@/features/call/hooks/use-call';
+import { useAction } from '@/features/call/hooks/use-action';
+import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { useWaitingList } from '@/features/call/hooks/use-waiting-list';
 import type { Seat } from '@/features/call/state/call-state';
 import { withStatus } from '@/features/call/state/roster';
@@ -19,13 +21,17 @@ interface Props {
 
 export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }: Props) {
   const { t } = useTranslation('call');
+  const { call } = useCallSession();
+  const muteAll = useAction(() => call.ask('participant.mute', {}));
+  const isHost = self.role === 'host';
   const roster = useCall(({ participants }) => participants);
   const { waiting, admitAll } = useWaitingList();
   const others = withStatus(roster, 'joined').filter(({ id }) => id !== self.id);
-  const row = (participant: Participant) => (
-    <ParticipantRow key={participant.id} participant={participant}>
-      {self.role === 'host' && <HostActions participant={participant} />}
-    </ParticipantRow>
+  const row = (person: Participant) => (
+    <View key={person.id}>
+      <ParticipantRow participant={person} isSelf={person === self} presents={isPresenter(meeting, person)} />
+      {isHost && <HostActions participant={person} presents={isPresenter(meeting, person)} />}
+    </View>
   );
 
   return (
@@ -46,15 +52,23 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
               />
             )}
           </View>
-          {waiting.map(row)}
+          {waiting.map((person) => (
+            <ParticipantRow key={person.id} participant={person}>
+              <WaitingActions participantId={person.id} />
+            </ParticipantRow>
+          ))}
         </>
       )}
-      <Text variant="label" color="muted">
-        {t('people.present', { number: others.length + 1 })}
-      </Text>
-      <ParticipantRow participant={self} isSelf />
-      {others.map(row)}
-      {self.role === 'host' && <AutoAdmitToggle meeting={meeting} />}
+      <View className="flex-row items-center gap-3">
+        <Text variant="label" color="muted" className="flex-1">
+          {t('people.present', { number: others.length + 1 })}
+        </Text>
+        {isHost && others.length > 0 && (
+          <Button compact variant="outline" label={t('people.muteAll')} busy={muteAll.busy} onPress={muteAll.run} />
+        )}
+      </View>
+      {[self, ...others].map(row)}
+      {isHost && <MeetingToggles meeting={meeting} />}
       <InviteOptions meeting={meeting} />
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { CaptionLanguagePicker } from '@/components/captions/caption-language-pi
 import { ChineseScriptChoice } from '@/components/captions/chinese-script-choice';
 import { Form, TextField } from '@/components/form';
 import { Banner, Button, Icon, Screen, Text } from '@/components/ui';
-import { useCallSession } from '@/features/call/hooks/use-call';
+import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { usePrejoin } from '@/features/call/hooks/use-prejoin';
 import type { Phase } from '@/features/call/state/call-state';
 import { useErrorText } from '@/hooks';
@@ -21,6 +21,7 @@ export function PrejoinScreen({ phase, onBack }: Props) {
   const { t } = useTranslation(['call', 'app']);
   const errorText = useErrorText();
   const { preview, asksName } = useCallSession().entry;
+  const languages = useCall((state) => state.languages) ?? preview.languages;
   const { form, ways, join } = usePrejoin();
   const [fullest, ...lesser] = ways;
   const joining = phase.name === 'joining';
@@ -62,7 +63,7 @@ export function PrejoinScreen({ phase, onBack }: Props) {
           />
         </Form>
       )}
-      <CaptionLanguagePicker languages={preview.languages} />
+      <CaptionLanguagePicker languages={languages} />
       <ChineseScriptChoice />
       <View className="flex-row gap-2">
         <Icon name="information-circle-outline" size={18} color="muted" />

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Banner, Button, Dialog } from '@/components/ui';
+import { Banner, Button, Dialog, IconButton } from '@/components/ui';
 import { useCallSession, useDevices } from '@/features/call/hooks/use-call';
 import { deviceTrouble } from '@/features/call/media/device-trouble';
 import { platform } from '@/features/call/media/platform';
@@ -24,17 +25,22 @@ export function DeviceBanner() {
     denied: { label: t('devices.settings'), onPress: platform.openSettings ?? explain },
     unsupported: { label: t('builtIn.help'), onPress: explain },
     busy: { label: t('action.retry'), onPress: settle('retry') },
-    missing: { label: t('action.ok'), onPress: settle('dismiss') },
+    missing: undefined,
   };
   const unsupported = problem === 'unsupported';
 
   return (
     <>
-      <Banner
-        status="muted"
-        message={unsupported ? t('app:join.cannotCapture') : t(`devices.${problem}.${subject}`)}
-        action={actions[problem]}
-      />
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <Banner
+            status="muted"
+            message={unsupported ? t('app:join.cannotCapture') : t(`devices.${problem}.${subject}`)}
+            action={actions[problem]}
+          />
+        </View>
+        <IconButton variant="plain" icon="close" label={t('devices.dismiss')} onPress={settle('dismiss')} />
+      </View>
       <Dialog
         visible={explaining}
         icon="settings-outline"

@@ -1,42 +1,54 @@
 import type { Participant } from '@mvm/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, IconButton } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, Dialog } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
 
-/** What the host can do about one person: admit or decline while they wait, and remove once they are in. */
-export function HostActions({ participant: { id, status } }: { participant: Participant }) {
+/** What the host can do about someone who is in the meeting, or about themselves. */
+export function HostActions({ participant, presents }: { participant: Participant; presents: boolean }) {
+  const { id: participantId, role, micOn } = participant;
   const { t } = useTranslation('call');
   const { call } = useCallSession();
-  const name = useName(id);
+  const name = useName(participantId);
   const [confirming, setConfirming] = useState(false);
-  const admit = useAction(() => call.admit(id));
-  const remove = useAction(() => call.remove(id));
+  const present = useAction(() => call.ask('presenter.set', { participantId }));
+  const mute = useAction(() => call.ask('participant.mute', { participantId }));
+  const remove = useAction(() => call.ask('participant.remove', { participantId }));
+  const isGuest = role !== 'host';
+  const plain = { compact: true, variant: 'plain' } as const;
 
-  if (status === 'waiting') {
-    return (
-      <>
-        <IconButton icon="close" label={t('people.declineName', { name })} onPress={remove.run} />
-        <Button
-          compact
-          label={t('people.admit')}
-          accessibilityLabel={t('people.admitName', { name })}
-          busy={admit.busy}
-          onPress={admit.run}
-        />
-      </>
-    );
-  }
   return (
-    <>
-      <Button
-        compact
-        variant="plain"
-        label={t('people.remove')}
-        accessibilityLabel={t('people.removeName', { name })}
-        onPress={() => setConfirming(true)}
-      />
+    <View className="flex-row flex-wrap pl-9">
+      {!presents && (
+        <Button
+          {...plain}
+          label={t(isGuest ? 'people.makePresenter' : 'people.takeBack')}
+          accessibilityLabel={isGuest ? t('people.makePresenterName', { name }) : undefined}
+          busy={present.busy}
+          onPress={present.run}
+        />
+      )}
+      {isGuest && (
+        <>
+          {/* Always there, so that Remove never slides under a thumb that was aimed at Mute. */}
+          <Button
+            {...plain}
+            label={t('people.mute')}
+            accessibilityLabel={t('people.muteName', { name })}
+            disabled={!micOn}
+            busy={mute.busy}
+            onPress={mute.run}
+          />
+          <Button
+            {...plain}
+            label={t('people.remove')}
+            accessibilityLabel={t('people.removeName', { name })}
+            onPress={() => setConfirming(true)}
+          />
+        </>
+      )}
       <Dialog
         visible={confirming}
         icon="person-remove-outline"
@@ -50,6 +62,6 @@ export function HostActions({ participant: { id, status } }: { participant: Part
           </>
         }
       />
-    </>
+    </View>
   );
 }

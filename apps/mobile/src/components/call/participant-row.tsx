@@ -9,11 +9,17 @@ import { Avatar } from './avatar';
 interface Props {
   participant: Participant;
   isSelf?: boolean;
-  /** What the host can do. */
+  presents?: boolean;
+  /** What the host can do about someone who waits. */
   children?: ReactNode;
 }
 
-export function ParticipantRow({ participant: { id, role, status, captionLanguage, micOn }, isSelf, children }: Props) {
+export function ParticipantRow({
+  participant: { id, role, status, captionLanguage, micOn },
+  isSelf,
+  presents,
+  children,
+}: Props) {
   const { t } = useTranslation('call');
   const name = useName(id);
   const waiting = status === 'waiting';
@@ -26,6 +32,7 @@ export function ParticipantRow({ participant: { id, role, status, captionLanguag
         </Text>
         <Text variant="note" color="muted">
           {!waiting && `${t(`role.${role}`)} · `}
+          {presents && role === 'host' && `${t('role.presenter')} · `}
           <Text variant="note" color="muted" lang={captionLanguage}>
             {LANGUAGES[captionLanguage].nativeName}
           </Text>

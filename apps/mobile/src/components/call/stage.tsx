@@ -1,16 +1,35 @@
+import { useState } from 'react';
 import { View } from 'react-native';
+import { PresentedFile } from '@/components/files/presented-file';
 import { Gradient, Text } from '@/components/ui';
-import { useCall } from '@/features/call/hooks/use-call';
+import { useCall, useMedia, useSharing } from '@/features/call/hooks/use-call';
 import type { Seat } from '@/features/call/state/call-state';
 import { withStatus } from '@/features/call/state/roster';
+import { MIN_TILE } from '@/features/call/tile-layout';
 import { useTheme } from '@/hooks';
 import { AloneInvitation } from './alone-invitation';
 import { Elapsed } from './elapsed';
+import { OwnScreen, SharedScreen } from './shared-screen';
 import { StatusChip } from './status-chip';
 import { TileGrid } from './tile-grid';
 
-/** The call's panel: its state, and who is there. */
-export function Stage({ seat: { meeting, self } }: { seat: Seat }) {
+/** From this height a row of faces fits under what is presented. */
+const ROOM_FOR_FACES = 400;
+
+function usePresentation(seat: Seat) {
+  const { presentedFile, presenterParticipantId: presenterId } = seat.meeting;
+  const sharing = useSharing();
+  const screen = useMedia(({ screens }) => screens[presenterId ?? '']);
+  if (presentedFile) return <PresentedFile seat={seat} />;
+  if (sharing) return <OwnScreen />;
+  return screen && presenterId && <SharedScreen track={screen} presenterId={presenterId} />;
+}
+
+/** The call's panel: its state, who is there, and what is presented. */
+export function Stage({ seat }: { seat: Seat }) {
+  const { meeting, self } = seat;
+  const presentation = usePresentation(seat);
+  const [roomy, setRoomy] = useState(false);
   const { colors } = useTheme();
   const roster = useCall(({ participants }) => participants);
   const others = withStatus(roster, 'joined').filter(({ id }) => id !== self.id);
@@ -18,7 +37,11 @@ export function Stage({ seat: { meeting, self } }: { seat: Seat }) {
   const alone = roster.length > 0 && others.length === 0;
 
   return (
-    <View className="flex-1 gap-2 overflow-hidden rounded-[30px] border p-2" style={{ borderColor: colors.border }}>
+    <View
+      onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.height >= ROOM_FOR_FACES)}
+      className="flex-1 gap-2 overflow-hidden rounded-[30px] border p-2"
+      style={{ borderColor: colors.border }}
+    >
       <Gradient name="callPanel" />
       <View className="flex-row items-center gap-2 px-2 pt-1">
         <StatusChip />
@@ -27,8 +50,13 @@ export function Stage({ seat: { meeting, self } }: { seat: Seat }) {
         </Text>
         {meeting.startedAt !== null && <Elapsed since={meeting.startedAt} />}
       </View>
-      <TileGrid others={others} self={self} />
-      {alone && <AloneInvitation meeting={meeting} />}
+      {presentation && <View className="flex-1">{presentation}</View>}
+      {(!presentation || roomy) && (
+        <View style={presentation ? { height: MIN_TILE.height } : { flex: 1 }}>
+          <TileGrid others={others} self={self} />
+        </View>
+      )}
+      {alone && !presentation && <AloneInvitation meeting={meeting} />}
     </View>
   );
 }

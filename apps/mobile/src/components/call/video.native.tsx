@@ -4,6 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { VideoProps } from './video.types';
 
 /** Fills its parent. */
-export function Video({ track, mirrored }: VideoProps) {
-  return <VideoView videoTrack={track} mirror={mirrored} objectFit="cover" style={StyleSheet.absoluteFill} />;
+export function Video({ track, fit = 'cover', mirrored }: VideoProps) {
+  return <VideoView videoTrack={track} mirror={mirrored} objectFit={fit} style={StyleSheet.absoluteFill} />;
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { VideoProps } from './video.types';
 
 /** Fills its parent. Attaching is also how LiveKit learns which videos are in view, and at what size. */
-export function Video({ track, mirrored }: VideoProps) {
+export function Video({ track, fit = 'cover', mirrored }: VideoProps) {
   const element = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     const video = element.current;
@@ -21,7 +21,7 @@ export function Video({ track, mirrored }: VideoProps) {
         position: 'absolute',
         width: '100%',
         height: '100%',
-        objectFit: 'cover',
+        objectFit: fit,
         transform: mirrored ? 'scaleX(-1)' : undefined,
       }}
     />

@@ -6,6 +6,9 @@ import { remember } from '@/state/preferences';
 // Before the devices, so that a phone's globals are in place when livekit-client loads.
 import { MediaRoom } from './media/media-room';
 import { DEVICE_KINDS, Devices, isWanted } from './media/devices';
+import { ScreenShare } from './media/screen-share';
+import { followNotices, type Notices } from './notices';
+import { governScreenShare } from './presenting';
 import { callApiFor } from './services/call-api';
 import { eventChannelTo } from './services/event-channel';
 import { Call } from './state/call';
@@ -24,16 +27,18 @@ export type WayIn = 'with_devices' | 'listening' | 'reading';
 /** A call, joined to the real network, devices and clock. */
 export class CallSession {
   readonly devices = new Devices();
+  readonly screen = new ScreenShare();
   readonly media: MediaRoom;
   readonly call: Call;
   readonly chat: Chat;
   readonly files: SharedFiles;
   readonly note: Note;
+  readonly notices: Notices;
   displayName: string;
   private closed = false;
 
   constructor(readonly entry: CallEntry) {
-    this.media = new MediaRoom(entry.server, this.devices);
+    this.media = new MediaRoom(entry.server, this.devices, this.screen);
     this.displayName = entry.displayName;
     const api = callApiFor(entry, () => this.displayName);
     const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock };
@@ -41,6 +46,10 @@ export class CallSession {
     this.chat = new Chat(this.call, entry.server);
     this.files = new SharedFiles(this.call, entry.server);
     this.note = new Note(this.call, entry.server);
+    this.notices = followNotices(this.call, this.devices);
+    governScreenShare(this.call, this.screen);
+    // Before the first render, so that Pre-join never starts the camera.
+    if (entry.over) this.call.resumeOver(entry.over);
 
     this.devices.store.subscribe((state, before) => {
       this.call.setDevices({ micOn: state.microphone.status === 'on', camOn: state.camera.status === 'on' });
@@ -101,6 +110,10 @@ export class CallSession {
     if (this.closed || phase.name === 'joining') return;
     const { microphone, camera } = this.devices.store.getState();
     const choices = { readsOnly, microphone: isWanted(microphone), camera: isWanted(camera) };
-    changeCallEntry({ captionLanguage, waitingAs: phase.name === 'waiting' ? choices : undefined });
+    changeCallEntry({
+      captionLanguage,
+      waitingAs: phase.name === 'waiting' ? choices : undefined,
+      over: phase.name === 'over' && phase.attended ? phase : undefined,
+    });
   }
 }

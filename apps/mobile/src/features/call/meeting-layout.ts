@@ -11,7 +11,7 @@ const ONE_ROW = 520;
 /** Below this height, as on a phone on its side, the captions stand beside the video. */
 const LOW = 460;
 /** A pane's heading, its field and a few lines between them. */
-const LEAST_PANE = 290;
+const LEAST_PANE = 280;
 
 export interface MeetingLayout {
   /** False while a pane takes the video's place. */

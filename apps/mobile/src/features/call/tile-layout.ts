@@ -5,7 +5,7 @@ export interface Size {
 
 export const TILE_GAP = 8;
 /** The least in which a face and a name can be made out. More people than fit at this size scroll. */
-const MIN_TILE = { width: 100, height: 88 };
+export const MIN_TILE = { width: 100, height: 88 };
 /** Tiles fill the room between these shapes, and the picture is cropped to fit. */
 const ASPECT = { tallest: 2 / 3, best: 4 / 3, widest: 16 / 9 };
 

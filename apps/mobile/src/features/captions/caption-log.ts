@@ -79,10 +79,17 @@ export class CaptionLog {
       const page = await fetchAfter(this.cursor);
       if (interruptions !== this.interruptions) return;
       this.cursor = Math.max(this.cursor, page.cursor);
-      this.publish(page.lines.map((line) => this.put(line, page.cursor)).includes(true));
+      this.putPage(page);
       more = page.more;
     }
     this.caughtUp = true;
+  }
+
+  /** Fetches the rest without moving the cursor: someone who has left is not shown every line, and may come back. */
+  async complete(fetchAfter: (cursor: number) => Promise<CaptionPage>): Promise<void> {
+    for (let page = { cursor: this.cursor, more: true }; page.more;) {
+      page = this.putPage(await fetchAfter(page.cursor));
+    }
   }
 
   finalLines(): CaptionLine[] {
@@ -90,6 +97,11 @@ export class CaptionLog {
       const line = this.entries.get(id)?.line;
       return line?.isFinal ? [line] : [];
     });
+  }
+
+  private putPage(page: CaptionPage): CaptionPage {
+    this.publish(page.lines.map((line) => this.put(line, page.cursor)).includes(true));
+    return page;
   }
 
   /** Keeps the line unless a newer version is in hand, and returns whether the order has changed. */

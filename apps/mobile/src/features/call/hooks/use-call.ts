@@ -28,6 +28,8 @@ export const useDevices = <Value>(select: (state: DevicesState) => Value): Value
 export const useMedia = <Value>(select: (state: MediaState) => Value): Value =>
   useStore(useCallSession().media.store, select);
 
+export const useSharing = (): boolean => useStore(useCallSession().screen.store, ({ status }) => status === 'on');
+
 /** A participant's name, told apart from any namesake's. */
 export function useName(participantId: string | undefined): string {
   const { t } = useTranslation('call');

@@ -7,6 +7,8 @@ export function useWaitingList() {
   const { call } = useCallSession();
   const roster = useCall(({ participants }) => participants);
   const waiting = withStatus(roster, 'waiting');
-  const admitAll = useAction(() => Promise.all(waiting.map(({ id }) => call.admit(id))));
+  const admitAll = useAction(() =>
+    Promise.all(waiting.map(({ id }) => call.ask('participant.admit', { participantId: id }))),
+  );
   return { waiting, admitAll };
 }

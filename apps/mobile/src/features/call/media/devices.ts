@@ -4,6 +4,7 @@ import {
   MediaDeviceFailure,
   TrackEvent,
   type LocalAudioTrack,
+  type LocalTrack,
   type LocalVideoTrack,
 } from 'livekit-client';
 import { createStore } from 'zustand/vanilla';
@@ -85,6 +86,13 @@ export class Devices {
     else this.turnOn(kind);
   }
 
+  /** Turns the microphone off, and returns whether it was on. */
+  mute(): boolean {
+    const wanted = isWanted(this.state.microphone);
+    if (wanted) this.turnOff('microphone');
+    return wanted;
+  }
+
   /** Tries the devices that failed again, or accepts that they stay off. */
   settleFailures(how: 'retry' | 'dismiss'): void {
     for (const kind of DEVICE_KINDS) {
@@ -156,12 +164,23 @@ export class Devices {
     const track = await (kind === 'microphone'
       ? createLocalAudioTrack({ ...VOICE, ...source })
       : createLocalVideoTrack({ resolution: PICTURE, ...(deviceId ? source : { facingMode: facing }) }));
-    // An unplugged device gives way to the system's default.
-    track.once(TrackEvent.Ended, () => {
-      if (this.state.tracks[kind] === track) this.choose(kind, '');
-    });
+    this.watch(kind, track);
     this.store.setState((state) => ({ tracks: { ...state.tracks, [kind]: track } }));
     return { status: 'on' };
+  }
+
+  private watch(kind: DeviceKind, track: LocalTrack): void {
+    const inUse = () => this.state.tracks[kind] === track;
+    track.once(TrackEvent.Ended, () => {
+      // LiveKit starts an ended track again unless it is muted, and that capture would then be out of every toggle's reach.
+      track.mute().catch(() => undefined);
+      // An unplugged device gives way to the system's default.
+      if (inUse()) this.choose(kind, '');
+    });
+    // The host's mute also comes through LiveKit, and may come that way alone.
+    track.on(TrackEvent.Muted, () => {
+      if (inUse() && this.state[kind].status === 'on') this.set(kind, { status: 'off' });
+    });
   }
 
   private discard(kind: DeviceKind): void {

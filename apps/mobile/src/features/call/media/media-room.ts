@@ -18,19 +18,22 @@ import { createStore } from 'zustand/vanilla';
 import type { MediaTransport } from '../state/ports';
 import { DEVICE_KINDS, type Devices } from './devices';
 import type { DeviceKind } from './platform.types';
+import type { ScreenShare } from './screen-share';
 
 // Its routine messages name rooms and participants.
 setLogLevel('error');
 
 export interface MediaState {
-  /** The cameras that are sending, by participant id. */
+  /** The cameras and screens that are sending, by participant id. */
   cameras: Partial<Record<string, VideoTrack>>;
+  screens: Partial<Record<string, VideoTrack>>;
   speakerIds: readonly string[];
   /** The browser wants a tap before it plays sound. */
   soundBlocked: boolean;
 }
 
 const ROOM_OPTIONS: RoomOptions = {
+  // A video is sent to this device only while it is in view, and no larger than it is shown.
   adaptiveStream: true,
   dynacast: true,
   // With DTX the first sounds after a silence reach the captioner late.
@@ -42,7 +45,8 @@ const ROOM_OPTIONS: RoomOptions = {
   disconnectOnPageLeave: false,
 };
 
-const SILENT: MediaState = { cameras: {}, speakerIds: [], soundBlocked: false };
+const SCREEN_SOURCE = Track.sourceToProto(Track.Source.ScreenShare);
+const SILENT: MediaState = { cameras: {}, screens: {}, speakerIds: [], soundBlocked: false };
 
 const failure = (code: string) => Object.assign(new Error('Media could not connect'), { code });
 const ignore = () => undefined;
@@ -54,15 +58,17 @@ export class MediaRoom implements MediaTransport {
   /** Each connection gets its own. One that dropped while publishing would skip that track the next time. */
   private room: Room | undefined;
   private readonly playing = new Map<RemoteTrack, () => void>();
-  private readonly published = new Map<DeviceKind, LocalTrack>();
+  private readonly published = new Map<DeviceKind | 'screen', LocalTrack>();
   private onDown: ((code: string) => void) | undefined;
 
   constructor(
     private readonly server: string,
     private readonly devices: Devices,
+    private readonly screen: ScreenShare,
   ) {
     this.room = this.createRoom();
     devices.store.subscribe(() => this.publish());
+    screen.store.subscribe(() => this.publish());
   }
 
   /** Browsers allow sound only from inside a tap. A refusal shows as `soundBlocked`. */
@@ -98,22 +104,23 @@ export class MediaRoom implements MediaTransport {
   }
 
   private createRoom(): Room {
-    const showCameras = () => this.showCameras();
+    const showVideos = () => this.showVideos();
     const room = new Room(ROOM_OPTIONS);
     return room
       .on(RoomEvent.TrackSubscribed, (track) => {
         if (track.kind === Track.Kind.Audio) this.playing.set(track, platform.play(track));
-        showCameras();
+        showVideos();
       })
       .on(RoomEvent.TrackUnsubscribed, (track) => {
         this.playing.get(track)?.();
         this.playing.delete(track);
-        showCameras();
+        showVideos();
       })
-      .on(RoomEvent.TrackUnpublished, showCameras)
-      .on(RoomEvent.ParticipantDisconnected, showCameras)
-      .on(RoomEvent.TrackMuted, showCameras)
-      .on(RoomEvent.TrackUnmuted, showCameras)
+      .on(RoomEvent.TrackUnpublished, showVideos)
+      .on(RoomEvent.ParticipantDisconnected, showVideos)
+      .on(RoomEvent.TrackMuted, showVideos)
+      .on(RoomEvent.TrackUnmuted, showVideos)
+      .on(RoomEvent.ParticipantPermissionsChanged, () => this.publish())
       .on(RoomEvent.ActiveSpeakersChanged, (speakers) =>
         this.store.setState({ speakerIds: speakers.map(({ identity }) => identity) }),
       )
@@ -124,34 +131,51 @@ export class MediaRoom implements MediaTransport {
       });
   }
 
-  /** Brings what is published into line with the devices. A muted track stays published. */
+  /** Brings what is published into line with the devices and the screen. A muted track stays published. */
   private publish(): void {
     const { onDown } = this;
     if (!onDown || this.room?.state !== ConnectionState.Connected) return;
     const { localParticipant } = this.room;
-    const devices = this.devices.store.getState();
-    for (const kind of DEVICE_KINDS) {
-      const [track, sent] = [devices.tracks[kind], this.published.get(kind)];
-      if (sent === track) continue;
+
+    const align = (
+      kind: DeviceKind | 'screen',
+      track: LocalTrack | undefined,
+      ready: boolean,
+      onFailure: () => void,
+    ) => {
+      const sent = this.published.get(kind);
+      if (sent === track) return;
       if (sent) {
         this.published.delete(kind);
         localParticipant.unpublishTrack(sent, false).catch(ignore);
       }
-      if (track && devices[kind].status === 'on') {
-        this.published.set(kind, track);
-        localParticipant.publishTrack(track).catch(() => {
-          if (this.published.get(kind) === track) onDown('publish_failed');
-        });
-      }
+      if (!track || !ready) return;
+      this.published.set(kind, track);
+      localParticipant.publishTrack(track).catch(() => {
+        if (this.published.get(kind) === track) onFailure();
+      });
+    };
+
+    const devices = this.devices.store.getState();
+    for (const kind of DEVICE_KINDS) {
+      align(kind, devices.tracks[kind], devices[kind].status === 'on', () => onDown('publish_failed'));
     }
+    // LiveKit's permission may come a moment after the role, and when it is withdrawn LiveKit ends the track.
+    const permitted = localParticipant.permissions?.canPublishSources.includes(SCREEN_SOURCE);
+    const share = this.screen.store.getState();
+    const screen = permitted && share.status === 'on' ? share.track : undefined;
+    align('screen', screen, true, () => this.screen.stop('publish_failed'));
   }
 
-  private showCameras(): void {
-    const cameras: MediaState['cameras'] = {};
-    for (const [identity, participant] of this.room?.remoteParticipants ?? []) {
-      const camera = participant.getTrackPublication(Track.Source.Camera);
-      if (camera?.isMuted === false && isVideoTrack(camera.track)) cameras[identity] = camera.track;
-    }
-    this.store.setState({ cameras });
+  private showVideos(): void {
+    const sending = (source: Track.Source) => {
+      const videos: MediaState['cameras'] = {};
+      for (const [identity, participant] of this.room?.remoteParticipants ?? []) {
+        const video = participant.getTrackPublication(source);
+        if (video?.isMuted === false && isVideoTrack(video.track)) videos[identity] = video.track;
+      }
+      return videos;
+    };
+    this.store.setState({ cameras: sending(Track.Source.Camera), screens: sending(Track.Source.ScreenShare) });
   }
 }

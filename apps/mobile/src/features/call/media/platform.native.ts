@@ -1,6 +1,8 @@
 import { AndroidAudioTypePresets, AudioSession, registerGlobals } from '@livekit/react-native';
 import { Camera, PermissionStatus } from 'expo-camera';
+import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
 import type { MediaPlatform } from './platform.types';
 
 registerGlobals();
@@ -16,6 +18,8 @@ let lastRequest = Promise.resolve(true);
 export const platform: MediaPlatform = {
   previewHoldsCamera: true,
   mayBeDeniedUnasked: false,
+  // iOS captures the screen only through a broadcast extension. Without one, a share would stay blank.
+  canShareScreen: Platform.OS !== 'ios' || Boolean(Constants.expoConfig?.ios?.infoPlist?.RTCScreenSharingExtension),
   wouldPrompt: async (kind) => (await PERMISSIONS[kind].get()).status === PermissionStatus.UNDETERMINED,
   permit(kind) {
     lastRequest = lastRequest

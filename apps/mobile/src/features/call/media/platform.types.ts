@@ -12,6 +12,7 @@ export interface MediaPlatform {
   previewHoldsCamera: boolean;
   /** A messenger's built-in browser can refuse without asking, and then no setting of the person's would help. */
   mayBeDeniedUnasked: boolean;
+  canShareScreen: boolean;
   wouldPrompt(kind: DeviceKind): Promise<boolean>;
   /** False if refused. A browser asks only when the device is opened. */
   permit(kind: DeviceKind): Promise<boolean>;

@@ -14,6 +14,8 @@ async function choices(kind: DeviceKind) {
 export const platform: MediaPlatform = {
   previewHoldsCamera: false,
   mayBeDeniedUnasked: isBuiltInBrowser(USER_AGENT),
+  // No phone's browser can.
+  canShareScreen: canCapture() && 'getDisplayMedia' in navigator.mediaDevices,
   async wouldPrompt(name) {
     // Devices have labels only once permission is given, which also covers browsers that can't be queried.
     try {

@@ -17,7 +17,9 @@ export function callApiFor({ server, preview: { code }, accountToken }: CallEntr
     },
     start: (id) => request('startMeeting', { ...asHost, params: { id } }),
     end: (id) => request('endMeeting', { ...asHost, params: { id } }),
-    setAutoAdmit: (id, autoAdmit) => request('editMeeting', { ...asHost, params: { id }, body: { autoAdmit } }),
+    edit: (id, body) => request('editMeeting', { ...asHost, params: { id }, body }),
+    languages: async () => (await request('previewMeeting', { server, body: { code } })).languages,
+    participants: ({ meetingId: id, token }) => request('listParticipants', { server, token, params: { id } }),
     mediaToken: async ({ meetingId: id, token }) =>
       (await request('mediaToken', { server, token, params: { id } })).token,
     captionsAfter: ({ meetingId: id, token }, after) =>

@@ -1,5 +1,6 @@
 import type { CaptionStatus, LanguageCode, Meeting, Participant } from '@mvm/protocol';
 import type { LinkStatus } from './link';
+import type { SeatKey } from './ports';
 
 export interface Seat {
   token: string;
@@ -7,15 +8,22 @@ export interface Seat {
   self: Participant;
 }
 
-export type Outcome = 'ended' | 'left' | 'removed' | 'replaced' | 'refused';
+/** `declined` is being turned away while waiting, and `barred` is trying again after that or after a removal. */
+export type Outcome = 'ended' | 'left' | 'removed' | 'declined' | 'barred' | 'replaced' | 'refused';
+
+export interface Over {
+  name: 'over';
+  outcome: Outcome;
+  /** There for someone who was in the meeting and may still read its transcript. */
+  attended?: { seat: Seat; durationMs: number };
+}
 
 export type Phase =
   | { name: 'prejoin'; failure?: unknown }
   | { name: 'joining' }
   | { name: 'waiting'; seat: Seat; awaiting: 'start' | 'admission' }
   | { name: 'meeting'; seat: Seat }
-  /** `attended` is there for someone who was in the meeting and may still read its transcript. */
-  | { name: 'over'; outcome: Outcome; attended?: { seat: Seat; durationMs: number } };
+  | Over;
 
 export type LinkName = 'events' | 'media' | 'history';
 
@@ -25,6 +33,8 @@ export interface CallState {
   participants: readonly Participant[];
   captionStatus: CaptionStatus;
   captionLanguage: LanguageCode;
+  /** The meeting's languages, once there is later word of them than the preview's. */
+  languages?: readonly LanguageCode[];
   /** This person chose captions alone, so no media connection is made. */
   readsOnly: boolean;
   links: Record<LinkName, LinkStatus>;
@@ -40,6 +50,14 @@ export const initialCallState = (captionLanguage: LanguageCode): CallState => ({
 });
 
 export const seatOf = (phase: Phase): Seat | undefined => ('seat' in phase ? phase.seat : undefined);
+
+export const keyOf = ({ meeting, token }: Seat): SeatKey => ({ meetingId: meeting.id, token });
+
+/** A reader whose language is gone moves to the first. */
+export const withLanguages = ({ captionLanguage }: CallState, languages: readonly LanguageCode[]) => ({
+  languages,
+  captionLanguage: languages.includes(captionLanguage) ? captionLanguage : (languages[0] ?? captionLanguage),
+});
 
 /** Where a seat puts its holder. */
 export function phaseOfSeat(seat: Seat): Extract<Phase, { seat: Seat }> {
@@ -63,11 +81,11 @@ export type Connection = 'connecting' | 'live' | 'reconnecting' | 'lost' | 'capt
 
 /** All links as the one state that the chip and the banner show. */
 export function connectionOf({ links: { events, media, history }, readsOnly }: CallState): Connection {
-  if (events === 'lost' || history === 'lost') return 'lost';
+  if ([events, history, media].includes('lost')) return 'lost';
   if (events === 'failing' || events === 'retrying' || history === 'failing' || media === 'retrying') {
     return 'reconnecting';
   }
-  if (media === 'failing' || media === 'lost') return 'captions_only';
+  if (media === 'failing' || media === 'blocked') return 'captions_only';
   if (events === 'connecting' || media === 'connecting') return 'connecting';
   return readsOnly ? 'reading' : 'live';
 }

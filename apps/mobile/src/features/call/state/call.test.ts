@@ -88,6 +88,25 @@ describe('joining', () => {
     server.change({ languages: ['en', 'zh'] });
     expect(state().captionLanguage).toBe('en');
   });
+
+  it('offers the new languages if the host has changed them since the preview', async () => {
+    server.change({ languages: ['en', 'zh'] });
+    await join();
+    expect(state()).toMatchObject({ phase: { name: 'prejoin' }, languages: ['en', 'zh'], captionLanguage: 'en' });
+    await join();
+    expect(state().phase.name).toBe('meeting');
+  });
+
+  it('is declined, not removed, while waiting, and barred on trying again', async () => {
+    server.self = aParticipant({ status: 'waiting' });
+    await join();
+    server.emit('participant.update', aParticipant({ status: 'removed' }));
+    expect(state().phase.outcome).toBe('declined');
+    server.refusal = 'removed';
+    server.call.comeBack();
+    await join();
+    expect(state().phase.outcome).toBe('barred');
+  });
 });
 
 describe('reconnecting', () => {
@@ -131,6 +150,30 @@ describe('reconnecting', () => {
     server.say(aLine());
     expect(connection()).toBe('captions_only');
     expect(server.call.captions.finalLines()).toEqual([aLine()]);
+  });
+
+  it('says that the connection is lost when media that worked has spent its retries', async () => {
+    await join();
+    server.mediaWorks = false;
+    server.dropMedia('dropped');
+    await pass(60_000);
+    expect([connection(), server.mediaTokens]).toEqual(['lost', 6]);
+    server.mediaWorks = true;
+    server.call.retry();
+    await pass(1000);
+    expect(connection()).toBe('live');
+  });
+
+  it.each([
+    ['publish_failed', 'lost', 6],
+    ['dropped', 'live', 11],
+  ])('after ten times "%s" on a connection that came up, is %s', async (code, expected, connections) => {
+    await join();
+    for (let round = 0; round < 10; round++) {
+      server.dropMedia?.(code);
+      await pass(20_000);
+    }
+    expect([connection(), server.mediaTokens]).toEqual([expected, connections]);
   });
 
   it('lets no late event of an old connection touch the new one', async () => {
@@ -210,6 +253,34 @@ describe('the end', () => {
     server.call.comeBack();
     await join();
     expect(connection()).toBe('live');
+  });
+
+  it('leaves no gap after Leave, Save and Join again', async () => {
+    const line = (id, offsetMs, sourceText = id) => aLine({ id, offsetMs, sourceText });
+    await join();
+    server.say(line('before', 0));
+    server.call.leave();
+    await pass(1000);
+    server.say(line('after', 1));
+    server.say(line('before', 0, 'corrected'));
+    server.hiddenLines.add('after');
+    void server.call.completeTranscript();
+    await pass(1000);
+    expect(server.call.captions.finalLines()).toEqual([line('before', 0, 'corrected')]);
+
+    server.hiddenLines.clear();
+    server.call.comeBack();
+    await join();
+    expect(server.call.captions.finalLines()).toEqual([line('before', 0, 'corrected'), line('after', 1)]);
+  });
+
+  it('says when the transcript could not be completed', async () => {
+    await join();
+    server.call.leave();
+    server.online = false;
+    const failure = server.call.completeTranscript().catch(({ code }) => code);
+    await pass(1000);
+    expect(await failure).toBe('unreachable');
   });
 
   it('gives the duration, and a transcript with the lines that were finished after the end', async () => {

@@ -1,33 +1,31 @@
 import type { ClientEventName, ClientEventPayload, ErrorReport, LanguageCode, ServerEvents } from '@mvm/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { CaptionLog } from '@/features/captions/caption-log';
-import { ApiError } from '@/services/api/errors';
+import { captionStream } from '@/features/captions/caption-stream';
 import {
   initialCallState,
+  keyOf,
   outcomeOfCode,
   phaseOfSeat,
   seatOf,
+  withLanguages,
   type CallState,
-  type LinkName,
   type Outcome,
+  type Over,
   type Seat,
 } from './call-state';
-import { ErrorReports } from './error-reports';
-import { Link, type Attempt } from './link';
-import { codeOf, type CallPorts, type EventChannel, type SeatKey, type Stream, type StreamHost } from './ports';
+import { Connections } from './connections';
+import { endingOf } from './ending';
+import { codeOf, type CallPorts, type CallSettings, type Stream, type StreamHost } from './ports';
 import { withParticipant } from './roster';
 
-const keyOf = ({ meeting, token }: Seat): SeatKey => ({ meetingId: meeting.id, token });
 const ignore = () => undefined;
 
 /** One person's way through one meeting, from Pre-join to its end. */
 export class Call implements StreamHost {
   readonly store: StoreApi<CallState>;
   readonly captions: CaptionLog;
-  private readonly reports: ErrorReports;
-  private readonly links: Record<LinkName, Link>;
-  private readonly streams: Stream[] = [];
-  private channel: EventChannel | undefined;
+  private readonly connections: Connections;
   private devices = { micOn: false, camOn: false };
 
   constructor(
@@ -36,28 +34,33 @@ export class Call implements StreamHost {
   ) {
     this.store = createStore(() => initialCallState(captionLanguage));
     this.captions = new CaptionLog(() => ports.clock.now());
-    this.follow({
-      handlers: {
-        'caption.partial': (line) => this.captions.partial(line),
-        'caption.final': (line, cursor) => this.captions.final(line, cursor),
-        'caption.drop': (lineId) => this.captions.drop(lineId),
-      },
-      catchUp: (seat) => this.captions.catchUp((cursor) => ports.api.captionsAfter(seat, cursor)),
-      interrupt: () => this.captions.interrupt(),
+    this.connections = new Connections(ports, {
+      seat: () => this.seat,
+      onStatus: (name, status) => this.store.setState(({ links }) => ({ links: { ...links, [name]: status } })),
+      onRefused: (outcome) => this.finish(outcome),
     });
-    this.reports = new ErrorReports(ports.api, ports.clock);
-    this.links = {
-      events: this.link('events', 'network', (seat, attempt) => this.openEvents(seat, attempt)),
-      media: this.link('media', 'media', (seat, attempt) => this.openMedia(seat, attempt)),
-      history: this.link('history', 'caption', (seat, attempt) => this.openHistory(seat, attempt)),
-    };
+    this.listen({
+      'meeting.snapshot': ({ meeting, self, participants, captionStatus }) => {
+        this.store.setState({ participants, captionStatus });
+        this.updateSeat({ meeting, self });
+        this.announce();
+      },
+      'meeting.update': (meeting) => this.updateSeat({ meeting }),
+      'participant.update': (participant) => {
+        this.store.setState({ participants: withParticipant(this.state.participants, participant) });
+        if (participant.id === this.seat?.self.id) this.updateSeat({ self: participant });
+      },
+      'seat.replaced': () => this.finish('replaced'),
+      'caption.status': (captionStatus) => this.store.setState({ captionStatus }),
+    });
+    this.follow(captionStream(this.captions, ports.api));
   }
 
   private get state(): CallState {
     return this.store.getState();
   }
 
-  private get seat(): Seat | undefined {
+  get seat(): Seat | undefined {
     return seatOf(this.state.phase);
   }
 
@@ -66,27 +69,51 @@ export class Call implements StreamHost {
     return phase.name === 'meeting' && phase.seat.self.status === 'joined';
   }
 
+  listen(handlers: Partial<ServerEvents>): void {
+    this.connections.listen(handlers);
+  }
+
   follow(stream: Stream): void {
-    this.streams.push(stream);
+    this.connections.follow(stream);
+  }
+
+  ask<Name extends ClientEventName>(name: Name, payload: ClientEventPayload<Name>): Promise<void> {
+    return this.connections.ask(name, payload);
+  }
+
+  report(kind: ErrorReport['kind'], source: string, code: string): void {
+    this.connections.report(kind, source, code);
+  }
+
+  retry(): void {
+    this.connections.retry();
   }
 
   async join({ readsOnly = false } = {}): Promise<void> {
     if (this.state.phase.name !== 'prejoin') return;
+    const { api } = this.ports;
     const joining = { name: 'joining' } as const;
     const abandoned = () => this.state.phase !== joining;
     this.store.setState({ phase: joining, readsOnly });
     try {
-      const { token, meeting, participant } = await this.ports.api.join(this.state.captionLanguage);
+      const { token, meeting, participant } = await api.join(this.state.captionLanguage);
       if (abandoned()) return;
       this.store.setState({ phase: phaseOfSeat({ token, meeting, self: participant }) });
       // Side by side with the socket, as hearing the others needs nothing from it.
       this.startMedia();
-      this.links.events.start();
+      this.connections.links.events.start();
     } catch (failure) {
+      const code = codeOf(failure);
+      // The host has changed the languages since the preview, so Pre-join must offer the new ones.
+      const languages = code === 'language_not_in_meeting' ? await api.languages().catch(ignore) : undefined;
       if (abandoned()) return;
-      const outcome = outcomeOfCode(codeOf(failure));
+      const outcome = outcomeOfCode(code);
       if (outcome === 'ended' || outcome === 'removed') this.finish(outcome);
-      else this.store.setState({ phase: { name: 'prejoin', failure } });
+      else
+        this.store.setState({
+          phase: { name: 'prejoin', failure },
+          ...(languages && withLanguages(this.state, languages)),
+        });
     }
   }
 
@@ -95,14 +122,14 @@ export class Call implements StreamHost {
     if (this.state.phase.name === 'over') this.store.setState({ phase: { name: 'prejoin' } });
   }
 
+  /** Shows Meeting ended again after a reload. */
+  resumeOver(phase: Over): void {
+    this.store.setState({ phase });
+    this.recallNames().catch(ignore);
+  }
+
   leave(): void {
-    const { channel } = this;
-    this.channel = undefined;
-    // Socket.IO drops an event that arrives together with the close, so the close waits for the answer.
-    void channel
-      ?.send('participant.leave', {})
-      .catch(ignore)
-      .then(() => channel.close());
+    this.connections.sayGoodbye();
     this.finish('left');
   }
 
@@ -114,26 +141,14 @@ export class Call implements StreamHost {
     if (this.seat) this.updateSeat({ meeting: await this.ports.api.end(this.seat.meeting.id) });
   }
 
-  async setAutoAdmit(autoAdmit: boolean): Promise<void> {
-    if (this.seat) this.updateSeat({ meeting: await this.ports.api.setAutoAdmit(this.seat.meeting.id, autoAdmit) });
+  async changeSettings(settings: CallSettings): Promise<void> {
+    if (this.seat) this.updateSeat({ meeting: await this.ports.api.edit(this.seat.meeting.id, settings) });
   }
 
   /** Connects sound and video for someone who came only to read. */
   turnOnMedia(): void {
     this.store.setState({ readsOnly: false });
     this.startMedia();
-  }
-
-  admit(participantId: string): Promise<void> {
-    return this.ask('participant.admit', { participantId });
-  }
-
-  remove(participantId: string): Promise<void> {
-    return this.ask('participant.remove', { participantId });
-  }
-
-  retry(): void {
-    for (const link of Object.values(this.links)) link.retry();
   }
 
   setCaptionLanguage(captionLanguage: LanguageCode): void {
@@ -148,86 +163,22 @@ export class Call implements StreamHost {
     this.announce();
   }
 
-  /** Fetches the lines that were finished after the call closed. If it can't, the lines in hand remain. */
+  /** Fetches what the transcript lacks, such as lines that were finished after the call closed. Rejects if it can't. */
   async completeTranscript(): Promise<void> {
+    const { phase, links } = this.state;
+    const seat = phase.name === 'over' ? phase.attended?.seat : this.seat;
+    if (!seat || links.history === 'up') return;
+    await Promise.all([
+      this.recallNames(),
+      this.captions.complete((cursor) => this.ports.api.captionsAfter(keyOf(seat), cursor)),
+    ]);
+  }
+
+  private async recallNames(): Promise<void> {
     const { phase } = this.state;
-    if (phase.name !== 'over' || !phase.attended) return;
-    const key = keyOf(phase.attended.seat);
-    await this.captions.catchUp((cursor) => this.ports.api.captionsAfter(key, cursor)).catch(ignore);
-  }
-
-  report(kind: ErrorReport['kind'], source: string, code: string): void {
-    this.reports.add(kind, source, code);
-    if (this.state.links.events === 'up') void this.reports.flush();
-  }
-
-  private link(name: LinkName, kind: ErrorReport['kind'], open: (seat: Seat, attempt: Attempt) => () => void): Link {
-    return new Link({
-      clock: this.ports.clock,
-      open: (attempt) => this.seat && open(this.seat, attempt),
-      onStatus: (status) => this.store.setState(({ links }) => ({ links: { ...links, [name]: status } })),
-      onFailure: (code) => {
-        const outcome = outcomeOfCode(code);
-        if (outcome) this.finish(outcome);
-        else this.report(kind, name, code);
-      },
-    });
-  }
-
-  private openEvents({ token }: Seat, attempt: Attempt): () => void {
-    const channel = this.ports.openChannel(token, this.handlers(attempt), attempt.down);
-    this.channel = channel;
-    return () => {
-      // History is fetched anew after the next snapshot, which is when the gap is known to be closed.
-      this.links.history.stop();
-      for (const stream of this.streams) stream.interrupt();
-      if (this.channel !== channel) return;
-      this.channel = undefined;
-      channel.close();
-    };
-  }
-
-  private openMedia(seat: Seat, attempt: Attempt): () => void {
-    const { api, media } = this.ports;
-    api
-      .mediaToken(keyOf(seat))
-      .then((token) => (attempt.isCurrent() ? media.connect(token, attempt.down) : undefined))
-      .then(attempt.up, (error: unknown) => attempt.down(codeOf(error)));
-    return () => media.disconnect();
-  }
-
-  private openHistory(seat: Seat, attempt: Attempt): () => void {
-    Promise.all(this.streams.map((stream) => stream.catchUp(keyOf(seat)))).then(attempt.up, (error: unknown) =>
-      attempt.down(codeOf(error)),
-    );
-    return ignore;
-  }
-
-  private handlers(attempt: Attempt): Partial<ServerEvents> {
-    const own: Partial<ServerEvents> = {
-      'meeting.snapshot': ({ meeting, self, participants, captionStatus }) => {
-        attempt.up();
-        this.store.setState({ participants, captionStatus });
-        this.updateSeat({ meeting, self });
-        this.announce();
-        // The network is back, so media need not sit out the rest of its wait.
-        this.links.media.retry();
-        void this.reports.flush();
-      },
-      'meeting.update': (meeting) => this.updateSeat({ meeting }),
-      'participant.update': (participant) => {
-        this.store.setState({ participants: withParticipant(this.state.participants, participant) });
-        if (participant.id === this.seat?.self.id) this.updateSeat({ self: participant });
-      },
-      'seat.replaced': () => this.finish('replaced'),
-      'caption.status': (captionStatus) => this.store.setState({ captionStatus }),
-    };
-    const all = [own, ...this.streams.map(({ handlers }) => handlers)].flatMap(
-      Object.entries<(...args: never[]) => void>,
-    );
-    return Object.fromEntries(
-      all.map(([name, handle]) => [name, (...args: never[]) => attempt.isCurrent() && handle(...args)]),
-    );
+    if (phase.name !== 'over' || !phase.attended || this.state.participants.length > 0) return;
+    const participants = await this.ports.api.participants(keyOf(phase.attended.seat));
+    if (this.state.phase === phase) this.store.setState({ participants });
   }
 
   private updateSeat(change: Partial<Seat>): void {
@@ -239,49 +190,25 @@ export class Call implements StreamHost {
   }
 
   private occupy(seat: Seat): void {
-    const phase = phaseOfSeat(seat);
-    const { captionLanguage } = this.state;
-    const { languages } = seat.meeting;
-    this.store.setState({
-      phase,
-      captionLanguage: languages.includes(captionLanguage) ? captionLanguage : (languages[0] ?? captionLanguage),
-    });
+    this.store.setState({ phase: phaseOfSeat(seat), ...withLanguages(this.state, seat.meeting.languages) });
     this.startMedia();
-    if (this.isAdmitted) this.links.history.start();
+    if (this.isAdmitted) this.connections.links.history.start();
   }
 
   private startMedia(): void {
-    if (this.isAdmitted && !this.state.readsOnly) this.links.media.start();
+    if (this.isAdmitted && !this.state.readsOnly) this.connections.links.media.start();
   }
 
   private finish(outcome: Outcome, seat = this.seat): void {
     const { phase } = this.state;
     if (phase.name === 'over') return;
-    const mayRead = phase.name === 'meeting' && (outcome === 'ended' || outcome === 'left');
-    const attended = mayRead && seat ? { seat, durationMs: this.durationOf(seat) } : undefined;
-    this.store.setState({ phase: { name: 'over', outcome, attended } });
-    for (const link of Object.values(this.links)) link.stop();
-    void this.reports.flush();
-  }
-
-  private durationOf({ meeting: { startedAt, endedAt } }: Seat): number {
-    const end = endedAt ? Date.parse(endedAt) : this.ports.clock.now();
-    return startedAt ? Math.max(0, end - Date.parse(startedAt)) : 0;
+    this.store.setState({ phase: endingOf(phase, outcome, seat, this.ports.clock.now()) });
+    this.connections.stop();
   }
 
   /** Tells the server one's own state. A lost message does no harm, as every snapshot is answered with it again. */
   private announce(): void {
-    if (this.state.links.events !== 'up') return;
     const { captionLanguage } = this.state;
-    this.channel?.send('participant.update', { ...this.devices, captionLanguage }).catch(ignore);
-  }
-
-  /** Sends an event that must be answered, and rejects with the server's refusal. */
-  async ask<Name extends ClientEventName>(name: Name, payload: ClientEventPayload<Name>): Promise<void> {
-    if (!this.channel || this.state.links.events !== 'up') throw new ApiError('unreachable');
-    const answer = await this.channel.send(name, payload).catch(() => {
-      throw new ApiError('timeout');
-    });
-    if (!answer.ok) throw new ApiError(answer.code);
+    this.ask('participant.update', { ...this.devices, captionLanguage }).catch(ignore);
   }
 }

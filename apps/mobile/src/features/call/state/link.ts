@@ -1,14 +1,16 @@
 import { RETRY_DELAYS_MS } from '@mvm/protocol';
 import type { Clock } from './ports';
 
-/** `failing` has never been up, while `retrying` has. Both end in `lost` once the retries are spent. */
-export type LinkStatus = 'idle' | 'connecting' | 'up' | 'failing' | 'retrying' | 'lost';
+/** Once the retries are spent, `failing`, which has never been up, is `blocked`, and `retrying`, which has, is `lost`. */
+export type LinkStatus = 'idle' | 'connecting' | 'up' | 'failing' | 'blocked' | 'retrying' | 'lost';
 
 /** One try at connecting. Once it is over, calls on it are ignored, so a stale close can't touch a newer one. */
 export interface Attempt {
   isCurrent: () => boolean;
   up: () => void;
   down: (code: string) => void;
+  /** Like `down`, for a connection that came up but turned out not to work, and so earns no fresh set of retries. */
+  relapse: (code: string) => void;
 }
 
 interface LinkOptions {
@@ -29,6 +31,10 @@ export class Link {
 
   constructor(private readonly options: LinkOptions) {}
 
+  get isUp(): boolean {
+    return this.status === 'up';
+  }
+
   start(): void {
     if (this.status !== 'idle') return;
     this.setStatus('connecting');
@@ -37,7 +43,7 @@ export class Link {
 
   /** If the link is down, tries at once, with a fresh set of retries. */
   retry(): void {
-    if (this.status !== 'failing' && this.status !== 'retrying' && this.status !== 'lost') return;
+    if (this.status === 'idle' || this.status === 'connecting' || this.isUp) return;
     this.failures = 0;
     this.setStatus(this.wasUp ? 'retrying' : 'failing');
     this.open();
@@ -56,11 +62,14 @@ export class Link {
       isCurrent: () => this.attempt === attempt,
       up: () => {
         if (!attempt.isCurrent()) return;
-        this.failures = 0;
         this.wasUp = true;
         this.setStatus('up');
       },
       down: (code) => {
+        if (attempt.isCurrent() && this.isUp) this.failures = 0;
+        attempt.relapse(code);
+      },
+      relapse: (code) => {
         if (attempt.isCurrent()) this.fail(code);
       },
     };
@@ -72,7 +81,7 @@ export class Link {
     this.release();
     const delay = RETRY_DELAYS_MS[this.failures++];
     if (delay === undefined) {
-      this.setStatus('lost');
+      this.setStatus(this.wasUp ? 'lost' : 'blocked');
     } else {
       this.undo = this.options.clock.after(delay, () => this.open());
       this.setStatus(this.wasUp ? 'retrying' : 'failing');

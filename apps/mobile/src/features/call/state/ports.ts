@@ -6,6 +6,7 @@ import type {
   ErrorReport,
   LanguageCode,
   Meeting,
+  Participant,
   RouteReply,
   ServerEvents,
 } from '@mvm/protocol';
@@ -22,12 +23,16 @@ export interface SeatKey {
   token: string;
 }
 
+export type CallSettings = Partial<Pick<Meeting, 'autoAdmit' | 'everyoneContributes'>>;
+
 /** A refusal rejects with an error whose `code` is the server's. */
 export interface CallApi {
   join(captionLanguage: LanguageCode): Promise<RouteReply<'joinMeeting'>>;
   start(meetingId: string): Promise<Meeting>;
   end(meetingId: string): Promise<Meeting>;
-  setAutoAdmit(meetingId: string, autoAdmit: boolean): Promise<Meeting>;
+  edit(meetingId: string, settings: CallSettings): Promise<Meeting>;
+  languages(): Promise<LanguageCode[]>;
+  participants(seat: SeatKey): Promise<Participant[]>;
   mediaToken(seat: SeatKey): Promise<string>;
   captionsAfter(seat: SeatKey, cursor: number): Promise<CaptionPage>;
   report(report: Omit<ErrorReport, 'appVersion'>): Promise<void>;

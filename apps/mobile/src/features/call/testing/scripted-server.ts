@@ -1,4 +1,4 @@
-import type { CaptionLine, ServerEvents } from '@mvm/protocol';
+import type { CaptionLine, Participant, ServerEvents } from '@mvm/protocol';
 import { Call } from '../state/call';
 import type { CallPorts } from '../state/ports';
 import { aMeeting, aParticipant } from './records';
@@ -14,12 +14,15 @@ const failure = (code) => Object.assign(new Error('Yuki at http://192.0.2.1/?tok
 export class ScriptedServer {
   meeting = aMeeting();
   self = aParticipant();
+  others: Participant[] = [];
   online = true;
   mediaWorks = true;
   /** The code with which joins and handshakes are turned down. */
   refusal: string | undefined;
 
   readonly lines = new Map<string, { line: CaptionLine; cursor: number }>();
+  /** The ids of lines that the history leaves out, as it does for someone who left before them. */
+  readonly hiddenLines = new Set<string>();
   readonly channels = new Set<{ handlers: ServerEvents; onDown: (code: string) => void; ready: boolean }>();
   readonly handshakeTimes: number[] = [];
   readonly sent: [string, unknown][] = [];
@@ -37,19 +40,24 @@ export class ScriptedServer {
       },
     },
     api: {
-      join: () =>
+      join: (language) =>
         this.answer(() => {
           if (this.refusal) throw failure(this.refusal);
+          if (!this.meeting.languages.includes(language)) throw failure('language_not_in_meeting');
           return { token: 'secret', meeting: this.meeting, participant: this.self };
         }),
       start: () => this.answer(() => this.change({ state: 'live' })),
       end: () => this.answer(() => this.change({ state: 'ended', endedAt: new Date().toISOString() })),
-      setAutoAdmit: (_, autoAdmit) => this.answer(() => this.change({ autoAdmit })),
+      edit: (_, settings) => this.answer(() => this.change(settings)),
+      languages: () => this.answer(() => this.meeting.languages),
+      participants: () => this.answer(() => [this.self]),
       mediaToken: () => this.answer(() => `media-${++this.mediaTokens}`),
       report: (report) => this.answer(() => void this.reports.push(report)),
       captionsAfter: (_, after) =>
         this.answer(() => {
-          const later = [...this.lines.values()].filter(({ cursor }) => cursor > after);
+          const later = [...this.lines.values()].filter(
+            ({ line, cursor }) => cursor > after && !this.hiddenLines.has(line.id),
+          );
           const page = later.sort((a, b) => a.cursor - b.cursor).slice(0, PAGE_LINES);
           const cursor = page.at(-1)?.cursor ?? after;
           return { lines: page.map(({ line }) => line), cursor, more: later.length > page.length };
@@ -81,7 +89,12 @@ export class ScriptedServer {
   readonly call = new Call(this.ports, 'ja');
 
   snapshot() {
-    return { meeting: this.meeting, self: this.self, participants: [this.self], captionStatus: 'ready' as const };
+    return {
+      meeting: this.meeting,
+      self: this.self,
+      participants: [this.self, ...this.others],
+      captionStatus: 'ready' as const,
+    };
   }
 
   emit(name: keyof ServerEvents, ...args) {

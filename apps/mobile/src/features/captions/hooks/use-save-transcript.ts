@@ -1,6 +1,7 @@
 import type { Meeting } from '@mvm/protocol';
 import { transcriptFileName, transcriptText, transcriptVtt } from '@mvm/protocol/transcript';
 import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCallSession } from '@/features/call/hooks/use-call';
 import { namesOf } from '@/features/call/state/roster';
@@ -22,7 +23,14 @@ export function useSaveTranscript(
   const { call } = useCallSession();
   const needsTraditional = useChineseScript() === 'zh-Hant' && languages.includes('zh');
   return useAction(async () => {
-    await call.completeTranscript();
+    const whole = await call.completeTranscript().then(
+      () => true,
+      (error: unknown) => {
+        // Part of a transcript is worth saving, but an empty file is not.
+        if (call.captions.finalLines().length === 0) throw error;
+        return false;
+      },
+    );
     const { participants, captionLanguage } = call.store.getState();
     const { write, mimeType } = FORMATS[format];
     const start = new Date(startedAt ?? createdAt);
@@ -39,6 +47,7 @@ export function useSaveTranscript(
       convertChinese: needsTraditional ? await loadTraditional() : undefined,
     });
     await saveFile({ name: transcriptFileName(title, start, format), mimeType, text });
+    if (!whole) showToast(t('save.incomplete'));
     onSaved?.();
   });
 }

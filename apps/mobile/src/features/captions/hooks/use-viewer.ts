@@ -12,7 +12,9 @@ export const useSelfId = (): string | undefined => useCall(({ phase }) => anySea
 
 export function useMeetingHasChinese(): boolean {
   const { preview } = useCallSession().entry;
-  return useCall(({ phase }) => (anySeatOf(phase)?.meeting ?? preview).languages.includes('zh'));
+  return useCall(({ phase, languages }) =>
+    (anySeatOf(phase)?.meeting.languages ?? languages ?? preview.languages).includes('zh'),
+  );
 }
 
 /** Fetches the dictionaries for those who need them. If that fails, it tries again once the connection is back. */

@@ -1,0 +1,2 @@
+/** A browser shows its own picker. */
+export const BroadcastPicker = () => null;

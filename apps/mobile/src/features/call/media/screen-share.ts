@@ -1,0 +1,48 @@
+import { createLocalScreenTracks, ScreenSharePresets, TrackEvent, type LocalTrack } from 'livekit-client';
+import { createStore } from 'zustand/vanilla';
+import { platform } from './platform';
+
+export type ShareProblem = 'unsupported' | 'capture_failed' | 'publish_failed';
+
+export type ScreenState =
+  { status: 'off' | 'starting' } | { status: 'on'; track: LocalTrack } | { status: 'failed'; problem: ShareProblem };
+
+/** Closing the picker is a refusal to the browser, and on Android the name arrives as the message. */
+function wasCancelled(error: unknown): boolean {
+  const { name, message } = Object(error) as Partial<Error>;
+  const said = `${name} ${message}`;
+  return said.includes('NotAllowedError') && !said.includes('by system');
+}
+
+/** One's own screen. Like a camera's, its track outlives reconnecting. */
+export class ScreenShare {
+  readonly store = createStore<ScreenState>(() => ({ status: 'off' }));
+
+  /** Call this from inside a tap. */
+  async start(): Promise<void> {
+    if (!platform.canShareScreen) return this.stop('unsupported');
+    const starting = { status: 'starting' } as const;
+    const superseded = () => this.store.getState() !== starting;
+    this.store.setState(starting, true);
+    try {
+      const [track] = await createLocalScreenTracks({
+        // Slides need sharp text more than they need motion.
+        resolution: { ...ScreenSharePresets.h1080fps15.resolution },
+        selfBrowserSurface: 'exclude',
+      });
+      if (!track || superseded()) return track?.stop();
+      // The browser and the system have stop buttons of their own.
+      track.once(TrackEvent.Ended, () => this.stop());
+      this.store.setState({ status: 'on', track }, true);
+    } catch (error) {
+      if (!superseded()) this.stop(wasCancelled(error) ? undefined : 'capture_failed');
+    }
+  }
+
+  stop(problem?: ShareProblem): void {
+    const before = this.store.getState();
+    if (before.status === 'on') before.track.stop();
+    if (problem) this.store.setState({ status: 'failed', problem }, true);
+    else if (before.status !== 'off') this.store.setState({ status: 'off' }, true);
+  }
+}

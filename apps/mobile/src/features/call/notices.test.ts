@@ -1,0 +1,38 @@
+import { MUTE_NEWCOMERS_ABOVE } from '@mvm/protocol';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { followNotices } from './notices';
+import { aParticipant } from './testing/records';
+import { ScriptedServer } from './testing/scripted-server';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+async function joinAs(role, { people }) {
+  const server = new ScriptedServer();
+  server.self = aParticipant({ role });
+  server.others = Array.from({ length: people - 1 }, (_, index) => aParticipant({ id: `other-${index}` }));
+  server.others.push(aParticipant({ id: 'gone', status: 'left' }));
+  const microphone = { on: true, mute: () => [microphone.on, (microphone.on = false)][0] };
+  const notices = followNotices(server.call, microphone);
+  void server.call.join();
+  await vi.advanceTimersByTimeAsync(1000);
+  return { server, microphone, notices };
+}
+
+it.each([
+  ['attendee', MUTE_NEWCOMERS_ABOVE, undefined],
+  ['attendee', MUTE_NEWCOMERS_ABOVE + 1, 'joinedMuted'],
+  ['host', MUTE_NEWCOMERS_ABOVE + 1, undefined],
+])('an arriving %s who makes it %i people is told: %s', async (role, people, notice) => {
+  const { microphone, notices } = await joinAs(role, { people });
+  expect([notices.getState().notice, microphone.on]).toEqual([notice, !notice]);
+});
+
+it('a dropped connection does not mute a speaker in a large meeting', async () => {
+  const { server, microphone } = await joinAs('attendee', { people: 25 });
+  microphone.on = true;
+  server.cut();
+  server.online = true;
+  await vi.advanceTimersByTimeAsync(5000);
+  expect([server.handshakeTimes.length, microphone.on]).toEqual([2, true]);
+});
