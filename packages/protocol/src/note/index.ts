@@ -1,1 +1,4 @@
-export {};
+export * from './limits.ts';
+export * from './measure.ts';
+export * from './rules.ts';
+export * from './schema.ts';

@@ -1,6 +1,75 @@
+import { transcriptFileName } from '@mvm/protocol/transcript';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Button, Card, Spinner, Text } from '@/components/ui';
+import { useAction } from '@/features/call/hooks/use-action';
 import type { MemberAccess } from '@/features/meetings/member-access';
+import { type Line, noteLines, noteText } from '@/features/note/lines';
+import { useErrorText } from '@/hooks';
+import { request } from '@/services/api';
+import { saveFile } from '@/utils/save-file';
+import { NoteLine } from './note-line';
+
+/** Enough to know the note by, without pushing what follows it off the page. */
+const PREVIEW_LINES = 8;
+
+function Contents({ lines, editedAt, title }: { lines: Line[]; editedAt: Date; title: string }) {
+  const { t } = useTranslation('note');
+  const [showsAll, setShowsAll] = useState(false);
+  const save = useAction(() => {
+    // In front, since a long title is cut short.
+    const name = transcriptFileName(`${t('note.title')} - ${title}`, editedAt);
+    return saveFile({ name, mimeType: 'text/plain', text: noteText(lines) });
+  });
+
+  if (lines.length === 0) return <Text color="muted">{t('kept.empty')}</Text>;
+  return (
+    <>
+      <View className="gap-1">
+        {(showsAll ? lines : lines.slice(0, PREVIEW_LINES)).map((line, index) => (
+          <NoteLine key={index} {...line} />
+        ))}
+      </View>
+      {!showsAll && lines.length > PREVIEW_LINES && (
+        <Button compact variant="plain" label={t('kept.showAll')} onPress={() => setShowsAll(true)} />
+      )}
+      <Button variant="outline" icon="download-outline" label={t('kept.save')} busy={save.busy} onPress={save.run} />
+    </>
+  );
+}
 
 /** An ended meeting's note, to read and save. Needs no call. */
-export function KeptNote(_: { access: MemberAccess; title: string }) {
-  return null;
+export function KeptNote({ access: { server, meetingId, token }, title }: { access: MemberAccess; title: string }) {
+  const { t } = useTranslation(['note', 'app']);
+  const errorText = useErrorText();
+  const { data, isError, error, refetch } = useQuery({
+    queryKey: ['note', server, meetingId],
+    queryFn: async ({ signal }) => {
+      const note = await request('getNote', { server, token, signal, params: { id: meetingId }, query: {} });
+      return { lines: noteLines(note.contentJson), editedAt: new Date(note.updatedAt ?? Date.now()) };
+    },
+    // Nothing of a meeting stays on the device once its page is closed.
+    gcTime: 0,
+  });
+
+  return (
+    <Card className="gap-3">
+      <Text role="heading" variant="strong">
+        {t('note.title')}
+      </Text>
+      {data ? (
+        <Contents {...data} title={title} />
+      ) : isError ? (
+        <Banner
+          status="error"
+          message={errorText(error)}
+          action={{ label: t('app:common.retry'), onPress: () => void refetch() }}
+        />
+      ) : (
+        <Spinner />
+      )}
+    </Card>
+  );
 }

@@ -1,4 +1,5 @@
 import { Refusal, type ServerEvents } from '@mvm/protocol';
+import { MAX_SAVE_BYTES } from '@mvm/protocol/note';
 import { handshake } from '@mvm/protocol/schemas';
 import type { FastifyInstance } from 'fastify';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
@@ -8,7 +9,8 @@ import { asRefusal } from '../refusals.ts';
 /** Either side notices a silent link within the sum of these two. */
 const PING_INTERVAL_MS = 2000;
 const PING_TIMEOUT_MS = 3000;
-const MAX_MESSAGE_BYTES = 64 * 1024;
+/** A save of the note is the largest message. A larger one closes its connection. */
+const MAX_MESSAGE_BYTES = MAX_SAVE_BYTES + 32 * 1024;
 /** Socket.IO closes an upgrade that nobody has answered by then. The media gate needs time to answer its own. */
 const FOREIGN_UPGRADE_MS = 5000;
 
@@ -31,6 +33,9 @@ export const AUDIENCE = {
   joined: (meetingId: string) => `joined:${meetingId}`,
   host: (meetingId: string) => `host:${meetingId}`,
 };
+
+/** The room of one participant's own connection. */
+export const seatRoom = (participantId: string): string => `seat:${participantId}`;
 
 /** Socket.IO beside the HTTP routes. Only the holder of a seat gets a connection. */
 export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat']): Sockets {
@@ -60,6 +65,8 @@ export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat
     );
   });
 
+  io.on('connection', (socket) => void socket.join(seatRoom(socket.data.participantId)));
+
   // Only the transports are closed, so that clients take it for a drop and come back when the server does.
   app.addHook('preClose', (done) => {
     io.engine.close();
@@ -71,6 +78,7 @@ export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat
 /** Cuts a connection off at once, and closes it after the acknowledgement that may still be due. */
 export function dismiss(socket: SeatSocket): void {
   socket.data.dismissed = true;
+  void socket.leave(seatRoom(socket.data.participantId));
   for (const audience of Object.values(AUDIENCE)) void socket.leave(audience(socket.data.meetingId));
   setImmediate(() => socket.disconnect(true));
 }

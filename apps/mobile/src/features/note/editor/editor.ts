@@ -1,0 +1,104 @@
+import type { SavedStep } from '@mvm/protocol';
+import { noteSchema, problemOf } from '@mvm/protocol/note';
+import { getVersion } from 'prosemirror-collab';
+import { history } from 'prosemirror-history';
+import { EditorState, type Transaction } from 'prosemirror-state';
+import { draftOf, receive, stepsToJson } from '../draft';
+import type { DraftJson, FromEditor } from '../messages';
+import { rescueTyping } from '../rescue';
+import { keymaps, toolbarOf } from './commands';
+
+/** Android ends an idle composition without an event, so the end is watched for. */
+const COMPOSITION_POLL_MS = 100;
+
+/** What the editor needs of ProseMirror's view. */
+export interface Surface {
+  readonly composing: boolean;
+  updateState(state: EditorState): void;
+}
+
+/** Whether a change leaves the cursor's line as it is, and as deep in lists. Otherwise the view may redraw the line. */
+function sparesLine({ selection: { $head: before } }: EditorState, { selection: { $head: after } }: Transaction) {
+  return before.parent.eq(after.parent) && before.depth === after.depth && before.node(1).type === after.node(1).type;
+}
+
+/** The open editor's draft: it tells the app what the person does, and takes in what is saved. */
+export class Editor {
+  state = EditorState.create({ schema: noteSchema });
+  private loadNumber = 0;
+  private held: SavedStep[][] = [];
+  private poll: ReturnType<typeof setTimeout> | undefined;
+  private toolbarJson = '';
+
+  constructor(
+    private readonly surface: Surface,
+    private readonly post: (message: FromEditor) => void,
+  ) {}
+
+  load(loadNumber: number, draft: DraftJson): void {
+    this.loadNumber = loadNumber;
+    this.held = [];
+    this.show(draftOf(draft, [history(), ...keymaps()]));
+  }
+
+  /** What the server would refuse is refused here, before anything is built on it. A paste stays on the clipboard. */
+  dispatch(change: Transaction): void {
+    const problem = change.docChanged ? problemOf(change.doc) : undefined;
+    // Others may have filled the note meanwhile, and deleting is the way out of that.
+    if (problem && change.doc.nodeSize >= change.before.nodeSize) {
+      this.surface.updateState(this.state);
+      this.post({ type: 'refused', problem });
+      return;
+    }
+    this.show(this.state.apply(change));
+    if (change.docChanged) this.report(change);
+  }
+
+  receive(steps: SavedStep[]): void {
+    this.held.push(steps);
+    if (this.held.length === 1) this.takeHeld();
+  }
+
+  close(): void {
+    clearTimeout(this.poll);
+  }
+
+  /** Redrawing a line cancels an input method's conversion in it, so changes to that line wait for the conversion's end. */
+  private takeHeld(): void {
+    for (let steps = this.held[0]; steps; steps = this.held[0]) {
+      const before = this.state;
+      const received = receive(before, steps);
+      if (this.surface.composing && received.docChanged && !sparesLine(before, received)) {
+        this.awaitComposition();
+        return;
+      }
+      this.held.shift();
+      // A format that was switched on for the next letter stays on.
+      const rebased = before.apply(before.storedMarks ? received.setStoredMarks(before.storedMarks) : received);
+      const rescue = rescueTyping(before, received, rebased);
+      this.show(rebased.apply(rescue));
+      this.report(rescue);
+    }
+  }
+
+  private awaitComposition(): void {
+    clearTimeout(this.poll);
+    this.poll = setTimeout(
+      () => (this.surface.composing ? this.awaitComposition() : this.takeHeld()),
+      COMPOSITION_POLL_MS,
+    );
+  }
+
+  private show(state: EditorState): void {
+    this.state = state;
+    this.surface.updateState(state);
+    const toolbar = toolbarOf(state);
+    if (JSON.stringify(toolbar) === this.toolbarJson) return;
+    this.toolbarJson = JSON.stringify(toolbar);
+    this.post({ type: 'toolbar', toolbar });
+  }
+
+  private report({ steps }: Transaction): void {
+    this.post({ type: 'edit', load: this.loadNumber, version: getVersion(this.state), steps: stepsToJson(steps) });
+  }
+}

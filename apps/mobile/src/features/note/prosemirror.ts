@@ -1,0 +1,2 @@
+// On phones the view is bundled apart, for the web view.
+export { Replica } from './replica';

@@ -1,0 +1,117 @@
+import type { NoteSave, SavedStep, SharedNote } from '@mvm/protocol';
+import { jsonBytes, MAX_SAVE_BYTES, MAX_SAVE_STEPS, parseNote, parseStep } from '@mvm/protocol/note';
+import { getVersion } from 'prosemirror-collab';
+import type { Node } from 'prosemirror-model';
+import type { EditorState } from 'prosemirror-state';
+import { Transform } from 'prosemirror-transform';
+import { draftOf, rebasedCount, receive, stepsToJson, unconfirmed, withSteps } from './draft';
+import type { Edit, ToEditor } from './messages';
+import { rescueTyping } from './rescue';
+
+type Content = Pick<SharedNote, 'contentJson' | 'version'>;
+
+/**
+ * This device's copy of the note, which outlives the editor.
+ *
+ * An open editor may be behind: it is across a bridge, or waits for an input method. So this keeps the draft as the
+ * editor last had it, and the saved steps that the editor has yet to take in. Rebasing is deterministic, so both reach
+ * the same draft, and the editor's typing can be saved before it has caught up.
+ */
+export class Replica {
+  private readonly clientId = Math.random().toString(36).slice(2).padEnd(8, '0');
+  private saved: Node;
+  private seen: EditorState;
+  private unseen: { steps: SavedStep[]; draft: EditorState }[] = [];
+  private toEditor: ((message: ToEditor) => void) | undefined;
+  private loads = 0;
+
+  constructor(note: Content) {
+    this.saved = parseNote(note.contentJson);
+    this.seen = draftOf({ ...note, clientId: this.clientId, steps: [] });
+  }
+
+  private get draft(): EditorState {
+    return this.unseen.at(-1)?.draft ?? this.seen;
+  }
+
+  get version(): number {
+    return getVersion(this.draft);
+  }
+
+  get isSaved(): boolean {
+    return unconfirmed(this.draft).length === 0;
+  }
+
+  /** As many of the unconfirmed steps as one message holds. */
+  nextSave(): NoteSave {
+    let bytes = 0;
+    const steps = stepsToJson(unconfirmed(this.draft).slice(0, MAX_SAVE_STEPS)).filter(
+      (step, index) => (bytes += jsonBytes(step)) <= MAX_SAVE_BYTES || index === 0,
+    );
+    return { version: this.version, clientId: this.clientId, steps };
+  }
+
+  /** Takes in the next saved steps, and says whether unsent ones were rebased. */
+  receive(steps: SavedStep[]): boolean {
+    this.saved = steps.reduce((doc, { step }) => doc.step(parseStep(step)), new Transform(this.saved)).doc;
+    if (!this.toEditor) return this.advance(steps);
+    const rebased = this.queue(steps);
+    this.toEditor({ type: 'saved', steps });
+    return rebased;
+  }
+
+  /** Takes in what the editor did, and says whether its steps were rebased. */
+  edit({ load, version, steps }: Edit): boolean {
+    if (load !== this.loads) return false;
+    const isSeen = ({ draft }: { draft: EditorState }) => getVersion(draft) <= version;
+    this.seen = this.unseen.filter(isSeen).at(-1)?.draft ?? this.seen;
+    this.unseen = this.unseen.filter((change) => !isSeen(change));
+    if (steps.length === 0) return false;
+    this.seen = withSteps(this.seen, steps);
+    return this.unseen
+      .splice(0)
+      .map((change) => this.queue(change.steps))
+      .includes(true);
+  }
+
+  attach(toEditor: (message: ToEditor) => void): void {
+    this.detach();
+    this.toEditor = toEditor;
+    this.load();
+  }
+
+  detach(): void {
+    this.toEditor = undefined;
+    this.loads++;
+    for (const { steps } of this.unseen.splice(0)) this.advance(steps);
+  }
+
+  /** Gives up the unconfirmed steps. */
+  reset(note: Content = { contentJson: JSON.stringify(this.saved), version: this.version }): void {
+    this.saved = parseNote(note.contentJson);
+    this.seen = draftOf({ ...note, clientId: this.clientId, steps: [] });
+    this.unseen = [];
+    this.load();
+  }
+
+  private load(): void {
+    const { clientId, version } = this;
+    const steps = stepsToJson(unconfirmed(this.draft));
+    const draft = { contentJson: JSON.stringify(this.saved), version, clientId, steps };
+    this.toEditor?.({ type: 'load', load: ++this.loads, draft });
+  }
+
+  private queue(steps: SavedStep[]): boolean {
+    const received = receive(this.draft, steps);
+    this.unseen.push({ steps, draft: this.draft.apply(received) });
+    return rebasedCount(received) > 0;
+  }
+
+  /** Only the editor adds steps while it is open, so that there is one order of them. Otherwise the rescue is made here. */
+  private advance(steps: SavedStep[]): boolean {
+    const received = receive(this.seen, steps);
+    const rebased = this.seen.apply(received);
+    this.seen = rebased.apply(rescueTyping(this.seen, received, rebased));
+    return rebasedCount(received) > 0;
+  }
+}

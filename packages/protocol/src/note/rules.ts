@@ -1,0 +1,70 @@
+import { type Node, Slice } from 'prosemirror-model';
+import { AddMarkStep, RemoveMarkStep, ReplaceAroundStep, ReplaceStep, Step, Transform } from 'prosemirror-transform';
+import { Refusal } from '../errors.ts';
+import type { NoteSave, SavedStep, SharedNote } from '../note.ts';
+import { MAX_NOTE_BYTES, MAX_NOTE_DEPTH } from './limits.ts';
+import { measure } from './measure.ts';
+import { noteSchema, parseNote } from './schema.ts';
+
+export type NoteProblem = 'invalid_note' | 'note_too_large';
+
+/** Why a document can't be a note, if it can't. */
+export function problemOf(doc: Node): NoteProblem | undefined {
+  try {
+    const { bytes, depth } = measure(doc);
+    if (depth > MAX_NOTE_DEPTH) return 'invalid_note';
+    return bytes > MAX_NOTE_BYTES ? 'note_too_large' : undefined;
+  } catch {
+    return 'invalid_note';
+  }
+}
+
+export const parseStep = (json: unknown): Step => Step.fromJSON(noteSchema, json);
+
+const ascend = (...positions: number[]) =>
+  positions.every((position, index) => Number.isInteger(position) && position >= (positions[index - 1] ?? 0));
+
+function isSoundSlice({ content, openStart, openEnd }: Slice): boolean {
+  const widest = Slice.maxOpen(content);
+  return ascend(openStart, widest.openStart) && ascend(openEnd, widest.openEnd);
+}
+
+/** ProseMirror trusts a step's numbers. With a range that runs backwards, for one, each step could double the note. */
+function isSound(step: Step): boolean {
+  if (step instanceof AddMarkStep || step instanceof RemoveMarkStep) return ascend(step.from, step.to);
+  if (step instanceof ReplaceStep) return ascend(step.from, step.to) && isSoundSlice(step.slice);
+  if (!(step instanceof ReplaceAroundStep)) return false;
+  const { from, gapFrom, gapTo, to, insert, slice } = step;
+  return ascend(from, gapFrom, gapTo, to) && ascend(insert, slice.size) && isSoundSlice(slice);
+}
+
+function applied(doc: Node, steps: unknown[]): Transform | undefined {
+  const transform = new Transform(doc);
+  try {
+    for (const json of steps) {
+      // Written out and read again, so that what is applied here is exactly what the others get.
+      const step = parseStep(parseStep(json).toJSON());
+      if (!isSound(step) || problemOf(transform.step(step).doc) === 'invalid_note') return undefined;
+    }
+    return transform;
+  } catch {
+    return undefined;
+  }
+}
+
+type Content = Pick<SharedNote, 'contentJson' | 'version'>;
+
+/** What a save makes of a note, and the steps to keep and pass on. Throws a `Refusal` if the note must stay as it is. */
+export function applySave(note: Content, { version, clientId, steps }: NoteSave): Content & { steps: SavedStep[] } {
+  if (version < note.version) throw new Refusal('note_outdated');
+  const transform = version === note.version ? applied(parseNote(note.contentJson), steps) : undefined;
+  if (!transform) throw new Refusal('invalid_note');
+  // Only the result need fit, so that someone whose text found the note full can delete some and save the rest.
+  const problem = problemOf(transform.doc);
+  if (problem) throw new Refusal(problem);
+  return {
+    contentJson: JSON.stringify(transform.doc),
+    version: version + steps.length,
+    steps: transform.steps.map((step) => ({ clientId, step: step.toJSON() as unknown })),
+  };
+}
