@@ -9,7 +9,7 @@ import { AUDIENCE, seatRoom, type Sockets } from '../platform/realtime/sockets.t
 import { NoteStore } from './store.ts';
 
 /** Every step is kept, for whoever is offline. Past this much, large ones are refused, lest they fill the disk. */
-export const MAX_HISTORY_LENGTH = 32 * 1024 * 1024;
+export const MAX_HISTORY_LENGTH = 16 * 1024 * 1024;
 const LARGE_SAVE_BYTES = 16 * 1024;
 
 interface Parts {
