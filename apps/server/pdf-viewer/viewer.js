@@ -18,6 +18,9 @@ let latest = 0;
 /** @param {string} path */
 const beside = (path) => new URL(path, import.meta.url).href;
 
+/** @param {unknown} error pdf.js names its own errors `…Exception`. A failed fetch or import has another name. */
+const isAboutFile = (error) => error instanceof Error && error.name.endsWith('Exception');
+
 /** @param {PdfViewerReport} message */
 function report(message) {
   const { ReactNativeWebView: phone } = /** @type {{ ReactNativeWebView?: { postMessage(text: string): void } }} */ (
@@ -28,14 +31,14 @@ function report(message) {
 }
 
 /** @param {PdfViewerOrder} order */
-async function open({ path, token }) {
+async function open({ url, token }) {
   /** @type {Promise<typeof PdfJs>} */
   const library = import(beside('legacy/build/pdf.min.mjs'));
   const [pdfjs, response] = await Promise.all([
     library,
-    fetch(path, { headers: { authorization: `Bearer ${token}` } }),
+    fetch(url, { headers: token ? { authorization: `Bearer ${token}` } : {} }),
   ]);
-  if (!response.ok) throw new TypeError('The file was refused');
+  if (!response.ok) throw new Error('The file was refused');
   pdfjs.GlobalWorkerOptions.workerSrc = beside('legacy/build/pdf.worker.min.mjs');
   return pdfjs.getDocument({
     data: await response.arrayBuffer(),
@@ -71,18 +74,21 @@ async function draw() {
   if (!order) return;
   const drawing = ++latest;
   rendering?.cancel();
+  /** @type {number | undefined} */
+  let pages;
   try {
     const pdf = await (opened ??= open(order));
-    const page = await pdf.getPage(Math.min(order.page, pdf.numPages));
+    pages = pdf.numPages;
+    const page = await pdf.getPage(Math.min(order.page, pages));
     if (drawing !== latest) return;
     const canvas = await paint(page);
     if (drawing !== latest) return;
     document.body.replaceChildren(canvas);
-    report({ status: 'drawn', pages: pdf.numPages });
+    report({ status: 'drawn', pages });
   } catch (error) {
-    // A failed fetch or import is a TypeError. pdf.js has kinds of its own.
-    if (drawing === latest)
-      report({ status: 'failed', reason: error instanceof TypeError ? 'unreachable' : 'unreadable' });
+    if (drawing !== latest) return;
+    document.body.replaceChildren();
+    report({ status: 'failed', reason: pages || isAboutFile(error) ? 'unreadable' : 'unreachable', pages });
   }
 }
 
@@ -94,4 +100,5 @@ addEventListener('message', (/** @type {MessageEvent<string>} */ { origin, data 
   void draw();
 });
 addEventListener('resize', () => void draw());
+document.body.dataset.ready = '';
 report({ status: 'ready' });

@@ -30,14 +30,14 @@ export const harmlessTypeOf = (file: Pick<SharedFile, 'mimeType'>): string =>
 export const PDF_VIEWER_PATH = '/pdf-viewer/';
 
 export interface PdfViewerOrder {
-  /** The file's `openFile` path, which only the first order sets. */
-  path: string;
-  token: string;
+  /** Only the first order's counts. A browser's copy of the file, or else its route, which needs the token. */
+  url: string;
+  token?: string;
   page: number;
 }
 
 export type PdfViewerReport =
   | { status: 'ready' }
   | { status: 'drawn'; pages: number }
-  /** `unreadable` is a damaged or locked file, which no retry would mend. */
-  | { status: 'failed'; reason: 'unreachable' | 'unreadable' };
+  /** `unreadable` is a damaged or locked file, which no retry would mend. If only one page is, `pages` is known. */
+  | { status: 'failed'; reason: 'unreachable' | 'unreadable'; pages?: number };

@@ -17,6 +17,7 @@ const SERVED =
 const POLICY = [
   "default-src 'self'",
   "script-src 'self' 'wasm-unsafe-eval'",
+  "connect-src 'self' blob:",
   "style-src 'unsafe-inline'",
   "font-src 'self' data:",
   "img-src 'self' data: blob:",

@@ -1,5 +1,91 @@
+import { isPresenter, mayContribute, presentationOf } from '@mvm/protocol';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Pane } from '@/components/call/pane';
+import { FileRow } from '@/components/files/file-row';
+import { PresentButton } from '@/components/files/present-button';
+import { UploadRow } from '@/components/files/upload-row';
+import { Button, Notice, Spinner, Text } from '@/components/ui';
+import { useAction } from '@/features/call/hooks/use-action';
+import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import type { Seat } from '@/features/call/state/call-state';
+import { namesOf } from '@/features/call/state/roster';
+import { device } from '@/features/files/device/device';
+import { useAccess, useFiles } from '@/features/files/hooks/use-files';
 
-export function FilesPane(_: { seat: Seat; onOpenNote: () => void; onClose: () => void }) {
-  return null;
+interface Props {
+  seat: Seat;
+  onOpenNote: () => void;
+  onClose: () => void;
+}
+
+export function FilesPane({ seat, onOpenNote, onClose }: Props) {
+  const { t } = useTranslation(['files', 'call']);
+  const { files: shared } = useCallSession();
+  const { files, loaded, uploads } = useFiles((state) => state);
+  const names = useCall(({ participants }) => namesOf(participants));
+  const access = useAccess(seat);
+  const mayUpload = mayContribute(seat.meeting, seat.self);
+  const presents = isPresenter(seat.meeting, seat.self);
+  const list = useRef<ScrollView>(null);
+  const pick = useAction(async () => {
+    const file = await device.pick();
+    if (!file) return;
+    list.current?.scrollTo({ y: 0, animated: false });
+    await shared.upload(access, file);
+  });
+
+  return (
+    <Pane title={t('files.title')} closeLabel={t('files.close')} onClose={onClose}>
+      <ScrollView ref={list} contentContainerClassName="grow px-4 py-2">
+        {uploads.map((upload) => (
+          <UploadRow
+            key={upload.id}
+            upload={upload}
+            onRetry={() => void shared.send(access, upload)}
+            onDismiss={() => shared.dismiss(upload)}
+          />
+        ))}
+        {files.map((file) => (
+          <FileRow
+            key={file.id}
+            access={access}
+            file={file}
+            uploader={names.get(file.uploaderParticipantId) ?? t('call:people.unknown')}
+          >
+            {presents && presentationOf(file) && <PresentButton file={file} onPresented={onClose} />}
+          </FileRow>
+        ))}
+        {files.length + uploads.length === 0 &&
+          (loaded ? (
+            <Notice
+              icon="folder-open-outline"
+              title={t('files.empty')}
+              message={mayUpload ? t('files.emptyHint') : undefined}
+            />
+          ) : (
+            <Spinner />
+          ))}
+      </ScrollView>
+      <View className="flex-row flex-wrap gap-2 p-3">
+        {!mayUpload && (
+          <Text variant="note" color="muted" className="w-full text-center">
+            {t('files.presentersOnly')}
+          </Text>
+        )}
+        <Button
+          compact
+          variant="outline"
+          className="grow"
+          icon="create-outline"
+          label={t('files.note')}
+          onPress={onOpenNote}
+        />
+        {mayUpload && (
+          <Button compact className="grow" icon="cloud-upload-outline" label={t('files.upload')} onPress={pick.run} />
+        )}
+      </View>
+    </Pane>
+  );
 }

@@ -1,8 +1,108 @@
-import type { StreamHost } from '@/features/call/state/ports';
+import { MAX_FILE_BYTES, type SharedFile } from '@mvm/protocol';
+import { createStore } from 'zustand/vanilla';
+import type { SeatKey, StreamHost } from '@/features/call/state/ports';
+import { failureCode, type FailureCode } from '@/services/api/errors';
+import type { PickedFile } from './device/types';
+import { listFiles, uploadFile } from './files-api';
 
+export type UploadStatus =
+  { name: 'sending'; fraction: number } | { name: 'failed'; code: FailureCode; canRetry: boolean };
+
+export interface Upload {
+  id: number;
+  file: PickedFile;
+  status: UploadStatus;
+}
+
+export interface FilesState {
+  /** Newest first. */
+  files: readonly SharedFile[];
+  /** Whether the server's list has come. */
+  loaded: boolean;
+  /** This person's own, newest first, until each is in `files` or dismissed. */
+  uploads: readonly Upload[];
+}
+
+/** Refusals of the file itself. */
+const FINAL: FailureCode[] = ['file_too_large', 'invalid_request'];
+
+/** A meeting's files, and the uploads that go on while their pane is closed. */
 export class SharedFiles {
+  readonly store = createStore<FilesState>(() => ({ files: [], loaded: false, uploads: [] }));
+  private readonly inHand = new Map<number, AbortController>();
+  private lastId = 0;
+
   constructor(
-    readonly call: StreamHost,
-    readonly server: string,
-  ) {}
+    private readonly call: StreamHost,
+    private readonly server: string,
+  ) {
+    call.follow({
+      handlers: { 'file.added': (file) => this.add([file]) },
+      catchUp: async (seat) => {
+        this.add(await listFiles({ ...seat, server }));
+        this.store.setState({ loaded: true });
+      },
+      // Files are only ever added, so a late list does no harm.
+      interrupt: () => undefined,
+    });
+  }
+
+  /** Never rejects: the outcome is in the store. */
+  upload(seat: SeatKey, file: PickedFile): Promise<void> {
+    const upload: Upload = { id: ++this.lastId, file, status: { name: 'sending', fraction: 0 } };
+    this.store.setState(({ uploads }) => ({ uploads: [upload, ...uploads] }));
+    return this.send(seat, upload);
+  }
+
+  async send(seat: SeatKey, upload: Upload): Promise<void> {
+    const { id, file } = upload;
+    if (this.inHand.has(id)) return;
+    if (file.sizeBytes > MAX_FILE_BYTES) {
+      this.fail(id, 'file_too_large');
+      return;
+    }
+    const controller = new AbortController();
+    const onProgress = (fraction: number) => this.setStatus(id, { name: 'sending', fraction });
+    this.inHand.set(id, controller);
+    onProgress(0);
+    try {
+      this.add([await uploadFile({ ...seat, server: this.server }, file, { signal: controller.signal, onProgress })]);
+      this.forget(upload);
+    } catch (error) {
+      if (controller.signal.aborted) return;
+      this.fail(id, failureCode(error));
+      this.call.report('upload', 'file', failureCode(error));
+    } finally {
+      this.inHand.delete(id);
+    }
+  }
+
+  /** Cancels an upload, or clears its failure away. */
+  dismiss(upload: Upload): void {
+    this.inHand.get(upload.id)?.abort();
+    this.forget(upload);
+  }
+
+  private add(arrivals: SharedFile[]): void {
+    const byId = new Map([...this.store.getState().files, ...arrivals].map((file) => [file.id, file]));
+    const files = [...byId.values()].sort(
+      (a, b) => b.uploadedAt.localeCompare(a.uploadedAt) || b.id.localeCompare(a.id),
+    );
+    this.store.setState({ files });
+  }
+
+  private forget({ id, file }: Upload): void {
+    this.store.setState(({ uploads }) => ({ uploads: uploads.filter((upload) => upload.id !== id) }));
+    file.release();
+  }
+
+  private fail(id: number, code: FailureCode): void {
+    this.setStatus(id, { name: 'failed', code, canRetry: !FINAL.includes(code) });
+  }
+
+  private setStatus(id: number, status: UploadStatus): void {
+    this.store.setState(({ uploads }) => ({
+      uploads: uploads.map((upload) => (upload.id === id ? { ...upload, status } : upload)),
+    }));
+  }
 }

@@ -7,7 +7,7 @@ import {
   type RouteQuery,
   type RouteReply,
 } from '@mvm/protocol';
-import axios, { isAxiosError } from 'axios';
+import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { currentServer } from '@/state/server';
 import { ApiError, refusalOf } from './errors';
 
@@ -31,31 +31,44 @@ function toApiError(error: unknown): ApiError {
   return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
 }
 
-/** Calls one of the protocol's routes. Whatever goes wrong is thrown as an `ApiError`. */
-export async function request<Name extends RouteName>(
+export const pathOf = (name: RouteName, params?: Record<string, string>): string =>
+  ROUTES[name].path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params?.[key] ?? ''));
+
+/** Sends a request, with `extra` for what carries a file. Whatever goes wrong is thrown as an `ApiError`. */
+export async function exchange<Name extends RouteName>(
   name: Name,
   options: RequestOptions<Name>,
-): Promise<RouteReply<Name>> {
+  extra: AxiosRequestConfig = {},
+): Promise<AxiosResponse<unknown>> {
   const { token, signal, server = currentServer() } = options;
   const { params, query, body } = options as { params?: Record<string, string>; query?: object; body?: object };
   if (!server) throw new ApiError('no_server');
 
-  const { method, path } = ROUTES[name];
-  const response = await http
+  // With no body, axios would name a form's content type on phones, which the server refuses.
+  const contentType = extra.data ? 'multipart/form-data' : Boolean(body) && 'application/json';
+  return http
     .request<unknown>({
-      method,
+      method: ROUTES[name].method,
       baseURL: server,
-      url: path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params?.[key] ?? '')),
+      url: pathOf(name, params),
       params: query,
       data: body,
-      // With no body, axios would name a form's content type on phones, which the server refuses.
-      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...(!body && { 'Content-Type': false }) },
+      headers: { ...(token && { Authorization: `Bearer ${token}` }), 'Content-Type': contentType },
       signal,
+      ...extra,
     })
     .catch((error: unknown) => {
       throw toApiError(error);
     });
+}
 
+/** Calls one of the protocol's routes that answer in JSON. */
+export async function request<Name extends RouteName>(
+  name: Name,
+  options: RequestOptions<Name>,
+  extra?: AxiosRequestConfig,
+): Promise<RouteReply<Name>> {
+  const response = await exchange(name, options, extra);
   // A Wi-Fi sign-in page answers 200 too, but not with JSON.
   if (response.status !== 204 && typeof response.data !== 'object') throw new ApiError('unreachable', response.status);
   return response.data as RouteReply<Name>;

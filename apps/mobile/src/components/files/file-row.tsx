@@ -1,0 +1,43 @@
+import { presentationOf, type SharedFile } from '@mvm/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text, Touchable } from '@/components/ui';
+import { useOpenFile } from '@/features/files/hooks/use-open-file';
+import { useSizeText } from '@/features/files/hooks/use-size-text';
+import type { MemberAccess } from '@/features/meetings/member-access';
+import { FileHeading } from './file-heading';
+import { ProgressBar } from './progress-bar';
+
+const ICONS = { image: 'image-outline', pdf: 'document-text-outline', other: 'document-outline' } as const;
+
+interface Props {
+  access: MemberAccess;
+  file: SharedFile;
+  uploader: string;
+  /** What else can be done with it. */
+  children?: ReactNode;
+}
+
+export function FileRow({ access, file, uploader, children }: Props) {
+  const { t } = useTranslation('files');
+  const { open, fraction } = useOpenFile(access, file);
+  const { name } = file;
+  const details = `${useSizeText(file.sizeBytes)} · ${uploader}`;
+  return (
+    <View testID="file" className="flex-row items-center gap-2">
+      <Touchable aria-label={t('files.open', { name, details })} onPress={open} className="flex-1 flex-row py-2">
+        <FileHeading icon={ICONS[presentationOf(file) ?? 'other']} name={name}>
+          {fraction === undefined ? (
+            <Text variant="note" color="muted" numberOfLines={2}>
+              {details}
+            </Text>
+          ) : (
+            <ProgressBar label={t('download.progress', { name })} fraction={fraction} />
+          )}
+        </FileHeading>
+      </Touchable>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { PDF_VIEWER_PATH } from '@mvm/protocol';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useLocalCopy } from '@/features/files/hooks/use-local-copy';
+import { usePdfViewer } from '@/features/files/hooks/use-pdf-viewer';
+import type { StageFileProps } from './stage-file.types';
+
+/** A frame whose colour scheme differs from its page's gets an opaque ground. */
+const FRAME_STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0, colorScheme: 'light' } as const;
+
+function Viewer({ url, file, page, onOutcome }: StageFileProps & { url: string }) {
+  const frame = useRef<HTMLIFrameElement>(null);
+  const post = (message: string) => frame.current?.contentWindow?.postMessage(message, location.origin);
+  const receive = useEffectEvent(usePdfViewer({ url, page }, post, onOutcome));
+
+  useEffect(() => {
+    const listen = ({ source, data }: MessageEvent<string>) => {
+      if (source === frame.current?.contentWindow) receive(data);
+    };
+    addEventListener('message', listen);
+    return () => removeEventListener('message', listen);
+  }, []);
+
+  // A frame has no error event, so the page marks itself once its script has run.
+  const checkLoaded = () => {
+    if (!frame.current?.contentDocument?.querySelector('[data-ready]'))
+      onOutcome({ status: 'failed', reason: 'unreachable' });
+  };
+  return <iframe ref={frame} title={file.name} src={PDF_VIEWER_PATH} style={FRAME_STYLE} onLoad={checkLoaded} />;
+}
+
+export function StagePdf(props: StageFileProps) {
+  const url = useLocalCopy(props.access, props.file, props.onOutcome);
+  return url ? <Viewer {...props} url={url} /> : null;
+}

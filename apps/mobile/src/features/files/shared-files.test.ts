@@ -1,0 +1,81 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { MAX_FILE_BYTES } from '@mvm/protocol';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { nameOnDisk } from './name-on-disk';
+import { SharedFiles } from './shared-files';
+
+vi.mock('@/state/server', () => ({ currentServer: () => undefined }));
+
+const SEAT = { meetingId: 'm', token: 'seat' };
+const record = (id, minute) => ({ id, uploadedAt: `2027-01-01T10:0${minute}:00.000Z` });
+const picked = (changes = {}) => ({
+  name: '"案".txt',
+  sizeBytes: 2,
+  content: new Blob(['Hi']),
+  release: vi.fn(),
+  ...changes,
+});
+
+/** The server gives these answers in turn, and then none. */
+async function scene(...answers) {
+  const bodies = [];
+  const http = createServer(async (request, reply) => {
+    bodies.push(await text(request));
+    const [status, body] = answers.shift() ?? [];
+    if (status) reply.writeHead(status).end(JSON.stringify(body));
+  });
+  await once(http.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void http.close().closeAllConnections());
+  const call = { follow: vi.fn(), report: vi.fn() };
+  const files = new SharedFiles(call, `http://127.0.0.1:${http.address().port}`);
+  return { files, bodies, report: call.report, stream: call.follow.mock.calls[0][0], state: files.store.getState };
+}
+
+it('merges the list with live events, newest first and each once', async () => {
+  const { stream, state } = await scene([200, [record('a', 1), record('b', 2)]]);
+  stream.handlers['file.added'](record('b', 2));
+  stream.handlers['file.added'](record('c', 3));
+  expect(state().loaded).toBe(false);
+  await stream.catchUp(SEAT);
+  expect(state()).toMatchObject({ loaded: true, files: [{ id: 'c' }, { id: 'b' }, { id: 'a' }] });
+});
+
+it('refuses a file over 25 MB without sending it', async () => {
+  const { files, bodies, state } = await scene();
+  await files.upload(SEAT, picked({ sizeBytes: MAX_FILE_BYTES + 1 }));
+  expect(state().uploads[0].status).toEqual({ name: 'failed', code: 'file_too_large', canRetry: false });
+  expect(bodies).toEqual([]);
+});
+
+it('reports a failure without the file’s name, and keeps the file for a retry', async () => {
+  const { files, bodies, report, state } = await scene([507, { code: 'storage_full' }], [200, record('a', 1)]);
+  const file = picked();
+  await files.upload(SEAT, file);
+  expect(state().uploads[0].status).toEqual({ name: 'failed', code: 'storage_full', canRetry: true });
+  expect(report.mock.calls).toEqual([['upload', 'file', 'storage_full']]);
+  expect(file.release).not.toHaveBeenCalled();
+
+  await files.send(SEAT, state().uploads[0]);
+  expect(bodies[1]).toContain('name="name"\r\n\r\n"案".txt\r\n');
+  expect(state()).toMatchObject({ uploads: [], files: [{ id: 'a' }] });
+  expect(file.release).toHaveBeenCalledOnce();
+});
+
+it('cancels an upload without calling it a failure', async () => {
+  const { files, bodies, report, state } = await scene();
+  const done = files.upload(SEAT, picked());
+  await expect.poll(() => bodies).toHaveLength(1);
+  files.dismiss(state().uploads[0]);
+  await done;
+  expect([state().uploads, state().files, report.mock.calls]).toEqual([[], [], []]);
+});
+
+it.each([
+  ['議事録 👍.pdf', '議事録 👍.pdf'],
+  ['../a/b.txt', '_._a_b.txt'],
+  [`${'字'.repeat(200)}.pdf`, `${'字'.repeat(83)}.pdf`],
+])('gives a phone’s copy a name that its disk takes', (name, expected) => {
+  expect(nameOnDisk(name)).toBe(expected);
+});
