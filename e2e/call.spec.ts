@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expectToSeeAndHear, hostMeeting, joinCall, joinToRead, openLink } from './support/call.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, expectAccessible } from './support/hosting.ts';
+import { liveCaptures, watchMedia } from './support/media.ts';
 import { openPerson as openPersonAt } from './support/person.ts';
 import { startRelay } from './support/relay.ts';
 
@@ -11,6 +12,7 @@ test('two people see and hear each other, a reload keeps the seat, and the host 
 }) => {
   const { code, signIn } = await hostMeeting(request);
   const [host, guest] = await Promise.all([openPerson(), openPerson()]);
+  await watchMedia(guest);
 
   await test.step('the host, alone, is shown the invitation', async () => {
     await signIn(host);
@@ -34,6 +36,18 @@ test('two people see and hear each other, a reload keeps the seat, and the host 
     await button(guest, 'Turn on microphone').click();
     await button(guest, 'Turn on camera').click();
     await expectToSeeAndHear(host);
+  });
+
+  await test.step('an unplugged camera gives way to another, and turning that off leaves none running', async () => {
+    await guest.evaluate(() => {
+      const camera = window.captured.findLast(({ kind }) => kind === 'video');
+      camera.stop();
+      camera.dispatchEvent(new Event('ended'));
+    });
+    await expect.poll(() => liveCaptures(guest)).toEqual(['audio', 'video']);
+    await expect(() => expectToSeeAndHear(host)).toPass();
+    await button(guest, 'Turn off camera').click();
+    await expect.poll(() => liveCaptures(guest)).toEqual(['audio']);
   });
 
   await test.step('a reload keeps the seat', async () => {
@@ -69,10 +83,11 @@ test('two people see and hear each other, a reload keeps the seat, and the host 
     await Promise.all([expectToSeeAndHear(host), expectToSeeAndHear(guest)]);
   });
 
-  await test.step('End for all leaves a guest the duration and the transcript', async () => {
+  await test.step('End for all leaves a guest the duration and the transcript, through a reload', async () => {
     await button(host, 'Leave').click();
     await button(host, 'End for all').click();
     for (const page of [host, guest]) await expect(page.getByText('Meeting ended')).toBeVisible();
+    await guest.reload();
     await expect(guest.getByTestId('duration')).toHaveText(/^\d+:\d\d$/);
     const [file] = await Promise.all([guest.waitForEvent('download'), button(guest, 'Save transcript').click()]);
     expect(file.suggestedFilename()).toMatch(/^Weekly sync .+\.txt$/);
@@ -107,7 +122,7 @@ test('a guest waits for the start and for the host, is admitted, and once remove
   await expect(host.getByTestId('participant')).toHaveCount(1);
 
   await joinCall(guest, code, 'Yuki');
-  await expect(guest.getByText('The host removed you from this meeting')).toBeVisible();
+  await expect(guest.getByText('The host has closed this meeting to you')).toBeVisible();
 });
 
 test('check 6: refusing permission leads into the meeting with the camera off and the Settings banner', async ({
@@ -122,6 +137,9 @@ test('check 6: refusing permission leads into the meeting with the camera off an
   await expect(button(guest, 'Turn on camera')).toBeVisible();
   await button(guest, 'Settings').click();
   await expect(guest.getByText('Allow camera and microphone')).toBeVisible();
+  await guest.keyboard.press('Escape');
+  await button(guest, 'Dismiss').click();
+  await expect(guest.getByText('Camera and microphone access is off.')).toBeHidden();
 });
 
 test('someone joins to listen with no permission asked, reads where WebRTC is blocked, then moves to a second tab', async ({

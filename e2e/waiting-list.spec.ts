@@ -57,10 +57,11 @@ test('the waiting list survives reloads, the host stays the host, and a removal 
       for (const page of [host, yuki, ana]) await expect(page.getByTestId('tile')).toHaveCount(2);
     });
 
+    const direct = host.getByRole('switch', { name: 'Let guests in directly' });
     await test.step('someone removed while offline is told so on their return, and stays out', async () => {
       await button(host, 'Participants').click();
-      await host.getByRole('switch', { name: 'Let guests in directly' }).click();
-      await expect(host.getByRole('switch')).toBeChecked();
+      await direct.click();
+      await expect(direct).toBeChecked();
       relay.cut();
       await expect(ana.getByText('Reconnecting…')).toBeVisible();
       await button(host, 'Remove Ana').click();
@@ -72,15 +73,15 @@ test('the waiting list survives reloads, the host stays the host, and a removal 
     });
 
     await test.step('after a removal a new name has to wait, and can be declined', async () => {
-      await expect(host.getByRole('switch')).not.toBeChecked();
+      await expect(direct).not.toBeChecked();
       await ana.evaluate(() => localStorage.clear());
       await joinToRead(ana, code, 'Not Ana');
       await expect(ana.getByText(WAITING)).toBeVisible();
       await button(host, 'Decline Not Ana').click();
-      await expect(ana.getByText('The host removed you from this meeting')).toBeVisible();
+      await expect(ana.getByText('The host didn’t let you in')).toBeVisible();
 
-      await host.getByRole('switch').click();
-      await expect(host.getByRole('switch')).toBeChecked();
+      await direct.click();
+      await expect(direct).toBeChecked();
       expect(await arrive('Lena')).toBe('joined');
     });
 
