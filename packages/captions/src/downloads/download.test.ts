@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { Problem } from '../problem.ts';
 import { download } from './download.ts';
 import { hubFile } from './hub-file.ts';
@@ -12,7 +12,7 @@ const CONTENT = Array.from({ length: 3000 }, (_, index) => index).join(',');
 const sha256 = createHash('sha256').update(CONTENT).digest('hex');
 const target = async () => join(await tempFolder(), 'file.bin');
 
-/** Serves `file.content` by ranges, and cuts each connection after `file.cutAfter` bytes. */
+/** Serves `file.content` by ranges, and cuts each connection once `file.cutAfter` bytes have reached `file.path`. */
 async function fileServer(settings = {}) {
   const file = { content: CONTENT, etag: '"1"', cutAfter: Infinity, ranges: true, starts: [], ...settings };
   const server = await serve(({ headers }, response) => {
@@ -24,14 +24,21 @@ async function fileServer(settings = {}) {
     if (resumed) response.setHeader('content-range', `bytes ${start}-${length - 1}/${length}`);
     response.writeHead(resumed ? 206 : 200, { etag: file.etag, 'content-length': length - start });
     if (start + file.cutAfter >= length) return response.end(file.content.slice(start));
-    response.write(file.content.slice(start, start + file.cutAfter), () => setTimeout(() => response.destroy(), 50));
+    response.write(file.content.slice(start, start + file.cutAfter));
+    // When a connection breaks, `fetch` throws away what it has not yet handed over.
+    const part = () => statSync(`${file.path}.part`);
+    const askedAt = part().mtimeMs;
+    const arrived = () => part().mtimeMs > askedAt && part().size === start + file.cutAfter;
+    const cut = () => response.destroy();
+    vi.waitUntil(arrived, 3000).then(cut, cut);
   });
   return Object.assign(file, server);
 }
 
 describe('download', () => {
   test('goes on from where each cut connection ended, and then needs no network', async () => {
-    const [server, path] = [await fileServer({ cutAfter: 2500 }), await target()];
+    const path = await target();
+    const server = await fileServer({ cutAfter: 2500, path });
     await download(server.url, path, { sha256 });
     expect(await readFile(path, 'utf8')).toBe(CONTENT);
     expect(server.starts.filter((start) => start === 0)).toHaveLength(1);
@@ -41,7 +48,8 @@ describe('download', () => {
   });
 
   test('gives up when tries gain nothing, and a later run resumes', async () => {
-    const [server, path] = [await fileServer({ cutAfter: 2500, ranges: false }), await target()];
+    const path = await target();
+    const server = await fileServer({ cutAfter: 2500, ranges: false, path });
     await expect(download(server.url, path)).rejects.toThrow(Problem);
     expect(existsSync(path)).toBe(false);
     Object.assign(server, { cutAfter: Infinity, ranges: true });
