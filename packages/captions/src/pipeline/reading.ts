@@ -1,5 +1,5 @@
 import type { LanguageCode } from '@mvm/protocol';
-import { soundsLikeSpeech, trustedText } from '../recognition/guards.ts';
+import { fitsClip, soundsLikeSpeech, trustedText } from '../recognition/guards.ts';
 import type { LanguageContext } from '../recognition/language-choice.ts';
 import type { Heard } from '../recognition/whisper.ts';
 import type { Utterance } from '../voice/utterance.ts';
@@ -43,7 +43,7 @@ export class Reading {
         { ...context, pcm: clip.pcm, task: 'transcribe', terms, draft },
         signal,
       );
-      const text = trustedText(heard);
+      const text = fitsClip(heard, clip) ? trustedText(heard) : undefined;
       return text === undefined ? undefined : { text, language: heard.match, heard, pcm: clip.pcm };
     });
   }

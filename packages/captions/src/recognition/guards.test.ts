@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { trustedText } from './guards.ts';
+import { fitsClip, trustedText } from './guards.ts';
 
 const shown = (text, language = 'en', signs = {}) =>
   trustedText({
@@ -33,4 +33,15 @@ test('a loop is cut off, but a real repetition is not', () => {
 test('Chinese comes out in one script, and Japanese is never converted', () => {
   expect(shown('這個会議很重要', 'zh')).toBe('这个会议很重要');
   expect(shown('会議の時間', 'ja')).toBe('会議の時間');
+});
+
+test.each([
+  ['a click', 'Thank you.', 128, 0.85, 0.83, -0.57, false],
+  ['a click', 'ご視聴ありがとうございました', 320, 0.9, 0.7, -0.3, false],
+  ['a sneeze', 'えいっ!', 576, 0.77, 0.31, -0.63, false],
+  ['a word after a pause', 'link.', 480, 0.9, 0.79, -0.44, true],
+  ['a mumble', 'Right.', 800, 0.77, 0.35, -0.55, true],
+  ['a quick word', 'Yeah.', 160, 0.82, 0.32, -0.48, true],
+])('%s, heard as %j', (_, text, speechMs, voice, noSpeechProbability, meanLogProbability, isShown) => {
+  expect(fitsClip({ text, noSpeechProbability, meanLogProbability }, { speechMs, voice })).toBe(isShown);
 });
