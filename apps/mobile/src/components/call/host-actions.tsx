@@ -8,13 +8,12 @@ import { useCallSession, useName } from '@/features/call/hooks/use-call';
 
 /** What the host can do about someone who is in the meeting, or about themselves. */
 export function HostActions({ participant, presents }: { participant: Participant; presents: boolean }) {
-  const { id: participantId, role, micOn } = participant;
+  const { id: participantId, role } = participant;
   const { t } = useTranslation('call');
   const { call } = useCallSession();
   const name = useName(participantId);
   const [confirming, setConfirming] = useState(false);
   const present = useAction(() => call.ask('presenter.set', { participantId }));
-  const mute = useAction(() => call.ask('participant.mute', { participantId }));
   const remove = useAction(() => call.ask('participant.remove', { participantId }));
   const isGuest = role !== 'host';
   const plain = { compact: true, variant: 'plain' } as const;
@@ -31,23 +30,12 @@ export function HostActions({ participant, presents }: { participant: Participan
         />
       )}
       {isGuest && (
-        <>
-          {/* Always there, so that Remove never slides under a thumb that was aimed at Mute. */}
-          <Button
-            {...plain}
-            label={t('people.mute')}
-            accessibilityLabel={t('people.muteName', { name })}
-            disabled={!micOn}
-            busy={mute.busy}
-            onPress={mute.run}
-          />
-          <Button
-            {...plain}
-            label={t('people.remove')}
-            accessibilityLabel={t('people.removeName', { name })}
-            onPress={() => setConfirming(true)}
-          />
-        </>
+        <Button
+          {...plain}
+          label={t('people.remove')}
+          accessibilityLabel={t('people.removeName', { name })}
+          onPress={() => setConfirming(true)}
+        />
       )}
       <Dialog
         visible={confirming}
