@@ -11,21 +11,25 @@ interface Loss {
   onward: Mapping;
 }
 
-/** Where each thing that a step inserted stands after some later steps, unless those deleted it. */
-function insertedBy(map: StepMap, later: Mapping): number[] {
+/** Where each thing that some steps inserted, and did not delete again, stands after the last of them. */
+function insertedBy(maps: StepMap[]): number[] {
   const positions: number[] = [];
-  map.forEach((_from, _to, start, end) => {
-    for (let position = start; position < end; position++) {
-      const { pos, deleted } = later.mapResult(position);
-      if (!deleted) positions.push(pos);
-    }
-  });
+  for (const [index, map] of maps.entries()) {
+    const later = new Mapping(maps).slice(index + 1);
+    map.forEach((_from, _to, start, end) => {
+      for (let position = start; position < end; position++) {
+        const { pos, deleted } = later.mapResult(position);
+        if (!deleted) positions.push(pos);
+      }
+    });
+  }
   return positions;
 }
 
-function lossesAt(positions: number[], doc: Node, onward: Mapping): Loss[] {
+/** The runs of text among some positions of `doc` that don't survive the way onward. */
+function lossesAmong(positions: number[], doc: Node, onward: Mapping): Loss[] {
   const runs: Loss[] = [];
-  for (const position of positions.sort((a, b) => a - b)) {
+  for (const position of positions.filter((place) => onward.mapResult(place).deleted).sort((a, b) => a - b)) {
     const last = runs.at(-1);
     if (last?.to === position) last.to++;
     else runs.push({ doc, from: position, to: position + 1, onward });
@@ -33,30 +37,20 @@ function lossesAt(positions: number[], doc: Node, onward: Mapping): Loss[] {
   return runs.filter(({ from, to }) => doc.textBetween(from, to).trim());
 }
 
-/** A rebase undoes one's own steps from the last, applies the others', and then redoes each own step that still fits. */
+/** A rebase undoes one's own steps, applies the others', and then redoes each own step that still fits. */
 function lossesOf(before: EditorState, received: Transaction): Loss[] {
   const { mapping } = received;
   const undone = rebasedCount(received);
   if (undone === 0) return [];
-
-  const own = new Mapping(
-    unconfirmed(before)
-      .slice(-undone)
-      .map((step) => step.getMap()),
-  );
-  const isRedone = own.maps.map((_, index) => mapping.getMirror(undone - 1 - index) !== undefined);
-  const dropped = own.maps.flatMap((map, index) => (isRedone[index] ? [] : insertedBy(map, own.slice(index + 1))));
-
-  const redoStart = mapping.maps.length - isRedone.filter(Boolean).length;
-  const redo = mapping.slice(redoStart);
-  const swallowed = mapping.maps
-    .slice(undone, redoStart)
-    .flatMap((map, index) => insertedBy(map, mapping.slice(undone + index + 1, redoStart)))
-    .filter((position) => redo.mapResult(position).deleted);
-
+  const own = unconfirmed(before)
+    .slice(-undone)
+    .map((step) => step.getMap());
+  const redone = own.filter((_, index) => mapping.getMirror(index) !== undefined).length;
+  const redoStart = mapping.maps.length - redone;
+  const others = mapping.maps.slice(undone, redoStart);
   return [
-    ...lossesAt(dropped, before.doc, mapping),
-    ...lossesAt(swallowed, received.docs[redoStart] ?? received.doc, redo),
+    ...lossesAmong(insertedBy(own), before.doc, mapping),
+    ...lossesAmong(insertedBy(others), received.docs[redoStart] ?? received.doc, mapping.slice(redoStart)),
   ];
 }
 
