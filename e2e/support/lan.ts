@@ -1,5 +1,5 @@
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
-import type { X509Certificate } from 'node:crypto';
+import { X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -38,14 +38,22 @@ export async function makeLan() {
   const computer = await makeMachine(UNSHARE);
   const phone = await makeMachine([...computer.launcher, 'unshare', '--net']);
   computer.run(...CABLE, 'netns', String(phone.pid));
-  for (const [index, machine] of [computer, phone].entries()) {
-    const device = `lan${index}`;
-    machine.run('ip', 'link', 'set', 'lo', 'up');
-    machine.run('ip', 'address', 'add', `192.168.77.${index + 1}/24`, 'dev', device);
-    machine.run('ip', 'link', 'set', device, 'up');
-    machine.run('ip', 'route', 'add', 'default', 'dev', device);
+  function giveAddress(machine: Machine, index: number) {
+    machine.run('ip', 'address', 'add', `192.168.77.${index + 1}/24`, 'dev', `lan${index}`);
+    machine.run('ip', 'route', 'add', 'default', 'dev', `lan${index}`);
   }
-  return { computer, phone, close: () => [phone, computer].forEach((machine) => machine.close()) };
+  for (const [index, machine] of [computer, phone].entries()) {
+    for (const device of ['lo', `lan${index}`]) machine.run('ip', 'link', 'set', device, 'up');
+    giveAddress(machine, index);
+  }
+  return {
+    computer,
+    phone,
+    /** The phone loses its address, so no packet comes or goes. Pulling the cable would cut the computer off too. */
+    cutPhone: () => void phone.run('ip', 'address', 'flush', 'dev', 'lan1'),
+    mendPhone: () => giveAddress(phone, 1),
+    close: () => [phone, computer].forEach((machine) => machine.close()),
+  };
 }
 
 /** Chromium's `CertificateMetadata` message for "trusted". */
@@ -71,3 +79,9 @@ export async function browserOn({ launcher }: Machine, folder: string, authority
   writeFileSync(program, `#!/bin/sh\nexec ${command}\n`, { mode: 0o755 });
   return program;
 }
+
+/** Like a person who clicks past the warning this once. */
+const DOWNLOAD = 'https.get(process.argv[1], { rejectUnauthorized: false }, (reply) => reply.pipe(process.stdout))';
+
+export const authorityOf = (serverUrl: string, machine: Machine) =>
+  new X509Certificate(machine.run(process.execPath, '-e', DOWNLOAD, `${serverUrl}/authority.crt`));

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
-import { useViewer } from '@/features/captions/hooks/use-viewer';
 import type { ShownMessage } from '@/features/chat/chat';
-import { readingOfMessage } from '@/features/chat/reading';
-import { useTheme } from '@/hooks';
+import { Bubble } from './bubble';
 
 /** Making a format takes far longer than drawing a row. */
 const clocks = new Map<string, Intl.DateTimeFormat>();
@@ -17,33 +15,26 @@ function timeOfDay(instant: string, language: string): string {
   return clock.format(new Date(instant));
 }
 
-function Retry({ id }: { id: string }) {
+function FailedMessage({ message }: { message: ShownMessage }) {
   const { t } = useTranslation('chat');
   const { chat } = useCallSession();
   return (
-    <Touchable
-      aria-live="polite"
-      onPress={() => chat.retry(id)}
-      className="max-w-full flex-row items-center gap-1 px-1"
-    >
-      <Icon name="alert-circle-outline" size={18} color="danger" />
-      <Text variant="label" color="danger" className="shrink">
-        {t('message.failed')}
-      </Text>
+    <Touchable onPress={() => chat.retry(message.id)} className="w-full items-end gap-1">
+      <Bubble message={message} isOwn />
+      <View className="max-w-full flex-row items-center gap-1 px-1">
+        <Icon name="alert-circle-outline" size={18} color="danger" />
+        <Text variant="label" color="danger" className="shrink">
+          {t('message.failed')}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 export const MessageRow = memo(function MessageRow({ message, isOwn }: { message: ShownMessage; isOwn: boolean }) {
   const { t, i18n } = useTranslation('chat');
-  const { colors } = useTheme();
-  const sender = useName(message.senderParticipantId);
-  const { original, translation } = readingOfMessage(message, useViewer(), isOwn);
-  const { id, status, sentAt } = message;
-  const ground = isOwn
-    ? { backgroundColor: colors.primaryFill[0], borderColor: colors.primaryFill[0] }
-    : { backgroundColor: colors.raised, borderColor: colors.border };
-
+  const { senderParticipantId, status, sentAt } = message;
+  const sender = useName(senderParticipantId);
   return (
     <View testID="chat-message" className={`gap-1 px-3 py-1.5 ${isOwn ? 'items-end' : 'items-start'}`}>
       <View className="max-w-full flex-row items-center gap-2 px-1">
@@ -56,22 +47,7 @@ export const MessageRow = memo(function MessageRow({ message, isOwn }: { message
           </Text>
         )}
       </View>
-      <View className="max-w-[88%] gap-1.5 overflow-hidden rounded-2xl border px-3 py-2" style={ground}>
-        <Text testID="chat-text" selectable color={isOwn ? 'onFill' : 'text'} lang={original.language}>
-          {original.text}
-        </Text>
-        {translation && (
-          <View className="flex-row gap-1.5 border-t pt-1.5" style={{ borderColor: colors.border }}>
-            <View className="pt-1">
-              <Icon name="language-outline" size={16} color="primary" />
-            </View>
-            <Text testID="chat-translation" selectable color="primary" lang={translation.language} className="shrink">
-              {translation.text}
-            </Text>
-          </View>
-        )}
-      </View>
-      {status === 'failed' && <Retry id={id} />}
+      {status === 'failed' ? <FailedMessage message={message} /> : <Bubble message={message} isOwn={isOwn} />}
     </View>
   );
 });
