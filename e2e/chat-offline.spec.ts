@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import Database from 'better-sqlite3';
 import { expectToSeeAndHear, joinCall } from './support/call.ts';
 import { messages, say, textsInView } from './support/chat.ts';
@@ -12,6 +12,14 @@ import { startServer } from './support/server.ts';
 const OFFLINE_MS = 10_000;
 /** Wide enough for the chat to stand beside the video. */
 const TABLET = { viewport: { width: 1000, height: 700 }, deviceScaleFactor: 1 };
+
+const framesShown = (page: Page) =>
+  page
+    .getByTestId('tile')
+    .locator('video')
+    .evaluateAll((videos: HTMLVideoElement[]) =>
+      videos.map((video) => video.getVideoPlaybackQuality().totalVideoFrames),
+    );
 
 function errorReportsIn(dataDir: string) {
   const database = new Database(join(dataDir, 'mvm.sqlite'), { readonly: true });
@@ -52,14 +60,18 @@ test('Check 8: after 10 s with no network, the banner clears, offline chat is se
 
     await test.step('the guest’s network goes: the banner shows, and what they write is pending', async () => {
       lan.cutPhone();
-      const outage = sleep(OFFLINE_MS);
-      await say(guest, 'Before I noticed');
+      const [halfway, outage] = [sleep(OFFLINE_MS / 2), sleep(OFFLINE_MS)];
+      await say(guest, 'First');
       await expect(banner).toBeVisible();
-      await say(guest, 'After I noticed');
+      await say(guest, 'Second');
       await say(host, 'Are you there?');
+      await halfway;
+      const frozenAt = await framesShown(host);
       await outage;
+      // The picture has stood still, or has been taken away.
+      expect([frozenAt, []]).toContainEqual(await framesShown(host));
       await expect(banner).toBeVisible();
-      await expect(messages(guest)).toHaveText([/Sending.*Before I noticed/, /Sending.*After I noticed/]);
+      await expect(messages(guest)).toHaveText([/Sending.*First/, /Sending.*Second/]);
       await expect(messages(host)).toHaveText([/Are you there/]);
       expect(errorReportsIn(server.dataDir)).toEqual([]);
     });
@@ -69,7 +81,7 @@ test('Check 8: after 10 s with no network, the banner clears, offline chat is se
       await expect(banner).toBeHidden();
       await expect(guest.getByText('Sending', { exact: true })).toHaveCount(0);
       for (const page of [host, guest]) {
-        await expect.poll(() => textsInView(page)).toEqual(['Are you there?', 'Before I noticed', 'After I noticed']);
+        await expect.poll(() => textsInView(page)).toEqual(['Are you there?', 'First', 'Second']);
       }
     });
 
@@ -82,7 +94,7 @@ test('Check 8: after 10 s with no network, the banner clears, offline chat is se
     await test.step('the failures are reported, with nothing personal', async () => {
       await expect.poll(() => errorReportsIn(server.dataDir).map(({ kind }) => kind)).toContain('network');
       const reports = JSON.stringify(errorReportsIn(server.dataDir));
-      expect(reports).not.toMatch(new RegExp(`Yuki|noticed|${code}|192\\.168`));
+      expect(reports).not.toMatch(new RegExp(`Yuki|First|${code}|192\\.168`));
     });
     expect(people.flatMap(({ faults }) => faults)).toEqual([]);
   } finally {
