@@ -21,19 +21,19 @@ interface Props {
   access: MemberAccess;
 }
 
-/** The transcript, the note or the files of one of the host's ended meetings. */
+/** The transcript, or the note and files, of one of the host's ended meetings. */
 export function RecordsScreen({ meetingId, kind }: { meetingId: string; kind: RecordKind }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const session = useSession();
   const title = t(`records.kind.${kind}`);
-  const View = VIEWS[kind];
+  const View = kind === 'transcript' ? Transcript : NoteAndFiles;
 
   return (
     // The key takes what was on show away with the session.
     <WithMeeting key={session?.token} id={meetingId} title={title}>
       {(meeting) => (
-        <Screen title={title} onBack={goBack} scroll={kind === 'files'}>
+        <Screen title={title} onBack={goBack} scroll={kind === 'shared'}>
           <WhileKept meeting={meeting}>
             {session && <View meeting={meeting} access={{ server: session.server, token: session.token, meetingId }} />}
           </WhileKept>
@@ -71,10 +71,15 @@ function Transcript({ meeting }: Props) {
   );
 }
 
-const VIEWS: Record<RecordKind, (props: Props) => ReactNode> = {
-  transcript: Transcript,
-  note: ({ meeting, access }) => <KeptNote access={access} title={meeting.title} />,
-  files: ({ meeting, access }) => (
-    <WithNames id={meeting.id}>{(nameOf) => <KeptFiles access={access} nameOf={nameOf} />}</WithNames>
-  ),
-};
+function NoteAndFiles({ meeting, access }: Props) {
+  return (
+    <WithNames id={meeting.id}>
+      {(nameOf) => (
+        <>
+          <KeptNote access={access} title={meeting.title} />
+          <KeptFiles access={access} nameOf={nameOf} />
+        </>
+      )}
+    </WithNames>
+  );
+}

@@ -9,8 +9,7 @@ import { formatStart } from '@/utils/format-time';
 
 const ICONS: Record<RecordKind, IconName> = {
   transcript: 'language-outline',
-  note: 'document-text-outline',
-  files: 'folder-open-outline',
+  shared: 'folder-open-outline',
 };
 
 export function RecordsGone() {
