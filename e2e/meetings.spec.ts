@@ -185,7 +185,7 @@ test('Start makes the meeting live, which can then be rejoined and edited, not d
 test('a long list starts with the next meetings, and shows the rest when asked', async ({ openPerson, request }) => {
   const host = await newHost(request);
   const titles = Array.from({ length: 25 }, (_, i) => `Day ${i + 1} review`);
-  await Promise.all(titles.map((title, i) => host.create({ title, startAt: new Date(Date.UTC(2099, 0, i + 1)) })));
+  for (const [i, title] of titles.entries()) await host.create({ title, startAt: new Date(Date.UTC(2099, 0, i + 1)) });
   const page = await openPerson();
   await host.open(page);
   await expect(shown(page, /review$/)).toHaveText(titles.slice(0, 20));

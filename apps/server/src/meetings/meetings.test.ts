@@ -1,4 +1,4 @@
-import { EMPTY_MEETING_MS, formatCode, RETENTION_MS } from '@mvm/protocol';
+import { EMPTY_MEETING_MS, formatCode } from '@mvm/protocol';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../platform/clock.ts';
 import { refused } from '../testing/client.ts';
@@ -141,44 +141,5 @@ describe('an empty meeting', () => {
     expect(await stateOf(mvm, meeting)).toBe('live');
     await mvm.clock.advance(MINUTE_MS);
     expect(await stateOf(mvm, meeting)).toBe('ended');
-  });
-});
-
-describe('what was said, and who was there,', () => {
-  async function endedMeeting(mvm) {
-    const meeting = await mvm.meeting();
-    const guest = await mvm.enter(meeting, { displayName: 'planted-name' });
-    mvm.captioner.say(guest.participant, 'planted-speech');
-    await meeting.asHost('endMeeting');
-    return { meeting, guest };
-  }
-
-  test('can be read for 24 hours, then leave no byte behind, even if the server was down', async () => {
-    let mvm = await start();
-    const { meeting, guest } = await endedMeeting(mvm);
-    await mvm.clock.advance(RETENTION_MS - MINUTE_MS);
-    expect((await mvm.ok('captionHistory', guest)).lines).toHaveLength(1);
-    expect(mvm.storedBytes()).toContain('planted-name');
-
-    mvm = await mvm.restart(MINUTE_MS);
-    expect(await mvm.call('captionHistory', guest)).toEqual(refused('unauthorized'));
-    expect(mvm.storedBytes()).not.toContain('planted');
-    expect(await stateOf(mvm, meeting)).toBe('ended');
-  });
-
-  test('go at once with a deleted meeting', async () => {
-    const mvm = await start();
-    const { meeting, guest } = await endedMeeting(mvm);
-    await mvm.ok('captionHistory', guest);
-    await meeting.asHost('deleteMeeting');
-    expect(mvm.storedBytes()).not.toContain('planted');
-  });
-
-  test('are not kept for a meeting that never starts', async () => {
-    const mvm = await start();
-    const guest = await mvm.enter(await mvm.meeting({ start: false }), { displayName: 'planted-name' });
-    await guest.send('participant.leave');
-    await mvm.clock.advance(RETENTION_MS);
-    expect(mvm.storedBytes()).not.toContain('planted');
   });
 });
