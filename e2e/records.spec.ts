@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { RETENTION_MS } from '@mvm/protocol';
+import { io } from 'socket.io-client';
 import { openDatabase } from '../apps/server/src/platform/database/sqlite.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, expectAccessible, newHost, shown } from './support/hosting.ts';
@@ -21,6 +22,13 @@ async function storeTranscript(dataDir, { id: speakerParticipantId, meetingId })
   await db.destroy();
 }
 
+async function writeNote(url, token, text) {
+  const socket = io(url, { auth: { token }, transports: ['websocket'] });
+  const steps = [{ stepType: 'replace', from: 1, to: 1, slice: { content: [{ type: 'text', text }] } }];
+  await socket.emitWithAck('note.save', { version: 0, clientId: 'a', steps });
+  socket.close();
+}
+
 test('for 24 hours after the end, Meeting detail opens and saves its records', async ({
   openPerson,
   request,
@@ -32,6 +40,11 @@ test('for 24 hours after the end, Meeting detail opens and saves its records', a
   const form = { code, displayName: '田中', captionLanguage: 'ja' };
   const guest = await (await request.post('/meetings/join', { data: form })).json();
   await storeTranscript(server.dataDir, guest.participant);
+  await writeNote(server.url, guest.token, 'Ship on Friday');
+  await request.post(`/meetings/${id}/files`, {
+    headers: { authorization: `Bearer ${guest.token}` },
+    multipart: { file: { name: '見積書.csv', mimeType: 'text/csv', buffer: Buffer.from('item,price') } },
+  });
   const { endedAt } = await host.send('POST', `/meetings/${id}/end`);
 
   const page = await openPerson({ timezoneId: 'UTC' });
@@ -60,8 +73,19 @@ test('for 24 hours after the end, Meeting detail opens and saves its records', a
     await button(page, 'Back').click();
   });
 
+  await test.step('the note and the files', async () => {
+    await button(page, 'Note and files').click();
+    await expect(shown(page, 'Ship on Friday')).toBeVisible();
+    expect(await saved(button(page, 'Save note'))).toContain('Ship on Friday');
+    expect(await saved(page.getByRole('button', { name: /^Open 見積書\.csv.*田中/ }))).toBe('item,price');
+    await expectAccessible(page);
+    await button(page, 'Back').click();
+  });
+
   await test.step('none of it is stored on the device, and after 24 hours it is no longer offered', async () => {
-    expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toMatch(/田中|Line 1/);
+    expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toMatch(
+      /田中|Line 1|Friday|見積書/,
+    );
     await page.clock.fastForward(RETENTION_MS);
     await expect(shown(page, 'were deleted 24 hours after the end')).toBeVisible();
     await expect(button(page, 'Transcript')).toHaveCount(0);

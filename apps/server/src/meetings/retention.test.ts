@@ -73,8 +73,12 @@ describe('what a meeting held, and who was there,', () => {
 
   test('are not kept for a meeting that never starts', async () => {
     const mvm = await start();
-    const guest = await mvm.enter(await mvm.meeting({ start: false }), { displayName: 'planted-name' });
+    const meeting = await mvm.meeting({ start: false });
+    const guest = await mvm.enter(meeting, { displayName: 'planted-name' });
     await guest.send('participant.leave');
+    const { participant: declined } = await mvm.join(meeting, { displayName: 'planted-declined' });
+    const host = await mvm.enterAsHost(meeting);
+    expect(await host.send('participant.remove', { participantId: declined.id })).toEqual({ ok: true });
     await mvm.clock.advance(RETENTION_MS);
     expect(mvm.storedBytes()).not.toContain('planted');
   });

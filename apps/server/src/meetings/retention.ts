@@ -18,12 +18,8 @@ async function deleteOlderThan({ db, bus }: Platform, time: string): Promise<voi
   const expired = db.selectFrom('meetings').select('id').where('endedAt', '<=', time);
   const deletions = [
     ...CONTENT.map((table) => db.deleteFrom(table).where('meetingId', 'in', expired)),
-    // A meeting may never start, and so never end. The names of those who gave up waiting go all the same.
-    db
-      .deleteFrom('participants')
-      .where('status', '=', 'left')
-      .where('admittedAt', 'is', null)
-      .where('leftAt', '<=', time),
+    // A meeting may never start, and so never end. The names of those who gave up or were declined go all the same.
+    db.deleteFrom('participants').where('admittedAt', 'is', null).where('leftAt', '<=', time),
   ];
   let deletedRows = 0n;
   for (const deletion of deletions) deletedRows += (await deletion.executeTakeFirstOrThrow()).numDeletedRows;
