@@ -57,7 +57,7 @@ test('for 24 hours after the end, Meeting detail opens and saves its records', a
 
   const deletion = new Date(Date.parse(endedAt) + RETENTION_MS);
   const day = deletion.toLocaleDateString('en', { dateStyle: 'medium', timeZone: 'UTC' });
-  await expect(shown(page, 'The transcript, note and files are deleted on')).toContainText(day);
+  await expect(shown(page, 'The transcript, note and files will be deleted on')).toContainText(day);
   await expectAccessible(page);
 
   await test.step('the transcript, in either language', async () => {
