@@ -1,0 +1,114 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import type { FileChooser, Locator, Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+import { hostMeeting, joinToRead } from './support/call.ts';
+import { expect, test } from './support/fixtures.ts';
+import { button, expectAccessible } from './support/hosting.ts';
+import { pdfOf, redImage } from './support/sample-files.ts';
+
+async function pick(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Upload file').click()]);
+  await chooser.setFiles(file);
+}
+
+const upload = (page: Page, name: string, mimeType: string, buffer: Buffer) => pick(page, { name, mimeType, buffer });
+
+async function open(page: Page, name: string) {
+  const row = page.getByTestId('file').filter({ hasText: name }).getByRole('button').first();
+  const [download] = await Promise.all([page.waitForEvent('download'), row.click()]);
+  return download;
+}
+
+/** How many of the pixels on screen are near a colour. */
+async function pixelsOf(place: Locator, colour: number[]) {
+  const { data } = PNG.sync.read(await place.screenshot());
+  let count = 0;
+  for (let at = 0; at < data.length; at += 4) {
+    if (colour.every((value, channel) => Math.abs(data[at + channel] - value) < 10)) count++;
+  }
+  return count;
+}
+
+test('Check 9: a 30 MB file is refused with "File too large (max 25 MB)"', async ({ request, openPerson }) => {
+  const { code } = await hostMeeting(request);
+  const page = await openPerson();
+  const uploads: string[] = [];
+  page.on('request', (sent) => sent.method() === 'POST' && sent.url().endsWith('/files') && uploads.push(sent.url()));
+  await joinToRead(page, code, 'Aiko');
+  await button(page, 'Files').click();
+  await expect(page.getByText('No files shared.')).toBeVisible();
+
+  const video = test.info().outputPath('video.mp4');
+  await writeFile(video, Buffer.alloc(30 * 1024 * 1024));
+  await pick(page, video);
+  await expect(page.getByRole('alert')).toContainText('File too large (max 25 MB)');
+  await expectAccessible(page);
+  await button(page, 'Dismiss video.mp4').click();
+  await expect(page.getByText('No files shared.')).toBeVisible();
+  expect(uploads).toEqual([]);
+});
+
+test('files are shared, opened and presented', async ({ request, openPerson }) => {
+  const { code, signIn } = await hostMeeting(request);
+  const [host, guest] = await Promise.all([openPerson(), openPerson()]);
+  const viewerRequests: string[] = [];
+  guest.on('request', (sent) => sent.url().includes('/pdf-viewer/') && viewerRequests.push(sent.url()));
+  await Promise.all([signIn(host).then(() => joinToRead(host, code, 'Sam')), joinToRead(guest, code, 'Aiko')]);
+  await Promise.all([button(host, 'Files').click(), button(guest, 'Files').click()]);
+  const stage = guest.getByTestId('presented-file');
+  const page = '<script>localStorage.ran = 1</script>';
+
+  await test.step('a failed upload is retried, and the other person sees its name, size and uploader', async () => {
+    await guest.route('**/files', (route) => route.abort(), { times: 1 });
+    await upload(guest, '"<b>案" a/b 👍.html', 'text/html', Buffer.from(page));
+    await expect(guest.getByTestId('upload')).toContainText('Can’t reach the server');
+    await guest.getByRole('button', { name: 'Retry upload' }).click();
+    await expect(host.getByTestId('file')).toContainText(['"<b>案" a/b 👍.html37 B · Aiko']);
+    await expect(guest.getByTestId('upload')).toHaveCount(0);
+  });
+
+  await test.step('an uploaded page is saved, and its blob: URL is no page', async () => {
+    const download = await open(host, '👍.html');
+    expect(await readFile(await download.path(), 'utf8')).toBe(page);
+    const tab = await host.context().newPage();
+    await expect(tab.goto(download.url())).rejects.toThrow('Download is starting');
+    await tab.close();
+  });
+
+  await test.step('a file keeps its name when saved, and only the presenter can present', async () => {
+    await upload(host, '議事録 été.pdf', 'application/pdf', pdfOf(['売上の報告', '来年の計画']));
+    await upload(host, 'chart.png', 'image/png', redImage());
+    expect((await open(guest, '議事録')).suggestedFilename()).toBe('議事録 été.pdf');
+    await expect(host.getByRole('button', { name: /^Present / })).toHaveCount(2);
+    await expect(guest.getByRole('button', { name: /^Present / })).toHaveCount(0);
+    await expectAccessible(host);
+    await button(guest, 'Close files').click();
+  });
+
+  await test.step('an image fills the other person’s stage', async () => {
+    await button(host, 'Present chart.png').click();
+    await expect.poll(() => pixelsOf(stage, [255, 0, 0])).toBeGreaterThan(200_000);
+    expect(viewerRequests).toEqual([]);
+  });
+
+  await test.step('a Japanese PDF follows the presenter’s page, until they stop', async () => {
+    const canvas = stage.locator('iframe').contentFrame().locator('canvas');
+    await button(host, 'Files').click();
+    await button(host, 'Present 議事録 été.pdf').click();
+    await expect(canvas).toHaveText('売上の報告');
+    await button(host, 'Next page').click();
+    await expect(canvas).toHaveText('来年の計画');
+    expect(await pixelsOf(canvas, [0, 0, 0])).toBeGreaterThan(500);
+    await expect(stage).toContainText('Page 2 of 2');
+    await expect(stage.getByRole('button')).toHaveCount(0);
+    await expect(button(host, 'Next page')).toBeDisabled();
+    await button(host, 'Stop presenting').click();
+    await expect(stage).toBeHidden();
+  });
+
+  await test.step('the files can still be saved after the end', async () => {
+    await button(host, 'Leave').click();
+    await button(host, 'End for all').click();
+    expect(await readFile(await (await open(guest, 'chart.png')).path())).toEqual(redImage());
+  });
+});
