@@ -137,6 +137,7 @@ test('check 6: refusing permission leads into the meeting with the camera off an
   await expect(button(guest, 'Turn on camera')).toBeVisible();
   await button(guest, 'Settings').click();
   await expect(guest.getByText('Allow camera and microphone')).toBeVisible();
+  await expectAccessible(guest);
   await guest.keyboard.press('Escape');
   await button(guest, 'Dismiss').click();
   await expect(guest.getByText('Camera and microphone access is off.')).toBeHidden();

@@ -29,7 +29,12 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
   const others = withStatus(roster, 'joined').filter(({ id }) => id !== self.id);
   const row = (person: Participant) => (
     <View key={person.id}>
-      <ParticipantRow participant={person} isSelf={person === self} presents={isPresenter(meeting, person)} />
+      <ParticipantRow
+        participant={person}
+        isSelf={person === self}
+        canMute={isHost && person !== self}
+        presents={isPresenter(meeting, person)}
+      />
       {isHost && <HostActions participant={person} presents={isPresenter(meeting, person)} />}
     </View>
   );

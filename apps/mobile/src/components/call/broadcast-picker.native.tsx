@@ -1,14 +1,14 @@
 import { ScreenCapturePickerView } from '@livekit/react-native-webrtc';
-import { useEffect, useRef, type ComponentType, type Ref } from 'react';
+import { useEffect, useRef, type Component, type ComponentType, type Ref } from 'react';
 import { findNodeHandle, NativeModules, Platform, View } from 'react-native';
 import { useCallSession } from '@/features/call/hooks/use-call';
 
-const Picker = ScreenCapturePickerView as ComponentType<{ ref: Ref<View> }>;
+const Picker = ScreenCapturePickerView as ComponentType<{ ref: Ref<Component> }>;
 
 /** iOS starts a broadcast only from its own button, which is kept out of sight and pressed when a share begins. */
 function HiddenPicker() {
   const { screen } = useCallSession();
-  const picker = useRef<View>(null);
+  const picker = useRef<Component>(null);
   useEffect(
     () =>
       screen.store.subscribe(({ status }) => {

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useName } from '@/features/call/hooks/use-call';
 import { Avatar } from './avatar';
+import { MuteButton } from './mute-button';
 
 interface Props {
   participant: Participant;
   isSelf?: boolean;
   presents?: boolean;
+  canMute?: boolean;
   /** What the host can do about someone who waits. */
   children?: ReactNode;
 }
@@ -18,6 +20,7 @@ export function ParticipantRow({
   participant: { id, role, status, captionLanguage, micOn },
   isSelf,
   presents,
+  canMute,
   children,
 }: Props) {
   const { t } = useTranslation('call');
@@ -39,11 +42,16 @@ export function ParticipantRow({
         </Text>
       </View>
       {children}
-      {!waiting && (
-        <View accessible role="img" aria-label={t(micOn ? 'microphone.on' : 'microphone.off')}>
-          <Icon name={micOn ? 'mic-outline' : 'mic-off-outline'} color={micOn ? 'success' : 'muted'} />
-        </View>
-      )}
+      {!waiting && (micOn && canMute ? <MuteButton participantId={id} /> : <MicState on={micOn} />)}
+    </View>
+  );
+}
+
+function MicState({ on }: { on: boolean }) {
+  const { t } = useTranslation('call');
+  return (
+    <View accessible role="img" aria-label={t(on ? 'microphone.on' : 'microphone.off')} className="w-11 items-center">
+      <Icon name={on ? 'mic-outline' : 'mic-off-outline'} color={on ? 'success' : 'muted'} />
     </View>
   );
 }

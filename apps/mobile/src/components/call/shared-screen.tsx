@@ -14,7 +14,7 @@ export function SharedScreen({ track, presenterId }: { track: VideoTrack; presen
   return (
     <View
       testID="shared-screen"
-      className="flex-1 overflow-hidden rounded-[22px] pt-2"
+      className="flex-1 overflow-hidden rounded-[22px] px-0.5 pt-3"
       style={{ backgroundColor: colors.videoGround }}
     >
       <View className="flex-1">

@@ -20,7 +20,10 @@ export class ScreenShare {
 
   /** Call this from inside a tap. */
   async start(): Promise<void> {
-    if (!platform.canShareScreen) return this.stop('unsupported');
+    if (!platform.canShareScreen) {
+      this.stop('unsupported');
+      return;
+    }
     const starting = { status: 'starting' } as const;
     const superseded = () => this.store.getState() !== starting;
     this.store.setState(starting, true);
