@@ -6,7 +6,7 @@ import { Pane } from '@/components/call/pane';
 import { FileRow } from '@/components/files/file-row';
 import { PresentButton } from '@/components/files/present-button';
 import { UploadRow } from '@/components/files/upload-row';
-import { Button, Notice, Spinner, Text } from '@/components/ui';
+import { Button, Spinner, Text } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import type { Seat } from '@/features/call/state/call-state';
@@ -59,31 +59,28 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
         ))}
         {files.length + uploads.length === 0 &&
           (loaded ? (
-            <Notice
-              icon="folder-open-outline"
-              title={t('files.empty')}
-              message={mayUpload ? t('files.emptyHint') : undefined}
-            />
+            <View className="grow items-center justify-center gap-1">
+              <Text variant="strong" className="text-center">
+                {t('files.empty')}
+              </Text>
+              {mayUpload && (
+                <Text variant="original" color="muted" className="text-center">
+                  {t('files.emptyHint')}
+                </Text>
+              )}
+            </View>
           ) : (
             <Spinner />
           ))}
       </ScrollView>
-      <View className="flex-row flex-wrap gap-2 p-3">
-        {!mayUpload && (
-          <Text variant="note" color="muted" className="w-full text-center">
+      <View className="flex-row items-center gap-2 px-3 pb-3 pt-2">
+        <Button compact variant="outline" className="flex-1" label={t('files.note')} onPress={onOpenNote} />
+        {mayUpload ? (
+          <Button compact className="flex-1" label={t('files.upload')} onPress={pick.run} />
+        ) : (
+          <Text variant="note" color="muted" className="flex-1">
             {t('files.presentersOnly')}
           </Text>
-        )}
-        <Button
-          compact
-          variant="outline"
-          className="grow"
-          icon="create-outline"
-          label={t('files.note')}
-          onPress={onOpenNote}
-        />
-        {mayUpload && (
-          <Button compact className="grow" icon="cloud-upload-outline" label={t('files.upload')} onPress={pick.run} />
         )}
       </View>
     </Pane>

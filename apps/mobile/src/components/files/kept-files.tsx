@@ -25,12 +25,15 @@ export function KeptFiles({ access, nameOf }: { access: MemberAccess; nameOf: (p
     return error ? <Banner status="error" message={errorText(error)} action={retry} /> : <Spinner />;
   }
   return (
-    <Card role="region" aria-label={t('files.title')} className="py-2">
+    <Card className="gap-1 pb-2">
+      <Text role="heading" variant="strong">
+        {t('files.title')}
+      </Text>
       {files.map((file) => (
         <FileRow key={file.id} access={access} file={file} uploader={nameOf(file.uploaderParticipantId)} />
       ))}
       {files.length === 0 && (
-        <Text variant="original" color="muted" className="py-3 text-center">
+        <Text color="muted" className="py-2">
           {t('files.empty')}
         </Text>
       )}
