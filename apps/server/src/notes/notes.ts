@@ -1,5 +1,5 @@
 import { mayContribute, type NoteSave, type Participant, Refusal, type SharedNote } from '@mvm/protocol';
-import { applySave, jsonBytes } from '@mvm/protocol/note';
+import { type Accepted, applySave, jsonBytes, parseNote } from '@mvm/protocol/note';
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireLive } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
@@ -18,16 +18,24 @@ interface Parts {
 }
 
 /** The server puts everyone's steps in one order. Whoever is behind rebases their own, and saves again. */
-export function addNotes({ db, clock }: Platform, { route, event }: Api, { io, meetings }: Parts): void {
+export function addNotes({ bus, db, clock }: Platform, { route, event }: Api, { io, meetings }: Parts): void {
   const store = new NoteStore(db);
+  // By meeting. Parsing and checking a large note anew would take most of the time of each keystroke.
+  const lastSaves = new Map<string, Accepted>();
+  bus.on('meeting.changed', ({ id, state }) => state === 'ended' && lastSaves.delete(id));
+  bus.on('meeting.deleted', ({ id }) => lastSaves.delete(id));
 
   async function save({ id, meetingId }: Participant, note: SharedNote, request: NoteSave): Promise<void> {
-    const { steps, ...content } = applySave(note, request);
+    const last = lastSaves.get(meetingId);
+    const doc = last?.version === note.version ? last.doc : parseNote(note.contentJson);
+    const accepted = applySave({ doc, version: note.version }, request);
+    const { contentJson, version, steps } = accepted;
     if (jsonBytes(steps) > LARGE_SAVE_BYTES && (await store.historyLength(meetingId)) > MAX_HISTORY_LENGTH) {
       throw new Refusal('note_too_large');
     }
     const edit = { updatedBy: id, updatedAt: timestamp(clock) };
-    await store.put({ meetingId, ...content, ...edit }, steps);
+    await store.put({ meetingId, contentJson, version, ...edit }, steps);
+    lastSaves.set(meetingId, accepted);
     io.to(AUDIENCE.joined(meetingId)).emit('note.update', { version: note.version, steps, ...edit });
   }
 

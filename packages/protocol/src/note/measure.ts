@@ -1,7 +1,8 @@
 import type { Node } from 'prosemirror-model';
 
 interface Measure {
-  /** Of the node as JSON. */
+  json: string;
+  /** Of `json`. */
   bytes: number;
   /** How many blocks stand inside each other in it. */
   depth: number;
@@ -17,19 +18,20 @@ const measured = new WeakMap<Node, Measure>();
 function measureAnew(node: Node): Measure {
   if (node.isTextblock) {
     node.check();
-    return { bytes: jsonBytes(node), depth: 0 };
+    const json = JSON.stringify(node);
+    return { json, bytes: encoder.encode(json).length, depth: 0 };
   }
   if (!node.type.validContent(node.content)) throw new RangeError(`Invalid content in ${node.type.name}`);
-  const total = { bytes: jsonBytes({ type: node.type.name, content: [] }) + node.childCount - 1, depth: 0 };
-  node.forEach((child) => {
-    const { bytes, depth } = measure(child);
-    total.bytes += bytes;
-    total.depth = Math.max(total.depth, depth + 1);
-  });
-  return total;
+  const children = node.children.map(measure);
+  const wrap = (content: string) => `{"type":"${node.type.name}","content":[${content}]}`;
+  return {
+    json: wrap(children.map(({ json }) => json).join()),
+    bytes: children.reduce((sum, { bytes }) => sum + bytes, wrap('').length + children.length - 1),
+    depth: children.reduce((deepest, { depth }) => Math.max(deepest, depth + 1), 0),
+  };
 }
 
-/** Throws if the node breaks the schema. */
+/** Writes a node out, and throws if it breaks the schema. */
 export function measure(node: Node): Measure {
   const result = measured.get(node) ?? measureAnew(node);
   measured.set(node, result);

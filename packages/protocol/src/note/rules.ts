@@ -1,10 +1,10 @@
 import { type Node, Slice } from 'prosemirror-model';
 import { AddMarkStep, RemoveMarkStep, ReplaceAroundStep, ReplaceStep, Step, Transform } from 'prosemirror-transform';
 import { Refusal } from '../errors.ts';
-import type { NoteSave, SavedStep, SharedNote } from '../note.ts';
+import type { NoteSave, SavedStep } from '../note.ts';
 import { MAX_NOTE_BYTES, MAX_NOTE_DEPTH } from './limits.ts';
 import { measure } from './measure.ts';
-import { noteSchema, parseNote } from './schema.ts';
+import { noteSchema } from './schema.ts';
 
 export type NoteProblem = 'invalid_note' | 'note_too_large';
 
@@ -52,18 +52,26 @@ function applied(doc: Node, steps: unknown[]): Transform | undefined {
   }
 }
 
-type Content = Pick<SharedNote, 'contentJson' | 'version'>;
+export interface Accepted {
+  doc: Node;
+  contentJson: string;
+  version: number;
+  /** To keep and to pass on. */
+  steps: SavedStep[];
+}
 
-/** What a save makes of a note, and the steps to keep and pass on. Throws a `Refusal` if the note must stay as it is. */
-export function applySave(note: Content, { version, clientId, steps }: NoteSave): Content & { steps: SavedStep[] } {
+/** What a save makes of a note. Throws a `Refusal` if the note must stay as it is. */
+export function applySave(note: { doc: Node; version: number }, { version, clientId, steps }: NoteSave): Accepted {
   if (version < note.version) throw new Refusal('note_outdated');
-  const transform = version === note.version ? applied(parseNote(note.contentJson), steps) : undefined;
+  const transform = version === note.version ? applied(note.doc, steps) : undefined;
   if (!transform) throw new Refusal('invalid_note');
+  const { doc } = transform;
   // Only the result need fit, so that someone whose text found the note full can delete some and save the rest.
-  const problem = problemOf(transform.doc);
+  const problem = problemOf(doc);
   if (problem) throw new Refusal(problem);
   return {
-    contentJson: JSON.stringify(transform.doc),
+    doc,
+    contentJson: measure(doc).json,
     version: version + steps.length,
     steps: transform.steps.map((step) => ({ clientId, step: step.toJSON() as unknown })),
   };

@@ -32,7 +32,7 @@ export function NoteStatus() {
   }
 
   return (
-    <View className="border-t px-5 py-2.5" style={{ borderColor: colors.border }}>
+    <View className="border-t px-4 py-2.5" style={{ borderColor: colors.border }}>
       <View role="status" aria-live="polite">
         {wasRebased && (
           <View className="flex-row items-center gap-1.5">

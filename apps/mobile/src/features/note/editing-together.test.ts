@@ -85,20 +85,29 @@ async function play(script) {
   return { typed, deleted, letters: [...parseNote(server.note.contentJson).textContent.replaceAll('\n', '')] };
 }
 
-const RUNS = { seed: Number(process.env.SEED ?? 20270106), numRuns: Number(process.env.RUNS ?? 100) };
+const RUNS = { seed: 20270106, numRuns: 150 };
+const TIMEOUT_MS = 120_000;
 
-test('through drops and delays, everyone ends with one note, which holds all that nobody deleted', async () => {
-  const property = fc.asyncProperty(moves(COMMANDS, 12), async (script) => {
-    const { typed, deleted, letters } = await play(script);
-    expect(typed.filter((letter) => !deleted.has(letter) && !letters.includes(letter))).toEqual([]);
-  });
-  await fc.assert(property, RUNS);
-}, 170000);
+test(
+  'through drops and delays, everyone ends with one note, which holds all that nobody deleted',
+  async () => {
+    const property = fc.asyncProperty(moves(COMMANDS, 12), async (script) => {
+      const { typed, deleted, letters } = await play(script);
+      expect(typed.filter((letter) => !deleted.has(letter) && !letters.includes(letter))).toEqual([]);
+    });
+    await fc.assert(property, RUNS);
+  },
+  TIMEOUT_MS,
+);
 
-test('when nobody deletes, the note holds each letter exactly once', async () => {
-  const property = fc.asyncProperty(moves(KEEPING, 0), async (script) => {
-    const { typed, letters } = await play(script);
-    expect(letters.sort()).toEqual(typed);
-  });
-  await fc.assert(property, RUNS);
-}, 170000);
+test(
+  'when nobody deletes, the note holds each letter exactly once',
+  async () => {
+    const property = fc.asyncProperty(moves(KEEPING, 0), async (script) => {
+      const { typed, letters } = await play(script);
+      expect(letters.sort()).toEqual(typed);
+    });
+    await fc.assert(property, RUNS);
+  },
+  TIMEOUT_MS,
+);

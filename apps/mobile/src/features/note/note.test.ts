@@ -134,6 +134,11 @@ test('a paste that would overfill the note is refused at once, and nothing is se
   await settle();
   expect(aiko.refusals).toEqual(['note_too_large']);
   expect([aiko.text, server.saves]).toEqual(['', []]);
+
+  aiko.type('x'.repeat(150_000));
+  aiko.select(0, Infinity);
+  aiko.type('語'.repeat(100_000));
+  expect(aiko.refusals).toHaveLength(2);
 });
 
 test('when two pastes overfill the note, the later is kept on its device until there is room', async () => {

@@ -1,5 +1,5 @@
 import type { SavedStep } from '@mvm/protocol';
-import { noteSchema, problemOf } from '@mvm/protocol/note';
+import { jsonBytes, MAX_SAVE_BYTES, noteSchema, problemOf } from '@mvm/protocol/note';
 import { getVersion } from 'prosemirror-collab';
 import { history } from 'prosemirror-history';
 import { EditorState, type Transaction } from 'prosemirror-state';
@@ -21,6 +21,10 @@ export interface Surface {
 function sparesLine({ selection: { $head: before } }: EditorState, { selection: { $head: after } }: Transaction) {
   return before.parent.eq(after.parent) && before.depth === after.depth && before.node(1).type === after.node(1).type;
 }
+
+/** Together with what others saved meanwhile, a draft can be past the limits already. Then deleting must still work. */
+const isWayOut = ({ before, doc, steps }: Transaction) =>
+  problemOf(before) !== undefined && doc.nodeSize < before.nodeSize && jsonBytes(steps) <= MAX_SAVE_BYTES;
 
 /** The open editor's draft: it tells the app what the person does, and takes in what is saved. */
 export class Editor {
@@ -44,8 +48,7 @@ export class Editor {
   /** What the server would refuse is refused here, before anything is built on it. A paste stays on the clipboard. */
   dispatch(change: Transaction): void {
     const problem = change.docChanged ? problemOf(change.doc) : undefined;
-    // Others may have filled the note meanwhile, and deleting is the way out of that.
-    if (problem && change.doc.nodeSize >= change.before.nodeSize) {
+    if (problem && !isWayOut(change)) {
       this.surface.updateState(this.state);
       this.post({ type: 'refused', problem });
       return;

@@ -1,4 +1,4 @@
-import { applySave, EMPTY_NOTE_JSON } from '@mvm/protocol/note';
+import { applySave, EMPTY_NOTE_JSON, parseNote } from '@mvm/protocol/note';
 import { ApiError } from '@/services/api/errors';
 
 const asJson = (value) => JSON.parse(JSON.stringify(value));
@@ -40,9 +40,10 @@ export class NoteServer {
     this.saves.push(request);
     if (this.refusal) return this.refusal;
     try {
-      const { steps, ...content } = applySave(this.note, request);
+      const doc = parseNote(this.note.contentJson);
+      const { contentJson, version, steps } = applySave({ doc, version: this.note.version }, request);
       const edit = { updatedBy: from.name, updatedAt: new Date().toISOString() };
-      this.note = { ...this.note, ...content, ...edit };
+      this.note = { ...this.note, contentJson, version, ...edit };
       this.steps.push(...steps);
       for (const line of this.lines) line.emit('note.update', { version: request.version, steps, ...edit });
       return 'ok';
