@@ -21,7 +21,7 @@ const MAX_ENCODED_NAME = 2400;
 /** What a sender says about a file. The name is kept as it is, or refused. */
 export const uploadedFile = z.object({
   name: text(LENGTHS.fileName, (name) => name)
-    .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), { message: 'Must hold no control characters', abort: true })
+    .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), { error: 'Must hold no control characters', abort: true })
     .refine((name) => encodeURIComponent(name).length <= MAX_ENCODED_NAME, 'Too long'),
   mimeType: z
     .string()
