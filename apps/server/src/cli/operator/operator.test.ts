@@ -13,8 +13,6 @@ const SPELT_OUT = '    \\u001b[2J\\u009b31m\\u202eok\\u000d\\u007f\n    second l
 
 test('a running server’s requests and errors are listed, and what people wrote stays text', async () => {
   const mvm = await start();
-  expect(await run(mvm, 'requests')).toEqual({ stdout: '', stderr: 'No language requests.\n', code: 0 });
-
   const { token } = await mvm.signUp('Aiko');
   const request = await mvm.ok('requestLanguage', { token, body: { language: 'Tiếng Việt', note: HOSTILE } });
   const report = { id: 'a', kind: 'media', code: 'ice_failed', message: HOSTILE, appVersion: '1\n2' };
@@ -32,6 +30,11 @@ test('a running server’s requests and errors are listed, and what people wrote
   expect(JSON.parse(requestsJson.stdout)).toEqual({ ...request, username: 'Aiko' });
   expect(JSON.parse(errorsJson.stdout)).toMatchObject(report);
   expect(errorsJson.stdout).toMatch(/^[ -~]+\n$/);
+});
+
+test('an empty list says so, outside the output, and is no failure', async () => {
+  const mvm = await start();
+  expect(await run(mvm, 'requests')).toEqual({ stdout: '', stderr: 'No language requests.\n', code: 0 });
 });
 
 test('a reset locks out the old password, sessions and host’s seat, while the meeting goes on', async () => {
