@@ -1,19 +1,88 @@
 import type { ExpoConfig } from 'expo/config';
+import english from './assets/locales/en.json';
 import { version } from './package.json';
 import palette from './src/config/palette.json';
 
 const APP_ID = process.env.MVM_APP_ID ?? 'org.example.mvm';
+/** The folder that the app shares with its broadcast extension. */
+const APP_GROUP = `group.${APP_ID}`;
+const BUILD_NUMBER = process.env.MVM_APP_BUILD ?? '1';
 /** Without it, the app asks for a server, or takes the one that a link names. */
 const server = process.env.MVM_APP_SERVER ? new URL(process.env.MVM_APP_SERVER) : undefined;
-const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+/** Neither system hands an app the links of a bare address. */
+const linkHost = server?.protocol === 'https:' && /\.[a-z]/.test(server.hostname) ? server.hostname : undefined;
 
-const cameraPermission = 'The camera lets the others in your meeting see you.';
-const microphonePermission = 'The microphone lets the others hear you and read your words as captions.';
+/** The interface languages, under the names that the systems know them by. */
+const LOCALES = ['en', 'ja', 'zh-Hans', 'zh-Hant', 'ko', 'es', 'fr', 'de'];
 
 const inter = Object.entries({ 400: '400Regular', 600: '600SemiBold', 700: '700Bold' }).map(([weight, name]) => ({
   path: `@expo-google-fonts/inter/${name}/Inter_${name}.ttf`,
   weight: Number(weight),
 }));
+
+const ios: ExpoConfig['ios'] = {
+  bundleIdentifier: APP_ID,
+  buildNumber: BUILD_NUMBER,
+  appleTeamId: process.env.MVM_APP_APPLE_TEAM,
+  supportsTablet: true,
+  associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+  entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+  infoPlist: {
+    ...english.ios,
+    // Not `voip`, which App Review allows only with CallKit and push.
+    UIBackgroundModes: ['audio'],
+    RTCAppGroupIdentifier: APP_GROUP,
+    RTCScreenSharingExtension: `${APP_ID}.broadcast`,
+  },
+  privacyManifests: {
+    NSPrivacyTracking: false,
+    NSPrivacyTrackingDomains: [],
+    NSPrivacyCollectedDataTypes: [],
+    // WebRTC times its frames by the system's clock. CocoaPods adds the reasons that the other libraries declare.
+    NSPrivacyAccessedAPITypes: [
+      {
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+        NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
+      },
+    ],
+  },
+};
+
+const android: ExpoConfig['android'] = {
+  package: APP_ID,
+  versionCode: Number(BUILD_NUMBER),
+  adaptiveIcon: {
+    foregroundImage: './assets/icon-foreground.png',
+    monochromeImage: './assets/icon-monochrome.png',
+    backgroundColor: palette.light.primaryFill[0],
+  },
+  // Cached meetings and names stay on the phone.
+  allowBackup: false,
+  permissions: ['android.permission.FOREGROUND_SERVICE_MEDIA_PROJECTION'],
+  // Libraries ask for these on behalf of features that the app doesn't use.
+  blockedPermissions: [
+    'ACCESS_NOTIFICATION_POLICY',
+    'ACCESS_WIFI_STATE',
+    'BLUETOOTH_ADMIN',
+    'READ_EXTERNAL_STORAGE',
+    'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
+    'SYSTEM_ALERT_WINDOW',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'WRITE_EXTERNAL_STORAGE',
+  ].map((name) => `android.permission.${name}`),
+  intentFilters: linkHost
+    ? [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: [{ scheme: 'https', host: linkHost, pathPrefix: '/j/' }],
+        },
+      ]
+    : [],
+};
 
 const config: ExpoConfig = {
   name: 'Multilingual Meeting',
@@ -21,33 +90,37 @@ const config: ExpoConfig = {
   version,
   scheme: 'mvm',
   icon: './assets/icon.png',
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: {
-    bundleIdentifier: APP_ID,
-    supportsTablet: true,
-    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
-    infoPlist: { UIBackgroundModes: ['audio'] },
-  },
-  android: {
-    package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: palette.light.primaryFill[0] },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
-    intentFilters: linkHost
-      ? [
-          {
-            action: 'VIEW',
-            autoVerify: true,
-            category: ['BROWSABLE', 'DEFAULT'],
-            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/j/' }],
-          },
-        ]
-      : [],
-  },
+  locales: Object.fromEntries(LOCALES.map((locale) => [locale, `./assets/locales/${locale}.json`])),
+  updates: { enabled: false },
+  ios,
+  android,
   web: { bundler: 'metro', output: 'single', favicon: './assets/mark.png' },
   plugins: [
-    ['@livekit/react-native-expo-plugin', { android: { audioType: 'communication' } }],
-    ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
-    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: palette.light.background,
+        dark: { backgroundColor: palette.dark.background },
+      },
+    ],
+    ['@livekit/react-native-expo-plugin', { android: { audioType: 'communication', enableScreenShareService: true } }],
+    '@config-plugins/react-native-webrtc',
+    // On Android this counts only because package.json has expo-camera built from source.
+    ['expo-camera', { barcodeScannerEnabled: false }],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          foregroundService: { types: ['microphone', 'mediaPlayback'] },
+          // WebRTC's screen-sharing notification looks for an icon of this name too.
+          icons: [{ name: 'ic_notification', path: './assets/notification.png', type: 'small' }],
+        },
+      },
+    ],
     [
       'expo-font',
       {
@@ -55,9 +128,14 @@ const config: ExpoConfig = {
         android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: inter }] },
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-localization',
     '@react-native-community/datetimepicker',
+    './plugins/with-encrypted-transport.ts',
+    './plugins/with-optional-hardware.ts',
+    ['./plugins/with-default-strings.ts', english.android],
+    // Makes an Xcode target of each folder in `targets/`.
+    '@bacons/apple-targets',
   ],
   extra: { server: server?.origin },
 };
