@@ -6,6 +6,15 @@ export const button = (page: Page, name: string) => page.getByRole('button', { n
 /** Screens lower in the stack stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
+export async function openSignedIn(page: Page, session: object, path: string) {
+  await page.goto('/');
+  await page.evaluate((signedIn) => {
+    const state = { session: { ...signedIn, server: location.origin } };
+    localStorage.setItem('mvm.session', JSON.stringify({ state, version: 0 }));
+  }, session);
+  await page.goto(path);
+}
+
 /** A new account, driven through the API. */
 export async function newHost(request: APIRequestContext) {
   const credentials = { username: `host-${randomUUID().slice(0, 8)}`, password: 'correct horse battery' };
@@ -23,14 +32,7 @@ export async function newHost(request: APIRequestContext) {
     create: (settings = {}) =>
       send('POST', '/meetings', { title: 'Weekly sync', languages: ['en', 'ja'], autoAdmit: true, ...settings }),
     /** Opens a page of the app as this host, already signed in. */
-    async open(page: Page, path = '/') {
-      await page.goto('/');
-      await page.evaluate((signedIn) => {
-        const state = { session: { ...signedIn, server: location.origin } };
-        localStorage.setItem('mvm.session', JSON.stringify({ state, version: 0 }));
-      }, session);
-      await page.goto(path);
-    },
+    open: (page: Page, path = '/') => openSignedIn(page, session, path),
   };
 }
 

@@ -20,6 +20,8 @@ export interface PersonOptions extends BrowserContextOptions {
   speech?: string;
   /** Whether the file starts again when it ends. */
   repeatSpeech?: boolean;
+  /** A JPEG, named `.mjpeg`, that their camera shows. Without one, it shows a moving test card. */
+  picture?: string;
   /** Their answer when asked for the camera and microphone. */
   devices?: 'allow' | 'refuse';
   /** Starts their browser in place of the usual Chromium. */
@@ -35,7 +37,7 @@ export interface Person {
 
 /** Someone with a phone. Each has their own Chromium, because its fake microphone plays one file for all pages. */
 export async function openPerson(serverUrl: string, options: PersonOptions = {}): Promise<Person> {
-  const { speech, repeatSpeech = false, devices = 'allow', executablePath, ...contextOptions } = options;
+  const { speech, repeatSpeech = false, picture, devices = 'allow', executablePath, ...contextOptions } = options;
   const server = new URL(serverUrl);
   const args = [
     ...FLAGS,
@@ -44,6 +46,7 @@ export async function openPerson(serverUrl: string, options: PersonOptions = {})
     `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${server.hostname}, EXCLUDE 127.0.0.1`,
   ];
   if (speech) args.push(`--use-file-for-fake-audio-capture=${resolve(speech)}${repeatSpeech ? '' : '%noloop'}`);
+  if (picture) args.push(`--use-file-for-fake-video-capture=${resolve(picture)}`);
 
   const browser = await chromium.launch({ executablePath: executablePath ?? (await obtainBrowser()), args });
   const context = await browser.newContext({

@@ -1,0 +1,130 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { type APIRequestContext, expect, type Page, test } from '@playwright/test';
+import { ROOT } from '../../scripts/setup/run.ts';
+import { joinCall } from '../support/call.ts';
+import { composer, say } from '../support/chat.ts';
+import { button, newHost, shown } from '../support/hosting.ts';
+import type { PersonOptions } from '../support/person.ts';
+import { pdfOf } from '../support/sample-files.ts';
+import { saying } from '../support/speech.ts';
+import { drawnCamera } from './drawn-camera.ts';
+
+/** The interface's words in one language, by `catalogue:key`. */
+function wordsIn(language: string): (key: string) => string {
+  const folder = join(ROOT, 'apps/mobile/src/config/locales', language);
+  const entries = readdirSync(folder).flatMap((file) =>
+    Object.entries(JSON.parse(readFileSync(join(folder, file), 'utf8'))).map(([key, text]) => [
+      `${file.replace('.json', '')}:${key}`,
+      text,
+    ]),
+  );
+  const words = Object.fromEntries(entries);
+  return (key) => words[key];
+}
+
+interface Tour {
+  language: string;
+  request: APIRequestContext;
+  openPerson: (options?: PersonOptions) => Promise<Page>;
+  /** Called once each screen is showing. */
+  visit: (page: Page, screen: string) => Promise<void>;
+}
+
+/** Takes one person through every screen, first as a guest and then as the host of a real call. */
+export async function tour({ language, request, openPerson, visit }: Tour) {
+  const word = wordsIn(language);
+  const other = language === 'ja' ? 'en' : 'ja';
+  const guest = await openPerson({ ...(await saying(`${other}.wav`, 3)), ...(await drawnCamera(0)) });
+  const page = await openPerson({ locale: language, ...(await saying('en.wav', 600)), ...(await drawnCamera(1)) });
+  const tap = (key: string) => button(page, word(key)).click();
+  const see = (screen: string, key: string) =>
+    test.step(screen, async () => {
+      await expect(shown(page, word(key)).first()).toBeVisible();
+      await visit(page, screen);
+    });
+
+  const host = await newHost(request);
+  const languages = [...new Set(['en', 'ja', language, 'zh'])].slice(0, 3);
+  const later = await host.create({ title: 'Spring catalogue', languages, startAt: '2099-03-02T09:00:00Z' });
+  const { id, code } = await host.create({ title: 'Autumn prices', languages });
+
+  await page.goto('/');
+  await see('home-signed-out', 'app:home.join');
+  await tap('app:home.new');
+  await see('sign-in', 'app:account.why');
+  await page.goto('/app/join');
+  await see('join', 'app:join.codeHint');
+  await page.goto(`/j/${later.code}`);
+  await page.getByLabel(word('app:join.name')).fill('Guest');
+  await see('join-by-link', 'app:join.captionLanguage');
+  await tap('app:join.continue');
+  await see('pre-join', 'call:prejoin.read');
+  await tap('call:prejoin.read');
+  await see('waiting', 'call:waiting.start');
+  await tap('call:leave.leave');
+
+  await host.open(page);
+  await expect(shown(page, 'Autumn prices')).toBeVisible();
+  await see('home', 'app:home.yours');
+  await tap('app:settings.title');
+  await see('settings', 'app:settings.theme');
+  for (const [screen, path, key] of [
+    ['change-password', 'account/password', 'app:account.currentPassword'],
+    ['delete-account', 'account/delete', 'app:account.deleteConfirm'],
+    ['create-meeting', 'new', 'app:meetingForm.languages'],
+    ['request-language', 'request-language', 'app:languageRequest.send'],
+    ['terms', `meetings/${id}/terms`, 'captions:terms.label'],
+    ['meeting-detail', `meetings/${id}`, 'app:detail.start'],
+  ]) {
+    await page.goto(`/app/${path}`);
+    await see(screen, key);
+  }
+
+  await tap('app:detail.start');
+  await page.getByLabel(word('app:join.name')).fill('Host');
+  await tap('call:prejoin.join');
+  await see('meeting-alone', 'call:invite.alone');
+  await joinCall(guest, code, 'Guest');
+  const translated = page.getByTestId('caption-line').filter({ hasText: 'Guest' }).getByTestId('caption-original');
+  await expect(translated.first()).toContainText(/ですね|too high/, { timeout: 60_000 });
+  await see('meeting', 'call:status.live');
+  await tap('call:subtitles.title');
+  await expect(page.getByTestId('transcript')).toContainText(/ですね|too high/);
+  await button(guest, 'Turn off microphone').click();
+  await visit(page, 'subtitles');
+
+  await tap('call:toolbar.chat');
+  await button(guest, 'Chat').click();
+  await say(guest, other === 'ja' ? '明日、資料を送ります。' : 'I will send the documents tomorrow.');
+  await say(page, '👍');
+  await composer(page).blur();
+  await see('chat', 'chat:message.you');
+  await tap('call:toolbar.files');
+  await see('files-empty', 'files:files.empty');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap('files:files.upload')]);
+  await chooser.setFiles({ name: 'Price list.pdf', mimeType: 'application/pdf', buffer: pdfOf(['価格表', '納期']) });
+  await see('files', 'files:present.start');
+  await tap('files:files.note');
+  await page.locator('[contenteditable=true]').fill('Send the samples by Friday.');
+  await see('note', 'note:note.title');
+  await tap('note:note.close');
+  await shown(page, word('files:present.start')).click();
+  await expect(page.getByTestId('presented-file').locator('iframe').contentFrame().locator('canvas')).toHaveText(
+    '価格表',
+  );
+  await see('presenting', 'files:present.stop');
+  await tap('call:people.title');
+  await see('participants', 'call:people.makePresenter');
+  await tap('app:common.close');
+
+  await tap('call:leave.leave');
+  await see('leave', 'call:leave.title');
+  await tap('call:leave.endForAll');
+  await see('meeting-ended', 'captions:ended.duration');
+  await page.goto(`/app/meetings/${id}`);
+  await see('meeting-detail-ended', 'app:records.kind.transcript');
+  await shown(page, word('app:records.kind.transcript')).last().click();
+  await expect(shown(page, /ですね|too high/).first()).toBeVisible();
+  await visit(page, 'kept-transcript');
+}
