@@ -40,15 +40,19 @@ export function mountEditor(element: HTMLElement, post: (message: FromEditor) =>
     deliver(message) {
       switch (message.type) {
         case 'load':
-          return editor.load(message.load, message.draft);
+          editor.load(message.load, message.draft);
+          break;
         case 'saved':
-          return editor.receive(message.steps);
+          editor.receive(message.steps);
+          break;
         case 'command':
           ACTIONS[message.command](view.state, view.dispatch, view);
-          return view.focus();
+          view.focus();
+          break;
         case 'look':
           style.textContent = message.look.css;
-          return view.setProps(propsOf(message.look));
+          view.setProps(propsOf(message.look));
+          break;
       }
     },
     unmount() {

@@ -33,13 +33,17 @@ export function useEditor(editable: boolean) {
     (message: FromEditor) => {
       switch (message.type) {
         case 'ready':
-          return setStarts((count) => count + 1);
+          setStarts((count) => count + 1);
+          break;
         case 'edit':
-          return note.edit(message);
+          note.edit(message);
+          break;
         case 'toolbar':
-          return setToolbar(message.toolbar);
+          setToolbar(message.toolbar);
+          break;
         case 'refused':
-          return showToast(t(`app:error.${message.problem}`));
+          showToast(t(`app:error.${message.problem}`));
+          break;
       }
     },
     [note, t],
