@@ -80,6 +80,7 @@ test('Check 10: two people edit the shared note at once, end with the same conte
     await expect(lines(ben)).toHaveText(['Agenda for Monday', '1 よ']);
 
     await lines(ben).first().click();
+    await ben.keyboard.press('End');
     await ben.keyboard.type('!');
     await expect(lines(aiko).first()).toHaveText('Agenda for Monday!');
     await compose('よさ');
