@@ -125,7 +125,7 @@ test('a guest waits for the start and for the host, is admitted, and once remove
   await expect(guest.getByText('The host has closed this meeting to you')).toBeVisible();
 });
 
-test('check 6: refusing permission leads into the meeting with the camera off and the Settings banner', async ({
+test('Check 6: refusing permission leads into the meeting with the camera off and the Settings banner', async ({
   request,
   openPerson,
 }) => {

@@ -16,7 +16,7 @@ const caption = (page, { language, translation, original }) =>
     .filter({ has: page.getByTestId('caption-original').filter({ hasText: original }) })
     .first();
 
-test('check 4: a host and a guest with no account see, hear and read each other, translated', async ({
+test('Check 4: a host and a guest with no account see, hear and read each other, translated', async ({
   openPerson,
 }) => {
   test.slow();

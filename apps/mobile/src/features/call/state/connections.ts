@@ -23,6 +23,7 @@ export class Connections implements StreamHost {
   private readonly streams: Stream[] = [];
   private readonly listeners: Partial<ServerEvents>[] = [];
   private channel: EventChannel | undefined;
+  private wentSilent = false;
 
   constructor(
     private readonly ports: CallPorts,
@@ -99,11 +100,18 @@ export class Connections implements StreamHost {
     const onSnapshot = () => {
       attempt.up();
       // The network is back, so media need not sit out the rest of its wait.
-      this.links.media.retry();
+      // Media that lived through the same silence is as good as dead, but would take 15 s to find that out.
+      if (this.wentSilent) this.links.media.renew();
+      else this.links.media.retry();
+      this.wentSilent = false;
       void this.reports.flush();
     };
+    const onDown = (code: string) => {
+      this.wentSilent ||= code === 'ping_timeout';
+      attempt.down(code);
+    };
     const handlers = merged([{ 'meeting.snapshot': onSnapshot }, ...this.listeners], attempt);
-    const channel = this.ports.openChannel(token, handlers, attempt.down);
+    const channel = this.ports.openChannel(token, handlers, onDown);
     this.channel = channel;
     return () => {
       // History is fetched anew after the next snapshot, which is when the gap is known to be closed.

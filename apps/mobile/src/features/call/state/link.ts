@@ -43,7 +43,12 @@ export class Link {
 
   /** If the link is down, tries at once, with a fresh set of retries. */
   retry(): void {
-    if (this.status === 'idle' || this.status === 'connecting' || this.isUp) return;
+    if (!this.isUp) this.renew();
+  }
+
+  /** The same, even for a link that still seems to be up. */
+  renew(): void {
+    if (this.status === 'idle' || this.status === 'connecting') return;
     this.failures = 0;
     this.setStatus(this.wasUp ? 'retrying' : 'failing');
     this.open();
