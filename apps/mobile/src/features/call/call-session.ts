@@ -47,6 +47,7 @@ export class CallSession {
     this.files = new SharedFiles(this.call, entry.server);
     this.note = new Note(this.call, entry.server);
     this.notices = followNotices(this.call, this.devices);
+    this.notices.subscribe(({ arrived = false }) => this.media.allowSending(arrived));
     governScreenShare(this.call, this.screen);
     // Before the first render, so that Pre-join never starts the camera.
     if (entry.over) this.call.resumeOver(entry.over);

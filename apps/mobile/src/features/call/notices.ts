@@ -4,24 +4,27 @@ import type { Devices } from './media/devices';
 import type { Call } from './state/call';
 import { withStatus } from './state/roster';
 
-/** What was done to this person, which they have yet to be told. */
-export type Notices = StoreApi<{ notice?: 'mutedByHost' | 'joinedMuted' | 'presenter' }>;
+export type Notices = StoreApi<{
+  /** What was done to this person, which they have yet to be told. */
+  notice?: 'mutedByHost' | 'joinedMuted' | 'presenter';
+  /** It has been settled whether they join muted. Nothing is sent before that. */
+  arrived?: boolean;
+}>;
 
 /** Follows what the host and the size of the meeting decide for this person. */
 export function followNotices(call: Call, devices: Pick<Devices, 'mute'>): Notices {
   const notices: Notices = createStore(() => ({}));
-  let arrived = false;
   call.store.subscribe(({ phase }) => {
-    if (phase.name !== 'meeting') arrived = false;
+    if (phase.name !== 'meeting') notices.setState({ arrived: false });
   });
 
   call.listen({
     'meeting.snapshot': ({ self, participants }) => {
       // Coming back from a dropped connection is no arrival.
-      if (arrived || self.status !== 'joined') return;
-      arrived = true;
+      if (notices.getState().arrived || self.status !== 'joined') return;
       const crowded = withStatus(participants, 'joined').length > MUTE_NEWCOMERS_ABOVE;
       if (crowded && self.role === 'attendee' && devices.mute()) notices.setState({ notice: 'joinedMuted' });
+      notices.setState({ arrived: true });
     },
     'participant.muted': () => {
       devices.mute();

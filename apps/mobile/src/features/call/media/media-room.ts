@@ -60,6 +60,7 @@ export class MediaRoom implements MediaTransport {
   private readonly playing = new Map<RemoteTrack, () => void>();
   private readonly published = new Map<DeviceKind | 'screen', LocalTrack>();
   private onDown: ((code: string) => void) | undefined;
+  private maySend = false;
 
   constructor(
     private readonly server: string,
@@ -74,6 +75,11 @@ export class MediaRoom implements MediaTransport {
   /** Browsers allow sound only from inside a tap. A refusal shows as `soundBlocked`. */
   startSound(): void {
     (this.room ??= this.createRoom()).startAudio().catch(ignore);
+  }
+
+  allowSending(maySend: boolean): void {
+    this.maySend = maySend;
+    this.publish();
   }
 
   async connect(token: string, onDown: (code: string) => void): Promise<void> {
@@ -134,7 +140,7 @@ export class MediaRoom implements MediaTransport {
   /** Brings what is published into line with the devices and the screen. A muted track stays published. */
   private publish(): void {
     const { onDown } = this;
-    if (!onDown || this.room?.state !== ConnectionState.Connected) return;
+    if (!onDown || !this.maySend || this.room?.state !== ConnectionState.Connected) return;
     const { localParticipant } = this.room;
 
     const align = (

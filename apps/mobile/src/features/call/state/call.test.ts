@@ -142,6 +142,42 @@ describe('reconnecting', () => {
     expect(JSON.stringify(server.reports)).not.toMatch(/Yuki|secret|192/);
   });
 
+  it('still reports when the network returns only after leaving', async () => {
+    await join();
+    server.cut();
+    await pass(60_000);
+    server.call.leave();
+    await pass(60_000);
+    server.online = true;
+    await pass(60_000);
+    expect(server.reports.map(({ code }) => code)).toContain('events.transport_close');
+  });
+
+  it('reports captions that are unavailable, once', async () => {
+    await join();
+    server.emit('caption.status', 'unavailable');
+    server.emit('meeting.snapshot', { ...server.snapshot(), captionStatus: 'unavailable' });
+    await pass(1000);
+    expect(server.reports).toMatchObject([{ kind: 'caption', code: 'captions.unavailable' }]);
+  });
+
+  it('renews media after a silence that only the socket noticed', async () => {
+    await join();
+    for (const { onDown } of [...server.channels]) onDown('ping_timeout');
+    await pass(2000);
+    expect([connection(), server.mediaTokens]).toEqual(['live', 2]);
+  });
+
+  it('misses no line when a request is answered while the socket is down', async () => {
+    await join();
+    for (const { onDown } of [...server.channels]) onDown('transport_close');
+    void server.call.changeSettings({ autoAdmit: false });
+    await pass(500);
+    server.say(aLine());
+    await pass(2000);
+    expect(server.call.captions.finalLines()).toEqual([aLine()]);
+  });
+
   it('keeps captions coming where media is blocked', async () => {
     server.mediaWorks = false;
     await join();

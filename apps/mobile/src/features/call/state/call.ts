@@ -54,6 +54,11 @@ export class Call implements StreamHost {
       'caption.status': (captionStatus) => this.store.setState({ captionStatus }),
     });
     this.follow(captionStream(this.captions, ports.api));
+    this.store.subscribe(({ captionStatus }, before) => {
+      if (captionStatus === 'unavailable' && before.captionStatus !== captionStatus) {
+        this.report('caption', 'captions', captionStatus);
+      }
+    });
   }
 
   private get state(): CallState {
@@ -192,7 +197,9 @@ export class Call implements StreamHost {
   private occupy(seat: Seat): void {
     this.store.setState({ phase: phaseOfSeat(seat), ...withLanguages(this.state, seat.meeting.languages) });
     this.startMedia();
-    if (this.isAdmitted) this.connections.links.history.start();
+    // A gap is closed only by history that was fetched while live events were flowing.
+    const { events, history } = this.connections.links;
+    if (this.isAdmitted && events.isUp) history.start();
   }
 
   private startMedia(): void {

@@ -33,7 +33,7 @@ export class Connections implements StreamHost {
     this.links = {
       events: this.link('events', 'network', (seat, attempt) => this.openEvents(seat, attempt)),
       media: this.link('media', 'media', (seat, attempt) => this.openMedia(seat, attempt)),
-      history: this.link('history', 'caption', (seat, attempt) => this.openHistory(seat, attempt)),
+      history: this.link('history', 'network', (seat, attempt) => this.openHistory(seat, attempt)),
     };
   }
 

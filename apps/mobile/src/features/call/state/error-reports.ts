@@ -4,11 +4,15 @@ import { codeOf, type CallApi, type Clock } from './ports';
 
 /** Enough for several outages, and a bound on what a very long one can pile up. */
 const MAX_QUEUED = 50;
+/** After the call is over, nothing else would notice that the network is back. This goes on for an hour. */
+const RETRY = { everyMs: 30_000, times: 120 };
 
 /** Holds reports while the network is away. A report is built from codes alone, so nothing personal can enter it. */
 export class ErrorReports {
   private readonly queue: Report[] = [];
   private sending = false;
+  private failures = 0;
+  private cancelRetry: (() => void) | undefined;
 
   constructor(
     private readonly api: Pick<CallApi, 'report'>,
@@ -24,6 +28,7 @@ export class ErrorReports {
   async flush(): Promise<void> {
     if (this.sending) return;
     this.sending = true;
+    this.cancelRetry?.();
     for (let report = this.queue[0]; report; report = this.queue[0]) {
       try {
         await this.api.report(report);
@@ -34,5 +39,7 @@ export class ErrorReports {
       this.queue.shift();
     }
     this.sending = false;
+    if (this.queue.length === 0) this.failures = 0;
+    else if (this.failures++ < RETRY.times) this.cancelRetry = this.clock.after(RETRY.everyMs, () => void this.flush());
   }
 }
