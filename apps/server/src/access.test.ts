@@ -1,133 +1,196 @@
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { ROUTES } from '@mvm/protocol';
 import { EVENT_SCHEMAS } from '@mvm/protocol/schemas';
-import { expect, test } from 'vitest';
-import { SEAT_TOKEN_MS } from './participants/seat-tokens.ts';
-import { PASSWORD } from './testing/client.ts';
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
+import { castIn, STATES } from './testing/cast.ts';
+import { fileForm, PASSWORD, typing } from './testing/client.ts';
 import { testServers } from './testing/test-server.ts';
 
 const start = testServers();
 
-const ANYONE = { otherwise: 'ok' };
-const ACCOUNTS = { hostAccount: 'ok', otherAccount: 'ok', otherwise: 'unauthorized' };
-const OWNER = { hostAccount: 'ok', otherAccount: 'meeting_not_found', otherwise: 'unauthorized' };
-const SEATS = { host: 'ok', attendee: 'ok', removed: 'removed', otherwise: 'unauthorized' };
-const IN_CALL = { ...SEATS, waiting: 'forbidden', left: 'forbidden', otherHost: 'forbidden', otherGuest: 'forbidden' };
-const MEMBERS = { ...IN_CALL, left: 'ok', hostAccount: 'ok', otherAccount: 'meeting_not_found' };
-// Connecting gives someone who left their seat back, and another meeting's people reach only their own.
-const SEATED = { ...SEATS, waiting: 'ok', left: 'ok', otherHost: 'ok', otherGuest: 'ok' };
-const HOST = { ...IN_CALL, attendee: 'forbidden', otherHost: 'participant_not_found' };
-// The line is the attendee's.
-const SPEAKER = { ...IN_CALL, host: 'forbidden', otherHost: 'meeting_not_started' };
+const NO_CREDENTIAL = ['nobody', 'madeUp', 'expiredSeat', 'signedOut', 'signedOutSeat'];
+const OUTSIDERS = ['otherAccount', 'otherHost', 'otherGuest'];
+const OTHER_SEATS = ['otherHost', 'otherGuest'];
+const ACCOUNTS = ['otherAccount', 'hostAccount'];
+const OWNER = ['hostAccount'];
+const IN_CALL = ['attendee', 'presenter', 'host'];
+const READERS = [...IN_CALL, ...OWNER];
+/** Connecting gives a seat back: `left` is then an attendee, and `gaveUp` waits again. */
+const CONNECTED = [...IN_CALL, 'left'];
+const SEATED = [...CONNECTED, 'waiting', 'gaveUp'];
+const ANYONE = [...NO_CREDENTIAL, ...OUTSIDERS, ...SEATED, 'declined', 'removed', ...OWNER];
 
-/** The answer that each caller gets in a live meeting. A route or event that is missing here fails its test. */
+const during = (states, callers) => Object.fromEntries(states.map((state) => [state, callers]));
+const always = (callers) => during(STATES, callers);
+const whileLive = (callers) => during(['live', 'limited'], callers);
+const untilTheEnd = (callers) => during(['scheduled', 'live', 'limited'], callers);
+/** After 24 hours there is nothing to read, which only the host's account may still find out. */
+const whileKept = (callers) => ({ ...always(callers), expired: OWNER });
+
+/**
+ * Who is served, in each state of the meeting. Everyone else is refused, and a route or event that is missing fails.
+ * `elsewhere` are another meeting's people, who are served there and must change nothing here.
+ */
 const RULES = {
-  signUp: ANYONE,
-  signIn: ANYONE,
-  signOut: ACCOUNTS,
-  me: ACCOUNTS,
-  listMeetings: ACCOUNTS,
-  createMeeting: ACCOUNTS,
-  getMeeting: OWNER,
-  editMeeting: OWNER,
-  deleteMeeting: { ...OWNER, hostAccount: 'meeting_is_live' },
-  startMeeting: OWNER,
-  endMeeting: OWNER,
-  getTerms: OWNER,
-  setTerms: OWNER,
-  previewMeeting: ANYONE,
-  joinMeeting: ANYONE,
-  mediaToken: IN_CALL,
-  listParticipants: MEMBERS,
-  captionHistory: MEMBERS,
-  requestLanguage: ACCOUNTS,
-  reportError: ANYONE,
-  'participant.update': SEATED,
-  'participant.leave': SEATED,
-  'participant.admit': HOST,
-  'participant.remove': HOST,
-  'caption.correct': SPEAKER,
-  'caption.withdraw': SPEAKER,
+  signUp: always(ANYONE),
+  signIn: always(ANYONE),
+  signOut: always(ACCOUNTS),
+  me: always(ACCOUNTS),
+  changePassword: always(ACCOUNTS),
+  deleteAccount: always(ACCOUNTS),
+  requestLanguage: always(ACCOUNTS),
+  reportError: always(ANYONE),
+
+  listMeetings: always(ACCOUNTS),
+  createMeeting: always(ACCOUNTS),
+  getMeeting: always(OWNER),
+  editMeeting: untilTheEnd(OWNER),
+  deleteMeeting: during(['scheduled', 'ended', 'expired'], OWNER),
+  startMeeting: untilTheEnd(OWNER),
+  endMeeting: during(['live', 'limited', 'ended', 'expired'], OWNER),
+  getTerms: always(OWNER),
+  setTerms: untilTheEnd(OWNER),
+  previewMeeting: untilTheEnd(ANYONE),
+  joinMeeting: untilTheEnd(ANYONE),
+
+  mediaToken: whileLive(IN_CALL),
+  mediaGate: { ...whileLive(IN_CALL), elsewhere: OTHER_SEATS },
+  // Someone who left reads only what came before, which the note does not keep apart.
+  listParticipants: whileKept([...READERS, 'left']),
+  captionHistory: whileKept([...READERS, 'left']),
+  chatHistory: whileKept([...READERS, 'left']),
+  listFiles: whileKept([...READERS, 'left']),
+  openFile: { ...whileKept([...READERS, 'left']), expired: [] },
+  getNote: whileKept(READERS),
+  uploadFile: { ...untilTheEnd(READERS), limited: ['presenter', 'host', ...OWNER] },
+
+  'participant.update': { ...untilTheEnd(SEATED), elsewhere: OTHER_SEATS },
+  'participant.leave': { ...untilTheEnd(SEATED), elsewhere: OTHER_SEATS },
+  'participant.admit': whileLive(['host']),
+  'participant.remove': untilTheEnd(['host']),
+  'participant.mute': whileLive(['host']),
+  'presenter.set': whileLive(['host']),
+  'presenter.show': whileLive(['presenter']),
+  'chat.send': { ...whileLive(CONNECTED), elsewhere: OTHER_SEATS },
+  'note.save': { live: CONNECTED, limited: ['presenter', 'host'], elsewhere: OTHER_SEATS },
+  // The line is the attendee's.
+  'caption.correct': whileLive(['attendee']),
+  'caption.withdraw': whileLive(['attendee']),
 };
 
-/** A live meeting, with a token for each kind of caller. */
-async function scene() {
-  const mvm = await start();
-  const [meeting, other] = await Promise.all([mvm.meeting({ start: false }), mvm.meeting({ start: false })]);
-  const expired = await mvm.join(meeting);
-  await mvm.clock.advance(SEAT_TOKEN_MS);
-  await meeting.asHost('startMeeting');
+/** Each row shares one cast, in an order in which nothing spoils what follows. All else shares the first. */
+const SPOILERS = [
+  ['joinMeeting', 'changePassword', 'startMeeting', 'signOut'],
+  ['endMeeting', 'deleteAccount'],
+  ['deleteMeeting'],
+  ['presenter.set', 'participant.admit', 'participant.leave'],
+  ['participant.remove'],
+];
 
-  const host = await mvm.enterAsHost(meeting);
-  const [attendee, removed, left] = await Promise.all([mvm.join(meeting), mvm.join(meeting), mvm.enter(meeting)]);
-  await host.send('participant.remove', { participantId: removed.participant.id });
-  await left.send('participant.leave');
-  await meeting.asHost('editMeeting', { autoAdmit: false });
-  const [waiting, target] = await Promise.all([mvm.join(meeting), mvm.join(meeting)]);
-
-  const line = mvm.captioner.say(attendee.participant, 'Hello');
-  const { token: signedOut } = await mvm.ok('signIn', {
-    body: { username: (await meeting.asHost('me')).displayName, password: PASSWORD },
-  });
-  const signedOutSeat = await mvm.join(meeting, { token: signedOut });
-  await mvm.ok('signOut', { token: signedOut });
-
-  const tokens = {
-    signedOut,
-    signedOutSeat: signedOutSeat.token,
-    nobody: undefined,
-    madeUp: 'made-up',
-    expired: expired.token,
-    otherAccount: other.hostToken,
-    otherHost: (await mvm.join(other, { token: other.hostToken })).token,
-    otherGuest: (await mvm.join(other)).token,
-    waiting: waiting.token,
-    removed: removed.token,
-    left: left.token,
-    attendee: attendee.token,
-    host: host.token,
-    hostAccount: meeting.hostToken,
-  };
-  return { mvm, meeting, target, line, tokens };
+function inputOf(name, { meeting, username, file, line, callers: { attendee, waiting } }, noteVersion) {
+  const [someone, atTheDoor] = [attendee ?? waiting, waiting].map((seat) => ({ participantId: seat.participant.id }));
+  return {
+    signUp: { username: randomUUID().slice(0, 18), password: PASSWORD },
+    signIn: { username, password: PASSWORD },
+    changePassword: { password: PASSWORD, newPassword: PASSWORD },
+    deleteAccount: { password: PASSWORD },
+    createMeeting: { title: 'New', languages: ['en'], autoAdmit: true },
+    editMeeting: { title: 'Renamed' },
+    setTerms: { terms: [{ text: 'Term', translations: {} }] },
+    previewMeeting: { code: meeting.code },
+    joinMeeting: { code: meeting.code, displayName: 'Ben', captionLanguage: 'en' },
+    uploadFile: fileForm(),
+    requestLanguage: { language: 'Tagalog' },
+    reportError: { id: 'a', kind: 'network', code: 'lost', message: '', at: meeting.createdAt, appVersion: '1' },
+    'participant.update': { micOn: true },
+    'participant.admit': atTheDoor,
+    'participant.remove': atTheDoor,
+    'participant.mute': someone,
+    'presenter.set': someone,
+    'presenter.show': { file: { fileId: file.id, page: 1 } },
+    'chat.send': { id: randomUUID(), text: 'Hi' },
+    'note.save': { version: noteVersion, clientId: 'a', steps: [typing('Hi')] },
+    'caption.correct': { lineId: line.id ?? 'none', text: 'Hi' },
+    'caption.withdraw': { lineId: line.id ?? 'none' },
+  }[name];
 }
 
-async function expectRule(name, tokens, attempt) {
-  const answers = {};
-  for (const [caller, token] of Object.entries(tokens)) answers[caller] = await attempt(token);
-  const rule = RULES[name];
-  expect(answers).toEqual(
-    Object.fromEntries(Object.keys(tokens).map((caller) => [caller, rule[caller] ?? rule.otherwise])),
-  );
-}
-
-test.each(Object.keys(ROUTES))('the route %s answers each caller by its rule', async (name) => {
-  const { mvm, meeting, tokens } = await scene();
-  const { displayName: username } = await meeting.asHost('me');
-  const body = () =>
-    ({
-      signUp: { username: randomUUID().slice(0, 8), password: PASSWORD },
-      signIn: { username, password: PASSWORD },
-      createMeeting: { title: 'New', languages: ['en'], autoAdmit: true },
-      editMeeting: { title: 'Renamed' },
-      setTerms: { terms: [] },
-      previewMeeting: { code: meeting.code },
-      joinMeeting: { code: meeting.code, displayName: 'Ben', captionLanguage: 'en' },
-      requestLanguage: { language: 'Tagalog' },
-      reportError: { id: 'a', kind: 'network', code: 'lost', message: '', at: meeting.createdAt, appVersion: '1' },
-    })[name];
-  await expectRule(name, tokens, async (token) => {
-    const answer = await mvm.call(name, { token, id: meeting.id, body: body() });
-    return answer.status < 300 ? 'ok' : answer.body.code;
-  });
-});
-
-test.each(Object.keys(EVENT_SCHEMAS))('the event %s answers each caller by its rule', async (name) => {
-  const { mvm, target, line, tokens } = await scene();
-  await expectRule(name, tokens, async (token) => {
-    const answer = await mvm.connect({ token }).then(
-      ({ send }) => send(name, { participantId: target.participant.id, lineId: line.id, text: 'Hi' }),
-      (refusal) => refusal,
-    );
+/** Returns a function that tries a route, an event or the gate as one caller, and gives `ok` or the refusal's code. */
+function attempts(mvm, cast, connections) {
+  return async (name, caller) => {
+    const { token, mediaToken, id } = cast.callers[caller];
+    if (name === 'mediaGate') {
+      const response = await fetch(`${mvm.url}/rtc/validate?access_token=${mediaToken ?? token ?? ''}`);
+      return response.ok ? 'ok' : (await response.json()).code;
+    }
+    if (name in ROUTES) {
+      const call = { token, id: cast.meeting.id, fileId: cast.file.id, body: inputOf(name, cast) };
+      const { status, body } = await mvm.call(name, call);
+      return status < 300 ? 'ok' : body.code;
+    }
+    const { send, code } = connections[caller];
+    const note = send && name === 'note.save' && (await mvm.call('getNote', { token, id })).body;
+    const answer = send ? await send(name, inputOf(name, cast, note?.version ?? 0)) : { code };
     return answer.ok ? 'ok' : answer.code;
-  });
+  };
+}
+
+/** Every stored row of one meeting. */
+function rowsOf(database, { id }) {
+  const tables = database.prepare("select name from sqlite_schema where sql like 'CREATE TABLE%meetingId%'").all();
+  return [
+    database.prepare('select * from meetings where id = ?').all(id),
+    ...tables.map(({ name }) => database.prepare(`select * from ${name} where meetingId = ?`).all(id)),
+  ];
+}
+
+const ACCESS_REFUSAL = /^(unauthorized|forbidden|removed|presenters_only|meeting_\w+|\w+_not_found)$/;
+
+function expectedOf(name, state, caller) {
+  const { [state]: served = [], elsewhere = [] } = RULES[name];
+  if (served.includes(caller) || elsewhere.includes(caller)) return 'ok';
+  if (RULES[name].scheduled === ANYONE) return 'meeting_ended';
+  if (NO_CREDENTIAL.includes(caller)) return 'unauthorized';
+  // Another host learns nothing of the meeting, not even its state.
+  return expect.stringMatching(caller === 'otherAccount' ? /^(unauthorized|meeting_not_found)$/ : ACCESS_REFUSAL);
+}
+
+const NAMES = [...Object.keys(ROUTES), 'mediaGate', ...Object.keys(EVENT_SCHEMAS)];
+
+test('every route and event has a rule', () => {
+  expect(Object.keys(RULES).sort()).toEqual(NAMES.toSorted());
 });
+
+test.each(STATES)(
+  'when a meeting is %s, each caller is served by the rules, and no refusal changes it',
+  async (state) => {
+    const mvm = await start();
+    const database = new Sqlite(join(mvm.dataDir, 'mvm.sqlite'), { readonly: true });
+    onTestFinished(() => void database.close());
+
+    for (const names of [NAMES.filter((name) => !SPOILERS.flat().includes(name)), ...SPOILERS]) {
+      const cast = await castIn(mvm, state);
+      // This also waits until the caption is stored.
+      await cast.meeting.asHost('captionHistory');
+      const callers = Object.keys(cast.callers);
+      const connections = {};
+      const attempt = attempts(mvm, cast, connections);
+
+      for (const name of names) {
+        for (const caller of name in EVENT_SCHEMAS ? callers : []) {
+          connections[caller] ??= await mvm.connect(cast.callers[caller]).catch((refusal) => refusal);
+        }
+        const isServed = (caller) => RULES[name][state]?.includes(caller);
+        const answers = {};
+        const before = rowsOf(database, cast.meeting);
+        for (const caller of callers.filter((each) => !isServed(each))) answers[caller] = await attempt(name, caller);
+        expect.soft(rowsOf(database, cast.meeting), name).toEqual(before);
+        for (const caller of callers.filter(isServed)) answers[caller] = await attempt(name, caller);
+        const expected = Object.fromEntries(callers.map((caller) => [caller, expectedOf(name, state, caller)]));
+        expect.soft(answers, name).toEqual(expected);
+      }
+    }
+  },
+);

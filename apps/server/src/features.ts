@@ -91,8 +91,8 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   participantEvents(api, meetings, roster);
   leaveOnSignOut(platform, { roster, seatTokens, presence });
 
-  const rooms = new Rooms(platform, livekit, meetings.store, roster.store);
-  const access = new MediaAccess(livekit.access, meetings, roster.store);
+  const rooms = new Rooms(platform, livekit, meetings.store, roster.store, seatTokens);
+  const access = new MediaAccess(livekit.access, meetings, seatTokens);
   mediaRoutes(api, access, rooms);
   await signallingGate(app, livekit.access.url, access);
 

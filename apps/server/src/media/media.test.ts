@@ -4,7 +4,8 @@ import { AccessToken, RoomServiceClient, TokenVerifier, TrackSource } from 'live
 import { describe, expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
 import { MINUTE_MS } from '../platform/clock.ts';
-import { refused } from '../testing/client.ts';
+import { hashToken } from '../platform/tokens.ts';
+import { PASSWORD, refused } from '../testing/client.ts';
 import { testServers } from '../testing/test-server.ts';
 import { startLiveKit } from './livekit/start.ts';
 
@@ -28,7 +29,7 @@ async function call(options?) {
     hasRoom: async () => (await service.listRooms([meeting.id])).length === 1,
     identities: async () => (await service.listParticipants(meeting.id)).map(({ identity }) => identity),
     sign(identity, grant) {
-      const token = new AccessToken(apiKey, apiSecret, { identity });
+      const token = new AccessToken(apiKey, apiSecret, { identity, metadata: hashToken(guest.token) });
       token.addGrant({ roomJoin: true, room: meeting.id, ...grant });
       return token.toJwt();
     },
@@ -163,6 +164,21 @@ describe('a room', () => {
     await act(scene);
     await expect.poll(identities, PATIENCE).toEqual([]);
     await expect(signal(mvm, `access_token=${token}`)).rejects.toThrow('403');
+  });
+
+  test('evicts a device that was signed out, whose token stays shut when the host is back', async () => {
+    const { mvm, meeting, host: intruder, identities } = await call();
+    const { token } = await mvm.ok('mediaToken', intruder);
+    await signal(mvm, `access_token=${token}`);
+    await expect.poll(identities, PATIENCE).toEqual([intruder.participant.id]);
+
+    const { displayName: username } = await meeting.asHost('me');
+    const owner = await mvm.ok('signIn', { body: { username, password: PASSWORD } });
+    const host = await mvm.enter(meeting, owner);
+    await mvm.ok('changePassword', { ...owner, body: { password: PASSWORD, newPassword: 'another password' } });
+    await expect.poll(identities, PATIENCE).toEqual([]);
+    expect(await validate(mvm, `access_token=${token}`)).toEqual(refused('unauthorized'));
+    expect((await validate(mvm, `access_token=${(await mvm.ok('mediaToken', host)).token}`)).status).toBe(200);
   });
 
   test('is cleared of someone who slipped in while being removed, and keeps the captioner', async () => {

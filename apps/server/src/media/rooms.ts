@@ -3,6 +3,7 @@ import { EMPTY_MEETING_MS } from '@mvm/protocol';
 import { RoomServiceClient, ServerError, TrackSource } from 'livekit-server-sdk';
 import type { MeetingStore } from '../meetings/store.ts';
 import { isHostMute } from '../participants/host-mute.ts';
+import type { SeatTokens } from '../participants/seat-tokens.ts';
 import type { ParticipantStore } from '../participants/store.ts';
 import { SECOND_MS } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
@@ -31,6 +32,7 @@ export class Rooms {
     livekit: LiveKit,
     private readonly meetings: MeetingStore,
     private readonly participants: ParticipantStore,
+    private readonly seatTokens: SeatTokens,
   ) {
     const { url, apiKey, apiSecret } = livekit.access;
     this.service = new RoomServiceClient(url, apiKey, apiSecret, { requestTimeout: API_TIMEOUT_SECONDS });
@@ -44,6 +46,7 @@ export class Rooms {
       if (presenterParticipantId !== before.presenterParticipantId)
         void chores.run('pass control', () => this.align(id));
     });
+    bus.on('seat.revoked', (meetingId) => void chores.run('evict', () => this.align(meetingId)));
     bus.on('participant.changed', (participant, before) => {
       const { id, meetingId, status } = participant;
       if (before?.status === 'joined' && status !== 'joined') void chores.run('evict', () => this.evict(meetingId, id));
@@ -88,12 +91,13 @@ export class Rooms {
     return this.inOrder(room, async () => {
       const meeting = await this.meetings.find(room);
       if (meeting?.state !== 'live') return;
-      for (const { identity, permission: held } of await this.service.listParticipants(room)) {
+      for (const { identity, metadata: tokenHash, permission: held } of await this.service.listParticipants(room)) {
         const participant = await this.participants.find(identity);
         if (!participant) continue;
         const permission = permissionFor(meeting, participant);
-        if (participant.status !== 'joined') await this.evict(room, identity);
-        else if (!isDeepStrictEqual(held?.canPublishSources, permission.canPublishSources)) {
+        if (participant.status !== 'joined' || (await this.seatTokens.isRevoked(tokenHash))) {
+          await this.evict(room, identity);
+        } else if (!isDeepStrictEqual(held?.canPublishSources, permission.canPublishSources)) {
           await this.service.updateParticipant(room, identity, { permission }).catch(ignoreNotFound);
         }
       }

@@ -4,9 +4,9 @@ import type { MediaAccess } from './access.ts';
 import type { Rooms } from './rooms.ts';
 
 export function mediaRoutes({ route }: Api, access: MediaAccess, rooms: Rooms): void {
-  route('mediaToken', async ({ caller: { participant }, request }) => {
-    const token = await access.issueToken(participant);
-    await rooms.open(participant.meetingId).catch((err: unknown) => {
+  route('mediaToken', async ({ caller, request }) => {
+    const token = await access.issueToken(caller);
+    await rooms.open(caller.participant.meetingId).catch((err: unknown) => {
       request.log.error({ err }, 'LiveKit did not open a room');
       throw new Refusal('media_unavailable');
     });

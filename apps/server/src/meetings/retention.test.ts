@@ -1,9 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { RETENTION_MS } from '@mvm/protocol';
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../platform/clock.ts';
-import { fileForm, PASSWORD, refused } from '../testing/client.ts';
+import { fileForm, PASSWORD, refused, typing } from '../testing/client.ts';
 import { testServers } from '../testing/test-server.ts';
 
 const start = testServers();
@@ -18,19 +16,15 @@ async function endedMeeting(mvm, mark) {
   const guest = await mvm.enter(meeting, { displayName: text('name') });
   mvm.captioner.say(guest.participant, text('speech'));
   await guest.send('chat.send', { id: 'a', text: text('chat') });
-  const typing = { stepType: 'replace', from: 1, to: 1, slice: { content: [{ type: 'text', text: text('note') }] } };
-  await guest.send('note.save', { version: 0, clientId: 'a', steps: [typing] });
+  await guest.send('note.save', { version: 0, clientId: 'a', steps: [typing(text('note'))] });
   await mvm.ok('uploadFile', { ...guest, body: fileForm({ name: text('filename'), content: text('file') }) });
   await meeting.asHost('endMeeting');
   return { meeting, guest };
 }
 
 /** The kinds of which any byte is in the data folder. */
-function stored({ dataDir }, mark) {
-  const bytes = readdirSync(dataDir, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map(({ parentPath, name }) => readFileSync(join(parentPath, name), 'latin1'))
-    .join('');
+function stored(mvm, mark) {
+  const bytes = mvm.storedBytes();
   return KINDS.filter((kind) => bytes.includes(`${mark}-${kind}-`));
 }
 

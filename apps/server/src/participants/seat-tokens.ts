@@ -32,13 +32,12 @@ export class SeatTokens {
   }
 
   /** The seat of a token that is still good, or that belongs to someone who was removed. */
-  async find(token: string): Promise<Seat | undefined> {
-    const tokenHash = hashToken(token);
-    const row = await this.platform.db
-      .selectFrom('seatTokens')
-      .selectAll()
-      .where('tokenHash', '=', tokenHash)
-      .executeTakeFirst();
+  find(token: string): Promise<Seat | undefined> {
+    return this.findByHash(hashToken(token));
+  }
+
+  async findByHash(tokenHash: string): Promise<Seat | undefined> {
+    const row = await this.row(tokenHash);
     const participant = row && (await this.participants.find(row.participantId));
     if (!participant) return undefined;
     const expired = row.expiresAt <= timestamp(this.platform.clock);
@@ -52,6 +51,11 @@ export class SeatTokens {
     if (!seat) throw new Refusal('unauthorized');
     if (seat.participant.status === 'removed') throw new Refusal('removed');
     return seat;
+  }
+
+  /** An expired token is not revoked: its holder may be in the call by a newer one. */
+  async isRevoked(tokenHash: string): Promise<boolean> {
+    return !(await this.row(tokenHash));
   }
 
   /** The host's seats that were taken under one sign-in. */
@@ -83,6 +87,10 @@ export class SeatTokens {
         .where('expiresAt', '<', timestamp(clock, 0.9 * SEAT_TOKEN_MS))
         .execute();
     }
+  }
+
+  private row(tokenHash: string) {
+    return this.platform.db.selectFrom('seatTokens').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
   }
 
   /** Those present at the end may read the transcript for as long as it is kept. */

@@ -15,6 +15,7 @@ export function leaveOnSignOut({ bus, inTurn }: Platform, { roster, seatTokens, 
     for (const { tokenHash, participantId, meetingId } of await seatTokens.takenIn(sessionHash)) {
       await inTurn(meetingId, async () => {
         await seatTokens.revoke(sessionHash, participantId);
+        await bus.publish('seat.revoked', meetingId);
         const socket = presence.socketOf(participantId);
         const host = await roster.store.find(participantId);
         if (!host || socket?.data.tokenHash !== tokenHash) return;

@@ -12,6 +12,8 @@ export interface BusEvents {
   /** The records of one or more meetings have been deleted for their age. */
   'content.expired': [];
   'participant.changed': [participant: Participant, before: Participant | undefined];
+  /** One device has lost its hold on a seat, which another may still have. */
+  'seat.revoked': [meetingId: string];
   'terms.changed': [meetingId: string];
   /** The last line of a meeting has been reported, which under load may be after its end. */
   'captions.finished': [meetingId: string];
@@ -30,6 +32,7 @@ export class Bus {
     'meeting.deleted': [],
     'content.expired': [],
     'participant.changed': [],
+    'seat.revoked': [],
     'terms.changed': [],
     'captions.finished': [],
     'session.ended': [],

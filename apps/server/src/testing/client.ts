@@ -15,6 +15,9 @@ export function fileForm({ name = 'notes.txt', type = 'text/plain', content = 'H
   return form;
 }
 
+/** A step that types at the start of the note. */
+export const typing = (text) => ({ stepType: 'replace', from: 1, to: 1, slice: { content: [{ type: 'text', text }] } });
+
 /** Speaks to a server as the app does: over real HTTP and WebSocket connections. */
 export class Client {
   constructor(readonly url: string) {}

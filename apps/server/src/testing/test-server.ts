@@ -17,6 +17,13 @@ export function temporaryFolder() {
   return folder;
 }
 
+/** Every byte of every file in a folder, as text. */
+export const bytesIn = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => readFileSync(join(parentPath, name), 'latin1'))
+    .join('');
+
 /** Runs one LiveKit for the test file. The returned function starts a server on it for the current test. */
 export function testServers() {
   let livekit;
@@ -50,11 +57,7 @@ export function testServers() {
         await options.clock.advance(downMs);
         return start({ ...options, captioner: new ScriptedCaptioner() });
       },
-      /** Every byte of the data folder, as text. */
-      storedBytes: () =>
-        readdirSync(options.dataDir)
-          .map((name) => readFileSync(join(options.dataDir, name), 'latin1'))
-          .join(''),
+      storedBytes: () => bytesIn(options.dataDir),
     });
   };
 }
