@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_MEETING_MS } from '@mvm/protocol';
 import { RoomServiceClient, ServerError, TrackSource } from 'livekit-server-sdk';
 import type { MeetingStore } from '../meetings/store.ts';
-import { isHostMute } from '../participants/host-mute.ts';
 import type { SeatTokens } from '../participants/seat-tokens.ts';
 import type { ParticipantStore } from '../participants/store.ts';
 import { SECOND_MS } from '../platform/clock.ts';
@@ -50,7 +49,9 @@ export class Rooms {
     bus.on('participant.changed', (participant, before) => {
       const { id, meetingId, status } = participant;
       if (before?.status === 'joined' && status !== 'joined') void chores.run('evict', () => this.evict(meetingId, id));
-      if (isHostMute(participant)) void chores.run('mute', () => this.mute(meetingId, id).catch(ignoreNotFound));
+    });
+    bus.on('participant.muted', ({ id, meetingId }) => {
+      void chores.run('mute', () => this.mute(meetingId, id).catch(ignoreNotFound));
     });
 
     // The timer mends what a failed call left behind, and catches whoever slipped in while being removed.

@@ -75,3 +75,14 @@ test('the host mutes one or all, and only those who were on are told', async () 
   const told = await Promise.all([host, aiko, ben].map(({ heard }) => heard('participant.muted')));
   expect(told.map(({ length }) => length)).toEqual([0, 1, 1]);
 });
+
+test('someone whose link was down when the host muted them is told on their return, once', async () => {
+  const mvm = await start();
+  const meeting = await mvm.meeting();
+  const [host, guest] = await Promise.all([mvm.enterAsHost(meeting), mvm.enter(meeting)]);
+  await guest.send('participant.update', { micOn: true });
+  guest.socket.close();
+  await host.send('participant.mute');
+  expect(await (await mvm.connect(guest)).heard('participant.muted')).toHaveLength(1);
+  expect(await (await mvm.connect(guest)).heard('participant.muted')).toHaveLength(0);
+});

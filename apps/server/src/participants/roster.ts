@@ -4,7 +4,6 @@ import { requireLive } from '../meetings/rules.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Write } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
-import { mutedByHost } from './host-mute.ts';
 import { ParticipantStore } from './store.ts';
 
 export const isPresent = ({ status }: Participant): boolean => status === 'waiting' || status === 'joined';
@@ -52,9 +51,8 @@ export class Roster {
 
   /** Published even if the record says muted already, since only the person's own device vouches for that. */
   async mute(before: Participant): Promise<void> {
-    const participant = mutedByHost(before);
-    if (before.micOn) await this.save(participant, before);
-    else await this.platform.bus.publish('participant.changed', participant, before);
+    await this.update(before, { micOn: false });
+    await this.platform.bus.publish('participant.muted', before);
   }
 
   onDeparture(listener: (participant: Participant) => Promise<void>): void {

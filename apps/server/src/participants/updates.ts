@@ -3,7 +3,6 @@ import type { Meetings } from '../meetings/meetings.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, drop, type SeatSocket, type Sockets } from '../platform/realtime/sockets.ts';
-import { isHostMute } from './host-mute.ts';
 import type { Presence } from './presence.ts';
 import { RecentRosters } from './recent-rosters.ts';
 import { isPresent, type Roster } from './roster.ts';
@@ -20,6 +19,8 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
   const { meetings, roster, presence, captionStatus } = parts;
   const { bus, chores, clock, inTurn } = platform;
   const rosters = new RecentRosters(platform, roster.store);
+  /** By meeting, those whom the host has muted and whose device has not answered since. Its link may have been down. */
+  const unansweredMutes = new Map<string, Set<string>>();
 
   async function visibleTo({ meetingId, role, status }: Participant): Promise<Participant[]> {
     if (status !== 'joined') return [];
@@ -47,6 +48,8 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     }
     const self = await roster.enter(meeting, known);
     await presence.attach(socket);
+    if (unansweredMutes.get(meeting.id)?.has(self.id)) socket.emit('participant.muted');
+    socket.on('participant.update', () => unansweredMutes.get(meeting.id)?.delete(self.id));
     await showMeeting(socket, meeting, self);
   }
 
@@ -66,10 +69,15 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     const socket = presence.socketOf(id);
     const audience = admittedAt ? AUDIENCE.joined : AUDIENCE.host;
     io.to([audience(meetingId), ...(socket ? [socket.id] : [])]).emit('participant.update', participant);
-    if (before?.micOn && isHostMute(participant)) socket?.emit('participant.muted');
 
     if (!isPresent(participant)) presence.close(id);
     else if (socket && status !== before?.status) await showMeeting(socket, await meetings.get(meetingId), participant);
+  });
+
+  bus.on('participant.muted', ({ id, meetingId, micOn }) => {
+    if (!micOn) return;
+    unansweredMutes.set(meetingId, (unansweredMutes.get(meetingId) ?? new Set<string>()).add(id));
+    presence.socketOf(id)?.emit('participant.muted');
   });
 
   const announce = (meeting: Meeting) => io.to(AUDIENCE.everyone(meeting.id)).emit('meeting.update', meeting);
@@ -80,7 +88,9 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     if (presenterId && presenterId !== before.presenterParticipantId) {
       io.to(AUDIENCE.joined(meeting.id)).emit('presenter.set', presenterId);
     }
-    if (meeting.state === 'ended') presence.closeMeeting(meeting.id);
+    if (meeting.state !== 'ended') return;
+    presence.closeMeeting(meeting.id);
+    unansweredMutes.delete(meeting.id);
   });
 
   // To those who were waiting for it, a deleted meeting is one that has ended.

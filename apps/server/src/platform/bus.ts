@@ -14,6 +14,8 @@ export interface BusEvents {
   'participant.changed': [participant: Participant, before: Participant | undefined];
   /** One device has lost its hold on a seat, which another may still have. */
   'seat.revoked': [meetingId: string];
+  /** By the host. The record is from before that. */
+  'participant.muted': [before: Participant];
   'terms.changed': [meetingId: string];
   /** The last line of a meeting has been reported, which under load may be after its end. */
   'captions.finished': [meetingId: string];
@@ -33,6 +35,7 @@ export class Bus {
     'content.expired': [],
     'participant.changed': [],
     'seat.revoked': [],
+    'participant.muted': [],
     'terms.changed': [],
     'captions.finished': [],
     'session.ended': [],
