@@ -15,6 +15,9 @@ export interface NoteChange extends Pick<SharedNote, 'updatedBy' | 'updatedAt'> 
 export interface NoteEvents {
   /** A save was stored. Its sender gets this too, before the acknowledgement. */
   'note.update': (change: NoteChange) => void;
-  /** To the sender of a stale save: the steps that it missed, or the first of them if they are many. */
+  /**
+   * To the sender of a stale save: the steps that it missed, or the first of them if they are many. There are none if
+   * the save only came during someone else's turn.
+   */
   'note.conflict': (missed: NoteChange) => void;
 }

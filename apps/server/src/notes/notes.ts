@@ -1,16 +1,16 @@
 import { mayContribute, type NoteSave, type Participant, Refusal, type SharedNote } from '@mvm/protocol';
-import { type Accepted, applySave, jsonBytes, parseNote } from '@mvm/protocol/note';
+import { jsonBytes, workOfBytes } from '@mvm/protocol/note';
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireLive } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, seatRoom, type Sockets } from '../platform/realtime/sockets.ts';
+import { Desk } from './desk.ts';
 import { NoteStore } from './store.ts';
 
-/** Every step is kept, for whoever is offline. Past this much, large ones are refused, lest they fill the disk. */
-export const MAX_HISTORY_LENGTH = 16 * 1024 * 1024;
-const LARGE_SAVE_BYTES = 16 * 1024;
+/** Steps are read, parsed and written out again, which takes several times what the note's own bytes do. */
+const workOfSteps = (steps: unknown[]) => 10 * workOfBytes(jsonBytes(steps));
 
 interface Parts {
   io: Sockets;
@@ -20,40 +20,45 @@ interface Parts {
 /** The server puts everyone's steps in one order. Whoever is behind rebases their own, and saves again. */
 export function addNotes({ bus, db, clock }: Platform, { route, event }: Api, { io, meetings }: Parts): void {
   const store = new NoteStore(db);
-  // By meeting. Parsing and checking a large note anew would take most of the time of each keystroke.
-  const lastSaves = new Map<string, Accepted>();
-  bus.on('meeting.changed', ({ id, state }) => state === 'ended' && lastSaves.delete(id));
-  bus.on('meeting.deleted', ({ id }) => lastSaves.delete(id));
+  const desks = new Map<string, Desk>();
+  function clear(meetingId: string): void {
+    desks.delete(meetingId);
+    store.forget(meetingId);
+  }
+  bus.on('meeting.changed', ({ id, state }) => state === 'ended' && clear(id));
+  bus.on('meeting.deleted', ({ id }) => clear(id));
 
-  async function save({ id, meetingId }: Participant, note: SharedNote, request: NoteSave): Promise<void> {
-    const last = lastSaves.get(meetingId);
-    const doc = last?.version === note.version ? last.doc : parseNote(note.contentJson);
-    const accepted = applySave({ doc, version: note.version }, request);
+  async function save(desk: Desk, { id, meetingId }: Participant, note: SharedNote, request: NoteSave): Promise<void> {
+    desk.queue.served(id);
+    const accepted = desk.apply(id, note, request);
     const { contentJson, version, steps } = accepted;
-    if (jsonBytes(steps) > LARGE_SAVE_BYTES && (await store.historyLength(meetingId)) > MAX_HISTORY_LENGTH) {
-      throw new Refusal('note_too_large');
-    }
     const edit = { updatedBy: id, updatedAt: timestamp(clock) };
     await store.put({ meetingId, contentJson, version, ...edit }, steps);
-    lastSaves.set(meetingId, accepted);
+    desk.stored(accepted);
+    desk.charge(id, workOfSteps(steps));
     io.to(AUDIENCE.joined(meetingId)).emit('note.update', { version: note.version, steps, ...edit });
   }
 
-  async function sendMissed({ id }: Participant, note: SharedNote, version: number): Promise<void> {
+  async function turnBack(desk: Desk, { id }: Participant, note: SharedNote, version: number): Promise<never> {
     const { updatedBy, updatedAt } = note;
     const steps = await store.stepsAfter(note, version);
+    desk.queue.conflicted(id);
+    desk.charge(id, workOfSteps(steps));
     io.to(seatRoom(id)).emit('note.conflict', { version, steps, updatedBy, updatedAt });
+    throw new Refusal('note_outdated');
   }
 
   event('note.save', 'joined', async (sender, request) => {
     const meeting = await meetings.get(sender.meetingId);
     requireLive(meeting);
     if (!mayContribute(meeting, sender)) throw new Refusal('presenters_only');
+    const desk = desks.get(meeting.id) ?? new Desk(clock);
+    desks.set(meeting.id, desk);
+    desk.requireAllowance(sender.id);
     const note = await store.get(meeting.id);
-    await save(sender, note, request).catch(async (error: unknown) => {
-      if (error instanceof Refusal && error.code === 'note_outdated') await sendMissed(sender, note, request.version);
-      throw error;
-    });
+    desk.charge(sender.id, workOfBytes(note.contentJson.length));
+    const isNext = desk.queue.maySave(sender.id) && request.version >= note.version;
+    await (isNext ? save(desk, sender, note, request) : turnBack(desk, sender, note, request.version));
   });
 
   route('getNote', async ({ caller, query: { after } }) => {

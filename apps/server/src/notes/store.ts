@@ -1,10 +1,43 @@
 import type { SavedStep, SharedNote } from '@mvm/protocol';
 import { EMPTY_NOTE_JSON, MAX_SAVE_BYTES } from '@mvm/protocol/note';
+import { sql } from 'kysely';
 import type { Database } from '../platform/database/tables.ts';
 
 const PAGE_STEPS = 2000;
 
+/** Steps are kept for whoever is offline: the last 30,000 keystrokes or so. Someone further behind merges by content. */
+export const MAX_HISTORY_BYTES = 8 * 1024 * 1024;
+/** So that old steps are dropped now and then, not at every keystroke. */
+const TRIMMED_HISTORY_BYTES = MAX_HISTORY_BYTES * 0.9;
+/** A row's keys, in the table and in its index. */
+const ROW_BYTES = 100;
+
+const sizeOf = (stepBytes: number) => stepBytes + ROW_BYTES;
+
+const STEP_BYTES = sql<number>`octet_length(step)`;
+
+/** Drops the oldest steps, and says how many bytes are left. */
+async function trim(db: Database, meetingId: string, bytes: number): Promise<number> {
+  const oldest = db
+    .selectFrom('noteSteps')
+    .select(['version', STEP_BYTES.as('stepBytes')])
+    .where('meetingId', '=', meetingId)
+    .orderBy('version');
+  let left = bytes;
+  let lastDropped = 0;
+  for await (const { version, stepBytes } of oldest.stream()) {
+    left -= sizeOf(stepBytes);
+    lastDropped = version;
+    if (left <= TRIMMED_HISTORY_BYTES) break;
+  }
+  await db.deleteFrom('noteSteps').where('meetingId', '=', meetingId).where('version', '<=', lastDropped).execute();
+  return left;
+}
+
 export class NoteStore {
+  /** By meeting, since adding up every step is too slow for a keystroke. */
+  private readonly historyBytes = new Map<string, number>();
+
   constructor(private readonly db: Database) {}
 
   /** A note has no row until its first edit. */
@@ -17,33 +50,43 @@ export class NoteStore {
     return note ?? { meetingId, contentJson: EMPTY_NOTE_JSON, updatedBy: null, updatedAt: null, version: 0 };
   }
 
-  /** Stores a note together with the steps that led to it. */
+  /** Stores a note together with the steps that led to it, and drops the oldest steps if they are too many. */
   async put(note: SharedNote, steps: SavedStep[]): Promise<void> {
     const { meetingId, ...content } = note;
     const first = note.version - steps.length + 1;
     const rows = steps.map((step, index) => ({ meetingId, version: first + index, step: JSON.stringify(step) }));
-    await this.db.transaction().execute(async (db) => {
+    const before = this.historyBytes.get(meetingId) ?? (await this.countHistory(meetingId));
+    const bytes = rows.reduce((sum, { step }) => sum + sizeOf(Buffer.byteLength(step)), before);
+    const kept = await this.db.transaction().execute(async (db) => {
       await db.insertInto('noteSteps').values(rows).execute();
       await db
         .insertInto('sharedNotes')
         .values(note)
         .onConflict((conflict) => conflict.column('meetingId').doUpdateSet(content))
         .execute();
+      return bytes > MAX_HISTORY_BYTES ? trim(db, meetingId, bytes) : bytes;
     });
+    this.historyBytes.set(meetingId, kept);
   }
 
-  /** The steps from a version towards `note`. They stop short of it once they are many or large. */
+  /** Frees the memory of a note that will change no more. */
+  forget(meetingId: string): void {
+    this.historyBytes.delete(meetingId);
+  }
+
+  /** The steps from a version towards `note`. They stop short of it once they are many or large, and are none if the first is gone. */
   async stepsAfter({ meetingId, version }: SharedNote, after: number): Promise<SavedStep[]> {
     const rows = this.db
       .selectFrom('noteSteps')
-      .select('step')
+      .select(['version', 'step'])
       .where('meetingId', '=', meetingId)
       .where('version', '>', after)
       .where('version', '<=', Math.min(version, after + PAGE_STEPS))
       .orderBy('version');
     const steps: SavedStep[] = [];
     let bytes = 0;
-    for await (const { step } of rows.stream()) {
+    for await (const { version: reached, step } of rows.stream()) {
+      if (reached !== after + steps.length + 1) break;
       steps.push(JSON.parse(step) as SavedStep);
       bytes += Buffer.byteLength(step);
       if (bytes >= MAX_SAVE_BYTES) break;
@@ -51,13 +94,12 @@ export class NoteStore {
     return steps;
   }
 
-  /** In characters. It reads every step, so it is too slow for a keystroke. */
-  async historyLength(meetingId: string): Promise<number> {
-    const { length } = await this.db
+  private async countHistory(meetingId: string): Promise<number> {
+    const { bytes } = await this.db
       .selectFrom('noteSteps')
-      .select(({ fn }) => fn.sum<number | null>(fn('length', ['step'])).as('length'))
+      .select(sql<number | null>`sum(${STEP_BYTES} + ${ROW_BYTES})`.as('bytes'))
       .where('meetingId', '=', meetingId)
       .executeTakeFirstOrThrow();
-    return length ?? 0;
+    return bytes ?? 0;
   }
 }

@@ -7,5 +7,7 @@ export const MAX_NOTE_DEPTH = 21;
 /** One step can't be divided, and may bring a whole note: a paste, or undoing a deletion. */
 export const MAX_SAVE_BYTES = MAX_NOTE_BYTES + 32 * 1024;
 
-/** Bounds the time for which one save holds up the server. */
 export const MAX_SAVE_STEPS = 100;
+
+/** No further step of a save is begun once it has taken this much work, as `measure` counts it. */
+export const MAX_SAVE_WORK = 10_000;

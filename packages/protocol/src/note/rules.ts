@@ -2,16 +2,16 @@ import { type Node, Slice } from 'prosemirror-model';
 import { AddMarkStep, RemoveMarkStep, ReplaceAroundStep, ReplaceStep, Step, Transform } from 'prosemirror-transform';
 import { Refusal } from '../errors.ts';
 import type { NoteSave, SavedStep } from '../note.ts';
-import { MAX_NOTE_BYTES, MAX_NOTE_DEPTH } from './limits.ts';
-import { measure } from './measure.ts';
+import { MAX_NOTE_BYTES, MAX_NOTE_DEPTH, MAX_SAVE_WORK } from './limits.ts';
+import { measure, type Meter } from './measure.ts';
 import { noteSchema } from './schema.ts';
 
 export type NoteProblem = 'invalid_note' | 'note_too_large';
 
 /** Why a document can't be a note, if it can't. */
-export function problemOf(doc: Node): NoteProblem | undefined {
+export function problemOf(doc: Node, meter?: Meter): NoteProblem | undefined {
   try {
-    const { bytes, depth } = measure(doc);
+    const { bytes, depth } = measure(doc, meter);
     if (depth > MAX_NOTE_DEPTH) return 'invalid_note';
     return bytes > MAX_NOTE_BYTES ? 'note_too_large' : undefined;
   } catch {
@@ -38,19 +38,27 @@ function isSound(step: Step): boolean {
   return ascend(from, gapFrom, gapTo, to) && ascend(insert, slice.size) && isSoundSlice(slice);
 }
 
-function applied(doc: Node, steps: unknown[]): Transform | undefined {
+/** Applies as many of the steps as one save may hold. Undefined if one of those is not valid. */
+function applied(doc: Node, steps: unknown[], meter: Meter): Transform | undefined {
   const transform = new Transform(doc);
+  // Off the meter, so that the steps cost the same wherever they are tried.
+  problemOf(doc);
   try {
     for (const json of steps) {
+      if (meter.work >= MAX_SAVE_WORK) break;
       // Written out and read again, so that what is applied here is exactly what the others get.
       const step = parseStep(parseStep(json).toJSON());
-      if (!isSound(step) || problemOf(transform.step(step).doc) === 'invalid_note') return undefined;
+      if (!isSound(step) || problemOf(transform.step(step).doc, meter) === 'invalid_note') return undefined;
     }
     return transform;
   } catch {
     return undefined;
   }
 }
+
+/** The first of the steps, as many as the server has time for in one save. */
+export const withinSaveWork = (doc: Node, steps: unknown[]): unknown[] =>
+  steps.length > 1 ? steps.slice(0, applied(doc, steps, { work: 0 })?.steps.length) : steps;
 
 export interface Accepted {
   doc: Node;
@@ -60,11 +68,16 @@ export interface Accepted {
   steps: SavedStep[];
 }
 
-/** What a save makes of a note. Throws a `Refusal` if the note must stay as it is. */
-export function applySave(note: { doc: Node; version: number }, { version, clientId, steps }: NoteSave): Accepted {
+/** What a save makes of a note. Throws a `Refusal` if the note must stay as it is. `meter` starts at 0. */
+export function applySave(
+  note: { doc: Node; version: number },
+  { version, clientId, steps }: NoteSave,
+  meter: Meter = { work: 0 },
+): Accepted {
   if (version < note.version) throw new Refusal('note_outdated');
-  const transform = version === note.version ? applied(note.doc, steps) : undefined;
+  const transform = version === note.version ? applied(note.doc, steps, meter) : undefined;
   if (!transform) throw new Refusal('invalid_note');
+  if (transform.steps.length < steps.length) throw new Refusal('too_large', 'Send these steps in several saves');
   const { doc } = transform;
   // Only the result need fit, so that someone whose text found the note full can delete some and save the rest.
   const problem = problemOf(doc);

@@ -28,6 +28,9 @@ export const savedStep = z.object({ clientId: id, step });
 export const noteQuery = z.object({ after: z.coerce.number().int().min(0).optional() });
 
 export const noteReply = sharedNote.extend({
-  /** With `after`, the steps since that version. If they stop short of `version`, ask again from where they end. */
+  /**
+   * With `after`, the steps since that version. If they stop short of `version`, ask again from where they end. There
+   * are none if that version is so old that they have been dropped.
+   */
   steps: z.array(savedStep).optional(),
 });

@@ -5,7 +5,7 @@ import { EditorState, type Plugin, type Transaction } from 'prosemirror-state';
 import type { Step } from 'prosemirror-transform';
 import type { DraftJson } from './messages';
 
-const SOMEONE_ELSE = '';
+export const SOMEONE_ELSE = '';
 
 export const unconfirmed = (draft: EditorState): readonly Step[] => sendableSteps(draft)?.steps ?? [];
 

@@ -23,7 +23,7 @@ const weighted = (weight, kind, details = {}) => ({
 });
 
 /** Places are percentages of the note. */
-const moves = (commands, longestSelection) =>
+const moves = (commands, longestSelection, ...more) =>
   fc.array(
     fc.oneof(
       weighted(8, 'type'),
@@ -34,6 +34,7 @@ const moves = (commands, longestSelection) =>
       weighted(4, 'deliverAll'),
       weighted(4, 'wait', { ms: fc.constantFrom(0, 100, 2500) }),
       weighted(1, 'drop'),
+      ...more,
       weighted(2, 'connect'),
       weighted(1, 'close'),
       weighted(3, 'open'),
@@ -65,6 +66,7 @@ async function play(script) {
     if (move.kind === 'deliver') person.wires[move.wire].deliver(move.count);
     else if (move.kind === 'deliverAll') for (const wire of person.wires.toReversed()) wire.deliver();
     else if (move.kind === 'wait') await vi.advanceTimersByTimeAsync(move.ms);
+    else if (move.kind === 'dropSteps') server.oldest = server.note.version;
     else if (move.kind === 'compose') person.surface.composing = move.composing;
     else if (move.kind === 'drop' || move.kind === 'connect') person.line[move.kind]();
     else if (move.kind === 'close' || move.kind === 'open') person[move.kind]();
@@ -91,7 +93,7 @@ const TIMEOUT_MS = 120_000;
 test(
   'through drops and delays, everyone ends with one note, which holds all that nobody deleted',
   async () => {
-    const property = fc.asyncProperty(moves(COMMANDS, 12), async (script) => {
+    const property = fc.asyncProperty(moves(COMMANDS, 12, weighted(1, 'dropSteps')), async (script) => {
       const { typed, deleted, letters } = await play(script);
       expect(typed.filter((letter) => !deleted.has(letter) && !letters.includes(letter))).toEqual([]);
     });

@@ -1,5 +1,6 @@
 import { EMPTY_NOTE_JSON, MAX_NOTE_BYTES, noteSchema } from '@mvm/protocol/note';
 import { baseKeymap } from 'prosemirror-commands';
+import { AddMarkStep, RemoveMarkStep } from 'prosemirror-transform';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ACTIONS, KEYS } from './editor/commands';
 import { noteLines, noteText } from './lines';
@@ -195,6 +196,61 @@ test('a note that is ahead of a restored server starts again from the server’s
   aiko.type('afresh');
   await settle();
   expect([saved(), aiko.text]).toEqual(['afresh', 'afresh']);
+});
+
+test.each([
+  ['after', Infinity, 'One!\nTwo\nThree!\nFour mine'],
+  ['within', 9, 'One!\nTwo\nThree! mine\nFour'],
+])('someone whose missed steps are gone keeps what they typed %s the others’ changes', async (_, place, merged) => {
+  const { server, aiko, ben, settle, saved } = await scene();
+  for (const [index, line] of ['One', 'Two', 'Three', 'Four'].entries()) {
+    if (index > 0) aiko.run(baseKeymap.Enter);
+    aiko.type(line);
+  }
+  await settle();
+  aiko.line.drop();
+  aiko.select(place);
+  aiko.type(' mine');
+  for (const end of [16, 4]) {
+    ben.select(end);
+    ben.type('!');
+  }
+  await settle();
+  server.oldest = server.note.version;
+
+  aiko.line.connect();
+  await settle();
+  expect([saved(), aiko.text, ben.text]).toEqual([merged, merged, merged]);
+  expect(aiko.state).toMatchObject({ isSaved: true, rebasedAtMs: expect.any(Number) });
+});
+
+test('steps that are much work are spread over several saves', async () => {
+  const { server, aiko, settle, saved } = await scene();
+  const lines = Array.from({ length: 2000 }, () => noteSchema.node('paragraph', null, noteSchema.text('x')));
+  aiko.editor.dispatch(aiko.editor.state.tr.insert(0, lines));
+  await settle();
+  const { tr } = aiko.editor.state;
+  for (const Step of [AddMarkStep, RemoveMarkStep, AddMarkStep]) tr.step(new Step(0, 6000, noteSchema.mark('bold')));
+  aiko.editor.dispatch(tr.insertText('y', 1));
+  await settle();
+  expect(server.saves.map(({ steps }) => steps.length)).toEqual([1, 1, 1, 1, 1]);
+  expect([saved().slice(0, 4), aiko.state.isSaved]).toEqual(['yx\nx', true]);
+});
+
+test('unsaved text is known to be waiting, and can be had without the server', async () => {
+  const { aiko, settle } = await scene();
+  aiko.type('saved');
+  await settle();
+  expect([aiko.state.waitingSinceMs, aiko.note.unsavedJson()]).toEqual([undefined, undefined]);
+
+  aiko.line.drop();
+  const typedAtMs = Date.now();
+  aiko.type(' and');
+  await settle();
+  aiko.type(' not');
+  aiko.close();
+  expect(aiko.state.waitingSinceMs).toBe(typedAtMs);
+  expect(noteText(noteLines(aiko.note.unsavedJson()))).toBe('saved and not\n');
 });
 
 test('a note is saved as plain text, with its lists', () => {

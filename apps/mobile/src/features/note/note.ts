@@ -9,8 +9,8 @@ import type { Replica } from './replica';
 export const SAVE_INTERVAL_MS = 75;
 export const SAVE_RETRY_MS = 2000;
 
-/** The call's own banner tells of the network, and a stale save is simply rebased. */
-const UNREMARKABLE: FailureCode[] = ['note_outdated', 'unreachable', 'timeout'];
+/** The call's own banner tells of the network, a stale save is simply rebased, and a busy server is only slow. */
+const UNREMARKABLE: FailureCode[] = ['note_outdated', 'unreachable', 'timeout', 'rate_limited'];
 /** Sending the same steps again would be no use. */
 const NEEDS_CHANGE: FailureCode[] = ['note_too_large', 'invalid_note'];
 
@@ -19,6 +19,8 @@ const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 export interface NoteState {
   isLoaded: boolean;
   isSaved: boolean;
+  /** Since when there have been unsaved steps, without any of them getting through. */
+  waitingSinceMs: number | undefined;
   /** The last edit. `atMs` is by this device's clock if the edit was seen to happen. */
   edited: { participantId: string; atMs: number } | undefined;
   /** When unsent steps were last rebased on someone else's. */
@@ -32,6 +34,7 @@ export class Note {
   readonly store = createStore<NoteState>(() => ({
     isLoaded: false,
     isSaved: true,
+    waitingSinceMs: undefined,
     edited: undefined,
     rebasedAtMs: undefined,
     refusal: undefined,
@@ -70,6 +73,11 @@ export class Note {
     if (this.replica) this.changed(this.replica.edit(edit));
   }
 
+  /** The note with this device's unsaved text in it, if there is any. */
+  unsavedJson(): string | undefined {
+    return this.replica?.isSaved === false ? this.replica.contentJson : undefined;
+  }
+
   discardUnsaved(): void {
     this.replica?.reset();
     this.changed(false);
@@ -86,8 +94,9 @@ export class Note {
       if (this.connection !== connection) return;
 
       this.replica ??= new Replica(note);
-      // A server that was restored from a backup has no steps that lead here.
-      if (after !== undefined && note.version < after) this.replica.reset(note);
+      // No steps lead from here if the server has dropped them as too old, or was restored from a backup.
+      const isCutOff = note.version < (after ?? 0) || (note.version > this.replica.version && steps.length === 0);
+      if (isCutOff) this.changed(this.replica.jumpTo(note));
       if (note.version >= this.replica.version) this.showEdit(note, Date.parse(note.updatedAt ?? ''));
       this.take({ ...note, version: after ?? note.version, steps });
       for (const change of this.early.splice(0)) this.hear(change);
@@ -118,6 +127,7 @@ export class Note {
     const isSaved = this.replica?.isSaved ?? true;
     this.store.setState({
       isSaved,
+      waitingSinceMs: isSaved ? undefined : (this.store.getState().waitingSinceMs ?? Date.now()),
       ...(isSaved && { refusal: undefined }),
       ...(rebased && { rebasedAtMs: Date.now() }),
     });
@@ -145,6 +155,7 @@ export class Note {
 
   private async send(replica: Replica): Promise<FailureCode | undefined> {
     const failure = await this.call.ask('note.save', replica.nextSave()).then(() => undefined, failureCode);
+    if (!failure && !replica.isSaved) this.store.setState({ waitingSinceMs: Date.now() });
     if (!failure || !UNREMARKABLE.includes(failure)) {
       this.store.setState({ refusal: replica.isSaved ? undefined : failure });
     }

@@ -1,11 +1,12 @@
 import type { NoteSave, SavedStep, SharedNote } from '@mvm/protocol';
-import { jsonBytes, MAX_SAVE_BYTES, MAX_SAVE_STEPS, parseNote, parseStep } from '@mvm/protocol/note';
+import { jsonBytes, MAX_SAVE_BYTES, MAX_SAVE_STEPS, parseNote, parseStep, withinSaveWork } from '@mvm/protocol/note';
 import { getVersion } from 'prosemirror-collab';
 import type { Node } from 'prosemirror-model';
 import type { EditorState } from 'prosemirror-state';
 import { Transform } from 'prosemirror-transform';
-import { draftOf, rebasedCount, receive, stepsToJson, unconfirmed, withSteps } from './draft';
-import type { Edit, ToEditor } from './messages';
+import { stepBetween } from './difference';
+import { draftOf, rebasedCount, receive, SOMEONE_ELSE, stepsToJson, unconfirmed, withSteps } from './draft';
+import type { DraftJson, Edit, ToEditor } from './messages';
 import { rescueTyping } from './rescue';
 
 type Content = Pick<SharedNote, 'contentJson' | 'version'>;
@@ -24,6 +25,8 @@ export class Replica {
   private unseen: { steps: SavedStep[]; draft: EditorState }[] = [];
   private toEditor: ((message: ToEditor) => void) | undefined;
   private loads = 0;
+  /** How far the server's versions are ahead of the drafts', which count a jump as one step. */
+  private skipped = 0;
 
   constructor(note: Content) {
     this.saved = parseNote(note.contentJson);
@@ -35,20 +38,25 @@ export class Replica {
   }
 
   get version(): number {
-    return getVersion(this.draft);
+    return getVersion(this.draft) + this.skipped;
   }
 
   get isSaved(): boolean {
     return unconfirmed(this.draft).length === 0;
   }
 
-  /** As many of the unconfirmed steps as one message holds. */
+  /** The note as this device has it, unconfirmed steps included. */
+  get contentJson(): string {
+    return JSON.stringify(this.draft.doc);
+  }
+
+  /** As many of the unconfirmed steps as one save holds. */
   nextSave(): NoteSave {
     let bytes = 0;
     const steps = stepsToJson(unconfirmed(this.draft).slice(0, MAX_SAVE_STEPS)).filter(
       (step, index) => (bytes += jsonBytes(step)) <= MAX_SAVE_BYTES || index === 0,
     );
-    return { version: this.version, clientId: this.clientId, steps };
+    return { version: this.version, clientId: this.clientId, steps: withinSaveWork(this.saved, steps) };
   }
 
   /** Takes in the next saved steps, and says whether unsent ones were rebased. */
@@ -87,17 +95,26 @@ export class Replica {
   }
 
   /** Gives up the unconfirmed steps. */
-  reset(note: Content = { contentJson: JSON.stringify(this.saved), version: this.version }): void {
-    this.saved = parseNote(note.contentJson);
-    this.seen = draftOf({ ...note, clientId: this.clientId, steps: [] });
+  reset(): void {
+    this.seen = draftOf(this.savedWith([]));
     this.unseen = [];
     this.load();
   }
 
+  /** Takes in a note that no known steps lead to, as if one step did. Says whether unsent ones were rebased. */
+  jumpTo({ contentJson, version }: Content): boolean {
+    const step = stepBetween(this.saved, parseNote(contentJson));
+    const rebased = this.receive([{ clientId: SOMEONE_ELSE, step: step.toJSON() as unknown }]);
+    this.skipped = version - getVersion(this.draft);
+    return rebased;
+  }
+
+  private savedWith(steps: unknown[]): DraftJson {
+    return { contentJson: JSON.stringify(this.saved), version: getVersion(this.draft), clientId: this.clientId, steps };
+  }
+
   private load(): void {
-    const { clientId, version } = this;
-    const steps = stepsToJson(unconfirmed(this.draft));
-    const draft = { contentJson: JSON.stringify(this.saved), version, clientId, steps };
+    const draft = this.savedWith(stepsToJson(unconfirmed(this.draft)));
     this.toEditor?.({ type: 'load', load: ++this.loads, draft });
   }
 

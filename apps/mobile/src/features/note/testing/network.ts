@@ -30,7 +30,10 @@ export class NoteServer {
   refusal;
   readonly lines = [];
 
-  stepsAfter = (version) => this.steps.slice(version, version + 5);
+  /** The steps before this version have been dropped. */
+  oldest = 0;
+
+  stepsAfter = (version) => (version < this.oldest ? [] : this.steps.slice(version, version + 5));
 
   read(after) {
     return after === undefined ? this.note : { ...this.note, steps: this.stepsAfter(after) };
