@@ -14,7 +14,7 @@ interface Parts {
 }
 
 /** Puts a speaker's own version in a line's place. Viewers get it at once, and the promise says that it is stored. */
-export type Revise = (line: CaptionLine) => Promise<void>;
+export type Revise = (line: CaptionLine) => Promise<unknown>;
 
 /** Passes what the captioner reports to those who have joined. Nothing on this path waits. */
 export function deliverCaptions(platform: Platform, io: Sockets, { captioner, jobs, transcript }: Parts): Revise {

@@ -34,7 +34,7 @@ export class Transcript {
   }
 
   /** Like `add`, but `stored` resolves once the line's earlier words are gone from the disk. */
-  overwrite(line: CaptionLine): { cursor: number; stored: Promise<void> } {
+  overwrite(line: CaptionLine): { cursor: number; stored: Promise<unknown> } {
     const { cursor, stored } = this.write(line);
     return { cursor, stored: stored.then(() => scrubDeleted(this.platform.db)) };
   }

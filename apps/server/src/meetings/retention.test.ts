@@ -1,32 +1,22 @@
+import { cpSync } from 'node:fs';
 import { RETENTION_MS } from '@mvm/protocol';
+import Sqlite from 'better-sqlite3';
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../platform/clock.ts';
-import { fileForm, PASSWORD, refused, typing } from '../testing/client.ts';
-import { testServers } from '../testing/test-server.ts';
+import { databaseFile } from '../platform/database/sqlite.ts';
+import { PASSWORD, refused } from '../testing/client.ts';
+import { KINDS, markedMeeting, marksIn } from '../testing/marked-meeting.ts';
+import { bytesIn, temporaryFolder, testServers } from '../testing/test-server.ts';
 
 const start = testServers();
 
-const KINDS = ['chat', 'file', 'filename', 'name', 'note', 'speech', 'term'];
-
-/** An ended meeting that holds one of each kind of content, marked `mark-kind-`. */
 async function endedMeeting(mvm, mark) {
-  const text = (kind) => `${mark}-${kind}-`;
-  const meeting = await mvm.meeting();
-  await meeting.asHost('setTerms', { terms: [{ text: text('term'), translations: {} }] });
-  const guest = await mvm.enter(meeting, { displayName: text('name') });
-  mvm.captioner.say(guest.participant, text('speech'));
-  await guest.send('chat.send', { id: 'a', text: text('chat') });
-  await guest.send('note.save', { version: 0, clientId: 'a', steps: [typing(text('note'))] });
-  await mvm.ok('uploadFile', { ...guest, body: fileForm({ name: text('filename'), content: text('file') }) });
-  await meeting.asHost('endMeeting');
-  return { meeting, guest };
+  const marked = await markedMeeting(mvm, mark);
+  await marked.meeting.asHost('endMeeting');
+  return marked;
 }
 
-/** The kinds of which any byte is in the data folder. */
-function stored(mvm, mark) {
-  const bytes = mvm.storedBytes();
-  return KINDS.filter((kind) => bytes.includes(`${mark}-${kind}-`));
-}
+const stored = (mvm, mark) => marksIn(mvm.storedBytes(), mark);
 
 describe('what a meeting held, and who was there,', () => {
   test.each([
@@ -63,6 +53,18 @@ describe('what a meeting held, and who was there,', () => {
     await meeting.asHost(route, body);
     expect(stored(mvm, 'deleted')).toEqual([]);
     expect(stored(mvm, 'other')).toEqual(KINDS);
+  });
+
+  test('are scrubbed at the start, if a crash came between deleting and scrubbing', async () => {
+    const mvm = await start();
+    await endedMeeting(mvm, 'old');
+    const database = new Sqlite(databaseFile(mvm.dataDir));
+    database.exec('pragma secure_delete = ON; delete from chatMessages').close();
+    // A running server's files are what a crash leaves.
+    const dataDir = temporaryFolder();
+    cpSync(mvm.dataDir, dataDir, { recursive: true });
+    expect(bytesIn(dataDir)).toContain('old-chat-');
+    expect(stored(await start({ dataDir }), 'old')).not.toContain('chat');
   });
 
   test('are not kept for a meeting that never starts', async () => {

@@ -14,7 +14,8 @@ const CONTENT = [
   'termLists',
 ] as const;
 
-async function deleteOlderThan({ db, bus }: Platform, time: string): Promise<void> {
+/** True if there was anything to delete. */
+async function deleteOlderThan({ db }: Platform, time: string): Promise<boolean> {
   const expired = db.selectFrom('meetings').select('id').where('endedAt', '<=', time);
   const deletions = [
     ...CONTENT.map((table) => db.deleteFrom(table).where('meetingId', 'in', expired)),
@@ -23,12 +24,19 @@ async function deleteOlderThan({ db, bus }: Platform, time: string): Promise<voi
   ];
   let deletedRows = 0n;
   for (const deletion of deletions) deletedRows += (await deletion.executeTakeFirstOrThrow()).numDeletedRows;
-  if (deletedRows === 0n) return;
-  await scrubDeleted(db);
-  await bus.publish('content.expired');
+  return deletedRows > 0n;
 }
 
 export function enforceRetention(platform: Platform): void {
-  const { chores, clock } = platform;
-  chores.every(MINUTE_MS, 'delete expired content', () => deleteOlderThan(platform, timestamp(clock, -RETENTION_MS)));
+  const { bus, chores, clock, db } = platform;
+  // Not at first, since a crash may have come between deleting and scrubbing.
+  let isScrubbed = false;
+
+  chores.every(MINUTE_MS, 'delete expired content', async () => {
+    if (await deleteOlderThan(platform, timestamp(clock, -RETENTION_MS))) {
+      isScrubbed = false;
+      await bus.publish('content.expired');
+    }
+    isScrubbed ||= await scrubDeleted(db);
+  });
 }

@@ -10,8 +10,12 @@ export interface LogOptions {
 }
 
 /** An error's message may quote its input, so only its kind and its place in the code are kept. */
-function describeError({ name, code, stack = '' }: FastifyError) {
-  const frames = stack.split('\n').filter((line) => line.startsWith('    at '));
+function describeError({ name = 'Error', code, message = '', stack = '' }: Partial<FastifyError>) {
+  // The stack starts with the message, whose own lines may look like frames.
+  const frames = stack
+    .split('\n')
+    .slice(message.split('\n').length)
+    .filter((line) => line.startsWith('    at '));
   return { type: name, code, message: '', stack: frames.join('\n') };
 }
 
@@ -25,7 +29,7 @@ export function loggerOptions({ logLevel = 'warn', logStream = process.stderr }:
       req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }),
       err: describeError,
     },
-    // The fields in which the proxy plugins log URLs.
-    redact: { paths: ['url', 'source', 'target'], remove: true },
+    // The fields in which the proxy plugins log URLs, and the multipart plugin headers.
+    redact: { paths: ['url', 'source', 'target', 'busboyOptions'], remove: true },
   } satisfies FastifyServerOptions['logger'];
 }

@@ -52,9 +52,11 @@ function problemOf(error: unknown, file: string): Problem {
   );
 }
 
+export const databaseFile = (dataDir: string): string => resolve(dataDir, 'mvm.sqlite');
+
 /** Opens the database, creating it for its owner's eyes only, and brings its schema up to date. */
 export async function openDatabase({ dataDir }: DatabaseOptions): Promise<Database> {
-  const file = resolve(dataDir, 'mvm.sqlite');
+  const file = databaseFile(dataDir);
   let db: Database | undefined;
   try {
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });
@@ -71,7 +73,8 @@ export async function openDatabase({ dataDir }: DatabaseOptions): Promise<Databa
   }
 }
 
-/** Deleted rows live on in the write-ahead log until it is emptied. */
-export async function scrubDeleted(db: Database): Promise<void> {
-  await sql`pragma wal_checkpoint(TRUNCATE)`.execute(db);
+/** Deleted rows live on in the write-ahead log until it is emptied. False if another process's reading prevents that. */
+export async function scrubDeleted(db: Database): Promise<boolean> {
+  const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(TRUNCATE)`.execute(db);
+  return rows[0]?.busy === 0;
 }

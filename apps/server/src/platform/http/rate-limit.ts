@@ -14,12 +14,16 @@ export interface RateLimit {
 /** An allowance for each network address or, with `subject`, for each subject at each address. */
 export type CreateRateLimit = (perMinute: number, subject?: (request: FastifyRequest) => string) => RateLimit;
 
+/** Some proxies add the client's port, which differs for each connection. An IPv6 network counts as one address. */
+const networkOf = ({ ip }: FastifyRequest): string =>
+  normalizeIP(ip.replace(/^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/, '$1$2'));
+
 export function rateLimits(app: FastifyInstance): CreateRateLimit {
   return (perMinute, subject) => {
     const limiter = app.createRateLimit({
       max: perMinute,
       timeWindow: MINUTE_MS,
-      ...(subject && { keyGenerator: (request) => `${normalizeIP(request.ip)} ${subject(request)}` }),
+      keyGenerator: (request) => `${networkOf(request)} ${subject?.(request) ?? ''}`,
     });
     async function enforce(request: FastifyRequest, increment: boolean) {
       const verdict = await limiter(request, { increment });
