@@ -16,6 +16,7 @@ import type { LiveKit } from './media/livekit/livekit.ts';
 import { Rooms } from './media/rooms.ts';
 import { mediaRoutes } from './media/routes.ts';
 import { codeLookup } from './meetings/code-lookup.ts';
+import { obeyEndOrders } from './meetings/end-orders.ts';
 import { Meetings } from './meetings/meetings.ts';
 import { enforceRetention } from './meetings/retention.ts';
 import { meetingRoutes } from './meetings/routes.ts';
@@ -85,6 +86,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   const lookUpCode = codeLookup(api, meetings.store);
   meetingRoutes(platform, api, meetings, lookUpCode);
   enforceRetention(platform);
+  obeyEndOrders(platform, meetings);
 
   joinRoute(platform, api, { accounts, meetings, lookUpCode, roster, seatTokens, presence });
   participantRoutes(api, roster.store);

@@ -11,6 +11,8 @@ export const ERRORS = {
   wrong_password: { status: 403, message: 'That is not your current password' },
   presenters_only: { status: 403, message: 'Only the host and the presenter can do that in this meeting' },
   removed: { status: 403, message: 'The host removed you from this meeting' },
+  signup_closed: { status: 403, message: 'This server is not taking new accounts' },
+  account_disabled: { status: 403, message: 'The server’s operator has disabled this account' },
   not_found: { status: 404, message: 'Not found' },
   meeting_not_found: { status: 404, message: 'Meeting not found' },
   participant_not_found: { status: 404, message: 'Participant not found' },
@@ -19,6 +21,8 @@ export const ERRORS = {
   username_taken: { status: 409, message: 'That username is taken' },
   meeting_not_started: { status: 409, message: 'Meeting has not started' },
   meeting_is_live: { status: 409, message: 'End the meeting before deleting it' },
+  meeting_full: { status: 409, message: 'This meeting is full' },
+  too_many_meetings: { status: 409, message: 'You have too many meetings. Delete some old ones first' },
   note_outdated: { status: 409, message: 'Note updated by someone else' },
   meeting_ended: { status: 410, message: 'Meeting has ended' },
   too_large: { status: 413, message: 'The request is too large' },
@@ -28,6 +32,7 @@ export const ERRORS = {
   rate_limited: { status: 429, message: 'Too many requests. Wait a minute and try again' },
   internal: { status: 500, message: 'Something went wrong on the server' },
   storage_full: { status: 507, message: 'There is no room to store that' },
+  server_busy: { status: 503, message: 'The server can’t hold more meetings right now. Try again later' },
   media_unavailable: { status: 503, message: 'Audio and video are not available right now' },
 } as const satisfies Record<string, { status: number; message: string }>;
 

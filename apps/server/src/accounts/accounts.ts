@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, usernameKey, type RouteBody, type RouteReply, type User } from '@mvm/protocol';
 import { verify } from '@node-rs/argon2';
 import type { Session } from '../platform/callers.ts';
-import { DAY_MS, HOUR_MS, SECOND_MS, timestamp } from '../platform/clock.ts';
+import { OPERATOR_CHECK_MS } from '../platform/chores.ts';
+import { DAY_MS, HOUR_MS, timestamp } from '../platform/clock.ts';
 import { scrubDeleted } from '../platform/database/sqlite.ts';
 import type { Platform } from '../platform/platform.ts';
 import { hashToken, newToken } from '../platform/tokens.ts';
@@ -10,8 +11,6 @@ import { hashPassword } from './passwords.ts';
 import { AccountStore, type Account } from './store.ts';
 
 export const SESSION_MS = 30 * DAY_MS;
-/** How soon the server learns that `mvm reset-password`, in a process of its own, has ended sessions. */
-export const ENDED_SESSIONS_CHECK_MS = 2 * SECOND_MS;
 
 type Credentials = RouteBody<'signIn'>;
 type SignedIn = RouteReply<'signIn'>;
@@ -24,16 +23,18 @@ export class Accounts {
     platform.chores.every(HOUR_MS, 'forget sessions', () =>
       this.store.deleteExpiredSessions(timestamp(platform.clock)),
     );
-    platform.chores.every(ENDED_SESSIONS_CHECK_MS, 'notice ended sessions', () => this.announceEndedSessions());
+    platform.chores.every(OPERATOR_CHECK_MS, 'notice ended sessions', () => this.announceEndedSessions());
   }
 
   async signUp({ username, password }: Credentials): Promise<SignedIn> {
+    if (await this.store.isSignUpClosed()) throw new Refusal('signup_closed');
     const account: Account = {
       id: randomUUID(),
       providerSubject: usernameKey(username),
       displayName: username,
       passwordHash: await hashPassword(password),
       createdAt: timestamp(this.platform.clock),
+      disabledAt: null,
     };
     if (!(await this.store.addUser(account))) throw new Refusal('username_taken');
     return this.openSession(account);
@@ -43,6 +44,7 @@ export class Accounts {
   async signIn({ username, password }: Credentials): Promise<SignedIn> {
     const account = await this.store.findAccount(usernameKey(username));
     if (!account || !(await verify(account.passwordHash, password))) throw new Refusal('wrong_credentials');
+    if (account.disabledAt) throw new Refusal('account_disabled');
     return this.openSession(account);
   }
 
@@ -88,7 +90,7 @@ export class Accounts {
     const token = newToken();
     const expiresAt = timestamp(this.platform.clock, SESSION_MS);
     if (!(await this.store.addSession(account, hashToken(token), expiresAt))) throw new Refusal('wrong_credentials');
-    const { passwordHash, ...user } = account;
+    const { passwordHash, disabledAt, ...user } = account;
     return { token, user };
   }
 

@@ -6,6 +6,17 @@ export type Account = Tables['users'];
 
 const LONG_AGO = new Date(0).toISOString();
 
+/** Ends a user's sessions but `keep`, and expires the seats that they took. */
+async function endSessions(db: Database, userId: string, keep = ''): Promise<void> {
+  const others = db
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', keep);
+  await db.updateTable('seatTokens').set({ expiresAt: LONG_AGO }).where('sessionHash', 'in', others).execute();
+  await db.deleteFrom('sessions').where('tokenHash', 'in', others).execute();
+}
+
 export class AccountStore {
   constructor(private readonly db: Database) {}
 
@@ -27,11 +38,8 @@ export class AccountStore {
     await this.db.deleteFrom('users').where('id', '=', id).execute();
   }
 
-  /**
-   * Ends every session but `keep`, and expires the seats that they took. False, with nothing changed, if the password
-   * has changed since the account was read.
-   */
-  replacePassword(account: Account, passwordHash: string, keep = ''): Promise<boolean> {
+  /** Ends every session but `keep`. False, with nothing changed, if the password has changed since it was read. */
+  replacePassword(account: Account, passwordHash: string, keep?: string): Promise<boolean> {
     return this.db.transaction().execute(async (db) => {
       const { numUpdatedRows } = await db
         .updateTable('users')
@@ -40,18 +48,35 @@ export class AccountStore {
         .where('passwordHash', '=', account.passwordHash)
         .executeTakeFirstOrThrow();
       if (numUpdatedRows === 0n) return false;
-      const others = db
-        .selectFrom('sessions')
-        .select('tokenHash')
-        .where('userId', '=', account.id)
-        .where('tokenHash', '!=', keep);
-      await db.updateTable('seatTokens').set({ expiresAt: LONG_AGO }).where('sessionHash', 'in', others).execute();
-      await db.deleteFrom('sessions').where('tokenHash', 'in', others).execute();
+      await endSessions(db, account.id, keep);
       return true;
     });
   }
 
-  /** False if the password has changed since the account was read, so that a sign-in can't outrun a change. */
+  /** Disabling ends every session. Null enables the account again. */
+  setDisabled({ id }: Account, disabledAt: string | null): Promise<void> {
+    return this.db.transaction().execute(async (db) => {
+      await db.updateTable('users').set({ disabledAt }).where('id', '=', id).execute();
+      if (disabledAt) await endSessions(db, id);
+    });
+  }
+
+  async isSignUpClosed(): Promise<boolean> {
+    return !!(await this.db.selectFrom('switches').selectAll().where('name', '=', 'signUpClosed').executeTakeFirst());
+  }
+
+  async setSignUpClosed(closed: boolean): Promise<void> {
+    const name = 'signUpClosed';
+    const write = closed
+      ? this.db
+          .insertInto('switches')
+          .values({ name })
+          .onConflict((conflict) => conflict.doNothing())
+      : this.db.deleteFrom('switches').where('name', '=', name);
+    await write.execute();
+  }
+
+  /** False if the password has changed or the account been disabled since it was read. A sign-in outruns neither. */
   async addSession(account: Account, tokenHash: string, expiresAt: string): Promise<boolean> {
     const { numInsertedOrUpdatedRows } = await this.db
       .insertInto('sessions')
@@ -61,7 +86,8 @@ export class AccountStore {
           .selectFrom('users')
           .select((eb) => ['id', eb.val(tokenHash).as('tokenHash'), eb.val(expiresAt).as('expiresAt')])
           .where('id', '=', account.id)
-          .where('passwordHash', '=', account.passwordHash),
+          .where('passwordHash', '=', account.passwordHash)
+          .where('disabledAt', 'is', null),
       )
       .executeTakeFirstOrThrow();
     return numInsertedOrUpdatedRows === 1n;

@@ -1,61 +1,11 @@
 import { Command, CommanderError, Option } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
-import {
-  flagOf,
-  MODEL_SETTINGS,
-  readSettings,
-  readValues,
-  BadSetting,
-  type Setting,
-  SETTINGS,
-  variableOf,
-} from '../platform/settings.ts';
+import { MODEL_SETTINGS, readSettings, readValues, BadSetting, SETTINGS } from '../platform/settings.ts';
 import type { CaptionFlags } from './caption/caption.ts';
 import { EXIT_USAGE, runToExit } from './exit.ts';
-import type { OperatorOptions } from './operator/output.ts';
+import { addOperatorCommands } from './operator/commands.ts';
+import { type Flags, withSettings } from './options.ts';
 import type { BuildWeb } from './web-build.ts';
-
-type Flags = Partial<Record<string, string | boolean>>;
-
-function withSettings(command: Command, table: Record<string, Setting>): Command {
-  for (const [name, { placeholder, help, fallback }] of Object.entries(table)) {
-    const flag = placeholder ? `${flagOf(name)} <${placeholder}>` : flagOf(name);
-    command.addOption(new Option(flag, `${help} (${variableOf(name)}${fallback ? `, default ${fallback}` : ''})`));
-  }
-  return command;
-}
-
-const DATA_SETTINGS = { dataDir: SETTINGS.dataDir };
-
-const operatorOptions = (flags: Flags): OperatorOptions => ({
-  ...readValues(DATA_SETTINGS, flags, process.env),
-  json: flags.json === true,
-});
-
-/** These work on the data folder, so they need no account, and the server may be running. */
-function addOperatorCommands(program: Command): void {
-  const command = (name: string, description: string) =>
-    withSettings(program.command(name), DATA_SETTINGS)
-      .description(description)
-      .option('--json', 'print each record as a line of JSON');
-
-  command('requests', 'list the languages that hosts have asked for, oldest first').action(async (flags: Flags) => {
-    const { listRequests } = await import('./operator/reports.ts');
-    await listRequests(operatorOptions(flags));
-  });
-
-  command('errors', "list the apps' error reports, oldest first").action(async (flags: Flags) => {
-    const { listErrors } = await import('./operator/reports.ts');
-    await listErrors(operatorOptions(flags));
-  });
-
-  command('reset-password', 'give a host a new password, and sign them out everywhere')
-    .argument('<username>')
-    .action(async (username: string, flags: Flags) => {
-      const { resetPassword } = await import('./operator/reset-password.ts');
-      await resetPassword(username, operatorOptions(flags));
-    });
-}
 
 /** Each command's code is loaded only when it runs, which keeps help and refusals instant. */
 function createProgram(buildWeb?: BuildWeb): Command {

@@ -1,5 +1,8 @@
-import type { Clock } from './clock.ts';
+import { type Clock, SECOND_MS } from './clock.ts';
 import type { Log } from './log.ts';
+
+/** How soon the server acts on what an operator's command, in a process of its own, has stored. */
+export const OPERATOR_CHECK_MS = 2 * SECOND_MS;
 
 /** Work that no request waits for. Its failures are logged, and stopping waits for what is in hand. */
 export class Chores {

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { ENDED_SESSIONS_CHECK_MS } from '../../accounts/accounts.ts';
+import { OPERATOR_CHECK_MS } from '../../platform/chores.ts';
 import { PASSWORD, refused } from '../../testing/client.ts';
 import { runMvm } from '../../testing/command.ts';
 import { temporaryFolder, testServers } from '../../testing/test-server.ts';
@@ -50,7 +50,7 @@ test('a reset locks out the old password, sessions and host’s seat, while the 
   expect((await mvm.join(meeting, { seatToken: host.token })).participant.role).toBe('attendee');
   expect(await mvm.call('signIn', { body: { username, password: PASSWORD } })).toEqual(refused('wrong_credentials'));
 
-  await mvm.clock.advance(ENDED_SESSIONS_CHECK_MS);
+  await mvm.clock.advance(OPERATOR_CHECK_MS);
   await host.closed;
   expect(await guest.heard('participant.update')).toContainEqual(
     expect.objectContaining({ role: 'host', status: 'left' }),
@@ -69,4 +69,57 @@ test('an unknown name, and a folder with no database, fail in one line and chang
   expect(unknown).toEqual({ stdout: '', stderr: 'There is no account named "nobody".\n', code: 1 });
   expect(missing).toEqual({ stdout: '', stderr: expect.stringMatching(/^There is no database.*\n$/), code: 1 });
   expect(readdirSync(dataDir)).toEqual([]);
+});
+
+test('sign-up can be closed and opened, and hosts sign in meanwhile', async () => {
+  const mvm = await start();
+  await mvm.signUp('aiko');
+  expect(await run(mvm, 'close-signup')).toMatchObject({ stdout: expect.stringMatching('is closed'), code: 0 });
+  expect(await mvm.call('signUp', { body: { username: 'ben', password: PASSWORD } })).toEqual(refused('signup_closed'));
+  await mvm.ok('signIn', { body: { username: 'aiko', password: PASSWORD } });
+  await run(mvm, 'open-signup');
+  await mvm.signUp('ben');
+});
+
+test('live meetings are listed, and one is ended for everyone', async () => {
+  const mvm = await start();
+  const [meeting, other, scheduled] = [await mvm.meeting(), await mvm.meeting(), await mvm.meeting({ start: false })];
+  const guest = await mvm.enter(meeting);
+  const { displayName: host } = await meeting.asHost('me');
+  const { id, code, title, startedAt } = meeting;
+
+  const [listed, notLive] = await Promise.all([run(mvm, 'meetings', '--json'), run(mvm, 'end-meeting', scheduled.id)]);
+  const records = listed.stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(records).toHaveLength(2);
+  expect(records).toContainEqual({ id, code, title, startedAt, host, people: 1 });
+  expect(notLive).toEqual({ stdout: '', stderr: expect.stringMatching(/^No live meeting.*\n$/), code: 1 });
+
+  expect((await run(mvm, 'end-meeting', meeting.link)).code).toBe(0);
+  await mvm.clock.advance(OPERATOR_CHECK_MS);
+  await guest.closed;
+  expect(await guest.heard('meeting.update')).toMatchObject([{ state: 'ended' }]);
+  expect((await other.asHost('getMeeting')).state).toBe('live');
+});
+
+test('a disabled host is signed out and kept out, and their meeting ends, until they are enabled', async () => {
+  const mvm = await start();
+  const [meeting, other] = await Promise.all([mvm.meeting(), mvm.meeting()]);
+  const { displayName: username } = await meeting.asHost('me');
+  const [host, guest] = [await mvm.enterAsHost(meeting), await mvm.enter(meeting)];
+  const signIn = (password) => mvm.call('signIn', { body: { username, password } });
+
+  expect((await run(mvm, 'disable-account', username)).code).toBe(0);
+  expect(await mvm.call('me', { token: meeting.hostToken })).toEqual(refused('unauthorized'));
+  expect(await signIn(PASSWORD)).toEqual(refused('account_disabled'));
+  expect(await signIn('a wrong guess')).toEqual(refused('wrong_credentials'));
+  await mvm.clock.advance(OPERATOR_CHECK_MS);
+  await Promise.all([host.closed, guest.closed]);
+  expect((await other.asHost('getMeeting')).state).toBe('live');
+
+  await run(mvm, 'enable-account', username);
+  expect(await mvm.ok('listMeetings', (await signIn(PASSWORD)).body)).toMatchObject([{ state: 'ended' }]);
+  expect(await mvm.call('captionHistory', host)).toEqual(refused('unauthorized'));
 });

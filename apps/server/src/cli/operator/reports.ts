@@ -1,7 +1,5 @@
 import { withDatabase } from './database.ts';
-import { print, type OperatorOptions } from './output.ts';
-
-const toTheSecond = (instant: string) => new Date(instant).toISOString().replace(/\.\d+Z$/, 'Z');
+import { print, toTheSecond, type OperatorOptions } from './output.ts';
 
 /** Indented, so that no line of it can pass for another record. */
 const quoted = (text: string | null) => (text ? text.split(/\r?\n/).map((line) => `    ${line}`) : []);

@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { Problem } from '@mvm/captions';
-import { usernameKey } from '@mvm/protocol';
 import { hashPassword } from '../../accounts/passwords.ts';
 import { AccountStore } from '../../accounts/store.ts';
+import { accountNamed } from './accounts.ts';
 import { withDatabase } from './database.ts';
-import { inert, print, type OperatorOptions } from './output.ts';
+import { print, type OperatorOptions } from './output.ts';
 
 const PASSWORD_BYTES = 10;
 
@@ -17,8 +17,7 @@ export async function resetPassword(name: string, options: OperatorOptions): Pro
 
   const username = await withDatabase(options.dataDir, async (db) => {
     const store = new AccountStore(db);
-    const account = await store.findAccount(usernameKey(name));
-    if (!account) throw new Problem(`There is no account named "${inert(name)}".`);
+    const account = await accountNamed(store, name);
     if (await store.replacePassword(account, passwordHash)) return account.displayName;
     throw new Problem('The account changed at the same moment, and was not reset. Try again.');
   });

@@ -6,7 +6,7 @@ export type Flag = 0 | 1;
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
 export interface Tables {
-  users: User & { passwordHash: string };
+  users: User & { passwordHash: string; disabledAt: string | null };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
   meetings: Omit<Meeting, 'link' | 'languages' | 'autoAdmit' | 'everyoneContributes' | 'presentedFile'> & {
     /** A JSON array. */
@@ -62,6 +62,10 @@ export interface Tables {
   };
   errorReports: ErrorReport & { receivedAt: string };
   languageRequests: LanguageRequest;
+  /** What the operator has switched on. */
+  switches: { name: 'signUpClosed' };
+  /** Meetings that the operator has told the server to end. */
+  endOrders: { meetingId: string };
 }
 
 export type Database = Kysely<Tables>;

@@ -20,7 +20,8 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('providerSubject', 'text', unique)
       .addColumn('displayName', 'text', required)
       .addColumn('passwordHash', 'text', required)
-      .addColumn('createdAt', 'text', required),
+      .addColumn('createdAt', 'text', required)
+      .addColumn('disabledAt', 'text'),
 
     schema
       .createTable('sessions')
@@ -141,6 +142,12 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('language', 'text', required)
       .addColumn('note', 'text')
       .addColumn('sentAt', 'text', required),
+
+    schema.createTable('switches').addColumn('name', 'text', key),
+
+    schema
+      .createTable('endOrders')
+      .addColumn('meetingId', 'text', (column) => ownedBy('meetings')(column.primaryKey())),
   ];
   for (const statement of statements) await statement.execute();
 }

@@ -1,0 +1,55 @@
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { PASSWORD, refused } from '../../testing/client.ts';
+import { runMvm } from '../../testing/command.ts';
+import { KINDS, markedMeeting, marksIn } from '../../testing/marked-meeting.ts';
+import { bytesIn, temporaryFolder, testServers } from '../../testing/test-server.ts';
+
+const start = testServers();
+const backUp = ({ dataDir }, folder, target) => runMvm(folder, ['backup', target, '--data-dir', dataDir]);
+
+test('a backup of a busy server restores accounts and meetings, and holds nothing that must go', async () => {
+  const mvm = await start();
+  const { meeting, guest } = await markedMeeting(mvm, 'live');
+  const { displayName: username } = await meeting.asHost('me');
+  const { id, code } = await meeting.asHost('createMeeting', { title: '来週', languages: ['ja'], autoAdmit: true });
+  const folder = temporaryFolder();
+  const dataDir = join(folder, 'backups', 'monday');
+
+  let result;
+  void backUp(mvm, folder, 'backups/monday').then((done) => (result = done));
+  for (let count = 0; !result; count++) await meeting.asHost('editMeeting', { title: `Edit ${count}` });
+  expect(result).toEqual({
+    stdout: expect.stringMatching(/accounts: 1, meetings: 2.*after 24 hours/s),
+    stderr: '',
+    code: 0,
+  });
+  expect(marksIn(mvm.storedBytes(), 'live')).toEqual(KINDS);
+  expect(marksIn(bytesIn(folder), 'live')).toEqual([]);
+  expect(readdirSync(join(folder, 'backups'), { recursive: true })).toEqual(['monday', 'monday/mvm.sqlite']);
+  expect(statSync(dataDir).mode & 0o077).toBe(0);
+  expect(await guest.send('chat.send', { id: 'b', text: 'Still here' })).toEqual({ ok: true });
+  await mvm.server.close();
+
+  const restored = await start({ dataDir });
+  expect(await restored.call('me', { token: meeting.hostToken })).toEqual(refused('unauthorized'));
+  const { token } = await restored.ok('signIn', { body: { username, password: PASSWORD } });
+  expect(await restored.ok('listMeetings', { token })).toMatchObject([
+    { id, code, title: '来週', state: 'scheduled' },
+    { id: meeting.id, title: expect.stringMatching(/^Edit/), state: 'ended' },
+  ]);
+  await restored.ok('startMeeting', { token, id });
+  expect((await restored.enter({ id, code }, { captionLanguage: 'ja' })).snapshot.self.status).toBe('joined');
+});
+
+test('a backup overwrites nothing, and says in one line why it can’t be written', async () => {
+  const mvm = await start();
+  const folder = temporaryFolder();
+  writeFileSync(join(folder, 'taken'), 'mine');
+  expect(await Promise.all([backUp(mvm, folder, 'taken'), backUp(mvm, folder, 'taken/below')])).toEqual([
+    { stdout: '', stderr: expect.stringMatching(/^.*exists already.*\n$/), code: 1 },
+    { stdout: '', stderr: expect.stringMatching(/^Can't write the backup.*\n$/), code: 1 },
+  ]);
+  expect(bytesIn(folder)).toBe('mine');
+});
