@@ -51,7 +51,10 @@ export interface Tables {
     /** The `ChatMessage` as JSON. */
     message: string;
   };
-  sharedFiles: Omit<SharedFile, 'url'>;
+  sharedFiles: Omit<SharedFile, 'url'> & {
+    /** The sender's own id for the upload, if it gave one. */
+    uploadId: string | null;
+  };
   sharedNotes: SharedNote;
   noteSteps: {
     meetingId: string;

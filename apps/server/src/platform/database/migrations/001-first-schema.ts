@@ -107,6 +107,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('name', 'text', required)
       .addColumn('mimeType', 'text', required)
       .addColumn('sizeBytes', 'integer', required)
+      .addColumn('uploadId', 'text')
       .addColumn('uploadedAt', 'text', required),
     index('sharedFiles', 'meetingId'),
 
