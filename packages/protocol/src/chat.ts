@@ -13,7 +13,7 @@ export interface ChatEvents {
   'chat.message': (message: ChatMessage, cursor: number) => void;
 }
 
-/** Leaves room in a socket message of 64 KiB, beyond which the connection is closed. Only piles of marks come near. */
+/** A character can carry any number of combining marks, so bytes are limited too. Only piles of marks come near. */
 const MAX_MESSAGE_BYTES = 60_000;
 
 /** What is sent of typed text. It keeps its lines, and is empty if nothing in it would show. */

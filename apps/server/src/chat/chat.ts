@@ -5,7 +5,7 @@ import { requireLive } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
-import { AUDIENCE, type Sockets } from '../platform/realtime/sockets.ts';
+import { AUDIENCE, seatRoom, type Sockets } from '../platform/realtime/sockets.ts';
 import { languageOfMessage } from './language.ts';
 import { ChatStore, type Version } from './store.ts';
 import { ChatTranslations, type TranslationParts } from './translations.ts';
@@ -15,8 +15,8 @@ interface Parts extends TranslationParts {
   meetings: Meetings;
 }
 
-function wordingOf(text: string, { languages }: Meeting, { captionLanguage }: Participant) {
-  const language = languageOfMessage(text, languages, captionLanguage);
+async function wordingOf(text: string, { languages }: Meeting, { captionLanguage }: Participant) {
+  const language = await languageOfMessage(text, languages, captionLanguage);
   const simplified = language === 'zh' ? toSimplified(text) : text;
   return { text, language, simplified: simplified === text ? undefined : simplified };
 }
@@ -24,8 +24,8 @@ function wordingOf(text: string, { languages }: Meeting, { captionLanguage }: Pa
 export function addChat(platform: Platform, { event, route }: Api, parts: Parts): void {
   const { io, meetings } = parts;
   const store = new ChatStore(platform.db);
-  const listeners = (meetingId: string) => io.to(AUDIENCE.joined(meetingId));
-  const announce = ({ message, cursor }: Version) => listeners(message.meetingId).emit('chat.message', message, cursor);
+  const announce = ({ message, cursor }: Version) =>
+    io.to(AUDIENCE.joined(message.meetingId)).emit('chat.message', message, cursor);
   const translations = new ChatTranslations(platform, parts, store, announce);
 
   async function post(sender: Participant, id: string, text: string): Promise<ChatMessage> {
@@ -36,7 +36,7 @@ export function addChat(platform: Platform, { event, route }: Api, parts: Parts)
       meetingId: meeting.id,
       senderParticipantId: sender.id,
       sentAt: timestamp(platform.clock),
-      ...wordingOf(text, meeting, sender),
+      ...(await wordingOf(text, meeting, sender)),
     });
     announce(stored);
     translations.request(stored.message);
@@ -46,8 +46,7 @@ export function addChat(platform: Platform, { event, route }: Api, parts: Parts)
   event('chat.send', 'joined', async (sender, { id, text }) => {
     const earlier = await store.find({ id, meetingId: sender.meetingId, senderParticipantId: sender.id });
     const message = earlier ?? (await post(sender, id, text));
-    const sockets = await listeners(sender.meetingId).fetchSockets();
-    sockets.find(({ data }) => data.participantId === sender.id)?.emit('chat.ack', message);
+    io.to(seatRoom(sender.id)).emit('chat.ack', message);
   });
 
   route('chatHistory', ({ caller, query }) => store.page(caller.meetingId, query.after, caller.until));

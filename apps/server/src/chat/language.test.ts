@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { languageOfMessage } from './language.ts';
 
 test.each([
@@ -8,14 +8,26 @@ test.each([
   ['Google Cloud Platformの件', 'en ja', 'en', 'ja'],
   ['Please ask 田中 about the price', 'en ja', 'ja', 'en'],
   ['https://example.com/the/new/price/list を見て', 'en ja', 'en', 'ja'],
+  ['Good morning 田中さん', 'en ja', 'en', 'en'],
+  ['Please ask 田中さん', 'en ja zh', 'ja', 'en'],
+  ['Thanks 田中', 'en ja', 'en', 'en'],
+  ['さくらさん, your turn', 'en ja', 'en', 'en'],
+  ['Thank you 민수님', 'en ko', 'en', 'en'],
+  ['Muchas gracias 田中さん', 'en es ja', 'en', 'es'],
+  ['Zoom 了解', 'en ja', 'ja', 'ja'],
+  ['deploy 완료', 'en ko', 'ko', 'ko'],
+  ['Pull requestを見て', 'en ja', 'en', 'ja'],
+  ['Thanks 助かりました', 'en ja', 'ja', 'ja'],
+  ['資料確認済', 'en ja zh', 'ja', 'ja'],
+  ['明天下午三点', 'en ja zh', 'en', 'zh'],
   ['我们明天下午三点开会', 'en ja zh', 'ja', 'zh'],
   ['我們明天下午三點開會', 'en ja zh', 'en', 'zh'],
   ['El precio es muy alto', 'en es fr', 'en', 'es'],
   ['Je suis d’accord', 'en es fr', 'es', 'fr'],
   ['Hört ihr mich?', 'en de ja', 'ja', 'de'],
   ['See you tomorrow', 'de fr en', 'de', 'en'],
-])('“%s”, among %s, from a reader of %s, is in %s', (text, languages, reads, expected) => {
-  expect(languageOfMessage(text, languages.split(' '), reads)).toBe(expected);
+])('“%s”, among %s, from a reader of %s, is in %s', async (text, languages, reads, expected) => {
+  expect(await languageOfMessage(text, languages.split(' '), reads)).toBe(expected);
 });
 
 test.each([
@@ -23,9 +35,9 @@ test.each([
   ['Hello', 'en es'],
   ['Budget 2027 final version', 'en fr'],
   ['了解', 'ja zh'],
-])('“%s” is too short or unclear, so it is in whichever of %s its sender reads', (text, pair) => {
+])('“%s” is too short or unclear, so it is in whichever of %s its sender reads', async (text, pair) => {
   const languages = pair.split(' ');
-  expect(languages.map((reads) => languageOfMessage(text, languages, reads))).toEqual(languages);
+  expect(await Promise.all(languages.map((reads) => languageOfMessage(text, languages, reads)))).toEqual(languages);
 });
 
 test.each([
@@ -37,4 +49,19 @@ test.each([
   'www.example.com 👀',
   'aiko@example.com',
   'Привет',
-])('“%s” is in none of the languages', (text) => expect(languageOfMessage(text, ['en', 'ja'], 'en')).toBeUndefined());
+])('“%s” is in none of the languages', async (text) =>
+  expect(await languageOfMessage(text, ['en', 'ja'], 'en')).toBeUndefined(),
+);
+
+test('the detector is loaded only to tell two languages in Latin letters apart', async () => {
+  const load = vi.fn((original) => original());
+  vi.doMock('eld/extrasmall', load);
+  vi.resetModules();
+  const { languageOfMessage } = await import('./language.ts');
+  for (const text of ['See you tomorrow', '我们明天下午三点开会'])
+    await languageOfMessage(text, ['en', 'ja', 'zh'], 'en');
+  await languageOfMessage('Hello', ['en', 'es'], 'en');
+  expect(load).not.toHaveBeenCalled();
+  expect(await languageOfMessage('El precio es muy alto', ['en', 'es'], 'en')).toBe('es');
+  expect(load).toHaveBeenCalledOnce();
+});

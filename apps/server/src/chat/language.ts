@@ -1,36 +1,42 @@
 import { type LanguageCode, languagesByScript } from '@mvm/protocol';
-import { eld } from 'eld/extrasmall';
+import { inMainScript } from './main-script.ts';
 import { hasWords, withoutAddresses } from './words.ts';
 
-/** In UTF-8, where a Chinese character says about as much as three letters. The detector takes `Hello` for Spanish. */
-const SHORTEST_TELLING_BYTES = 7;
+/** The detector takes `Hello` for Spanish. */
+const FEWEST_TELLING_LETTERS = 7;
 /** How far another language's score, out of 1, must pass that of the sender's own. */
 const CLEAR_LEAD = 0.1;
 
-const OTHER_SCRIPTS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー]/gu;
-/** Capitals are left out, since names and products turn up in every language. */
-const PLAIN_LATIN_WORD = /(?<!\p{sc=Latin})(?=\p{Ll})\p{sc=Latin}{2,}/gu;
+/** Japanese goes without kana only in a phrase such as 資料確認済. */
+const LONGEST_KANJI_PHRASE = 10;
+/** The commonest characters of Chinese talk that Japanese does without. */
+const CHINESE_ONLY = /[们們这這吗嗎呢吧啊你您很没沒请谢说么麼对见问时开]/u;
 
-/** Leaves out a name such as 田中 from a sentence in Latin letters. */
-function inMainScript(text: string): string {
-  const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
-  return count(PLAIN_LATIN_WORD) > count(OTHER_SCRIPTS) ? text.replace(OTHER_SCRIPTS, ' ') : text;
+function japaneseOrChinese(words: string, senderReads: LanguageCode): LanguageCode {
+  const isPhrase = (words.match(/\p{sc=Han}/gu)?.length ?? 0) <= LONGEST_KANJI_PHRASE && !CHINESE_ONLY.test(words);
+  return isPhrase && senderReads === 'ja' ? 'ja' : 'zh';
+}
+
+async function byWords(words: string, candidates: LanguageCode[], senderReads: LanguageCode): Promise<LanguageCode> {
+  const isShort = words.replace(/\P{L}/gu, '').length < FEWEST_TELLING_LETTERS;
+  if (isShort && candidates.includes(senderReads)) return senderReads;
+  // It takes 90 MB, and only a meeting with two languages in Latin letters needs it. Lighter ones misjudge short lines.
+  const { eld } = await import('eld/extrasmall');
+  const scores = eld.detect(words).getScores();
+  const scoreOf = (language: LanguageCode) => (scores[language] ?? 0) + (language === senderReads ? CLEAR_LEAD : 0);
+  return candidates.reduce((best, language) => (scoreOf(language) > scoreOf(best) ? language : best));
 }
 
 /** Which of the meeting's languages a message is in: by its script, then by its words, then by what its sender reads. */
-export function languageOfMessage(
+export async function languageOfMessage(
   text: string,
   languages: readonly LanguageCode[],
   senderReads: LanguageCode,
-): LanguageCode | undefined {
+): Promise<LanguageCode | undefined> {
   if (!hasWords(text)) return undefined;
   const words = inMainScript(withoutAddresses(text));
   const candidates = languagesByScript(words, languages);
   if (candidates.length < 2) return candidates[0];
-
-  const isShort = Buffer.byteLength(words.replace(/\P{L}/gu, '')) < SHORTEST_TELLING_BYTES;
-  if (isShort && candidates.includes(senderReads)) return senderReads;
-  const scores = eld.detect(words).getScores();
-  const scoreOf = (language: LanguageCode) => (scores[language] ?? 0) + (language === senderReads ? CLEAR_LEAD : 0);
-  return candidates.reduce((best, language) => (scoreOf(language) > scoreOf(best) ? language : best));
+  const isInKanji = candidates.includes('ja') && candidates.includes('zh');
+  return isInKanji ? japaneseOrChinese(words, senderReads) : byWords(words, candidates, senderReads);
 }
