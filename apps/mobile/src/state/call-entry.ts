@@ -23,7 +23,22 @@ export const useCallEntry = create<{ entry?: CallEntry }>()(
   persist(() => ({}), { name: 'mvm.call-entry', storage: createJSONStorage(() => tabStorage) }),
 );
 
-export const setCallEntry = (entry: CallEntry | undefined): void => void useCallEntry.setState({ entry });
+const CHAT_KEY = 'mvm.chat';
+
+/** The chat's unsent text outlasts a reload, but not the entry, which goes on the way Home and with the account. */
+export const keptChat = {
+  read: (): string | null => tabStorage.getItem(CHAT_KEY),
+  write(json: string | undefined): void {
+    // A call that is being closed still writes, after its entry has gone.
+    if (json === undefined || !useCallEntry.getState().entry) tabStorage.removeItem(CHAT_KEY);
+    else tabStorage.setItem(CHAT_KEY, json);
+  },
+};
+
+export function setCallEntry(entry: CallEntry | undefined): void {
+  if (entry?.preview.code !== useCallEntry.getState().entry?.preview.code) keptChat.write(undefined);
+  useCallEntry.setState({ entry });
+}
 
 export const changeCallEntry = (changes: Partial<CallEntry>): void =>
   void useCallEntry.setState(({ entry }) => ({ entry: entry && { ...entry, ...changes } }));

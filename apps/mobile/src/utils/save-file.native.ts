@@ -1,11 +1,18 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { newCacheFolder, remove } from './cache-folders';
+import { KEEP_COPY_MS } from './keep-copy';
 import type { TextFile } from './text-file';
 
 /** Offers the file to the system's sheet, from where it can be saved or opened in another app. */
 export async function saveFile({ name, mimeType, text }: TextFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(text);
-  await shareAsync(file.uri, { mimeType });
+  const folder = newCacheFolder();
+  try {
+    const file = new File(folder, name);
+    file.create();
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  } finally {
+    setTimeout(() => remove(folder), KEEP_COPY_MS);
+  }
 }

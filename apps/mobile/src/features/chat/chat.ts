@@ -109,7 +109,7 @@ export class Chat {
     const { length } = this.outbox.unsent;
     if (length > 0) this.ports.warnOfUnsent(length);
     this.outbox.failAll();
-    if (outcome !== 'ended' && outcome !== 'removed') return;
+    if (outcome === 'left' || outcome === 'replaced') return;
     this.selfId = undefined;
     this.ports.keep(undefined);
   }

@@ -4,12 +4,10 @@ import { showToast } from '@/components/ui';
 import { i18n } from '@/config/i18n';
 import type { SeatKey } from '@/features/call/state/ports';
 import { request } from '@/services/api';
-import { tabStorage } from '@/services/storage';
+import { keptChat } from '@/state/call-entry';
 import type { Unsent } from './outbox';
 
-const KEY = 'mvm.chat';
-
-/** What only this device knows of a seat's chat. It outlasts a reload, and goes with the tab or the app. */
+/** What only this device knows of a seat's chat. */
 export interface Kept {
   participantId: string;
   unsent: readonly Unsent[];
@@ -31,12 +29,12 @@ export const chatPortsFor = (server: string): ChatPorts => ({
   newId: randomUUID,
   recall() {
     try {
-      return JSON.parse(tabStorage.getItem(KEY) ?? '') as Kept;
+      return JSON.parse(keptChat.read() ?? '') as Kept;
     } catch {
       return undefined;
     }
   },
-  keep: (kept) => (kept ? tabStorage.setItem(KEY, JSON.stringify(kept)) : tabStorage.removeItem(KEY)),
+  keep: (kept) => keptChat.write(kept && JSON.stringify(kept)),
   // The catalogue has not been fetched yet if the chat was never opened.
   warnOfUnsent: (count) =>
     void i18n.loadNamespaces('chat').then(() => showToast(i18n.t('chat:leaving.unsent', { count }))),

@@ -1,10 +1,10 @@
 import { OPAQUE_TYPE } from '@mvm/protocol';
-import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ApiError, type FailureCode } from '@/services/api';
 import { pathOf } from '@/services/api/client';
+import { newCacheFolder, remove } from '@/utils/cache-folders';
 import { nameOnDisk } from '../name-on-disk';
 import type { FileDevice } from './types';
 
@@ -13,20 +13,6 @@ const BY_STATUS: Partial<Record<string, FailureCode>> = {
   403: 'forbidden',
   404: 'file_not_found',
 };
-
-function remove(entry: Directory | File): void {
-  if (entry.exists) entry.delete();
-}
-
-let copies: Directory | undefined;
-
-/** The first use in each run clears what an earlier run had no chance to release. */
-function newFolder(): Directory {
-  if (!copies) remove((copies = new Directory(Paths.cache, 'shared-files')));
-  const folder = new Directory(copies, randomUUID());
-  folder.create({ intermediates: true });
-  return folder;
-}
 
 export const device: FileDevice = {
   async pick() {
@@ -40,7 +26,7 @@ export const device: FileDevice = {
 
   // Straight to the disk: through axios, the bytes would be decoded on the thread that keeps the call alive.
   async download({ server, meetingId: id, token }, file, { signal, onProgress }) {
-    const folder = newFolder();
+    const folder = newCacheFolder();
     try {
       const { uri } = await File.downloadFileAsync(
         server + pathOf('openFile', { id, fileId: file.id }),

@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { useAction } from '@/features/call/hooks/use-action';
 import type { MemberAccess } from '@/features/meetings/member-access';
 import { whileMoving } from '@/services/api/transfer';
+import { KEEP_COPY_MS } from '@/utils/keep-copy';
 import { device } from '../device/device';
-
-/** Safari, and an app that is handed the file, read it some time later. */
-const KEEP_COPY_MS = 60_000;
 
 /** `fraction` is how far the download has come, while there is one. */
 export function useOpenFile(access: MemberAccess, file: SharedFile): { open: () => void; fraction?: number } {
