@@ -26,6 +26,15 @@ export function presentationOf({ mimeType }: Pick<SharedFile, 'mimeType'>): 'ima
 export const harmlessTypeOf = (file: Pick<SharedFile, 'mimeType'>): string =>
   presentationOf(file) ? file.mimeType : OPAQUE_TYPE;
 
+/**
+ * A name as it is shown and saved, without the marks that reorder text or the long gaps that push it out of sight. With
+ * U+202E, `report…fdp.exe` would read as `report…exe.pdf`.
+ */
+export const honestFileName = (name: string): string =>
+  name
+    .replace(/\p{Bidi_Control}/gu, '')
+    .replace(/[\s\u115f\u1160\u200b\u2060\u2800\u3164\uffa0]{4,}|[\u2028\u2029]/gu, ' ');
+
 /** The server's page that draws a PDF. Browsers frame it, phones show it in a web view, and both talk to it in JSON. */
 export const PDF_VIEWER_PATH = '/pdf-viewer/';
 

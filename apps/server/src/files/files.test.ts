@@ -25,10 +25,10 @@ async function scene(settings) {
     folder,
     account: { id: meeting.id, token: meeting.hostToken },
     stored: () => (existsSync(folder) ? readdirSync(folder) : []),
-    upload: ({ id, token }, file?) => mvm.call('uploadFile', { id, token, body: fileForm(file) }),
+    upload: ({ id, token, query }, file?) => mvm.call('uploadFile', { id, token, query, body: fileForm(file) }),
     /** An upload whose body the test writes bit by bit. */
-    begin({ id, token }, headers = {}) {
-      const sending = request(`${mvm.url}/meetings/${id}/files`, {
+    begin({ id, token, query = '' }, headers = {}) {
+      const sending = request(`${mvm.url}/meetings/${id}/files${query}`, {
         method: 'POST',
         headers: { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=cut', ...headers },
       });
@@ -92,6 +92,35 @@ describe('sharing', () => {
       expect(decodeURIComponent(headers.get('content-disposition').split("filename*=UTF-8''")[1])).toBe(name);
       expect(body.toString()).toBe(String(index));
     }
+  });
+
+  test.each([
+    ['report\u202efdp.exe', 'reportfdp.exe'],
+    ['\u2067a\u200f.exe\u2069', 'a.exe'],
+    [`report.pdf${' \u3164'.repeat(60)}.exe`, 'report.pdf .exe'],
+  ])('a name that disguises its ending is kept, but saved as what it is', async (name, saved) => {
+    const { mvm, account, upload } = await scene();
+    const { body: file } = await upload(account, { name });
+    const { headers } = await mvm.call('openFile', { ...account, fileId: file.id });
+    expect([file.name, decodeURIComponent(headers.get('content-disposition').split("''")[1])]).toEqual([name, saved]);
+  });
+
+  test('an upload that is repeated under its id is stored once, even if the two overlap', async () => {
+    const { mvm, meeting, account, upload, begin, stored } = await scene();
+    const guest = await mvm.enter(meeting);
+    const query = '?uploadId=first';
+    const slow = begin({ ...guest, query });
+    slow.write(`${FILE_HEAD}Hello`);
+    await expect.poll(stored).toHaveLength(1);
+
+    const first = await upload({ ...guest, query });
+    expect(await slow.end(FORM_END).answer).toEqual(first);
+    expect(await upload({ ...guest, query }, { content: randomBytes(5_000_000) })).toEqual(first);
+    expect([await guest.heard('file.added'), stored().length]).toEqual([[first.body], 1]);
+
+    const hosts = await upload({ ...account, query });
+    expect(await upload({ ...account, query })).toEqual(hosts);
+    expect(stored()).toHaveLength(2);
   });
 
   test('the field `name` carries what a filename cannot', async () => {

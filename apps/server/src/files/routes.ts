@@ -1,5 +1,6 @@
-import { Refusal } from '@mvm/protocol';
+import { Refusal, type SharedFile } from '@mvm/protocol';
 import type { Api } from '../platform/api.ts';
+import type { Member } from '../platform/callers.ts';
 import { timestamp } from '../platform/clock.ts';
 import { announcedBytes, readUpload } from '../platform/http/upload.ts';
 import type { Platform } from '../platform/platform.ts';
@@ -27,13 +28,24 @@ export function fileRoutes({ clock, inTurn }: Platform, { route }: Api, parts: P
     return { ...file, bytes };
   });
 
-  route('uploadFile', async ({ caller, request }) => {
+  async function findRepeated(caller: Member, uploadId: string | undefined): Promise<SharedFile | undefined> {
+    if (uploadId === undefined) return undefined;
+    const uploader = await uploaders.seatOf(caller);
+    return uploader && records.findUpload(uploader, uploadId);
+  }
+
+  route('uploadFile', async ({ caller, request, query: { uploadId } }) => {
     const { meetingId } = caller;
+    const earlier = await findRepeated(caller, uploadId);
+    if (earlier) return earlier;
     await uploaders.check(caller);
     return shelf.reserve(meetingId, announcedBytes(request), async (slot) => {
       const { name, mimeType, bytes } = await readUpload(request);
       const sizeBytes = await slot.fill(bytes);
       return inTurn(meetingId, async () => {
+        // The first attempt may have finished meanwhile.
+        const stored = await findRepeated(caller, uploadId);
+        if (stored) return stored;
         const uploader = await uploaders.confirm(caller);
         const file = await records.add({
           id: slot.id,
@@ -42,6 +54,7 @@ export function fileRoutes({ clock, inTurn }: Platform, { route }: Api, parts: P
           name,
           mimeType,
           sizeBytes,
+          uploadId: uploadId ?? null,
           uploadedAt: timestamp(clock),
         });
         io.to(AUDIENCE.joined(meetingId)).emit('file.added', file);

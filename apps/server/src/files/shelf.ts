@@ -32,7 +32,7 @@ export class Shelf {
     platform.chores.every(HOUR_MS, 'delete stray files', () => this.sweep());
   }
 
-  /** Holds room for `use`, which fills the slot and adds its record. If it fails, nothing stays. */
+  /** Holds room for `use`, which fills the slot and adds its record. If it fails or finds another, nothing stays. */
   async reserve(meetingId: string, bytes: number, use: (slot: Slot) => Promise<SharedFile>): Promise<SharedFile> {
     const id = randomUUID();
     const key = keyOf({ meetingId, id });
@@ -41,7 +41,9 @@ export class Shelf {
       this.arriving.set(key, { meetingId, bytes });
     });
     try {
-      return await use({ id, fill: (content) => this.store.put(key, content) });
+      const file = await use({ id, fill: (content) => this.store.put(key, content) });
+      if (file.id !== id) await this.store.delete(key);
+      return file;
     } catch (error) {
       await this.store.delete(key);
       throw error;

@@ -1,4 +1,4 @@
-import { ROUTES, type SharedFile } from '@mvm/protocol';
+import { type Participant, ROUTES, type SharedFile } from '@mvm/protocol';
 import type { Database, Tables } from '../platform/database/tables.ts';
 
 type Row = Tables['sharedFiles'];
@@ -31,6 +31,16 @@ export class FileRecords {
     return row && this.fromRow(row);
   }
 
+  /** Each sender's ids are their own, so another's can be neither taken nor guessed at. */
+  async findUpload({ meetingId, id }: Participant, uploadId: string): Promise<SharedFile | undefined> {
+    const row = await this.of(meetingId, null)
+      .selectAll()
+      .where('uploaderParticipantId', '=', id)
+      .where('uploadId', '=', uploadId)
+      .executeTakeFirst();
+    return row && this.fromRow(row);
+  }
+
   async usage(meetingId: string): Promise<Usage> {
     const rows = await this.of(meetingId, null).select('sizeBytes').execute();
     return { files: rows.length, bytes: rows.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) };
@@ -45,7 +55,7 @@ export class FileRecords {
     return until ? query.where('uploadedAt', '<=', until) : query;
   }
 
-  private fromRow(row: Row): SharedFile {
+  private fromRow({ uploadId: _, ...row }: Row): SharedFile {
     return {
       ...row,
       url: this.origin() + ROUTES.openFile.path.replace(':id', row.meetingId).replace(':fileId', row.id),

@@ -29,7 +29,11 @@ export class Uploaders {
   /** Called in the meeting's turn once the bytes are in, since much can change during an upload. */
   async confirm(caller: Member): Promise<Participant> {
     const meeting = await this.check(caller);
-    return caller.participant ?? (await this.participants.findHost(meeting.id)) ?? this.seatAbsentHost(meeting);
+    return (await this.seatOf(caller)) ?? this.seatAbsentHost(meeting);
+  }
+
+  async seatOf({ meetingId, participant }: Member): Promise<Participant | undefined> {
+    return participant ?? this.participants.findHost(meetingId);
   }
 
   /** A file needs an uploader, so a host who has never joined gets their seat now. It takes their name when they do. */

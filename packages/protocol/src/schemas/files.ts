@@ -29,5 +29,8 @@ export const uploadedFile = z.object({
     .catch(OPAQUE_TYPE),
 });
 
+/** `uploadId` is of the sender's choosing. An upload that repeats one is answered with the file that is stored. */
+export const uploadQuery = z.object({ uploadId: id.optional() });
+
 /** The image or PDF on everyone's stage. Pages count from 1. */
 export const presentedFile = z.object({ fileId: id, page: z.int().min(1).max(10_000) });

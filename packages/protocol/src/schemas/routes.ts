@@ -4,7 +4,7 @@ import { LENGTHS, MAX_MEETING_LANGUAGES, MAX_TERMS } from '../limits.ts';
 import type { RouteName } from '../routes.ts';
 import { chatPage } from './chat.ts';
 import { id, instant, languageCode, languageTag, text } from './fields.ts';
-import { sharedFile } from './files.ts';
+import { sharedFile, uploadQuery } from './files.ts';
 import { noteQuery, noteReply } from './note.ts';
 import * as records from './records.ts';
 
@@ -76,7 +76,7 @@ export const ROUTE_SCHEMAS = {
   chatHistory: { params, query: afterCursor, reply: chatPage },
   getNote: { params, query: noteQuery, reply: noteReply },
   listFiles: { params, reply: z.array(sharedFile) },
-  uploadFile: { params, reply: sharedFile },
+  uploadFile: { params, query: uploadQuery, reply: sharedFile },
   openFile: { params: params.extend({ fileId: id }) },
 
   requestLanguage: {

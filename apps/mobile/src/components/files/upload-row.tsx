@@ -1,3 +1,4 @@
+import { honestFileName } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FieldError } from '@/components/form/field-error';
@@ -14,7 +15,7 @@ interface Props {
 
 export function UploadRow({ upload: { file, status }, onRetry, onDismiss }: Props) {
   const { t } = useTranslation(['files', 'app']);
-  const { name } = file;
+  const name = honestFileName(file.name);
   const failed = status.name === 'failed';
   return (
     <View testID="upload" className="flex-row items-center py-2">

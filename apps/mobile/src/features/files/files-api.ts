@@ -1,15 +1,18 @@
-import type { SharedFile } from '@mvm/protocol';
+import { honestFileName, type SharedFile } from '@mvm/protocol';
 import type { MemberAccess } from '@/features/meetings/member-access';
 import { request } from '@/services/api';
 import { whileMoving, type TransferOptions } from '@/services/api/transfer';
 import type { PickedFile } from './device/types';
 
-export const listFiles = ({ server, meetingId: id, token }: MemberAccess): Promise<SharedFile[]> =>
-  request('listFiles', { server, token, params: { id } });
+/** Applied as a file comes into the app, so that nothing shows or saves it under a name that deceives. */
+export const withHonestName = (file: SharedFile): SharedFile => ({ ...file, name: honestFileName(file.name) });
+
+export const listFiles = async ({ server, meetingId: id, token }: MemberAccess): Promise<SharedFile[]> =>
+  (await request('listFiles', { server, token, params: { id } })).map(withHonestName);
 
 export function uploadFile(
   { server, meetingId: id, token }: MemberAccess,
-  { name, content }: PickedFile,
+  { id: uploadId, file: { name, content } }: { id: string; file: PickedFile },
   options: TransferOptions,
 ): Promise<SharedFile> {
   const data = new FormData();
@@ -19,7 +22,7 @@ export function uploadFile(
   return whileMoving(options, ({ signal, onProgress }) =>
     request(
       'uploadFile',
-      { server, token, signal, params: { id } },
+      { server, token, signal, params: { id }, query: { uploadId } },
       { data, timeout: 0, onUploadProgress: ({ progress = 0 }) => onProgress(progress) },
     ),
   );

@@ -3,13 +3,15 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { MAX_FILE_BYTES } from '@mvm/protocol';
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
 import { nameOnDisk } from './name-on-disk';
 import { SharedFiles } from './shared-files';
 
+vi.mock('expo-crypto', () => import('node:crypto'));
 vi.mock('@/state/server', () => ({ currentServer: () => undefined }));
 
 const SEAT = { meetingId: 'm', token: 'seat' };
-const record = (id, minute) => ({ id, uploadedAt: `2027-01-01T10:0${minute}:00.000Z` });
+const record = (id, minute) => ({ id, name: id, uploadedAt: `2027-01-01T10:0${minute}:00.000Z` });
 const picked = (changes = {}) => ({
   name: '"案".txt',
   sizeBytes: 2,
@@ -21,16 +23,26 @@ const picked = (changes = {}) => ({
 /** The server gives these answers in turn, and then none. */
 async function scene(...answers) {
   const bodies = [];
+  const urls = [];
   const http = createServer(async (request, reply) => {
+    urls.push(request.url);
     bodies.push(await text(request));
     const [status, body] = answers.shift() ?? [];
     if (status) reply.writeHead(status).end(JSON.stringify(body));
   });
   await once(http.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void http.close().closeAllConnections());
-  const call = { follow: vi.fn(), report: vi.fn() };
+  const call = { follow: vi.fn(), report: vi.fn(), store: createStore(() => ({ phase: { name: 'meeting' } })) };
   const files = new SharedFiles(call, `http://127.0.0.1:${http.address().port}`);
-  return { files, bodies, report: call.report, stream: call.follow.mock.calls[0][0], state: files.store.getState };
+  return {
+    files,
+    bodies,
+    urls,
+    call,
+    report: call.report,
+    stream: call.follow.mock.calls[0][0],
+    state: files.store.getState,
+  };
 }
 
 it('merges the list with live events, newest first and each once', async () => {
@@ -50,7 +62,7 @@ it('refuses a file over 25 MB without sending it', async () => {
 });
 
 it('reports a failure without the file’s name, and keeps the file for a retry', async () => {
-  const { files, bodies, report, state } = await scene([507, { code: 'storage_full' }], [200, record('a', 1)]);
+  const { files, bodies, urls, report, state } = await scene([507, { code: 'storage_full' }], [200, record('a', 1)]);
   const file = picked();
   await files.upload(SEAT, file);
   expect(state().uploads[0].status).toEqual({ name: 'failed', code: 'storage_full', canRetry: true });
@@ -58,6 +70,7 @@ it('reports a failure without the file’s name, and keeps the file for a retry'
   expect(file.release).not.toHaveBeenCalled();
 
   await files.send(SEAT, state().uploads[0]);
+  expect(urls).toEqual([expect.stringMatching(/\?uploadId=.+/), urls[0]]);
   expect(bodies[1]).toContain('name="name"\r\n\r\n"案".txt\r\n');
   expect(state()).toMatchObject({ uploads: [], files: [{ id: 'a' }] });
   expect(file.release).toHaveBeenCalledOnce();
@@ -70,6 +83,25 @@ it('cancels an upload without calling it a failure', async () => {
   files.dismiss(state().uploads[0]);
   await done;
   expect([state().uploads, state().files, report.mock.calls]).toEqual([[], [], []]);
+});
+
+it('gives up its uploads, failed or in hand, when the call is over', async () => {
+  const { files, bodies, call, state } = await scene([507, { code: 'storage_full' }]);
+  const [failed, inHand] = [picked(), picked()];
+  await files.upload(SEAT, failed);
+  const done = files.upload(SEAT, inHand);
+  await expect.poll(() => bodies).toHaveLength(2);
+  call.store.setState({ phase: { name: 'over' } });
+  await done;
+  expect(state().uploads).toEqual([]);
+  for (const { release } of [failed, inHand]) expect(release).toHaveBeenCalledOnce();
+});
+
+it('shows no name that disguises its ending', async () => {
+  const { stream, state } = await scene([200, [record('a\u202efdp.exe', 1)]]);
+  stream.handlers['file.added'](record('b\u202egnp.exe', 2));
+  await stream.catchUp(SEAT);
+  expect(state().files.map(({ name }) => name)).toEqual(['bgnp.exe', 'afdp.exe']);
 });
 
 it.each([

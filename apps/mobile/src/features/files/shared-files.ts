@@ -1,15 +1,18 @@
 import { MAX_FILE_BYTES, type SharedFile } from '@mvm/protocol';
-import { createStore } from 'zustand/vanilla';
+import { randomUUID } from 'expo-crypto';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CallState } from '@/features/call/state/call-state';
 import type { SeatKey, StreamHost } from '@/features/call/state/ports';
 import { failureCode, type FailureCode } from '@/services/api/errors';
 import type { PickedFile } from './device/types';
-import { listFiles, uploadFile } from './files-api';
+import { listFiles, uploadFile, withHonestName } from './files-api';
 
 export type UploadStatus =
   { name: 'sending'; fraction: number } | { name: 'failed'; code: FailureCode; canRetry: boolean };
 
 export interface Upload {
-  id: number;
+  /** By it, the server knows a retry of an upload that it has stored. */
+  id: string;
   file: PickedFile;
   status: UploadStatus;
 }
@@ -29,11 +32,10 @@ const FINAL: FailureCode[] = ['file_too_large', 'invalid_request'];
 /** A meeting's files, and the uploads that go on while their pane is closed. */
 export class SharedFiles {
   readonly store = createStore<FilesState>(() => ({ files: [], loaded: false, uploads: [] }));
-  private readonly inHand = new Map<number, AbortController>();
-  private lastId = 0;
+  private readonly inHand = new Map<string, AbortController>();
 
   constructor(
-    private readonly call: StreamHost,
+    private readonly call: StreamHost & { store: StoreApi<CallState> },
     private readonly server: string,
   ) {
     call.follow({
@@ -45,11 +47,14 @@ export class SharedFiles {
       // Files are only ever added, so a late list does no harm.
       interrupt: () => undefined,
     });
+    call.store.subscribe(({ phase }) => {
+      if (phase.name === 'over') for (const upload of this.store.getState().uploads) this.dismiss(upload);
+    });
   }
 
   /** Never rejects: the outcome is in the store. */
   upload(seat: SeatKey, file: PickedFile): Promise<void> {
-    const upload: Upload = { id: ++this.lastId, file, status: { name: 'sending', fraction: 0 } };
+    const upload: Upload = { id: randomUUID(), file, status: { name: 'sending', fraction: 0 } };
     this.store.setState(({ uploads }) => ({ uploads: [upload, ...uploads] }));
     return this.send(seat, upload);
   }
@@ -66,7 +71,7 @@ export class SharedFiles {
     this.inHand.set(id, controller);
     onProgress(0);
     try {
-      this.add([await uploadFile({ ...seat, server: this.server }, file, { signal: controller.signal, onProgress })]);
+      this.add([await uploadFile({ ...seat, server: this.server }, upload, { signal: controller.signal, onProgress })]);
       this.forget(upload);
     } catch (error) {
       if (controller.signal.aborted) return;
@@ -84,7 +89,9 @@ export class SharedFiles {
   }
 
   private add(arrivals: SharedFile[]): void {
-    const byId = new Map([...this.store.getState().files, ...arrivals].map((file) => [file.id, file]));
+    const byId = new Map(
+      [...this.store.getState().files, ...arrivals.map(withHonestName)].map((file) => [file.id, file]),
+    );
     const files = [...byId.values()].sort(
       (a, b) => b.uploadedAt.localeCompare(a.uploadedAt) || b.id.localeCompare(a.id),
     );
@@ -96,11 +103,11 @@ export class SharedFiles {
     file.release();
   }
 
-  private fail(id: number, code: FailureCode): void {
+  private fail(id: string, code: FailureCode): void {
     this.setStatus(id, { name: 'failed', code, canRetry: !FINAL.includes(code) });
   }
 
-  private setStatus(id: number, status: UploadStatus): void {
+  private setStatus(id: string, status: UploadStatus): void {
     this.store.setState(({ uploads }) => ({
       uploads: uploads.map((upload) => (upload.id === id ? { ...upload, status } : upload)),
     }));

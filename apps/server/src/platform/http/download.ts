@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { harmlessTypeOf, OPAQUE_TYPE } from '@mvm/protocol';
+import { harmlessTypeOf, honestFileName, OPAQUE_TYPE } from '@mvm/protocol';
 import type { FastifyReply } from 'fastify';
 import { expectProgress } from './deadlines.ts';
 
@@ -32,7 +32,7 @@ export function sendDownload(reply: FastifyReply, download: Download): FastifyRe
   return reply
     .type(harmlessTypeOf(download))
     .header('content-length', download.sizeBytes)
-    .header('content-disposition', attachment(download.name))
+    .header('content-disposition', attachment(honestFileName(download.name)))
     .header('content-security-policy', "sandbox; default-src 'none'")
     .send(download.bytes);
 }
