@@ -7,6 +7,7 @@ import { CaptionLanguagePicker } from '@/components/captions/caption-language-pi
 import { ChineseScriptChoice } from '@/components/captions/chinese-script-choice';
 import { KeptFiles } from '@/components/files/kept-files';
 import { KeptNote } from '@/components/note/kept-note';
+import { UnsavedNote } from '@/components/note/unsaved-note';
 import { Button, Card, Notice, Screen, Text, type IconName } from '@/components/ui';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { useSaveTranscript } from '@/features/captions/hooks/use-save-transcript';
@@ -97,6 +98,7 @@ export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
           </View>
         )}
       </Notice>
+      <UnsavedNote />
       {attended && <TranscriptOptions meeting={attended.seat.meeting} />}
       {attended && <KeptRecords seat={attended.seat} withNote={outcome === 'ended'} />}
     </Screen>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Dialog } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCallSession } from '@/features/call/hooks/use-call';
+import { UnfinishedWarning } from './unfinished-warning';
 
 export function LeaveDialog({ visible, isHost, onClose }: { visible: boolean; isHost: boolean; onClose: () => void }) {
   const { t } = useTranslation('call');
@@ -28,6 +29,8 @@ export function LeaveDialog({ visible, isHost, onClose }: { visible: boolean; is
           )}
         </>
       }
-    />
+    >
+      <UnfinishedWarning />
+    </Dialog>
   );
 }

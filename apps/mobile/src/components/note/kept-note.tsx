@@ -1,15 +1,13 @@
-import { transcriptFileName } from '@mvm/protocol/transcript';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Card, Spinner, Text } from '@/components/ui';
-import { useAction } from '@/features/call/hooks/use-action';
+import { Fetched } from '@/components/records/fetched';
+import { Button, Card, Text } from '@/components/ui';
 import type { MemberAccess } from '@/features/meetings/member-access';
-import { type Line, noteLines, noteText } from '@/features/note/lines';
-import { useErrorText } from '@/hooks';
-import { request } from '@/services/api';
-import { saveFile } from '@/utils/save-file';
+import { useSaveNote } from '@/features/note/hooks/use-save-note';
+import { type Line, noteLines } from '@/features/note/lines';
+import { failureCode, request } from '@/services/api';
 import { NoteLine } from './note-line';
 
 /** Enough to know the note by, without pushing what follows it off the page. */
@@ -18,11 +16,7 @@ const PREVIEW_LINES = 8;
 function Contents({ lines, editedAt, title }: { lines: Line[]; editedAt: Date; title: string }) {
   const { t } = useTranslation('note');
   const [showsAll, setShowsAll] = useState(false);
-  const save = useAction(() => {
-    // In front, since a long title is cut short.
-    const name = transcriptFileName(`${t('note.title')} - ${title}`, editedAt);
-    return saveFile({ name, mimeType: 'text/plain', text: noteText(lines) });
-  });
+  const save = useSaveNote(title, () => lines, editedAt);
 
   if (lines.length === 0) return <Text color="muted">{t('kept.empty')}</Text>;
   return (
@@ -42,9 +36,8 @@ function Contents({ lines, editedAt, title }: { lines: Line[]; editedAt: Date; t
 
 /** An ended meeting's note, to read and save. Needs no call. */
 export function KeptNote({ access: { server, meetingId, token }, title }: { access: MemberAccess; title: string }) {
-  const { t } = useTranslation(['note', 'app']);
-  const errorText = useErrorText();
-  const { data, isError, error, refetch } = useQuery({
+  const { t } = useTranslation('note');
+  const query = useQuery({
     queryKey: ['note', server, meetingId],
     queryFn: async ({ signal }) => {
       const note = await request('getNote', { server, token, signal, params: { id: meetingId }, query: {} });
@@ -54,22 +47,14 @@ export function KeptNote({ access: { server, meetingId, token }, title }: { acce
     gcTime: 0,
   });
 
+  // Someone who was offline at the end counts as having left, and the note is not theirs to read.
+  if (query.isError && failureCode(query.error) === 'forbidden') return null;
   return (
     <Card className="gap-3">
       <Text role="heading" variant="strong">
         {t('note.title')}
       </Text>
-      {data ? (
-        <Contents {...data} title={title} />
-      ) : isError ? (
-        <Banner
-          status="error"
-          message={errorText(error)}
-          action={{ label: t('app:common.retry'), onPress: () => void refetch() }}
-        />
-      ) : (
-        <Spinner />
-      )}
+      <Fetched query={query}>{(data) => <Contents {...data} title={title} />}</Fetched>
     </Card>
   );
 }

@@ -8,6 +8,8 @@ import { useTheme } from '@/hooks';
 
 const JUST_NOW_MS = 60_000;
 const NOTICE_MS = 6000;
+/** Longer than a save takes on a slow link, so that the line doesn't flicker with each keystroke. */
+const SLOW_SAVE_MS = 1500;
 
 /** Below the text, so that a line which comes and goes never moves what someone is typing. */
 export function NoteStatus() {
@@ -16,13 +18,16 @@ export function NoteStatus() {
   const edited = useNote((state) => state.edited);
   const isSaved = useNote((state) => state.isSaved);
   const rebasedAtMs = useNote((state) => state.rebasedAtMs);
+  const waitingSinceMs = useNote((state) => (state.refusal ? undefined : state.waitingSinceMs));
   const isOffline = useCall(({ links }) => links.events !== 'up');
   const name = useName(edited?.participantId);
   const isJustNow = useIsRecent(edited?.atMs, JUST_NOW_MS);
   const wasRebased = useIsRecent(rebasedAtMs, NOTICE_MS);
+  const isSlow = !useIsRecent(waitingSinceMs, SLOW_SAVE_MS) && waitingSinceMs !== undefined;
 
   function status(): string {
     if (isOffline && !isSaved) return t('note.unsaved');
+    if (isSlow) return t('note.saving');
     if (!edited) return t('note.savesItself');
     if (isJustNow) return t('note.editedJustNow', { name });
     return t('note.editedAt', {
