@@ -18,7 +18,6 @@ test('two people see and hear each other, a reload keeps the seat, and the host 
     await signIn(host);
     await joinCall(host, code, 'Sam');
     await expect(host.getByTestId('alone-invitation')).toBeVisible();
-    await expectAccessible(host);
   });
 
   await test.step('each gets moving video and sound, and namesakes are told apart', async () => {
@@ -53,7 +52,6 @@ test('two people see and hear each other, a reload keeps the seat, and the host 
   await test.step('a reload keeps the seat', async () => {
     await guest.reload();
     await expect(guest.getByRole('meter', { name: 'Microphone level' })).toBeVisible();
-    await expectAccessible(guest);
     await button(guest, 'Join now').click();
     await expect(guest.getByTestId('own-tile')).toContainText('Sam (2) (you)');
     await expectToSeeAndHear(guest);
@@ -115,7 +113,6 @@ test('a guest waits for the start and for the host, is admitted, and once remove
   await expect(guest.getByTestId('tile').locator('video')).toBeVisible();
 
   await button(host, 'Participants').click();
-  await expectAccessible(host);
   await button(host, 'Remove Yuki').click();
   await button(host, 'Remove').click();
   await expect(guest.getByText('The host removed you from this meeting')).toBeVisible();

@@ -1,7 +1,7 @@
 import { joinToRead } from './support/call.ts';
 import { composer, messages, say } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, expectAccessible, newHost } from './support/hosting.ts';
+import { button, newHost } from './support/hosting.ts';
 
 async function liveMeeting(request) {
   const account = await newHost(request);
@@ -56,7 +56,6 @@ test('two people chat, each reading the other translated, and nothing typed is l
     const translation = messages(yuki).filter({ hasText: 'too high' }).getByTestId('chat-translation');
     await expect(translation).toHaveText(/^.*高.*\n.+$/, { timeout: 60_000, useInnerText: true });
     await expect(translation).toHaveAttribute('lang', 'ja');
-    await expectAccessible(sam);
   });
 
   await test.step('too long a message is held back, and a draft outlasts the pane and a reload', async () => {

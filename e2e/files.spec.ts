@@ -81,7 +81,6 @@ test('files are shared, opened and presented', async ({ request, openPerson }) =
     expect((await open(guest, '議事録')).suggestedFilename()).toBe('議事録 été.pdf');
     await expect(host.getByRole('button', { name: /^Present / })).toHaveCount(2);
     await expect(guest.getByRole('button', { name: /^Present / })).toHaveCount(0);
-    await expectAccessible(host);
     await button(guest, 'Close files').click();
   });
 

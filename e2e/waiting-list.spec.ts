@@ -1,6 +1,6 @@
 import { joinToRead } from './support/call.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, expectAccessible, newHost } from './support/hosting.ts';
+import { button, newHost } from './support/hosting.ts';
 import { openPerson as openPersonAt } from './support/person.ts';
 import { startRelay } from './support/relay.ts';
 
@@ -34,7 +34,6 @@ test('the waiting list survives reloads, the host stays the host, and a removal 
       await button(host, 'Just read').click();
       await expect(host.getByText('Fill this in')).toBeVisible();
       await name.fill('Sam Reed');
-      await expectAccessible(host);
       await button(host, 'Just read').click();
       await expect(host.getByTestId('own-tile')).toContainText('Sam Reed (you)');
     });

@@ -1,4 +1,4 @@
-// Takes a picture of every screen of the running product, at four sizes, light and dark.
+// Takes a picture of every screen of the running product, at four sizes and with text at 200%, light and dark.
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { Problem } from '@mvm/captions';

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { type APIRequestContext, expect, type Page, test } from '@playwright/test';
 import { ROOT } from '../../scripts/setup/run.ts';
-import { joinCall } from '../support/call.ts';
+import { openLink } from '../support/call.ts';
 import { composer, say } from '../support/chat.ts';
 import { button, newHost, shown } from '../support/hosting.ts';
 import type { PersonOptions } from '../support/person.ts';
@@ -25,6 +25,8 @@ function wordsIn(language: string): (key: string) => string {
 
 interface Tour {
   language: string;
+  /** For pictures: with faces and at a phone's resolution, both of which take time. */
+  forShow?: boolean;
   request: APIRequestContext;
   openPerson: (options?: PersonOptions) => Promise<Page>;
   /** Called once each screen is showing. */
@@ -32,11 +34,15 @@ interface Tour {
 }
 
 /** Takes one person through every screen, first as a guest and then as the host of a real call. */
-export async function tour({ language, request, openPerson, visit }: Tour) {
+export async function tour({ language, forShow, request, openPerson, visit }: Tour) {
   const word = wordsIn(language);
   const other = language === 'ja' ? 'en' : 'ja';
-  const guest = await openPerson({ ...(await saying(`${other}.wav`, 3)), ...(await drawnCamera(0)) });
-  const page = await openPerson({ locale: language, ...(await saying('en.wav', 600)), ...(await drawnCamera(1)) });
+  const person = async (figure: number, options: PersonOptions) =>
+    openPerson({ ...options, ...(forShow ? await drawnCamera(figure) : { deviceScaleFactor: 1 }) });
+  const [guest, page] = await Promise.all([
+    person(0, await saying(`${other}.wav`, forShow ? 3 : 1)),
+    person(1, { locale: language, ...(await saying('en.wav', 600)) }),
+  ]);
   const tap = (key: string) => button(page, word(key)).click();
   const see = (screen: string, key: string) =>
     test.step(screen, async () => {
@@ -80,19 +86,26 @@ export async function tour({ language, request, openPerson, visit }: Tour) {
     await page.goto(`/app/${path}`);
     await see(screen, key);
   }
+  await tap('app:invitation.qr');
+  await visit(page, 'qr-code');
+  await tap('app:common.close');
 
-  await tap('app:detail.start');
+  await Promise.all([tap('app:detail.start'), openLink(guest, code, 'Guest')]);
   await page.getByLabel(word('app:join.name')).fill('Host');
   await tap('call:prejoin.join');
   await see('meeting-alone', 'call:invite.alone');
-  await joinCall(guest, code, 'Guest');
+  await button(guest, 'Join now').click();
   const translated = page.getByTestId('caption-line').filter({ hasText: 'Guest' }).getByTestId('caption-original');
   await expect(translated.first()).toContainText(/ですね|too high/, { timeout: 60_000 });
   await see('meeting', 'call:status.live');
   await tap('call:subtitles.title');
   await expect(page.getByTestId('transcript')).toContainText(/ですね|too high/);
   await button(guest, 'Turn off microphone').click();
+  if (!forShow) await Promise.all([guest, page].map((each) => button(each, 'Turn off camera').click()));
   await visit(page, 'subtitles');
+  await tap('captions:options.title');
+  await see('caption-options', 'captions:options.size');
+  await tap('app:common.close');
 
   await tap('call:toolbar.chat');
   await button(guest, 'Chat').click();
@@ -127,4 +140,11 @@ export async function tour({ language, request, openPerson, visit }: Tour) {
   await shown(page, word('app:records.kind.transcript')).last().click();
   await expect(shown(page, /ですね|too high/).first()).toBeVisible();
   await visit(page, 'kept-transcript');
+  await tap('app:common.back');
+  await tap('app:records.kind.shared');
+  await see('kept-note-and-files', 'note:kept.save');
+  await page.goto('/');
+  await expect(shown(page, 'Spring catalogue')).toBeVisible();
+  await page.context().setOffline(true);
+  await see('home-offline', 'app:home.offline');
 }

@@ -46,11 +46,14 @@ export async function signUp(page: Page) {
   await button(page, 'Create account').click();
 }
 
-export async function expectAccessible(page: Page) {
+const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** By WCAG 2.2 AA, or by the one rule given. */
+export async function expectAccessible(page: Page, rule?: string) {
   // Contrast can't be judged in the middle of a fade.
   await page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+  // The usual mode opens another page for every run, to reach frames from other origins.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false });
+  const { violations } = await (rule ? axe.withRules(rule) : axe.withTags(WCAG)).analyze();
   expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }

@@ -7,7 +7,7 @@ import { MeetingSummary } from '@/components/meetings/meeting-summary';
 import { TermsLink } from '@/components/meetings/terms-link';
 import { WithMeeting } from '@/components/meetings/with-meeting';
 import { RecordsCard } from '@/components/records/records-card';
-import { Banner, Button, IconButton, Screen } from '@/components/ui';
+import { Banner, BarText, Button, IconButton, Screen } from '@/components/ui';
 import { Invitation } from '@/features/invitations';
 import { useStartMeeting } from '@/features/meetings/use-start-meeting';
 import { useErrorText, useGoBack, useOnline } from '@/hooks';
@@ -71,7 +71,13 @@ function MeetingDetail({ meeting }: { meeting: Meeting }) {
     <Screen title={t('detail.title')} onBack={goBack} actions={actions} footer={footer}>
       {offline && <Banner status="muted" icon="cloud-offline-outline" message={t('home.offline')} />}
       <MeetingSummary meeting={meeting} />
-      {state === 'ended' ? <RecordsCard meeting={meeting} /> : <Invitation meeting={meeting} />}
+      {state === 'ended' ? (
+        <RecordsCard meeting={meeting} />
+      ) : (
+        <BarText>
+          <Invitation meeting={meeting} />
+        </BarText>
+      )}
       {state !== 'ended' && <TermsLink meetingId={id} />}
       {deleting && <DeleteDialog meeting={meeting} onClose={() => setDeleting(false)} onDeleted={goBack} />}
     </Screen>

@@ -4,7 +4,20 @@ body,
   height: 100%;
 }
 
+/* As on a phone, the person's text size enlarges text only: spacing is in rem, and `useFontScale` reads the body. */
+html {
+  --text-size: medium;
+  font-size: 16px;
+}
+
+input,
+textarea {
+  font-size: var(--text-size) !important;
+  line-height: 1.5 !important;
+}
+
 body {
+  font-size: var(--text-size);
   overflow: hidden;
   -webkit-font-smoothing: antialiased;
 }
@@ -16,6 +29,17 @@ body {
 :focus-visible {
   outline: 2px solid var(--focus);
   outline-offset: 1px;
+}
+
+/* Screens and panes take the focus only to give Tab a place to start from. */
+main:focus-visible,
+section:focus-visible {
+  outline: none;
+}
+
+/* A list's frame would clip a ring outside it. */
+div:not([role]):focus-visible {
+  outline-offset: -2px;
 }
 
 input:focus-visible,

@@ -88,11 +88,11 @@ export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
     >
       <Notice icon={icon} title={t(`outcome.${view}`)} message={t(`outcome.${hint}Hint`)}>
         {attended && (
-          <View className="items-center pt-4">
+          <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
             <Text variant="note" color="muted">
               {t('ended.duration')}
             </Text>
-            <Text testID="duration" variant="title">
+            <Text testID="duration" variant="subtitle">
               {clockTime(attended.durationMs)}
             </Text>
           </View>

@@ -6,7 +6,7 @@ import { Pane } from '@/components/call/pane';
 import { FileRow } from '@/components/files/file-row';
 import { PresentButton } from '@/components/files/present-button';
 import { UploadRow } from '@/components/files/upload-row';
-import { Button, Spinner, Text } from '@/components/ui';
+import { BarText, Button, Spinner, Text } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import type { Seat } from '@/features/call/state/call-state';
@@ -73,16 +73,18 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
             <Spinner />
           ))}
       </ScrollView>
-      <View className="flex-row items-center gap-2 px-3 pb-3 pt-2">
-        <Button compact variant="outline" className="flex-1" label={t('files.note')} onPress={onOpenNote} />
-        {mayUpload ? (
-          <Button compact className="flex-1" label={t('files.upload')} onPress={pick.run} />
-        ) : (
-          <Text variant="note" color="muted" className="flex-1">
-            {t('files.presentersOnly')}
-          </Text>
-        )}
-      </View>
+      <BarText>
+        <View className="flex-row items-center gap-2 px-3 pb-3 pt-2">
+          <Button compact variant="outline" className="flex-1" label={t('files.note')} onPress={onOpenNote} />
+          {mayUpload ? (
+            <Button compact className="flex-1" label={t('files.upload')} onPress={pick.run} />
+          ) : (
+            <Text variant="note" color="muted" className="flex-1">
+              {t('files.presentersOnly')}
+            </Text>
+          )}
+        </View>
+      </BarText>
     </Pane>
   );
 }

@@ -13,6 +13,9 @@ import { Toolbar } from '@/components/call/toolbar';
 import { WaitingPrompt } from '@/components/call/waiting-prompt';
 import { CaptionOptions } from '@/components/captions/caption-options';
 import { CorrectionSheet } from '@/components/captions/correction-sheet';
+import { ChatAnnouncer } from '@/components/chat/chat-announcer';
+import { useUploadFailures } from '@/components/files/use-upload-failures';
+import { BarText } from '@/components/ui';
 import { useCallSession, useCaptions } from '@/features/call/hooks/use-call';
 import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
 import { useNotices } from '@/features/call/hooks/use-notices';
@@ -23,7 +26,7 @@ import { useStripLayout } from '@/features/captions/hooks/use-strip-layout';
 import { usePrepareScript } from '@/features/captions/hooks/use-viewer';
 import { STRIP_PADDING } from '@/features/captions/strip-layout';
 import { useInvite } from '@/features/invitations';
-import { useTheme } from '@/hooks';
+import { useCatchFocus, useTheme } from '@/hooks';
 import { OpenPane } from './open-pane';
 import { ParticipantsSheet } from './participants';
 
@@ -33,6 +36,7 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
   const { invite } = useInvite(seat.meeting);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const main = useCatchFocus();
   const [room, setRoom] = useState<Size>();
   const [pane, setPane] = useState<PaneName>();
   const [overlay, setOverlay] = useState<'participants' | 'captions' | 'leave'>();
@@ -41,10 +45,12 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
   const close = () => setOverlay(undefined);
   const captionActions = { onOptions: () => setOverlay('captions'), onCorrect: setCorrecting };
   const stripHeight = useStripLayout('underPane').height + 2 * STRIP_PADDING;
-  const { stage, strip, toolbar } = meetingLayout(room ?? window, pane, stripHeight);
+  // With larger text a pane needs more height too, before it can spare any for the strip.
+  const { stage, strip, toolbar } = meetingLayout(room ?? window, pane, stripHeight * Math.max(1, window.fontScale));
 
   usePrepareScript();
   useNotices();
+  useUploadFailures(pane === 'files');
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => devices.enterCall(), [devices]);
   useLeaveGuard(() => (stage ? setOverlay('leave') : setPane(undefined)));
@@ -52,7 +58,9 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
       <View
+        ref={main}
         role="main"
+        tabIndex={-1}
         onLayout={({ nativeEvent: { layout } }) => setRoom({ width: layout.width, height: layout.height })}
         className="flex-1 gap-2"
         style={{
@@ -62,16 +70,20 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
           marginRight: insets.right + 8,
         }}
       >
-        <ConnectionBanner />
-        <DeviceBanner />
-        <WaitingPrompt onView={() => setOverlay('participants')} />
+        <BarText>
+          <ConnectionBanner />
+          <DeviceBanner />
+          <WaitingPrompt onView={() => setOverlay('participants')} />
+        </BarText>
         <View className="flex-1 flex-row gap-2">
           {stage && (
             <View className={`flex-1 gap-2 ${strip === 'beside' ? 'flex-row' : ''}`}>
-              <Stage seat={seat} />
+              <BarText>
+                <Stage seat={seat} />
+              </BarText>
               <View className={`gap-2 ${strip === 'beside' ? 'flex-1' : ''}`}>
                 {/* An empty strip says it itself. */}
-                {hasCaptions && <CaptionStatusBanner />}
+                <BarText>{hasCaptions && <CaptionStatusBanner />}</BarText>
                 <CaptionStrip place={strip === 'beside' ? strip : 'below'} {...captionActions} />
               </View>
             </View>
@@ -95,6 +107,7 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
         )}
       </View>
       <CaptionAnnouncer />
+      <ChatAnnouncer selfId={seat.self.id} />
       <CaptionOptions visible={overlay === 'captions'} seat={seat} onClose={close} />
       {correcting !== undefined && <CorrectionSheet lineId={correcting} onClose={() => setCorrecting(undefined)} />}
       <ParticipantsSheet visible={overlay === 'participants'} seat={seat} onClose={close} />

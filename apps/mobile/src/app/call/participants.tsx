@@ -43,8 +43,8 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
     <Sheet visible={visible} title={t('people.title')} onClose={onClose}>
       {waiting.length > 0 && (
         <>
-          <View className="flex-row items-center gap-3">
-            <Text variant="label" color="muted" className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+            <Text variant="label" color="muted" className="grow">
               {t('people.waiting', { number: waiting.length })}
             </Text>
             {waiting.length > 1 && (
@@ -64,8 +64,8 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
           ))}
         </>
       )}
-      <View className="flex-row items-center gap-3">
-        <Text variant="label" color="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text variant="label" color="muted" className="grow">
           {t('people.present', { number: others.length + 1 })}
         </Text>
         {isHost && others.length > 0 && (

@@ -34,7 +34,7 @@ export function PrejoinScreen({ phase, onBack }: Props) {
         <>
           {'failure' in phase && <Banner status="error" message={errorText(phase.failure)} />}
           <Button label={t(LABELS[fullest])} busy={joining} onPress={() => join(fullest)} />
-          <View className="flex-row justify-center">
+          <View className="flex-row flex-wrap justify-center">
             {lesser.map((way) => (
               <Button
                 key={way}
@@ -50,6 +50,13 @@ export function PrejoinScreen({ phase, onBack }: Props) {
         </>
       }
     >
+      {/* First, so that nobody can join without having had it in view. */}
+      <View className="flex-row gap-2">
+        <Icon name="information-circle-outline" size={18} color="muted" />
+        <Text variant="note" color="muted" className="flex-1">
+          {t('prejoin.notice')}
+        </Text>
+      </View>
       <DeviceCheck />
       {asksName && (
         <Form value={form}>
@@ -65,12 +72,6 @@ export function PrejoinScreen({ phase, onBack }: Props) {
       )}
       <CaptionLanguagePicker languages={languages} />
       <ChineseScriptChoice />
-      <View className="flex-row gap-2">
-        <Icon name="information-circle-outline" size={18} color="muted" />
-        <Text variant="note" color="muted" className="flex-1">
-          {t('prejoin.notice')}
-        </Text>
-      </View>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { CaptionStatusBanner } from '@/components/captions/caption-status-banner
 import { SaveSheet } from '@/components/captions/save-sheet';
 import { SearchField } from '@/components/captions/search-field';
 import { Transcript } from '@/components/captions/transcript';
-import { IconButton } from '@/components/ui';
+import { BarText, IconButton } from '@/components/ui';
 import { useTheme } from '@/hooks';
 
 interface Props {
@@ -39,7 +39,9 @@ export function SubtitlesPane({ meeting, onOptions, onCorrect, onClose }: Props)
     <Pane title={t('subtitles.title')} closeLabel={t('subtitles.close')} onClose={onClose} actions={actions}>
       <View className="gap-2 border-b px-3 py-2" style={{ borderColor: colors.border }}>
         {search === undefined ? (
-          <CaptionLanguagePicker hideLabel languages={meeting.languages} />
+          <BarText>
+            <CaptionLanguagePicker hideLabel languages={meeting.languages} />
+          </BarText>
         ) : (
           <View className="flex-row items-center gap-2">
             <SearchField value={search} onChange={setSearch} />

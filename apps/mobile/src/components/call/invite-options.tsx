@@ -1,7 +1,7 @@
 import type { Meeting } from '@mvm/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Sheet } from '@/components/ui';
+import { BarText, Button, IconButton, Sheet } from '@/components/ui';
 import { Invitation } from '@/features/invitations';
 
 /** A button that opens the whole invitation: code, link and QR code. */
@@ -13,7 +13,9 @@ export function InviteOptions({ meeting, iconOnly }: { meeting: Meeting; iconOnl
     <>
       {iconOnly ? <IconButton {...button} /> : <Button compact variant="outline" {...button} />}
       <Sheet visible={open} title={t('invite.invite')} onClose={() => setOpen(false)}>
-        <Invitation meeting={meeting} />
+        <BarText>
+          <Invitation meeting={meeting} />
+        </BarText>
       </Sheet>
     </>
   );

@@ -15,6 +15,7 @@ export function LeaveDialog({ visible, isHost, onClose }: { visible: boolean; is
       title={t('leave.title')}
       message={t(isHost ? 'leave.hostWhy' : 'leave.why')}
       onClose={onClose}
+      actionCount={isHost ? 3 : 2}
       actions={
         <>
           <Button compact variant="plain" label={t('action.cancel')} onPress={onClose} />

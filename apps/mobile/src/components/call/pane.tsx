@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton, Text } from '@/components/ui';
-import { useTheme } from '@/hooks';
+import { BarText, IconButton, Text } from '@/components/ui';
+import { usePaneFocus, useTheme } from '@/hooks';
 
 interface Props {
   title: string;
@@ -15,17 +15,22 @@ interface Props {
 /** The frame of what stands beside the video on a wide screen, and in its place on a phone. */
 export function Pane({ title, closeLabel, onClose, actions, children }: Props) {
   const { colors } = useTheme();
+  const pane = usePaneFocus(onClose);
   return (
     <View
+      ref={pane}
       role="region"
+      tabIndex={-1}
       aria-label={title}
       className="flex-1 overflow-hidden rounded-[30px] border"
       style={{ borderColor: colors.border, backgroundColor: colors.surface }}
     >
       <View className="flex-row items-center border-b p-3" style={{ borderColor: colors.border }}>
-        <Text role="heading" variant="subtitle" numberOfLines={1} className="flex-1 pl-1">
-          {title}
-        </Text>
+        <BarText>
+          <Text role="heading" variant="subtitle" numberOfLines={1} className="flex-1 pl-1">
+            {title}
+          </Text>
+        </BarText>
         {actions}
         <IconButton icon="close" label={closeLabel} onPress={onClose} />
       </View>

@@ -15,6 +15,8 @@ import { TileGrid } from './tile-grid';
 
 /** From this height a row of faces fits under what is presented. */
 const ROOM_FOR_FACES = 400;
+/** Below this height the invitation would squeeze out one's own face. The toolbar has Invite too. */
+const ROOM_FOR_INVITATION = 210;
 
 function usePresentation(seat: Seat) {
   const { presentedFile, presenterParticipantId: presenterId } = seat.meeting;
@@ -29,7 +31,7 @@ function usePresentation(seat: Seat) {
 export function Stage({ seat }: { seat: Seat }) {
   const { meeting, self } = seat;
   const presentation = usePresentation(seat);
-  const [roomy, setRoomy] = useState(false);
+  const [height, setHeight] = useState(ROOM_FOR_INVITATION);
   const { colors } = useTheme();
   const roster = useCall(({ participants }) => participants);
   const others = withStatus(roster, 'joined').filter(({ id }) => id !== self.id);
@@ -38,7 +40,7 @@ export function Stage({ seat }: { seat: Seat }) {
 
   return (
     <View
-      onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.height >= ROOM_FOR_FACES)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       className="flex-1 gap-2 overflow-hidden rounded-[30px] border p-2"
       style={{ borderColor: colors.border }}
     >
@@ -51,12 +53,12 @@ export function Stage({ seat }: { seat: Seat }) {
         {meeting.startedAt !== null && <Elapsed since={meeting.startedAt} />}
       </View>
       {presentation && <View className="flex-1">{presentation}</View>}
-      {(!presentation || roomy) && (
+      {(!presentation || height >= ROOM_FOR_FACES) && (
         <View style={presentation ? { height: MIN_TILE.height } : { flex: 1 }}>
           <TileGrid others={others} self={self} />
         </View>
       )}
-      {alone && !presentation && <AloneInvitation meeting={meeting} />}
+      {alone && !presentation && height >= ROOM_FOR_INVITATION && <AloneInvitation meeting={meeting} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { useTheme } from '@/hooks';
+import { useReturnFocus, useTheme } from '@/hooks';
 
 const MOST_SHOWN = 99;
 
@@ -15,8 +15,10 @@ interface Props {
 
 export function ToolbarTab({ icon, label, open, badge = 0, onPress }: Props) {
   const { colors } = useTheme();
+  const tab = useReturnFocus(open === true);
   return (
     <Touchable
+      ref={tab}
       aria-label={label}
       aria-expanded={open}
       onPress={onPress}

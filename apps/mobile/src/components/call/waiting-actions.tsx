@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/ui';
+import { BarText, Button, IconButton } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
 
@@ -12,13 +12,15 @@ export function WaitingActions({ participantId }: { participantId: string }) {
   return (
     <>
       <IconButton icon="close" label={t('people.declineName', { name })} onPress={decline.run} />
-      <Button
-        compact
-        label={t('people.admit')}
-        accessibilityLabel={t('people.admitName', { name })}
-        busy={admit.busy}
-        onPress={admit.run}
-      />
+      <BarText>
+        <Button
+          compact
+          label={t('people.admit')}
+          accessibilityLabel={t('people.admitName', { name })}
+          busy={admit.busy}
+          onPress={admit.run}
+        />
+      </BarText>
     </>
   );
 }

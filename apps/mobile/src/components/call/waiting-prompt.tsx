@@ -12,8 +12,12 @@ export function WaitingPrompt({ onView }: { onView: () => void }) {
 
   const one = waiting.length === 1;
   return (
-    <Card role="alert" className="flex-row items-center gap-1" style={{ padding: 8, paddingLeft: 16 }}>
-      <View className="flex-1">
+    <Card
+      role="alert"
+      className="flex-row flex-wrap items-center justify-end gap-x-1"
+      style={{ padding: 8, paddingLeft: 16 }}
+    >
+      <View className="shrink grow basis-24">
         <Text variant="label" numberOfLines={3}>
           {one ? t('people.oneWaits', { name }) : t('people.manyWait', { number: waiting.length })}
         </Text>

@@ -35,7 +35,12 @@ function TextSizeChoice() {
               minHeight: 56,
             }}
           >
-            <Text variant="caption" color={size === chosen ? 'primary' : 'text'} style={captionType('main', size)}>
+            <Text
+              allowFontScaling={false}
+              variant="caption"
+              color={size === chosen ? 'primary' : 'text'}
+              style={captionType('main', size)}
+            >
               {t('options.sample')}
             </Text>
           </Touchable>

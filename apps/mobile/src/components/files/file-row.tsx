@@ -6,6 +6,7 @@ import { Text, Touchable } from '@/components/ui';
 import { useOpenFile } from '@/features/files/hooks/use-open-file';
 import { useSizeText } from '@/features/files/hooks/use-size-text';
 import type { MemberAccess } from '@/features/meetings/member-access';
+import { useLargeText } from '@/hooks';
 import { FileHeading } from './file-heading';
 import { ProgressBar } from './progress-bar';
 
@@ -23,10 +24,15 @@ export function FileRow({ access, file, uploader, children }: Props) {
   const { t } = useTranslation('files');
   const { open, fraction } = useOpenFile(access, file);
   const { name } = file;
+  const stacked = useLargeText();
   const details = `${useSizeText(file.sizeBytes)} · ${uploader}`;
   return (
-    <View testID="file" className="flex-row items-center gap-2">
-      <Touchable aria-label={t('files.open', { name, details })} onPress={open} className="flex-1 flex-row py-2">
+    <View testID="file" className={stacked ? 'pb-2' : 'flex-row items-center gap-2'}>
+      <Touchable
+        aria-label={t('files.open', { name, details })}
+        onPress={open}
+        className={`flex-row py-2 ${stacked ? '' : 'flex-1'}`}
+      >
         <FileHeading icon={ICONS[presentationOf(file) ?? 'other']} name={name}>
           {fraction === undefined ? (
             <Text variant="note" color="muted" numberOfLines={2}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCallSession } from '@/features/call/hooks/use-call';
+import { useFewWords } from '@/hooks';
 
 export function PresenterControls({ fileId, page, pages }: PresentedFile & { pages: number }) {
   const { t } = useTranslation('files');
@@ -11,6 +12,7 @@ export function PresenterControls({ fileId, page, pages }: PresentedFile & { pag
   const previous = useAction(show({ fileId, page: page - 1 }));
   const next = useAction(show({ fileId, page: page + 1 }));
   const stop = useAction(show(null));
+  const narrow = useFewWords();
   return (
     <>
       {pages > 1 && (
@@ -19,14 +21,18 @@ export function PresenterControls({ fileId, page, pages }: PresentedFile & { pag
           <IconButton icon="chevron-forward" label={t('present.next')} disabled={page >= pages} onPress={next.run} />
         </>
       )}
-      <Button
-        compact
-        variant="outline"
-        label={t('present.stop')}
-        accessibilityLabel={t('present.stopLabel')}
-        busy={stop.busy}
-        onPress={stop.run}
-      />
+      {narrow ? (
+        <IconButton icon="stop" label={t('present.stopLabel')} onPress={stop.run} />
+      ) : (
+        <Button
+          compact
+          variant="outline"
+          label={t('present.stop')}
+          accessibilityLabel={t('present.stopLabel')}
+          busy={stop.busy}
+          onPress={stop.run}
+        />
+      )}
     </>
   );
 }

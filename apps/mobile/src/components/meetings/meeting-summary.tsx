@@ -2,6 +2,7 @@ import { LANGUAGES, type MeetingPreview } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Icon, Text } from '@/components/ui';
+import { useLargeText } from '@/hooks';
 import { formatStart } from '@/utils/format-time';
 
 const STATUS = { scheduled: 'idle', live: 'live', ended: undefined } as const;
@@ -15,10 +16,11 @@ interface Props {
 /** A meeting's title, state, time and languages. */
 export function MeetingSummary({ meeting: { title, state, startAt, languages }, inList }: Props) {
   const { t, i18n } = useTranslation();
+  const stacked = useLargeText();
   return (
     <View className="gap-2">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
+      <View className={`items-start ${stacked ? 'gap-1' : 'flex-row gap-3'}`}>
+        <View className={stacked ? 'w-full' : 'flex-1'}>
           {inList ? (
             <Text variant="strong" numberOfLines={2}>
               {title}

@@ -2,7 +2,7 @@ import type { CaptionLine, Meeting } from '@mvm/protocol';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, LanguagePicker, Notice } from '@/components/ui';
+import { BarText, Button, LanguagePicker, Notice } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useKeptViewer } from '@/features/records/use-kept-viewer';
 import { useTranscriptFile } from '@/features/records/use-transcript-file';
@@ -26,20 +26,24 @@ export function KeptTranscript({ meeting, lines, nameOf }: Props) {
   if (lines.length === 0) return <Notice icon="language-outline" title={t('app:records.nothingSaid')} />;
   return (
     <View className="flex-1 gap-2 pb-4 pt-2">
-      <LanguagePicker
-        hideLabel
-        label={t('save.language')}
-        languages={meeting.languages}
-        value={viewer.language}
-        onPick={setLanguage}
-      />
+      <BarText>
+        <LanguagePicker
+          hideLabel
+          label={t('save.language')}
+          languages={meeting.languages}
+          value={viewer.language}
+          onPick={setLanguage}
+        />
+      </BarText>
       <FlashList
         tabIndex={0}
         data={lines}
         keyExtractor={keyOf}
         renderItem={({ item }) => <KeptLine line={item} speaker={nameOf(item.speakerParticipantId)} viewer={viewer} />}
       />
-      <Button icon="download-outline" label={t('ended.save')} busy={save.busy} onPress={save.run} />
+      <BarText>
+        <Button icon="download-outline" label={t('ended.save')} busy={save.busy} onPress={save.run} />
+      </BarText>
     </View>
   );
 }

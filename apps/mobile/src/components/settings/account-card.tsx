@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, LinkRow, Text } from '@/components/ui';
 import { signOut } from '@/features/accounts';
+import { useLargeText } from '@/hooks';
 
 /** `onLeave` closes whatever holds the card, before each of its actions. */
 export function AccountCard({ user, onLeave }: { user: User; onLeave: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const stacked = useLargeText();
   const leaveTo = (action: () => void) => () => {
     onLeave();
     action();
@@ -16,8 +18,8 @@ export function AccountCard({ user, onLeave }: { user: User; onLeave: () => void
 
   return (
     <Card className="pb-1">
-      <View className="flex-row items-center gap-3 pb-2">
-        <Text variant="original" className="flex-1">
+      <View className={`gap-3 pb-2 ${stacked ? '' : 'flex-row items-center'}`}>
+        <Text variant="original" className={stacked ? '' : 'flex-1'}>
           {t('settings.signedInAs', { name: user.displayName })}
         </Text>
         <Button compact variant="outline" label={t('settings.signOut')} onPress={leaveTo(signOut)} />

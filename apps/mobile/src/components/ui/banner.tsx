@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { STATUS_COLORS, type Status } from '@/config/theme';
-import { useTheme } from '@/hooks';
+import { useFontScale, useTheme } from '@/hooks';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -12,6 +12,9 @@ const ICONS: Record<Status, IconName> = {
   muted: 'warning-outline',
   error: 'alert-circle-outline',
 };
+
+/** A message up to this many characters gives way to its action, which otherwise drops to a row of its own. */
+const SHORT = 28;
 
 interface Props {
   message: string;
@@ -25,6 +28,8 @@ export function Banner({ message, status = 'idle', icon = ICONS[status], action 
   const tone = STATUS_COLORS[status];
   // A pale block would glare on black, so there the pale colour goes to the words.
   const { text, fill } = scheme === 'dark' ? { text: tone.fill, fill: colors.raised } : tone;
+  const short = message.length <= SHORT;
+  const flexBasis = (short ? 110 : 176) * useFontScale();
   return (
     <View
       role={status === 'error' ? 'alert' : 'status'}
@@ -32,7 +37,10 @@ export function Banner({ message, status = 'idle', icon = ICONS[status], action 
       className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl border px-3"
       style={{ backgroundColor: fill, borderColor: scheme === 'dark' ? tone.text : fill }}
     >
-      <View className="shrink grow basis-44 flex-row gap-2 py-3">
+      <View
+        className={`min-h-11 shrink grow flex-row gap-2 ${short ? 'items-center py-1.5' : 'py-3'}`}
+        style={{ flexBasis }}
+      >
         <Icon name={icon} tint={text} />
         <Text variant="original" className="flex-1" style={{ color: text }}>
           {message}
@@ -43,7 +51,7 @@ export function Banner({ message, status = 'idle', icon = ICONS[status], action 
           role={action.role}
           href={action.href}
           onPress={action.onPress}
-          className="items-center justify-center"
+          className="max-w-full items-center justify-center"
         >
           <Text variant="label" className="underline" style={{ color: text }}>
             {action.label}

@@ -48,7 +48,7 @@ export function Button(props: Props) {
       {variant === 'solid' && <Gradient name="primaryFill" />}
       <View className="max-w-full flex-row items-center gap-2" style={{ opacity: busy ? 0 : 1 }}>
         {icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />}
-        <Text variant={compact ? 'label' : 'strong'} color={ink} className="shrink text-center">
+        <Text variant={compact ? 'label' : 'strong'} color={ink} className="min-w-0 shrink text-center">
           {label}
         </Text>
       </View>

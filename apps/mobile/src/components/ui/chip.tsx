@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { STATUS_COLORS, type Status } from '@/config/theme';
 import { useTheme } from '@/hooks';
+import { BarText } from './bar-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -18,9 +19,11 @@ export function Chip({ label, status, icon, lang }: Props) {
   return (
     <View className="flex-row items-center gap-1 rounded-full px-2.5 py-1" style={{ backgroundColor: fill }}>
       {icon && <Icon name={icon} size={12} tint={text} />}
-      <Text variant="badge" lang={lang} style={{ color: text }}>
-        {label}
-      </Text>
+      <BarText>
+        <Text variant="badge" lang={lang} style={{ color: text }}>
+          {label}
+        </Text>
+      </BarText>
     </View>
   );
 }

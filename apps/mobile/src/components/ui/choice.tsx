@@ -10,23 +10,28 @@ interface Props {
   /** `checkbox` when several can be chosen at once. */
   role?: 'radio' | 'checkbox';
   lang?: string;
+  /** Shares one row with the others, and so has a heavier border in place of the tick. */
+  tight?: boolean;
 }
 
-export function Choice({ label, chosen, onPress, role = 'radio', lang }: Props) {
+export function Choice({ label, chosen, onPress, role = 'radio', lang, tight }: Props) {
   const { colors } = useTheme();
   return (
     <Touchable
       role={role}
       aria-checked={chosen}
       onPress={onPress}
-      className="max-w-full flex-row items-center gap-1 rounded-[22px] border py-2 pl-2.5 pr-3"
+      className={`max-w-full flex-row items-center gap-1 rounded-[22px] ${tight ? 'grow justify-center px-2' : 'py-2 pl-2.5 pr-3'}`}
       style={{
+        borderWidth: tight && chosen ? 2 : 1,
         borderColor: chosen ? colors.primary : colors.border,
         backgroundColor: chosen ? colors.primaryTint : colors.raised,
       }}
     >
       {/* Always an icon, so that choosing never reflows the row under a thumb. */}
-      <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} size={18} color={chosen ? 'primary' : 'muted'} />
+      {!tight && (
+        <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} size={18} color={chosen ? 'primary' : 'muted'} />
+      )}
       <Text variant="label" color={chosen ? 'primary' : 'text'} lang={lang} className="shrink">
         {label}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '@/hooks';
+import { BarText } from './bar-text';
 import { Icon, type IconName } from './icon';
 import { Overlay } from './overlay';
 import { Text } from './text';
@@ -13,16 +14,22 @@ interface Props {
   onClose: () => void;
   /** Compact buttons, the main one last. */
   actions: ReactNode;
+  /** How many there are, which decides whether they fit one row. */
+  actionCount?: number;
   children?: ReactNode;
 }
 
-export function Dialog({ visible, icon, title, message, onClose, actions, children }: Props) {
+const WIDTH_PER_ACTION = 150;
+
+export function Dialog({ visible, icon, title, message, onClose, actions, actionCount = 2, children }: Props) {
   const { colors } = useTheme();
-  const width = Math.min(useWindowDimensions().width - 32, 420);
+  const window = useWindowDimensions();
+  const width = Math.min(window.width - 32, 460);
+  const stacked = width < actionCount * WIDTH_PER_ACTION * window.fontScale;
   return (
     <Overlay visible={visible} label={title} onClose={onClose}>
       <View
-        className="my-auto max-h-[84%] overflow-hidden rounded-3xl"
+        className="my-auto max-h-[92%] overflow-hidden rounded-3xl"
         style={{ width, borderWidth: 1.5, borderColor: colors.primary, backgroundColor: colors.surface }}
       >
         <ScrollView keyboardShouldPersistTaps="handled">
@@ -34,13 +41,17 @@ export function Dialog({ visible, icon, title, message, onClose, actions, childr
               >
                 <Icon name={icon} color="primary" />
               </View>
-              <Text role="heading" variant="heading" className="flex-1">
-                {title}
-              </Text>
+              <BarText>
+                <Text role="heading" variant="heading" className="flex-1">
+                  {title}
+                </Text>
+              </BarText>
             </View>
             {message !== undefined && <Text color="muted">{message}</Text>}
             {children}
-            <View className="flex-row flex-wrap justify-end gap-2">{actions}</View>
+            <View className={`gap-2 ${stacked ? 'flex-col-reverse' : 'flex-row flex-wrap justify-end'}`}>
+              {actions}
+            </View>
           </View>
         </ScrollView>
       </View>

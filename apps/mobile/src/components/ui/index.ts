@@ -1,4 +1,5 @@
 export { Banner } from './banner';
+export { BarText } from './bar-text';
 export { Button } from './button';
 export { Card } from './card';
 export { Chip } from './chip';

@@ -1,5 +1,6 @@
 import { LANGUAGES, type LanguageCode } from '@mvm/protocol';
 import { View } from 'react-native';
+import { useFewWords } from '@/hooks';
 import { Choice } from './choice';
 import { Text } from './text';
 
@@ -10,13 +11,14 @@ interface Props {
   value: LanguageCode | LanguageCode[] | undefined;
   onPick: (language: LanguageCode) => void;
   hint?: string;
-  /** Leaves the label to screen readers. */
+  /** For a bar over a list: keeps to one row, and leaves the label to screen readers. */
   hideLabel?: boolean;
 }
 
 /** Each language stands under its own name, so that people find theirs whatever the interface's is. */
 export function LanguagePicker({ label, languages, value, onPick, hint, hideLabel }: Props) {
   const several = Array.isArray(value);
+  const tight = useFewWords() && hideLabel;
   return (
     <View className="gap-2">
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -27,6 +29,7 @@ export function LanguagePicker({ label, languages, value, onPick, hint, hideLabe
             role={several ? 'checkbox' : 'radio'}
             label={LANGUAGES[code].nativeName}
             lang={code}
+            tight={tight}
             chosen={several ? value.includes(code) : value === code}
             onPress={() => onPick(code)}
           />

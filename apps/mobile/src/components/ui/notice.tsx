@@ -17,7 +17,7 @@ interface Props {
 export function Notice({ icon, title, message, children }: Props) {
   const { colors } = useTheme();
   return (
-    <View aria-live="polite" className="grow items-center justify-center gap-3 px-6 py-10">
+    <View aria-live="polite" className="grow items-center justify-center gap-3 px-4 py-6">
       <View
         className="h-16 w-16 items-center justify-center rounded-full"
         style={{ backgroundColor: colors.primaryTint }}

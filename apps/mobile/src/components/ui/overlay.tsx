@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion, useTheme } from '@/hooks';
+import { TextScaleLimit } from './bar-text';
 import { ToastHost } from './toast';
 
 interface Props {
@@ -31,7 +32,8 @@ export function Overlay({ visible, label, onClose, children }: Props) {
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {children}
+        {/* It may have been opened from a bar. */}
+        <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>

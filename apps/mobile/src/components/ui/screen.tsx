@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '@/hooks';
+import { useCatchFocus, useTheme, useWindowShape } from '@/hooks';
+import { BarText } from './bar-text';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -13,15 +14,13 @@ interface Props {
   actions?: ReactNode;
   /** Takes the place of the back button and title. */
   header?: ReactNode;
-  /** The main action. It stays in reach of a thumb, above the keyboard. */
+  /** The main action. It stays in reach of a thumb, above the keyboard. On a desktop it follows the content. */
   footer?: ReactNode;
   /** Off for a page that holds its own list. */
   scroll?: boolean;
   children: ReactNode;
 }
 
-/** From this width on there is no thumb to reach, so the main action follows the content. */
-const WIDE_WINDOW = 768;
 const COLUMN = 'w-full max-w-page self-center px-4';
 
 /** A page: one centred column, clear of the system's bars and the keyboard. */
@@ -29,12 +28,17 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const main = useCatchFocus();
+  const shape = useWindowShape();
+  // A phone on its side has no height to give to the main action.
+  const beside = shape === 'low' && Boolean(footer);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
       <View
+        ref={main}
         role="main"
+        tabIndex={-1}
         className="flex-1"
         style={{
           paddingTop: insets.top,
@@ -43,33 +47,46 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
           paddingRight: insets.right,
         }}
       >
-        <View className={`${COLUMN} py-3`}>
+        <View className={`w-full self-center px-4 py-3 ${beside ? 'max-w-[860px]' : 'max-w-page'}`}>
           {header ?? (
             <View className="flex-row items-center gap-3">
               {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
               <View className="flex-1">
                 {title !== undefined && (
-                  <Text role="heading" variant="subtitle" numberOfLines={2}>
-                    {title}
-                  </Text>
+                  <BarText>
+                    <Text role="heading" variant="subtitle" numberOfLines={2}>
+                      {title}
+                    </Text>
+                  </BarText>
                 )}
               </View>
               {actions}
             </View>
           )}
         </View>
-        {scroll ? (
-          <ScrollView
-            style={{ flexGrow: wide && footer ? 0 : 1 }}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1 }}
-          >
-            <View className={`${COLUMN} grow gap-4 pb-4 pt-2`}>{children}</View>
-          </ScrollView>
-        ) : (
-          <View className={`${COLUMN} flex-1 gap-4`}>{children}</View>
-        )}
-        {footer && <View className={`${COLUMN} gap-2 pb-4 pt-2`}>{footer}</View>}
+        <View className={`flex-1 ${beside ? 'w-full max-w-[860px] flex-row self-center' : ''}`}>
+          {scroll ? (
+            <ScrollView
+              style={beside ? { flex: 1 } : { flexGrow: shape === 'roomy' && footer ? 0 : 1 }}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ flexGrow: 1 }}
+            >
+              <View className={`${COLUMN} grow gap-4 pb-4 pt-2`}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View className={`${COLUMN} flex-1 gap-4`}>{children}</View>
+          )}
+          {footer && (
+            <ScrollView
+              style={[{ flexGrow: 0, flexShrink: 0 }, beside ? { width: '40%' } : { maxHeight: '60%' }]}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end' }}
+            >
+              <View className={`${COLUMN} gap-2 pb-4 pt-2`}>{footer}</View>
+            </ScrollView>
+          )}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,9 @@
-import { Platform, Text as NativeText, type TextProps } from 'react-native';
+import { use } from 'react';
+import { Platform, StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { FONT_FAMILY } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
-import { useTheme } from '@/hooks';
+import { useFontScale, useTheme } from '@/hooks';
+import { TextScaleLimit } from './bar-text';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -13,14 +15,24 @@ interface Props extends TextProps {
   lang?: string;
 }
 
+/** What a phone does by itself, and react-native-web doesn't. */
+function enlarged({ fontSize = 0, lineHeight = 0 }: TextStyle, scale: number): TextStyle {
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
 export function Text({ variant = 'body', color = 'text', lang, style, ...rest }: Props) {
   const { colors } = useTheme();
+  const limit = use(TextScaleLimit);
+  const scale = Math.min(useFontScale(), limit ?? Infinity);
+  const scales = Platform.OS === 'web' && scale !== 1 && rest.allowFontScaling !== false;
+  const styles = [TYPE[variant], { fontFamily: FONT_FAMILY, color: colors[color] }, style];
   const language = Platform.OS === 'web' ? { lang } : { accessibilityLanguage: lang };
   return (
     <NativeText
       {...language}
+      maxFontSizeMultiplier={limit}
       {...rest}
-      style={[TYPE[variant], { fontFamily: FONT_FAMILY, color: colors[color] }, style]}
+      style={scales ? [...styles, enlarged(StyleSheet.flatten(styles), scale)] : styles}
     />
   );
 }

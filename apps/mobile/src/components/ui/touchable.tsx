@@ -1,10 +1,11 @@
-import type { KeyboardEvent, ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { tick } from '@/utils/haptics';
 
 interface Props extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress?: () => void;
   href?: string;
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
