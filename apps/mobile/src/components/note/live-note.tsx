@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Icon, Text } from '@/components/ui';
+import { Banner, BarText, Icon, Text } from '@/components/ui';
 import { useCallSession } from '@/features/call/hooks/use-call';
 import { useEditor } from '@/features/note/hooks/use-editor';
 import { useNote } from '@/features/note/hooks/use-note';
@@ -30,7 +30,7 @@ export function LiveNote({ editable }: { editable: boolean }) {
 
   return (
     <>
-      {editable ? <FormatBar {...toolbar} onCommand={run} /> : <ReadOnlyBar />}
+      <BarText>{editable ? <FormatBar {...toolbar} onCommand={run} /> : <ReadOnlyBar />}</BarText>
       {refusal && (
         <View className="px-3 pt-3">
           <Banner
@@ -41,7 +41,9 @@ export function LiveNote({ editable }: { editable: boolean }) {
         </View>
       )}
       <NoteEditor ref={handle} onMessage={onMessage} />
-      <NoteStatus />
+      <BarText>
+        <NoteStatus />
+      </BarText>
     </>
   );
 }
