@@ -1,3 +1,4 @@
+import { CAPACITY, type Capacity } from '@mvm/protocol';
 import { addFeatures, type FeatureOptions } from './features.ts';
 import { Bus } from './platform/bus.ts';
 import { Chores } from './platform/chores.ts';
@@ -6,6 +7,7 @@ import { openDatabase, type DatabaseOptions } from './platform/database/sqlite.t
 import { createApp, type AppOptions } from './platform/http/app.ts';
 import { listen } from './platform/http/listen.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
+import { Storage } from './platform/storage.ts';
 import { createTurns } from './platform/turns.ts';
 
 export interface ServerOptions extends AppOptions, DatabaseOptions, FeatureOptions {
@@ -13,6 +15,7 @@ export interface ServerOptions extends AppOptions, DatabaseOptions, FeatureOptio
   /** 0 takes any free port. */
   port: number;
   clock?: Clock;
+  capacity?: Partial<Capacity>;
 }
 
 export interface RunningServer {
@@ -30,6 +33,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const db = await openDatabase(options);
   const bus = new Bus(app.log);
   const chores = new Chores(clock, app.log);
+  const capacity = { ...CAPACITY, ...options.capacity };
+  const storage = new Storage(db, options.dataDir, capacity);
 
   let port = options.port;
   const origin = () => new URL(publicUrl ?? `${tls ? 'https' : 'http'}://localhost:${port}`).origin;
@@ -42,7 +47,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 
   try {
-    await addFeatures(app, { db, bus, clock, chores, log: app.log, inTurn: createTurns(), origin }, options);
+    const platform = { db, bus, clock, chores, log: app.log, capacity, storage, inTurn: createTurns(), origin };
+    await addFeatures(app, platform, options);
     await serveWebApp(app, options.webDir);
     port = await listen(app, options.host, port);
   } catch (error) {

@@ -27,6 +27,22 @@ export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 export const MUTE_NEWCOMERS_ABOVE = 10;
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+/** What one server takes on. Each is well above real use, and is there to make a refusal of what would be a crash. */
+export const CAPACITY = {
+  /** In one meeting or waiting for it. The host, and whoever has a seat already, get in all the same. */
+  peopleAtOnce: 2000,
+  /** With those who have left, since every snapshot lists them. */
+  peopleInAll: 10_000,
+  meetingsPerHost: 5000,
+  liveMeetings: 1000,
+  /** Files and the database together. The operator can set another. */
+  storageBytes: 20 * 1024 ** 3,
+  /** Uploads leave this much of the disk free, for the database. */
+  spareDiskBytes: 256 * 1024 ** 2,
+};
+
+export type Capacity = typeof CAPACITY;
+
 /** The wait before each retry of a lost connection. After the last, the app shows "Connection lost". */
 export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000] as const;
 

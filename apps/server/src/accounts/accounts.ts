@@ -28,6 +28,7 @@ export class Accounts {
 
   async signUp({ username, password }: Credentials): Promise<SignedIn> {
     if (await this.store.isSignUpClosed()) throw new Refusal('signup_closed');
+    await this.platform.storage.requireRoomForRecord();
     const account: Account = {
       id: randomUUID(),
       providerSubject: usernameKey(username),

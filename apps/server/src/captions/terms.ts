@@ -17,7 +17,8 @@ export class Terms {
 
   /** Called in the meeting's turn. */
   async replace(meetingId: string, list: Term[]): Promise<void> {
-    const { db, bus } = this.platform;
+    const { db, bus, storage } = this.platform;
+    await storage.requireRoomForRecord();
     const terms = JSON.stringify(list);
     await db
       .insertInto('termLists')

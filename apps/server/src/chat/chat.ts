@@ -31,6 +31,7 @@ export function addChat(platform: Platform, { event, route }: Api, parts: Parts)
   async function post(sender: Participant, id: string, text: string): Promise<ChatMessage> {
     const meeting = await meetings.get(sender.meetingId);
     requireLive(meeting);
+    await platform.storage.requireRoomForRecord();
     const stored = await store.add({
       id,
       meetingId: meeting.id,

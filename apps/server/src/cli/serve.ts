@@ -1,4 +1,4 @@
-import type { Settings } from '../platform/settings.ts';
+import { GIGABYTE, type Settings } from '../platform/settings.ts';
 import { announcement } from './announcement.ts';
 import { EXIT_FAILURE, stopRequest } from './exit.ts';
 import { checkDataFolder, checkPorts } from './preflight.ts';
@@ -38,7 +38,19 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   try {
     const { iosApp, androidApp, androidFingerprints } = settings;
     const apps = { iosApp, androidApp, androidFingerprints };
-    server = await startServer({ ...apps, host, port, dataDir, publicUrl, tls, webDir, livekit, captioner, logLevel });
+    const storage = { dataDir, capacity: { storageBytes: settings.storageGb * GIGABYTE } };
+    server = await startServer({
+      ...apps,
+      ...storage,
+      host,
+      port,
+      publicUrl,
+      tls,
+      webDir,
+      livekit,
+      captioner,
+      logLevel,
+    });
     const isReady = await Promise.race([captioner.settled.then(() => true), stopped.then(() => false)]);
     if (isReady) console.log(announcement(reach, server.port));
     await stopped;

@@ -4,6 +4,7 @@ import { MEETING_STORAGE, Refusal, type SharedFile } from '@mvm/protocol';
 import { HOUR_MS } from '../platform/clock.ts';
 import type { FileStore } from '../platform/file-store.ts';
 import type { Platform } from '../platform/platform.ts';
+import { createTurns } from '../platform/turns.ts';
 import type { FileRecords } from './store.ts';
 
 type FileKey = Pick<SharedFile, 'meetingId' | 'id'>;
@@ -15,11 +16,14 @@ export interface Slot {
 }
 
 const keyOf = ({ meetingId, id }: FileKey) => `${meetingId}.${id}`;
+const sumOf = (uploads: { bytes: number }[]) => uploads.reduce((sum, { bytes }) => sum + bytes, 0);
 
-/** Keeps the stored bytes in step with the records: within each meeting's limit, and gone once no record names them. */
+/** Keeps the stored bytes in step with the records: within the limits, and gone once no record names them. */
 export class Shelf {
   /** Uploads that have no record yet, by key, with the most that each may take. */
   private readonly arriving = new Map<string, { meetingId: string; bytes: number }>();
+  /** Not the meeting's turn, since all meetings share the server's room. */
+  private readonly oneAtATime = createTurns();
 
   constructor(
     private readonly platform: Platform,
@@ -36,8 +40,9 @@ export class Shelf {
   async reserve(meetingId: string, bytes: number, use: (slot: Slot) => Promise<SharedFile>): Promise<SharedFile> {
     const id = randomUUID();
     const key = keyOf({ meetingId, id });
-    await this.platform.inTurn(meetingId, async () => {
+    await this.oneAtATime('reserve', async () => {
       await this.requireRoom(meetingId, bytes);
+      await this.platform.storage.requireRoomForFiles(sumOf([...this.arriving.values()]) + bytes);
       this.arriving.set(key, { meetingId, bytes });
     });
     try {
@@ -59,7 +64,7 @@ export class Shelf {
   private async requireRoom(meetingId: string, bytes: number): Promise<void> {
     const stored = await this.records.usage(meetingId);
     const others = [...this.arriving.values()].filter((upload) => upload.meetingId === meetingId);
-    const total = others.reduce((sum, upload) => sum + upload.bytes, stored.bytes + bytes);
+    const total = stored.bytes + sumOf(others) + bytes;
     if (stored.files + others.length < MEETING_STORAGE.files && total <= MEETING_STORAGE.bytes) return;
     const megabytes = MEETING_STORAGE.bytes / 1024 ** 2;
     throw new Refusal('storage_full', `A meeting holds up to ${MEETING_STORAGE.files} files and ${megabytes} MB`);

@@ -39,6 +39,10 @@ export class Meetings {
   }
 
   async create(hostUserId: string, settings: RouteBody<'createMeeting'>): Promise<Meeting> {
+    const { capacity, storage } = this.platform;
+    if ((await this.store.count('hostUserId', hostUserId)) >= capacity.meetingsPerHost)
+      throw new Refusal('too_many_meetings');
+    await storage.requireRoomForRecord();
     const code = newCode();
     const meeting: Meeting = {
       ...settings,
@@ -75,6 +79,8 @@ export class Meetings {
   async start(meeting: Meeting): Promise<Meeting> {
     requireNotEnded(meeting);
     if (meeting.state === 'live') return meeting;
+    if ((await this.store.count('state', 'live')) >= this.platform.capacity.liveMeetings)
+      throw new Refusal('server_busy');
     return this.change(meeting, { state: 'live', startedAt: timestamp(this.platform.clock) });
   }
 

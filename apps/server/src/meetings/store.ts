@@ -54,6 +54,15 @@ export class MeetingStore {
     return this.where('state', 'live');
   }
 
+  async count(column: 'hostUserId' | 'state', value: string): Promise<number> {
+    const { count } = await this.db
+      .selectFrom('meetings')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where(column, '=', value)
+      .executeTakeFirstOrThrow();
+    return count;
+  }
+
   /** The ids of live meetings that have had nobody in them since `time`. */
   async emptySince(time: string): Promise<string[]> {
     const rows = await this.db

@@ -18,7 +18,7 @@ interface Parts {
 }
 
 /** The server puts everyone's steps in one order. Whoever is behind rebases their own, and saves again. */
-export function addNotes({ bus, db, clock }: Platform, { route, event }: Api, { io, meetings }: Parts): void {
+export function addNotes({ bus, db, clock, storage }: Platform, { route, event }: Api, { io, meetings }: Parts): void {
   const store = new NoteStore(db);
   const desks = new Map<string, Desk>();
   function clear(meetingId: string): void {
@@ -32,6 +32,7 @@ export function addNotes({ bus, db, clock }: Platform, { route, event }: Api, { 
     desk.queue.served(id);
     const accepted = desk.apply(id, note, request);
     const { contentJson, version, steps } = accepted;
+    await storage.requireRoomForRecord();
     const edit = { updatedBy: id, updatedAt: timestamp(clock) };
     await store.put({ meetingId, contentJson, version, ...edit }, steps);
     desk.stored(accepted);

@@ -22,7 +22,7 @@ interface Parts {
   presence: Presence;
 }
 
-export function joinRoute({ clock, inTurn }: Platform, { route }: Api, parts: Parts): void {
+export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, parts: Parts): void {
   const { accounts, meetings, lookUpCode, roster, seatTokens, presence } = parts;
 
   async function earlierSeat(meeting: Meeting, host: Session | undefined, seatToken: string | undefined) {
@@ -38,6 +38,7 @@ export function joinRoute({ clock, inTurn }: Platform, { route }: Api, parts: Pa
   ): Promise<RouteReply<'joinMeeting'>> {
     requireNotEnded(meeting);
     requireLanguage(meeting, form.captionLanguage);
+    await storage.requireRoomForSeat();
     const isHost = session?.user.id === meeting.hostUserId;
     const earlier = await earlierSeat(meeting, isHost ? session : undefined, form.seatToken);
     const person: Omit<Participant, 'status'> = {

@@ -62,7 +62,8 @@ export class Presence {
       this.sockets.delete(id);
       this.expect({ id, meetingId });
     });
-    await this.seatTokens.renew([tokenHash]);
+    // A full disk must not keep anyone from coming back to the call.
+    await this.platform.chores.run('renew a seat token', () => this.seatTokens.renew([tokenHash]));
   }
 
   /** Closes someone's connection, and waits for no other. */

@@ -23,6 +23,7 @@ export class Roster {
   async enter(meeting: Meeting, person: Omit<Participant, 'status'>, alongside?: Write): Promise<Participant> {
     const before = await this.store.find(person.id);
     if (before?.status === 'removed') throw new Refusal('removed');
+    if (!before && person.role !== 'host') await this.requireRoom(meeting);
     const { admittedAt } = await this.store.attendance(person.id);
     const direct = person.role === 'host' || admittedAt !== null || opensDirectly(meeting);
     return this.save(withLanguageOf(meeting, { ...person, status: direct ? 'joined' : 'waiting' }), before, alongside);
@@ -63,6 +64,12 @@ export class Roster {
     const participant = await this.get(meetingId, id);
     if (participant.status !== 'joined') throw new Refusal('participant_not_found');
     return participant;
+  }
+
+  private async requireRoom({ id }: Meeting): Promise<void> {
+    const { peopleAtOnce, peopleInAll } = this.platform.capacity;
+    const { atOnce, inAll } = await this.store.headcount(id);
+    if (atOnce >= peopleAtOnce || inAll >= peopleInAll) throw new Refusal('meeting_full');
   }
 
   private async depart(participant: Participant, status: 'left' | 'removed'): Promise<void> {

@@ -63,6 +63,19 @@ export class ParticipantStore {
     return rows.map(fromRow);
   }
 
+  /** How many are in the meeting or wait for it, and how many are on its roster. */
+  headcount(meetingId: string): Promise<{ atOnce: number; inAll: number }> {
+    return this.db
+      .selectFrom('participants')
+      .select(({ fn }) => [
+        fn.countAll<number>().filterWhere('status', 'in', PRESENT).as('atOnce'),
+        fn.countAll<number>().as('inAll'),
+      ])
+      .where('meetingId', '=', meetingId)
+      .where((eb) => eb('admittedAt', 'is not', null).or('status', '=', 'waiting'))
+      .executeTakeFirstOrThrow();
+  }
+
   /** Those who wait in, or have joined, any meeting that has not ended. */
   async presentAnywhere(): Promise<Participant[]> {
     const open = this.db.selectFrom('meetings').select('id').where('state', '!=', 'ended');

@@ -1,6 +1,7 @@
 import { isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { CAPACITY } from '@mvm/protocol';
 
 /** Each setting is a flag and a variable: `dataDir` is `--data-dir` and `MVM_DATA_DIR`. The flag wins. */
 export interface Setting<Value = unknown> {
@@ -51,6 +52,8 @@ function fingerprints(text: string): string[] {
   });
 }
 
+export const GIGABYTE = 1024 ** 3;
+
 export const MODEL_SETTINGS = {
   recognizer: { placeholder: 'model', help: "a Whisper model's name on the hub, or its folder", read: String },
   translator: {
@@ -73,6 +76,12 @@ export const SETTINGS = {
     help: 'where accounts and meetings are kept',
     fallback: fileURLToPath(new URL('../../../../data', import.meta.url)),
     read: path,
+  },
+  storageGb: {
+    placeholder: 'count',
+    help: 'how many gigabytes files and the database may take',
+    fallback: String(CAPACITY.storageBytes / GIGABYTE),
+    read: wholeNumber(1, 1_000_000),
   },
   lan: { help: 'open the server to the local network, over HTTPS', read: onOrOff },
   publicUrl: { placeholder: 'url', help: 'make it a public server at this https address', read: httpsOrigin },

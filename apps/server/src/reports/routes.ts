@@ -9,12 +9,13 @@ const LANGUAGE_REQUESTS_PER_MINUTE = 30;
 export const ERROR_REPORT_MS = 30 * DAY_MS;
 
 /** What people and their apps send to the operator. */
-export function reportRoutes({ db, clock, chores }: Platform, { route, rateLimit }: Api): void {
+export function reportRoutes({ db, clock, chores, storage }: Platform, { route, rateLimit }: Api): void {
   const errorReports = rateLimit(ERROR_REPORTS_PER_MINUTE);
   const languageRequests = rateLimit(LANGUAGE_REQUESTS_PER_MINUTE);
 
   route('reportError', async ({ body, request }) => {
     await errorReports.spend(request);
+    await storage.requireRoomForRecord();
     await db
       .insertInto('errorReports')
       .values({ ...body, receivedAt: timestamp(clock) })
@@ -25,6 +26,7 @@ export function reportRoutes({ db, clock, chores }: Platform, { route, rateLimit
 
   route('requestLanguage', async ({ caller, body, request }) => {
     await languageRequests.spend(request);
+    await storage.requireRoomForRecord();
     const languageRequest = {
       id: randomUUID(),
       userId: caller.user.id,

@@ -2,7 +2,15 @@ import { mkdir, open } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { messageOf, Problem } from '@mvm/captions';
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteAdapter, type SqliteDatabase, SqliteDialect } from 'kysely';
+import {
+  type DatabaseConnection,
+  Kysely,
+  sql,
+  SqliteAdapter,
+  type SqliteDatabase,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
 import { migrate, refuseNewerSchema } from './migrate.ts';
 import type { Database, Tables } from './tables.ts';
 
@@ -23,7 +31,26 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
   }
 }
 
+/** On a full disk SQLite rolls back by itself. Kysely's rollback would then fail, and hide the cause. */
+class CarefulRollbackDriver extends SqliteDriver {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database: reusingStatements(database) });
+  }
+
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
 class Dialect extends SqliteDialect {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database });
+  }
+
+  override createDriver(): SqliteDriver {
+    return new CarefulRollbackDriver(this.database);
+  }
+
   override createAdapter(): SqliteAdapter {
     return new AtomicMigrationsAdapter();
   }
@@ -62,7 +89,7 @@ export async function openDatabase({ dataDir }: DatabaseOptions): Promise<Databa
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });
     await (await open(file, 'a', 0o600)).close();
     const database = new Sqlite(file);
-    db = new Kysely<Tables>({ dialect: new Dialect({ database: reusingStatements(database) }) });
+    db = new Kysely<Tables>({ dialect: new Dialect(database) });
     await refuseNewerSchema(db, file);
     for (const pragma of PRAGMAS) database.pragma(pragma);
     await migrate(db);

@@ -1,10 +1,11 @@
-import { Refusal, type ServerEvents } from '@mvm/protocol';
+import { Refusal, REQUEST_TIMEOUT_MS, type ServerEvents } from '@mvm/protocol';
 import { MAX_SAVE_BYTES } from '@mvm/protocol/note';
 import { handshake } from '@mvm/protocol/schemas';
 import type { FastifyInstance } from 'fastify';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { Identify } from '../callers.ts';
 import { asRefusal } from '../refusals.ts';
+import { limitBacklog } from './backlog.ts';
 
 /** Either side notices a silent link within the sum of these two. */
 const PING_INTERVAL_MS = 2000;
@@ -45,6 +46,7 @@ export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    connectTimeout: REQUEST_TIMEOUT_MS,
     destroyUpgradeTimeout: FOREIGN_UPGRADE_MS,
   });
 
@@ -65,6 +67,7 @@ export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat
     );
   });
 
+  io.on('connection', limitBacklog);
   io.on('connection', (socket) => void socket.join(seatRoom(socket.data.participantId)));
 
   // Only the transports are closed, so that clients take it for a drop and come back when the server does.
