@@ -1,5 +1,5 @@
-import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { fileIn } from '@/services/native/file-in';
 import { newCacheFolder, remove } from './cache-folders';
 import { KEEP_COPY_MS } from './keep-copy';
 import type { TextFile } from './text-file';
@@ -8,7 +8,7 @@ import type { TextFile } from './text-file';
 export async function saveFile({ name, mimeType, text }: TextFile): Promise<void> {
   const folder = newCacheFolder();
   try {
-    const file = new File(folder, name);
+    const file = fileIn(folder, name);
     file.create();
     file.write(text);
     await shareAsync(file.uri, { mimeType });

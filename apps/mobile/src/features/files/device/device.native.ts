@@ -4,6 +4,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ApiError, type FailureCode } from '@/services/api';
 import { pathOf } from '@/services/api/client';
+import { fileIn } from '@/services/native/file-in';
 import { newCacheFolder, remove } from '@/utils/cache-folders';
 import { nameOnDisk } from '../name-on-disk';
 import type { FileDevice } from './types';
@@ -30,7 +31,7 @@ export const device: FileDevice = {
     try {
       const { uri } = await File.downloadFileAsync(
         server + pathOf('openFile', { id, fileId: file.id }),
-        new File(folder, nameOnDisk(file.name)),
+        fileIn(folder, nameOnDisk(file.name)),
         {
           headers: { Authorization: `Bearer ${token}` },
           signal,
