@@ -13,7 +13,14 @@ const DIST = join(APP, 'dist');
 /** A server goes on serving the build that it started with, so some earlier ones stay. */
 const KEPT_BUILDS = 5;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf)$/;
-const EXPO_ENV = { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+const EXPO_ENV = {
+  NODE_ENV: 'production',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  CI: '1',
+  // Nothing is signed here, but a config plugin warns when there is no team.
+  MVM_APP_APPLE_TEAM: 'none',
+};
 
 async function runExpo(platform: Platform, folder: string): Promise<void> {
   console.error(`Building the app for ${platform}.`);
