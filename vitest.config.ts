@@ -5,7 +5,11 @@ export default defineConfig({
   test: {
     projects: [
       {
-        resolve: { alias: { '@/': fileURLToPath(new URL('apps/mobile/src/', import.meta.url)) } },
+        resolve: {
+          alias: { '@/': fileURLToPath(new URL('apps/mobile/src/', import.meta.url)) },
+          // Of a pair of files, the phone's, as for the type checker.
+          extensions: ['.ts', '.tsx', '.native.ts', '.mjs', '.js', '.json'],
+        },
         test: {
           name: 'logic',
           include: ['{packages,apps,bench,scripts}/**/*.test.ts'],

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { CallSession } from '@/features/call/call-session';
 import { CallContext } from '@/features/call/hooks/use-call';
 import { useRetryWhenOnline } from '@/features/call/hooks/use-retry-when-online';
+import { followPhone } from '@/features/call/phone/follow-phone';
 import type { CallEntry } from '@/state/call-entry';
 import './catalogues';
 import { EndedScreen } from './ended';
@@ -26,6 +27,7 @@ export default function CallScreens({ entry, onExit, onBack }: Props) {
   const [session] = useState(() => new CallSession(entry));
   const phase = useStore(session.call.store, (state) => state.phase);
   useRetryWhenOnline(session.call);
+  useEffect(() => followPhone(session.call, session.devices), [session]);
   useEffect(() => {
     session.resumeWaiting();
     return () => session.close();

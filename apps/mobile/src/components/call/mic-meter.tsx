@@ -13,7 +13,7 @@ export function MicMeter() {
   const { colors } = useTheme();
   const track = useDevices(({ microphone, tracks }) => (microphone.status === 'on' ? tracks.microphone : undefined));
   const level = useMicLevel(track);
-  if (!track) return null;
+  if (!track || level === undefined) return null;
 
   const lit = STEPS.filter((step) => level >= step).length;
   return (

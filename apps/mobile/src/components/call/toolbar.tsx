@@ -9,6 +9,7 @@ import { useUnreadCount } from '@/features/chat/use-unread-count';
 import { useTheme } from '@/hooks';
 import { DeviceToggle } from './device-toggle';
 import { ShareButton } from './share-button';
+import { SoundOutputButton } from './sound-output-button';
 import { ToolbarTab } from './toolbar-tab';
 
 interface Props {
@@ -52,6 +53,7 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onLeav
         <DeviceToggle kind="microphone" size={TOOLBAR_ROW} />
         <DeviceToggle kind="camera" size={TOOLBAR_ROW} />
         <FlipButton />
+        <SoundOutputButton size={TOOLBAR_ROW} />
         <ShareButton size={TOOLBAR_ROW} />
         <IconButton
           icon="exit-outline"

@@ -1,2 +1,4 @@
-/** How loud a microphone is, from 0 to 1. */
-export { useTrackVolume as useMicLevel } from '@livekit/react-native';
+import type { LocalAudioTrack } from 'livekit-client';
+
+/** Native WebRTC records only while a track is being sent, so before the call there is no level to show. */
+export const useMicLevel: (track: LocalAudioTrack | undefined) => number | undefined = () => undefined;

@@ -151,8 +151,11 @@ export class Devices {
   private async open(kind: DeviceKind, superseded: () => boolean): Promise<DeviceState> {
     if (!canCapture()) return { status: 'failed', problem: 'unsupported' };
     if (!(await platform.permit(kind))) return { status: 'failed', problem: 'denied' };
+    if (kind === 'camera' && platform.previewClosed) {
+      await platform.previewClosed();
+      if (!this.inCall) return { status: 'previewing' };
+    }
     if (superseded()) return { status: 'off' };
-    if (kind === 'camera' && platform.previewHoldsCamera && !this.inCall) return { status: 'previewing' };
 
     const { tracks, chosen, facing } = this.state;
     if (tracks[kind]) {

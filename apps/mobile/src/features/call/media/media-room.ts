@@ -57,6 +57,8 @@ export class MediaRoom implements MediaTransport {
 
   /** Each connection gets its own. One that dropped while publishing would skip that track the next time. */
   private room: Room | undefined;
+  /** A room unpublishes its tracks as it closes, which must be over before the next one publishes them. */
+  private closing: Promise<unknown> | undefined;
   private readonly playing = new Map<RemoteTrack, () => void>();
   private readonly published = new Map<DeviceKind | 'screen', LocalTrack>();
   private onDown: ((code: string) => void) | undefined;
@@ -85,7 +87,7 @@ export class MediaRoom implements MediaTransport {
   async connect(token: string, onDown: (code: string) => void): Promise<void> {
     const room = (this.room ??= this.createRoom());
     try {
-      await platform.startAudioSession();
+      await this.closing;
       if (room !== this.room) return;
       // The media server is reached directly. An empty list keeps LiveKit from offering a third party's STUN.
       await room.connect(this.server.replace(/^http/, 'ws'), token, {
@@ -102,11 +104,10 @@ export class MediaRoom implements MediaTransport {
 
   disconnect(): void {
     this.onDown = undefined;
-    this.room?.disconnect(false).catch(ignore);
+    if (this.room) this.closing = this.room.disconnect(false).catch(ignore);
     this.room = undefined;
     this.published.clear();
     this.store.setState(SILENT);
-    platform.stopAudioSession().catch(ignore);
   }
 
   private createRoom(): Room {

@@ -1,9 +1,12 @@
-import { AndroidAudioTypePresets, AudioSession, registerGlobals } from '@livekit/react-native';
-import { Camera, PermissionStatus } from 'expo-camera';
-import Constants from 'expo-constants';
+import { registerGlobals } from '@livekit/react-native';
+import type { MediaStreamTrack } from '@livekit/react-native-webrtc';
+import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
-import type { MediaPlatform } from './platform.types';
+import { broadcastStarted } from '@/services/native/broadcast';
+import { oneAtATime } from '@/services/native/in-turn';
+import { previewClosed } from '@/services/native/preview-camera';
+import type { DeviceKind, MediaPlatform } from './platform.types';
 
 registerGlobals();
 
@@ -13,38 +16,32 @@ const PERMISSIONS = {
 };
 
 /** Android shows one permission dialog at a time, and refuses a request made meanwhile. */
-let lastRequest = Promise.resolve(true);
+const inTurn = oneAtATime();
+
+async function wouldPrompt(kind: DeviceKind): Promise<boolean> {
+  const { granted, canAskAgain } = await PERMISSIONS[kind].get();
+  return !granted && canAskAgain;
+}
+
+async function isPermitted(kind: DeviceKind): Promise<boolean> {
+  const { get, request } = PERMISSIONS[kind];
+  // On Android even a request that shows nothing can send the app to the background for a moment.
+  return (await get()).granted || (await request()).granted;
+}
 
 export const platform: MediaPlatform = {
-  previewHoldsCamera: true,
+  previewClosed,
   mayBeDeniedUnasked: false,
-  // iOS captures the screen only through a broadcast extension. Without one, a share would stay blank.
-  canShareScreen: Platform.OS !== 'ios' || Boolean(Constants.expoConfig?.ios?.infoPlist?.RTCScreenSharingExtension),
-  wouldPrompt: async (kind) => (await PERMISSIONS[kind].get()).status === PermissionStatus.UNDETERMINED,
-  permit(kind) {
-    lastRequest = lastRequest
-      .then(() => PERMISSIONS[kind].request())
-      .then(
-        ({ granted }) => granted,
-        () => false,
-      );
-    return lastRequest;
-  },
+  canShareScreen: true,
+  broadcastStarted: Platform.OS === 'ios' ? broadcastStarted : undefined,
+  // Android's projection service and its notification last until the track is released.
+  releaseScreen: (track) => (track.mediaStreamTrack as unknown as MediaStreamTrack).release(),
+  wouldPrompt,
+  permit: (kind) => inTurn(() => isPermitted(kind)).catch(() => false),
   choices: () => Promise.resolve([]),
   canFlip: () => Promise.resolve(true),
   openSettings: () => void openSettings(),
   warmUp: () => undefined,
-  async startAudioSession() {
-    await AudioSession.configureAudio({
-      android: {
-        preferredOutputList: ['bluetooth', 'headset', 'speaker', 'earpiece'],
-        audioTypeOptions: AndroidAudioTypePresets.communication,
-      },
-      ios: { defaultOutput: 'speaker' },
-    });
-    await AudioSession.startAudioSession();
-  },
-  stopAudioSession: () => AudioSession.stopAudioSession(),
   // Native WebRTC plays every subscribed track by itself.
   play: () => () => undefined,
 };

@@ -1,4 +1,4 @@
-import type { RemoteTrack } from 'livekit-client';
+import type { LocalTrack, RemoteTrack } from 'livekit-client';
 
 export type DeviceKind = 'microphone' | 'camera';
 
@@ -9,10 +9,15 @@ export interface DeviceChoice {
 
 /** What media needs that differs between a phone and a browser. */
 export interface MediaPlatform {
-  previewHoldsCamera: boolean;
+  /** Present where the preview holds the camera by itself. Settles once it has let go. */
+  previewClosed?: () => Promise<void>;
   /** A messenger's built-in browser can refuse without asking, and then no setting of the person's would help. */
   mayBeDeniedUnasked: boolean;
   canShareScreen: boolean;
+  /** Present where the person starts the capture, outside the app. False if they didn't. */
+  broadcastStarted?: (abandoned: () => boolean) => Promise<boolean>;
+  /** Frees what stopping a screen's track leaves behind. */
+  releaseScreen?: (track: LocalTrack) => void;
   wouldPrompt(kind: DeviceKind): Promise<boolean>;
   /** False if refused. A browser asks only when the device is opened. */
   permit(kind: DeviceKind): Promise<boolean>;
@@ -23,8 +28,6 @@ export interface MediaPlatform {
   openSettings?: () => void;
   /** Does on Pre-join what would otherwise delay the first connection. */
   warmUp(): void;
-  startAudioSession(): Promise<void>;
-  stopAudioSession(): Promise<void>;
   /** Makes a remote audio track heard, and returns what stops it. */
   play(track: RemoteTrack): () => void;
 }

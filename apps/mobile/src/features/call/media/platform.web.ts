@@ -12,7 +12,6 @@ async function choices(kind: DeviceKind) {
 }
 
 export const platform: MediaPlatform = {
-  previewHoldsCamera: false,
   mayBeDeniedUnasked: isBuiltInBrowser(USER_AGENT),
   // No phone's browser can.
   canShareScreen: canCapture() && 'getDisplayMedia' in navigator.mediaDevices,
@@ -39,8 +38,6 @@ export const platform: MediaPlatform = {
     };
     rehearse().catch(() => undefined);
   },
-  startAudioSession: () => Promise.resolve(),
-  stopAudioSession: () => Promise.resolve(),
   play(track) {
     const element = document.body.appendChild(track.attach());
     return () => {

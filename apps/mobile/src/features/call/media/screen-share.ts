@@ -14,6 +14,11 @@ function wasCancelled(error: unknown): boolean {
   return said.includes('NotAllowedError') && !said.includes('by system');
 }
 
+function end(track: LocalTrack): void {
+  track.stop();
+  platform.releaseScreen?.(track);
+}
+
 /** One's own screen. Like a camera's, its track outlives reconnecting. */
 export class ScreenShare {
   readonly store = createStore<ScreenState>(() => ({ status: 'off' }));
@@ -28,12 +33,19 @@ export class ScreenShare {
     const superseded = () => this.store.getState() !== starting;
     this.store.setState(starting, true);
     try {
+      if (platform.broadcastStarted && !(await platform.broadcastStarted(superseded))) {
+        if (!superseded()) this.stop();
+        return;
+      }
       const [track] = await createLocalScreenTracks({
         // Slides need sharp text more than they need motion.
         resolution: { ...ScreenSharePresets.h1080fps15.resolution },
         selfBrowserSurface: 'exclude',
       });
-      if (!track || superseded()) return track?.stop();
+      if (!track || superseded()) {
+        if (track) end(track);
+        return;
+      }
       // The browser and the system have stop buttons of their own.
       track.once(TrackEvent.Ended, () => this.stop());
       this.store.setState({ status: 'on', track }, true);
@@ -44,7 +56,7 @@ export class ScreenShare {
 
   stop(problem?: ShareProblem): void {
     const before = this.store.getState();
-    if (before.status === 'on') before.track.stop();
+    if (before.status === 'on') end(before.track);
     if (problem) this.store.setState({ status: 'failed', problem }, true);
     else if (before.status !== 'off') this.store.setState({ status: 'off' }, true);
   }

@@ -94,6 +94,11 @@ export class Call implements StreamHost {
     this.connections.retry();
   }
 
+  /** For a device that has moved to another network, where its connections are dead but don't know it yet. */
+  reconnect(): void {
+    this.connections.reconnect();
+  }
+
   async join({ readsOnly = false } = {}): Promise<void> {
     if (this.state.phase.name !== 'prejoin') return;
     const { api } = this.ports;

@@ -64,6 +64,11 @@ export class Connections implements StreamHost {
     for (const link of Object.values(this.links)) link.retry();
   }
 
+  reconnect(): void {
+    this.links.events.renew();
+    this.links.media.renew();
+  }
+
   /** Socket.IO drops an event that arrives together with the close, so the close waits for the answer. */
   sayGoodbye(): void {
     const { channel } = this;

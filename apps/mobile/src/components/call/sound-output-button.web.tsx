@@ -1,0 +1,2 @@
+/** A browser sends sound wherever the system does. */
+export const SoundOutputButton = () => null;
