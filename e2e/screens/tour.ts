@@ -41,7 +41,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
     openPerson({ ...options, ...(forShow ? await drawnCamera(figure) : { deviceScaleFactor: 1 }) });
   const [guest, page] = await Promise.all([
     person(0, await saying(`${other}.wav`, forShow ? 3 : 1)),
-    person(1, { locale: language, ...(await saying('en.wav', 600)) }),
+    person(1, { locale: language, ...(await saying(other === 'ja' ? 'en.wav' : 'ja.wav', 600)) }),
   ]);
   const tap = (key: string) => button(page, word(key)).click();
   const see = (screen: string, key: string) =>

@@ -8,7 +8,7 @@ import { Banner, Button, Icon, Screen, Text } from '@/components/ui';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { usePrejoin } from '@/features/call/hooks/use-prejoin';
 import type { Phase } from '@/features/call/state/call-state';
-import { useErrorText } from '@/hooks';
+import { useErrorText, useLargeText } from '@/hooks';
 
 const LABELS = { with_devices: 'prejoin.join', listening: 'prejoin.listen', reading: 'prejoin.read' } as const;
 
@@ -24,6 +24,7 @@ export function PrejoinScreen({ phase, onBack }: Props) {
   const languages = useCall((state) => state.languages) ?? preview.languages;
   const { form, ways, join } = usePrejoin();
   const [fullest, ...lesser] = ways;
+  const stacked = useLargeText();
   const joining = phase.name === 'joining';
 
   return (
@@ -34,7 +35,7 @@ export function PrejoinScreen({ phase, onBack }: Props) {
         <>
           {'failure' in phase && <Banner status="error" message={errorText(phase.failure)} />}
           <Button label={t(LABELS[fullest])} busy={joining} onPress={() => join(fullest)} />
-          <View className="flex-row flex-wrap justify-center">
+          <View className={stacked ? '' : 'flex-row justify-center'}>
             {lesser.map((way) => (
               <Button
                 key={way}

@@ -13,7 +13,7 @@ export function SelfPreview() {
   const { devices, entry } = useCallSession();
   const camera = useDevices((state) => state.camera.status);
   const unasked = useDevices((state) => camera === 'unasked' || state.microphone.status === 'unasked');
-  const height = Math.max(176, Math.min(320, useWindowDimensions().height * 0.32));
+  const height = Math.max(160, Math.min(320, useWindowDimensions().height * 0.29));
   const showsPicture = camera === 'on' || camera === 'previewing';
 
   return (

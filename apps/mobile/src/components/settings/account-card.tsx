@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, LinkRow, Text } from '@/components/ui';
 import { signOut } from '@/features/accounts';
-import { useLargeText } from '@/hooks';
+import { useFewWords } from '@/hooks';
 
 /** `onLeave` closes whatever holds the card, before each of its actions. */
 export function AccountCard({ user, onLeave }: { user: User; onLeave: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const stacked = useLargeText();
+  const stacked = useFewWords();
   const leaveTo = (action: () => void) => () => {
     onLeave();
     action();

@@ -49,7 +49,7 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
       >
         <View className={`w-full self-center px-4 py-3 ${beside ? 'max-w-[860px]' : 'max-w-page'}`}>
           {header ?? (
-            <View className="flex-row items-center gap-3">
+            <View className="flex-row items-center gap-2">
               {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
               <View className="flex-1">
                 {title !== undefined && (
