@@ -59,9 +59,8 @@ test('files are shared, opened and presented', async ({ request, openPerson }) =
   const page = '<script>localStorage.ran = 1</script>';
 
   await test.step('a failed upload is retried, and the other person sees its name, size and uploader', async () => {
-    // Or the request that fails might be the list's.
     await expect(guest.getByText('No files shared.')).toBeVisible();
-    await guest.route('**/files', (route) => route.abort(), { times: 1 });
+    await guest.route('**/files?uploadId=*', (route) => route.abort(), { times: 1 });
     await upload(guest, '"<b>案" a/b 👍.html', 'text/html', Buffer.from(page));
     await expect(guest.getByTestId('upload')).toContainText('Can’t reach the server');
     await guest.getByRole('button', { name: 'Retry upload' }).click();
