@@ -1,0 +1,120 @@
+import { expect, jest, test } from '@jest/globals';
+import type { CaptionLine } from '@mvm/protocol';
+import { act, screen, within } from '@testing-library/react-native';
+import { Profiler, type ReactNode } from 'react';
+import { StripLine } from '@/components/captions/strip-line';
+import { TranscriptLine } from '@/components/captions/transcript-line';
+import { aLine } from '@/features/call/testing/records';
+import { joinAsGuest, settle, sharedFile, tap, type } from './app';
+import { phone } from './phone/phone';
+import { records, socket } from './stand-ins';
+
+const GREETING = aLine({ id: 'greeting', translations: { ja: 'おはようございます' } });
+const AGENDA = aLine({
+  id: 'agenda',
+  offsetMs: 4000,
+  sourceText: 'Let us begin',
+  translations: { ja: '始めましょう' },
+});
+
+const soFar = (line: CaptionLine, sourceText: string, ja: string): CaptionLine => ({
+  ...line,
+  isFinal: false,
+  sourceText,
+  translations: { ja },
+});
+const strip = () => within(screen.getByTestId('caption-strip'));
+
+test('words appear as they are spoken, translated, and a screen reader hears only the final line', async () => {
+  await joinAsGuest();
+  await settle(() => socket.emit('caption.partial', soFar(GREETING, 'Good', 'おは')));
+  expect(strip().getByTestId('caption-main')).toHaveTextContent('おは');
+  expect(phone.announcements).toEqual([]);
+
+  await settle(() => socket.say(GREETING));
+  expect(strip().getByTestId('caption-main')).toHaveTextContent('おはようございます');
+  expect(strip().getByTestId('caption-main')).toHaveProp('accessibilityLanguage', 'ja');
+  expect(strip().getByTestId('caption-original')).toHaveTextContent('Good morning');
+  expect(strip().getByText('Ann')).toBeOnTheScreen();
+  expect(phone.announcements).toEqual(['Ann: おはようございます']);
+});
+
+test('a change of caption language applies to what was already said', async () => {
+  await joinAsGuest();
+  await settle(() => socket.say(GREETING));
+  await tap('Caption settings');
+  await tap('English', 'radio');
+  await tap('Close');
+  expect(strip().getByTestId('caption-main')).toHaveTextContent('Good morning');
+  expect(socket.received.at(-1)?.payload).toMatchObject({ captionLanguage: 'en' });
+});
+
+test('what was said while the socket was down arrives once it is back', async () => {
+  await joinAsGuest();
+  await tap('Subtitles');
+  await settle(() => socket.say(GREETING));
+  await settle(() => socket.drop());
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+
+  await settle(() => socket.say(AGENDA), 2000);
+  expect(screen.queryByText('Reconnecting…')).toBeNull();
+  const [first, second, ...rest] = screen.getAllByTestId('transcript-line');
+  expect(first).toHaveTextContent(/おはようございます/);
+  expect(second).toHaveTextContent(/始めましょう/);
+  expect(rest).toEqual([]);
+});
+
+test('a line is found and copied, and the transcript is saved through the share sheet', async () => {
+  records.lines.push(GREETING, AGENDA);
+  await joinAsGuest();
+  await tap('Subtitles');
+  await tap('Search subtitles');
+  await type('Search subtitles', 'BEGIN');
+  await tap('Copy line');
+  expect(phone.clipboard).toBe('Let us begin\n始めましょう');
+
+  await tap('Save transcript');
+  await tap('Save as text');
+  const { mimeType, text } = await sharedFile();
+  expect(mimeType).toBe('text/plain');
+  expect(text).toMatch(/Good morning[^]*おはようございます[^]*Let us begin[^]*始めましょう/);
+});
+
+test('a speaker corrects their own line', async () => {
+  await joinAsGuest();
+  await settle(() => socket.say(aLine({ speakerParticipantId: 'me', sourceLanguage: 'ja', sourceText: '農期' })));
+  await tap('Correct my line');
+  await type('What you said', '納期');
+  await tap('Save correction');
+  expect(socket.received.at(-1)).toEqual({ name: 'caption.correct', payload: { lineId: 'line', text: '納期' } });
+});
+
+test.each([
+  ['the strip', false],
+  ['Subtitles', true],
+])('a partial caption in %s redraws its own line and nothing else', async (_, inSubtitles) => {
+  const onCommit = jest.fn();
+  const wrapper = ({ children }: { children: ReactNode }) => (
+    <Profiler id="app" onRender={onCommit}>
+      {children}
+    </Profiler>
+  );
+  await joinAsGuest({ wrapper });
+  if (inSubtitles) await tap('Subtitles');
+  await settle(() => socket.say(GREETING));
+  await settle(() => socket.emit('caption.partial', soFar(AGENDA, 'Let', '始')));
+
+  // A component that renders again gives new props to whatever it returns.
+  const before = new Map(screen.UNSAFE_root.findAll(() => true).map((node) => [node, node.props]));
+  onCommit.mockClear();
+  await act(async () => socket.emit('caption.partial', soFar(AGENDA, 'Let us', '始め')));
+  const redrawn = screen.UNSAFE_root.findAll((node) => node.props !== before.get(node));
+
+  const lines = screen.UNSAFE_root.findAll(
+    ({ type, props }) => props.id === AGENDA.id && [StripLine.type, TranscriptLine.type].includes(type as never),
+  );
+  const own = new Set(lines.flatMap((line) => line.findAll(() => true)));
+  expect(redrawn.filter((node) => !own.has(node)).map(({ type }) => type)).toEqual([]);
+  expect(redrawn.flatMap(({ props }) => props.children)).toContain('始め');
+  expect(onCommit).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,165 @@
+import { describe, expect, test } from '@jest/globals';
+import type { ChatMessage, SharedFile } from '@mvm/protocol';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { navigationRef } from '@/app/navigation/navigation-ref';
+import type { Routes } from '@/app/navigation/routes';
+import { aLine } from '@/features/call/testing/records';
+import { joinAsGuest, launch, openLink, settle, tap, type } from './app';
+import { phone } from './phone/phone';
+import { CODE, PASSWORD, records, server, socket, TOKENS } from './stand-ins';
+
+const shows = (text: string | RegExp) => expect(screen.getAllByText(text)).not.toEqual([]);
+
+/** A path to each screen, and a text that it shows once loaded. The type makes a new route come here too. */
+const SCREENS: Record<Exclude<keyof Routes, 'Call'>, [path: string, text: string | RegExp]> = {
+  Home: ['', 'Weekly sync'],
+  SignIn: ['app/sign-in', /^Only hosts need an account/],
+  ChangePassword: ['app/account/password', 'Current password'],
+  DeleteAccount: ['app/account/delete', 'Delete my account'],
+  CreateMeeting: ['app/new', 'Spoken languages'],
+  EditMeeting: ['app/meetings/meeting/edit', 'Spoken languages'],
+  MeetingDetail: ['app/meetings/meeting', 'ABC-DEF-GHJ'],
+  Terms: ['app/meetings/meeting/terms', 'Type or paste from a spreadsheet'],
+  Records: ['app/meetings/meeting/transcript', 'This meeting hasn’t ended yet'],
+  RequestLanguage: ['app/request-language', 'Note (optional)'],
+  Join: ['app/join', 'Link or code'],
+  JoinLink: [`j/${CODE}`, 'My caption language'],
+};
+
+const A_MESSAGE: ChatMessage = {
+  id: 'message',
+  meetingId: 'meeting',
+  senderParticipantId: 'ann',
+  text: 'Welcome',
+  language: 'en',
+  sentAt: new Date(0).toISOString(),
+  status: 'sent',
+  position: 1,
+  translations: { ja: 'ようこそ' },
+};
+
+const A_PDF: SharedFile = {
+  id: 'file',
+  meetingId: 'meeting',
+  uploaderParticipantId: 'ann',
+  name: 'Plan.pdf',
+  mimeType: 'application/pdf',
+  sizeBytes: 2048,
+  url: '/meetings/meeting/files/file',
+  uploadedAt: new Date(0).toISOString(),
+};
+
+describe('outside the call', () => {
+  test.each(Object.entries(SCREENS))('%s', async (name, [path, text]) => {
+    await launch({ link: `mvm://${path}`, signedIn: true });
+    expect(navigationRef.getCurrentRoute()?.name).toBe(name);
+    shows(text);
+  });
+
+  test('Home without a network', async () => {
+    phone.online = false;
+    await launch();
+    shows(/^You’re offline/);
+  });
+
+  test('Settings, in the dark', async () => {
+    await launch({ signedIn: true });
+    await tap('Settings');
+    await tap('Dark', 'radio');
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+    shows('Server address');
+  });
+
+  test('Sign in, which counts in plurals and keeps the token in the secure store', async () => {
+    await launch();
+    await tap('New meeting');
+    await type('Username', 'a'.repeat(500));
+    await tap('Sign in');
+    shows(/^Use at most \d+ characters$/);
+
+    await type('Username', 'ann');
+    await type('Password', PASSWORD);
+    await tap('Sign in');
+    shows('Spoken languages');
+    expect(phone.keychain.get('mvm.session')).toContain(TOKENS.account);
+  });
+
+  test('Create meeting, with the system’s date picker', async () => {
+    const startAt = '2030-05-06T07:30:00.000Z';
+    phone.pickedTime = Date.parse(startAt);
+    await launch({ link: 'mvm://app/new', signedIn: true });
+    await type('Title', 'Budget');
+    await tap('Start time (optional)');
+    if (Platform.OS === 'ios') {
+      const picker = screen.getByLabelText('Start time (optional)');
+      await settle(() => fireEvent(picker, 'change', { nativeEvent: { timestamp: phone.pickedTime } }));
+    }
+    await tap('Create');
+    expect(server.requests.find(({ route }) => route === 'createMeeting')?.body).toMatchObject({ startAt });
+    shows('Meeting code');
+  });
+
+  test('the records of an ended meeting', async () => {
+    records.changeMeeting({ state: 'ended', endedAt: new Date().toISOString() });
+    records.lines.push(aLine());
+    records.files.push(A_PDF);
+    await launch({ link: 'mvm://app/meetings/meeting/transcript', signedIn: true });
+    shows('Good morning');
+    await openLink('mvm://app/meetings/meeting/shared');
+    shows('Plan.pdf');
+  });
+});
+
+// Pre-join, Waiting and Subtitles are in the tests of joining and of captions.
+describe('in the call', () => {
+  test('the host’s Meeting, Participants and Leave', async () => {
+    records.putParticipant('ken', { displayName: 'Ken', status: 'waiting' });
+    await launch({ link: 'mvm://app/meetings/meeting', signedIn: true });
+    await tap('Rejoin');
+    await tap('Join now');
+    shows('Ken is waiting to join');
+
+    await tap('Participants');
+    await tap('Admit Ken');
+    expect(socket.received.at(-1)).toEqual({ name: 'participant.admit', payload: { participantId: 'ken' } });
+    await tap('Close');
+    await tap('Leave');
+    shows('End for all');
+  });
+
+  test('Chat', async () => {
+    records.messages.push(A_MESSAGE);
+    await joinAsGuest();
+    await tap(/^Chat/);
+    shows('ようこそ');
+    await type('Message', 'こんにちは');
+    await tap('Send');
+    expect(socket.received.at(-1)).toMatchObject({ name: 'chat.send', payload: { text: 'こんにちは' } });
+  });
+
+  test('Files and Shared note', async () => {
+    records.files.push(A_PDF);
+    await joinAsGuest();
+    await tap('Files');
+    shows('Plan.pdf');
+    await tap(/^Shared note/);
+    expect(screen.UNSAFE_getByType(WebView).props.source.uri).toContain('editor-page');
+  });
+
+  test('a presented PDF', async () => {
+    records.files.push(A_PDF);
+    records.changeMeeting({ presentedFile: { fileId: A_PDF.id, page: 1 } });
+    await joinAsGuest();
+    expect(screen.UNSAFE_getByType(WebView).props.source.uri).toBe('https://meet.example/pdf-viewer/');
+  });
+
+  test('Meeting ended', async () => {
+    await joinAsGuest();
+    const meeting = records.changeMeeting({ state: 'ended', endedAt: new Date().toISOString() });
+    await settle(() => socket.emit('meeting.update', meeting));
+    shows('Meeting ended');
+    shows('Save transcript');
+  });
+});
