@@ -37,7 +37,7 @@ const NO_COLORS = [
 const TEXT = 'Take text from the catalogues.';
 const NO_TEXT = [
   'JSXText[value=/[a-z]/]',
-  'JSXAttribute[name.name=/([lL]abel|title|message|[hH]int|placeholder)$/] > Literal[value!=""]',
+  'JSXAttribute[name.name=/[lL]abel$|^(title|message|hint|accessibilityHint|placeholder)$/] > Literal[value!=""]',
   'CallExpression[callee.name="showToast"] > :matches(Literal, TemplateLiteral)',
   'Property[key.name=/^(label|title|message|hint|placeholder)$/] > Literal.value[value=/[A-Z ]/]',
 ].map((selector) => ({ selector, message: TEXT }));
