@@ -1,7 +1,8 @@
 /** A clock that moves only when told to. */
 export class ManualClock {
-  private nowMs = Date.now();
   private readonly tasks = new Set<{ intervalMs: number; dueMs: number; task: () => Promise<void> }>();
+
+  constructor(private nowMs = Date.now()) {}
 
   now() {
     return this.nowMs;
