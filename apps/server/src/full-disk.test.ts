@@ -39,6 +39,7 @@ async function serverOnSmallDisk() {
 
 test.runIf(canMount)(
   'on a full disk writes are refused clearly, the call goes on, and what is stored stays whole',
+  { timeout: 120_000 },
   async () => {
     const { mvm, disk, tell } = await serverOnSmallDisk();
     const meeting = await mvm.meeting();

@@ -78,7 +78,13 @@ test('the OpenAPI document holds the protocol’s routes and no others', async (
   const { paths } = await (await fetch(`${(await start()).url}/openapi.json`)).json();
   const names = Object.values(paths).flatMap((methods) => Object.values(methods).map(({ operationId }) => operationId));
   expect(names.sort()).toEqual(Object.keys(ROUTES).sort());
-  expect(paths['/meetings'].post.requestBody.content['application/json'].schema.required).toContain('title');
+  expect(paths['/meetings'].post.requestBody.content['application/json'].schema).toMatchObject({
+    required: expect.arrayContaining(['title']),
+    properties: {
+      title: { minLength: 1, maxLength: 80 },
+      languages: { items: { pattern: expect.stringMatching('ja') } },
+    },
+  });
 });
 
 describe('the web app', () => {

@@ -12,10 +12,13 @@ export const languageTag = z
   .string()
   .max(35)
   .overwrite((tag) => languageOfTag(tag) ?? tag)
+  .meta({ pattern: `^(${LANGUAGE_CODES.join('|')})(-[A-Za-z0-9-]+)?$` })
   .pipe(languageCode);
 
 export const text = (limit: LengthLimit, tidy: (typed: string) => string = singleLine) =>
   z
     .string()
     .overwrite(tidy)
-    .refine((value) => fitsLength(value, limit), `Must be ${limit.min} to ${limit.max} characters`);
+    .refine((value) => fitsLength(value, limit), `Must be ${limit.min} to ${limit.max} characters`)
+    // For the OpenAPI document, which has no word for characters as people count them.
+    .meta({ minLength: limit.min, maxLength: limit.max });

@@ -25,7 +25,8 @@ const meetingSettings = z.object({
     .array(languageTag)
     .min(1)
     .overwrite((languages) => [...new Set(languages)])
-    .refine((languages) => languages.length <= MAX_MEETING_LANGUAGES, refusal('too_many_languages')),
+    .refine((languages) => languages.length <= MAX_MEETING_LANGUAGES, refusal('too_many_languages'))
+    .meta({ maxItems: MAX_MEETING_LANGUAGES }),
   autoAdmit: z.boolean(),
   everyoneContributes: z.boolean().optional(),
   startAt: instant.nullish(),

@@ -23,7 +23,7 @@ export const UPLOAD_SCHEMA = {
     type: 'object',
     required: ['file'],
     properties: {
-      name: { type: 'string', description: 'Sent before `file`, it replaces that part’s filename' },
+      name: { type: 'string', minLength: 1, description: 'Sent before `file`, it replaces that part’s filename' },
       file: { type: 'string', contentMediaType: OPAQUE_TYPE, description: 'At most 25 MB' },
     },
   },
