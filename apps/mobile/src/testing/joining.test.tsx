@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { Platform } from 'react-native';
 import { joinAsGuest, launch, openLink, reachPrejoin, settle, tap, type } from './app';
 import { phone } from './phone/phone';
 import { CODE, LINK, ORIGIN, records, server, socket, TOKENS } from './stand-ins';
@@ -20,6 +21,7 @@ test('a link takes a guest into the meeting with no account, and leaving gives e
   expect(phone).toMatchObject({ mediaServer: 'wss://meet.example', holdsSound: true });
   expect(captures()).toEqual(['audio', 'video']);
   expect(phone.keptAwakeBy.size).toBe(1);
+  expect(phone.runsForegroundService).toBe(Platform.OS === 'android');
   expect(socket.received.at(-1)).toMatchObject({ name: 'participant.update', payload: { micOn: true, camOn: true } });
 
   await tap('Leave');
@@ -27,6 +29,7 @@ test('a link takes a guest into the meeting with no account, and leaving gives e
   expect(screen.getByText('You left the meeting')).toBeOnTheScreen();
   expect(captures()).toEqual([]);
   expect(phone.keptAwakeBy.size).toBe(0);
+  expect(phone.runsForegroundService).toBe(false);
   expect(phone.holdsSound).toBe(false);
   expect(socket.isOpen).toBe(false);
 });

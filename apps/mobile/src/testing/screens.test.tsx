@@ -6,9 +6,9 @@ import { WebView } from 'react-native-webview';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { Routes } from '@/app/navigation/routes';
 import { aLine } from '@/features/call/testing/records';
-import { joinAsGuest, launch, openLink, settle, tap, type } from './app';
+import { joinAsGuest, launch, openLink, settle, sharedFile, tap, type } from './app';
 import { phone } from './phone/phone';
-import { CODE, PASSWORD, records, server, socket, TOKENS } from './stand-ins';
+import { CODE, ORIGIN, PASSWORD, records, server, socket, TOKENS } from './stand-ins';
 
 const shows = (text: string | RegExp) => expect(screen.getAllByText(text)).not.toEqual([]);
 
@@ -129,6 +129,13 @@ describe('in the call', () => {
     shows('End for all');
   });
 
+  test('Sound output', async () => {
+    await joinAsGuest();
+    await tap('Sound output');
+    await tap('Speaker', 'radio');
+    expect(phone.soundOutput).toBe(Platform.OS === 'ios' ? 'force_speaker' : 'speaker');
+  });
+
   test('Chat', async () => {
     records.messages.push(A_MESSAGE);
     await joinAsGuest();
@@ -144,6 +151,10 @@ describe('in the call', () => {
     await joinAsGuest();
     await tap('Files');
     shows('Plan.pdf');
+    await tap(/^Open Plan/);
+    // Expo's file system in memory writes the address in place of the bytes.
+    expect(await sharedFile()).toMatchObject({ mimeType: A_PDF.mimeType, text: `mock:${ORIGIN}${A_PDF.url}` });
+
     await tap(/^Shared note/);
     expect(screen.UNSAFE_getByType(WebView).props.source.uri).toContain('editor-page');
   });

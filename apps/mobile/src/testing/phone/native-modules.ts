@@ -49,6 +49,7 @@ const MODULES = {
   LivekitReactNativeModule: lenient({
     startAudioSession: async () => void (phone.holdsSound = true),
     stopAudioSession: async () => void (phone.holdsSound = false),
+    selectAudioOutput: async (output: string) => void (phone.soundOutput = output),
     getAudioOutputs: async () => (phone.holdsSound ? ['speaker', 'earpiece'] : []),
   }),
   NotifeeApiModule: lenient({

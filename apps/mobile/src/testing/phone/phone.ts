@@ -25,6 +25,7 @@ class Phone {
   clipboard = '';
   holdsSound = false;
   runsForegroundService = false;
+  soundOutput: string | undefined;
   showsSettings = false;
   /** The address of the media server that was last dialled. */
   mediaServer: string | undefined;
