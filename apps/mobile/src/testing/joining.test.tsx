@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { Platform } from 'react-native';
+import { i18n } from '@/config/i18n';
 import { joinAsGuest, launch, openLink, reachPrejoin, settle, tap, type } from './app';
 import { phone } from './phone/phone';
 import { CODE, LINK, ORIGIN, records, server, socket, TOKENS } from './stand-ins';
@@ -140,4 +141,11 @@ test.each([
   phone.languages = [tag];
   await launch({ link: LINK });
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+// Without its polyfill, i18next counts as English does, and falls back to English for the form that Japanese lacks.
+test('plurals follow the phone’s language', async () => {
+  phone.languages = ['ja-JP'];
+  await launch();
+  expect(i18n.t('form.tooShort', { count: 1 })).toContain('文字');
 });

@@ -72,7 +72,7 @@ describe('outside the call', () => {
     shows('Server address');
   });
 
-  test('Sign in, which counts in plurals and keeps the token in the secure store', async () => {
+  test('Sign in, which checks its fields and keeps the token in the secure store', async () => {
     await launch();
     await tap('New meeting');
     await type('Username', 'a'.repeat(500));
