@@ -99,7 +99,7 @@ test('5,000 messages open at the newest, and someone who reads back keeps their 
   await expect(reader.getByText('Item 5000.')).toBeInViewport();
   expect(await messages(reader).count()).toBeLessThan(50);
   await say(writer, '101');
-  await expect(reader.getByText('101', { exact: true })).toBeInViewport();
+  await expect(messages(reader).getByText('101', { exact: true })).toBeInViewport();
 
   await reader.getByTestId('chat-list').hover();
   await reader.mouse.wheel(0, -600);
@@ -112,6 +112,6 @@ test('5,000 messages open at the newest, and someone who reads back keeps their 
   expect(await earlier.boundingBox()).toEqual(place);
 
   await button(reader, 'Newest messages').click();
-  await expect(reader.getByText('102', { exact: true })).toBeInViewport();
+  await expect(messages(reader).getByText('102', { exact: true })).toBeInViewport();
   await expect(button(reader, 'Chat')).toBeVisible();
 });
