@@ -61,7 +61,7 @@ test('a guest joins, chats and leaves by keyboard, and hears of what happens out
   });
 
   await test.step('an upload that fails with Files closed says so', async () => {
-    const upload = new Promise((resolve) => void other.route('**/files', resolve, { times: 1 }));
+    const upload = new Promise((resolve) => void other.route('**/files?uploadId=*', resolve, { times: 1 }));
     await button(other, 'Files').click();
     const [chooser] = await Promise.all([other.waitForEvent('filechooser'), button(other, 'Upload file').click()]);
     await chooser.setFiles({ name: 'plan.txt', mimeType: 'text/plain', buffer: Buffer.from('Plan') });
