@@ -13,6 +13,7 @@ import type { Seat } from '@/features/call/state/call-state';
 import { namesOf } from '@/features/call/state/roster';
 import { device } from '@/features/files/device/device';
 import { useAccess, useFiles } from '@/features/files/hooks/use-files';
+import { useLargeText } from '@/hooks';
 
 interface Props {
   seat: Seat;
@@ -28,6 +29,8 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
   const access = useAccess(seat);
   const mayUpload = mayContribute(seat.meeting, seat.self);
   const presents = isPresenter(seat.meeting, seat.self);
+  const stacked = useLargeText();
+  const share = stacked ? '' : 'flex-1';
   const list = useRef<ScrollView>(null);
   const pick = useAction(async () => {
     const file = await device.pick();
@@ -74,12 +77,12 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
           ))}
       </ScrollView>
       <BarText>
-        <View className="flex-row items-center gap-2 px-3 pb-3 pt-2">
-          <Button compact variant="outline" className="flex-1" label={t('files.note')} onPress={onOpenNote} />
+        <View className={`gap-2 px-3 pb-3 pt-2 ${stacked ? '' : 'flex-row items-center'}`}>
+          <Button compact variant="outline" className={share} label={t('files.note')} onPress={onOpenNote} />
           {mayUpload ? (
-            <Button compact className="flex-1" label={t('files.upload')} onPress={pick.run} />
+            <Button compact className={share} label={t('files.upload')} onPress={pick.run} />
           ) : (
-            <Text variant="note" color="muted" className="flex-1">
+            <Text variant="note" color="muted" className={share}>
               {t('files.presentersOnly')}
             </Text>
           )}
