@@ -29,8 +29,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker', timeout: SERVER_START_LIMIT_MS },
   ],
 
-  // Playwright's own `request` fixture then calls the server.
-  baseURL: ({ server }, use) => use(server.url),
+  // Playwright's own `request` fixture then calls the server. By name, it would first wait 5 s for an IPv6 lookup.
+  baseURL: ({ server }, use) => use(server.url.replace('localhost', '127.0.0.1')),
 
   openPerson: async ({ server }, use) => {
     const people: Person[] = [];

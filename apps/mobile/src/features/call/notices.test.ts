@@ -36,3 +36,15 @@ it('a dropped connection does not mute a speaker in a large meeting', async () =
   await vi.advanceTimersByTimeAsync(5000);
   expect([server.handshakeTimes.length, microphone.on]).toEqual([2, true]);
 });
+
+it('a host who waited for the start may send once it comes, though no new snapshot does', async () => {
+  const server = new ScriptedServer();
+  server.self = aParticipant({ role: 'host' });
+  server.change({ state: 'scheduled' });
+  const notices = followNotices(server.call, { mute: () => false });
+  void server.call.join();
+  await vi.advanceTimersByTimeAsync(1000);
+  server.call.setCaptionLanguage('en');
+  server.change({ state: 'live' });
+  expect(notices.getState().arrived).toBe(true);
+});

@@ -15,7 +15,7 @@ export type Notices = StoreApi<{
 export function followNotices(call: Call, devices: Pick<Devices, 'mute'>): Notices {
   const notices: Notices = createStore(() => ({}));
   call.store.subscribe(({ phase }) => {
-    if (phase.name !== 'meeting') notices.setState({ arrived: false });
+    if (phase.name === 'over') notices.setState({ arrived: false });
   });
 
   call.listen({

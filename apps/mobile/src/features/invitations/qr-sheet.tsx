@@ -2,7 +2,7 @@ import { formatCode } from '@mvm/protocol';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Banner, Sheet, Spinner, Text } from '@/components/ui';
+import { BarText, Banner, Sheet, Spinner, Text } from '@/components/ui';
 import { useTheme } from '@/hooks';
 import type { InvitedMeeting } from './invitation-text';
 import { QrPicture } from './qr-picture';
@@ -54,9 +54,11 @@ export function QrSheet({ meeting: { link, code }, visible, onClose }: Props) {
             <QrPicture {...qr.data} width={width} ink={colors.qrInk} />
           </View>
         )}
-        <Text variant="title" className="pt-2 tracking-widest">
-          {formatCode(code)}
-        </Text>
+        <BarText>
+          <Text variant="title" className="pt-2 tracking-widest">
+            {formatCode(code)}
+          </Text>
+        </BarText>
         <Text variant="original" color="muted" className="text-center">
           {t('invitation.qrHint')}
         </Text>
