@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { RETENTION_MS } from '@mvm/protocol';
 import { io } from 'socket.io-client';
-import { openDatabase } from '../apps/server/src/platform/database/sqlite.ts';
+import { openDatabase } from '../apps/server/src/platform/database/database.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, newHost, shown } from './support/hosting.ts';
 

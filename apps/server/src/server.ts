@@ -3,7 +3,7 @@ import { addFeatures, type FeatureOptions } from './features.ts';
 import { Bus } from './platform/bus.ts';
 import { Chores } from './platform/chores.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
-import { openDatabase, type DatabaseOptions } from './platform/database/sqlite.ts';
+import { openDatabase, type DatabaseOptions } from './platform/database/database.ts';
 import { createApp, type AppOptions } from './platform/http/app.ts';
 import { listen } from './platform/http/listen.ts';
 import { serveWebApp } from './platform/http/web-app.ts';

@@ -4,7 +4,7 @@ import { verify } from '@node-rs/argon2';
 import type { Session } from '../platform/callers.ts';
 import { OPERATOR_CHECK_MS } from '../platform/chores.ts';
 import { DAY_MS, HOUR_MS, timestamp } from '../platform/clock.ts';
-import { scrubDeleted } from '../platform/database/sqlite.ts';
+import { scrubDeleted } from '../platform/database/database.ts';
 import type { Platform } from '../platform/platform.ts';
 import { hashToken, newToken } from '../platform/tokens.ts';
 import { hashPassword } from './passwords.ts';

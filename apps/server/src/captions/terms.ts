@@ -1,5 +1,5 @@
 import type { Term } from '@mvm/protocol';
-import { scrubDeleted } from '../platform/database/sqlite.ts';
+import { scrubDeleted } from '../platform/database/database.ts';
 import type { Platform } from '../platform/platform.ts';
 
 /** The names and terms that a host has listed for each meeting. */

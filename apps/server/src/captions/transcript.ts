@@ -1,7 +1,7 @@
 import type { CaptionLine, CaptionPage } from '@mvm/protocol';
 import { setImmediate } from 'node:timers/promises';
 import { timestamp } from '../platform/clock.ts';
-import { scrubDeleted } from '../platform/database/sqlite.ts';
+import { scrubDeleted } from '../platform/database/database.ts';
 import type { Platform } from '../platform/platform.ts';
 import { createTurns } from '../platform/turns.ts';
 

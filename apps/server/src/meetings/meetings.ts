@@ -9,7 +9,7 @@ import {
   type RouteBody,
 } from '@mvm/protocol';
 import { SECOND_MS, timestamp } from '../platform/clock.ts';
-import { scrubDeleted } from '../platform/database/sqlite.ts';
+import { scrubDeleted } from '../platform/database/database.ts';
 import type { Platform } from '../platform/platform.ts';
 import { newCode, requireLive, requireNotEnded } from './rules.ts';
 import { MeetingStore } from './store.ts';

@@ -1,6 +1,6 @@
 import { RETENTION_MS } from '@mvm/protocol';
 import { MINUTE_MS, timestamp } from '../platform/clock.ts';
-import { scrubDeleted } from '../platform/database/sqlite.ts';
+import { scrubDeleted } from '../platform/database/database.ts';
 import type { Platform } from '../platform/platform.ts';
 
 /** The tables that hold what was said in a meeting, and by whom. The meeting itself stays in its host's list. */

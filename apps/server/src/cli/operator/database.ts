@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { Problem } from '@mvm/captions';
-import { databaseFile, openDatabase } from '../../platform/database/sqlite.ts';
+import { openDatabase } from '../../platform/database/database.ts';
+import { databaseFile } from '../../platform/database/sqlite.ts';
 import type { Database } from '../../platform/database/tables.ts';
 
 /** Opens a server's database, whether it runs or not. A mistyped folder must not pass for one with nothing in it. */

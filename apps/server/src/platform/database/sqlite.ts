@@ -14,10 +14,6 @@ import {
 import { migrate, refuseNewerSchema } from './migrate.ts';
 import type { Database, Tables } from './tables.ts';
 
-export interface DatabaseOptions {
-  dataDir: string;
-}
-
 /** An acknowledged write survives a power cut, and what is deleted is overwritten. */
 const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'foreign_keys = ON'];
 
@@ -82,7 +78,7 @@ function problemOf(error: unknown, file: string): Problem {
 export const databaseFile = (dataDir: string): string => resolve(dataDir, 'mvm.sqlite');
 
 /** Opens the database, creating it for its owner's eyes only, and brings its schema up to date. */
-export async function openDatabase({ dataDir }: DatabaseOptions): Promise<Database> {
+export async function openSqlite(dataDir: string): Promise<Database> {
   const file = databaseFile(dataDir);
   let db: Database | undefined;
   try {
@@ -101,7 +97,7 @@ export async function openDatabase({ dataDir }: DatabaseOptions): Promise<Databa
 }
 
 /** Deleted rows live on in the write-ahead log until it is emptied. False if another process's reading prevents that. */
-export async function scrubDeleted(db: Database): Promise<boolean> {
+export async function emptyLog(db: Database): Promise<boolean> {
   const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(TRUNCATE)`.execute(db);
   return rows[0]?.busy === 0;
 }
