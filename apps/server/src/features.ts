@@ -21,6 +21,7 @@ import { Meetings } from './meetings/meetings.ts';
 import { enforceRetention } from './meetings/retention.ts';
 import { meetingRoutes } from './meetings/routes.ts';
 import { requireNotEnded } from './meetings/rules.ts';
+import { healthRoutes, readinessChecks } from './monitoring/health.ts';
 import { addNotes } from './notes/notes.ts';
 import { participantEvents } from './participants/events.ts';
 import { joinRoute } from './participants/join.ts';
@@ -55,6 +56,9 @@ export interface FeatureOptions extends AppLinkOptions {
 /** Builds every feature and joins them up. They hear the bus in the order in which they are made here. */
 export async function addFeatures(app: FastifyInstance, platform: Platform, options: FeatureOptions): Promise<void> {
   const { livekit, captioner } = options;
+  // First to hear that the server stops, since others take a while over it.
+  healthRoutes(app, platform, readinessChecks(platform, livekit.access));
+
   const accounts = new Accounts(platform);
   const meetings = new Meetings(platform);
   const roster = new Roster(platform);
