@@ -10,11 +10,13 @@ function explanation(reach: Reach, port: number): string[] {
       'To open it to your network: npm start -- --lan. To make it public: set MVM_PUBLIC_URL (see docs/running.md).',
     ];
   }
+  const { turn } = reach.media;
   const opened = [
     // In black and white whatever the terminal's colours, since many scanners can't read an inverted code.
     renderANSI(reach.publicUrl, { border: 2 }),
     `Open to ${reach.kind === 'lan' ? 'your local network' : 'everyone'} at ${reach.publicUrl}`,
     `Sound and video go to ${reach.media.ip}, port ${reach.media.port}. Let UDP and TCP through to it.`,
+    ...(turn ? [`Have your proxy end TLS for ${turn.domain}:443, and pass TURN to ${turn.host}:${turn.port}.`] : []),
   ];
   if (reach.kind === 'proxy') return [...opened, `Have your proxy pass HTTP and WebSockets to ${reach.host}:${port}.`];
   if (reach.kind === 'public') return opened;

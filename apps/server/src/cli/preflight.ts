@@ -2,8 +2,9 @@ import { mkdir, mkdtemp, rmdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { messageOf, Problem } from '@mvm/captions';
 import { tryPort } from '../media/livekit/ports.ts';
+import { EVERY_INTERFACE } from '../platform/network.ts';
 import { flagOf, variableOf } from '../platform/settings.ts';
-import { EVERY_INTERFACE, type Reach } from './reach.ts';
+import type { Reach } from './reach.ts';
 
 const PORT_TROUBLE: Partial<Record<string, string>> = {
   EADDRINUSE: 'is in use by another program',
@@ -29,6 +30,12 @@ export async function checkPorts({ host, port, media }: Reach): Promise<void> {
   }
   await checkPort('mediaPort', 'udp', EVERY_INTERFACE, media.port);
   await checkPort('mediaPort', 'tcp', EVERY_INTERFACE, media.port);
+  const { turn } = media;
+  if (!turn) return;
+  if ([port, media.port].includes(turn.port)) {
+    throw new Problem(`Port ${turn.port} can't carry TURN too. Choose another with ${settingNames('turnPort')}.`);
+  }
+  await checkPort('turnPort', 'tcp', turn.host, turn.port);
 }
 
 /** Creates the folder if need be, for its owner alone. */

@@ -42,6 +42,16 @@ test('a public address without a certificate keeps plain HTTP on loopback', asyn
   expect(reach).toMatchObject({ kind: 'proxy', host: '127.0.0.1', media: { ip: '203.0.113.5' } });
 });
 
+test.each([
+  [undefined, '127.0.0.1'],
+  ['10.0.0.5', '0.0.0.0'],
+])('with the trusted proxies %s, HTTP and TURN listen on %s', async (trustedProxies, host) => {
+  const names = { publicUrl: 'https://meet.example.org', turnDomain: 'turn.example.org' };
+  const reach = await plan({ ...names, ip: '203.0.113.5', trustedProxies });
+  expect(reach).toMatchObject({ host, media: { turn: { host, port: 5349 } } });
+  expect(announcement(reach, 8080)).toContain(`turn.example.org:443, and pass TURN to ${host}:5349`);
+});
+
 test('a public address with a certificate listens everywhere', async () => {
   await certifyLocally(dataDir, '10.0.0.7');
   const pair = join(dataDir, 'tls', 'server.pem');

@@ -2,13 +2,11 @@ import { lookup } from 'node:dns/promises';
 import { Problem } from '@mvm/captions';
 import { LOOPBACK, type MediaAddress } from '../media/livekit/config.ts';
 import { tryPort } from '../media/livekit/ports.ts';
-import { isPrivate, ownAddresses } from '../platform/network.ts';
+import { EVERY_INTERFACE, isPrivate, ownAddresses } from '../platform/network.ts';
 import type { Settings } from '../platform/settings.ts';
 import { readOperatorCertificate, type Tls } from '../platform/tls.ts';
 
-export const EVERY_INTERFACE = '0.0.0.0';
-
-/** Who can reach the server, and how. Only a kind with `tls` listens beyond loopback. */
+/** Who can reach the server, and how. Beyond loopback, it speaks plain HTTP to trusted proxies alone. */
 export type Reach = { host: string; port: number } & (
   | { kind: 'computer'; publicUrl?: never; tls?: never; media?: never }
   | { kind: 'lan'; publicUrl: string; tls: Required<Tls>; media: MediaAddress }
@@ -49,8 +47,13 @@ export async function planReach(settings: Settings): Promise<Reach> {
 
   const { hostname } = new URL(publicUrl);
   const tls = tlsCert && tlsKey ? await readOperatorCertificate(tlsCert, tlsKey, hostname) : undefined;
-  const media = { ip: settings.ip ?? (await publicAddress(hostname)), port: mediaPort };
+  const { trustedProxies, turnDomain, turnPort } = settings;
+  const proxySide = trustedProxies ? EVERY_INTERFACE : LOOPBACK;
+  const turn = turnDomain
+    ? { domain: turnDomain, host: proxySide, port: turnPort, liveKitPort: await tryPort('tcp', LOOPBACK) }
+    : undefined;
+  const media = { ip: settings.ip ?? (await publicAddress(hostname)), port: mediaPort, turn };
   return tls
     ? { kind: 'public', host: EVERY_INTERFACE, port, publicUrl, tls, media }
-    : { kind: 'proxy', host: LOOPBACK, port, publicUrl, media };
+    : { kind: 'proxy', host: proxySide, port, publicUrl, media };
 }

@@ -1,3 +1,4 @@
+import { openTurnGate } from '../media/turn/gate.ts';
 import { GIGABYTE, type Settings } from '../platform/settings.ts';
 import { announcement } from './announcement.ts';
 import { EXIT_FAILURE, stopRequest } from './exit.ts';
@@ -31,6 +32,7 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   ]);
 
   const { host, port, publicUrl, tls, media } = reach;
+  const closeTurnGate = media?.turn && (await openTurnGate(media, media.turn));
   const livekit = await startLiveKit({ media, onProblem });
   const stopped = stopRequest().then(() => void setTimeout(giveUpStopping, STOP_LIMIT_MS));
   const captioner = startCaptioner({ livekit: livekit.access, models: { recognizer, translator, threads }, onProblem });
@@ -46,6 +48,7 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
       port,
       publicUrl,
       tls,
+      trustedProxies: settings.trustedProxies,
       webDir,
       livekit,
       captioner,
@@ -59,5 +62,6 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
     await server?.close();
     await captioner.close();
     await livekit.stop();
+    closeTurnGate?.();
   }
 }

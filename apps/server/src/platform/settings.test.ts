@@ -35,6 +35,9 @@ describe('settings', () => {
     ['MVM_THREADS', '1.5'],
     ['MVM_LAN', 'perhaps'],
     ['MVM_IP', 'example.org'],
+    ['MVM_TRUSTED_PROXIES', 'true'],
+    ['MVM_TRUSTED_PROXIES', '10.0.0.0/33'],
+    ['MVM_TRUSTED_PROXIES', '10.0.0.5,'],
     ['MVM_LOG_LEVEL', 'loud'],
     ['MVM_PUBLIC_URL', 'meet.example.org'],
     ['MVM_PUBLIC_URL', 'http://meet.example.org'],
@@ -51,6 +54,13 @@ describe('settings', () => {
     [{ publicUrl: 'https://example.org', tlsCert: 'cert.pem' }, 'Set both'],
     [{ tlsCert: 'cert.pem', tlsKey: 'key.pem' }, 'needs MVM_PUBLIC_URL'],
     [{ ip: '192.168.1.20' }, 'has no effect'],
+    [{ trustedProxies: '10.0.0.5' }, 'needs MVM_PUBLIC_URL'],
+    [{ publicUrl: 'https://example.org', trustedProxies: '0.0.0.0/0' }, 'too wide'],
+    [{ publicUrl: 'https://example.org', trustedProxies: '10.0.0.5, 203.0.113.5' }, 'plain HTTP over the internet'],
+    [{ publicUrl: 'https://example.org', trustedProxies: '192.168.0.0/8' }, 'plain HTTP over the internet'],
+    [{ lan: true, turnDomain: 'turn.example.org' }, 'needs MVM_PUBLIC_URL'],
+    [{ publicUrl: 'https://example.org', turnDomain: 'turn.example.org:443' }, 'must look like'],
+    [{ publicUrl: 'https://example.org', turnDomain: 'Example.org' }, 'must differ'],
   ])('refuse the combination %o', (flags, message) => {
     expect(() => readSettings(flags, {})).toThrow(message);
   });

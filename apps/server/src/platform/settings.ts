@@ -2,6 +2,7 @@ import { isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { CAPACITY } from '@mvm/protocol';
+import { isOffTheInternet, type Range, readRange } from './network.ts';
 
 /** Each setting is a flag and a variable: `dataDir` is `--data-dir` and `MVM_DATA_DIR`. The flag wins. */
 export interface Setting<Value = unknown> {
@@ -52,6 +53,17 @@ function fingerprints(text: string): string[] {
   });
 }
 
+/** The widest private network. With a wider range, strangers could name their own addresses. */
+const WIDEST_PREFIX_BITS = 8;
+
+function proxyRanges(text: string): Range[] {
+  return text.split(',').map((entry) => {
+    const range = readRange(entry.trim());
+    if (!range) refuse('must be IPv4 addresses or ranges with commas between, such as 10.0.0.5,10.0.1.0/24.');
+    return range[1] >= WIDEST_PREFIX_BITS ? range : refuse("is too wide. List only your proxies' addresses.");
+  });
+}
+
 export const GIGABYTE = 1024 ** 3;
 
 export const MODEL_SETTINGS = {
@@ -87,6 +99,11 @@ export const SETTINGS = {
   publicUrl: { placeholder: 'url', help: 'make it a public server at this https address', read: httpsOrigin },
   tlsCert: { placeholder: 'file', help: "the public address's certificate chain, unless a proxy has it", read: path },
   tlsKey: { placeholder: 'file', help: "that certificate's private key", read: path },
+  trustedProxies: {
+    placeholder: 'list',
+    help: 'the IPv4 addresses or ranges of proxies on other machines',
+    read: proxyRanges,
+  },
   ip: {
     placeholder: 'address',
     help: 'the IPv4 address at which other devices reach this machine, if the one found is wrong',
@@ -98,6 +115,12 @@ export const SETTINGS = {
     fallback: '7882',
     read: wholeNumber(1, 65535),
   },
+  turnDomain: {
+    placeholder: 'name',
+    help: 'a second name of this machine, under which your proxy takes TURN over TLS on port 443',
+    read: like(/^([a-z\d-]+\.)+[a-z][a-z\d-]*$/i, 'turn.example.org'),
+  },
+  turnPort: { placeholder: 'port', help: 'where the proxy passes TURN', fallback: '5349', read: wholeNumber(1, 65535) },
   iosApp: {
     placeholder: 'id',
     help: 'the iOS app that may open links: its team id, a dot and its bundle id',
@@ -161,6 +184,17 @@ export function readValues<Table extends Record<string, Setting>>(
   return Object.fromEntries(entries) as Values<Table>;
 }
 
+function checkProxySettings({ publicUrl, tlsCert, trustedProxies, turnDomain }: Settings): void {
+  if (trustedProxies && !publicUrl) refuse('MVM_TRUSTED_PROXIES needs MVM_PUBLIC_URL, the address that they serve.');
+  if (trustedProxies && !tlsCert && !trustedProxies.every(isOffTheInternet))
+    refuse('MVM_TRUSTED_PROXIES would get plain HTTP over the internet. List private addresses, or set MVM_TLS_CERT.');
+  if (!turnDomain) return;
+  if (!publicUrl || (tlsCert && !trustedProxies))
+    refuse('MVM_TURN_DOMAIN needs MVM_PUBLIC_URL, and a proxy on port 443. See docs/deploying.md.');
+  if (turnDomain.toLowerCase() === new URL(publicUrl).host)
+    refuse('MVM_TURN_DOMAIN must differ from the name in MVM_PUBLIC_URL, since the proxy tells them apart by name.');
+}
+
 export function readSettings(flags: Partial<Record<string, string | boolean>>, env: NodeJS.ProcessEnv): Settings {
   const settings = readValues(SETTINGS, flags, env);
   const { lan, publicUrl, tlsCert, tlsKey, ip } = settings;
@@ -168,6 +202,7 @@ export function readSettings(flags: Partial<Record<string, string | boolean>>, e
   if (!tlsCert !== !tlsKey) refuse('MVM_TLS_CERT and MVM_TLS_KEY go together. Set both, or neither.');
   if (tlsCert && !publicUrl) refuse('MVM_TLS_CERT needs MVM_PUBLIC_URL, the address that it certifies.');
   if (ip && !lan && !publicUrl) refuse('MVM_IP has no effect without --lan or MVM_PUBLIC_URL. Add one, or unset it.');
+  checkProxySettings(settings);
   if (!settings.androidApp !== !settings.androidFingerprints)
     refuse('MVM_ANDROID_APP and MVM_ANDROID_FINGERPRINTS go together. Set both, or neither.');
   return settings;

@@ -6,16 +6,12 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { loggerOptions, type LogOptions } from '../log.ts';
 import { asRefusal, refusalOfInput } from '../refusals.ts';
-import type { Tls } from '../tls.ts';
 import { limitSlowRequests, LONGEST_REQUEST_MS } from './deadlines.ts';
 import { describeApi } from './openapi.ts';
+import { admitOnlyProxies, type ProxyOptions, trustProxy } from './proxies.ts';
 import { securityHeaders } from './security-headers.ts';
 
-export interface AppOptions extends LogOptions {
-  publicUrl?: string;
-  /** PEM text. With it, the server speaks HTTPS only. */
-  tls?: Tls;
-}
+export interface AppOptions extends LogOptions, ProxyOptions {}
 
 /** The longest request is a pasted invitation: 8,000 characters, of up to 6 bytes each in JSON. */
 const MAX_BODY_BYTES = 64 * 1024;
@@ -48,13 +44,13 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: LONGEST_REQUEST_MS,
-    // A public address with no certificate here means a proxy on this machine, which names each client.
-    trustProxy: options.publicUrl && !options.tls ? 'loopback' : false,
+    trustProxy: trustProxy(options),
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => refuse(reply, error),
   };
   const app: FastifyInstance = Fastify({ ...settings, ...(options.tls && { https: options.tls }) });
 
+  admitOnlyProxies(app, options);
   acceptJson(app);
   limitSlowRequests(app);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {

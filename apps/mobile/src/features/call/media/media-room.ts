@@ -89,11 +89,8 @@ export class MediaRoom implements MediaTransport {
     try {
       await this.closing;
       if (room !== this.room) return;
-      // The media server is reached directly. An empty list keeps LiveKit from offering a third party's STUN.
-      await room.connect(this.server.replace(/^http/, 'ws'), token, {
-        maxRetries: 0,
-        rtcConfig: { iceServers: [] },
-      });
+      // LiveKit's reply names the TURN server, if there is one. Our server sees to it that it names no third party.
+      await room.connect(this.server.replace(/^http/, 'ws'), token, { maxRetries: 0 });
     } catch (error) {
       throw failure(error instanceof ConnectionError ? error.reasonName : 'unsupported');
     }
