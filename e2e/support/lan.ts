@@ -7,13 +7,13 @@ import Database from 'better-sqlite3';
 import { obtainBrowser } from '../../scripts/setup/browser.ts';
 
 const isRoot = process.getuid?.() === 0;
-const UNSHARE = ['unshare', '--net', ...(isRoot ? [] : ['--map-root-user'])];
+export const UNSHARE = ['unshare', '--net', ...(isRoot ? [] : ['--map-root-user'])];
 const CABLE = ['ip', 'link', 'add', 'lan0', 'type', 'veth', 'peer', 'name', 'lan1'];
 
 export const canMakeLan = () => spawnSync(UNSHARE[0], [...UNSHARE.slice(1), ...CABLE]).status === 0;
 
 /** A network namespace, which lasts until its holder's input closes, so it can't outlive the test. */
-async function makeMachine(unshare: string[]) {
+export async function makeMachine(unshare: string[]) {
   const holder = spawn(unshare[0], [...unshare.slice(1), 'sh', '-c', 'echo && exec cat']);
   await once(holder.stdout, 'data');
   /** Put before a command, this runs it on that machine. */
