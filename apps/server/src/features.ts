@@ -22,6 +22,7 @@ import { enforceRetention } from './meetings/retention.ts';
 import { meetingRoutes } from './meetings/routes.ts';
 import { requireNotEnded } from './meetings/rules.ts';
 import { healthRoutes, readinessChecks } from './monitoring/health.ts';
+import type { Metrics } from './monitoring/metrics.ts';
 import { addNotes } from './notes/notes.ts';
 import { participantEvents } from './participants/events.ts';
 import { joinRoute } from './participants/join.ts';
@@ -51,6 +52,7 @@ export interface FeatureOptions extends AppLinkOptions {
   webDir: string;
   dataDir: string;
   tls?: Tls;
+  metrics?: Metrics;
 }
 
 /** Builds every feature and joins them up. They hear the bus in the order in which they are made here. */
@@ -117,4 +119,9 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   await linkPage(app, platform, options.webDir, lookUpCode);
   appLinks(app, options);
   authorityDownload(app, options.tls);
+
+  options.metrics?.watchServer({
+    liveMeetings: () => meetings.store.count('state', 'live'),
+    sockets: () => io.sockets.sockets.size,
+  });
 }

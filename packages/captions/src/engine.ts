@@ -3,7 +3,7 @@ import type { CaptionStatus } from '@mvm/protocol';
 import { Child } from './child/child.ts';
 import type { Conversation } from './pipeline/conversation.ts';
 import type { Models } from './pipeline/models.ts';
-import { type Claim, Scheduler } from './pipeline/scheduler.ts';
+import { type Claim, type QueueDepths, Scheduler } from './pipeline/scheduler.ts';
 import { type Pace, Speaker } from './pipeline/speaker.ts';
 import { messageOf, Problem } from './problem.ts';
 import { prepareRecognizer, unusableRecognizer } from './recognition/model-files.ts';
@@ -86,6 +86,10 @@ export class Engine {
   get status(): CaptionStatus {
     if (this.#isRestarting) return 'starting';
     return this.#models.translator ? 'ready' : 'english_only';
+  }
+
+  get queueDepths(): QueueDepths {
+    return this.#models.scheduler.depths;
   }
 
   get translatorName(): string | undefined {

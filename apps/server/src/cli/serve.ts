@@ -1,4 +1,5 @@
 import { openTurnGate } from '../media/turn/gate.ts';
+import { serveMetrics } from '../monitoring/metrics-port.ts';
 import { GIGABYTE, type Settings } from '../platform/settings.ts';
 import { announcement } from './announcement.ts';
 import { EXIT_FAILURE, stopRequest } from './exit.ts';
@@ -23,6 +24,7 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   await checkDataFolder(dataDir);
   const reach = await planReach(settings);
   await checkPorts(reach);
+  const metrics = await serveMetrics(settings);
 
   const webDir = await prepareWebBuild(buildWeb);
   const [{ startLiveKit }, { startCaptioner }, { startServer }] = await Promise.all([
@@ -35,7 +37,12 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   const closeTurnGate = media?.turn && (await openTurnGate(media, media.turn));
   const livekit = await startLiveKit({ media, onProblem });
   const stopped = stopRequest().then(() => void setTimeout(giveUpStopping, STOP_LIMIT_MS));
-  const captioner = startCaptioner({ livekit: livekit.access, models: { recognizer, translator, threads }, onProblem });
+  const captioner = startCaptioner({
+    livekit: livekit.access,
+    models: { recognizer, translator, threads },
+    onProblem,
+    onMeasure: metrics?.noteCaptions,
+  });
   let server;
   try {
     const { iosApp, androidApp, androidFingerprints } = settings;
@@ -52,6 +59,7 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
       webDir,
       livekit,
       captioner,
+      metrics,
       logLevel,
     });
     const isReady = await Promise.race([captioner.settled.then(() => true), stopped.then(() => false)]);

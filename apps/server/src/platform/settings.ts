@@ -1,4 +1,4 @@
-import { isIPv4 } from 'node:net';
+import { isIP, isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { CAPACITY } from '@mvm/protocol';
@@ -76,6 +76,16 @@ export const MODEL_SETTINGS = {
   threads: { placeholder: 'count', help: 'threads that the models share', read: wholeNumber(1, 256) },
 } satisfies Record<string, Setting>;
 
+export const METRICS_SETTINGS = {
+  metricsPort: { placeholder: 'port', help: 'serve Prometheus metrics on this port', read: wholeNumber(1, 65535) },
+  metricsHost: {
+    placeholder: 'address',
+    help: 'where that port listens; it asks for no password',
+    fallback: '127.0.0.1',
+    read: (text: string) => (isIP(text) ? text : refuse('must be an IP address, such as 127.0.0.1.')),
+  },
+} satisfies Record<string, Setting>;
+
 export const SETTINGS = {
   port: {
     placeholder: 'port',
@@ -137,6 +147,7 @@ export const SETTINGS = {
     read: fingerprints,
   },
   ...MODEL_SETTINGS,
+  ...METRICS_SETTINGS,
   logLevel: {
     placeholder: 'level',
     help: 'how much the server logs',

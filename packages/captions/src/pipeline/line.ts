@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type LanguageCode, UNDETERMINED } from '@mvm/protocol';
 import type { Heard } from '../recognition/whisper.ts';
 import type { Utterance } from '../voice/utterance.ts';
-import type { Caption, Conversation } from './conversation.ts';
+import type { Caption, Conversation, Stage } from './conversation.ts';
 import type { Models } from './models.ts';
 import { Reading, type Speech } from './reading.ts';
 import { SteadyText } from './steady-text.ts';
@@ -67,6 +67,9 @@ export class Line {
 
   /** Sends the final line as soon as its original is known, and again with each translation. */
   async finish(): Promise<void> {
+    const speechEnd = performance.now() - this.utterance.pauseMs;
+    const reached = (stage: Stage) => this.conversation.onDelay?.(stage, performance.now() - speechEnd);
+    reached('ended');
     const attempt = this.#attempt?.reading.mayBeFinal ? this.#attempt : this.#begin(true);
     const speech = await attempt.recognized;
     if (!speech) {
@@ -76,6 +79,9 @@ export class Line {
     const translated = this.#translate(attempt, speech, this.conversation.languages());
     this.#state = 'final';
     this.#publishFinal(attempt);
+    reached('original');
+    for (const to of this.conversation.readLanguages())
+      void attempt.started.get(to)?.then(() => to in attempt.translations && reached('translated'));
     await translated;
   }
 

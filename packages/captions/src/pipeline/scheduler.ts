@@ -1,6 +1,7 @@
 /** Sooner first. `unread` is a translation that nobody present is reading, and `background` is no caption at all. */
 const ORDER = ['final', 'unread', 'partial', 'background'] as const;
 export type Urgency = (typeof ORDER)[number];
+export type QueueDepths = Record<Urgency, number>;
 
 export interface Claim {
   owner: string;
@@ -23,6 +24,13 @@ interface Task extends Claim {
 export class Scheduler {
   #waiting: Task[] = [];
   #running?: Task;
+
+  /** How many calls are waiting. */
+  get depths(): QueueDepths {
+    const depths = { final: 0, unread: 0, partial: 0, background: 0 };
+    for (const task of this.#waiting) depths[task.urgency()]++;
+    return depths;
+  }
 
   run<Result>(claim: Claim, signal: AbortSignal, work: (signal: AbortSignal) => Promise<Result>) {
     return new Promise<Result>((resolve, reject) => {

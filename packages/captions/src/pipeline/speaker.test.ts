@@ -15,6 +15,7 @@ function converse({
 } = {}) {
   const events = [];
   const errors = [];
+  const delays = [];
   const models = {
     scheduler: new Scheduler(),
     translator: { usesCores: true, translate },
@@ -39,6 +40,7 @@ function converse({
       onCaption: (caption) => events.push(caption),
       onDrop: (id) => events.push({ id, dropped: true }),
       onError: (error) => errors.push(error),
+      onDelay: (stage, ms) => delays.push({ stage, ms }),
     },
     pace,
   );
@@ -53,6 +55,7 @@ function converse({
   return {
     events,
     errors,
+    delays,
     speaker,
     speak: (count) => play(count, () => ++words),
     pause: (count) => play(count, () => 0),
@@ -172,4 +175,13 @@ test('partials still come when each reading outlasts the gap between two hushes'
     await talk.hush(1);
   }
   expect(talk.events.length).toBeGreaterThan(1);
+});
+
+test('a line is timed from the end of its speech, and only the translation that is read counts', async () => {
+  const { speak, pause, speaker, delays } = converse();
+  await speak(40);
+  await pause(3);
+  await speaker.flush();
+  expect(delays.map(({ stage }) => stage)).toEqual(['ended', 'original', 'translated']);
+  for (const { ms } of delays) expect(Math.round(ms)).toBeGreaterThanOrEqual(3 * 32);
 });

@@ -1,6 +1,13 @@
 // Audio never enters the server's own process, so neither the work nor a crash in native code can hold up a meeting.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Engine, type ModelSettings, serveParent, type TranslationRequest } from '@mvm/captions';
+import {
+  Engine,
+  type ModelSettings,
+  type QueueDepths,
+  serveParent,
+  type Stage,
+  type TranslationRequest,
+} from '@mvm/captions';
 import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
 import type { CaptionJob } from './captioner.ts';
@@ -19,7 +26,14 @@ export interface CaptionerApi {
   release(meetingId: string): Promise<void>;
 }
 
+/** For the operator's metrics. */
+export type CaptionMeasure =
+  | { type: 'delay'; stage: Stage; ms: number }
+  | { type: 'queue'; depths: QueueDepths }
+  | { type: 'meetings'; statuses: CaptionStatus[] };
+
 export type CaptionerNotice =
+  | { type: 'measure'; measure: CaptionMeasure }
   | { type: 'line'; line: CaptionLine }
   | { type: 'drop'; meetingId: string; lineId: string }
   /** `general` is what a meeting that is not among `meetings` can expect. */
@@ -35,9 +49,11 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
   const listeners = new Map<string, RoomListener>();
   const report = (line: CaptionLine) => notify({ type: 'line', line });
   const problem = (message: string) => notify({ type: 'problem', message });
+  const delay = (stage: Stage, ms: number) => notify({ type: 'measure', measure: { type: 'delay', stage, ms } });
   function reportStatus() {
     const meetings = new Map([...listeners].map(([meetingId, { status }]) => [meetingId, status]));
     notify({ type: 'status', general: engine.status, meetings });
+    notify({ type: 'measure', measure: { type: 'queue', depths: engine.queueDepths } });
   }
 
   if (engine.translatorProblem) problem(engine.translatorProblem);
@@ -49,7 +65,7 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
       const { meetingId } = job;
       const drop = (lineId: string) => notify({ type: 'drop', meetingId, lineId });
       const listener =
-        listeners.get(meetingId) ?? new RoomListener(job, livekit, engine, { line: report, drop, problem });
+        listeners.get(meetingId) ?? new RoomListener(job, livekit, engine, { line: report, drop, delay, problem });
       listener.job = job;
       listeners.set(meetingId, listener);
     },

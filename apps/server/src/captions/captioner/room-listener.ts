@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type RemoteTrackPublication, Room, RoomEvent, TrackKind, TrackSource } from '@livekit/rtc-node';
-import { type Engine, messageOf, type Speaker } from '@mvm/captions';
+import { type Engine, messageOf, type Speaker, type Stage } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
 import { AccessToken } from 'livekit-server-sdk';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
@@ -18,6 +18,7 @@ const BEHIND_AFTER_MS = 3000;
 export interface RoomReports {
   line(line: CaptionLine): void;
   drop(lineId: string): void;
+  delay(stage: Stage, ms: number): void;
   problem(message: string): void;
 }
 
@@ -127,6 +128,7 @@ export class RoomListener {
         terms: () => this.job.terms,
         onCaption: (caption) => this.reports.line({ ...caption, meetingId, speakerParticipantId }),
         onDrop: (lineId) => this.reports.drop(lineId),
+        onDelay: (stage, ms) => this.reports.delay(stage, ms),
         onError: (error) => this.reports.problem(`A model failed on a line: ${messageOf(error)}`),
       },
       'live',

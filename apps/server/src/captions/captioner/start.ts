@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { Child, messageOf, type TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
-import type { CaptionerApi, CaptionerNotice, CaptionerSetup } from './captioner-process.ts';
+import type { CaptionerApi, CaptionerNotice, CaptionerSetup, CaptionMeasure } from './captioner-process.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from './captioner.ts';
 
 /** Releasing a meeting waits for its whole backlog. The models, which are what may hang, have limits of their own. */
@@ -10,6 +10,7 @@ const CALL_LIMIT_MS = 10 * 60_000;
 interface CaptionerOptions extends CaptionerSetup {
   /** One line for the operator. The call goes on regardless. */
   onProblem: (message: string) => void;
+  onMeasure?: (measure: CaptionMeasure) => void;
 }
 
 /** The server's end of the captioner's process. */
@@ -21,14 +22,16 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   /** Lines that viewers expect more of: partials, and finals that lack a translation. */
   readonly #unfinished = new Map<string, CaptionLine>();
   readonly #onProblem: CaptionerOptions['onProblem'];
+  readonly #onMeasure: CaptionerOptions['onMeasure'];
   #general: CaptionStatus = 'starting';
   #statuses = new Map<string, CaptionStatus>();
   #isUp = false;
   #closed = false;
 
-  constructor({ onProblem, ...setup }: CaptionerOptions) {
+  constructor({ onProblem, onMeasure, ...setup }: CaptionerOptions) {
     super();
     this.#onProblem = onProblem;
+    this.#onMeasure = onMeasure;
     this.#child = new Child(new URL('captioner-process.ts', import.meta.url), {
       setup,
       callLimitMs: CALL_LIMIT_MS,
@@ -99,6 +102,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     if (notice.type === 'line') this.#report(notice.line);
     else if (notice.type === 'drop') this.#drop(notice.meetingId, notice.lineId);
     else if (notice.type === 'status') this.#setStatus(notice.general, notice.meetings);
+    else if (notice.type === 'measure') this.#onMeasure?.(notice.measure);
     else this.#onProblem(notice.message);
   }
 
@@ -131,6 +135,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     const before = [...this.#jobs.keys()].map((meetingId) => ({ meetingId, status: this.statusOf(meetingId) }));
     this.#general = general;
     this.#statuses = statuses;
+    this.#onMeasure?.({ type: 'meetings', statuses: before.map(({ meetingId }) => this.statusOf(meetingId)) });
     for (const { meetingId, status } of before) {
       if (this.statusOf(meetingId) !== status) this.emit('status', meetingId, this.statusOf(meetingId));
     }

@@ -1,0 +1,20 @@
+import { clipPath, readAll } from '@mvm/captions/testing';
+import { tryPort } from '../apps/server/src/media/livekit/ports.ts';
+import { holdMeeting } from '../bench/captions/meeting.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test.use({ settings: { MVM_METRICS_PORT: String(await tryPort('tcp', '127.0.0.1')) } });
+
+test('real speech shows in the operator’s metrics', async ({ server, settings }) => {
+  const meeting = await holdMeeting(server.url, ['en', 'ja']);
+  const { microphone } = await meeting.addSpeaker();
+  const scrape = async () => (await fetch(`http://127.0.0.1:${settings.MVM_METRICS_PORT}/metrics`)).text();
+
+  await expect(async () => {
+    microphone.play(await readAll(clipPath('en.wav')));
+    await expect.poll(scrape, { timeout: 15_000 }).toContain('mvm_caption_delay_seconds_count{stage="translated"}');
+  }).toPass({ timeout: 60_000 });
+  await expect.poll(scrape).toContain('mvm_captioned_meetings{status="ready"} 1');
+  await expect.poll(scrape).toContain('mvm_caption_queue_depth{urgency="final"} 0');
+  await meeting.close();
+});
