@@ -1,5 +1,26 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { hasEngines } from './apps/server/src/testing/engines/programs.ts';
+
+/** The tests that start a server, once more on the engines of many machines, and those that need these engines. */
+const ON_ENGINES = {
+  test: {
+    name: 'engines',
+    include: ['apps/server/**/*.engines.test.ts', ...testsThatStartServers()],
+    globalSetup: 'apps/server/src/testing/engines/global-setup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+};
+
+function testsThatStartServers(): string[] {
+  const folder = fileURLToPath(new URL('apps/server/src/', import.meta.url));
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((path) => path.endsWith('.test.ts') && !path.endsWith('.models.test.ts'))
+    .filter((path) => readFileSync(folder + path, 'utf8').includes('testServers('))
+    .map((path) => `apps/server/src/${path}`);
+}
 
 export default defineConfig({
   test: {
@@ -13,11 +34,12 @@ export default defineConfig({
         test: {
           name: 'logic',
           include: ['{packages,apps,bench,scripts}/**/*.test.ts'],
-          exclude: ['**/node_modules/**', '**/*.models.test.ts'],
+          exclude: ['**/node_modules/**', '**/*.{models,engines}.test.ts'],
           testTimeout: 30_000,
           hookTimeout: 30_000,
         },
       },
+      ...(hasEngines() ? [ON_ENGINES] : []),
       {
         // Models slow down manyfold when they compete for cores, so these run last, one file at a time.
         test: {

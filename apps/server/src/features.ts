@@ -34,6 +34,7 @@ import { SeatTokens } from './participants/seat-tokens.ts';
 import { leaveOnSignOut } from './participants/sign-out.ts';
 import { sendUpdates } from './participants/updates.ts';
 import type { Api } from './platform/api.ts';
+import { type FileStoreOptions, openFileStore } from './platform/file-store/open.ts';
 import { rateLimits } from './platform/http/rate-limit.ts';
 import { createRouter } from './platform/http/route.ts';
 import type { Platform } from './platform/platform.ts';
@@ -45,12 +46,11 @@ import { type AppLinkOptions, appLinks } from './sharing/app-links.ts';
 import { authorityDownload } from './sharing/authority.ts';
 import { linkPage } from './sharing/link-page.ts';
 
-export interface FeatureOptions extends AppLinkOptions {
+export interface FeatureOptions extends AppLinkOptions, FileStoreOptions {
   livekit: LiveKit;
   captioner: Captioner;
   /** The web build of the app. */
   webDir: string;
-  dataDir: string;
   tls?: Tls;
   metrics?: Metrics;
 }
@@ -114,7 +114,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
 
   addChat(platform, api, { io, meetings, participants: roster.store, captioner, terms });
   addNotes(platform, api, { io, meetings });
-  await addFiles(platform, api, { app, io, meetings, roster, dataDir: options.dataDir });
+  await addFiles(platform, api, { app, io, meetings, roster, store: await openFileStore(options) });
 
   await linkPage(app, platform, options.webDir, lookUpCode);
   appLinks(app, options);

@@ -4,6 +4,7 @@ import { Bus } from './platform/bus.ts';
 import { Chores } from './platform/chores.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import { openDatabase, type DatabaseOptions } from './platform/database/database.ts';
+import { watchSize } from './platform/database/size.ts';
 import { createApp, type AppOptions } from './platform/http/app.ts';
 import { listen } from './platform/http/listen.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
@@ -34,7 +35,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const bus = new Bus(app.log);
   const chores = new Chores(clock, app.log);
   const capacity = { ...CAPACITY, ...options.capacity };
-  const storage = new Storage(db, options.dataDir, capacity);
+  const storage = new Storage(watchSize(db, chores), options.dataDir, capacity);
 
   let port = options.port;
   const origin = () => new URL(publicUrl ?? `${tls ? 'https' : 'http'}://localhost:${port}`).origin;

@@ -36,7 +36,7 @@ describe('mvm', () => {
     [['dance'], {}, 'unknown command'],
     [['serve', '--colour'], {}, 'unknown option'],
     [['serve', '--port', 'eighty'], {}, '--port must be a whole number'],
-    [['serve'], { MVM_DATABASE_URL: 'postgres://db/mvm' }, "MVM_DATABASE_URL can't be used"],
+    [['serve'], { MVM_DATABASE_URL: 'mysql://db/mvm' }, 'MVM_DATABASE_URL must look like'],
     [['reset-password'], {}, 'missing required argument'],
     [['errors', '--data-dir', ''], {}, '--data-dir needs a value'],
     [['caption', 'talk.wav'], {}, '--languages'],

@@ -47,7 +47,8 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   try {
     const { iosApp, androidApp, androidFingerprints } = settings;
     const apps = { iosApp, androidApp, androidFingerprints };
-    const storage = { dataDir, capacity: { storageBytes: settings.storageGb * GIGABYTE } };
+    const { databaseUrl, s3Url } = settings;
+    const storage = { dataDir, databaseUrl, s3Url, capacity: { storageBytes: settings.storageGb * GIGABYTE } };
     server = await startServer({
       ...apps,
       ...storage,

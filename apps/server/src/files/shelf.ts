@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { MEETING_STORAGE, Refusal, type SharedFile } from '@mvm/protocol';
-import { HOUR_MS } from '../platform/clock.ts';
-import type { FileStore } from '../platform/file-store.ts';
+import { MINUTE_MS, timestamp } from '../platform/clock.ts';
+import type { FileStore } from '../platform/file-store/file-store.ts';
+import { LONGEST_REQUEST_MS } from '../platform/http/deadlines.ts';
 import type { Platform } from '../platform/platform.ts';
-import { createTurns } from '../platform/turns.ts';
+import type { FileKeys } from './keys.ts';
+import { Ledger } from './ledger.ts';
 import type { FileRecords } from './store.ts';
-
-type FileKey = Pick<SharedFile, 'meetingId' | 'id'>;
 
 /** Room for one upload. */
 export interface Slot {
@@ -15,66 +15,66 @@ export interface Slot {
   fill(bytes: AsyncIterable<Uint8Array>): Promise<number>;
 }
 
-const keyOf = ({ meetingId, id }: FileKey) => `${meetingId}.${id}`;
-const sumOf = (uploads: { bytes: number }[]) => uploads.reduce((sum, { bytes }) => sum + bytes, 0);
+/** An upload that has no record by now was on a server that died. */
+export const SLOT_MS = LONGEST_REQUEST_MS + 5 * MINUTE_MS;
 
 /** Keeps the stored bytes in step with the records: within the limits, and gone once no record names them. */
 export class Shelf {
-  /** Uploads that have no record yet, by key, with the most that each may take. */
-  private readonly arriving = new Map<string, { meetingId: string; bytes: number }>();
-  /** Not the meeting's turn, since all meetings share the server's room. */
-  private readonly oneAtATime = createTurns();
+  private readonly ledger: Ledger;
 
   constructor(
     private readonly platform: Platform,
     private readonly records: FileRecords,
     private readonly store: FileStore,
+    private readonly keys: FileKeys,
   ) {
-    platform.bus.on('meeting.deleted', ({ id }) => this.sweep(`${id}.`));
+    this.ledger = new Ledger(platform.db);
+    platform.bus.on('meeting.deleted', ({ id }) => this.sweep(id));
     platform.bus.on('content.expired', () => this.sweep());
-    // Also runs at the start, for what a crash left.
-    platform.chores.every(HOUR_MS, 'delete stray files', () => this.sweep());
+    // For what a crash left, or the store failed to delete.
+    platform.chores.every(MINUTE_MS, 'delete unwanted files', async () => {
+      await this.ledger.lapse(timestamp(platform.clock));
+      await this.sweep();
+    });
   }
 
   /** Holds room for `use`, which fills the slot and adds its record. If it fails or finds another, nothing stays. */
   async reserve(meetingId: string, bytes: number, use: (slot: Slot) => Promise<SharedFile>): Promise<SharedFile> {
+    const { chores, clock, inTurn, storage } = this.platform;
     const id = randomUUID();
-    const key = keyOf({ meetingId, id });
-    await this.oneAtATime('reserve', async () => {
+    // Not the meeting's turn, since all meetings share the server's room.
+    await inTurn('room for files', async () => {
       await this.requireRoom(meetingId, bytes);
-      await this.platform.storage.requireRoomForFiles(sumOf([...this.arriving.values()]) + bytes);
-      this.arriving.set(key, { meetingId, bytes });
+      await storage.requireRoomForFile(bytes, await this.ledger.usage());
+      await this.ledger.add([{ id, meetingId, bytes, keepUntil: timestamp(clock, SLOT_MS) }]);
     });
     try {
-      const file = await use({ id, fill: (content) => this.store.put(key, content) });
-      if (file.id !== id) await this.store.delete(key);
-      return file;
-    } catch (error) {
-      await this.store.delete(key);
-      throw error;
+      return await use({ id, fill: (content) => this.store.put(this.keys.of(id), content) });
     } finally {
-      this.arriving.delete(key);
+      // The database is asked, since a commit whose answer was lost has made the record all the same.
+      await chores.run('delete a failed upload', async () => {
+        if (!(await this.records.find(meetingId, id, null))) await this.discard(id);
+      });
     }
   }
 
-  read(file: FileKey): Promise<Readable | undefined> {
-    return this.store.get(keyOf(file));
+  read({ id }: SharedFile): Promise<Readable | undefined> {
+    return this.store.get(this.keys.of(id));
   }
 
   private async requireRoom(meetingId: string, bytes: number): Promise<void> {
-    const stored = await this.records.usage(meetingId);
-    const others = [...this.arriving.values()].filter((upload) => upload.meetingId === meetingId);
-    const total = stored.bytes + sumOf(others) + bytes;
-    if (stored.files + others.length < MEETING_STORAGE.files && total <= MEETING_STORAGE.bytes) return;
+    const held = await this.ledger.usage(meetingId);
+    if (held.files < MEETING_STORAGE.files && held.bytes + bytes <= MEETING_STORAGE.bytes) return;
     const megabytes = MEETING_STORAGE.bytes / 1024 ** 2;
     throw new Refusal('storage_full', `A meeting holds up to ${MEETING_STORAGE.files} files and ${megabytes} MB`);
   }
 
-  private async sweep(prefix = ''): Promise<void> {
-    const keys = await this.store.keys(prefix);
-    if (keys.length === 0) return;
-    // In this order, an upload that finishes meanwhile is in one or the other.
-    const wanted = new Set([...this.arriving.keys(), ...(await this.records.everywhere()).map(keyOf)]);
-    for (const key of keys) if (!wanted.has(key)) await this.store.delete(key);
+  private async sweep(meetingId?: string): Promise<void> {
+    for (const id of await this.ledger.unwanted(meetingId)) await this.discard(id);
+  }
+
+  private async discard(id: string): Promise<void> {
+    await this.store.delete(this.keys.of(id));
+    await this.ledger.remove(id);
   }
 }

@@ -1,12 +1,8 @@
 import { type Participant, ROUTES, type SharedFile } from '@mvm/protocol';
 import type { Database, Tables } from '../platform/database/tables.ts';
+import { Ledger } from './ledger.ts';
 
 type Row = Tables['sharedFiles'];
-
-export interface Usage {
-  files: number;
-  bytes: number;
-}
 
 /** The records of shared files. Their bytes are in the file store. */
 export class FileRecords {
@@ -16,7 +12,10 @@ export class FileRecords {
   ) {}
 
   async add(row: Row): Promise<SharedFile> {
-    await this.db.insertInto('sharedFiles').values(row).execute();
+    await this.db.transaction().execute(async (db) => {
+      await new Ledger(db).settle(row.id, row.sizeBytes);
+      await db.insertInto('sharedFiles').values(row).execute();
+    });
     return this.fromRow(row);
   }
 
@@ -39,15 +38,6 @@ export class FileRecords {
       .where('uploadId', '=', uploadId)
       .executeTakeFirst();
     return row && this.fromRow(row);
-  }
-
-  async usage(meetingId: string): Promise<Usage> {
-    const rows = await this.of(meetingId, null).select('sizeBytes').execute();
-    return { files: rows.length, bytes: rows.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) };
-  }
-
-  everywhere(): Promise<Pick<Row, 'meetingId' | 'id'>[]> {
-    return this.db.selectFrom('sharedFiles').select(['meetingId', 'id']).execute();
   }
 
   private of(meetingId: string, until: string | null) {

@@ -43,7 +43,13 @@ describe('settings', () => {
     ['MVM_PUBLIC_URL', 'http://meet.example.org'],
     ['MVM_PUBLIC_URL', 'https://example.org/meet'],
     ['MVM_PUBLIC_URL', 'https://me:secret@example.org'],
-    ['MVM_DATABASE_URL', 'postgres://me:secret@db/mvm'],
+    ['MVM_DATABASE_URL', 'mysql://me:secret@db/mvm'],
+    ['MVM_DATABASE_URL', 'postgres://me:12/secret@db/mvm'],
+    ['MVM_S3_URL', 'https://store.example/files'],
+    ['MVM_S3_URL', 'https://me:12/secret@store.example/files'],
+    ['MVM_S3_URL', 'https://me:secret@store.example/files/folder'],
+    ['MVM_S3_URL', 'https://me:secret@store.example/files?regoin=a'],
+    ['MVM_S3_URL', 'https://me:secret@store.example/files?prefix=../'],
     ['MVM_REDIS_URL', 'redis://:secret@cache'],
   ])('refuse %s=%s by name, and repeat no password', (name, value) => {
     expect(() => readSettings({}, { [name]: value })).toThrow(new RegExp(`^${name} (?!.*secret).*$`));

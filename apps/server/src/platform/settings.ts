@@ -2,6 +2,7 @@ import { isIP, isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { CAPACITY } from '@mvm/protocol';
+import { readS3Url } from './file-store/s3-url.ts';
 import { isOffTheInternet, type Range, readRange } from './network.ts';
 
 /** Each setting is a flag and a variable: `dataDir` is `--data-dir` and `MVM_DATA_DIR`. The flag wins. */
@@ -39,6 +40,23 @@ function httpsOrigin(text: string): string {
   const url = URL.canParse(text) ? new URL(text) : undefined;
   if (url?.protocol === 'https:' && url.href === `${url.origin}/`) return url.origin;
   return refuse('must be an https address with no path, such as https://meet.example.org.');
+}
+
+const ESCAPE_HINT = 'In SECRET, write / as %2F, ? as %3F, # as %23 and % as %25.';
+
+/** An @ after the host shows that part of a password was taken for the address, which messages would then repeat. */
+function postgresUrl(text: string): string {
+  if (URL.canParse(text) && /^postgres(ql)?:\/\/[^/?#]*\/[^/?#@]+(\?[^#@]*)?$/.test(text)) return text;
+  return refuse(`must look like postgres://USER:SECRET@db.example.org/mvm. ${ESCAPE_HINT}`);
+}
+
+function s3Url(text: string): string {
+  try {
+    readS3Url(text);
+    return text;
+  } catch {
+    return refuse(`must look like https://KEY:SECRET@s3.example.org/bucket?region=eu-west-1. ${ESCAPE_HINT}`);
+  }
 }
 
 const like = (pattern: RegExp, example: string) => (text: string) =>
@@ -156,9 +174,10 @@ export const SETTINGS = {
   },
   databaseUrl: {
     placeholder: 'url',
-    help: 'PostgreSQL (not supported yet)',
-    read: notSupported('this version keeps its records in SQLite, in the data folder'),
+    help: 'a PostgreSQL database for the records, in place of SQLite',
+    read: postgresUrl,
   },
+  s3Url: { placeholder: 'url', help: 'an S3-compatible bucket for the files, in place of the data folder', read: s3Url },
   redisUrl: {
     placeholder: 'url',
     help: 'Redis or Valkey (not supported yet)',

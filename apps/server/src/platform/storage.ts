@@ -1,7 +1,5 @@
-import { statfs } from 'node:fs/promises';
+import { mkdir, statfs } from 'node:fs/promises';
 import { Refusal, type Capacity } from '@mvm/protocol';
-import { sql } from 'kysely';
-import type { Database } from './database/tables.ts';
 
 /** Files can't take the database's part, so that uploads never silence chat. */
 const DATABASE_SHARE = 0.1;
@@ -13,7 +11,7 @@ const full = () => new Refusal('storage_full', 'The server’s storage is full')
 /** Keeps what people send within the server's limit. Signing in, captions, ending and deleting are never held to it. */
 export class Storage {
   constructor(
-    private readonly db: Database,
+    private readonly databaseBytes: () => Promise<number>,
     private readonly dataDir: string,
     private readonly capacity: Capacity,
   ) {}
@@ -26,22 +24,17 @@ export class Storage {
     return this.requireDatabaseBelow(DATABASE_SHARE);
   }
 
-  /** `bytes` are those of every upload that has no record yet. */
-  async requireRoomForFiles(bytes: number): Promise<void> {
+  /** `held` counts the files so far. Those still arriving are among its `bytes`, and may not be on the disk yet. */
+  async requireRoomForFile(bytes: number, held: { bytes: number; arrivingBytes: number }): Promise<void> {
     const { storageBytes, spareDiskBytes } = this.capacity;
+    if (held.bytes + bytes > (1 - DATABASE_SHARE) * storageBytes) throw full();
+    // An upload to a bucket passes through the data folder too.
+    await mkdir(this.dataDir, { recursive: true, mode: 0o700 });
     const { bavail, bsize } = await statfs(this.dataDir);
-    if (bavail * bsize - bytes < spareDiskBytes) throw full();
-    const { stored } = await this.db
-      .selectFrom('sharedFiles')
-      .select(({ fn }) => fn.sum<number | null>('sizeBytes').as('stored'))
-      .executeTakeFirstOrThrow();
-    if ((stored ?? 0) + bytes > (1 - DATABASE_SHARE) * storageBytes) throw full();
+    if (bavail * bsize - held.arrivingBytes - bytes < spareDiskBytes) throw full();
   }
 
   private async requireDatabaseBelow(share: number): Promise<void> {
-    const { rows } = await sql<{ bytes: number }>`
-      select (page_count - freelist_count) * page_size as bytes
-      from pragma_page_count, pragma_freelist_count, pragma_page_size`.execute(this.db);
-    if ((rows[0]?.bytes ?? 0) >= share * this.capacity.storageBytes) throw full();
+    if ((await this.databaseBytes()) >= share * this.capacity.storageBytes) throw full();
   }
 }

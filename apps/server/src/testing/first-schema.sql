@@ -7,6 +7,8 @@ INSERT INTO "chatMessages" VALUES('968e91ab-37e0-422c-9663-1e790f68df4d','555985
 CREATE TABLE "endOrders" ("meetingId" text not null primary key references "meetings" ("id") on delete cascade);
 CREATE TABLE "errorReports" ("id" text not null primary key, "kind" text not null, "code" text not null, "message" text not null, "at" text not null, "appVersion" text not null, "receivedAt" text not null);
 INSERT INTO "errorReports" VALUES('a','network','lost','','2027-01-04T09:00:00.000Z','1','2027-01-04T09:00:00.000Z');
+CREATE TABLE "installation" ("id" text not null primary key, "recordBytes" bigint not null);
+INSERT INTO "installation" VALUES('3c1f6b0e-52a7-4d19-8e44-b7a09d2c6f15',0);
 CREATE TABLE "kysely_migration" ("name" varchar(255) not null primary key, "timestamp" varchar(255) not null);
 INSERT INTO "kysely_migration" VALUES('001-first-schema','2027-01-06T16:34:11.925Z');
 CREATE TABLE "kysely_migration_lock" ("id" varchar(255) not null primary key, "is_locked" integer default 0 not null);
@@ -16,7 +18,7 @@ INSERT INTO "languageRequests" VALUES('263972da-cea6-4c06-b9c9-3837e5de761a','53
 CREATE TABLE "meetings" ("id" text not null primary key, "code" text not null unique, "title" text not null, "hostUserId" text not null references "users" ("id") on delete cascade, "startAt" text, "languages" text not null, "autoAdmit" integer not null, "everyoneContributes" integer not null, "state" text not null, "presenterParticipantId" text, "presentedFile" text not null, "createdAt" text not null, "startedAt" text, "endedAt" text);
 INSERT INTO "meetings" VALUES('968e91ab-37e0-422c-9663-1e790f68df4d','JR92MRY1Y','Weekly sync','537955ae-7441-4591-9755-198217299f8b',NULL,'["en","ja"]',1,1,'live',NULL,'null','2027-01-04T09:00:00.000Z','2027-01-04T09:00:00.000Z',NULL);
 INSERT INTO "meetings" VALUES('74a848bb-166b-416f-961e-794497587fd0','KFG6RCJ3Q','来週の会議','537955ae-7441-4591-9755-198217299f8b','2027-01-11T09:00:00Z','["ja","zh"]',0,1,'scheduled',NULL,'null','2027-01-04T09:00:00.000Z',NULL,NULL);
-CREATE TABLE "noteSteps" ("meetingId" text not null references "meetings" ("id") on delete cascade, "version" integer not null, "step" text not null, constraint "noteSteps_key" primary key ("meetingId", "version"));
+CREATE TABLE "noteSteps" ("meetingId" text not null references "meetings" ("id") on delete cascade, "version" bigint not null, "step" text not null, constraint "noteSteps_key" primary key ("meetingId", "version"));
 INSERT INTO "noteSteps" VALUES('968e91ab-37e0-422c-9663-1e790f68df4d',1,'{"clientId":"a","step":{"stepType":"replace","from":1,"to":1,"slice":{"content":[{"type":"text","text":"first-note-"}]}}}');
 CREATE TABLE "participants" ("id" text not null primary key, "meetingId" text not null references "meetings" ("id") on delete cascade, "userId" text references "users" ("id") on delete cascade, "displayName" text not null, "captionLanguage" text not null, "role" text not null, "status" text not null, "micOn" integer not null, "camOn" integer not null, "joinedAt" text not null, "admittedAt" text, "leftAt" text);
 INSERT INTO "participants" VALUES('555985c0-fed7-42ea-9b26-44e5f8d4ffc8','968e91ab-37e0-422c-9663-1e790f68df4d',NULL,'first-name-','en','attendee','joined',0,0,'2027-01-04T09:00:00.000Z','2027-01-04T09:00:00.000Z',NULL);
@@ -26,8 +28,10 @@ CREATE TABLE "sessions" ("tokenHash" text not null primary key, "userId" text no
 INSERT INTO "sessions" VALUES('15GR6w5Om6IJXbBVKGAY0sXbs9hE5MBE2IE5GnhGnDE','537955ae-7441-4591-9755-198217299f8b','2027-02-03T09:00:00.000Z');
 CREATE TABLE "sharedFiles" ("id" text not null primary key, "meetingId" text not null references "meetings" ("id") on delete cascade, "uploaderParticipantId" text not null, "name" text not null, "mimeType" text not null, "sizeBytes" integer not null, "uploadId" text, "uploadedAt" text not null);
 INSERT INTO "sharedFiles" VALUES('7dc9299a-436b-4ac4-a61e-c048426d6506','968e91ab-37e0-422c-9663-1e790f68df4d','555985c0-fed7-42ea-9b26-44e5f8d4ffc8','first-filename-','text/plain',11,NULL,'2027-01-04T09:00:00.000Z');
-CREATE TABLE "sharedNotes" ("meetingId" text not null primary key references "meetings" ("id") on delete cascade, "contentJson" text not null, "updatedBy" text, "updatedAt" text, "version" integer not null);
+CREATE TABLE "sharedNotes" ("meetingId" text not null primary key references "meetings" ("id") on delete cascade, "contentJson" text not null, "updatedBy" text, "updatedAt" text, "version" bigint not null);
 INSERT INTO "sharedNotes" VALUES('968e91ab-37e0-422c-9663-1e790f68df4d','{"type":"doc","content":[{"type":"paragraph","content":[{"type":"text","text":"first-note-"}]}]}','555985c0-fed7-42ea-9b26-44e5f8d4ffc8','2027-01-04T09:00:00.000Z',1);
+CREATE TABLE "storedFiles" ("id" text not null primary key, "meetingId" text, "bytes" integer not null, "keepUntil" text);
+INSERT INTO "storedFiles" VALUES('7dc9299a-436b-4ac4-a61e-c048426d6506','968e91ab-37e0-422c-9663-1e790f68df4d',11,NULL);
 CREATE TABLE "switches" ("name" text not null primary key);
 CREATE TABLE "termLists" ("meetingId" text not null primary key references "meetings" ("id") on delete cascade, "terms" text not null);
 INSERT INTO "termLists" VALUES('968e91ab-37e0-422c-9663-1e790f68df4d','[{"text":"first-term-","translations":{}}]');
@@ -42,4 +46,5 @@ CREATE INDEX "seatTokens_sessionHash" on "seatTokens" ("sessionHash");
 CREATE INDEX "captionLines_meetingId_cursor" on "captionLines" ("meetingId", "cursor");
 CREATE INDEX "chatMessages_meetingId_cursor" on "chatMessages" ("meetingId", "cursor");
 CREATE INDEX "sharedFiles_meetingId" on "sharedFiles" ("meetingId");
+CREATE INDEX "storedFiles_meetingId" on "storedFiles" ("meetingId");
 COMMIT;

@@ -7,6 +7,7 @@ import { startServer } from '../server.ts';
 import { Client } from './client.ts';
 import { ManualClock } from './manual-clock.ts';
 import { ScriptedCaptioner } from './scripted-captioner.ts';
+import { dumpOf, emptyStores } from './stores.ts';
 
 /** The first run on a machine may have to build LiveKit. */
 const LIVEKIT_TIMEOUT_MS = 600_000;
@@ -42,6 +43,8 @@ export function testServers() {
       captioner: new ScriptedCaptioner(),
       clock: new ManualClock(),
       logStream: { write: (line) => logs.push(line) },
+      // A test that brings a data folder brings all of its stores.
+      ...(overrides.dataDir ? {} : await emptyStores()),
       ...overrides,
     };
     mkdirSync(options.webDir, { recursive: true });
@@ -57,7 +60,7 @@ export function testServers() {
         await options.clock.advance(downMs);
         return start({ ...options, captioner: new ScriptedCaptioner() });
       },
-      storedBytes: () => bytesIn(options.dataDir),
+      storedBytes: () => (options.databaseUrl ? dumpOf(options) : bytesIn(options.dataDir)),
     });
   };
 }

@@ -11,6 +11,7 @@ const start = testServers();
 /** What the people in the fixture hold. */
 const WRITTEN_AT = Date.parse('2027-01-04T09:00:00Z');
 const USERNAME = '21ea37d4-3f0b-4697';
+const INSTALLATION = '3c1f6b0e-52a7-4d19-8e44-b7a09d2c6f15';
 const id = '968e91ab-37e0-422c-9663-1e790f68df4d';
 const fileId = '7dc9299a-436b-4ac4-a61e-c048426d6506';
 const host = { id, token: 'S8psaaI8atJTEi4xnend-923gbQW97eusriQZ5xS8gw' };
@@ -21,7 +22,7 @@ function firstDataFolder() {
   const dump = readFileSync(new URL('../../testing/first-schema.sql', import.meta.url), 'utf8');
   new Sqlite(join(dataDir, 'mvm.sqlite')).exec(`pragma foreign_keys = OFF; ${dump}`).close();
   mkdirSync(join(dataDir, 'files'));
-  writeFileSync(join(dataDir, 'files', `${id}.${fileId}`), 'first-file-');
+  writeFileSync(join(dataDir, 'files', `mvm.${INSTALLATION}.${fileId}`), 'first-file-');
   return dataDir;
 }
 

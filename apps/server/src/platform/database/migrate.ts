@@ -6,12 +6,16 @@ import type { Database } from './tables.ts';
 /** Run in the order of their names. One that has been released is never edited. */
 const MIGRATIONS: Record<string, Migration> = { '001-first-schema': firstSchema };
 
-export async function refuseNewerSchema(db: Database, location: string): Promise<void> {
+export async function hasSchema(db: Database): Promise<boolean> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
-  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return;
+  return tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE);
+}
+
+export async function refuseNewerSchema(db: Database, location: string): Promise<void> {
+  if (!(await hasSchema(db))) return;
   const applied = await sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db);
   if (applied.rows.every(({ name }) => name in MIGRATIONS)) return;
-  throw new Problem(`The database ${location} is from a newer release. Upgrade mvm, or use another MVM_DATA_DIR.`);
+  throw new Problem(`The database ${location} is from a newer release. Upgrade mvm, or use another database.`);
 }
 
 export async function migrate(db: Database): Promise<void> {

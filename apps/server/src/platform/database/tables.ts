@@ -55,6 +55,15 @@ export interface Tables {
     /** The sender's own id for the upload, if it gave one. */
     uploadId: string | null;
   };
+  /** The file store's ledger. An entry outlives its meeting, until its bytes are gone. */
+  storedFiles: {
+    id: string;
+    meetingId: string | null;
+    /** For an upload under way, the most that it may take. */
+    bytes: number;
+    /** Until when it stays without a record in `sharedFiles`. */
+    keepUntil: string | null;
+  };
   sharedNotes: SharedNote;
   noteSteps: {
     meetingId: string;
@@ -65,6 +74,13 @@ export interface Tables {
   };
   errorReports: ErrorReport & { receivedAt: string };
   languageRequests: LanguageRequest;
+  /** One row. */
+  installation: {
+    /** Drawn when the database is made. A backup keeps it. */
+    id: string;
+    /** On PostgreSQL, what the records took when they were last weighed. */
+    recordBytes: number;
+  };
   /** What the operator has switched on. */
   switches: { name: 'signUpClosed' };
   /** Meetings that the operator has told the server to end. */

@@ -1,15 +1,6 @@
 import { mkdir, open, readdir, rm } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
-import type { Readable } from 'node:stream';
-
-/** Bytes under keys that the server chooses, never under a user's name for them. */
-export interface FileStore {
-  /** Resolves to the size once the bytes would survive a power cut. After a failure, some of them may remain. */
-  put(key: string, bytes: AsyncIterable<Uint8Array>): Promise<number>;
-  get(key: string): Promise<Readable | undefined>;
-  delete(key: string): Promise<void>;
-  keys(prefix: string): Promise<string[]>;
-}
+import { type FileStore, PAGE_KEYS } from './file-store.ts';
 
 function unlessMissing(error: unknown): undefined {
   if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
@@ -41,6 +32,9 @@ export function folderStore(dataDir: string): FileStore {
     },
     get: (key) => open(pathOf(key), 'r').then((file) => file.createReadStream(), unlessMissing),
     delete: (key) => rm(pathOf(key), { force: true }),
-    keys: async (prefix) => (await readdir(folder).catch(unlessMissing))?.filter((key) => key.startsWith(prefix)) ?? [],
+    async *keys() {
+      const names = (await readdir(folder).catch(unlessMissing)) ?? [];
+      for (let at = 0; at < names.length; at += PAGE_KEYS) yield names.slice(at, at + PAGE_KEYS);
+    },
   };
 }

@@ -1,0 +1,3 @@
+import { type Kysely, PostgresIntrospector } from 'kysely';
+
+export const isPostgres = <Tables>(db: Kysely<Tables>): boolean => db.introspection instanceof PostgresIntrospector;

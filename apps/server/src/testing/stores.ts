@@ -1,0 +1,42 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import { inject, onTestFinished } from 'vitest';
+import { openDatabase } from '../platform/database/database.ts';
+import { openFileStore } from '../platform/file-store/open.ts';
+import { readS3Url } from '../platform/file-store/s3-url.ts';
+import { newDatabase, queryOnce } from './engines/postgres.ts';
+
+const DUMP = fileURLToPath(new URL('engines/dump.js', import.meta.url));
+const engines = inject('engines');
+
+/** True in the project of Vitest that runs the server's tests again, on the engines of many machines. */
+export const ON_ENGINES = engines !== undefined;
+
+/** The server's options for empty stores. There are none unless `ON_ENGINES`. */
+export async function emptyStores() {
+  if (!ON_ENGINES) return {};
+  const databaseUrl = await newDatabase(engines.postgres);
+  const name = new URL(databaseUrl).pathname.slice(1);
+  onTestFinished(() => queryOnce(engines.postgres, `drop database "${name}" with (force)`));
+  return { databaseUrl, s3Url: `${engines.s3}?prefix=${randomUUID()}/` };
+}
+
+/** Every row and object in a server's PostgreSQL and bucket, as text. A process of its own makes that synchronous. */
+export function dumpOf({ databaseUrl, s3Url }) {
+  const stores = JSON.stringify({ databaseUrl, bucket: readS3Url(s3Url) });
+  return execFileSync(process.execPath, [DUMP, stores], { encoding: 'latin1', maxBuffer: Infinity });
+}
+
+/** A server's database, open until the test ends. */
+export async function databaseOf(options) {
+  const db = await openDatabase(options);
+  onTestFinished(() => db.destroy());
+  return db;
+}
+
+export async function storedKeys(options) {
+  const keys = [];
+  for await (const page of (await openFileStore(options)).keys()) keys.push(...page);
+  return keys;
+}
