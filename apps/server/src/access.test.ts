@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 import { ROUTES } from '@mvm/protocol';
 import { EVENT_SCHEMAS } from '@mvm/protocol/schemas';
-import Sqlite from 'better-sqlite3';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { castIn, STATES } from './testing/cast.ts';
 import { fileForm, PASSWORD, typing } from './testing/client.ts';
+import { databaseOf } from './testing/stores.ts';
 import { testServers } from './testing/test-server.ts';
 
 const start = testServers();
@@ -137,13 +136,16 @@ function attempts(mvm, cast, connections) {
   };
 }
 
-/** Every stored row of one meeting. */
-function rowsOf(database, { id }) {
-  const tables = database.prepare("select name from sqlite_schema where sql like 'CREATE TABLE%meetingId%'").all();
-  return [
-    database.prepare('select * from meetings where id = ?').all(id),
-    ...tables.map(({ name }) => database.prepare(`select * from ${name} where meetingId = ?`).all(id)),
-  ];
+/** Gives a function that reads every stored row of one meeting. */
+async function rowReader(mvm) {
+  const db = await databaseOf(mvm);
+  const tables = (await db.introspection.getTables()).filter(({ columns }) =>
+    columns.some(({ name }) => name === 'meetingId'),
+  );
+  const read = async (table, column, id) =>
+    new Set(await db.selectFrom(table).selectAll().where(column, '=', id).execute());
+  return ({ id }) =>
+    Promise.all([read('meetings', 'id', id), ...tables.map(({ name }) => read(name, 'meetingId', id))]);
 }
 
 const ACCESS_REFUSAL = /^(unauthorized|forbidden|removed|presenters_only|meeting_\w+|\w+_not_found)$/;
@@ -168,8 +170,7 @@ test.each(STATES)(
   { timeout: 120_000 },
   async (state) => {
     const mvm = await start();
-    const database = new Sqlite(join(mvm.dataDir, 'mvm.sqlite'), { readonly: true });
-    onTestFinished(() => void database.close());
+    const rowsOf = await rowReader(mvm);
 
     for (const names of [NAMES.filter((name) => !SPOILERS.flat().includes(name)), ...SPOILERS]) {
       const cast = await castIn(mvm, state);
@@ -185,9 +186,9 @@ test.each(STATES)(
         }
         const isServed = (caller) => RULES[name][state]?.includes(caller);
         const answers = {};
-        const before = rowsOf(database, cast.meeting);
+        const before = await rowsOf(cast.meeting);
         for (const caller of callers.filter((each) => !isServed(each))) answers[caller] = await attempt(name, caller);
-        expect.soft(rowsOf(database, cast.meeting), name).toEqual(before);
+        expect.soft(await rowsOf(cast.meeting), name).toEqual(before);
         for (const caller of callers.filter(isServed)) answers[caller] = await attempt(name, caller);
         const expected = Object.fromEntries(callers.map((caller) => [caller, expectedOf(name, state, caller)]));
         expect.soft(answers, name).toEqual(expected);

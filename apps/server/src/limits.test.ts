@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { CAPACITY, RETENTION_MS } from '@mvm/protocol';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
+import { MINUTE_MS } from './platform/clock.ts';
 import { MAX_BACKLOG } from './platform/realtime/backlog.ts';
 import { fileForm, PASSWORD, refused, typing } from './testing/client.ts';
 import { testServers } from './testing/test-server.ts';
@@ -79,9 +80,11 @@ describe('storage', () => {
     const mvm = await start({ capacity: { storageBytes: 3 * MEGABYTE } });
     const meeting = await mvm.meeting();
     const guest = await mvm.enter(meeting);
-    const chat = () => guest.send('chat.send', { id: randomUUID(), text: '語'.repeat(2000) });
+    // PostgreSQL compresses what repeats, and is weighed once a minute.
+    const text = String.fromCharCode(...Array.from({ length: 2000 }, () => randomInt(0x4e00, 0x9fff)));
+    const chat = () => guest.send('chat.send', { id: randomUUID(), text });
     let sent = 0;
-    while (sent < 100 && (await chat()).ok) sent++;
+    for (; sent < 50 && (await chat()).ok; sent++) await mvm.clock.advance(MINUTE_MS);
 
     expect((await chat()).code).toBe('storage_full');
     expect((await guest.send('note.save', { version: 0, clientId: 'a', steps: [typing('Hi')] })).code).toBe(
@@ -103,6 +106,7 @@ describe('storage', () => {
     expect((await mvm.ok('chatHistory', newcomer)).messages).toHaveLength(sent);
     await meeting.asHost('endMeeting');
     await meeting.asHost('deleteMeeting');
+    await mvm.clock.advance(MINUTE_MS);
     await meeting.asHost('createMeeting', SETTINGS);
   });
 });

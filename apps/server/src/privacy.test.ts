@@ -7,6 +7,7 @@ import WebSocket from 'ws';
 import { WRONG_PASSWORDS_PER_MINUTE } from './accounts/routes.ts';
 import { PASSWORD } from './testing/client.ts';
 import { markedMeeting } from './testing/marked-meeting.ts';
+import { IN_A_FOLDER } from './testing/stores.ts';
 import { testServers } from './testing/test-server.ts';
 
 const start = testServers();
@@ -65,7 +66,7 @@ describe('through a whole meeting,', () => {
     for (const secret of ['planted', '127.0.0.1', STRANGER, ...secrets]) expect(log).not.toContain(secret);
   });
 
-  test('the server connects to nothing but LiveKit', async () => {
+  test('the server connects to nothing but LiveKit and its stores', async () => {
     const mvm = await start();
     const reached = new Set();
     const watch = ({ socket }) =>
@@ -75,16 +76,23 @@ describe('through a whole meeting,', () => {
     subscribe('net.client.socket', watch);
     onTestFinished(() => void unsubscribe('net.client.socket', watch));
     await wholeMeeting(mvm);
+    for (const url of [mvm.databaseUrl, mvm.s3Url, mvm.redisUrl].filter(Boolean))
+      reached.delete(`http://${new URL(url).host}`);
     // The first is this test's own client.
     expect(reached).toEqual(new Set([mvm.url, mvm.livekit.access.url]));
   });
 
-  test('all that is stored is for its owner only, and holds no token or address', async () => {
-    const mvm = await start(BEHIND_A_PROXY);
-    const [password, , ...tokens] = await wholeMeeting(mvm);
+  test('all in the data folder is for its owner only', async () => {
+    const mvm = await start(IN_A_FOLDER);
+    await wholeMeeting(mvm);
     const paths = ['.', ...readdirSync(mvm.dataDir, { recursive: true })];
     expect(paths).toEqual(expect.arrayContaining(['mvm.sqlite', 'mvm.sqlite-wal', 'files']));
     expect(paths.filter((path) => statSync(join(mvm.dataDir, path)).mode & 0o077)).toEqual([]);
+  });
+
+  test('no token or address is stored', async () => {
+    const mvm = await start(BEHIND_A_PROXY);
+    const [password, , ...tokens] = await wholeMeeting(mvm);
     const stored = mvm.storedBytes();
     expect([password, ...tokens, STRANGER, '127.0.0.1'].filter((secret) => stored.includes(secret))).toEqual([]);
   });

@@ -6,6 +6,7 @@ import { ROUTES } from '@mvm/protocol';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, test } from 'vitest';
 import { refused } from './testing/client.ts';
+import { IN_A_FOLDER } from './testing/stores.ts';
 import { temporaryFolder, testServers } from './testing/test-server.ts';
 
 const start = testServers();
@@ -36,7 +37,7 @@ describe('the operator is told of', () => {
   });
 
   test('a database from a newer release, which is left untouched', async () => {
-    const { server, dataDir } = await start();
+    const { server, dataDir } = await start(IN_A_FOLDER);
     await server.close();
     const file = join(dataDir, 'mvm.sqlite');
     new Sqlite(file).exec("insert into kysely_migration values ('999-later', '2099-01-01')").close();

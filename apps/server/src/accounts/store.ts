@@ -77,20 +77,20 @@ export class AccountStore {
   }
 
   /** False if the password has changed or the account been disabled since it was read. A sign-in outruns neither. */
-  async addSession(account: Account, tokenHash: string, expiresAt: string): Promise<boolean> {
-    const { numInsertedOrUpdatedRows } = await this.db
-      .insertInto('sessions')
-      .columns(['userId', 'tokenHash', 'expiresAt'])
-      .expression(
-        this.db
-          .selectFrom('users')
-          .select((eb) => ['id', eb.val(tokenHash).as('tokenHash'), eb.val(expiresAt).as('expiresAt')])
-          .where('id', '=', account.id)
-          .where('passwordHash', '=', account.passwordHash)
-          .where('disabledAt', 'is', null),
-      )
-      .executeTakeFirstOrThrow();
-    return numInsertedOrUpdatedRows === 1n;
+  addSession({ id, passwordHash }: Account, tokenHash: string, expiresAt: string): Promise<boolean> {
+    return this.db.transaction().execute(async (db) => {
+      // A write, so that the row is locked: either change then waits, and sees the session that it must end.
+      const { numUpdatedRows } = await db
+        .updateTable('users')
+        .set({ passwordHash })
+        .where('id', '=', id)
+        .where('passwordHash', '=', passwordHash)
+        .where('disabledAt', 'is', null)
+        .executeTakeFirstOrThrow();
+      if (numUpdatedRows === 0n) return false;
+      await db.insertInto('sessions').values({ userId: id, tokenHash, expiresAt }).execute();
+      return true;
+    });
   }
 
   findSessionUser(tokenHash: string, now: string): Promise<User | undefined> {
@@ -112,24 +112,23 @@ export class AccountStore {
     await this.db
       .deleteFrom('sessions')
       .where('expiresAt', '<=', now)
-      .where('tokenHash', 'not in', this.seatedSessions())
+      .where((eb) =>
+        eb.not(eb.exists(eb.selectFrom('seatTokens').selectAll().whereRef('sessionHash', '=', 'sessions.tokenHash'))),
+      )
       .execute();
   }
 
   /** The hashes of sessions that are gone, but whose seats have not been revoked. */
   async endedSeatedSessions(): Promise<string[]> {
-    const rows = await this.seatedSessions()
+    const rows = await this.db
+      .selectFrom('seatTokens')
+      .leftJoin('sessions', 'sessions.tokenHash', 'sessionHash')
+      .select('sessionHash')
       .distinct()
-      .where('sessionHash', 'not in', this.db.selectFrom('sessions').select('tokenHash'))
+      .where('sessionHash', 'is not', null)
+      .where('sessions.tokenHash', 'is', null)
+      .$narrowType<{ sessionHash: string }>()
       .execute();
     return rows.map(({ sessionHash }) => sessionHash);
-  }
-
-  private seatedSessions() {
-    return this.db
-      .selectFrom('seatTokens')
-      .select('sessionHash')
-      .where('sessionHash', 'is not', null)
-      .$narrowType<{ sessionHash: string }>();
   }
 }

@@ -51,7 +51,12 @@ export class ChatStore {
 
   /** Oldest first. */
   async latest(meetingId: string, count: number): Promise<ChatMessage[]> {
-    const rows = await this.of(meetingId).select('message').orderBy('sentAt', 'desc').limit(count).execute();
+    const rows = await this.of(meetingId)
+      .select('message')
+      .orderBy('sentAt', 'desc')
+      .orderBy('cursor', 'desc')
+      .limit(count)
+      .execute();
     return rows.map(parse).sort((a, b) => a.position - b.position);
   }
 

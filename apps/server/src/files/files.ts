@@ -6,7 +6,6 @@ import type { FileStore } from '../platform/file-store/file-store.ts';
 import type { Platform } from '../platform/platform.ts';
 import type { Sockets } from '../platform/realtime/sockets.ts';
 import { fileEvents } from './events.ts';
-import { FileKeys } from './keys.ts';
 import { servePdfViewer } from './pdf-viewer.ts';
 import { fileRoutes } from './routes.ts';
 import { Shelf } from './shelf.ts';
@@ -26,9 +25,8 @@ interface Parts {
 export async function addFiles(platform: Platform, api: Api, parts: Parts): Promise<void> {
   const { app, io, meetings, roster, store } = parts;
   const records = new FileRecords(platform.db, platform.origin);
-  const keys = await FileKeys.load(platform.db);
-  const shelf = new Shelf(platform, records, store, keys);
-  watchForStrays(platform, store, keys);
+  const shelf = new Shelf(platform, records, store);
+  watchForStrays(platform, store);
   fileRoutes(platform, api, { io, records, shelf, uploaders: new Uploaders(platform, meetings, roster.store) });
   fileEvents(api, meetings, records);
   await servePdfViewer(app);

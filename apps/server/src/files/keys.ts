@@ -6,6 +6,7 @@ const KEY = /^mvm\.[0-9a-f-]{36}\.[0-9a-f-]{36}$/;
 export class FileKeys {
   private constructor(private readonly prefix: string) {}
 
+  /** Not to be kept, since a restore gives the database its earlier id. */
   static async load(db: Database): Promise<FileKeys> {
     const { id } = await db.selectFrom('installation').select('id').executeTakeFirstOrThrow();
     return new FileKeys(`mvm.${id}.`);

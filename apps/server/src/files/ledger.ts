@@ -40,7 +40,13 @@ export class Ledger {
     const rows = await this.of(meetingId)
       .select('id')
       .where('keepUntil', 'is', null)
-      .where((eb) => eb.not(eb.exists(eb.selectFrom('sharedFiles').select('sharedFiles.id').whereRef('sharedFiles.id', '=', 'storedFiles.id'))))
+      .where((eb) =>
+        eb.not(
+          eb.exists(
+            eb.selectFrom('sharedFiles').select('sharedFiles.id').whereRef('sharedFiles.id', '=', 'storedFiles.id'),
+          ),
+        ),
+      )
       .execute();
     return rows.map(({ id }) => id);
   }

@@ -5,7 +5,7 @@ import { MINUTE_MS, timestamp } from '../platform/clock.ts';
 import type { FileStore } from '../platform/file-store/file-store.ts';
 import { LONGEST_REQUEST_MS } from '../platform/http/deadlines.ts';
 import type { Platform } from '../platform/platform.ts';
-import type { FileKeys } from './keys.ts';
+import { FileKeys } from './keys.ts';
 import { Ledger } from './ledger.ts';
 import type { FileRecords } from './store.ts';
 
@@ -26,7 +26,6 @@ export class Shelf {
     private readonly platform: Platform,
     private readonly records: FileRecords,
     private readonly store: FileStore,
-    private readonly keys: FileKeys,
   ) {
     this.ledger = new Ledger(platform.db);
     platform.bus.on('meeting.deleted', ({ id }) => this.sweep(id));
@@ -49,7 +48,7 @@ export class Shelf {
       await this.ledger.add([{ id, meetingId, bytes, keepUntil: timestamp(clock, SLOT_MS) }]);
     });
     try {
-      return await use({ id, fill: (content) => this.store.put(this.keys.of(id), content) });
+      return await use({ id, fill: async (content) => this.store.put(await this.keyOf(id), content) });
     } finally {
       // The database is asked, since a commit whose answer was lost has made the record all the same.
       await chores.run('delete a failed upload', async () => {
@@ -58,8 +57,12 @@ export class Shelf {
     }
   }
 
-  read({ id }: SharedFile): Promise<Readable | undefined> {
-    return this.store.get(this.keys.of(id));
+  async read({ id }: SharedFile): Promise<Readable | undefined> {
+    return this.store.get(await this.keyOf(id));
+  }
+
+  private async keyOf(id: string): Promise<string> {
+    return (await FileKeys.load(this.platform.db)).of(id);
   }
 
   private async requireRoom(meetingId: string, bytes: number): Promise<void> {
@@ -74,7 +77,7 @@ export class Shelf {
   }
 
   private async discard(id: string): Promise<void> {
-    await this.store.delete(this.keys.of(id));
+    await this.store.delete(await this.keyOf(id));
     await this.ledger.remove(id);
   }
 }

@@ -2,15 +2,16 @@ import { RETENTION_MS } from '@mvm/protocol';
 import { HOUR_MS, timestamp } from '../platform/clock.ts';
 import type { FileStore } from '../platform/file-store/file-store.ts';
 import type { Platform } from '../platform/platform.ts';
-import type { FileKeys } from './keys.ts';
+import { FileKeys } from './keys.ts';
 import { Ledger } from './ledger.ts';
 
 /**
  * Finds files that the database doesn't know. Its own, which a restored backup has forgotten, go a day later: time to
  * stop a trial of a backup that was pointed at the real store. Another database's are the operator's to delete.
  */
-export function watchForStrays({ db, chores, clock, log }: Platform, store: FileStore, keys: FileKeys): void {
+export function watchForStrays({ db, chores, clock, log }: Platform, store: FileStore): void {
   chores.every(HOUR_MS, 'find stray files', async () => {
+    const keys = await FileKeys.load(db);
     const keepUntil = timestamp(clock, RETENTION_MS);
     let [forgotten, foreign] = [0, 0];
     for await (const page of store.keys()) {

@@ -38,7 +38,12 @@ export class Meetings {
     return meeting;
   }
 
-  async create(hostUserId: string, settings: RouteBody<'createMeeting'>): Promise<Meeting> {
+  /** One at a time for each host, or several could pass the count together. */
+  create(hostUserId: string, settings: RouteBody<'createMeeting'>): Promise<Meeting> {
+    return this.platform.inTurn(hostUserId, () => this.add(hostUserId, settings));
+  }
+
+  private async add(hostUserId: string, settings: RouteBody<'createMeeting'>): Promise<Meeting> {
     const { capacity, storage } = this.platform;
     if ((await this.store.count('hostUserId', hostUserId)) >= capacity.meetingsPerHost)
       throw new Refusal('too_many_meetings');
@@ -59,7 +64,7 @@ export class Meetings {
       startedAt: null,
       endedAt: null,
     };
-    return (await this.store.add(meeting)) ? meeting : this.create(hostUserId, settings);
+    return (await this.store.add(meeting)) ? meeting : this.add(hostUserId, settings);
   }
 
   edit(meeting: Meeting, settings: RouteBody<'editMeeting'>): Promise<Meeting> {
@@ -79,6 +84,7 @@ export class Meetings {
   async start(meeting: Meeting): Promise<Meeting> {
     requireNotEnded(meeting);
     if (meeting.state === 'live') return meeting;
+    // Meetings that start in the same instant may pass together, which is cheaper than making each wait for all others.
     if ((await this.store.count('state', 'live')) >= this.platform.capacity.liveMeetings)
       throw new Refusal('server_busy');
     return this.change(meeting, { state: 'live', startedAt: timestamp(this.platform.clock) });

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '../platform/clock.ts';
 import { databaseFile } from '../platform/database/sqlite.ts';
 import { PASSWORD, refused } from '../testing/client.ts';
 import { KINDS, markedMeeting, marksIn } from '../testing/marked-meeting.ts';
+import { IN_A_FOLDER } from '../testing/stores.ts';
 import { bytesIn, temporaryFolder, testServers } from '../testing/test-server.ts';
 
 const start = testServers();
@@ -56,7 +57,7 @@ describe('what a meeting held, and who was there,', () => {
   });
 
   test('are scrubbed at the start, if a crash came between deleting and scrubbing', async () => {
-    const mvm = await start();
+    const mvm = await start(IN_A_FOLDER);
     await endedMeeting(mvm, 'old');
     const database = new Sqlite(databaseFile(mvm.dataDir));
     database.exec('pragma secure_delete = ON; delete from chatMessages').close();

@@ -11,6 +11,8 @@ export const MAX_HISTORY_BYTES = 8 * 1024 * 1024;
 const TRIMMED_HISTORY_BYTES = MAX_HISTORY_BYTES * 0.9;
 /** A row's keys, in the table and in its index. */
 const ROW_BYTES = 100;
+/** Far more than one trim drops. */
+const MOST_TRIMMED = 20_000;
 
 const sizeOf = (stepBytes: number) => stepBytes + ROW_BYTES;
 
@@ -25,7 +27,7 @@ async function trim(db: Database, meetingId: string, bytes: number): Promise<num
     .orderBy('version');
   let left = bytes;
   let lastDropped = 0;
-  for await (const { version, stepBytes } of oldest.stream()) {
+  for (const { version, stepBytes } of await oldest.limit(MOST_TRIMMED).execute()) {
     left -= sizeOf(stepBytes);
     lastDropped = version;
     if (left <= TRIMMED_HISTORY_BYTES) break;
@@ -76,21 +78,20 @@ export class NoteStore {
 
   /** The steps from a version towards `note`. They stop short of it once they are many or large, and are none if the first is gone. */
   async stepsAfter({ meetingId, version }: SharedNote, after: number): Promise<SavedStep[]> {
-    const rows = this.db
+    const page = this.db
       .selectFrom('noteSteps')
-      .select(['version', 'step'])
+      .select(['version', 'step', sql<number>`sum(${STEP_BYTES}) over (order by version) - ${STEP_BYTES}`.as('before')])
       .where('meetingId', '=', meetingId)
       .where('version', '>', after)
       .where('version', '<=', Math.min(version, after + PAGE_STEPS))
-      .orderBy('version');
-    const steps: SavedStep[] = [];
-    let bytes = 0;
-    for await (const { version: reached, step } of rows.stream()) {
-      if (reached !== after + steps.length + 1) break;
-      steps.push(JSON.parse(step) as SavedStep);
-      bytes += Buffer.byteLength(step);
-      if (bytes >= MAX_SAVE_BYTES) break;
-    }
+      .as('page');
+    const rows = await this.db
+      .selectFrom(page)
+      .selectAll()
+      .where('before', '<', MAX_SAVE_BYTES)
+      .orderBy('version')
+      .execute();
+    const steps = rows[0]?.version === after + 1 ? rows.map(({ step }) => JSON.parse(step) as SavedStep) : [];
     return steps;
   }
 

@@ -177,7 +177,11 @@ export const SETTINGS = {
     help: 'a PostgreSQL database for the records, in place of SQLite',
     read: postgresUrl,
   },
-  s3Url: { placeholder: 'url', help: 'an S3-compatible bucket for the files, in place of the data folder', read: s3Url },
+  s3Url: {
+    placeholder: 'url',
+    help: 'an S3-compatible bucket for the files, in place of the data folder',
+    read: s3Url,
+  },
   redisUrl: {
     placeholder: 'url',
     help: 'Redis or Valkey (not supported yet)',

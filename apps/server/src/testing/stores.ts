@@ -10,12 +10,12 @@ import { newDatabase, queryOnce } from './engines/postgres.ts';
 const DUMP = fileURLToPath(new URL('engines/dump.js', import.meta.url));
 const engines = inject('engines');
 
-/** True in the project of Vitest that runs the server's tests again, on the engines of many machines. */
-export const ON_ENGINES = engines !== undefined;
+/** For a test of the data folder itself. */
+export const IN_A_FOLDER = { databaseUrl: undefined, s3Url: undefined, redisUrl: undefined };
 
-/** The server's options for empty stores. There are none unless `ON_ENGINES`. */
+/** The server's options for empty stores. Outside Vitest's project "engines" there are none. */
 export async function emptyStores() {
-  if (!ON_ENGINES) return {};
+  if (!engines) return {};
   const databaseUrl = await newDatabase(engines.postgres);
   const name = new URL(databaseUrl).pathname.slice(1);
   onTestFinished(() => queryOnce(engines.postgres, `drop database "${name}" with (force)`));

@@ -12,7 +12,7 @@ export async function accountNamed(store: AccountStore, name: string): Promise<A
 }
 
 export async function setDisabled(name: string, disabled: boolean, options: OperatorOptions): Promise<void> {
-  const username = await withDatabase(options.dataDir, async (db) => {
+  const username = await withDatabase(options, async (db) => {
     const store = new AccountStore(db);
     const account = await accountNamed(store, name);
     await store.setDisabled(account, disabled ? timestamp(systemClock) : null);
@@ -26,7 +26,7 @@ export async function setDisabled(name: string, disabled: boolean, options: Oper
 }
 
 export async function setSignUpClosed(signUpClosed: boolean, options: OperatorOptions): Promise<void> {
-  await withDatabase(options.dataDir, (db) => new AccountStore(db).setSignUpClosed(signUpClosed));
+  await withDatabase(options, (db) => new AccountStore(db).setSignUpClosed(signUpClosed));
   print({ signUpClosed }, options, () => [
     signUpClosed ? 'Sign-up is closed. Hosts can still sign in, and guests can still join.' : 'Sign-up is open.',
   ]);

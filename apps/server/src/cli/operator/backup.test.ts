@@ -4,10 +4,13 @@ import { expect, test } from 'vitest';
 import { PASSWORD, refused } from '../../testing/client.ts';
 import { runMvm } from '../../testing/command.ts';
 import { KINDS, markedMeeting, marksIn } from '../../testing/marked-meeting.ts';
+import { emptyStores } from '../../testing/stores.ts';
 import { bytesIn, temporaryFolder, testServers } from '../../testing/test-server.ts';
 
 const start = testServers();
-const backUp = ({ dataDir }, folder, target) => runMvm(folder, ['backup', target, '--data-dir', dataDir]);
+const run = ({ dataDir, databaseUrl }, folder, ...args) =>
+  runMvm(folder, args, { MVM_DATA_DIR: dataDir, MVM_DATABASE_URL: databaseUrl });
+const backUp = (mvm, folder, target) => run(mvm, folder, 'backup', target);
 
 test('a backup of a busy server restores accounts and meetings, and holds nothing that must go', async () => {
   const mvm = await start();
@@ -32,7 +35,12 @@ test('a backup of a busy server restores accounts and meetings, and holds nothin
   expect(await guest.send('chat.send', { id: 'b', text: 'Still here' })).toEqual({ ok: true });
   await mvm.server.close();
 
-  const restored = await start({ dataDir });
+  const stores = { dataDir: join(folder, 'restored'), ...(await emptyStores()) };
+  expect(await Promise.all([run(stores, folder, 'restore', dataDir), run(mvm, folder, 'restore', dataDir)])).toEqual([
+    { stdout: expect.stringMatching('accounts: 1, meetings: 2'), stderr: '', code: 0 },
+    { stdout: '', stderr: expect.stringMatching(/^The database has accounts already.*\n$/), code: 1 },
+  ]);
+  const restored = await start(stores);
   expect(await restored.call('me', { token: meeting.hostToken })).toEqual(refused('unauthorized'));
   const { token } = await restored.ok('signIn', { body: { username, password: PASSWORD } });
   expect(await restored.ok('listMeetings', { token })).toMatchObject([

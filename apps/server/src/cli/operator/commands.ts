@@ -3,14 +3,15 @@ import { readValues, SETTINGS } from '../../platform/settings.ts';
 import { type Flags, withSettings } from '../options.ts';
 import type { OperatorOptions } from './output.ts';
 
-const DATA_SETTINGS = { dataDir: SETTINGS.dataDir };
+const DATA_SETTINGS = { dataDir: SETTINGS.dataDir, databaseUrl: SETTINGS.databaseUrl };
+const FILE_SETTINGS = { s3Url: SETTINGS.s3Url };
 
 const operatorOptions = (flags: Flags): OperatorOptions => ({
   ...readValues(DATA_SETTINGS, flags, process.env),
   json: flags.json === true,
 });
 
-/** These work on the data folder, so they need no account, and the server may be running. */
+/** These work on the database, so they need no account, and the server may be running. */
 export function addOperatorCommands(program: Command): void {
   const command = (name: string, description: string) =>
     withSettings(program.command(name), DATA_SETTINGS)
@@ -69,9 +70,24 @@ export function addOperatorCommands(program: Command): void {
     });
 
   command('backup', 'copy accounts and meetings, without what was said or shared in them')
-    .argument('<folder>', 'a new folder, which can serve as MVM_DATA_DIR')
+    .argument('<folder>', 'a new folder')
     .action(async (folder: string, flags: Flags) => {
       const { backUp } = await import('./backup.ts');
       await backUp(folder, operatorOptions(flags));
+    });
+
+  command('restore', 'put a backup into an empty database')
+    .argument('<folder>', 'what "mvm backup" made')
+    .action(async (folder: string, flags: Flags) => {
+      const { restore } = await import('./restore.ts');
+      await restore(folder, operatorOptions(flags));
+    });
+
+  withSettings(command('foreign-files', 'count the files that a server on another database stored'), FILE_SETTINGS)
+    .option('--delete', 'delete them')
+    .action(async (flags: Flags) => {
+      const { foreignFiles } = await import('./foreign-files.ts');
+      const options = { ...operatorOptions(flags), ...readValues(FILE_SETTINGS, flags, process.env) };
+      await foreignFiles(options, flags.delete === true);
     });
 }

@@ -22,7 +22,7 @@ const liveMeetings = (db: Database) =>
     .$narrowType<{ startedAt: string; people: number }>();
 
 export async function listLiveMeetings(options: OperatorOptions): Promise<void> {
-  const meetings = await withDatabase(options.dataDir, (db) => liveMeetings(db).execute());
+  const meetings = await withDatabase(options, (db) => liveMeetings(db).execute());
   if (meetings.length === 0 && !options.json) console.error('No live meetings.');
   for (const meeting of meetings) {
     print(meeting, options, ({ startedAt, code, people, host, title }) => [
@@ -35,7 +35,7 @@ export async function listLiveMeetings(options: OperatorOptions): Promise<void> 
 /** Only the server can tell the people in a meeting, so this leaves it an order. */
 export async function endMeeting(named: string, options: OperatorOptions): Promise<void> {
   const search = findCode(named);
-  const meeting = await withDatabase(options.dataDir, async (db) => {
+  const meeting = await withDatabase(options, async (db) => {
     const found = await liveMeetings(db)
       .where((eb) => eb('meetings.id', '=', named).or('code', '=', search.found === 'one' ? search.code : named))
       .executeTakeFirst();

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { basename, dirname } from 'node:path';
 import { expect, test } from 'vitest';
 import { OPERATOR_CHECK_MS } from '../../platform/chores.ts';
 import { PASSWORD, refused } from '../../testing/client.ts';
@@ -6,7 +7,8 @@ import { runMvm } from '../../testing/command.ts';
 import { temporaryFolder, testServers } from '../../testing/test-server.ts';
 
 const start = testServers();
-const run = ({ dataDir }, ...args) => runMvm(dataDir, [...args, '--data-dir', '.']);
+const run = ({ dataDir, databaseUrl }, ...args) =>
+  runMvm(dirname(dataDir), [...args, '--data-dir', basename(dataDir)], { MVM_DATABASE_URL: databaseUrl });
 
 const HOSTILE = '\u001b[2J\u009b31m\u202eok\r\u007f\nsecond line';
 const SPELT_OUT = '    \\u001b[2J\\u009b31m\\u202eok\\u000d\\u007f\n    second line\n';

@@ -1,5 +1,6 @@
-export interface OperatorOptions {
-  dataDir: string;
+import type { DatabaseOptions } from '../../platform/database/database.ts';
+
+export interface OperatorOptions extends DatabaseOptions {
   json?: boolean;
 }
 

@@ -5,7 +5,7 @@ import { print, toTheSecond, type OperatorOptions } from './output.ts';
 const quoted = (text: string | null) => (text ? text.split(/\r?\n/).map((line) => `    ${line}`) : []);
 
 export async function listRequests(options: OperatorOptions): Promise<void> {
-  const requests = await withDatabase(options.dataDir, (db) =>
+  const requests = await withDatabase(options, (db) =>
     db
       .selectFrom('languageRequests')
       .innerJoin('users', 'users.id', 'userId')
@@ -24,7 +24,7 @@ export async function listRequests(options: OperatorOptions): Promise<void> {
 }
 
 export async function listErrors(options: OperatorOptions): Promise<void> {
-  const reports = await withDatabase(options.dataDir, (db) =>
+  const reports = await withDatabase(options, (db) =>
     db.selectFrom('errorReports').selectAll().orderBy('receivedAt').orderBy('at').execute(),
   );
   if (reports.length === 0 && !options.json) console.error('No error reports.');

@@ -15,7 +15,7 @@ export async function resetPassword(name: string, options: OperatorOptions): Pro
     .replace(/.{5}(?!$)/g, '$&-');
   const passwordHash = await hashPassword(password);
 
-  const username = await withDatabase(options.dataDir, async (db) => {
+  const username = await withDatabase(options, async (db) => {
     const store = new AccountStore(db);
     const account = await accountNamed(store, name);
     if (await store.replacePassword(account, passwordHash)) return account.displayName;

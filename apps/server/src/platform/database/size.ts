@@ -37,7 +37,10 @@ async function weighRows(db: Database): Promise<number> {
 export function watchSize(db: Database, chores: Chores): () => Promise<number> {
   if (!isPostgres(db)) return () => pagesInUse(db);
   chores.every(MINUTE_MS, 'weigh the database', async () =>
-    db.updateTable('installation').set({ recordBytes: await weighRows(db) }).execute(),
+    db
+      .updateTable('installation')
+      .set({ recordBytes: await weighRows(db) })
+      .execute(),
   );
   return async () => (await db.selectFrom('installation').select('recordBytes').executeTakeFirstOrThrow()).recordBytes;
 }

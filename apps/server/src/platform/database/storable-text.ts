@@ -1,6 +1,7 @@
 import { type KyselyPlugin, OperationNodeTransformer, type PrimitiveValueListNode, type ValueNode } from 'kysely';
 
-const storable = (value: unknown) => (typeof value === 'string' ? value.replace(/[\0\p{Surrogate}]/gu, '\ufffd') : value);
+const storable = (value: unknown) =>
+  typeof value === 'string' ? value.replace(/[\0\p{Surrogate}]/gu, '\ufffd') : value;
 
 class StorableValues extends OperationNodeTransformer {
   protected override transformValue(node: ValueNode): ValueNode {

@@ -19,7 +19,9 @@ const fetchPromptly: typeof fetch = (url, request) => {
   const timer = setTimeout(giveUp, request?.method === 'PUT' ? PUT_LIMIT_MS : ANSWER_LIMIT_MS);
   // Without these two, fetch keeps a copy of the whole body, to send again after a redirect.
   const once = { redirect: 'error', window: null } as const;
-  return fetch(url, { ...request, ...once, duplex: 'half', signal: controller.signal }).finally(() => clearTimeout(timer));
+  return fetch(url, { ...request, ...once, duplex: 'half', signal: controller.signal }).finally(() =>
+    clearTimeout(timer),
+  );
 };
 
 /** S3 expects its clients to repeat a request after a lost connection, a 500 or a "slow down". */

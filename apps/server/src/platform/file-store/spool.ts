@@ -6,7 +6,7 @@ const CHUNK_BYTES = 64 * 1024;
 
 /** Unlike the handle's own stream, it leaves the file open when its reader gives up. */
 async function* chunksOf(file: FileHandle): AsyncIterable<Uint8Array> {
-  for (let position = 0; ; ) {
+  for (let position = 0; ;) {
     const { buffer, bytesRead } = await file.read({ buffer: Buffer.allocUnsafe(CHUNK_BYTES), position });
     if (bytesRead === 0) return;
     position += bytesRead;

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { Platform } from '../platform.ts';
 import { asRefusal, parseInput } from '../refusals.ts';
 import { eventAllowance } from './allowance.ts';
-import type { SeatSocket, Sockets } from './sockets.ts';
+import { oweAnswer, type SeatSocket, type Sockets } from './sockets.ts';
 
 /** Who may send an event. */
 const SENDERS = {
@@ -56,10 +56,11 @@ export function createEventRouter(
         acknowledge?.({ ok: false, ...new Refusal('rate_limited').body });
         return;
       }
-      void chores.run('answer an event', async () => {
+      const answered = chores.run('answer an event', async () => {
         const result = await dispatch(socket, name, rest[0] ?? {});
         acknowledge?.(result);
       });
+      oweAnswer(socket, answered);
     });
   });
 

@@ -78,12 +78,19 @@ export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat
   return io;
 }
 
+const dueAnswers = new WeakMap<SeatSocket, Promise<void>>();
+
+/** Keeps a connection open for an answer, which never rejects, should it be dismissed meanwhile. */
+export function oweAnswer(socket: SeatSocket, answered: Promise<void>): void {
+  dueAnswers.set(socket, dueAnswers.get(socket)?.then(() => answered) ?? answered);
+}
+
 /** Cuts a connection off at once, and closes it after the acknowledgement that may still be due. */
 export function dismiss(socket: SeatSocket): void {
   socket.data.dismissed = true;
   void socket.leave(seatRoom(socket.data.participantId));
   for (const audience of Object.values(AUDIENCE)) void socket.leave(audience(socket.data.meetingId));
-  setImmediate(() => socket.disconnect(true));
+  void Promise.resolve(dueAnswers.get(socket)).then(() => setImmediate(() => socket.disconnect(true)));
 }
 
 /** Closes the link as a network fault would, so that the client tries again. */

@@ -41,11 +41,19 @@ export function startPostgres({ durable = false } = {}): Promise<Engine> {
     await writeFile(join(folder, 'password'), password);
     const [runner, ...asUser] = await asAnotherUser(folder);
     const setUp = ['-Ddata', '-Umvm', '--pwfile=password', '--auth=scram-sha-256', '--encoding=UTF8', '--no-sync'];
-    await promisify(execFile)(runner, [...asUser, join(dirname(postgres), 'initdb'), '--locale=C', ...setUp], { cwd: folder });
+    await promisify(execFile)(runner, [...asUser, join(dirname(postgres), 'initdb'), '--locale=C', ...setUp], {
+      cwd: folder,
+    });
 
     const port = await freePort();
     const url = `postgres://mvm:${password}@${HOST}:${port}/postgres`;
-    const settings = { listen_addresses: HOST, port, unix_socket_directories: '', max_connections: 400, fsync: durable };
+    const settings = {
+      listen_addresses: HOST,
+      port,
+      unix_socket_directories: '',
+      max_connections: 400,
+      fsync: durable,
+    };
     const flags = Object.entries(settings).map(([name, value]) => `--${name}=${String(value)}`);
     return {
       url,

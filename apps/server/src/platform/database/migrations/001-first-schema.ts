@@ -161,9 +161,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     schema.createTable('switches').addColumn('name', text, key),
 
-    schema
-      .createTable('endOrders')
-      .addColumn('meetingId', text, (column) => ownedBy('meetings')(column.primaryKey())),
+    schema.createTable('endOrders').addColumn('meetingId', text, (column) => ownedBy('meetings')(column.primaryKey())),
   ];
   for (const statement of statements) await statement.execute();
   await sql`insert into installation values (${randomUUID()}, 0)`.execute(db);
