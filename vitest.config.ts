@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { hasEngines } from './apps/server/src/testing/engines/programs.ts';
 
 /** The tests that start a server, once more on the engines of many machines, and those that need these engines. */
 const ON_ENGINES = {
@@ -41,7 +40,7 @@ export default defineConfig({
           hookTimeout: 30_000,
         },
       },
-      ...(hasEngines() ? [ON_ENGINES] : []),
+      ON_ENGINES,
       {
         // Models slow down manyfold when they compete for cores, so these run last, one file at a time.
         test: {

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { Problem } from '@mvm/captions';
 import { runToExit } from '../apps/server/src/cli/exit.ts';
+import { hasEngines } from '../apps/server/src/testing/engines/programs.ts';
 import { exportApp } from './setup/export-app.ts';
 import { inOwnNetwork } from './setup/own-network.ts';
 import { prepareTests } from './setup/prepare-tests.ts';
@@ -13,7 +14,7 @@ await runToExit(async () => {
     if (!passed) throw new Problem(`Tests failed in ${runner}: see above.`);
   }
 
-  await runTests('vitest', ['run']);
+  await runTests('vitest', ['run', ...(hasEngines() ? [] : ['--project', '!engines'])]);
   await runTests('jest', [], join(ROOT, 'apps', 'mobile'));
   // These catch imports that only the web accepts.
   await exportApp('ios');

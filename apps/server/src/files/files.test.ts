@@ -22,6 +22,7 @@ async function scene(settings) {
   return {
     mvm,
     meeting,
+    account: { id: meeting.id, token: meeting.hostToken },
     /** The ids of all that takes room: in the store, or held for an upload. */
     async stored() {
       const held = await db.selectFrom('storedFiles').select('id').execute();

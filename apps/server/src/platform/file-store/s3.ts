@@ -36,7 +36,7 @@ const retrying = <Result>(request: () => Promise<Result>) =>
 async function checkBucket(client: S3mini, endpoint: string, prefix: string): Promise<void> {
   const fault = await retrying(() => client.listObjects('/', prefix, 1)).then(
     (objects) => (objects ? undefined : 'there is no such bucket'),
-    (error: Error) => messageOf(error.cause instanceof Error && error instanceof TypeError ? error.cause : error),
+    (error: unknown) => messageOf(error instanceof Error ? (error.cause ?? error) : error),
   );
   if (fault) throw new Problem(`Can't use the bucket ${endpoint} (${fault}). Check it, and MVM_S3_URL.`);
 }
@@ -60,7 +60,9 @@ export async function openS3(url: string, dataDir: string): Promise<FileStore> {
       const response = await retrying(() => client.getObjectResponse(prefix + key));
       return response?.body ? Readable.fromWeb(response.body) : undefined;
     },
-    delete: async (key) => void (await retrying(() => client.deleteObject(prefix + key))),
+    async delete(key) {
+      await retrying(() => client.deleteObject(prefix + key));
+    },
     async *keys() {
       let token: string | undefined;
       do {

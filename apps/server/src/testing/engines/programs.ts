@@ -1,8 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { cachePath } from '@mvm/captions';
 import which from 'which';
-// By its path, since Vitest's configuration imports this file, and can't load a workspace's TypeScript by name.
-import { cachePath } from '../../../../../packages/captions/src/downloads/cache-path.ts';
 
 /** The names that each engine's program may have, by its package on conda-forge. */
 const PROGRAMS = {
