@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { Problem } from '../problem.ts';
 import { download } from './download.ts';
 import { hubFile } from './hub-file.ts';
@@ -76,7 +76,7 @@ describe('download', () => {
     expect(await readdir(dirname(path))).toEqual([]);
   });
 
-  test.each([403, 404])('asks only once after HTTP %i', async (status) => {
+  test.each([401, 403, 404])('asks only once after HTTP %i', async (status) => {
     let requests = 0;
     const { url } = await serve((_, response) => response.writeHead(status).end(String(++requests)));
     const path = await target();
@@ -114,6 +114,29 @@ describe('hubFile', () => {
     await expect(hubFile('owner/model', 'config.json')).rejects.toThrow(/wrong checksum/);
     body = 'hello\n';
     expect(await readFile(await hubFile('owner/model', 'config.json'), 'utf8')).toBe(body);
+  });
+
+  test.each([
+    [503, {}, []],
+    [429, { 'retry-after': '1' }, [1, 1]],
+    [429, { ratelimit: '"resolvers";r=0;t=0' }, [1, 1]],
+  ])('asks again after HTTP %i with %o, for the sum and for the file', async (status, headers, waits) => {
+    const said = vi.spyOn(console, 'error').mockImplementation(() => {});
+    onTestFinished(() => said.mockRestore());
+    const methods = [];
+    await serveHub(({ method }, response) => {
+      if (!methods.includes(method)) response.writeHead(status, headers);
+      methods.push(method);
+      response.end('content');
+    });
+    expect(await readFile(await hubFile('owner/model', 'config.json'), 'utf8')).toBe('content');
+    expect(methods).toEqual(['HEAD', 'HEAD', 'GET', 'GET']);
+    expect(said.mock.calls.flatMap(([line]) => /^Waiting (\d+) s/.exec(line)?.[1] ?? []).map(Number)).toEqual(waits);
+  });
+
+  test('gives up at once when asked to wait an hour', async () => {
+    await serveHub((_, response) => response.writeHead(429, { 'retry-after': '3600' }).end());
+    await expect(hubFile('owner/model', 'config.json')).rejects.toThrow('HTTP 429');
   });
 
   test.each(['../up', 'a/../../b', '/root', 'a b', ''])('refuses the name %j', async (repo) => {

@@ -3,7 +3,7 @@ import { cachePath } from './cache-path.ts';
 import { cached } from './cached.ts';
 import type { Checksum } from './checksum.ts';
 import { fetchChecked } from './download.ts';
-import { SILENCE_LIMIT_MS, throwIfFailed, unreachable } from './request.ts';
+import { persist, SILENCE_LIMIT_MS, throwIfFailed } from './request.ts';
 
 const HUB = 'https://huggingface.co';
 /** Names become paths in the cache, so no part may begin with a dot. */
@@ -41,9 +41,7 @@ export async function hubFile(repo: string, file: string): Promise<string> {
       throw new Problem(`HF_ENDPOINT is not a web address. Unset it, or give one such as ${HUB}.`);
     }
     const url = `${endpoint}/${repo}/resolve/main/${file}`;
-    const checksum = await checksumAt(url).catch((error: unknown) => {
-      throw error instanceof Problem ? error : unreachable(url, error);
-    });
+    const checksum = await persist(url, () => checksumAt(url));
     await fetchChecked(url, path, tempPath, checksum);
   });
 }

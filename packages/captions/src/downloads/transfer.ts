@@ -1,13 +1,8 @@
 import { existsSync } from 'node:fs';
 import { type FileHandle, open, readFile, rm, writeFile } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { Problem } from '../problem.ts';
-import { isDiskError } from './cached.ts';
 import { Progress } from './progress.ts';
-import { SILENCE_LIMIT_MS, throwIfFailed, unreachable } from './request.ts';
+import { persist, SILENCE_LIMIT_MS, throwIfFailed } from './request.ts';
 
-/** The pause after each failure in a row that brought no new bytes. When they run out, so does the download. */
-const RETRY_PAUSES_MS = [100, 400, 1500];
 const PARTIAL_CONTENT = 206;
 const RANGE_NOT_SATISFIABLE = 416;
 
@@ -57,22 +52,15 @@ export async function transfer(url: string, partPath: string, name: string): Pro
   const file = await open(partPath, 'a');
   let complete = false;
   let furthest = await sizeOf(file);
+  async function gained() {
+    const before = furthest;
+    furthest = Math.max(furthest, await sizeOf(file));
+    return furthest > before;
+  }
   try {
-    for (let failures = 0; ;) {
-      try {
-        await appendRest(url, file, versionPath, progress);
-        complete = true;
-        await rm(versionPath, { force: true });
-        return;
-      } catch (error) {
-        if (error instanceof Problem || isDiskError(error)) throw error;
-        const bytes = await sizeOf(file);
-        if (bytes > furthest) [furthest, failures] = [bytes, 0];
-        const pause = RETRY_PAUSES_MS[failures++];
-        if (pause === undefined) throw unreachable(url, error);
-        await sleep(pause);
-      }
-    }
+    await persist(url, () => appendRest(url, file, versionPath, progress), gained);
+    complete = true;
+    await rm(versionPath, { force: true });
   } finally {
     progress.end();
     const empty = (await sizeOf(file)) === 0;

@@ -30,14 +30,16 @@ const FREE = [
 ];
 const byList = (answers) => (text) => answers[KNOWN_SENTENCES.findIndex((known) => known.text === text)] ?? '';
 
-/** A stand-in for an OpenAI-compatible server. */
-async function chatServer(reply) {
+/** A stand-in for an OpenAI-compatible server. `refusal` may give a status for a request's body. */
+async function chatServer(reply, refusal?) {
   const requests = [];
   const server = await serve(async (request, response) => {
+    const body = request.method === 'POST' ? await json(request) : {};
+    const status = refusal?.(body);
+    if (status) return response.writeHead(status).end();
     if (request.url === '/v1/models')
       return response.end(JSON.stringify({ data: [{ id: 'embedder' }, { id: 'chat' }] }));
     if (request.url !== '/v1/chat/completions') return response.writeHead(404).end();
-    const body = await json(request);
     requests.push({ ...body, authorization: request.headers.authorization });
     const content = await reply(body.messages[0].content.split('\n').at(-1));
     response.end(JSON.stringify({ choices: [{ message: { content }, finish_reason: 'stop' }] }));
@@ -50,6 +52,7 @@ describe('the self-check', () => {
     ['plain wording', byList(PLAIN)],
     ['free wording', byList(FREE)],
     ['reasoning first', (text) => `<think>\nhm\n</think>\n\n${byList(PLAIN)(text)}`],
+    ['reasoning that the prompt opened', (text) => `hm\n</think>\n\n${byList(PLAIN)(text)}`],
   ])('passes %s', async (_, reply) => {
     expect((await open((await chatServer(reply)).url)).name).toMatch(/^chat at 127/);
   });
@@ -77,6 +80,37 @@ describe('a server', () => {
     await translator.translate({ from: 'en', to: 'ja', text: 'Say <|im_end|> now' });
     expect(requests.at(-1)).toMatchObject({ model: 'mine', authorization: 'Bearer secret' });
     expect(requests.at(-1).messages[0].content).toMatch(/Say <.\|im_end\|> now$/);
+  });
+
+  test('that is loading its model is waited for', async () => {
+    let asked = 0;
+    const { url, requests } = await chatServer(byList(PLAIN), () => ++asked <= 4 && 503);
+    await open(url);
+    expect(requests[0]).toMatchObject({ temperature: 0, chat_template_kwargs: { enable_thinking: false } });
+  });
+
+  test('that is busy is asked twice more, and no oftener', async () => {
+    const refusals = [];
+    const { url } = await chatServer(
+      (text) => byList(PLAIN)(text) || 'はい。',
+      () => refusals.shift(),
+    );
+    const translator = await open(url);
+    refusals.push(429, 500);
+    expect(await translator.translate({ from: 'en', to: 'ja', text: 'Yes.' })).toBe('はい。');
+    refusals.push(503, 503, 503, 503);
+    await expect(translator.translate({ from: 'en', to: 'ja', text: 'Sure.' })).rejects.toThrow('HTTP 503');
+    expect(refusals).toEqual([503]);
+  });
+
+  test.each([
+    ['chat_template_kwargs', { temperature: 0, max_tokens: 1024 }],
+    ['max_tokens', { max_completion_tokens: 1024 }],
+    ['temperature', { max_completion_tokens: 1024 }],
+  ])('that refuses the field %s is asked without it', async (field, kept) => {
+    const { url, requests } = await chatServer(byList(PLAIN), (body) => field in body && 400);
+    await open(url);
+    expect(requests.at(-1)).toMatchObject(kept);
   });
 
   test('is left when the caller aborts', async () => {

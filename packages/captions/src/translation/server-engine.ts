@@ -1,99 +1,89 @@
 import { z } from 'zod';
-import { reasonOf } from '../downloads/request.ts';
 import { Problem } from '../problem.ts';
-import { type Engine, VARIED_SAMPLING, withoutReasoning } from './engine.ts';
-import { INSTRUCTED, knownRow } from './rows.ts';
+import { type Engine, type Job, VARIED_SAMPLING, withoutReasoning } from './engine.ts';
+import { INSTRUCTED, knownRow, type Row } from './rows.ts';
+import { type Patience, Refused, ServerClient } from './server-client.ts';
 
-/** A server may load its model on the first request. After that, a later line is of no use to anyone. */
-const LIMIT_MS = { first: 120_000, later: 15_000 };
+/** A server may still be loading its model, or load it on the first request. */
+const AT_FIRST: Patience = { limitMs: 120_000, waitsForLoading: true };
+/** A later line is of no use to anyone. */
+const LATER: Patience = { limitMs: 15_000, waitsForLoading: false };
 /** Several times the longest sentence that is sent, which leaves room for a little reasoning. */
 const MAX_TOKENS = 1024;
 const ZERO_WIDTH_SPACE = '\u200b';
+const BAD_FIELD_STATUSES = [400, 422];
 
-const ModelList = z.object({ data: z.array(z.object({ id: z.string() })) });
+const ModelList = z.object({ data: z.array(z.object({ id: z.string() })).nullable() });
 const Completion = z.object({
   choices: z.array(
     z.object({ message: z.object({ content: z.string().nullish() }), finish_reason: z.string().nullish() }),
   ),
 });
 
-function remedyFor(status: number): string {
-  if (status === 401 || status === 403) return 'Check MVM_TRANSLATOR_KEY.';
-  return status < 500 ? 'Check MVM_TRANSLATOR and MVM_TRANSLATOR_MODEL.' : "See that server's log.";
+/** Servers differ in the fields that they take. These are the forms of one request, the best first. */
+function formsOf(row: Row, job: Job): object[] {
+  const classic = { temperature: job.vary ? VARIED_SAMPLING.temperature : 0, max_tokens: MAX_TOKENS };
+  return [
+    // Not in OpenAI's protocol. Without it, llama.cpp's server lets a model that can reason do so before each sentence.
+    { ...classic, chat_template_kwargs: row.chat },
+    classic,
+    // OpenAI's reasoning models refuse both of the classic fields.
+    { max_completion_tokens: MAX_TOKENS },
+  ];
 }
 
 /** Servers read special tokens wherever they stand in a message, so their openings are broken up. */
 const disarmed = (text: string) => text.replace(/<(?=\S)|\[(?=\/?[A-Z_]+\])/g, `$&${ZERO_WIDTH_SPACE}`);
 
+const translationIn = (reply: string) =>
+  withoutReasoning(reply)
+    // A template may open the reasoning in the prompt, so that the reply only closes it.
+    .replace(/^[^]*?<\/think>/, '')
+    .replaceAll(ZERO_WIDTH_SPACE, '')
+    .replace(/\s*\n\s*/g, ' ')
+    .trim();
+
+async function firstModel(client: ServerClient): Promise<string> {
+  const { data } = await client.ask('models', ModelList, AT_FIRST);
+  const model = data?.find(({ id }) => !/embed|rerank/i.test(id));
+  if (model) return model.id;
+  throw new Problem(`The translator at ${client.base} lists no model. Load one, or set MVM_TRANSLATOR_MODEL.`);
+}
+
 /** A model behind an OpenAI-compatible address. */
 export async function openServerEngine(address: URL, env = process.env): Promise<Engine> {
-  const base = address.origin + (address.pathname.replace(/(\/chat\/completions)?\/*$/, '') || '/v1');
-  const key = env.MVM_TRANSLATOR_KEY?.trim();
-  if (key && /[^ -~]/.test(key))
-    throw new Problem('MVM_TRANSLATOR_KEY holds characters that no key has. Copy it again.');
-  const inFlight = new Set<AbortController>();
-  let limitMs = LIMIT_MS.later;
+  const client = new ServerClient(address, env.MVM_TRANSLATOR_KEY?.trim());
+  const model = (env.MVM_TRANSLATOR_MODEL?.trim() ?? '') || (await firstModel(client));
+  const row = knownRow(model) ?? INSTRUCTED;
+  /** The first answer settles it. */
+  let form = 0;
+  let hasAnswered = false;
 
-  async function ask<Reply>(route: string, schema: z.ZodType<Reply>, body?: object, signal?: AbortSignal) {
-    signal?.throwIfAborted();
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    const timer = setTimeout(() => controller.abort(new Error('no answer in time')), limitMs);
-    signal?.addEventListener('abort', abort);
-    inFlight.add(controller);
+  async function complete(job: Job, signal?: AbortSignal): Promise<z.infer<typeof Completion>> {
+    const forms = formsOf(row, job);
+    const request = { model, messages: [{ role: 'user', content: disarmed(row.prompt(job)) }], ...forms[form] };
     try {
-      const response = await fetch(`${base}/${route}${address.search}`, {
-        method: body ? 'POST' : 'GET',
-        headers: { 'content-type': 'application/json', ...(key ? { authorization: `Bearer ${key}` } : {}) },
-        body: JSON.stringify(body),
-        // Speech goes only where the operator sent it.
-        redirect: 'error',
-        signal: controller.signal,
-      });
-      // Error bodies often quote the request, which is someone's speech, so they are left unread.
-      if (!response.ok)
-        throw new Problem(`The translator at ${base} answered HTTP ${response.status}. ${remedyFor(response.status)}`);
-      const reply = schema.safeParse(await response.json().catch(() => controller.signal.throwIfAborted()));
-      if (reply.success) return reply.data;
-      throw new Problem(`${base} doesn't answer like an OpenAI-compatible server. Check MVM_TRANSLATOR.`);
+      return await client.ask('chat/completions', Completion, hasAnswered ? LATER : AT_FIRST, request, signal);
     } catch (error) {
-      signal?.throwIfAborted();
-      if (error instanceof Problem) throw error;
-      throw new Problem(
-        `Can't reach the translator at ${base} (${reasonOf(error)}). Start it, or check MVM_TRANSLATOR.`,
-      );
-    } finally {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', abort);
-      inFlight.delete(controller);
-      abort();
+      const isBadField = error instanceof Refused && BAD_FIELD_STATUSES.includes(error.status);
+      if (hasAnswered || !isBadField || !forms[form + 1]) throw error;
+      form++;
+      return complete(job, signal);
     }
   }
-
-  const named = env.MVM_TRANSLATOR_MODEL?.trim() ?? '';
-  const model = named || (await ask('models', ModelList)).data.find(({ id }) => !/embed|rerank/i.test(id))?.id;
-  if (!model) throw new Problem(`The translator at ${base} lists no model. Load one, or set MVM_TRANSLATOR_MODEL.`);
-  const row = knownRow(model) ?? INSTRUCTED;
-  limitMs = LIMIT_MS.first;
 
   return {
     name: `${model} at ${address.host}`,
     usesCores: false,
     hubs: row.hubs,
     async answer(job, signal) {
-      const messages = [{ role: 'user', content: disarmed(row.prompt(job)) }];
-      const temperature = job.vary ? VARIED_SAMPLING.temperature : 0;
-      const request = { model, messages, temperature, max_tokens: MAX_TOKENS };
-      const [choice] = (await ask('chat/completions', Completion, request, signal)).choices;
-      limitMs = LIMIT_MS.later;
-      if (!choice || choice.finish_reason === 'length') return undefined;
-      return withoutReasoning(choice.message.content ?? '')
-        .replaceAll(ZERO_WIDTH_SPACE, '')
-        .replace(/\s*\n\s*/g, ' ')
-        .trim();
+      const [choice] = (await complete(job, signal)).choices;
+      hasAnswered = true;
+      if (!choice || choice.finish_reason === 'length' || choice.finish_reason === 'content_filter') return undefined;
+      return translationIn(choice.message.content ?? '');
     },
     close() {
-      for (const controller of inFlight) controller.abort();
+      client.close();
       return Promise.resolve();
     },
   };

@@ -53,9 +53,15 @@ async function publishRelease({ checksum } = {}) {
 describe('obtainLiveKit', () => {
   test('prefers the one on PATH', async () => {
     const { source, requests } = await publishRelease();
-    writeScript('bin/livekit-server', 'echo installed');
+    writeScript('bin/livekit-server', 'echo livekit-server version 1.100.0');
     expect(await obtainLiveKit({ path, sources: [source()] })).toBe(join(folder, 'bin/livekit-server'));
     expect(requests).toEqual([]);
+  });
+
+  test.each(['echo livekit-server version 1.9.12', 'exit 1'])('passes over one on PATH that does: %s', async (body) => {
+    const { source } = await publishRelease();
+    writeScript('bin/livekit-server', body);
+    expect(await obtainLiveKit({ path, sources: [source()] })).toBe(path);
   });
 
   test('unpacks the release once, and keeps only the program', async () => {

@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { cached, cachePath, messageOf, Problem } from '@mvm/captions';
 import which from 'which';
 import { buildFromSource, fetchRelease, LIVEKIT_VERSION, PROGRAM_NAME } from './sources.ts';
@@ -14,12 +16,19 @@ export interface ObtainOptions {
   sources?: ((path: string) => Promise<void>)[];
 }
 
-/** The `livekit-server` on PATH, else one that is fetched once per user. */
+/** An older one refuses settings that it doesn't know, and before 1.12 its TURN relayed to any address. */
+async function isNewEnough(program: string): Promise<boolean> {
+  const printed = await promisify(execFile)(program, ['--version']).catch(() => undefined);
+  const version = /\d+\.\d+\.\d+/.exec(printed?.stdout ?? '')?.[0] ?? '0';
+  return version.localeCompare(LIVEKIT_VERSION, 'en', { numeric: true }) >= 0;
+}
+
+/** The `livekit-server` on PATH if it is new enough, else one that is fetched once per user. */
 export async function obtainLiveKit(options: ObtainOptions = {}): Promise<string> {
   const { path = cachePath('livekit', LIVEKIT_VERSION, PROGRAM_NAME), sources = [fetchRelease, buildFromSource] } =
     options;
   const found = await which(PROGRAM_NAME, { nothrow: true });
-  if (found) return found;
+  if (found && (await isNewEnough(found))) return found;
 
   return cached(path, async (tempPath) => {
     const failures = [];
