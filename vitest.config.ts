@@ -6,7 +6,7 @@ import { defineConfig } from 'vitest/config';
 const ON_ENGINES = {
   test: {
     name: 'engines',
-    include: ['apps/server/**/*.engines.test.ts', ...testsThatStartServers()],
+    include: ['apps/server/**/*.engines.test.ts', ...testsThatUseStores()],
     globalSetup: 'apps/server/src/testing/engines/global-setup.ts',
     expect: { poll: { timeout: 20_000 } },
     testTimeout: 60_000,
@@ -14,11 +14,11 @@ const ON_ENGINES = {
   },
 };
 
-function testsThatStartServers(): string[] {
+function testsThatUseStores(): string[] {
   const folder = fileURLToPath(new URL('apps/server/src/', import.meta.url));
   return readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.test.ts') && !path.endsWith('.models.test.ts'))
-    .filter((path) => readFileSync(folder + path, 'utf8').includes('testServers('))
+    .filter((path) => /(testServers|emptyStores)\(/.test(readFileSync(folder + path, 'utf8')))
     .map((path) => `apps/server/src/${path}`);
 }
 

@@ -9,15 +9,16 @@ type Entry = Tables['storedFiles'];
 export class Ledger {
   constructor(private readonly db: Database) {}
 
-  /** Says how many of them were new. */
-  async add(entries: Entry[]): Promise<number> {
-    if (entries.length === 0) return 0;
-    const { numInsertedOrUpdatedRows } = await this.db
+  /** Gives the ids of those that were new. */
+  async add(entries: Entry[]): Promise<string[]> {
+    if (entries.length === 0) return [];
+    const added = await this.db
       .insertInto('storedFiles')
       .values(entries)
       .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirstOrThrow();
-    return Number(numInsertedOrUpdatedRows);
+      .returning('id')
+      .execute();
+    return added.map(({ id }) => id);
   }
 
   /** From now on its record keeps the file. Throws if it has lapsed. */

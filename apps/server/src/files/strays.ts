@@ -10,13 +10,28 @@ import { Ledger } from './ledger.ts';
  * stop a trial of a backup that was pointed at the real store. Another database's are the operator's to delete.
  */
 export function watchForStrays({ db, chores, clock, log }: Platform, store: FileStore): void {
+  const ledger = new Ledger(db);
+
+  /** Enters those that the ledger lacks, and counts them. */
+  async function adopt(ids: string[], keys: FileKeys): Promise<number> {
+    const keepUntil = timestamp(clock, RETENTION_MS);
+    let count = 0;
+    for (const id of await ledger.add(ids.map((id) => ({ id, meetingId: null, bytes: 0, keepUntil })))) {
+      // It may have been deleted since it was listed.
+      const bytes = await store.get(keys.of(id));
+      bytes?.destroy();
+      if (bytes) count++;
+      else await ledger.remove(id);
+    }
+    return count;
+  }
+
   chores.every(HOUR_MS, 'find stray files', async () => {
     const keys = await FileKeys.load(db);
-    const keepUntil = timestamp(clock, RETENTION_MS);
     let [forgotten, foreign] = [0, 0];
     for await (const page of store.keys()) {
       const { ownIds, foreignKeys } = keys.sort(page);
-      forgotten += await new Ledger(db).add(ownIds.map((id) => ({ id, meetingId: null, bytes: 0, keepUntil })));
+      forgotten += await adopt(ownIds, keys);
       foreign += foreignKeys.length;
     }
     if (forgotten > 0)

@@ -10,7 +10,8 @@ const BY_STATUS: Partial<Record<number, ErrorCode>> = {
   415: 'unsupported_media_type',
 };
 
-const DISK_FULL: unknown[] = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
+const POSTGRES_DISK_FULL = '53100';
+const DISK_FULL: unknown[] = ['ENOSPC', 'EDQUOT', POSTGRES_DISK_FULL, 'SQLITE_FULL'];
 
 const isErrorCode = (code: unknown): code is ErrorCode => typeof code === 'string' && code in ERRORS;
 

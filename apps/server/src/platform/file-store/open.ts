@@ -1,3 +1,4 @@
+import { Problem } from '@mvm/captions';
 import type { FileStore } from './file-store.ts';
 import { folderStore } from './folder.ts';
 
@@ -9,5 +10,10 @@ export interface FileStoreOptions {
 
 /** A bucket that can't be used is thrown as a `Problem`. */
 export async function openFileStore({ dataDir, s3Url }: FileStoreOptions): Promise<FileStore> {
-  return s3Url ? (await import('./s3.ts')).openS3(s3Url, dataDir) : folderStore(dataDir);
+  const folder = folderStore(dataDir);
+  if (!s3Url) return folder;
+  // They could be neither opened nor deleted any more.
+  for await (const _ of folder.keys())
+    throw new Problem(`MVM_S3_URL is set, but ${dataDir} holds shared files. Move all in its "files" to the bucket.`);
+  return (await import('./s3.ts')).openS3(s3Url, dataDir);
 }
