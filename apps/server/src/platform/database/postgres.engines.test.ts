@@ -55,7 +55,10 @@ test('a crash of PostgreSQL fails what is in hand, loses nothing, and needs no r
   const say = (text) => guest.send('chat.send', { id: text, text });
   await say('before');
   const db = await databaseOf(mvm);
-  const inHand = db.transaction().execute((db) => sql`select pg_sleep(25)`.execute(db)).catch((error) => error);
+  const inHand = db
+    .transaction()
+    .execute((db) => sql`select pg_sleep(25)`.execute(db))
+    .catch((error) => error);
   await expect.poll(waitingFor(postgres.url, 'PgSleep')).toHaveLength(1);
 
   await postgres.restart(async () => {

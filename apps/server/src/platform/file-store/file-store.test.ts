@@ -38,7 +38,8 @@ test('a source that fails gives its own error, and deleting leaves nothing', asy
 test('keys come in pages, and none is missed while earlier ones are deleted', { timeout: 120_000 }, async () => {
   const { store } = await emptyStore();
   const keys = Array.from({ length: PAGE_KEYS + 2 }, (_, index) => `key-${index}`);
-  for (let at = 0; at < keys.length; at += 20) await Promise.all(keys.slice(at, at + 20).map((key) => store.put(key, [])));
+  for (let at = 0; at < keys.length; at += 20)
+    await Promise.all(keys.slice(at, at + 20).map((key) => store.put(key, [])));
   const pages = [];
   for await (const page of store.keys()) {
     pages.push(page);

@@ -33,10 +33,13 @@ const retrying = <Result>(request: () => Promise<Result>) =>
     shouldRetry: ({ error }) => !('status' in error) || error.status === 429 || Number(error.status) >= 500,
   });
 
+const causeOf = (error: unknown): string =>
+  error instanceof Error && error.cause ? causeOf(error.cause) : messageOf(error) || 'no connection';
+
 async function checkBucket(client: S3mini, endpoint: string, prefix: string): Promise<void> {
   const fault = await retrying(() => client.listObjects('/', prefix, 1)).then(
     (objects) => (objects ? undefined : 'there is no such bucket'),
-    (error: unknown) => messageOf(error instanceof Error ? (error.cause ?? error) : error),
+    causeOf,
   );
   if (fault) throw new Problem(`Can't use the bucket ${endpoint} (${fault}). Check it, and MVM_S3_URL.`);
 }
