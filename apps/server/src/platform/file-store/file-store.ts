@@ -7,7 +7,7 @@ export interface FileStore {
   get(key: string): Promise<Readable | undefined>;
   delete(key: string): Promise<void>;
   /** Every key, in pages of at most `PAGE_KEYS`. Those given so far may be deleted meanwhile. */
-  keys(): AsyncIterable<string[]>;
+  keys(): AsyncGenerator<string[]>;
 }
 
 /** The most that S3 gives. */

@@ -13,7 +13,7 @@ export async function openFileStore({ dataDir, s3Url }: FileStoreOptions): Promi
   const folder = folderStore(dataDir);
   if (!s3Url) return folder;
   // They could be neither opened nor deleted any more.
-  for await (const _ of folder.keys())
+  if (!(await folder.keys().next()).done)
     throw new Problem(`MVM_S3_URL is set, but ${dataDir} holds shared files. Move all in its "files" to the bucket.`);
   return (await import('./s3.ts')).openS3(s3Url, dataDir);
 }
