@@ -2,12 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import { Accounts } from './accounts/accounts.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import type { Captioner } from './captions/captioner/captioner.ts';
-import { deliverCaptions } from './captions/delivery.ts';
-import { captionEvents } from './captions/events.ts';
-import { CaptionJobs } from './captions/jobs.ts';
-import { captionRoutes } from './captions/routes.ts';
+import { addCaptions } from './captions/captions.ts';
 import { Terms } from './captions/terms.ts';
-import { Transcript } from './captions/transcript.ts';
 import { addChat } from './chat/chat.ts';
 import { addFiles } from './files/files.ts';
 import { MediaAccess } from './media/access.ts';
@@ -65,9 +61,9 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   const meetings = new Meetings(platform);
   const roster = new Roster(platform);
   const seatTokens = new SeatTokens(platform, roster.store);
-  const presence = new Presence(platform, roster, seatTokens);
+  const presence = new Presence(platform, meetings.store, roster, seatTokens);
 
-  const io = attachSockets(app, async (token) => {
+  const io = attachSockets(app, platform.cluster, async (token) => {
     const seat = await seatTokens.identify(token);
     requireNotEnded(await meetings.get(seat.participant.meetingId));
     return seat;
@@ -83,7 +79,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
       member: identifyMember({ accounts, meetings, participants: roster.store, seatTokens }),
     }),
     event: createEventRouter(platform, io, (id) => roster.store.find(id)),
-    rateLimit: rateLimits(app),
+    rateLimit: await rateLimits(app, platform.cluster),
   };
 
   accountRoutes(platform, api, { accounts, meetings });
@@ -106,11 +102,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
 
   // After the rooms, so that the captioner is sent to a room that exists.
   const terms = new Terms(platform);
-  const jobs = new CaptionJobs(platform, captioner, meetings.store, roster.store, terms);
-  const transcript = new Transcript(platform);
-  const revise = deliverCaptions(platform, io, { captioner, jobs, transcript });
-  captionRoutes(platform, api, { meetings, transcript, terms });
-  captionEvents(api, { meetings, transcript, captioner, revise });
+  addCaptions(platform, api, { io, meetings, captioner, terms });
 
   addChat(platform, api, { io, meetings, participants: roster.store, captioner, terms });
   addNotes(platform, api, { io, meetings });

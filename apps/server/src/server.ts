@@ -1,17 +1,22 @@
 import { CAPACITY, type Capacity } from '@mvm/protocol';
+import type { Captioner } from './captions/captioner/captioner.ts';
 import { addFeatures, type FeatureOptions } from './features.ts';
 import { Bus } from './platform/bus.ts';
 import { Chores } from './platform/chores.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
+import { type Cluster, LoneCluster } from './platform/cluster/cluster.ts';
 import { openDatabase, type DatabaseOptions } from './platform/database/database.ts';
 import { watchSize } from './platform/database/size.ts';
 import { createApp, type AppOptions } from './platform/http/app.ts';
 import { listen } from './platform/http/listen.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
 import { Storage } from './platform/storage.ts';
-import { createTurns } from './platform/turns.ts';
 
-export interface ServerOptions extends AppOptions, DatabaseOptions, FeatureOptions {
+export interface ServerOptions extends AppOptions, DatabaseOptions, Omit<FeatureOptions, 'captioner'> {
+  /** Joins it to other servers, and to workers. */
+  redisUrl?: string;
+  /** Without one, workers make the captions. */
+  captioner?: Captioner;
   host: string;
   /** 0 takes any free port. */
   port: number;
@@ -29,11 +34,15 @@ export interface RunningServer {
 
 /** Resolves once meetings can be held. What the operator can mend is thrown as a `Problem`. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { clock = systemClock, publicUrl, tls } = options;
+  const { clock = systemClock, publicUrl, redisUrl, tls } = options;
   const app = await createApp(options);
   const db = await openDatabase(options);
-  const bus = new Bus(app.log);
-  const chores = new Chores(clock, app.log);
+  const valkey = redisUrl
+    ? await (await import('./platform/cluster/valkey.ts')).ValkeyCluster.join(redisUrl, app.log)
+    : undefined;
+  const cluster: Cluster = valkey ?? new LoneCluster();
+  const bus = new Bus(cluster, app.log);
+  const chores = new Chores(clock, cluster, app.log);
   const capacity = { ...CAPACITY, ...options.capacity };
   const storage = new Storage(watchSize(db, chores), options.dataDir, capacity);
 
@@ -44,12 +53,28 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await bus.publish('server.stopping');
     await app.close();
     await chores.stop();
+    await cluster.close();
     await db.destroy();
   }
 
   try {
-    const platform = { db, bus, clock, chores, log: app.log, capacity, storage, inTurn: createTurns(), origin };
-    await addFeatures(app, platform, options);
+    const platform = {
+      db,
+      bus,
+      cluster,
+      clock,
+      chores,
+      log: app.log,
+      capacity,
+      storage,
+      inTurn: cluster.turns('meeting'),
+      origin,
+    };
+    const captioner =
+      options.captioner ?? (valkey && new (await import('./captions/workers/workers.ts')).Workers(platform, valkey));
+    if (!captioner) throw new TypeError('A server needs a captioner or Valkey');
+    await addFeatures(app, platform, { ...options, captioner });
+    await bus.hearOtherServers();
     await serveWebApp(app, options.webDir);
     port = await listen(app, options.host, port);
   } catch (error) {

@@ -20,10 +20,10 @@ export class Accounts {
 
   constructor(private readonly platform: Platform) {
     this.store = new AccountStore(platform.db);
-    platform.chores.every(HOUR_MS, 'forget sessions', () =>
+    platform.chores.everyOnOneServer(HOUR_MS, 'forget sessions', () =>
       this.store.deleteExpiredSessions(timestamp(platform.clock)),
     );
-    platform.chores.every(OPERATOR_CHECK_MS, 'notice ended sessions', () => this.announceEndedSessions());
+    platform.chores.everyOnOneServer(OPERATOR_CHECK_MS, 'notice ended sessions', () => this.announceEndedSessions());
   }
 
   async signUp({ username, password }: Credentials): Promise<SignedIn> {

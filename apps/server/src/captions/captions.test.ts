@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { testServers } from '../testing/test-server.ts';
-import { TRANSLATED_BACK_LINES } from './added-languages.ts';
+import { TRANSLATED_BACK_LINES } from './catch-up.ts';
 import { PAGE_LINES } from './transcript.ts';
 
 const start = testServers();

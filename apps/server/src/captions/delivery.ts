@@ -1,59 +1,89 @@
-import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
-import type { Platform } from '../platform/platform.ts';
-import { AUDIENCE, type Sockets } from '../platform/realtime/sockets.ts';
-import { catchUpHistory } from './added-languages.ts';
-import type { Captioner } from './captioner/captioner.ts';
-import type { CaptionJobs } from './jobs.ts';
-import { Revisions } from './revisions.ts';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { CaptionLine, ServerEvents } from '@mvm/protocol';
+import { SECOND_MS } from '../platform/clock.ts';
+import { scrubDeleted } from '../platform/database/database.ts';
+import type { Core } from '../platform/platform.ts';
+import { asRefusal } from '../platform/refusals.ts';
+import { createTurns, type InTurn } from '../platform/turns.ts';
+import { isOutdated } from './revisions.ts';
 import type { Transcript } from './transcript.ts';
 
-interface Parts {
-  captioner: Captioner;
-  jobs: CaptionJobs;
-  transcript: Transcript;
+/** A line waits about this many seconds for a database or Valkey that is restarting. */
+const STORE_TRIES = 30;
+
+export interface Viewers {
+  emit<Name extends keyof ServerEvents>(name: Name, ...details: Parameters<ServerEvents[Name]>): unknown;
 }
 
-/** Puts a speaker's own version in a line's place. Viewers get it at once, and the promise says that it is stored. */
-export type Revise = (line: CaptionLine) => Promise<unknown>;
+/** Takes lines to a meeting's viewers, in order. A final one is stored first, so whoever comes later finds it. */
+export class Delivery {
+  private readonly inOrder = createTurns();
+  /** Not the meeting's own turn, since lines must be stored while its ending holds that. */
+  private readonly inTurn: InTurn;
 
-/** Passes what the captioner reports to those who have joined. Nothing on this path waits. */
-export function deliverCaptions(platform: Platform, io: Sockets, { captioner, jobs, transcript }: Parts): Revise {
-  const { bus } = platform;
-  const revisions = new Revisions(platform);
-  const viewers = (meetingId: string) => io.to(AUDIENCE.joined(meetingId));
-
-  function onLine(line: CaptionLine) {
-    if (!jobs.has(line.meetingId) || revisions.outdates(line)) return;
-    if (line.isFinal) viewers(line.meetingId).emit('caption.final', line, transcript.add(line));
-    else viewers(line.meetingId).emit('caption.partial', line);
-  }
-  function onDrop(meetingId: string, lineId: string) {
-    viewers(meetingId).emit('caption.drop', lineId);
-  }
-  function onStatus(meetingId: string, status: CaptionStatus) {
-    viewers(meetingId).emit('caption.status', status);
+  constructor(
+    private readonly core: Core,
+    private readonly transcript: Transcript,
+    private readonly viewersOf: (meetingId: string) => Viewers,
+  ) {
+    this.inTurn = core.cluster.turns('transcript');
   }
 
-  captioner.on('line', onLine).on('drop', onDrop).on('status', onStatus);
+  send(line: CaptionLine): void {
+    const { meetingId, isFinal } = line;
+    this.enqueue(meetingId, () =>
+      isFinal ? this.sendFinal(line) : this.viewersOf(meetingId).emit('caption.partial', line),
+    );
+  }
 
-  // A host who connected before the start has missed the changes since.
-  bus.on('meeting.changed', (meeting, before) => {
-    if (before.state === 'scheduled' && meeting.state === 'live')
-      viewers(meeting.id).emit('caption.status', captioner.statusOf(meeting.id));
-  });
-  bus.on('meeting.changed', async ({ id, languages }, before) => {
-    const added = languages.filter((language) => !before.languages.includes(language));
-    if (added.length > 0 && jobs.has(id)) await catchUpHistory(id, added, { transcript, captioner, send: onLine });
-  });
-  bus.on('server.stopping', async () => {
-    await jobs.finishAll();
-    captioner.off('line', onLine).off('drop', onDrop).off('status', onStatus);
-  });
+  drop(meetingId: string, lineId: string): void {
+    this.enqueue(meetingId, () => this.viewersOf(meetingId).emit('caption.drop', lineId));
+  }
 
-  return (line) => {
-    revisions.note(line);
-    const { cursor, stored } = transcript.overwrite(line);
-    viewers(line.meetingId).emit('caption.final', line, cursor);
-    return stored;
-  };
+  /** Resolves once the lines in hand are stored and sent. */
+  flush(meetingId: string): Promise<void> {
+    return this.inOrder(meetingId, () => Promise.resolve());
+  }
+
+  /** Replaces a line with what `change` makes of it, if anything. Resolves once the earlier words are gone from the disk. */
+  async revise(
+    meetingId: string,
+    lineId: string,
+    change: (stored: CaptionLine | undefined) => CaptionLine | undefined,
+  ): Promise<CaptionLine | undefined> {
+    await this.flush(meetingId);
+    return this.inTurn(meetingId, async () => {
+      const found = await this.transcript.lookUp(meetingId, lineId);
+      const line = change(found?.stored);
+      if (!found || !line) return undefined;
+      await this.transcript.put(line, found.cursor);
+      this.viewersOf(meetingId).emit('caption.final', line, found.cursor);
+      await scrubDeleted(this.core.db);
+      return line;
+    });
+  }
+
+  private enqueue(meetingId: string, task: () => unknown): void {
+    void this.core.chores.run('deliver a caption', () => this.inOrder(meetingId, () => Promise.resolve(task())));
+  }
+
+  private async sendFinal(line: CaptionLine, triesLeft = STORE_TRIES): Promise<void> {
+    try {
+      await this.inTurn(line.meetingId, () => this.storeAndSend(line));
+    } catch (error) {
+      if (triesLeft === 1) throw error;
+      await sleep(SECOND_MS);
+      await this.sendFinal(line, triesLeft - 1);
+    }
+  }
+
+  private async storeAndSend(line: CaptionLine): Promise<void> {
+    const found = await this.transcript.lookUp(line.meetingId, line.id);
+    if (!found || isOutdated(line, found.stored)) return;
+    await this.transcript.put(line, found.cursor).catch((error: unknown) => {
+      // Captions go on when the disk is full.
+      if (asRefusal(error, this.core.log).code !== 'storage_full') throw error;
+    });
+    this.viewersOf(line.meetingId).emit('caption.final', line, found.cursor);
+  }
 }

@@ -1,42 +1,43 @@
-import { type CaptionLine, type Participant, Refusal } from '@mvm/protocol';
+import { type CaptionLine, type Meeting, type Participant, Refusal } from '@mvm/protocol';
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireLive } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
 import type { Captioner } from './captioner/captioner.ts';
-import type { Revise } from './delivery.ts';
+import type { Delivery } from './delivery.ts';
 import { corrected, withdrawn } from './revisions.ts';
-import type { Transcript } from './transcript.ts';
 
 interface Parts {
   meetings: Meetings;
-  transcript: Transcript;
   captioner: Captioner;
-  revise: Revise;
+  delivery: Delivery;
 }
 
 /** Speakers correct and withdraw their own lines. Nobody else can, not even the host. */
-export function captionEvents({ event }: Api, { meetings, transcript, captioner, revise }: Parts): void {
-  async function ownLine({ id, meetingId }: Participant, lineId: string): Promise<CaptionLine> {
-    requireLive(await meetings.get(meetingId));
-    const line = await transcript.find(meetingId, lineId);
-    if (!line) throw new Refusal('line_not_found');
-    if (line.speakerParticipantId !== id) throw new Refusal('forbidden');
-    return line;
+export function captionEvents({ event }: Api, { meetings, captioner, delivery }: Parts): void {
+  async function reviseOwn(
+    speaker: Participant,
+    lineId: string,
+    change: (line: CaptionLine, meeting: Meeting) => CaptionLine | undefined,
+  ) {
+    const meeting = await meetings.get(speaker.meetingId);
+    requireLive(meeting);
+    return delivery.revise(meeting.id, lineId, (line) => {
+      if (!line) throw new Refusal('line_not_found');
+      if (line.speakerParticipantId !== speaker.id) throw new Refusal('forbidden');
+      return change(line, meeting);
+    });
   }
 
   event('caption.correct', 'joined', async (speaker, { lineId, text }) => {
-    const { languages } = await meetings.get(speaker.meetingId);
-    const line = await ownLine(speaker, lineId);
-    if (line.withdrawn) throw new Refusal('line_not_found');
-    const correction = corrected(line, text, languages);
-    if (correction.sourceText === line.sourceText) return;
-    const stored = revise(correction);
-    captioner.retranslate(correction);
-    await stored;
+    const revised = await reviseOwn(speaker, lineId, (line, { languages }) => {
+      if (line.withdrawn) throw new Refusal('line_not_found');
+      const correction = corrected(line, text, languages);
+      return correction.sourceText === line.sourceText ? undefined : correction;
+    });
+    if (revised) captioner.retranslate(revised);
   });
 
-  event('caption.withdraw', 'joined', async (speaker, { lineId }) => {
-    const line = await ownLine(speaker, lineId);
-    if (!line.withdrawn) await revise(withdrawn(line));
-  });
+  event('caption.withdraw', 'joined', (speaker, { lineId }) =>
+    reviseOwn(speaker, lineId, (line) => (line.withdrawn ? undefined : withdrawn(line))),
+  );
 }

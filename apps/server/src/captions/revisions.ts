@@ -1,6 +1,5 @@
 import { toSimplified } from '@mvm/captions';
 import { type CaptionLine, type LanguageCode, languagesByScript, UNDETERMINED } from '@mvm/protocol';
-import type { Platform } from '../platform/platform.ts';
 
 /** Retyping a line in another script says that its language was misheard too. A "?" line stays one. */
 function languageOfCorrection({ sourceLanguage }: CaptionLine, text: string, languages: LanguageCode[]) {
@@ -21,23 +20,8 @@ export function withdrawn({ untranslated, corrected, ...rest }: CaptionLine): Ca
   return { ...rest, sourceText: '', translations: {}, withdrawn: true };
 }
 
-/** The lines of live meetings that their speakers have changed, while the captioner may still be at work on the old words. */
-export class Revisions {
-  private readonly byMeeting = new Map<string, Map<string, CaptionLine>>();
-
-  constructor({ bus }: Platform) {
-    bus.on('captions.finished', (meetingId) => this.byMeeting.delete(meetingId));
-  }
-
-  note(line: CaptionLine): void {
-    const lines = this.byMeeting.get(line.meetingId) ?? new Map<string, CaptionLine>();
-    this.byMeeting.set(line.meetingId, lines.set(line.id, line));
-  }
-
-  /** Whether the captioner's version is of words that the speaker has since replaced or withdrawn. */
-  outdates(version: CaptionLine): boolean {
-    const latest = this.byMeeting.get(version.meetingId)?.get(version.id);
-    if (!latest) return false;
-    return latest.withdrawn ?? (!version.corrected || version.sourceText !== latest.sourceText);
-  }
+/** Whether the captioner's version is of words that the speaker has since replaced or withdrawn. */
+export function isOutdated(version: CaptionLine, stored: CaptionLine | undefined): boolean {
+  if (stored?.withdrawn) return true;
+  return stored?.corrected === true && (!version.corrected || version.sourceText !== stored.sourceText);
 }

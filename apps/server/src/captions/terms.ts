@@ -1,18 +1,19 @@
 import type { Term } from '@mvm/protocol';
 import { scrubDeleted } from '../platform/database/database.ts';
+import type { Database } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
+
+export async function termsOf(db: Database, meetingId: string): Promise<Term[]> {
+  const row = await db.selectFrom('termLists').select('terms').where('meetingId', '=', meetingId).executeTakeFirst();
+  return row ? (JSON.parse(row.terms) as Term[]) : [];
+}
 
 /** The names and terms that a host has listed for each meeting. */
 export class Terms {
   constructor(private readonly platform: Platform) {}
 
-  async of(meetingId: string): Promise<Term[]> {
-    const row = await this.platform.db
-      .selectFrom('termLists')
-      .select('terms')
-      .where('meetingId', '=', meetingId)
-      .executeTakeFirst();
-    return row ? (JSON.parse(row.terms) as Term[]) : [];
+  of(meetingId: string): Promise<Term[]> {
+    return termsOf(this.platform.db, meetingId);
   }
 
   /** Called in the meeting's turn. */

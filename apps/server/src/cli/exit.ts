@@ -7,9 +7,18 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 // Exiting, unlike dying of the signal, runs the handlers that free locks and end children.
 let onStopSignal = (signal: (typeof STOP_SIGNALS)[number]): void => process.exit(128 + constants.signals[signal]);
 
-/** Leaves stopping to the caller from now on. Repeats are ignored, since Ctrl-C comes from the terminal and from npm. */
-export function stopRequest(): Promise<void> {
-  return new Promise((resolve) => (onStopSignal = () => resolve()));
+/** Under the 30 s after which Kubernetes and others send SIGKILL. */
+const STOP_LIMIT_MS = 20_000;
+
+function giveUpStopping(): never {
+  console.error("It didn't stop in time, and was ended.");
+  process.exit(EXIT_FAILURE);
+}
+
+/** Leaves stopping to the caller, within a limit. Repeats are ignored, since Ctrl-C comes from the terminal and from npm. */
+export async function stopRequest(): Promise<void> {
+  await new Promise<void>((resolve) => (onStopSignal = () => resolve()));
+  setTimeout(giveUpStopping, STOP_LIMIT_MS);
 }
 
 const flushed = (stream: NodeJS.WriteStream) => new Promise((resolve) => stream.write('', resolve));

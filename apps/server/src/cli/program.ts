@@ -1,6 +1,13 @@
 import { Command, CommanderError, Option } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
-import { MODEL_SETTINGS, readSettings, readValues, BadSetting, SETTINGS } from '../platform/settings.ts';
+import {
+  MODEL_SETTINGS,
+  readSettings,
+  readValues,
+  BadSetting,
+  SETTINGS,
+  WORKER_SETTINGS,
+} from '../platform/settings.ts';
 import type { CaptionFlags } from './caption/caption.ts';
 import { EXIT_USAGE, runToExit } from './exit.ts';
 import { addOperatorCommands } from './operator/commands.ts';
@@ -20,6 +27,14 @@ function createProgram(buildWeb?: BuildWeb): Command {
       const settings = readSettings(flags, process.env);
       const { serve } = await import('./serve.ts');
       await serve(settings, buildWeb);
+    });
+
+  withSettings(program.command('worker'), WORKER_SETTINGS)
+    .description('caption meetings for servers on other machines')
+    .action(async (flags: Flags) => {
+      const settings = readValues(WORKER_SETTINGS, flags, process.env);
+      const { work } = await import('./worker.ts');
+      await work(settings);
     });
 
   const captionCommand = program

@@ -1,54 +1,55 @@
 import { openTurnGate } from '../media/turn/gate.ts';
 import { serveMetrics } from '../monitoring/metrics-port.ts';
-import { GIGABYTE, type Settings } from '../platform/settings.ts';
+import { GIGABYTE, outsideLiveKitOf, type Settings } from '../platform/settings.ts';
 import { announcement } from './announcement.ts';
-import { EXIT_FAILURE, stopRequest } from './exit.ts';
+import { stopRequest } from './exit.ts';
 import { checkDataFolder, checkPorts } from './preflight.ts';
 import { planReach } from './reach.ts';
 import { type BuildWeb, prepareWebBuild } from './web-build.ts';
 
-/** Under the 30 s after which Kubernetes and others send SIGKILL. */
-const STOP_LIMIT_MS = 20_000;
-
 const onProblem = (message: string) => console.error(message);
-
-function giveUpStopping(): never {
-  console.error("The server didn't stop in time, and was ended.");
-  process.exit(EXIT_FAILURE);
-}
 
 /** Runs the server until it is asked to stop. */
 export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<void> {
   // What can be refused at once comes before anything is built, fetched or even loaded.
-  const { dataDir, logLevel, recognizer, translator, threads } = settings;
+  const { dataDir, logLevel, redisUrl, liveMeetings, recognizer, translator, threads } = settings;
   await checkDataFolder(dataDir);
   const reach = await planReach(settings);
   await checkPorts(reach);
   const metrics = await serveMetrics(settings);
 
   const webDir = await prepareWebBuild(buildWeb);
-  const [{ startLiveKit }, { startCaptioner }, { startServer }] = await Promise.all([
+  const [{ startLiveKit }, { useOutsideLiveKit }, { startCaptioner }, { startServer }] = await Promise.all([
     import('../media/livekit/start.ts'),
+    import('../media/livekit/outside.ts'),
     import('../captions/captioner/start.ts'),
     import('../server.ts'),
   ]);
 
   const { host, port, publicUrl, tls, media } = reach;
   const closeTurnGate = media?.turn && (await openTurnGate(media, media.turn));
-  const livekit = await startLiveKit({ media, onProblem });
-  const stopped = stopRequest().then(() => void setTimeout(giveUpStopping, STOP_LIMIT_MS));
-  const captioner = startCaptioner({
-    livekit: livekit.access,
-    models: { recognizer, translator, threads },
-    onProblem,
-    onMeasure: metrics?.noteCaptions,
-  });
+  const outside = outsideLiveKitOf(settings);
+  const livekit = await (outside ? useOutsideLiveKit(outside) : startLiveKit({ media, onProblem }));
+  const stopped = stopRequest();
+  const captioner = redisUrl
+    ? undefined
+    : startCaptioner({
+        livekit: livekit.access,
+        models: { recognizer, translator, threads },
+        onProblem,
+        onMeasure: metrics?.noteCaptions,
+      });
   let server;
   try {
     const { iosApp, androidApp, androidFingerprints } = settings;
     const apps = { iosApp, androidApp, androidFingerprints };
     const { databaseUrl, s3Url } = settings;
-    const storage = { dataDir, databaseUrl, s3Url, capacity: { storageBytes: settings.storageGb * GIGABYTE } };
+    const storage = {
+      dataDir,
+      databaseUrl,
+      s3Url,
+      capacity: { liveMeetings, storageBytes: settings.storageGb * GIGABYTE },
+    };
     server = await startServer({
       ...apps,
       ...storage,
@@ -61,15 +62,16 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
       livekit,
       captioner,
       metrics,
+      redisUrl,
       logLevel,
     });
-    const isReady = await Promise.race([captioner.settled.then(() => true), stopped.then(() => false)]);
+    const isReady = await Promise.race([captioner?.settled.then(() => true) ?? true, stopped.then(() => false)]);
     if (isReady) console.log(announcement(reach, server.port));
     await stopped;
   } finally {
     // The server first waits for the last captions, which need the other two.
     await server?.close();
-    await captioner.close();
+    await captioner?.close();
     await livekit.stop();
     closeTurnGate?.();
   }

@@ -53,7 +53,7 @@ export class Uploaders {
     };
     // Dated back, so that it doesn't put off the end of a meeting that nobody joined.
     await this.participants.save(host, { admittedAt: createdAt, leftAt: createdAt });
-    await this.platform.bus.publish('participant.changed', host, undefined);
+    await this.platform.bus.publish('participant.changed', host, undefined, true);
     return host;
   }
 }

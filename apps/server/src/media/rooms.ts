@@ -6,7 +6,7 @@ import type { SeatTokens } from '../participants/seat-tokens.ts';
 import type { ParticipantStore } from '../participants/store.ts';
 import { SECOND_MS } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
-import { createTurns } from '../platform/turns.ts';
+import type { InTurn } from '../platform/turns.ts';
 import { permissionFor } from './grant.ts';
 import type { LiveKit } from './livekit/livekit.ts';
 
@@ -24,15 +24,16 @@ export class Rooms {
   private readonly service: RoomServiceClient;
   private readonly opening = new Map<string, Promise<unknown>>();
   /** One check of a room at a time, so that an older verdict can't land after a newer one. */
-  private readonly inOrder = createTurns();
+  private readonly inOrder: InTurn;
 
   constructor(
-    { bus, chores }: Platform,
+    { bus, chores, cluster }: Platform,
     livekit: LiveKit,
     private readonly meetings: MeetingStore,
     private readonly participants: ParticipantStore,
     private readonly seatTokens: SeatTokens,
   ) {
+    this.inOrder = cluster.turns('room');
     const { url, apiKey, apiSecret } = livekit.access;
     this.service = new RoomServiceClient(url, apiKey, apiSecret, { requestTimeout: API_TIMEOUT_SECONDS });
 
@@ -45,7 +46,7 @@ export class Rooms {
       if (presenterParticipantId !== before.presenterParticipantId)
         void chores.run('pass control', () => this.align(id));
     });
-    bus.on('seat.revoked', (meetingId) => void chores.run('evict', () => this.align(meetingId)));
+    bus.on('seat.revoked', ({ meetingId }) => void chores.run('evict', () => this.align(meetingId)));
     bus.on('participant.changed', (participant, before) => {
       const { id, meetingId, status } = participant;
       if (before?.status === 'joined' && status !== 'joined') void chores.run('evict', () => this.evict(meetingId, id));
@@ -55,7 +56,7 @@ export class Rooms {
     });
 
     // The timer mends what a failed call left behind, and catches whoever slipped in while being removed.
-    chores.every(RECONCILE_MS, 'reconcile rooms', () => this.reconcile());
+    chores.everyOnOneServer(RECONCILE_MS, 'reconcile rooms', () => this.reconcile());
     const onRestart = () => void chores.run('reopen rooms', () => this.reconcile());
     livekit.on('restarted', onRestart);
     bus.on('server.stopping', () => livekit.off('restarted', onRestart));

@@ -20,7 +20,7 @@ export function obeyEndOrders({ chores, db, inTurn }: Platform, meetings: Meetin
     });
 
   // Together, since each waits for its last captions.
-  chores.every(OPERATOR_CHECK_MS, 'end meetings for the operator', async () =>
+  chores.everyOnOneServer(OPERATOR_CHECK_MS, 'end meetings for the operator', async () =>
     Promise.all((await due.execute()).map(end)),
   );
 }

@@ -22,7 +22,7 @@ export class Meetings {
 
   constructor(private readonly platform: Platform) {
     this.store = new MeetingStore(platform.db, platform.origin);
-    platform.chores.every(EMPTY_CHECK_MS, 'end empty meetings', () => this.endEmpty());
+    platform.chores.everyOnOneServer(EMPTY_CHECK_MS, 'end empty meetings', () => this.endEmpty());
   }
 
   async get(id: string): Promise<Meeting> {

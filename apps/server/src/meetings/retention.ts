@@ -32,7 +32,7 @@ export function enforceRetention(platform: Platform): void {
   // Not at first, since a crash may have come between deleting and scrubbing.
   let isScrubbed = false;
 
-  chores.every(MINUTE_MS, 'delete expired content', async () => {
+  chores.everyOnOneServer(MINUTE_MS, 'delete expired content', async () => {
     if (await deleteOlderThan(platform, timestamp(clock, -RETENTION_MS))) {
       isScrubbed = false;
       await bus.publish('content.expired');

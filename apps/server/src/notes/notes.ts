@@ -25,11 +25,12 @@ export function addNotes({ bus, db, clock, storage }: Platform, { route, event }
     desks.delete(meetingId);
     store.forget(meetingId);
   }
-  bus.on('meeting.changed', ({ id, state }) => state === 'ended' && clear(id));
-  bus.on('meeting.deleted', ({ id }) => clear(id));
+  bus.onEveryServer('meeting.changed', ({ id, state }) => state === 'ended' && clear(id));
+  bus.onEveryServer('meeting.deleted', ({ id }) => clear(id));
+  bus.onEveryServer('note.saveTried', (meetingId, id, outcome) => desks.get(meetingId)?.queue[outcome](id));
 
   async function save(desk: Desk, { id, meetingId }: Participant, note: SharedNote, request: NoteSave): Promise<void> {
-    desk.queue.served(id);
+    await bus.publish('note.saveTried', meetingId, id, 'served');
     const accepted = desk.apply(id, note, request);
     const { contentJson, version, steps } = accepted;
     await storage.requireRoomForRecord();
@@ -43,7 +44,7 @@ export function addNotes({ bus, db, clock, storage }: Platform, { route, event }
   async function turnBack(desk: Desk, { id }: Participant, note: SharedNote, version: number): Promise<never> {
     const { updatedBy, updatedAt } = note;
     const steps = await store.stepsAfter(note, version);
-    desk.queue.conflicted(id);
+    await bus.publish('note.saveTried', note.meetingId, id, 'conflicted');
     desk.charge(id, workOfSteps(steps));
     io.to(seatRoom(id)).emit('note.conflict', { version, steps, updatedBy, updatedAt });
     throw new Refusal('note_outdated');

@@ -18,14 +18,26 @@ const sizeOf = (stepBytes: number) => stepBytes + ROW_BYTES;
 
 const STEP_BYTES = sql<number>`octet_length(step)`;
 
+async function bytesAfter(db: Database, meetingId: string, version: number): Promise<number> {
+  const { bytes } = await db
+    .selectFrom('noteSteps')
+    .select(sql<number | null>`sum(${STEP_BYTES} + ${ROW_BYTES})`.as('bytes'))
+    .where('meetingId', '=', meetingId)
+    .where('version', '>', version)
+    .executeTakeFirstOrThrow();
+  return bytes ?? 0;
+}
+
 /** Drops the oldest steps, and says how many bytes are left. */
-async function trim(db: Database, meetingId: string, bytes: number): Promise<number> {
+async function trim(db: Database, meetingId: string): Promise<number> {
   const oldest = db
     .selectFrom('noteSteps')
     .select(['version', STEP_BYTES.as('stepBytes')])
     .where('meetingId', '=', meetingId)
     .orderBy('version');
-  let left = bytes;
+  // Counted afresh, since another server may have trimmed them already.
+  let left = await bytesAfter(db, meetingId, 0);
+  if (left <= MAX_HISTORY_BYTES) return left;
   let lastDropped = 0;
   for (const { version, stepBytes } of await oldest.limit(MOST_TRIMMED).execute()) {
     left -= sizeOf(stepBytes);
@@ -37,8 +49,8 @@ async function trim(db: Database, meetingId: string, bytes: number): Promise<num
 }
 
 export class NoteStore {
-  /** By meeting, since adding up every step is too slow for a keystroke. */
-  private readonly historyBytes = new Map<string, number>();
+  /** By meeting, as of this server's last save, since adding up every step is too slow for a keystroke. */
+  private readonly historyBytes = new Map<string, { version: number; bytes: number }>();
 
   constructor(private readonly db: Database) {}
 
@@ -57,7 +69,9 @@ export class NoteStore {
     const { meetingId, ...content } = note;
     const first = note.version - steps.length + 1;
     const rows = steps.map((step, index) => ({ meetingId, version: first + index, step: JSON.stringify(step) }));
-    const before = this.historyBytes.get(meetingId) ?? (await this.countHistory(meetingId));
+    const known = this.historyBytes.get(meetingId) ?? { version: 0, bytes: 0 };
+    const before =
+      known.bytes + (known.version === first - 1 ? 0 : await bytesAfter(this.db, meetingId, known.version));
     const bytes = rows.reduce((sum, { step }) => sum + sizeOf(Buffer.byteLength(step)), before);
     const kept = await this.db.transaction().execute(async (db) => {
       await db.insertInto('noteSteps').values(rows).execute();
@@ -66,9 +80,9 @@ export class NoteStore {
         .values(note)
         .onConflict((conflict) => conflict.column('meetingId').doUpdateSet(content))
         .execute();
-      return bytes > MAX_HISTORY_BYTES ? trim(db, meetingId, bytes) : bytes;
+      return bytes > MAX_HISTORY_BYTES ? trim(db, meetingId) : bytes;
     });
-    this.historyBytes.set(meetingId, kept);
+    this.historyBytes.set(meetingId, { version: note.version, bytes: kept });
   }
 
   /** Frees the memory of a note that will change no more. */
@@ -93,14 +107,5 @@ export class NoteStore {
       .execute();
     const steps = rows[0]?.version === after + 1 ? rows.map(({ step }) => JSON.parse(step) as SavedStep) : [];
     return steps;
-  }
-
-  private async countHistory(meetingId: string): Promise<number> {
-    const { bytes } = await this.db
-      .selectFrom('noteSteps')
-      .select(sql<number | null>`sum(${STEP_BYTES} + ${ROW_BYTES})`.as('bytes'))
-      .where('meetingId', '=', meetingId)
-      .executeTakeFirstOrThrow();
-    return bytes ?? 0;
   }
 }

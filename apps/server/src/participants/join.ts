@@ -55,7 +55,7 @@ export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, 
     };
     const { token, write } = seatTokens.draw(person.id, earlier?.sessionHash ?? null);
     const participant = await roster.enter(meeting, person, write);
-    presence.expect(participant);
+    await presence.expect(participant);
     const presents = isHost && !meeting.presenterParticipantId;
     return {
       token,

@@ -1,7 +1,8 @@
 import { RETRY_DELAYS_MS, type Participant } from '@mvm/protocol';
+import type { MeetingStore } from '../meetings/store.ts';
 import { MINUTE_MS, SECOND_MS } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
-import { dismiss, type SeatSocket } from '../platform/realtime/sockets.ts';
+import { dismiss, drop, seatRoom, type SeatSocket } from '../platform/realtime/sockets.ts';
 import type { Roster } from './roster.ts';
 import type { SeatTokens } from './seat-tokens.ts';
 
@@ -11,6 +12,8 @@ export const WAITING_GRACE_MS = 10 * SECOND_MS;
 export const JOINED_GRACE_MS = RETRY_DELAYS_MS.reduce<number>((sum, delay) => sum + delay, 10 * SECOND_MS);
 
 const ABSENCE_CHECK_MS = 2 * SECOND_MS;
+/** Finds those whose server has died or restarted, and who never came back. */
+export const ROLL_CALL_MS = 15 * SECOND_MS;
 const RENEWAL_MS = 5 * MINUTE_MS;
 
 interface Absence {
@@ -18,20 +21,38 @@ interface Absence {
   sinceMs: number;
 }
 
-/** Which connection holds each seat. Someone who stays without one has left. */
+/** Which of this server's connections holds each seat. Someone who stays without one on any server has left. */
 export class Presence {
   private readonly sockets = new Map<string, SeatSocket>();
   private readonly absences = new Map<string, Absence>();
 
   constructor(
     private readonly platform: Platform,
+    private readonly meetings: MeetingStore,
     private readonly roster: Roster,
     private readonly seatTokens: SeatTokens,
   ) {
-    const { bus, chores } = platform;
-    bus.on('server.started', async () => {
-      for (const participant of await roster.store.presentAnywhere()) this.expect(participant);
+    const { bus, chores, cluster } = platform;
+    bus.onEveryServer('seat.taken', (id) => {
+      this.sockets.get(id)?.emit('seat.replaced');
+      this.close(id);
     });
+    bus.onEveryServer('seats.sought', async (id) => {
+      if (!id || this.sockets.has(id)) await bus.publish('seats.held', id ? [id] : [...this.sockets.keys()]);
+    });
+    bus.onEveryServer('seats.held', (ids) => ids.forEach((id) => this.absences.delete(id)));
+
+    // A client that comes back catches up by itself.
+    cluster.on('abandoned', (meetingId) => {
+      for (const socket of this.sockets.values()) if (socket.data.meetingId === meetingId) drop(socket);
+    });
+    cluster.on('gap', () => {
+      this.sockets.forEach(drop);
+      this.absences.clear();
+    });
+
+    bus.on('server.started', () => this.callRoll());
+    chores.everyOnOneServer(ROLL_CALL_MS, 'call the roll', () => this.callRoll());
     chores.every(ABSENCE_CHECK_MS, 'notice absences', () => this.dropAbsent());
     chores.every(RENEWAL_MS, 'renew seat tokens', () =>
       seatTokens.renew([...this.sockets.values()].map(({ data }) => data.tokenHash)),
@@ -42,25 +63,28 @@ export class Presence {
     return this.sockets.get(participantId);
   }
 
-  /** Starts the wait for someone's connection. */
-  expect({ id, meetingId }: Pick<Participant, 'id' | 'meetingId'>): void {
-    if (!this.sockets.has(id)) this.absences.set(id, { meetingId, sinceMs: this.platform.clock.now() });
+  /** Starts the wait for someone's connection afresh, unless they have one. */
+  async expect({ id, meetingId }: Pick<Participant, 'id' | 'meetingId'>): Promise<void> {
+    this.absences.delete(id);
+    this.noteAbsence(id, meetingId);
+    await this.platform.bus.publish('seats.sought', id);
   }
 
   /** Gives the seat to this connection, taking it from an earlier one. */
   async attach(socket: SeatSocket): Promise<void> {
     const { participantId: id, meetingId, tokenHash } = socket.data;
+    if (socket.connected) await this.platform.bus.publish('seat.taken', id);
     if (!socket.connected) {
-      this.expect({ id, meetingId });
+      await this.expect({ id, meetingId });
       return;
     }
-    this.sockets.get(id)?.emit('seat.replaced');
-    this.close(id);
     this.sockets.set(id, socket);
+    this.absences.delete(id);
+    void socket.join(seatRoom(id));
     socket.once('disconnect', () => {
       if (this.sockets.get(id) !== socket) return;
       this.sockets.delete(id);
-      this.expect({ id, meetingId });
+      this.noteAbsence(id, meetingId);
     });
     // A full disk must not keep anyone from coming back to the call.
     await this.platform.chores.run('renew a seat token', () => this.seatTokens.renew([tokenHash]));
@@ -79,6 +103,16 @@ export class Presence {
     for (const [id, absence] of this.absences) if (absence.meetingId === meetingId) this.close(id);
   }
 
+  private noteAbsence(id: string, meetingId: string): void {
+    if (this.sockets.has(id) || this.absences.has(id)) return;
+    this.absences.set(id, { meetingId, sinceMs: this.platform.clock.now() });
+  }
+
+  private async callRoll(): Promise<void> {
+    for (const { id, meetingId } of await this.roster.store.presentAnywhere()) this.noteAbsence(id, meetingId);
+    await this.platform.bus.publish('seats.sought');
+  }
+
   private async dropAbsent(): Promise<void> {
     const { clock, inTurn } = this.platform;
     for (const [id, absence] of [...this.absences]) {
@@ -86,10 +120,12 @@ export class Presence {
       if (awayMs < WAITING_GRACE_MS) continue;
       await inTurn(absence.meetingId, async () => {
         const participant = await this.roster.store.find(id);
+        const meeting = await this.meetings.find(absence.meetingId);
         // They may have come back while this waited for its turn.
         if (this.absences.get(id) !== absence) return;
         if (participant?.status === 'joined' && awayMs < JOINED_GRACE_MS) return;
-        if (participant) await this.roster.leave(participant);
+        // Those who were there at the end stay so, even if this server missed the end.
+        if (participant && meeting?.state !== 'ended') await this.roster.leave(participant);
         this.absences.delete(id);
       });
     }

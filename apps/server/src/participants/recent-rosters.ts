@@ -8,9 +8,10 @@ export class RecentRosters {
   private readonly rosters = new Map<string, Map<string, Participant>>();
 
   constructor(
-    { chores }: Platform,
+    { chores, cluster }: Platform,
     private readonly store: ParticipantStore,
   ) {
+    cluster.on('abandoned', (meetingId) => this.rosters.delete(meetingId)).on('gap', () => this.rosters.clear());
     chores.every(MINUTE_MS, 'forget rosters', () => {
       this.rosters.clear();
       return Promise.resolve();

@@ -107,7 +107,7 @@ export class Roster {
       leftAt: isPresent(participant) ? null : (leftAt ?? now),
     };
     await this.store.save(participant, attendance, alongside);
-    await this.platform.bus.publish('participant.changed', participant, before);
+    await this.platform.bus.publish('participant.changed', participant, before, attendance.admittedAt !== null);
     return participant;
   }
 }

@@ -12,15 +12,18 @@ interface Parts {
 /** A host who signs out leaves the calls that they joined on that device. Their other devices carry on. */
 export function leaveOnSignOut({ bus, inTurn }: Platform, { roster, seatTokens, presence }: Parts): void {
   bus.on('session.ended', async (sessionHash) => {
-    for (const { tokenHash, participantId, meetingId } of await seatTokens.takenIn(sessionHash)) {
-      await inTurn(meetingId, async () => {
-        await seatTokens.revoke(sessionHash, participantId);
-        await bus.publish('seat.revoked', meetingId);
-        const socket = presence.socketOf(participantId);
-        const host = await roster.store.find(participantId);
-        if (!host || socket?.data.tokenHash !== tokenHash) return;
-        await roster.leave(host);
-      });
+    for (const seat of await seatTokens.takenIn(sessionHash)) {
+      await inTurn(seat.meetingId, () => seatTokens.revoke(sessionHash, seat.participantId));
+      await bus.publish('seat.revoked', seat);
     }
+  });
+
+  bus.onEveryServer('seat.revoked', async ({ meetingId, participantId, tokenHash }) => {
+    const isConnectedHere = () => presence.socketOf(participantId)?.data.tokenHash === tokenHash;
+    if (!isConnectedHere()) return;
+    await inTurn(meetingId, async () => {
+      const host = await roster.store.find(participantId);
+      if (host && isConnectedHere()) await roster.leave(host);
+    });
   });
 }

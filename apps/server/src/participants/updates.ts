@@ -2,7 +2,7 @@ import type { CaptionStatus, Meeting, Participant } from '@mvm/protocol';
 import type { Meetings } from '../meetings/meetings.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
-import { AUDIENCE, drop, type SeatSocket, type Sockets } from '../platform/realtime/sockets.ts';
+import { AUDIENCE, drop, seatRoom, type SeatSocket, type Sockets } from '../platform/realtime/sockets.ts';
 import type { Presence } from './presence.ts';
 import { RecentRosters } from './recent-rosters.ts';
 import { isPresent, type Roster } from './roster.ts';
@@ -28,14 +28,18 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     return role === 'host' ? everyone : everyone.filter((other) => other.status !== 'waiting');
   }
 
+  async function snapshotFor(meeting: Meeting, self: Participant) {
+    return { meeting, self, participants: await visibleTo(self), captionStatus: captionStatus(meeting.id) };
+  }
+
   async function showMeeting(socket: SeatSocket, meeting: Meeting, self: Participant): Promise<void> {
-    const participants = await visibleTo(self);
+    const snapshot = await snapshotFor(meeting, self);
     // A closed socket would never be taken out of a room that it joined now.
     if (!socket.connected) return;
     void socket.join(AUDIENCE.everyone(meeting.id));
     if (self.status === 'joined') void socket.join(AUDIENCE.joined(meeting.id));
     if (self.role === 'host') void socket.join(AUDIENCE.host(meeting.id));
-    socket.emit('meeting.snapshot', { meeting, self, participants, captionStatus: captionStatus(meeting.id) });
+    socket.emit('meeting.snapshot', snapshot);
   }
 
   async function welcome(socket: SeatSocket): Promise<void> {
@@ -48,8 +52,11 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     }
     const self = await roster.enter(meeting, known);
     await presence.attach(socket);
-    if (unansweredMutes.get(meeting.id)?.has(self.id)) socket.emit('participant.muted');
-    socket.on('participant.update', () => unansweredMutes.get(meeting.id)?.delete(self.id));
+    const owesAnswer = () => unansweredMutes.get(meeting.id)?.has(self.id);
+    if (owesAnswer()) socket.emit('participant.muted');
+    socket.on('participant.update', () => {
+      if (owesAnswer()) void bus.publish('mute.answered', meeting.id, self.id);
+    });
     await showMeeting(socket, meeting, self);
   }
 
@@ -62,19 +69,24 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     );
   });
 
-  bus.on('participant.changed', async (participant, before) => {
+  bus.on('participant.changed', async (participant, before, wasEverAdmitted) => {
     const { id, meetingId, status } = participant;
-    const { admittedAt } = await roster.store.attendance(id);
-    rosters.note(participant, admittedAt !== null);
-    const socket = presence.socketOf(id);
-    const audience = admittedAt ? AUDIENCE.joined : AUDIENCE.host;
-    io.to([audience(meetingId), ...(socket ? [socket.id] : [])]).emit('participant.update', participant);
-
-    if (!isPresent(participant)) presence.close(id);
-    else if (socket && status !== before?.status) await showMeeting(socket, await meetings.get(meetingId), participant);
+    const audience = wasEverAdmitted ? AUDIENCE.joined : AUDIENCE.host;
+    io.to([audience(meetingId), seatRoom(id)]).emit('participant.update', participant);
+    if (before?.status !== 'waiting' || status !== 'joined') return;
+    rosters.note(participant, wasEverAdmitted);
+    io.to(seatRoom(id)).emit('meeting.snapshot', await snapshotFor(await meetings.get(meetingId), participant));
   });
 
-  bus.on('participant.muted', ({ id, meetingId, micOn }) => {
+  bus.onEveryServer('participant.changed', (participant, _before, wasEverAdmitted) => {
+    const { id, meetingId, status } = participant;
+    rosters.note(participant, wasEverAdmitted);
+    if (!isPresent(participant)) presence.close(id);
+    else if (status === 'joined') void presence.socketOf(id)?.join(AUDIENCE.joined(meetingId));
+  });
+
+  bus.onEveryServer('mute.answered', (meetingId, id) => unansweredMutes.get(meetingId)?.delete(id));
+  bus.onEveryServer('participant.muted', ({ id, meetingId, micOn }) => {
     if (!micOn) return;
     unansweredMutes.set(meetingId, (unansweredMutes.get(meetingId) ?? new Set<string>()).add(id));
     presence.socketOf(id)?.emit('participant.muted');
@@ -88,14 +100,14 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     if (presenterId && presenterId !== before.presenterParticipantId) {
       io.to(AUDIENCE.joined(meeting.id)).emit('presenter.set', presenterId);
     }
+  });
+  bus.onEveryServer('meeting.changed', (meeting) => {
     if (meeting.state !== 'ended') return;
     presence.closeMeeting(meeting.id);
     unansweredMutes.delete(meeting.id);
   });
 
   // To those who were waiting for it, a deleted meeting is one that has ended.
-  bus.on('meeting.deleted', (meeting) => {
-    announce({ ...meeting, state: 'ended', endedAt: timestamp(clock) });
-    presence.closeMeeting(meeting.id);
-  });
+  bus.on('meeting.deleted', (meeting) => announce({ ...meeting, state: 'ended', endedAt: timestamp(clock) }));
+  bus.onEveryServer('meeting.deleted', ({ id }) => presence.closeMeeting(id));
 }

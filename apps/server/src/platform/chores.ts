@@ -1,4 +1,5 @@
 import { type Clock, SECOND_MS } from './clock.ts';
+import type { Cluster } from './cluster/cluster.ts';
 import type { Log } from './log.ts';
 
 /** How soon the server acts on what an operator's command, in a process of its own, has stored. */
@@ -12,6 +13,7 @@ export class Chores {
 
   constructor(
     private readonly clock: Clock,
+    private readonly cluster: Cluster,
     private readonly log: Log,
   ) {}
 
@@ -33,6 +35,14 @@ export class Chores {
     this.repeating.push({
       intervalMs,
       task: () => (current ??= this.run(name, task).finally(() => (current = undefined))),
+    });
+  }
+
+  /** Like `every`, for work on what servers share. Each interval goes to the first of them that asks. */
+  everyOnOneServer(intervalMs: number, name: string, task: () => Promise<unknown>): void {
+    this.every(intervalMs, name, async () => {
+      const round = Math.floor(this.clock.now() / intervalMs);
+      if (await this.cluster.claim(`${name}:${round}`, 2 * intervalMs)) await task();
     });
   }
 

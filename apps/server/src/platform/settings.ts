@@ -34,7 +34,6 @@ const oneOf =
 
 const onOrOff = (text: string) => ['1', 'true'].includes(oneOf('1', 'true', '0', 'false')(text));
 const path = (text: string) => resolve(text);
-const notSupported = (what: string) => () => refuse(`can't be used: ${what}. Leave it unset.`);
 
 function httpsOrigin(text: string): string {
   const url = URL.canParse(text) ? new URL(text) : undefined;
@@ -57,6 +56,18 @@ function s3Url(text: string): string {
   } catch {
     return refuse(`must look like https://KEY:SECRET@s3.example.org/bucket?region=eu-west-1. ${ESCAPE_HINT}`);
   }
+}
+
+function redisUrl(text: string): string {
+  if (URL.canParse(text) && /^rediss?:\/\/[^/?#]+(\/\d*)?$/.test(text)) return text;
+  return refuse(`must look like redis://:SECRET@10.0.0.5:6379. ${ESCAPE_HINT}`);
+}
+
+/** LiveKit's own pages give it as a WebSocket address. */
+function livekitUrl(text: string): string {
+  if (URL.canParse(text) && /^(http|ws)s?:\/\/[^/?#@]+\/?$/.test(text))
+    return new URL(text).origin.replace(/^ws/, 'http');
+  return refuse('must look like http://10.0.0.6:7880, with no path.');
 }
 
 const like = (pattern: RegExp, example: string) => (text: string) =>
@@ -184,9 +195,37 @@ export const SETTINGS = {
   },
   redisUrl: {
     placeholder: 'url',
-    help: 'Redis or Valkey (not supported yet)',
-    read: notSupported('this version runs on one machine, without Redis'),
+    help: 'Valkey or Redis, through which many servers and workers act as one',
+    read: redisUrl,
   },
+  livekitUrl: {
+    placeholder: 'url',
+    help: 'a LiveKit that you run, in place of the one that the server starts',
+    read: livekitUrl,
+  },
+  livekitKey: { placeholder: 'key', help: "that LiveKit's API key", read: String },
+  livekitSecret: { placeholder: 'secret', help: "that key's secret", read: String },
+  liveMeetings: {
+    placeholder: 'count',
+    help: 'how many meetings may be live at once',
+    fallback: String(CAPACITY.liveMeetings),
+    read: wholeNumber(1, 100_000),
+  },
+} satisfies Record<string, Setting>;
+
+export const WORKER_SETTINGS = {
+  meetings: {
+    placeholder: 'count',
+    help: 'how many meetings it captions at once (default: one for every two cores)',
+    read: wholeNumber(1, 1000),
+  },
+  ...MODEL_SETTINGS,
+  logLevel: SETTINGS.logLevel,
+  databaseUrl: SETTINGS.databaseUrl,
+  redisUrl: SETTINGS.redisUrl,
+  livekitUrl: SETTINGS.livekitUrl,
+  livekitKey: SETTINGS.livekitKey,
+  livekitSecret: SETTINGS.livekitSecret,
 } satisfies Record<string, Setting>;
 
 export type Values<Table extends Record<string, Setting>> = {
@@ -229,6 +268,14 @@ function checkProxySettings({ publicUrl, tlsCert, trustedProxies, turnDomain }: 
     refuse('MVM_TURN_DOMAIN must differ from the name in MVM_PUBLIC_URL, since the proxy tells them apart by name.');
 }
 
+export function outsideLiveKitOf(settings: Pick<Settings, 'livekitUrl' | 'livekitKey' | 'livekitSecret'>) {
+  const { livekitUrl: url, livekitKey: apiKey, livekitSecret: apiSecret } = settings;
+  if (url && apiKey && apiSecret) return { url, apiKey, apiSecret };
+  if (url ?? apiKey ?? apiSecret)
+    refuse('MVM_LIVEKIT_URL, MVM_LIVEKIT_KEY and MVM_LIVEKIT_SECRET go together. Set all, or none.');
+  return undefined;
+}
+
 export function readSettings(flags: Partial<Record<string, string | boolean>>, env: NodeJS.ProcessEnv): Settings {
   const settings = readValues(SETTINGS, flags, env);
   const { lan, publicUrl, tlsCert, tlsKey, ip } = settings;
@@ -239,5 +286,8 @@ export function readSettings(flags: Partial<Record<string, string | boolean>>, e
   checkProxySettings(settings);
   if (!settings.androidApp !== !settings.androidFingerprints)
     refuse('MVM_ANDROID_APP and MVM_ANDROID_FINGERPRINTS go together. Set both, or neither.');
+  const sharesAll = outsideLiveKitOf(settings) && settings.databaseUrl && settings.s3Url;
+  if (settings.redisUrl && !sharesAll)
+    refuse('MVM_REDIS_URL needs MVM_DATABASE_URL, MVM_S3_URL and MVM_LIVEKIT_URL, since servers must share all three.');
   return settings;
 }

@@ -38,7 +38,7 @@ export function reportRoutes({ db, clock, chores, storage }: Platform, { route, 
     return languageRequest;
   });
 
-  chores.every(HOUR_MS, 'forget error reports', () =>
+  chores.everyOnOneServer(HOUR_MS, 'forget error reports', () =>
     db.deleteFrom('errorReports').where('receivedAt', '<=', timestamp(clock, -ERROR_REPORT_MS)).execute(),
   );
 }

@@ -21,6 +21,8 @@ export interface CaptionerEvents {
 
 /** Listens to live meetings and reports what is said. */
 export interface Captioner extends EventEmitter<CaptionerEvents> {
+  /** It serves other servers too, and so goes on when this one stops. */
+  readonly isShared?: boolean;
   statusOf(meetingId: string): CaptionStatus;
   /** Starts listening, or updates the job. It joins the room again by itself after any break. */
   follow(job: CaptionJob): void;

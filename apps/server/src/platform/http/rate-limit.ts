@@ -1,7 +1,9 @@
-import { normalizeIP } from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '@mvm/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { MINUTE_MS } from '../clock.ts';
+import type { Cluster } from '../cluster/cluster.ts';
+import { hashToken } from '../tokens.ts';
 
 export interface RateLimit {
   /** Counts the request, and refuses it if it is one too many. */
@@ -18,12 +20,16 @@ export type CreateRateLimit = (perMinute: number, subject?: (request: FastifyReq
 const networkOf = ({ ip }: FastifyRequest): string =>
   normalizeIP(ip.replace(/^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/, '$1$2'));
 
-export function rateLimits(app: FastifyInstance): CreateRateLimit {
+export async function rateLimits(app: FastifyInstance, { client }: Cluster): Promise<CreateRateLimit> {
+  await app.register(rateLimit, { global: false, redis: client });
+  let limits = 0;
   return (perMinute, subject) => {
+    const limit = ++limits;
     const limiter = app.createRateLimit({
       max: perMinute,
       timeWindow: MINUTE_MS,
-      keyGenerator: (request) => `${networkOf(request)} ${subject?.(request) ?? ''}`,
+      // In Valkey all limits share one space of keys, which should show no address or name.
+      keyGenerator: (request) => hashToken(`${limit} ${networkOf(request)} ${subject?.(request) ?? ''}`),
     });
     async function enforce(request: FastifyRequest, increment: boolean) {
       const verdict = await limiter(request, { increment });

@@ -4,6 +4,7 @@ import { handshake } from '@mvm/protocol/schemas';
 import type { FastifyInstance } from 'fastify';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { Identify } from '../callers.ts';
+import type { Cluster } from '../cluster/cluster.ts';
 import { asRefusal } from '../refusals.ts';
 import { limitBacklog } from './backlog.ts';
 
@@ -39,8 +40,9 @@ export const AUDIENCE = {
 export const seatRoom = (participantId: string): string => `seat:${participantId}`;
 
 /** Socket.IO beside the HTTP routes. Only the holder of a seat gets a connection. */
-export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat']): Sockets {
+export function attachSockets(app: FastifyInstance, cluster: Cluster, identifySeat: Identify['seat']): Sockets {
   const io: Sockets = new Server(app.server, {
+    adapter: cluster.socketAdapter?.(),
     transports: ['websocket'],
     serveClient: false,
     pingInterval: PING_INTERVAL_MS,
@@ -68,7 +70,6 @@ export function attachSockets(app: FastifyInstance, identifySeat: Identify['seat
   });
 
   io.on('connection', limitBacklog);
-  io.on('connection', (socket) => void socket.join(seatRoom(socket.data.participantId)));
 
   // Only the transports are closed, so that clients take it for a drop and come back when the server does.
   app.addHook('preClose', (done) => {

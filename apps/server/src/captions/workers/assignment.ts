@@ -1,0 +1,100 @@
+import type { Meeting } from '@mvm/protocol';
+import { SECOND_MS } from '../../platform/clock.ts';
+import type { ValkeyCluster } from '../../platform/cluster/valkey.ts';
+import type { Core } from '../../platform/platform.ts';
+import { createTurns } from '../../platform/turns.ts';
+import type { Captioner, CaptionJob } from '../captioner/captioner.ts';
+import { catchUpHistory } from '../catch-up.ts';
+import type { Delivery } from '../delivery.ts';
+import { describeJob } from '../describe-job.ts';
+import type { Transcript } from '../transcript.ts';
+import { type Order, ordersChannel, type Reply, STATUS_EVERY_MS, STATUS_LASTS_MS, statusKey } from './queue.ts';
+
+/** Makes up for an order that was lost, as with a server that died. */
+const REFRESH_EVERY_MS = 10 * SECOND_MS;
+
+export interface WorkerParts extends Core {
+  cluster: ValkeyCluster;
+  findMeeting: (id: string) => Promise<Meeting | undefined>;
+  captioner: Captioner;
+  transcript: Transcript;
+  delivery: Delivery;
+}
+
+/** One meeting, for as long as this worker has it. */
+export class Assignment {
+  private readonly inOrder = createTurns();
+  private readonly repliesAtEnd: string[] = [];
+  private isOver = false;
+  private onEnd = (): void => undefined;
+  private readonly ended = new Promise<void>((resolve) => (this.onEnd = resolve));
+
+  constructor(
+    readonly meetingId: string,
+    private readonly parts: WorkerParts,
+  ) {}
+
+  /** Resolves once the last words have been delivered. */
+  async run(): Promise<void> {
+    const { meetingId, parts } = this;
+    const { cluster, chores, clock, captioner, delivery } = parts;
+    const stops = [
+      await cluster.listen(
+        ordersChannel(meetingId),
+        (order) => void chores.run('obey a server', () => this.obey(order as Order)),
+      ),
+      clock.repeat(STATUS_EVERY_MS, () => this.reportStatus()),
+      clock.repeat(REFRESH_EVERY_MS, () => chores.run('refresh a meeting', () => this.refresh())),
+    ];
+    try {
+      const job = await this.refresh();
+      if (job) await Promise.all([this.reportStatus(), catchUpHistory(meetingId, job.languages, parts)]);
+      await this.ended;
+    } finally {
+      this.end();
+      await captioner.release(meetingId);
+      await delivery.flush(meetingId);
+      for (const stop of stops) stop();
+      for (const replyTo of this.repliesAtEnd) void cluster.tell(replyTo, {} satisfies Reply);
+    }
+  }
+
+  end(): void {
+    this.isOver = true;
+    this.onEnd();
+  }
+
+  private async obey(order: Order): Promise<void> {
+    const { cluster, captioner } = this.parts;
+    if (order.kind === 'refresh') {
+      await this.refresh();
+    } else if (order.kind === 'retranslate') {
+      // After the refresh that brings the language that it lacks.
+      await this.inOrder(this.meetingId, () => Promise.resolve(captioner.retranslate(order.line)));
+    } else if (order.kind === 'translate') {
+      const reply: Reply = { translation: await captioner.translate(order.request, this.meetingId) };
+      await cluster.tell(order.replyTo, reply);
+    } else {
+      this.repliesAtEnd.push(order.replyTo);
+      this.end();
+    }
+  }
+
+  private refresh(): Promise<CaptionJob | undefined> {
+    const { db, findMeeting, captioner } = this.parts;
+    return this.inOrder(this.meetingId, async () => {
+      const job = await describeJob(db, await findMeeting(this.meetingId));
+      if (job && !this.isOver) captioner.follow(job);
+      else this.end();
+      return job;
+    });
+  }
+
+  private async reportStatus(): Promise<void> {
+    const { cluster, captioner } = this.parts;
+    await cluster.client
+      .set(statusKey(cluster, this.meetingId), captioner.statusOf(this.meetingId), 'PX', STATUS_LASTS_MS)
+      // It fails only with the link, whose break is logged once.
+      .catch(() => undefined);
+  }
+}

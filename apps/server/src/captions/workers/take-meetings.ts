@@ -1,0 +1,59 @@
+import { Worker } from 'bullmq';
+import { SECOND_MS } from '../../platform/clock.ts';
+import { Assignment, type WorkerParts } from './assignment.ts';
+import { QUEUE } from './queue.ts';
+
+/** A dead worker's job is free after its lock has run out and one or two checks have passed: within 6 s. */
+const LEASE = { lockDuration: 4 * SECOND_MS, lockRenewTime: SECOND_MS, stalledInterval: SECOND_MS };
+
+/** Captions up to `places` meetings from the queue. The returned function finishes their last words and gives them up. */
+export async function takeMeetings(parts: WorkerParts, places: number): Promise<() => Promise<void>> {
+  const { cluster, clock, captioner, log } = parts;
+  const assignments = new Map<string, { assignment: Assignment; done: Promise<void> }>();
+  let isStopping = false;
+
+  async function take(meetingId: string): Promise<void> {
+    // After a lost lock the job may come back while its earlier run is still here.
+    const earlier = assignments.get(meetingId);
+    earlier?.assignment.end();
+    await Promise.allSettled([earlier?.done]);
+    if (isStopping) return;
+    const assignment = new Assignment(meetingId, parts);
+    const done = assignment.run().finally(() => assignments.delete(meetingId));
+    assignments.set(meetingId, { assignment, done });
+    await done;
+  }
+
+  const connection = cluster.client.duplicate({
+    maxRetriesPerRequest: null,
+    enableOfflineQueue: true,
+    socketTimeout: undefined,
+  });
+  const worker = new Worker(QUEUE, ({ id = '' }) => take(id), {
+    ...LEASE,
+    connection,
+    prefix: cluster.prefix,
+    concurrency: places,
+    maxStalledCount: Number.MAX_SAFE_INTEGER,
+  });
+  worker.on('error', (err) => cluster.isConnected && log.error({ err }, 'The queue failed'));
+  worker.on('failed', (_job, err) => log.error({ err }, 'A meeting could not be captioned'));
+  // Another worker may have the meeting by now.
+  worker.on('lockRenewalFailed', (ids) => ids.forEach((id) => assignments.get(id)?.assignment.end()));
+
+  const stopAdjusting = clock.repeat(SECOND_MS, () => {
+    const isBehind = [...assignments.keys()].some((id) => captioner.statusOf(id) === 'behind');
+    worker.concurrency = isBehind ? assignments.size : places;
+    return Promise.resolve();
+  });
+  await worker.waitUntilReady();
+
+  return async () => {
+    isStopping = true;
+    stopAdjusting();
+    const closed = worker.close(!cluster.isConnected);
+    for (const { assignment } of assignments.values()) assignment.end();
+    await closed;
+    connection.disconnect();
+  };
+}

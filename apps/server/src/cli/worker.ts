@@ -1,0 +1,36 @@
+import { availableParallelism } from 'node:os';
+import { Problem } from '@mvm/captions';
+import { startCaptioner } from '../captions/captioner/start.ts';
+import { useOutsideLiveKit } from '../media/livekit/outside.ts';
+import { BadSetting, outsideLiveKitOf, type Values, type WORKER_SETTINGS } from '../platform/settings.ts';
+import { startWorker } from '../worker.ts';
+import { stopRequest } from './exit.ts';
+
+/** Captions meetings for the servers until it is asked to stop. */
+export async function work(settings: Values<typeof WORKER_SETTINGS>): Promise<void> {
+  const { redisUrl, recognizer, translator, threads } = settings;
+  const livekit = outsideLiveKitOf(settings);
+  if (!redisUrl || !livekit || !settings.databaseUrl) {
+    throw new BadSetting(
+      'A worker needs MVM_REDIS_URL, MVM_DATABASE_URL and MVM_LIVEKIT_URL. On one machine, "mvm serve" makes the captions itself.',
+    );
+  }
+  await useOutsideLiveKit(livekit);
+
+  const meetings = settings.meetings ?? Math.ceil((threads ?? availableParallelism()) / 2);
+  const captioner = startCaptioner({ livekit, models: { recognizer, translator, threads }, onProblem: console.error });
+  let worker;
+  try {
+    await captioner.settled;
+    // It would take meetings that other workers can caption.
+    if (captioner.statusOf('') === 'unavailable')
+      throw new Problem("This worker can't caption, so it takes no meetings.");
+    const stopped = stopRequest();
+    worker = await startWorker({ ...settings, redisUrl, captioner, meetings });
+    console.log(`Ready: captioning up to ${meetings} ${meetings === 1 ? 'meeting' : 'meetings'} at once`);
+    await stopped;
+  } finally {
+    await worker?.close();
+    await captioner.close();
+  }
+}
