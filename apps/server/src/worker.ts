@@ -7,11 +7,12 @@ import { MeetingStore } from './meetings/store.ts';
 import { Chores } from './platform/chores.ts';
 import { systemClock as clock } from './platform/clock.ts';
 import { ValkeyCluster } from './platform/cluster/valkey.ts';
-import { openDatabase, type DatabaseOptions } from './platform/database/database.ts';
+import { openDatabase } from './platform/database/database.ts';
 import { loggerOptions, type LogOptions } from './platform/log.ts';
 import { AUDIENCE } from './platform/realtime/sockets.ts';
 
-export interface WorkerOptions extends DatabaseOptions, LogOptions {
+export interface WorkerOptions extends LogOptions {
+  databaseUrl: string;
   redisUrl: string;
   captioner: Captioner;
   /** How many meetings it takes at once. */
@@ -27,7 +28,7 @@ export interface RunningWorker {
 export async function startWorker(options: WorkerOptions): Promise<RunningWorker> {
   const { captioner } = options;
   const log = pino(loggerOptions(options), options.logStream ?? process.stderr);
-  const db = await openDatabase(options);
+  const db = await openDatabase({ databaseUrl: options.databaseUrl, dataDir: '' });
   const cluster = await ValkeyCluster.join(options.redisUrl, log);
   const core = { db, cluster, clock, log, chores: new Chores(clock, cluster, log) };
 

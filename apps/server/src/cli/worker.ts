@@ -8,9 +8,9 @@ import { stopRequest } from './exit.ts';
 
 /** Captions meetings for the servers until it is asked to stop. */
 export async function work(settings: Values<typeof WORKER_SETTINGS>): Promise<void> {
-  const { redisUrl, recognizer, translator, threads } = settings;
+  const { databaseUrl, redisUrl, logLevel, recognizer, translator, threads } = settings;
   const livekit = outsideLiveKitOf(settings);
-  if (!redisUrl || !livekit || !settings.databaseUrl) {
+  if (!redisUrl || !livekit || !databaseUrl) {
     throw new BadSetting(
       'A worker needs MVM_REDIS_URL, MVM_DATABASE_URL and MVM_LIVEKIT_URL. On one machine, "mvm serve" makes the captions itself.',
     );
@@ -26,7 +26,7 @@ export async function work(settings: Values<typeof WORKER_SETTINGS>): Promise<vo
     if (captioner.statusOf('') === 'unavailable')
       throw new Problem("This worker can't caption, so it takes no meetings.");
     const stopped = stopRequest();
-    worker = await startWorker({ ...settings, redisUrl, captioner, meetings });
+    worker = await startWorker({ databaseUrl, redisUrl, logLevel, captioner, meetings });
     console.log(`Ready: captioning up to ${meetings} ${meetings === 1 ? 'meeting' : 'meetings'} at once`);
     await stopped;
   } finally {

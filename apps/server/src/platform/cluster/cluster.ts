@@ -24,13 +24,11 @@ export interface Cluster extends EventEmitter<ClusterEvents> {
   socketAdapter?(): ServerOptions['adapter'];
   /** For libraries that bring their own commands. */
   readonly client?: Redis;
-  readonly isConnected: boolean;
   close(): Promise<void>;
 }
 
 /** A server that has nobody to keep in step with. */
 export class LoneCluster extends EventEmitter<ClusterEvents> implements Cluster {
-  isConnected = true;
   turns = createTurns;
   claim = () => Promise.resolve(true);
   tell = () => Promise.resolve(0);

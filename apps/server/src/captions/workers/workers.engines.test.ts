@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { Redis } from 'ioredis';
+import { expect, onTestFinished, test } from 'vitest';
+import { testClusters } from '../../testing/test-cluster.ts';
+
+const start = testClusters();
+const soon = (read) => expect.poll(read, { timeout: 20_000 });
+
+async function call() {
+  const cluster = await start();
+  const worker = await cluster.addWorker();
+  const meeting = await cluster.a.meeting();
+  const [host, guest] = [await cluster.a.enterAsHost(meeting), await cluster.b.enter(meeting, { captionLanguage: 'ja' })];
+  await soon(() => worker.jobs.get(meeting.id)?.readLanguages).toEqual(['en', 'ja']);
+  return { ...cluster, worker, meeting, host, guest };
+}
+
+test('a worker’s lines reach both servers, and a correction outlasts its late versions', async () => {
+  const { worker, host, guest } = await call();
+  const line = worker.say(guest.participant, 'Misheard');
+  for (const viewer of [host, guest]) await soon(() => viewer.heard('caption.final')).toEqual([line]);
+
+  await guest.send('caption.correct', { lineId: line.id, text: 'Right' });
+  await soon(() => worker.retranslating).toMatchObject([{ sourceText: 'Right' }]);
+  const translated = { ...worker.retranslating[0], translations: { ja: '正' } };
+  for (const version of [{ ...line, translations: { ja: '誤' } }, translated]) worker.emit('line', version);
+  await soon(() => host.heard('caption.final')).toEqual([line, worker.retranslating[0], translated]);
+});
+
+test('the worker follows changes made on either server, translates chat, and leaves none of it in Valkey', async () => {
+  const { valkey, worker, meeting, host, guest } = await call();
+  const job = () => worker.jobs.get(meeting.id);
+  await host.send('participant.update', { captionLanguage: 'ja' });
+  await soon(() => job().readLanguages).toEqual(['ja']);
+  await guest.send('participant.update', { captionLanguage: 'en' });
+  await soon(() => job().readLanguages).toEqual(['en', 'ja']);
+  await meeting.asHost('setTerms', { terms: [{ text: 'marker-term', translations: {} }] });
+  await soon(() => job().terms).toHaveLength(1);
+
+  worker.translate = async () => '目印';
+  await guest.send('chat.send', { id: randomUUID(), text: 'marker-chat' });
+  await soon(async () => (await host.heard('chat.message')).at(-1).translations).toEqual({ ja: '目印' });
+
+  const client = new Redis(valkey.url);
+  onTestFinished(() => client.disconnect());
+  await client.config('SET', 'rdbcompression', 'no');
+  const stored = await Promise.all((await client.keys('*')).map(async (key) => key + (await client.dump(key))));
+  expect(stored.join()).toContain(meeting.id);
+  expect(stored.join()).not.toMatch(/marker|Aiko|127\.0\.0\.1/);
+});
+
+test('ending waits for the worker’s last words, and a server that stops takes no captions with it', async () => {
+  const { a, b, worker, meeting, guest } = await call();
+  await a.server.close();
+  expect(worker.jobs.size).toBe(1);
+  worker.lastWords = async () => worker.say(guest.participant, 'Goodbye');
+  await b.ok('endMeeting', { id: meeting.id, token: meeting.hostToken });
+  await guest.closed;
+  expect(guest.events.slice(-2).map(({ name }) => name)).toEqual(['caption.final', 'meeting.update']);
+  expect(worker.jobs.size).toBe(0);
+});
+
+test('a meeting past the workers’ capacity is told so, and is taken once there is room', async () => {
+  const { b, clock, worker, meeting } = await call();
+  const second = await b.meeting();
+  const viewer = await b.enter(second);
+  const status = () => clock.advance(1000).then(async () => (await viewer.heard('caption.status')).at(-1));
+  await soon(status).toBe('unavailable');
+  expect([...worker.jobs.keys()]).toEqual([meeting.id]);
+
+  await meeting.asHost('endMeeting');
+  await soon(status).toBe('ready');
+  expect([...worker.jobs.keys()]).toEqual([second.id]);
+});
+
+test('a worker that stops hands over its meeting, and the next finishes its lines', async () => {
+  const { clock, addWorker, worker, guest } = await call();
+  const next = await addWorker();
+  worker.say(guest.participant, 'Finished', { translations: { ja: '済' } });
+  const unfinished = worker.say(guest.participant, 'Unfinished');
+  await worker.close();
+  await soon(() => clock.advance(1000).then(() => next.retranslating)).toEqual([unfinished]);
+});
