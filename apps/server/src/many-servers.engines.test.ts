@@ -145,7 +145,9 @@ test('while Valkey is away servers say so, and afterwards the meeting goes on wi
   await expect.poll(async () => (back = [await a.connect(host), await b.connect(guest)]), SOON).toHaveLength(2);
   await chat(back[0], 'Again');
   expect(await back[1].heard('chat.message')).toMatchObject([{ text: 'Again' }]);
-  await expect.poll(async () => (await b.ok('captionHistory', guest)).lines, SOON).toMatchObject([{ sourceText: 'Meanwhile' }]);
+  await expect
+    .poll(async () => (await b.ok('captionHistory', guest)).lines, SOON)
+    .toMatchObject([{ sourceText: 'Meanwhile' }]);
   // Its job went with Valkey's memory, and is made again.
   await expect.poll(() => worker.jobs.size, SOON).toBe(0);
   await expect.poll(() => clock.advance(1000).then(() => [...worker.jobs.keys()]), SOON).toEqual([meeting.id]);

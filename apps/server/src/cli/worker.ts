@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { Problem } from '@mvm/captions';
 import { startCaptioner } from '../captions/captioner/start.ts';
 import { useOutsideLiveKit } from '../media/livekit/outside.ts';
+import { serveMetrics } from '../monitoring/metrics-port.ts';
 import { BadSetting, outsideLiveKitOf, type Values, type WORKER_SETTINGS } from '../platform/settings.ts';
 import { startWorker } from '../worker.ts';
 import { stopRequest } from './exit.ts';
@@ -16,9 +17,15 @@ export async function work(settings: Values<typeof WORKER_SETTINGS>): Promise<vo
     );
   }
   await useOutsideLiveKit(livekit);
+  const metrics = await serveMetrics(settings);
 
   const meetings = settings.meetings ?? Math.ceil((threads ?? availableParallelism()) / 2);
-  const captioner = startCaptioner({ livekit, models: { recognizer, translator, threads }, onProblem: console.error });
+  const captioner = startCaptioner({
+    livekit,
+    models: { recognizer, translator, threads },
+    onProblem: console.error,
+    onMeasure: metrics?.noteCaptions,
+  });
   let worker;
   try {
     await captioner.settled;

@@ -11,7 +11,10 @@ export type Checks = Record<string, () => Promise<unknown>>;
 
 const CHECK_LIMIT_MS = 2 * SECOND_MS;
 
-export function readinessChecks({ db, cluster: { client } }: Platform, { url, apiKey, apiSecret }: LiveKitAccess): Checks {
+export function readinessChecks(
+  { db, cluster: { client } }: Platform,
+  { url, apiKey, apiSecret }: LiveKitAccess,
+): Checks {
   const rooms = new RoomServiceClient(url, apiKey, apiSecret, { requestTimeout: CHECK_LIMIT_MS / SECOND_MS });
   return {
     database: () => sql`select 1`.execute(db),

@@ -220,6 +220,7 @@ export const WORKER_SETTINGS = {
     read: wholeNumber(1, 1000),
   },
   ...MODEL_SETTINGS,
+  ...METRICS_SETTINGS,
   logLevel: SETTINGS.logLevel,
   databaseUrl: SETTINGS.databaseUrl,
   redisUrl: SETTINGS.redisUrl,

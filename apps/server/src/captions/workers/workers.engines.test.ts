@@ -10,7 +10,10 @@ async function call() {
   const cluster = await start();
   const worker = await cluster.addWorker();
   const meeting = await cluster.a.meeting();
-  const [host, guest] = [await cluster.a.enterAsHost(meeting), await cluster.b.enter(meeting, { captionLanguage: 'ja' })];
+  const [host, guest] = [
+    await cluster.a.enterAsHost(meeting),
+    await cluster.b.enter(meeting, { captionLanguage: 'ja' }),
+  ];
   await soon(() => worker.jobs.get(meeting.id)?.readLanguages).toEqual(['en', 'ja']);
   return { ...cluster, worker, meeting, host, guest };
 }
