@@ -32,7 +32,8 @@ test('chat sent to both servers at once reaches everyone once, in the stored ord
 
 test('of two saves of the note one wins, and a file from one server opens on the other', async () => {
   const { a, b, host, guest } = await call();
-  const save = (sender, version, text) => sender.send('note.save', { version, clientId: text, steps: [typing(text)] });
+  const save = (sender, version, text) =>
+    sender.send('note.save', { version, clientId: randomUUID(), steps: [typing(text)] });
   const answers = await Promise.all([save(host, 0, 'first'), save(guest, 0, 'first')]);
   expect(answers.map(({ code }) => code ?? 'saved').sort()).toEqual(['note_outdated', 'saved']);
   expect([await save(host, 1, 'second'), await save(guest, 2, 'third')]).toEqual([{ ok: true }, { ok: true }]);
@@ -141,8 +142,8 @@ test('while Valkey is away servers say so, and afterwards the meeting goes on wi
     worker.say(guest.participant, 'Meanwhile', { translations: { ja: 'その間' } });
   });
 
-  let back;
-  await expect.poll(async () => (back = [await a.connect(host), await b.connect(guest)]), SOON).toHaveLength(2);
+  for (const server of [a, b]) await expect.poll(() => readiness(server), SOON).toEqual({ status: 'ready' });
+  const back = [await a.connect(host), await b.connect(guest)];
   await chat(back[0], 'Again');
   expect(await back[1].heard('chat.message')).toMatchObject([{ text: 'Again' }]);
   await expect

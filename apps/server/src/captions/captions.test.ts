@@ -72,7 +72,7 @@ test('a line that changes comes again after the cursor, and is stored once', asy
 
 test('history comes by pages, with no gap or repeat across a restart', async () => {
   const { mvm, guest, say } = await call();
-  const said = Array.from({ length: PAGE_LINES }, (_, i) => say(`Line ${i}`));
+  const said = Array.from({ length: PAGE_LINES }, (_, i) => say(`Line ${i}`, { translations: { ja: '行' } }));
   const restarted = await mvm.restart();
   const last = restarted.captioner.say(guest.participant, 'Last');
 
@@ -109,6 +109,13 @@ test('pending speech is finished before the server stops', async () => {
   mvm.captioner.lastWords = () => setTimeout(20).then(() => say('One moment'));
   const restarted = await mvm.restart();
   expect(texts(await restarted.ok('captionHistory', guest))).toEqual(['One moment']);
+});
+
+test('a line that a crash left untranslated is finished after the restart', async () => {
+  const { mvm, say } = await call();
+  say('Finished', { translations: { ja: '済' } });
+  const unfinished = say('Unfinished');
+  expect((await mvm.restart()).captioner.retranslating).toEqual([unfinished]);
 });
 
 test('a captioner that fails does not keep a meeting from ending', async () => {

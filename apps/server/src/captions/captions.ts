@@ -43,14 +43,12 @@ export function addCaptions(platform: Platform, api: Api, { io, meetings, captio
   });
   bus.on('meeting.ending', ({ id }) => delivery.flush(id));
 
-  if (captioner.isShared) return;
-  bus.on('server.started', () => {
-    void chores.run('finish interrupted lines', async () => {
-      for (const meeting of await meetings.store.live()) await catchUp(meeting);
-    });
-  });
-  bus.on('server.stopping', () => jobs.finishAll());
-
   captionRoutes(platform, api, { meetings, transcript, delivery, terms });
   captionEvents(api, { meetings, delivery, captioner });
+
+  if (captioner.isShared) return;
+  bus.on('server.started', async () => {
+    for (const meeting of await meetings.store.live()) await catchUp(meeting);
+  });
+  bus.on('server.stopping', () => jobs.finishAll());
 }

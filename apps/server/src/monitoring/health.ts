@@ -11,16 +11,13 @@ export type Checks = Record<string, () => Promise<unknown>>;
 
 const CHECK_LIMIT_MS = 2 * SECOND_MS;
 
-export function readinessChecks(
-  { db, cluster: { client } }: Platform,
-  { url, apiKey, apiSecret }: LiveKitAccess,
-): Checks {
+export function readinessChecks({ db, cluster }: Platform, { url, apiKey, apiSecret }: LiveKitAccess): Checks {
   const rooms = new RoomServiceClient(url, apiKey, apiSecret, { requestTimeout: CHECK_LIMIT_MS / SECOND_MS });
   return {
     database: () => sql`select 1`.execute(db),
     // Unlike LiveKit's own health route, this also tries the keys.
     livekit: () => rooms.listRooms(['readiness']),
-    ...(client && { valkey: () => client.ping() }),
+    valkey: () => cluster.check(),
   };
 }
 

@@ -23,7 +23,7 @@ test('a worker’s lines reach both servers, and a correction outlasts its late 
   const line = worker.say(guest.participant, 'Misheard');
   for (const viewer of [host, guest]) await soon(() => viewer.heard('caption.final')).toEqual([line]);
 
-  await guest.send('caption.correct', { lineId: line.id, text: 'Right' });
+  expect(await guest.send('caption.correct', { lineId: line.id, text: 'Right' })).toEqual({ ok: true });
   await soon(() => worker.retranslating).toMatchObject([{ sourceText: 'Right' }]);
   const translated = { ...worker.retranslating[0], translations: { ja: '正' } };
   for (const version of [{ ...line, translations: { ja: '誤' } }, translated]) worker.emit('line', version);
@@ -37,11 +37,11 @@ test('the worker follows changes made on either server, translates chat, and lea
   await soon(() => job().readLanguages).toEqual(['ja']);
   await guest.send('participant.update', { captionLanguage: 'en' });
   await soon(() => job().readLanguages).toEqual(['en', 'ja']);
-  await meeting.asHost('setTerms', { terms: [{ text: 'marker-term', translations: {} }] });
+  await meeting.asHost('setTerms', { terms: [{ text: 'planted-term', translations: {} }] });
   await soon(() => job().terms).toHaveLength(1);
 
   worker.translate = async () => '目印';
-  await guest.send('chat.send', { id: randomUUID(), text: 'marker-chat' });
+  await guest.send('chat.send', { id: randomUUID(), text: 'planted-chat' });
   await soon(async () => (await host.heard('chat.message')).at(-1).translations).toEqual({ ja: '目印' });
 
   const client = new Redis(valkey.url);
@@ -49,7 +49,7 @@ test('the worker follows changes made on either server, translates chat, and lea
   await client.config('SET', 'rdbcompression', 'no');
   const stored = await Promise.all((await client.keys('*')).map(async (key) => key + (await client.dump(key))));
   expect(stored.join()).toContain(meeting.id);
-  expect(stored.join()).not.toMatch(/marker|Aiko|127\.0\.0\.1/);
+  expect(stored.join()).not.toMatch(/planted|Aiko|127\.0\.0\.1/);
 });
 
 test('ending waits for the worker’s last words, and a server that stops takes no captions with it', async () => {

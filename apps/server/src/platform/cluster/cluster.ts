@@ -24,6 +24,8 @@ export interface Cluster extends EventEmitter<ClusterEvents> {
   socketAdapter?(): ServerOptions['adapter'];
   /** For libraries that bring their own commands. */
   readonly client?: Redis;
+  /** Rejects while the others are out of reach. */
+  check(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -33,5 +35,6 @@ export class LoneCluster extends EventEmitter<ClusterEvents> implements Cluster 
   claim = () => Promise.resolve(true);
   tell = () => Promise.resolve(0);
   listen = () => Promise.resolve(() => undefined);
+  check = () => Promise.resolve();
   close = () => Promise.resolve();
 }

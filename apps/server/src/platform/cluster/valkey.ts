@@ -91,6 +91,11 @@ export class ValkeyCluster extends EventEmitter<ClusterEvents> implements Cluste
     return new Emitter({ publish: this.publish }, { key: this.prefix });
   }
 
+  async check(): Promise<void> {
+    this.requireLink();
+    await this.client.ping();
+  }
+
   async close(): Promise<void> {
     const { ordered, subscriber, prompt } = this.connections;
     clearInterval(this.pinging);
