@@ -21,7 +21,7 @@ interface Parts {
 
 /** Sends the captioner to live meetings, and what it reports to those who have joined. */
 export function addCaptions(platform: Platform, api: Api, { io, meetings, captioner, terms }: Parts): void {
-  const { bus, chores } = platform;
+  const { bus } = platform;
   const viewersOf = (meetingId: string) => io.to(AUDIENCE.joined(meetingId));
   const jobs = new CaptionJobs(platform, captioner, meetings.store);
   const transcript = new Transcript(platform);

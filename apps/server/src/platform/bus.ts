@@ -79,7 +79,7 @@ export class Bus {
     const firstShared = subscribers.find(({ onEveryServer }) => onEveryServer);
     for (const subscriber of subscribers) {
       if (subscriber === firstShared) {
-        const relayed: Relayed = { from: this.id, name, details: Object.fromEntries(details.entries()) };
+        const relayed: Relayed = { from: this.id, name, details: Object.fromEntries<unknown>(details.entries()) };
         void this.cluster.tell(CHANNEL, relayed);
       }
       await this.call(name, subscriber, details);

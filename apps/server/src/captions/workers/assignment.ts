@@ -70,7 +70,8 @@ export class Assignment {
       await this.refresh();
     } else if (order.kind === 'retranslate') {
       // After the refresh that brings the language that it lacks.
-      await this.inOrder(this.meetingId, () => Promise.resolve(captioner.retranslate(order.line)));
+      await this.inOrder(this.meetingId, () => Promise.resolve());
+      captioner.retranslate(order.line);
     } else if (order.kind === 'translate') {
       const reply: Reply = { translation: await captioner.translate(order.request, this.meetingId) };
       await cluster.tell(order.replyTo, reply);
