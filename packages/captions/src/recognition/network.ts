@@ -1,4 +1,4 @@
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { InferenceSession, Tensor } from '../onnx-runtime.ts';
 import type { WhisperModel } from './model-files.ts';
 import { FRAME_SAMPLES, sparseWindow } from './sparse-window.ts';
 
