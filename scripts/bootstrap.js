@@ -1,4 +1,4 @@
-// Installs the dependencies if need be, then runs the TypeScript file named first, in this same process.
+// Installs the dependencies if need be, then runs the file named first, in this same process.
 // It runs before anything is installed and on any Node, so it is plain JavaScript that imports only Node's modules.
 import { spawn } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
@@ -8,6 +8,9 @@ const ROOT = new URL('..', import.meta.url);
 const WANTED = new URL('package-lock.json', ROOT);
 /** npm writes this last, so an interrupted first install leaves none. */
 const INSTALLED = new URL('node_modules/.package-lock.json', ROOT);
+
+/** npm hands its flags down to scripts, as in `npm pack --dry-run`. */
+const OVERRIDES = ['--include=dev', '--no-dry-run', '--no-global'];
 
 /** @param {string} message */
 function fail(message) {
@@ -37,7 +40,7 @@ function install() {
   console.error('Installing dependencies. This takes about a minute, once.');
   // Both follow the lockfile, but `ci` would first delete what a running server is using.
   const command = existsSync(INSTALLED) ? ['install', '--no-save'] : ['ci'];
-  const npm = spawn('npm', [...command, '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'], {
+  const npm = spawn('npm', [...command, ...OVERRIDES, '--no-audit', '--no-fund', '--loglevel=error'], {
     cwd: fileURLToPath(ROOT),
     // Otherwise onnxruntime-node fetches CUDA, which we don't use.
     env: { ...process.env, ONNXRUNTIME_NODE_INSTALL: 'skip' },
@@ -65,5 +68,5 @@ if (!isInstalled() && !(await install())) {
 
 // From here on the entry sees the arguments that it would if Node had been given it directly.
 process.argv.splice(1, 2, fileURLToPath(new URL(process.argv[2] ?? '', ROOT)));
-await import(/** @type {string} */ ('tsx'));
+if (process.argv[1]?.endsWith('.ts')) await import(/** @type {string} */ ('tsx'));
 await import(pathToFileURL(process.argv[1] ?? '').href);

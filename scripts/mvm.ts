@@ -3,5 +3,5 @@ import { runMvm } from '../apps/server/src/cli/program.ts';
 
 await runMvm(async () => {
   const { exportApp } = await import('./setup/export-app.ts');
-  await exportApp('web');
+  return exportApp('web');
 });

@@ -8,7 +8,10 @@ import { ROOT } from '../../scripts/setup/run.ts';
 import { testTranslator } from '../../scripts/test-translator-file.ts';
 
 /** Other MVM_ settings in the developer's shell could open the server up, or aim it at their real data. */
-const INHERITED = /^(?!MVM_)|^MVM_(RECOGNIZER|TRANSLATOR|THREADS|APP_.*)$/;
+const INHERITED = /^(?!MVM_)|^MVM_(RECOGNIZER|TRANSLATOR|THREADS|FROM_SOURCE|APP_.*)$/;
+
+const { INSTALLED_MVM } = process.env;
+const MVM = INSTALLED_MVM ? [INSTALLED_MVM] : [process.execPath, 'scripts/launch.js'];
 
 export interface Server {
   /** `http://localhost:PORT`, unless the settings open it up. */
@@ -23,15 +26,19 @@ export interface Server {
 
 /**
  * Runs the real `mvm serve` on a free port, with an empty data folder and an up-to-date web build. `launcher` is a
- * command that it runs under.
+ * command that it runs under, and `mvm` is the command itself.
  */
-export async function startServer(settings: Record<string, string> = {}, launcher: string[] = []): Promise<Server> {
+export async function startServer(
+  settings: Record<string, string> = {},
+  launcher: string[] = [],
+  mvm = MVM,
+): Promise<Server> {
   const inherited = Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
   const dataDir = await mkdtemp(join(tmpdir(), 'mvm-e2e-'));
   const env: NodeJS.ProcessEnv = { ...inherited, MVM_PORT: '0', MVM_DATA_DIR: dataDir, ...settings };
   env.MVM_TRANSLATOR ||= await testTranslator();
 
-  const [program = process.execPath, ...args] = [...launcher, process.execPath, '--import', 'tsx', 'scripts/mvm.ts'];
+  const [program = process.execPath, ...args] = [...launcher, ...mvm];
   const child = spawn(program, [...args, 'serve'], {
     cwd: ROOT,
     env,

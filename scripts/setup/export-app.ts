@@ -1,23 +1,20 @@
-import { readdir, readFile, rename, rm, stat, symlink, utimes, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { cached, Problem } from '@mvm/captions';
 import { hashAppInputs } from './app-inputs.ts';
+import { dropOldBuilds, markUsed } from './old-builds.ts';
 import { ROOT, succeeds, tool } from './run.ts';
 
 export type Platform = 'web' | 'ios' | 'android';
 
 const APP = join(ROOT, 'apps', 'mobile');
 const DIST = join(APP, 'dist');
-/** A server goes on serving the build that it started with, so some earlier ones stay. */
-const KEPT_BUILDS = 5;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf)$/;
-const EXPO_ENV = {
-  NODE_ENV: 'production',
+export const EXPO_OFFLINE = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  CI: '1',
   // Nothing is signed here, but a config plugin warns when there is no team.
   MVM_APP_APPLE_TEAM: 'none',
 };
@@ -27,7 +24,12 @@ async function runExpo(platform: Platform, folder: string): Promise<void> {
   const args = ['export', '--platform', platform, '--output-dir', folder];
   // Hermes' compiler is not published for Linux on Arm.
   if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
-  if (!(await succeeds(tool('expo'), args, { cwd: APP, env: { ...process.env, ...EXPO_ENV } }))) {
+  if (
+    !(await succeeds(tool('expo'), args, {
+      cwd: APP,
+      env: { ...process.env, ...EXPO_OFFLINE, NODE_ENV: 'production', CI: '1' },
+    }))
+  ) {
     throw new Problem(`The app didn't build for ${platform}. Mend what Expo reports above, then try again.`);
   }
 }
@@ -58,16 +60,8 @@ async function pointAt(build: string, link: string): Promise<void> {
   await rename(next, link).catch(() => rm(link, { recursive: true }).then(() => rename(next, link)));
 }
 
-async function dropOldBuilds(folder: string): Promise<void> {
-  const paths = (await readdir(folder)).filter((name) => !name.includes('.')).map((name) => join(folder, name));
-  const builds = await Promise.all(paths.map(async (path) => ({ path, usedAt: (await stat(path)).mtimeMs })));
-  for (const { path } of builds.sort((a, b) => b.usedAt - a.usedAt).slice(KEPT_BUILDS)) {
-    await rm(path, { recursive: true, force: true });
-  }
-}
-
-/** Makes `apps/mobile/dist/PLATFORM` lead to a whole, current build. Nothing is built while the inputs are unchanged. */
-export async function exportApp(platform: Platform): Promise<void> {
+/** Gives a whole, current build, to which `apps/mobile/dist/PLATFORM` then leads. Unchanged inputs build nothing. */
+export async function exportApp(platform: Platform): Promise<string> {
   const builds = join(DIST, 'builds', platform);
   const build = await cached(join(builds, hashAppInputs()), async (folder) => {
     await runExpo(platform, folder);
@@ -77,6 +71,7 @@ export async function exportApp(platform: Platform): Promise<void> {
     }
     await dropOldBuilds(builds);
   });
-  await utimes(build, new Date(), new Date());
+  await markUsed(build);
   await pointAt(build, join(DIST, platform));
+  return build;
 }

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { runMvm } from './cli/program.ts';
 
 await runMvm();

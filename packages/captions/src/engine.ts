@@ -6,7 +6,7 @@ import type { Models } from './pipeline/models.ts';
 import { type Claim, type QueueDepths, Scheduler } from './pipeline/scheduler.ts';
 import { type Pace, Speaker } from './pipeline/speaker.ts';
 import { messageOf, Problem } from './problem.ts';
-import { prepareRecognizer, unusableRecognizer } from './recognition/model-files.ts';
+import { prepareRecognizer, unusableRecognizer, type WhisperModel } from './recognition/model-files.ts';
 import type { RecognizerApi, RecognizerSetup } from './recognition/recognizer-process.ts';
 import { openTranslator, prepareTranslator } from './translation/open.ts';
 import { sentencesOf } from './translation/sentences.ts';
@@ -38,15 +38,19 @@ export async function prepareModels({ recognizer, translator }: ModelSettings): 
   if (translator !== NO_TRANSLATOR) await prepareTranslator(translator);
 }
 
-async function startRecognizer(setting: string | undefined, threads: number) {
-  const model = await prepareRecognizer(setting);
+async function startRecognizer(model: WhisperModel, threads: number) {
   const entry = new URL('recognition/recognizer-process.ts', import.meta.url);
   const setup: RecognizerSetup = { model, threads };
   const child = new Child<RecognizerApi>(entry, { setup, callLimitMs: RECOGNITION_LIMIT_MS });
   await child.start().catch((error: unknown) => {
     throw unusableRecognizer(model.name, messageOf(error));
   });
-  return { name: model.name, child };
+  return child;
+}
+
+async function startTranslator(source: string | undefined, threads: number) {
+  if (source === NO_TRANSLATOR) return undefined;
+  return openTranslator({ source, threads }).catch((error: unknown) => new Problem(messageOf(error)));
 }
 
 /** The loaded models, each in a child process, under one thread budget. */
@@ -72,15 +76,16 @@ export class Engine {
   /** Throws a `Problem` if the recogniser can't start. A translator that can't is left out: see `translatorProblem`. */
   static async start(settings: ModelSettings): Promise<Engine> {
     const threads = settings.threads ?? defaultThreads();
-    const newVoiceDetector = await loadVoiceDetectors();
-    const { name, child } = await startRecognizer(settings.recognizer, threads);
-    const translator =
-      settings.translator === NO_TRANSLATOR
-        ? undefined
-        : await openTranslator({ source: settings.translator, threads }).catch(
-            (error: unknown) => new Problem(messageOf(error)),
-          );
-    return new Engine(name, child, newVoiceDetector, translator);
+    const model = await prepareRecognizer(settings.recognizer);
+    // Loading keeps each to about one core, so they load side by side.
+    const translator = startTranslator(settings.translator, threads);
+    try {
+      const [recognizer, newVoiceDetector] = await Promise.all([startRecognizer(model, threads), loadVoiceDetectors()]);
+      return new Engine(model.name, recognizer, newVoiceDetector, await translator);
+    } catch (error) {
+      void translator.then((started) => (started instanceof Problem ? undefined : started?.close()));
+      throw error;
+    }
   }
 
   get status(): CaptionStatus {

@@ -1,13 +1,16 @@
 import { X509Certificate } from 'node:crypto';
 import { renderANSI } from 'uqr';
+import { IS_CHECKOUT } from '../platform/installation.ts';
 import { AUTHORITY_PATH } from '../platform/tls.ts';
 import type { Reach } from './reach.ts';
+
+const SERVE = IS_CHECKOUT ? 'npm start --' : 'mvm serve';
 
 function explanation(reach: Reach, port: number): string[] {
   if (reach.kind === 'computer') {
     return [
       'This server is open to this computer only, so its links work nowhere else.',
-      'To open it to your network: npm start -- --lan. To make it public: set MVM_PUBLIC_URL (see docs/running.md).',
+      `To open it to your network: ${SERVE} --lan. To make it public: set MVM_PUBLIC_URL (see docs/running.md).`,
     ];
   }
   const { turn } = reach.media;

@@ -8,6 +8,7 @@ import {
   SETTINGS,
   WORKER_SETTINGS,
 } from '../platform/settings.ts';
+import { IS_CHECKOUT } from '../platform/installation.ts';
 import type { CaptionFlags } from './caption/caption.ts';
 import { EXIT_USAGE, runToExit } from './exit.ts';
 import { addOperatorCommands } from './operator/commands.ts';
@@ -67,7 +68,7 @@ function createProgram(buildWeb?: BuildWeb): Command {
 export function runMvm(buildWeb?: BuildWeb): Promise<never> {
   return runToExit(async () => {
     // npm runs scripts in the project's root, but relative paths mean the folder where the command was typed.
-    if (process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
+    if (IS_CHECKOUT && process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
     try {
       await createProgram(buildWeb).parseAsync();
     } catch (error) {

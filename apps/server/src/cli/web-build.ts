@@ -1,18 +1,13 @@
-import { realpath } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { existsSync } from 'node:fs';
 import { Problem } from '@mvm/captions';
+import { WEB_DIR } from '../platform/installation.ts';
 
-const INDEX_PAGE = new URL('../../../mobile/dist/web/index.html', import.meta.url);
+/** Gives an up-to-date web build, which a later build leaves as it is. Only a checkout can. */
+export type BuildWeb = () => Promise<string>;
 
-/** Brings the web build up to date. Only a checkout can. */
-export type BuildWeb = () => Promise<void>;
-
-/** The web build's real folder, which a later build leaves as it is. */
+/** The web build's folder. */
 export async function prepareWebBuild(buildWeb?: BuildWeb): Promise<string> {
-  await buildWeb?.();
-  try {
-    return dirname(await realpath(INDEX_PAGE));
-  } catch {
-    throw new Problem('The web app has not been built. Run "npm run build".');
-  }
+  if (buildWeb) return buildWeb();
+  if (existsSync(WEB_DIR)) return WEB_DIR;
+  throw new Problem('The web app has not been built. Run "npm run build".');
 }

@@ -1,9 +1,9 @@
 import { isIP, isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { CAPACITY } from '@mvm/protocol';
 import { readS3Url } from './file-store/s3-url.ts';
 import { isOffTheInternet, type Range, readRange } from './network.ts';
+import { DEFAULT_DATA_DIR } from './installation.ts';
 
 /** Each setting is a flag and a variable: `dataDir` is `--data-dir` and `MVM_DATA_DIR`. The flag wins. */
 export interface Setting<Value = unknown> {
@@ -125,7 +125,7 @@ export const SETTINGS = {
   dataDir: {
     placeholder: 'folder',
     help: 'where accounts and meetings are kept',
-    fallback: fileURLToPath(new URL('../../../../data', import.meta.url)),
+    fallback: DEFAULT_DATA_DIR,
     read: path,
   },
   storageGb: {

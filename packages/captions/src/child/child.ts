@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url';
 import { messageOf } from '../problem.ts';
 import { type FromChild, LOAD_ID, type Methods, type ToChild } from './messages.ts';
 
-const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+const typeScriptLoader = () => pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 /** Keeps a child that can't load any more from spinning. */
 const RESTART_PAUSE_MS = 2000;
 
@@ -99,7 +99,8 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
 
   async #spawn(): Promise<void> {
     const child = fork(this.entry, {
-      execArgv: ['--import', TYPESCRIPT_LOADER],
+      // In a bundle the entry is JavaScript.
+      execArgv: this.entry.pathname.endsWith('.ts') ? ['--import', typeScriptLoader()] : [],
       serialization: 'advanced',
       env: { ...process.env, ...this.options.env },
       // Standard output belongs to the command's results.

@@ -1,0 +1,33 @@
+// Installs the package outside the checkout in each way that the manual gives, and runs browser tests on each `mvm`.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Problem } from '@mvm/captions';
+import { runToExit } from '../apps/server/src/cli/exit.ts';
+import { installFromGit, installGlobally, pack } from './install/ways.ts';
+import { inOwnNetwork } from './setup/own-network.ts';
+import { prepareTests } from './setup/prepare-tests.ts';
+import { succeeds, tool } from './setup/run.ts';
+
+await runToExit(async () => {
+  const env = await prepareTests();
+  const scratch = mkdtempSync(join(tmpdir(), 'mvm-install-'));
+  process.once('exit', () => rmSync(scratch, { recursive: true, force: true }));
+
+  const file = await pack(join(scratch, 'packed'));
+  const ways = {
+    'file-with-scripts': (prefix: string) => installGlobally(prefix, file, '--dangerously-allow-all-scripts'),
+    'file-without-scripts': (prefix: string) => installGlobally(prefix, file, '--ignore-scripts'),
+    git: installFromGit,
+  };
+  for (const [name, install] of Object.entries(ways)) {
+    console.error(`Installing: ${name}`);
+    const INSTALLED_IN = join(scratch, name);
+    const INSTALLED_MVM = await install(INSTALLED_IN);
+    const passed = await succeeds(...inOwnNetwork(tool('playwright'), ['test']), {
+      stdio: 'inherit',
+      env: { ...env, INSTALLED_IN, INSTALLED_MVM },
+    });
+    if (!passed) throw new Problem(`The installed mvm (${name}) failed its tests: see above.`);
+  }
+});
