@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, type Page, test } from '@playwright/test';
-import Database from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { expectToSeeAndHear, joinCall } from './support/call.ts';
 import { messages, say, textsInView } from './support/chat.ts';
 import { button, signUp } from './support/hosting.ts';
@@ -22,7 +22,7 @@ const framesShown = (page: Page) =>
     );
 
 function errorReportsIn(dataDir: string) {
-  const database = new Database(join(dataDir, 'mvm.sqlite'), { readonly: true });
+  const database = new DatabaseSync(join(dataDir, 'mvm.sqlite'), { readOnly: true });
   const reports = database.prepare('select * from errorReports').all();
   database.close();
   return reports;

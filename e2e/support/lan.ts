@@ -3,7 +3,7 @@ import { X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import Database from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { obtainBrowser } from '../../scripts/setup/browser.ts';
 
 const isRoot = process.getuid?.() === 0;
@@ -61,7 +61,7 @@ const TRUSTED = Buffer.from([0x0a, 0x02, 0x08, 0x03]);
 
 /** Writes what Chromium's certificate manager would. Its flags for certificates switch checks off, and prove nothing. */
 function installAuthority(profile: string, { raw, fingerprint256 }: X509Certificate) {
-  const store = new Database(join(profile, 'ServerCertificate'));
+  const store = new DatabaseSync(join(profile, 'ServerCertificate'));
   store.exec(`CREATE TABLE meta(key LONGVARCHAR NOT NULL UNIQUE PRIMARY KEY, value LONGVARCHAR);
     INSERT INTO meta VALUES ('version', '1'), ('last_compatible_version', '1');
     CREATE TABLE certificates(sha256hash_hex TEXT PRIMARY KEY, der_cert BLOB NOT NULL, trust_settings BLOB NOT NULL)`);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { cpSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import Sqlite from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { expect, onTestFinished, test } from 'vitest';
 import { startLiveKit } from './media/livekit/start.ts';
 import { MINUTE_MS } from './platform/clock.ts';
@@ -71,8 +71,8 @@ test.runIf(canMount)(
 
     const copy = temporaryFolder();
     cpSync(disk, copy, { recursive: true });
-    const database = new Sqlite(databaseFile(copy));
+    const database = new DatabaseSync(databaseFile(copy));
     onTestFinished(() => void database.close());
-    expect(database.pragma('integrity_check', { simple: true })).toBe('ok');
+    expect(database.prepare('pragma integrity_check').get().integrity_check).toBe('ok');
   },
 );

@@ -1,6 +1,6 @@
 import { cpSync } from 'node:fs';
 import { RETENTION_MS } from '@mvm/protocol';
-import Sqlite from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../platform/clock.ts';
 import { databaseFile } from '../platform/database/sqlite.ts';
@@ -59,8 +59,9 @@ describe('what a meeting held, and who was there,', () => {
   test('are scrubbed at the start, if a crash came between deleting and scrubbing', async () => {
     const mvm = await start(IN_A_FOLDER);
     await endedMeeting(mvm, 'old');
-    const database = new Sqlite(databaseFile(mvm.dataDir));
-    database.exec('pragma secure_delete = ON; delete from chatMessages').close();
+    const database = new DatabaseSync(databaseFile(mvm.dataDir));
+    database.exec('pragma secure_delete = ON; delete from chatMessages');
+    database.close();
     // A running server's files are what a crash leaves.
     const dataDir = temporaryFolder();
     cpSync(mvm.dataDir, dataDir, { recursive: true });

@@ -2,11 +2,11 @@ import { expect, test, vi } from 'vitest';
 import { asRefusal } from './refusals.ts';
 
 test.each([
-  ['ENOSPC', 'storage_full'],
-  ['SQLITE_FULL', 'storage_full'],
-  ['EIO', 'internal'],
-])('%s is logged for the operator, and answered with %s', (code, answer) => {
+  [{ code: 'ENOSPC' }, 'storage_full'],
+  [{ code: 'ERR_SQLITE_ERROR', message: 'database or disk is full' }, 'storage_full'],
+  [{ code: 'EIO' }, 'internal'],
+])('%j is logged for the operator, and answered with %s', (fields, answer) => {
   const log = { error: vi.fn() };
-  expect(asRefusal(Object.assign(new Error(), { code }), log).code).toBe(answer);
+  expect(asRefusal(Object.assign(new Error(), fields), log).code).toBe(answer);
   expect(log.error).toHaveBeenCalledOnce();
 });

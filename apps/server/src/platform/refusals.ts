@@ -11,7 +11,8 @@ const BY_STATUS: Partial<Record<number, ErrorCode>> = {
 };
 
 const POSTGRES_DISK_FULL = '53100';
-const DISK_FULL: unknown[] = ['ENOSPC', 'EDQUOT', POSTGRES_DISK_FULL, 'SQLITE_FULL'];
+/** The system's and PostgreSQL's codes, and SQLite's message, since its driver doesn't always give a code. */
+const DISK_FULL: unknown[] = ['ENOSPC', 'EDQUOT', POSTGRES_DISK_FULL, 'database or disk is full'];
 
 const isErrorCode = (code: unknown): code is ErrorCode => typeof code === 'string' && code in ERRORS;
 
@@ -33,7 +34,6 @@ export function asRefusal(error: unknown, log: Log): Refusal {
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
   if (status >= 400 && status < 500) return new Refusal(BY_STATUS[status] ?? 'invalid_request');
   log.error({ err: error }, 'A request failed');
-  return new Refusal(
-    error instanceof Error && 'code' in error && DISK_FULL.includes(error.code) ? 'storage_full' : 'internal',
-  );
+  const { code, message } = Object(error) as Record<string, unknown>;
+  return new Refusal(DISK_FULL.includes(code) || DISK_FULL.includes(message) ? 'storage_full' : 'internal');
 }

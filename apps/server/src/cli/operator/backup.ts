@@ -2,19 +2,24 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { messageOf, Problem } from '@mvm/captions';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/tables.ts';
 import { withDatabase } from './database.ts';
 import { copyLastingRecords, type Counts } from './lasting-records.ts';
 import { print, type OperatorOptions } from './output.ts';
+
+async function fill(copy: Database, source: Database): Promise<Counts> {
+  // With no log beside it, the backup is one file.
+  await sql`pragma journal_mode = DELETE`.execute(copy);
+  return copyLastingRecords(source, copy);
+}
 
 /** The copy is a new database, so no byte of the rest is ever in it. It gets its name only once it is whole. */
 async function writeBackup(source: Database, folder: string): Promise<Counts> {
   await mkdir(dirname(folder), { recursive: true });
   const draft = await mkdtemp(`${folder}.unfinished-`);
   try {
-    const counts = await withDatabase({ dataDir: draft }, (copy) => copyLastingRecords(source, copy), {
-      mustExist: false,
-    });
+    const counts = await withDatabase({ dataDir: draft }, (copy) => fill(copy, source), { mustExist: false });
     await rename(draft, folder);
     return counts;
   } finally {

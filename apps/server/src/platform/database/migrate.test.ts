@@ -1,6 +1,6 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { expect, test } from 'vitest';
 import { fileForm, PASSWORD, typing } from '../../testing/client.ts';
 import { ManualClock } from '../../testing/manual-clock.ts';
@@ -20,7 +20,9 @@ const guest = { id, token: 'YiWMNna6VyObf8T76Ut5NelxQEo4l4-YbFiMK1djhx4' };
 function firstDataFolder() {
   const dataDir = temporaryFolder();
   const dump = readFileSync(new URL('../../testing/first-schema.sql', import.meta.url), 'utf8');
-  new Sqlite(join(dataDir, 'mvm.sqlite')).exec(`pragma foreign_keys = OFF; ${dump}`).close();
+  const database = new DatabaseSync(join(dataDir, 'mvm.sqlite'));
+  database.exec(`pragma foreign_keys = OFF; ${dump}`);
+  database.close();
   mkdirSync(join(dataDir, 'files'));
   writeFileSync(join(dataDir, 'files', `mvm.${INSTALLATION}.${fileId}`), 'first-file-');
   return dataDir;

@@ -1,7 +1,7 @@
 import { mkdir, open } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { messageOf, Problem } from '@mvm/captions';
-import Sqlite from 'better-sqlite3';
+import { DatabaseSync, type DatabaseSyncInstance } from '@photostructure/sqlite';
 import {
   type DatabaseConnection,
   Kysely,
@@ -10,12 +10,16 @@ import {
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
+  type SqliteStatement,
 } from 'kysely';
 import { migrate, refuseNewerSchema } from './migrate.ts';
 import type { Database, Tables } from './tables.ts';
 
 /** An acknowledged write survives a power cut, and what is deleted is overwritten. */
 const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'foreign_keys = ON'];
+
+/** The operator's commands write to the file of a running server. */
+const LOCK_WAIT_MS = 5000;
 
 /** The code has far fewer, but a list of parameters makes one for each length. */
 const MAX_STATEMENTS = 500;
@@ -29,18 +33,18 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
 
 /** On a full disk SQLite rolls back by itself. Kysely's rollback would then fail, and hide the cause. */
 class CarefulRollbackDriver extends SqliteDriver {
-  constructor(private readonly database: Sqlite.Database) {
+  constructor(private readonly database: DatabaseSyncInstance) {
     super({ database: reusingStatements(database) });
   }
 
   override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
-    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+    if (this.database.isTransaction) await super.rollbackTransaction(connection);
   }
 }
 
 class Dialect extends SqliteDialect {
-  constructor(private readonly database: Sqlite.Database) {
-    super({ database });
+  constructor(private readonly database: DatabaseSyncInstance) {
+    super({ database: reusingStatements(database) });
   }
 
   override createDriver(): SqliteDriver {
@@ -52,13 +56,33 @@ class Dialect extends SqliteDialect {
   }
 }
 
-/** Kysely compiles a statement anew for each query, which takes longer than running most of them. */
-function reusingStatements(database: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
+function compile(database: DatabaseSyncInstance, text: string): SqliteStatement {
+  const statement = database.prepare(text);
   return {
-    close: () => void database.close(),
+    reader: statement.columns().length > 0,
+    all: (parameters) => statement.all(...parameters) as unknown[],
+    run: (parameters) => statement.run(...parameters),
+    iterate: (parameters) => statement.iterate(...parameters),
+  };
+}
+
+/** The driver lets go of the file only once its statements are collected, so the log is written back first. */
+function close(database: DatabaseSyncInstance): void {
+  try {
+    database.exec('pragma busy_timeout = 0; pragma wal_checkpoint(TRUNCATE)');
+  } catch {
+    // As on a full disk. The log then stays, and is read at the next opening.
+  }
+  database.close();
+}
+
+/** Kysely compiles a statement anew for each query, which takes longer than running most of them. */
+function reusingStatements(database: DatabaseSyncInstance): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    close: () => close(database),
     prepare(text) {
-      const statement = statements.get(text) ?? database.prepare(text);
+      const statement = statements.get(text) ?? compile(database, text);
       if (statements.size < MAX_STATEMENTS) statements.set(text, statement);
       return statement;
     },
@@ -67,7 +91,7 @@ function reusingStatements(database: Sqlite.Database): SqliteDatabase {
 
 function problemOf(error: unknown, file: string): Problem {
   if (error instanceof Problem) return error;
-  if (error instanceof Sqlite.SqliteError && /^SQLITE_(NOTADB|CORRUPT)/.test(error.code)) {
+  if (/is not a database|malformed/.test(messageOf(error))) {
     return new Problem(`The database ${file} is damaged. Restore it from a backup, or move it away to start afresh.`);
   }
   return new Problem(
@@ -84,10 +108,10 @@ export async function openSqlite(dataDir: string): Promise<Database> {
   try {
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });
     await (await open(file, 'a', 0o600)).close();
-    const database = new Sqlite(file);
+    const database = new DatabaseSync(file, { timeout: LOCK_WAIT_MS });
     db = new Kysely<Tables>({ dialect: new Dialect(database) });
     await refuseNewerSchema(db, file);
-    for (const pragma of PRAGMAS) database.pragma(pragma);
+    for (const pragma of PRAGMAS) database.exec(`pragma ${pragma}`);
     await migrate(db);
     return db;
   } catch (error) {
