@@ -19,11 +19,10 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   const metrics = await serveMetrics(settings);
 
   const webDir = await prepareWebBuild(buildWeb);
-  const [{ startLiveKit }, { useOutsideLiveKit }, { startCaptioner }, { startServer }] = await Promise.all([
+  const [{ startLiveKit }, { useOutsideLiveKit }, { startCaptioner }] = await Promise.all([
     import('../media/livekit/start.ts'),
     import('../media/livekit/outside.ts'),
     import('../captions/captioner/start.ts'),
-    import('../server.ts'),
   ]);
 
   const { host, port, publicUrl, tls, media } = reach;
@@ -41,6 +40,8 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
       });
   let server;
   try {
+    // Only now, so that the models, which take longest, load meanwhile.
+    const { startServer } = await import('../server.ts');
     const { iosApp, androidApp, androidFingerprints } = settings;
     const apps = { iosApp, androidApp, androidFingerprints };
     const { databaseUrl, s3Url } = settings;
