@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -74,13 +74,31 @@ for (const behindNat of [false, true]) {
       text(startOn(internet.home, ['curl', '-s', '--cacert', join(folder, 'root.crt'), ...args]).stdout);
     await test.step('the proxy gets a certificate, and sends HTTP to HTTPS', async () => {
       await expect.poll(() => curl('-I', SITE), { timeout: 90_000 }).toContain('502');
+      await expect.poll(() => readFileSync(join(folder, 'certificates.json'), 'utf8')).toContain(NAMES.turn);
       expect(await curl('-I', `http://${NAMES.app}/j/CODE`)).toContain(`Location: ${SITE}/j/CODE`);
     });
+
+    async function expectDoctorToPass() {
+      const env = {
+        ...settings,
+        XDG_CACHE_HOME: process.env.XDG_CACHE_HOME,
+        HOME: process.env.HOME,
+        NODE_EXTRA_CA_CERTS: join(folder, 'root.crt'),
+        MVM_DATA_DIR: join(folder, 'data'),
+        MVM_RECOGNIZER: './left-out',
+      };
+      const doctor = startOn(internet.server, ['npm', 'run', '-s', '--no-update-notifier', 'mvm', '--', 'doctor'], env);
+      expect(await text(doctor.stdout)).toMatch(
+        /^ok +Ports .*\nok +LiveKit .*\nok +Public address .*\nok +Certificate .*\nok +Media address .*\nok +TURN /m,
+      );
+    }
+    await test.step('mvm doctor finds the way in before the first start', expectDoctorToPass);
 
     const healthCheck = () => once(startOn(internet.server, services.server.healthcheck.test.slice(1)), 'exit');
     const server = await startServer(settings, internet.server.launcher);
     cleanUps.push(server.stop);
     expect(await healthCheck()).toEqual([0, null]);
+    await test.step('and beside the running server', expectDoctorToPass);
 
     writeFileSync(join(folder, 'browser'), WITH_BOTH_NAMES);
     const people = [];

@@ -5,7 +5,7 @@ export { cachePath } from './downloads/cache-path.ts';
 export { cached } from './downloads/cached.ts';
 export { download } from './downloads/download.ts';
 export { hubFile } from './downloads/hub-file.ts';
-export { checkModels } from './check-models.ts';
+export { checkModels, type Finding } from './checks/check-models.ts';
 export { Engine, type ModelSettings, prepareModels } from './engine.ts';
 export type { Caption, Conversation, Stage } from './pipeline/conversation.ts';
 export type { QueueDepths } from './pipeline/scheduler.ts';

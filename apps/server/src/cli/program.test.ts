@@ -18,7 +18,7 @@ const start = (args, settings?) => startMvm(folder, args, settings);
 const mvm = (args, settings?) => runMvm(folder, args, settings);
 
 async function busyPort() {
-  const server = createServer().listen(0, '127.0.0.1');
+  const server = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => void server.close());
   return String(server.address().port);
@@ -89,10 +89,26 @@ describe('mvm doctor', () => {
   test('reports every check, with a remedy for each failure', async () => {
     const { stdout, code } = await mvm(['doctor', '--port', await busyPort()]);
     expect(stdout).toMatch(/^ok +Data folder/m);
-    expect(stdout).toMatch(/^FAIL +Port .*MVM_PORT/m);
+    expect(stdout).toMatch(/^ok +Database +SQLite 3/m);
+    expect(stdout).toMatch(/^ok +Files/m);
+    expect(stdout).toMatch(/^FAIL +Ports .*MVM_PORT/m);
     expect(stdout).toMatch(/^ok +LiveKit/m);
     expect(stdout).toMatch(/^FAIL +Recogniser .*MVM_RECOGNIZER/m);
     expect(code).toBe(1);
+  });
+
+  test('knows a running server from another program', async () => {
+    const [, port] = /localhost:(\d+)/.exec(await once(start(['serve']).stdout, 'data'));
+    expect((await mvm(['doctor', '--port', port])).stdout).toMatch(/^ok +Ports +a server is running/m);
+  }, 60_000);
+
+  test('goes on past a damaged database and a missing certificate', async () => {
+    writeFileSync(join(folder, 'mvm.sqlite'), 'This is not a database.');
+    const site = { MVM_PUBLIC_URL: 'https://localhost', MVM_TLS_CERT: 'gone.pem', MVM_TLS_KEY: 'gone.pem' };
+    const { stdout } = await mvm(['doctor', '--data-dir', '.'], site);
+    expect(stdout).toMatch(/^FAIL +Database .*Restore it/m);
+    expect(stdout).toMatch(/^FAIL +Public address .*MVM_TLS_CERT/m);
+    expect(stdout).toMatch(/^ok +LiveKit/m);
   });
 
   test("compares Node's version by number", () => {

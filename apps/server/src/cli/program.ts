@@ -57,7 +57,7 @@ function createProgram(buildWeb?: BuildWeb): Command {
     .description('check that this machine can run the server with these settings')
     .action(async (flags: Flags) => {
       const settings = readSettings(flags, process.env);
-      const { doctor } = await import('./doctor.ts');
+      const { doctor } = await import('./doctor/doctor.ts');
       await doctor(settings, buildWeb);
     });
 

@@ -29,6 +29,8 @@ async function failuresOf(checks: Checks): Promise<string[]> {
   return Object.keys(checks).filter((_, index) => !passes[index]);
 }
 
+export const ALIVE = { status: 'alive' };
+
 /** `/healthz` says that the process answers, and `/readyz` that it can hold meetings. */
 export function healthRoutes(app: FastifyInstance, { bus }: Platform, checks: Checks): void {
   let life: 'starting' | 'running' | 'stopping' = 'starting';
@@ -43,7 +45,7 @@ export function healthRoutes(app: FastifyInstance, { bus }: Platform, checks: Ch
     return failing.length === 0 ? { status: 'ready' } : { status: 'failing', failing };
   }
 
-  app.get('/healthz', (_request, reply) => reply.header('cache-control', 'no-store').send({ status: 'alive' }));
+  app.get('/healthz', (_request, reply) => reply.header('cache-control', 'no-store').send(ALIVE));
   app.get('/readyz', async (_request, reply) => {
     const answer = await readiness();
     void reply.status(answer.status === 'ready' ? 200 : 503).header('cache-control', 'no-store');
