@@ -25,11 +25,11 @@ const routerRules = (serverIp: string) => `table ip router {
   chain outward { type nat hook postrouting priority srcnat; ip saddr ${serverIp} snat to ${PUBLIC_IP}; }
 }`;
 
-/** A launcher under which the names above resolve, and no other does. */
+/** A launcher under which the names above resolve. Asking for any other counts as a packet to a third party. */
 function resolver(folder: string) {
   const files = {
     hosts: `127.0.0.1 localhost\n${PUBLIC_IP} ${NAMES.app} ${NAMES.turn}\n${HOME_IP} ${NAMES.authority}\n`,
-    'resolv.conf': 'nameserver 127.0.0.1\n',
+    'resolv.conf': 'nameserver 203.0.113.53\n',
   };
   const mounts = Object.entries(files).map(([name, text]) => {
     writeFileSync(join(folder, name), text);

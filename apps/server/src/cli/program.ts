@@ -16,7 +16,7 @@ import { type Flags, withSettings } from './options.ts';
 import type { BuildWeb } from './web-build.ts';
 
 /** Each command's code is loaded only when it runs, which keeps help and refusals instant. */
-function createProgram(buildWeb?: BuildWeb): Command {
+export function createProgram(buildWeb?: BuildWeb): Command {
   const program = new Command('mvm')
     .description('Video meetings with live translated captions.')
     .version(manifest.version)

@@ -52,6 +52,13 @@ test.each([
   expect(announcement(reach, 8080)).toContain(`turn.example.org:443, and pass TURN to ${host}:5349`);
 });
 
+test('with an outside LiveKit, no media port is claimed and no address is looked for', async () => {
+  const livekit = { livekitUrl: 'http://127.0.0.1:7880', livekitKey: 'key', livekitSecret: 'secret' };
+  const reach = await plan({ publicUrl: 'https://127.0.1.1', ...livekit });
+  expect(reach.media).toBeUndefined();
+  expect(announcement(reach, 8080)).not.toContain('Sound and video');
+});
+
 test('a public address with a certificate listens everywhere', async () => {
   await certifyLocally(dataDir, '10.0.0.7');
   const pair = join(dataDir, 'tls', 'server.pem');

@@ -6,12 +6,15 @@ import { EVERY_INTERFACE, isPrivate, ownAddresses } from '../platform/network.ts
 import type { Settings } from '../platform/settings.ts';
 import { readOperatorCertificate, type Tls } from '../platform/tls.ts';
 
-/** Who can reach the server, and how. Beyond loopback, it speaks plain HTTP to trusted proxies alone. */
+/**
+ * Who can reach the server, and how. Beyond loopback, it speaks plain HTTP to trusted proxies alone. With an outside
+ * LiveKit, no media comes here.
+ */
 export type Reach = { host: string; port: number } & (
   | { kind: 'computer'; publicUrl?: never; tls?: never; media?: never }
-  | { kind: 'lan'; publicUrl: string; tls: Required<Tls>; media: MediaAddress }
-  | { kind: 'proxy'; publicUrl: string; tls?: never; media: MediaAddress }
-  | { kind: 'public'; publicUrl: string; tls: Tls; media: MediaAddress }
+  | { kind: 'lan'; publicUrl: string; tls: Required<Tls>; media?: MediaAddress }
+  | { kind: 'proxy'; publicUrl: string; tls?: never; media?: MediaAddress }
+  | { kind: 'public'; publicUrl: string; tls: Tls; media?: MediaAddress }
 );
 
 function lanAddress(chosen?: string): string {
@@ -33,7 +36,7 @@ async function publicAddress(hostname: string): Promise<string> {
 }
 
 export async function planReach(settings: Settings): Promise<Reach> {
-  const { publicUrl, port, mediaPort, tlsCert, tlsKey } = settings;
+  const { publicUrl, port, mediaPort, tlsCert, tlsKey, livekitUrl } = settings;
   if (settings.lan) {
     const ip = lanAddress(settings.ip);
     const { certifyLocally } = await import('../platform/tls-authority.ts');
@@ -41,7 +44,8 @@ export async function planReach(settings: Settings): Promise<Reach> {
     // Links carry the port, so it must be known before the server starts.
     const chosenPort = port || (await tryPort('tcp', ip));
     const { origin } = new URL(`https://${ip}:${chosenPort}`);
-    return { kind: 'lan', host: ip, port: chosenPort, publicUrl: origin, tls, media: { ip, port: mediaPort } };
+    const media = livekitUrl ? undefined : { ip, port: mediaPort };
+    return { kind: 'lan', host: ip, port: chosenPort, publicUrl: origin, tls, media };
   }
   if (!publicUrl) return { kind: 'computer', host: LOOPBACK, port };
 
@@ -52,7 +56,7 @@ export async function planReach(settings: Settings): Promise<Reach> {
   const turn = turnDomain
     ? { domain: turnDomain, host: proxySide, port: turnPort, liveKitPort: await tryPort('tcp', LOOPBACK) }
     : undefined;
-  const media = { ip: settings.ip ?? (await publicAddress(hostname)), port: mediaPort, turn };
+  const media = livekitUrl ? undefined : { ip: settings.ip ?? (await publicAddress(hostname)), port: mediaPort, turn };
   return tls
     ? { kind: 'public', host: EVERY_INTERFACE, port, publicUrl, tls, media }
     : { kind: 'proxy', host: proxySide, port, publicUrl, media };

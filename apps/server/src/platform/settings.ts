@@ -258,11 +258,13 @@ export function readValues<Table extends Record<string, Setting>>(
   return Object.fromEntries(entries) as Values<Table>;
 }
 
-function checkProxySettings({ publicUrl, tlsCert, trustedProxies, turnDomain }: Settings): void {
+function checkProxySettings({ publicUrl, tlsCert, trustedProxies, turnDomain, livekitUrl }: Settings): void {
   if (trustedProxies && !publicUrl) refuse('MVM_TRUSTED_PROXIES needs MVM_PUBLIC_URL, the address that they serve.');
   if (trustedProxies && !tlsCert && !trustedProxies.every(isOffTheInternet))
     refuse('MVM_TRUSTED_PROXIES would get plain HTTP over the internet. List private addresses, or set MVM_TLS_CERT.');
   if (!turnDomain) return;
+  if (livekitUrl)
+    refuse("MVM_TURN_DOMAIN has no effect with MVM_LIVEKIT_URL. Turn TURN on in that LiveKit's settings.");
   if (!publicUrl || (tlsCert && !trustedProxies))
     refuse('MVM_TURN_DOMAIN needs MVM_PUBLIC_URL, and a proxy on port 443. See docs/deploying.md.');
   if (turnDomain.toLowerCase() === new URL(publicUrl).host)

@@ -1,8 +1,9 @@
 import { obtainLiveKit } from '../../media/livekit/obtain.ts';
+import { useOutsideLiveKit } from '../../media/livekit/outside.ts';
 import { startLiveKit } from '../../media/livekit/start.ts';
 import { openTurnGate } from '../../media/turn/gate.ts';
 import { serveMetrics } from '../../monitoring/metrics-port.ts';
-import type { Settings } from '../../platform/settings.ts';
+import { outsideLiveKitOf, type Settings } from '../../platform/settings.ts';
 import { checkPorts } from '../preflight.ts';
 import { planReach, type Reach } from '../reach.ts';
 import { checkCertificate, checkMediaAddress, checkPublicAddress, checkTurn } from './as-a-guest.ts';
@@ -38,6 +39,8 @@ export async function checkNetwork(settings: Settings): Promise<void> {
     });
   }
   const hasLiveKit = await check('LiveKit', async () => {
+    const outside = outsideLiveKitOf(settings);
+    if (outside) return (await useOutsideLiveKit(outside)).access.url;
     const program = await obtainLiveKit();
     const media = rehearsed?.media;
     const livekit = await startLiveKit({ program, media });

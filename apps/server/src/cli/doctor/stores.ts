@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { messageOf, Problem } from '@mvm/captions';
 import { sql } from 'kysely';
+import { connect } from '../../platform/cluster/connections.ts';
 import type { DatabaseOptions } from '../../platform/database/database.ts';
 import { type FileStoreOptions, openFileStore } from '../../platform/file-store/open.ts';
 import { withDatabase } from '../operator/database.ts';
@@ -31,4 +32,18 @@ export async function checkFileStore(options: FileStoreOptions): Promise<string>
     );
   }
   return `written, read and deleted in ${place}`;
+}
+
+export async function checkValkey(url: string): Promise<string> {
+  const { ordered, subscriber, prompt } = await connect(url);
+  try {
+    const info = await prompt.info();
+    if (/^maxmemory_policy:(?!noeviction)/m.test(info))
+      throw new Problem(
+        'Valkey may discard locks and jobs when its memory is full. Set its maxmemory-policy to noeviction.',
+      );
+    return new URL(url).host;
+  } finally {
+    for (const connection of [ordered, subscriber, prompt]) connection.disconnect();
+  }
 }

@@ -3,11 +3,10 @@ import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { SignalResponse } from '@livekit/protocol';
-import { AccessToken, RoomServiceClient } from 'livekit-server-sdk';
+import { RoomServiceClient } from 'livekit-server-sdk';
 import which from 'which';
-import WebSocket from 'ws';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { joinReply } from './ice-servers.ts';
 import { obtainLiveKit } from './obtain.ts';
 import { startLiveKit } from './start.ts';
 
@@ -30,15 +29,6 @@ async function start(options = {}) {
   onTestFinished(() => livekit.stop());
   const { url, apiKey, apiSecret } = livekit.access;
   return { ...traced, livekit, rooms: new RoomServiceClient(url, apiKey, apiSecret) };
-}
-
-async function joinReply({ url, apiKey, apiSecret }, room) {
-  const token = new AccessToken(apiKey, apiSecret, { identity: 'someone' });
-  token.addGrant({ room, roomJoin: true });
-  const socket = new WebSocket(`${url}/rtc?protocol=15&access_token=${await token.toJwt()}`);
-  const [data] = await once(socket, 'message');
-  socket.close();
-  return SignalResponse.fromBinary(data).message.value;
 }
 
 const answers = (url) => fetch(url).then(Boolean, () => false);
