@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { EMPTY_MEETING_MS } from '@mvm/protocol';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { WRONG_PASSWORDS_PER_MINUTE } from './accounts/routes.ts';
+import { MeetingStore } from './meetings/store.ts';
 import { JOINED_GRACE_MS, ROLL_CALL_MS } from './participants/presence.ts';
+import { ParticipantStore } from './participants/store.ts';
 import { Chores } from './platform/chores.ts';
 import { ValkeyCluster } from './platform/cluster/valkey.ts';
 import { fileForm, refused, typing } from './testing/client.ts';
+import { databaseOf } from './testing/stores.ts';
 import { testClusters } from './testing/test-cluster.ts';
 
 const start = testClusters();
@@ -140,6 +145,8 @@ test('while Valkey is away servers say so, and afterwards the meeting goes on wi
     await Promise.all([host.closed, guest.closed]);
     expect(await readiness(a)).toEqual({ status: 'failing', failing: ['valkey'] });
     worker.say(guest.participant, 'Meanwhile', { translations: { ja: 'その間' } });
+    // It can't tell whether another has taken the meeting.
+    await expect.poll(() => worker.jobs.size, SOON).toBe(0);
   });
 
   for (const server of [a, b]) await expect.poll(() => readiness(server), SOON).toEqual({ status: 'ready' });
@@ -150,6 +157,48 @@ test('while Valkey is away servers say so, and afterwards the meeting goes on wi
     .poll(async () => (await b.ok('captionHistory', guest)).lines, SOON)
     .toMatchObject([{ sourceText: 'Meanwhile' }]);
   // Its job went with Valkey's memory, and is made again.
-  await expect.poll(() => worker.jobs.size, SOON).toBe(0);
   await expect.poll(() => clock.advance(1000).then(() => [...worker.jobs.keys()]), SOON).toEqual([meeting.id]);
+});
+
+test('a server that wakes from a pause with stale records undoes no removal and no ending', async () => {
+  const { a, meeting, host, guest } = await call();
+  const db = await databaseOf(a);
+  const [meetings, participants] = [new MeetingStore(db, () => a.url), new ParticipantStore(db)];
+  const live = await meetings.find(meeting.id);
+  await host.send('participant.remove', { participantId: guest.participant.id });
+  await meeting.asHost('endMeeting');
+  await expect(participants.save(guest.participant, { admittedAt: null, leftAt: null })).rejects.toThrow();
+  await expect(meetings.save(live)).rejects.toThrow();
+  expect([await participants.find(guest.participant.id), await meetings.find(meeting.id)]).toMatchObject([
+    { status: 'removed' },
+    { state: 'ended' },
+  ]);
+});
+
+test('a message that was stored as the link to the database broke makes everyone catch up', async () => {
+  const { a, b, addServer, meeting, guest } = await call();
+  const url = new URL(a.databaseUrl);
+  const databasePort = Number(url.port);
+  const link = createServer((near) => {
+    const far = connect(databasePort, '127.0.0.1');
+    for (const socket of [near, far]) socket.on('error', () => {});
+    near.on(
+      'data',
+      (bytes) =>
+        bytes.includes('Unanswered') &&
+        far
+          .unpipe()
+          .once('data', () => near.destroy())
+          .resume(),
+    );
+    near.pipe(far).pipe(near);
+  }).listen(0, '127.0.0.1');
+  onTestFinished(() => void link.close());
+  await once(link, 'listening');
+  url.port = link.address().port;
+
+  const sender = await (await addServer({ databaseUrl: url.href })).enter(meeting);
+  chat(sender, 'Unanswered').catch(() => {});
+  expect(await guest.closed).toBe('transport close');
+  expect((await b.ok('chatHistory', guest)).messages).toMatchObject([{ text: 'Unanswered' }]);
 });

@@ -5,6 +5,7 @@ import { Bus } from './platform/bus.ts';
 import { Chores } from './platform/chores.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import { type Cluster, LoneCluster } from './platform/cluster/cluster.ts';
+import { meetingTurns } from './platform/cluster/meeting-turns.ts';
 import { openDatabase, type DatabaseOptions } from './platform/database/database.ts';
 import { watchSize } from './platform/database/size.ts';
 import { createApp, type AppOptions } from './platform/http/app.ts';
@@ -67,7 +68,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       log: app.log,
       capacity,
       storage,
-      inTurn: cluster.turns('meeting'),
+      inTurn: meetingTurns(cluster),
       origin,
     };
     const captioner =

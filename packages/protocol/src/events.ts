@@ -48,7 +48,7 @@ export interface ServerEvents extends ChatEvents, FileEvents, NoteEvents {
   'caption.partial': (line: CaptionLine) => void;
   /** Sent once the original is known, and again under the same id as translations arrive, and when corrected or withdrawn. */
   'caption.final': (line: CaptionLine, cursor: number) => void;
-  /** A partial line came to nothing. */
-  'caption.drop': (lineId: string) => void;
+  /** A partial line came to nothing or, with no id, all of them did. */
+  'caption.drop': (lineId: string | null) => void;
   'caption.status': (status: CaptionStatus) => void;
 }

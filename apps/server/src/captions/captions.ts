@@ -35,11 +35,14 @@ export function addCaptions(platform: Platform, api: Api, { io, meetings, captio
     void delivery.flush(meetingId).then(() => viewersOf(meetingId).local.emit('caption.status', status));
   });
 
+  // A host who connected before the start has missed the changes since.
+  bus.onEveryServer('meeting.changed', ({ id, state }, before) => {
+    if (before.state === 'scheduled' && state === 'live')
+      viewersOf(id).local.emit('caption.status', captioner.statusOf(id));
+  });
   bus.on('meeting.changed', async (meeting, before) => {
-    if (meeting.state !== 'live') return;
-    // A host who connected before the start has missed the changes since.
-    if (before.state === 'scheduled') viewersOf(meeting.id).emit('caption.status', captioner.statusOf(meeting.id));
-    if (meeting.languages.some((language) => !before.languages.includes(language))) await catchUp(meeting);
+    const gainsLanguage = meeting.languages.some((language) => !before.languages.includes(language));
+    if (meeting.state === 'live' && gainsLanguage) await catchUp(meeting);
   });
   bus.on('meeting.ending', ({ id }) => delivery.flush(id));
 

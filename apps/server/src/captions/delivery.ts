@@ -36,7 +36,7 @@ export class Delivery {
     );
   }
 
-  drop(meetingId: string, lineId: string): void {
+  drop(meetingId: string, lineId: string | null): void {
     this.enqueue(meetingId, () => this.viewersOf(meetingId).emit('caption.drop', lineId));
   }
 

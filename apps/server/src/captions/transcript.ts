@@ -32,13 +32,17 @@ export class Transcript {
     return { stored: row.line ? parse(row.line) : undefined, cursor: this.lastCursor };
   }
 
+  /** Throws if a later version is stored, as when this process was paused for longer than its turn lasts. */
   async put(line: CaptionLine, cursor: number): Promise<void> {
     const version = { cursor, line: JSON.stringify(line) };
     await this.core.db
       .insertInto('captionLines')
       .values({ meetingId: line.meetingId, id: line.id, firstSentAt: timestamp(this.core.clock), ...version })
-      .onConflict((conflict) => conflict.columns(['meetingId', 'id']).doUpdateSet(version))
-      .execute();
+      .onConflict((conflict) =>
+        conflict.columns(['meetingId', 'id']).doUpdateSet(version).where('captionLines.cursor', '<', cursor),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow();
   }
 
   /** `until` leaves out later lines. */

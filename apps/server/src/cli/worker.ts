@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { Problem } from '@mvm/captions';
 import { startCaptioner } from '../captions/captioner/start.ts';
+import { canCaption } from '../captions/workers/take-meetings.ts';
 import { useOutsideLiveKit } from '../media/livekit/outside.ts';
 import { serveMetrics } from '../monitoring/metrics-port.ts';
 import { BadSetting, outsideLiveKitOf, type Values, type WORKER_SETTINGS } from '../platform/settings.ts';
@@ -30,8 +31,7 @@ export async function work(settings: Values<typeof WORKER_SETTINGS>): Promise<vo
   try {
     await captioner.settled;
     // It would take meetings that other workers can caption.
-    if (captioner.statusOf('') === 'unavailable')
-      throw new Problem("This worker can't caption, so it takes no meetings.");
+    if (!canCaption(captioner)) throw new Problem("This worker can't caption, so it takes no meetings.");
     const stopped = stopRequest();
     worker = await startWorker({ databaseUrl, redisUrl, logLevel, captioner, meetings });
     console.log(`Ready: captioning up to ${meetings} ${meetings === 1 ? 'meeting' : 'meetings'} at once`);

@@ -29,9 +29,16 @@ export class MeetingStore {
     return numInsertedOrUpdatedRows === 1n;
   }
 
+  /** An ending is final, even against a server that was paused for longer than its turn lasts. */
   async save(meeting: Meeting): Promise<void> {
     const { id, ...row } = toRow(meeting);
-    await this.db.updateTable('meetings').set(row).where('id', '=', id).execute();
+    await this.db
+      .updateTable('meetings')
+      .set(row)
+      .where('id', '=', id)
+      .where('state', '!=', 'ended')
+      .returning('id')
+      .executeTakeFirstOrThrow();
   }
 
   async delete(id: string): Promise<void> {

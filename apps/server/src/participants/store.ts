@@ -23,14 +23,16 @@ const fromRow = ({ admittedAt, leftAt, micOn, camOn, ...rest }: Row): Participan
 export class ParticipantStore {
   constructor(private readonly db: Database) {}
 
+  /** A removal is final, even against a server that was paused for longer than its turn lasts. */
   async save(participant: Participant, attendance: Attendance, alongside?: Write): Promise<void> {
     const { id, ...row } = { ...toRow(participant), ...attendance };
     await this.db.transaction().execute(async (db) => {
       await db
         .insertInto('participants')
         .values({ id, ...row })
-        .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-        .execute();
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(row).where('participants.status', '!=', 'removed'))
+        .returning('id')
+        .executeTakeFirstOrThrow();
       await alongside?.(db);
     });
   }

@@ -78,11 +78,14 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     io.to(seatRoom(id)).emit('meeting.snapshot', await snapshotFor(await meetings.get(meetingId), participant));
   });
 
-  bus.onEveryServer('participant.changed', (participant, _before, wasEverAdmitted) => {
+  bus.onEveryServer('participant.changed', (participant, before, wasEverAdmitted) => {
     const { id, meetingId, status } = participant;
     rosters.note(participant, wasEverAdmitted);
     if (!isPresent(participant)) presence.close(id);
-    else if (status === 'joined') void presence.socketOf(id)?.join(AUDIENCE.joined(meetingId));
+    if (before?.status !== 'waiting' || status !== 'joined') return;
+    void presence.socketOf(id)?.join(AUDIENCE.joined(meetingId));
+    // Later changes come from this server, whose view may differ from the snapshot's by a moment.
+    presence.socketOf(id)?.emit('caption.status', captionStatus(meetingId));
   });
 
   bus.onEveryServer('mute.answered', (meetingId, id) => unansweredMutes.get(meetingId)?.delete(id));

@@ -14,7 +14,7 @@ export function testClusters() {
     const valkey = await startValkey();
     onTestFinished(() => valkey.stop());
     const shared = { ...(await emptyStores()), redisUrl: valkey.url, clock: new ManualClock(), captioner: undefined };
-    const addServer = () => start({ ...shared, dataDir: temporaryFolder() });
+    const addServer = (overrides?) => start({ ...shared, ...overrides, dataDir: temporaryFolder() });
     const [a, b] = await Promise.all([addServer(), addServer()]);
 
     async function addWorker(meetings = 1) {

@@ -61,8 +61,8 @@ export class CaptionLog {
     this.publish(this.put(line, cursor), line.id);
   }
 
-  drop(lineId: string): void {
-    this.dropPartials((id) => id === lineId);
+  drop(lineId: string | null): void {
+    this.dropPartials((id) => lineId === null || id === lineId);
   }
 
   /** The live events have stopped. Open partials go, since their endings may never be heard. */

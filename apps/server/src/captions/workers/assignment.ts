@@ -47,6 +47,8 @@ export class Assignment {
       clock.repeat(REFRESH_EVERY_MS, () => chores.run('refresh a meeting', () => this.refresh())),
     ];
     try {
+      // Those of a worker that died in mid-sentence.
+      delivery.drop(meetingId, null);
       const job = await this.refresh();
       if (job) await Promise.all([this.reportStatus(), catchUpHistory(meetingId, job.languages, parts)]);
       await this.ended;
@@ -55,6 +57,9 @@ export class Assignment {
       await captioner.release(meetingId);
       await delivery.flush(meetingId);
       for (const stop of stops) stop();
+      // Servers offer a live meeting again as soon as it has no status.
+      if (this.repliesAtEnd.length === 0)
+        await cluster.client.del(statusKey(cluster, meetingId)).catch(() => undefined);
       for (const replyTo of this.repliesAtEnd) void cluster.tell(replyTo, {} satisfies Reply);
     }
   }

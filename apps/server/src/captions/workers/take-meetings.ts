@@ -1,15 +1,24 @@
 import { Worker } from 'bullmq';
 import { SECOND_MS } from '../../platform/clock.ts';
+import type { Captioner } from '../captioner/captioner.ts';
 import { Assignment, type WorkerParts } from './assignment.ts';
 import { QUEUE } from './queue.ts';
 
 /** A dead worker's job is free after its lock has run out and one or two checks have passed: within 6 s. */
 const LEASE = { lockDuration: 4 * SECOND_MS, lockRenewTime: SECOND_MS, stalledInterval: SECOND_MS };
 
+/** Above BullMQ's longest wait for a job. */
+const SILENCE_LIMIT_MS = 15 * SECOND_MS;
+/** Time for another worker to take a meeting that this one couldn't hear. */
+const REST_MS = 10 * SECOND_MS;
+
+/** False while its models can't start. No meeting has the empty id, so that gives the general status. */
+export const canCaption = (captioner: Captioner): boolean => captioner.statusOf('') !== 'unavailable';
+
 /** Captions up to `places` meetings from the queue. The returned function finishes their last words and gives them up. */
 export async function takeMeetings(parts: WorkerParts, places: number): Promise<() => Promise<void>> {
-  const { cluster, clock, captioner, log } = parts;
-  const assignments = new Map<string, { assignment: Assignment; done: Promise<void> }>();
+  const { chores, cluster, clock, captioner, log } = parts;
+  const assignments = new Map<string, { assignment: Assignment; done: Promise<void>; renewedAtMs: number }>();
   let isStopping = false;
 
   async function take(meetingId: string): Promise<void> {
@@ -20,14 +29,14 @@ export async function takeMeetings(parts: WorkerParts, places: number): Promise<
     if (isStopping) return;
     const assignment = new Assignment(meetingId, parts);
     const done = assignment.run().finally(() => assignments.delete(meetingId));
-    assignments.set(meetingId, { assignment, done });
+    assignments.set(meetingId, { assignment, done, renewedAtMs: clock.now() });
     await done;
   }
 
   const connection = cluster.client.duplicate({
     maxRetriesPerRequest: null,
     enableOfflineQueue: true,
-    socketTimeout: undefined,
+    socketTimeout: SILENCE_LIMIT_MS,
   });
   const worker = new Worker(QUEUE, ({ id = '' }) => take(id), {
     ...LEASE,
@@ -40,11 +49,21 @@ export async function takeMeetings(parts: WorkerParts, places: number): Promise<
   worker.on('failed', (_job, err) => log.error({ err }, 'A meeting could not be captioned'));
   // Another worker may have the meeting by now.
   worker.on('lockRenewalFailed', (ids) => ids.forEach((id) => assignments.get(id)?.assignment.end()));
+  worker.on('locksRenewed', ({ jobIds }) => {
+    for (const [id, held] of assignments) if (jobIds.includes(id)) held.renewedAtMs = clock.now();
+  });
 
+  let restsUntilMs = 0;
   const stopAdjusting = clock.repeat(SECOND_MS, () => {
+    for (const [id, { assignment, renewedAtMs }] of assignments) {
+      const isDeaf = captioner.statusOf(id) === 'unavailable';
+      if (isDeaf) restsUntilMs = clock.now() + REST_MS;
+      // BullMQ reports a lost lock only when Valkey answers.
+      if (isDeaf || clock.now() - renewedAtMs > LEASE.lockDuration) assignment.end();
+    }
     const isBehind = [...assignments.keys()].some((id) => captioner.statusOf(id) === 'behind');
-    worker.concurrency = isBehind ? assignments.size : places;
-    return Promise.resolve();
+    const isFree = !isBehind && clock.now() >= restsUntilMs && canCaption(captioner);
+    return chores.run('pace the queue', () => (isFree ? worker.resume() : worker.pause(true)));
   });
   await worker.waitUntilReady();
 

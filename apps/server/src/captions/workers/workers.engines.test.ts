@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Redis } from 'ioredis';
 import { expect, onTestFinished, test } from 'vitest';
 import { testClusters } from '../../testing/test-cluster.ts';
@@ -83,4 +84,30 @@ test('a worker that stops hands over its meeting, and the next finishes its line
   const unfinished = worker.say(guest.participant, 'Unfinished');
   await worker.close();
   await soon(() => clock.advance(1000).then(() => next.retranslating)).toEqual([unfinished]);
+});
+
+test('a worker that is behind takes no more meetings until it has caught up', async () => {
+  const { a, addWorker } = await start();
+  const worker = await addWorker(5);
+  await a.meeting();
+  await soon(() => worker.jobs.size).toBe(1);
+  worker.status = 'behind';
+  // Past the wait for a job that it had already begun.
+  await sleep(9000);
+  await a.meeting();
+  await sleep(500);
+  expect(worker.jobs.size).toBe(1);
+  worker.status = 'ready';
+  await soon(() => worker.jobs.size).toBe(2);
+});
+
+test('a worker whose models break gives its meeting to another, which clears its half lines', async () => {
+  const { clock, addWorker, worker, guest } = await call();
+  const next = await addWorker();
+  worker.say(guest.participant, 'Half a', { isFinal: false });
+  await soon(() => guest.heard('caption.partial')).toHaveLength(1);
+  worker.status = 'unavailable';
+  await soon(() => clock.advance(1000).then(() => [worker.jobs.size, next.jobs.size])).toEqual([0, 1]);
+  const sincePartial = () => guest.events.slice(guest.events.findIndex(({ name }) => name === 'caption.partial'));
+  await soon(sincePartial).toContainEqual({ name: 'caption.drop', details: [null] });
 });

@@ -6,7 +6,7 @@ import { createTurns, type InTurn } from '../turns.ts';
 export interface ClusterEvents {
   /** This process has lost touch with the others, or regained it. What they said meanwhile is gone. */
   gap: [];
-  /** A process died in this meeting's turn, perhaps between storing a change and announcing it. */
+  /** This meeting's turn was cut short, perhaps between storing a change and announcing it. */
   abandoned: [meetingId: string];
 }
 
@@ -14,6 +14,8 @@ export interface ClusterEvents {
 export interface Cluster extends EventEmitter<ClusterEvents> {
   /** One kind of turn, by meeting id. A turn starts only once all that was sent in earlier ones has arrived here. */
   turns(kind: string): InTurn;
+  /** Has every process emit `abandoned`. */
+  abandon(meetingId: string): Promise<unknown>;
   /** True for the first to ask within `lastsMs`. */
   claim(name: string, lastsMs: number): Promise<boolean>;
   /** Sends JSON to those who listen now, and resolves to their number. It never rejects. */
@@ -32,6 +34,7 @@ export interface Cluster extends EventEmitter<ClusterEvents> {
 /** A server that has nobody to keep in step with. */
 export class LoneCluster extends EventEmitter<ClusterEvents> implements Cluster {
   turns = createTurns;
+  abandon = (meetingId: string) => Promise.resolve(this.emit('abandoned', meetingId));
   claim = () => Promise.resolve(true);
   tell = () => Promise.resolve(0);
   listen = () => Promise.resolve(() => undefined);

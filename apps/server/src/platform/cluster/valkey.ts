@@ -13,6 +13,7 @@ import { TurnLock } from './turn-lock.ts';
 /** A subscriber sends nothing of its own, and would never notice a dead link. */
 const PING_EVERY_MS = 2000;
 const ABANDONED = 'abandoned';
+const DELETE_IF_OURS = `if redis.call('get', KEYS[1]) == ARGV[1] then redis.call('del', KEYS[1]) end`;
 
 /** Servers and workers that meet in Valkey. It holds nothing that can't be made again from the database. */
 export class ValkeyCluster extends EventEmitter<ClusterEvents> implements Cluster {
@@ -59,6 +60,10 @@ export class ValkeyCluster extends EventEmitter<ClusterEvents> implements Cluste
   turns(kind: string): InTurn {
     const inOwnTurn = createTurns();
     return (meetingId, task) => inOwnTurn(meetingId, () => this.underLock(kind, meetingId, task));
+  }
+
+  abandon(meetingId: string): Promise<unknown> {
+    return this.tell(ABANDONED, meetingId).then(() => this.connections.subscriber.ping());
   }
 
   async claim(name: string, lastsMs: number): Promise<boolean> {
@@ -123,11 +128,14 @@ export class ValkeyCluster extends EventEmitter<ClusterEvents> implements Cluste
     await lock.acquire();
     try {
       // The mark outlasts the lock. The ping's answer comes after every message that was published before it.
-      const [earlierMark] = await Promise.all([ordered.set(key, 'open', 'PX', DAY_MS, 'GET'), subscriber.ping()]);
-      if (earlierMark) await this.tell(ABANDONED, meetingId).then(() => subscriber.ping());
+      const [earlierMark] = await Promise.all([
+        ordered.set(key, lock.identifier, 'PX', DAY_MS, 'GET'),
+        subscriber.ping(),
+      ]);
+      if (earlierMark) await this.abandon(meetingId);
       return await task();
     } finally {
-      await Promise.allSettled([ordered.del(key), lock.release()]);
+      await Promise.allSettled([ordered.eval(DELETE_IF_OURS, 1, key, lock.identifier), lock.release()]);
     }
   }
 }
