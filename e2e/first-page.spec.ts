@@ -8,7 +8,7 @@ test('the Join form works on 300 KB of script, and the call’s code comes while
   request,
   openPerson,
 }) => {
-  const { code } = await hostMeeting(request);
+  const { code } = await hostMeeting(request, { autoAdmit: false });
   // Not English, whose words are in the first script already.
   const page = await openPerson({ locale: 'ja-JP' });
   const scriptBytes = () =>
@@ -32,4 +32,20 @@ test('the Join form works on 300 KB of script, and the call’s code comes while
   await page.route('**/*.js', (route) => route.abort());
   await button(page, '次へ').click();
   await expect(button(page, '今すぐ参加')).toBeVisible();
+});
+
+test('an open meeting’s page names it before any script runs, and its form needs no further answer', async ({
+  request,
+  openPerson,
+}) => {
+  const { code } = await hostMeeting(request);
+  const page = await openPerson();
+  await page.route('**/meetings/preview', (route) => route.abort());
+  const script = new Promise((resolve) => void page.route('**/*.js', resolve, { times: 1 }));
+
+  await page.goto(`/j/${code}`, { waitUntil: 'commit' });
+  await expect(page.getByText('Weekly sync')).toBeVisible();
+  await (await script).continue();
+  await expect(page.getByRole('radio', { name: '日本語' })).toBeVisible();
+  await expect(page.getByText('Weekly sync')).toHaveCount(1);
 });

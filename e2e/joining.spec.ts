@@ -190,6 +190,7 @@ test('the Join form outlasts an unreachable server, keeps names as text, and ask
   });
 
   await test.step('a screen that crashes offers Retry, and is reported without the error’s words', async () => {
+    const { code } = await account.create({ autoAdmit: false });
     const broken = { code, title: 'Weekly sync', startAt: null, languages: ['xx'], state: 'live' };
     await page.route('**/meetings/preview', (route) => route.fulfill({ json: broken }), { times: 1 });
     const report = page.waitForResponse((response) => response.url().endsWith('/errors') && response.ok());

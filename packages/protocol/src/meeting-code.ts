@@ -68,3 +68,6 @@ export function findCode(pasted: string): CodeSearch {
   }
   return { found: 'none' };
 }
+
+/** The `meta` tag in which a link's page may hold its meeting's preview, as JSON. */
+export const PREVIEW_TAG = 'meeting-preview';

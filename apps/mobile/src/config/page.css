@@ -26,6 +26,16 @@ body {
   display: flex;
 }
 
+/* What a link's page shows until the app has started. */
+.opening {
+  margin: auto;
+  padding: 1rem;
+  font-family: system-ui, sans-serif;
+  line-height: 1.5;
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+
 :focus-visible {
   outline: 2px solid var(--focus);
   outline-offset: 1px;

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { LANGUAGES, type Meeting, Refusal } from '@mvm/protocol';
+import { LANGUAGES, type Meeting, PREVIEW_TAG, Refusal } from '@mvm/protocol';
+import { meetingPreview } from '@mvm/protocol/schemas';
 import escapeHtml from 'escape-html';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { LookUpCode } from '../meetings/code-lookup.ts';
@@ -12,12 +13,15 @@ const GENERAL = { title: PRODUCT, description: 'A video meeting with live transl
 const PICTURE = { path: '/link-preview.png', width: 1200, height: 630 };
 
 /** Messengers keep what they fetch, so only a meeting that lets in anyone with its link shows its title. */
-function previewOf(meeting: Meeting | undefined): typeof GENERAL {
-  if (!meeting?.autoAdmit || meeting.state === 'ended') return GENERAL;
-  return { title: meeting.title, description: meeting.languages.map((code) => LANGUAGES[code].nativeName).join(' · ') };
-}
+const isOpen = ({ autoAdmit, state }: Meeting) => autoAdmit && state !== 'ended';
 
-function withPreview(page: string, { title, description }: typeof GENERAL, origin: string): string {
+const wordsOf = ({ title, languages }: Meeting) => ({
+  title,
+  description: languages.map((code) => LANGUAGES[code].nativeName).join(' · '),
+});
+
+function withPreview(page: string, meeting: Meeting | undefined, origin: string): string {
+  const { title, description } = meeting ? wordsOf(meeting) : GENERAL;
   const properties = {
     type: 'website',
     site_name: PRODUCT,
@@ -35,8 +39,14 @@ function withPreview(page: string, { title, description }: typeof GENERAL, origi
       ([name, value]) => `<meta property="og:${name}" content="${escapeHtml(value)}" />`,
     ),
   ];
-  // A function, since a title may hold "$&".
-  return page.replace(/<title>[^<]*<\/title>/, () => tags.join('\n'));
+  if (meeting)
+    tags.push(`<meta name="${PREVIEW_TAG}" content="${escapeHtml(JSON.stringify(meetingPreview.parse(meeting)))}" />`);
+  // Something to read while the script arrives, during which the browser also finds its fonts.
+  const opening = meeting ? `<p class="opening"><b>${escapeHtml(title)}</b><br />${escapeHtml(description)}</p>` : '';
+  // Functions, since a title may hold "$&".
+  return page
+    .replace(/<title>[^<]*<\/title>/, () => tags.join('\n'))
+    .replace('<div id="root">', (root) => root + opening);
 }
 
 /** A meeting's link: the web app's page, with the tags from which a messenger draws its preview. */
@@ -61,7 +71,7 @@ export async function linkPage(
     return reply
       .headers({ 'cache-control': 'no-cache', 'x-robots-tag': 'noindex' })
       .type('text/html; charset=utf-8')
-      .send(withPreview(page, previewOf(meeting), origin()));
+      .send(withPreview(page, meeting && isOpen(meeting) ? meeting : undefined, origin()));
   });
 
   const picture = await readFile(new URL('link-preview.png', import.meta.url));

@@ -17,7 +17,7 @@ const property = (page, name) => new RegExp(`"og:${name}" content="([^"]*)"`).ex
 
 async function site(options?) {
   const mvm = await start(options);
-  writeFileSync(join(mvm.webDir, 'index.html'), '<head><title>App</title></head><p>page');
+  writeFileSync(join(mvm.webDir, 'index.html'), '<head><title>App</title></head><div id="root"></div>');
   const page = async (path, headers?) => (await fetch(mvm.url + path, { headers })).text();
   return { mvm, page };
 }
@@ -31,6 +31,8 @@ test('a link unfurls with its title as text and a picture, however it was mangle
   expect(property(html, 'title')).toBe('&quot;&gt;&lt;/title&gt;&lt;script&gt;$&amp;&#39;定例');
   expect(property(html, 'description')).toBe('English · 日本語');
   expect(html).not.toMatch('<script');
+  expect(html).toContain(`<b>${property(html, 'title')}</b>`);
+  for (const hidden of [meeting.id, meeting.hostUserId]) expect(html).not.toContain(hidden);
   for (const path of [`${meeting.code}/`, `${formatCode(meeting.code).toLowerCase()}?from=/j/ABCDEFGHJ`]) {
     expect(await page(`/j/${path}`)).toBe(html);
   }

@@ -6,7 +6,7 @@ import { Pane } from '@/components/call/pane';
 import { FileRow } from '@/components/files/file-row';
 import { PresentButton } from '@/components/files/present-button';
 import { UploadRow } from '@/components/files/upload-row';
-import { BarText, Button, Spinner, Text } from '@/components/ui';
+import { BarText, Button, FirstRows, Spinner, Text } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import type { Seat } from '@/features/call/state/call-state';
@@ -50,16 +50,18 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
             onDismiss={() => shared.dismiss(upload)}
           />
         ))}
-        {files.map((file) => (
-          <FileRow
-            key={file.id}
-            access={access}
-            file={file}
-            uploader={names.get(file.uploaderParticipantId) ?? t('call:people.unknown')}
-          >
-            {presents && presentationOf(file) && <PresentButton file={file} onPresented={onClose} />}
-          </FileRow>
-        ))}
+        <FirstRows of={files}>
+          {(file) => (
+            <FileRow
+              key={file.id}
+              access={access}
+              file={file}
+              uploader={names.get(file.uploaderParticipantId) ?? t('call:people.unknown')}
+            >
+              {presents && presentationOf(file) && <PresentButton file={file} onPresented={onClose} />}
+            </FileRow>
+          )}
+        </FirstRows>
         {files.length + uploads.length === 0 &&
           (loaded ? (
             <View className="grow items-center justify-center gap-1">

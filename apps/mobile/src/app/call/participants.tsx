@@ -6,7 +6,7 @@ import { InviteOptions } from '@/components/call/invite-options';
 import { MeetingToggles } from '@/components/call/meeting-toggles';
 import { ParticipantRow } from '@/components/call/participant-row';
 import { WaitingActions } from '@/components/call/waiting-actions';
-import { Button, Sheet, Text } from '@/components/ui';
+import { Button, FirstRows, Sheet, Text } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { useWaitingList } from '@/features/call/hooks/use-waiting-list';
@@ -57,11 +57,13 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
               />
             )}
           </View>
-          {waiting.map((person) => (
-            <ParticipantRow key={person.id} participant={person}>
-              <WaitingActions participantId={person.id} />
-            </ParticipantRow>
-          ))}
+          <FirstRows of={waiting}>
+            {(person) => (
+              <ParticipantRow key={person.id} participant={person}>
+                <WaitingActions participantId={person.id} />
+              </ParticipantRow>
+            )}
+          </FirstRows>
         </>
       )}
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
@@ -72,7 +74,7 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
           <Button compact variant="outline" label={t('people.muteAll')} busy={muteAll.busy} onPress={muteAll.run} />
         )}
       </View>
-      {[self, ...others].map(row)}
+      <FirstRows of={[self, ...others]}>{row}</FirstRows>
       {isHost && <MeetingToggles meeting={meeting} />}
       <InviteOptions meeting={meeting} />
     </Sheet>

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Fetched } from '@/components/records/fetched';
-import { Card, Text } from '@/components/ui';
+import { Card, FirstRows, Text } from '@/components/ui';
 import { listFiles } from '@/features/files/files-api';
 import type { MemberAccess } from '@/features/meetings/member-access';
 import { FileRow } from './file-row';
@@ -23,9 +23,11 @@ export function KeptFiles({ access, nameOf }: { access: MemberAccess; nameOf: (p
       <Fetched query={query}>
         {(files) => (
           <>
-            {files.map((file) => (
-              <FileRow key={file.id} access={access} file={file} uploader={nameOf(file.uploaderParticipantId)} />
-            ))}
+            <FirstRows of={files}>
+              {(file) => (
+                <FileRow key={file.id} access={access} file={file} uploader={nameOf(file.uploaderParticipantId)} />
+              )}
+            </FirstRows>
             {files.length === 0 && (
               <Text color="muted" className="py-2">
                 {t('files.empty')}

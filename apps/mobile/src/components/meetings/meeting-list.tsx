@@ -1,19 +1,15 @@
 import { formatCode, type Meeting } from '@mvm/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Card, Icon, Notice, Spinner, Text, Touchable } from '@/components/ui';
+import { Banner, Card, FirstRows, Icon, Notice, Spinner, Text, Touchable } from '@/components/ui';
 import { useMeetings } from '@/features/meetings/meetings';
 import { orderMeetings } from '@/features/meetings/order';
 import { useErrorText, useOnline } from '@/hooks';
 import { useSession } from '@/state/session';
 import { MeetingSummary } from './meeting-summary';
-
-/** A few screens' worth, so that Home opens as fast with a thousand meetings as with twenty. */
-const FIRST_ROWS = 20;
-const MORE_ROWS = 100;
 
 export function MeetingList() {
   const { t } = useTranslation();
@@ -46,32 +42,29 @@ export function MeetingList() {
 }
 
 function Section({ title, meetings }: { title: string; meetings: Meeting[] }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const [rows, setRows] = useState(FIRST_ROWS);
   if (meetings.length === 0) return null;
   return (
     <View className="gap-3 pt-3">
       <Text role="heading" aria-level={2} variant="label" color="muted">
         {title}
       </Text>
-      {meetings.slice(0, rows).map((meeting) => (
-        <Touchable key={meeting.id} onPress={() => navigation.navigate('MeetingDetail', { id: meeting.id })}>
-          <Card className="gap-2">
-            <MeetingSummary inList meeting={meeting} />
-            <View className="flex-row items-center gap-2">
-              <Icon name="keypad-outline" size={16} color="muted" />
-              <Text variant="original" color="muted" className="flex-1">
-                {formatCode(meeting.code)}
-              </Text>
-              <Icon name="chevron-forward" size={18} color="muted" />
-            </View>
-          </Card>
-        </Touchable>
-      ))}
-      {meetings.length > rows && (
-        <Button compact variant="plain" label={t('home.more')} onPress={() => setRows(rows + MORE_ROWS)} />
-      )}
+      <FirstRows of={meetings}>
+        {(meeting) => (
+          <Touchable key={meeting.id} onPress={() => navigation.navigate('MeetingDetail', { id: meeting.id })}>
+            <Card className="gap-2">
+              <MeetingSummary inList meeting={meeting} />
+              <View className="flex-row items-center gap-2">
+                <Icon name="keypad-outline" size={16} color="muted" />
+                <Text variant="original" color="muted" className="flex-1">
+                  {formatCode(meeting.code)}
+                </Text>
+                <Icon name="chevron-forward" size={18} color="muted" />
+              </View>
+            </Card>
+          </Touchable>
+        )}
+      </FirstRows>
     </View>
   );
 }

@@ -5,6 +5,7 @@ export { Card } from './card';
 export { Chip } from './chip';
 export { Choice } from './choice';
 export { Dialog } from './dialog';
+export { FirstRows } from './first-rows';
 export { Gradient } from './gradient';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';

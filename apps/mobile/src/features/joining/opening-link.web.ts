@@ -1,3 +1,4 @@
+import { PREVIEW_TAG, type MeetingPreview } from '@mvm/protocol';
 import { queryClient } from '@/services/query-client';
 import { destinationOf } from './destination';
 import { previewQuery } from './preview';
@@ -7,7 +8,16 @@ const PATIENCE_MS = 200;
 
 const to = destinationOf(location.pathname.startsWith('/j/') ? location.pathname : '', location.origin);
 
-/** Asks about the link's meeting as the page starts. A short wait for the answer costs less than drawing Join twice. */
+/** An open meeting's page brings the answer along. One that Back has taken from the browser's cache may be old. */
+function previewInPage(): MeetingPreview | undefined {
+  const [visit] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  const tag = document.querySelector<HTMLMetaElement>(`meta[name="${PREVIEW_TAG}"]`);
+  return tag && visit?.type !== 'back_forward' ? (JSON.parse(tag.content) as MeetingPreview) : undefined;
+}
+
+queryClient.setQueryData(previewQuery(to).queryKey, previewInPage());
+
+/** Otherwise it is asked for as the page starts. A short wait for the answer costs less than drawing Join twice. */
 export const openingLinkLookedUp: Promise<unknown> =
   to.kind === 'meeting'
     ? Promise.race([
