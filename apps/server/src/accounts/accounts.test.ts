@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { ERASED_AT_ONCE } from '../meetings/meetings.ts';
 import { HOUR_MS, MINUTE_MS } from '../platform/clock.ts';
 import { PASSWORD, refused } from '../testing/client.ts';
 import { testServers } from '../testing/test-server.ts';
@@ -148,5 +149,25 @@ test('deleting an account ends its meetings for everyone, leaves no byte of it, 
   expect(await mvm.tryJoin(live)).toEqual(refused('meeting_not_found'));
   expect(await bystander.send('participant.update', { micOn: true })).toMatchObject({ ok: true });
   expect(await mvm.ok('listMeetings', await mvm.signUp('planted-host'))).toEqual([]);
+  expect(mvm.logs.join('')).not.toContain('failed');
+});
+
+test('an account with more meetings than one write erases leaves none, also when asked twice at once', async () => {
+  const mvm = await start();
+  const { token } = await mvm.signUp();
+  const body = { title: 'Weekly sync', languages: ['en'], autoAdmit: true };
+  const meetings = [];
+  while (meetings.length <= ERASED_AT_ONCE) meetings.push(await mvm.ok('createMeeting', { token, body }));
+  meetings.sort((a, b) => (a.id < b.id ? -1 : 1));
+  const waiters = [await mvm.enter(meetings[1]), await mvm.enter(meetings.at(-1))];
+
+  const answers = await Promise.all(
+    [1, 2].map(() => mvm.call('deleteAccount', { token, body: { password: PASSWORD } })),
+  );
+  expect(answers.map(({ status }) => status)).toContain(204);
+  for (const waiter of waiters) {
+    await waiter.closed;
+    expect(await waiter.heard('meeting.update')).toMatchObject([{ state: 'ended' }]);
+  }
   expect(mvm.logs.join('')).not.toContain('failed');
 });

@@ -15,6 +15,8 @@ import { newCode, requireLive, requireNotEnded } from './rules.ts';
 import { MeetingStore } from './store.ts';
 
 const EMPTY_CHECK_MS = 5 * SECOND_MS;
+/** Each write waits for the disk, which for one meeting takes far longer than the deleting. */
+export const ERASED_AT_ONCE = 50;
 
 /** A meeting's life: scheduled, live, ended. Methods that take a meeting are called in its turn. */
 export class Meetings {
@@ -99,24 +101,20 @@ export class Meetings {
 
   async delete(meeting: Meeting): Promise<void> {
     if (meeting.state === 'live') throw new Refusal('meeting_is_live');
-    await this.erase(meeting);
+    await this.erase([meeting]);
     await scrubDeleted(this.platform.db);
   }
 
   /** Ends those that are live, and deletes all. It takes each one's turn itself, and leaves scrubbing to the caller. */
   async deleteHostedBy(hostUserId: string): Promise<void> {
-    const endAndErase = ({ id }: Meeting) =>
-      this.platform.inTurn(id, async () => {
-        const meeting = await this.store.find(id);
-        if (meeting) await this.erase(meeting.state === 'live' ? await this.end(meeting) : meeting);
-      });
-
     const hosted = await this.store.hostedBy(hostUserId);
     if (hosted.length === 0) return;
     // Together, since each waits for its last captions.
-    await Promise.all(hosted.filter(({ state }) => state === 'live').map(endAndErase));
-    for (const meeting of hosted) {
-      await endAndErase(meeting);
+    await Promise.all(hosted.filter(({ state }) => state === 'live').map(({ id }) => this.endAndErase([id])));
+    // Sorted, so that two of these at once can't each hold a turn that the other waits for.
+    const ids = hosted.map(({ id }) => id).sort();
+    while (ids.length > 0) {
+      await this.endAndErase(ids.splice(0, ERASED_AT_ONCE));
       // SQLite's writes hold the thread, and other meetings' captions must pass between them.
       await setImmediate();
     }
@@ -124,9 +122,19 @@ export class Meetings {
     await this.deleteHostedBy(hostUserId);
   }
 
-  private async erase(meeting: Meeting): Promise<void> {
-    await this.store.delete(meeting.id);
-    await this.platform.bus.publish('meeting.deleted', meeting);
+  /** Takes each meeting's turn, and keeps them all until one write has erased the meetings. */
+  private endAndErase([id, ...later]: string[], held: Meeting[] = []): Promise<void> {
+    if (!id) return this.erase(held);
+    return this.platform.inTurn(id, async () => {
+      const found = await this.store.find(id);
+      const meeting = found?.state === 'live' ? await this.end(found) : found;
+      await this.endAndErase(later, meeting ? [...held, meeting] : held);
+    });
+  }
+
+  private async erase(meetings: Meeting[]): Promise<void> {
+    if (meetings.length > 0) await this.store.delete(meetings.map(({ id }) => id));
+    for (const meeting of meetings) await this.platform.bus.publish('meeting.deleted', meeting);
   }
 
   private async change(before: Meeting, changes: Partial<Meeting>): Promise<Meeting> {

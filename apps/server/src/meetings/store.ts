@@ -41,8 +41,8 @@ export class MeetingStore {
       .executeTakeFirstOrThrow();
   }
 
-  async delete(id: string): Promise<void> {
-    await this.db.deleteFrom('meetings').where('id', '=', id).execute();
+  async delete(ids: string[]): Promise<void> {
+    await this.db.deleteFrom('meetings').where('id', 'in', ids).execute();
   }
 
   async find(id: string): Promise<Meeting | undefined> {

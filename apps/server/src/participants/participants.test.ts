@@ -34,6 +34,18 @@ describe('joining', () => {
     expect(await lastOf(host, guest)).toMatchObject({ micOn: true, camOn: false, captionLanguage: 'ja' });
   });
 
+  test('guests who are let in together learn of each other from one snapshot, and then hear what follows', async () => {
+    const { mvm, meeting, host, guest } = await call({ start: false });
+    const guests = [guest, await mvm.enter(meeting), await mvm.enter(meeting)];
+    await meeting.asHost('startMeeting');
+    await host.send('participant.update', { micOn: true });
+    for (const { heard, participant } of guests) {
+      const { participants } = (await heard('meeting.snapshot')).at(-1);
+      expect(participants.map(({ status }) => status)).toEqual(Array(4).fill('joined'));
+      expect((await heard('participant.update')).map(({ id }) => id)).toEqual([participant.id, host.participant.id]);
+    }
+  });
+
   test('the host never waits, presents by default, and has one seat however often they join', async () => {
     const mvm = await start();
     const meeting = await mvm.meeting({ start: false, autoAdmit: false });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { isPresenter, Refusal, type Meeting, type Participant } from '@mvm/protocol';
 import { requireLive } from '../meetings/rules.ts';
@@ -8,7 +9,13 @@ import { ParticipantStore } from './store.ts';
 
 export const isPresent = ({ status }: Participant): boolean => status === 'waiting' || status === 'joined';
 
+export const isAdmission = ({ status }: Participant, before: Participant | undefined): boolean =>
+  before?.status === 'waiting' && status === 'joined';
+
 const opensDirectly = (meeting: Meeting) => meeting.state === 'live' && meeting.autoAdmit;
+
+/** SQLite never lets go of the thread, so a change to a whole crowd would stop every meeting's captions and pings. */
+const giveWay = () => setImmediate();
 
 /** Who is in a meeting, and how they come and go. Every method is called in the meeting's turn. */
 export class Roster {
@@ -26,7 +33,10 @@ export class Roster {
     if (!before && person.role !== 'host') await this.requireRoom(meeting);
     const { admittedAt } = await this.store.attendance(person.id);
     const direct = person.role === 'host' || admittedAt !== null || opensDirectly(meeting);
-    return this.save(withLanguageOf(meeting, { ...person, status: direct ? 'joined' : 'waiting' }), before, alongside);
+    const participant = withLanguageOf(meeting, { ...person, status: direct ? 'joined' : 'waiting' });
+    await this.save(participant, before, alongside);
+    await this.showIn(participant, before);
+    return participant;
   }
 
   update(before: Participant, changes: Partial<Participant>): Promise<Participant> {
@@ -41,7 +51,7 @@ export class Roster {
     const guest = await this.get(meeting.id, participantId);
     requireLive(meeting);
     if (!isPresent(guest)) throw new Refusal('participant_not_found');
-    await this.update(guest, { status: 'joined' });
+    await this.showIn(await this.update(guest, { status: 'joined' }), guest);
   }
 
   async remove(meetingId: string, participantId: string): Promise<void> {
@@ -85,10 +95,23 @@ export class Roster {
 
   /** Starting the meeting, or opening it, lets in those who wait. Dropping a language moves its readers to another. */
   private async followSettings(meeting: Meeting): Promise<void> {
-    for (const before of (await this.store.roster(meeting.id)).filter(isPresent)) {
-      const status = opensDirectly(meeting) ? 'joined' : before.status;
-      await this.save(withLanguageOf(meeting, { ...before, status, role: roleIn(meeting, before) }), before);
+    const saved: [now: Participant, before: Participant][] = [];
+    try {
+      for (const before of (await this.store.roster(meeting.id)).filter(isPresent)) {
+        const status = opensDirectly(meeting) ? 'joined' : before.status;
+        const now = withLanguageOf(meeting, { ...before, status, role: roleIn(meeting, before) });
+        saved.push([await this.save(now, before), before]);
+      }
+    } finally {
+      // Only afterwards, or each guest of a crowd would be told of every later one.
+      for (const [now, before] of saved) await this.showIn(now, before);
     }
+  }
+
+  private async showIn(participant: Participant, before: Participant | undefined): Promise<void> {
+    if (!isAdmission(participant, before)) return;
+    await giveWay();
+    await this.platform.bus.publish('participant.admitted', participant);
   }
 
   private async save(
@@ -100,6 +123,7 @@ export class Roster {
       await alongside?.(this.platform.db);
       return participant;
     }
+    await giveWay();
     const now = timestamp(this.platform.clock);
     const { admittedAt, leftAt } = await this.store.attendance(participant.id);
     const attendance = {

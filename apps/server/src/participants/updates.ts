@@ -5,7 +5,7 @@ import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, drop, seatRoom, type SeatSocket, type Sockets } from '../platform/realtime/sockets.ts';
 import type { Presence } from './presence.ts';
 import { RecentRosters } from './recent-rosters.ts';
-import { isPresent, type Roster } from './roster.ts';
+import { isAdmission, isPresent, type Roster } from './roster.ts';
 
 interface Parts {
   meetings: Meetings;
@@ -69,20 +69,23 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     );
   });
 
-  bus.on('participant.changed', async (participant, before, wasEverAdmitted) => {
-    const { id, meetingId, status } = participant;
+  bus.on('participant.changed', (participant, before, wasEverAdmitted) => {
+    const { id, meetingId } = participant;
     const audience = wasEverAdmitted ? AUDIENCE.joined : AUDIENCE.host;
-    io.to([audience(meetingId), seatRoom(id)]).emit('participant.update', participant);
-    if (before?.status !== 'waiting' || status !== 'joined') return;
+    const own = isAdmission(participant, before) ? [] : [seatRoom(id)];
+    io.to([audience(meetingId), ...own]).emit('participant.update', participant);
+  });
+  bus.onEveryServer('participant.changed', (participant, _before, wasEverAdmitted) => {
     rosters.note(participant, wasEverAdmitted);
-    io.to(seatRoom(id)).emit('meeting.snapshot', await snapshotFor(await meetings.get(meetingId), participant));
+    if (!isPresent(participant)) presence.close(participant.id);
   });
 
-  bus.onEveryServer('participant.changed', (participant, before, wasEverAdmitted) => {
-    const { id, meetingId, status } = participant;
-    rosters.note(participant, wasEverAdmitted);
-    if (!isPresent(participant)) presence.close(id);
-    if (before?.status !== 'waiting' || status !== 'joined') return;
+  bus.on('participant.admitted', async (guest) => {
+    const snapshot = await snapshotFor(await meetings.get(guest.meetingId), guest);
+    io.to(seatRoom(guest.id)).emit('participant.update', guest);
+    io.to(seatRoom(guest.id)).emit('meeting.snapshot', snapshot);
+  });
+  bus.onEveryServer('participant.admitted', ({ id, meetingId }) => {
     void presence.socketOf(id)?.join(AUDIENCE.joined(meetingId));
     // Later changes come from this server, whose view may differ from the snapshot's by a moment.
     presence.socketOf(id)?.emit('caption.status', captionStatus(meetingId));

@@ -14,6 +14,8 @@ export interface BusEvents {
   /** The records of one or more meetings have been deleted for their age. */
   'content.expired': [];
   'participant.changed': [participant: Participant, before: Participant | undefined, wasEverAdmitted: boolean];
+  /** Someone who waited may now see the meeting. It follows their `participant.changed`. */
+  'participant.admitted': [participant: Participant];
   /** One device has lost its hold on a seat, which another may still have. */
   'seat.revoked': [seat: { meetingId: string; participantId: string; tokenHash: string }];
   /** A new connection is about to hold the seat. */
