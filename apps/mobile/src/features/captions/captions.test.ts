@@ -97,6 +97,9 @@ describe('the log', () => {
     log.drop('noise');
     log.drop('line');
     expect(state().order).toEqual(['line', 'open']);
+    log.drop(null);
+    expect(state().order).toEqual(['line']);
+    partial({ id: 'later', offsetMs: 2 });
     log.interrupt();
     expect([state().order, state().strip.ids]).toEqual([['line'], ['line']]);
   });
