@@ -23,6 +23,7 @@ function ignoreNotFound(error: unknown): void {
 export class Rooms {
   private readonly service: RoomServiceClient;
   private readonly opening = new Map<string, Promise<unknown>>();
+  private readonly toMute = new Map<string, Set<string>>();
   /** One check of a room at a time, so that an older verdict can't land after a newer one. */
   private readonly inOrder: InTurn;
 
@@ -81,11 +82,22 @@ export class Rooms {
     await this.service.removeParticipant(room, identity).catch(ignoreNotFound);
   }
 
+  /** "Mute all" shares a few looks at the room. Asking for each by name waits seconds for everyone who only reads. */
   private async mute(room: string, identity: string): Promise<void> {
-    const { tracks } = await this.service.getParticipant(room, identity);
-    for (const { sid, source, muted } of tracks) {
-      if (source === TrackSource.MICROPHONE && !muted) await this.service.mutePublishedTrack(room, identity, sid, true);
-    }
+    const queued = this.toMute.get(room);
+    if (queued) return void queued.add(identity);
+    const identities = new Set([identity]);
+    this.toMute.set(room, identities);
+    await this.inOrder(room, async () => {
+      this.toMute.delete(room);
+      const people = (await this.service.listParticipants(room)).filter((person) => identities.has(person.identity));
+      const mutings = people.flatMap((person) =>
+        person.tracks
+          .filter(({ source, muted }) => source === TrackSource.MICROPHONE && !muted)
+          .map(({ sid }) => this.service.mutePublishedTrack(room, person.identity, sid, true).catch(ignoreNotFound)),
+      );
+      await Promise.all(mutings);
+    });
   }
 
   /** LiveKit itself ends a track whose source is no longer permitted. The captioner, being unknown, is left alone. */
