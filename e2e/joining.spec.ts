@@ -143,7 +143,7 @@ test('the Join form outlasts an unreachable server, keeps names as text, and ask
   openPerson,
 }) => {
   const account = await newHost(request);
-  const { id, code } = await account.create();
+  const { id, code } = await account.create({ autoAdmit: false });
   await account.send('POST', `/meetings/${id}/start`);
   const page = await openPerson();
   const name = page.getByRole('textbox', { name: 'Your name' });
@@ -153,6 +153,8 @@ test('the Join form outlasts an unreachable server, keeps names as text, and ask
   await test.step('the form stays, and says why', async () => {
     await page.route('**/meetings/*', (route) => route.abort());
     await page.goto(`/j/${code}`);
+    // Only now, since an open meeting's page would have brought what the form asks the server for.
+    await account.send('PATCH', `/meetings/${id}`, { autoAdmit: true });
     await name.fill('👩‍👩‍👧'.repeat(41));
     await button(page, 'Continue').click();
     await expect(shown(page, 'Use at most 40 characters')).toBeVisible();
