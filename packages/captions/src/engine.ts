@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import type { CaptionStatus } from '@mvm/protocol';
 import { Child } from './child/child.ts';
+import { retryPause } from './child/retry-pause.ts';
 import type { Conversation } from './pipeline/conversation.ts';
 import type { Models } from './pipeline/models.ts';
 import { type Claim, type QueueDepths, Scheduler } from './pipeline/scheduler.ts';
@@ -9,6 +10,7 @@ import { messageOf, Problem } from './problem.ts';
 import { prepareRecognizer, unusableRecognizer, type WhisperModel } from './recognition/model-files.ts';
 import type { RecognizerApi, RecognizerSetup } from './recognition/recognizer-process.ts';
 import { openTranslator, prepareTranslator } from './translation/open.ts';
+import { Mistranslation } from './translation/self-check.ts';
 import { sentencesOf } from './translation/sentences.ts';
 import type { TranslationRequest, Translator } from './translation/translator.ts';
 import { loadVoiceDetectors } from './voice/detector.ts';
@@ -48,40 +50,49 @@ async function startRecognizer(model: WhisperModel, threads: number) {
   return child;
 }
 
-async function startTranslator(source: string | undefined, threads: number) {
+type TranslatorOutcome = Translator | Problem | undefined;
+
+async function startTranslator(source: string | undefined, threads: number): Promise<TranslatorOutcome> {
   if (source === NO_TRANSLATOR) return undefined;
-  return openTranslator({ source, threads }).catch((error: unknown) => new Problem(messageOf(error)));
+  return openTranslator({ source, threads }).catch((error: unknown) =>
+    error instanceof Problem ? error : new Problem(messageOf(error)),
+  );
 }
 
 /** The loaded models, each in a child process, under one thread budget. */
 export class Engine {
   readonly #models: Models;
-  #isRestarting = false;
+  #isClosed = false;
 
   private constructor(
     readonly recognizerName: string,
     private readonly recognizer: Child<RecognizerApi>,
     newVoiceDetector: Models['newVoiceDetector'],
-    private readonly translator: Translator | Problem | undefined,
+    private translator: TranslatorOutcome,
+    private readonly tryTranslatorAgain: () => Promise<TranslatorOutcome>,
   ) {
+    const usableTranslator = () =>
+      this.translator instanceof Problem || this.translatorProblem ? undefined : this.translator;
     this.#models = {
       newVoiceDetector,
       recognize: (request, signal) => recognizer.call('recognize', request, signal),
-      translator: translator instanceof Problem ? undefined : translator,
+      get translator() {
+        return usableTranslator();
+      },
       scheduler: new Scheduler(),
     };
-    recognizer.on('down', () => (this.#isRestarting = true)).on('up', () => (this.#isRestarting = false));
   }
 
   /** Throws a `Problem` if the recogniser can't start. A translator that can't is left out: see `translatorProblem`. */
   static async start(settings: ModelSettings): Promise<Engine> {
     const threads = settings.threads ?? defaultThreads();
     const model = await prepareRecognizer(settings.recognizer);
+    const open = () => startTranslator(settings.translator, threads);
     // Loading keeps each to about one core, so they load side by side.
-    const translator = startTranslator(settings.translator, threads);
+    const translator = open();
     try {
       const [recognizer, newVoiceDetector] = await Promise.all([startRecognizer(model, threads), loadVoiceDetectors()]);
-      return new Engine(model.name, recognizer, newVoiceDetector, await translator);
+      return new Engine(model.name, recognizer, newVoiceDetector, await translator, open);
     } catch (error) {
       void translator.then((started) => (started instanceof Problem ? undefined : started?.close()));
       throw error;
@@ -89,8 +100,10 @@ export class Engine {
   }
 
   get status(): CaptionStatus {
-    if (this.#isRestarting) return 'starting';
-    return this.#models.translator ? 'ready' : 'english_only';
+    const { translator } = this.#models;
+    if (this.recognizerProblem) return 'unavailable';
+    if (this.recognizer.state.name === 'starting' || translator?.state?.name === 'starting') return 'starting';
+    return translator ? 'ready' : 'english_only';
   }
 
   get queueDepths(): QueueDepths {
@@ -101,9 +114,28 @@ export class Engine {
     return this.#models.translator?.name;
   }
 
+  /** Why the recogniser, which has worked, can't be started again. */
+  get recognizerProblem(): string | undefined {
+    const { state } = this.recognizer;
+    return state.name === 'stuck' ? unusableRecognizer(this.recognizerName, state.cause).message : undefined;
+  }
+
   /** Why the translator that was asked for is not in use. */
   get translatorProblem(): string | undefined {
-    return this.translator instanceof Problem ? this.translator.message : undefined;
+    if (this.translator instanceof Problem) return this.translator.message;
+    const state = this.translator?.state;
+    return state?.name === 'stuck' ? `The translator can't be started again (${state.cause}).` : undefined;
+  }
+
+  /** For a server, which outlasts a failed download or a translator's late start. Resolves when there is no more to try. */
+  async keepTryingTranslator(): Promise<void> {
+    const isWorthTrying = () => this.translator instanceof Problem && !(this.translator.cause instanceof Mistranslation);
+    for (let failures = 1; isWorthTrying(); failures++) {
+      await retryPause(failures);
+      if (this.#isClosed) return;
+      this.translator = await this.tryTranslatorAgain();
+    }
+    if (this.#isClosed) await this.close();
   }
 
   speaker(conversation: Conversation, pace: Pace): Speaker {
@@ -132,6 +164,8 @@ export class Engine {
   }
 
   async close(): Promise<void> {
-    await Promise.all([this.recognizer.close(), this.#models.translator?.close()]);
+    this.#isClosed = true;
+    const translator = this.translator instanceof Problem ? undefined : this.translator;
+    await Promise.all([this.recognizer.close(), translator?.close()]);
   }
 }

@@ -1,5 +1,6 @@
 export { Child } from './child/child.ts';
 export { serveParent } from './child/serve-parent.ts';
+export { Watchdog } from './child/watchdog.ts';
 export { messageOf, Problem } from './problem.ts';
 export { cachePath } from './downloads/cache-path.ts';
 export { cached } from './downloads/cached.ts';

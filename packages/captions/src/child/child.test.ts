@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { Child } from './child.ts';
+import { USUAL_PATIENCE } from './watchdog.ts';
 
 function newChild({ setup = {}, callLimitMs = 20_000 } = {}) {
   const child = new Child(new URL('../testing/echo-process.ts', import.meta.url), { setup, callLimitMs });
@@ -27,8 +28,31 @@ test('a child that cannot load says why', async () => {
   await expect(newChild({ setup: { refusal: 'no model' } }).start()).rejects.toThrow('no model');
 });
 
-test.each(['dieOnce', 'hangOnce'])('the call in hand is answered by a successor after %s', async (method) => {
-  const child = newChild({ callLimitMs: 2000 });
+const NEVER_MS = 3_600_000;
+
+test('one that is kept starting comes up once it can', async () => {
+  const child = newChild({ setup: { refusal: 'no model', refuseOnce: marker() } });
+  child.keepStarting();
+  expect(await once(child, 'stuck')).toEqual(['no model']);
+  await expect(child.call('echo', 1)).rejects.toThrow('no model');
+  await once(child, 'up');
+  expect(await child.call('echo', 1)).toBe(1);
+});
+
+test('one that is too busy to answer is left alone', async () => {
+  const child = newChild();
+  await child.start();
+  const { pid } = child;
+  expect(await child.call('work', 2 * USUAL_PATIENCE.idleMs)).toBe(pid);
+});
+
+test.each([
+  ['dieOnce', NEVER_MS],
+  ['stopOnce', NEVER_MS],
+  ['deadlockOnce', NEVER_MS],
+  ['hangOnce', 2000],
+])('the call in hand is answered by a successor after %s', async (method, callLimitMs) => {
+  const child = newChild({ callLimitMs });
   const events = [];
   child.on('down', () => events.push('down')).on('up', () => events.push('up'));
   await child.start();

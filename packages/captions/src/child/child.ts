@@ -1,14 +1,18 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { createRequire } from 'node:module';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { messageOf } from '../problem.ts';
 import { type FromChild, LOAD_ID, type Methods, type ToChild } from './messages.ts';
+import { retryPause } from './retry-pause.ts';
+import { type Patience, USUAL_PATIENCE, Watchdog } from './watchdog.ts';
 
 const typeScriptLoader = () => pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
-/** Keeps a child that can't load any more from spinning. */
-const RESTART_PAUSE_MS = 2000;
+/** A child that is loading waits for the compiler's process, and may build a model for minutes. */
+const LOADING_PATIENCE: Patience = { idleMs: 60_000, busyMs: Infinity };
+
+/** `stuck` lasts from a failure to load until a later try succeeds. */
+export type ChildState = { name: 'starting' } | { name: 'up' } | { name: 'stuck'; cause: string };
 
 export interface ChildOptions {
   /** Handed to the child's `load`, each time that it starts. */
@@ -25,7 +29,7 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
   notice: [Notice];
   down: [];
   up: [];
-  /** A successor could not load. Another is tried soon. */
+  /** It could not load, and is tried again later. */
   stuck: [message: string];
 }> {
   readonly #pending = new Map<number, { resolve: (value: unknown) => void; reject: (error: Error) => void }>();
@@ -33,6 +37,7 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
   #loaded?: Promise<unknown>;
   #lastId = LOAD_ID;
   #closed = false;
+  #state: ChildState = { name: 'starting' };
 
   constructor(
     private readonly entry: URL,
@@ -45,9 +50,24 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
     return this.#process?.pid;
   }
 
+  get state(): ChildState {
+    return this.#state;
+  }
+
   /** Rejects with the child's own message if it can't load. */
   async start(): Promise<void> {
     await (this.#loaded = this.#spawn());
+  }
+
+  /** Like `start`, but a failure is told by `stuck`, and tried again. */
+  keepStarting(failures = 0): void {
+    this.#loaded = this.#spawn().then(() => this.emit('up'));
+    this.#loaded.catch(async (error: unknown) => {
+      this.#state = { name: 'stuck', cause: messageOf(error) };
+      if (!this.#closed) this.emit('stuck', messageOf(error));
+      await retryPause(failures + 1);
+      if (!this.#closed) this.keepStarting(failures + 1);
+    });
   }
 
   /** A call that the child dies on is made once more, on its successor. An aborted call settles when the child stops. */
@@ -70,18 +90,25 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
   }
 
   async #attempt(method: string, argument: unknown, signal?: AbortSignal): Promise<unknown> {
+    // Waiting for a try that is likely to fail would hold up the other model's work.
+    if (this.#state.name === 'stuck') throw new Error(this.#state.cause);
     await this.#loaded;
     signal?.throwIfAborted();
     const id = ++this.#lastId;
     const abort = () => this.#send({ type: 'abort', id });
-    const watchdog = setTimeout(() => this.#process?.kill('SIGKILL'), this.options.callLimitMs);
+    const limit = setTimeout(() => this.#process?.kill('SIGKILL'), this.options.callLimitMs);
     signal?.addEventListener('abort', abort);
     try {
       return await this.#ask(id, { type: 'call', id, method, argument });
     } finally {
-      clearTimeout(watchdog);
+      clearTimeout(limit);
       signal?.removeEventListener('abort', abort);
     }
+  }
+
+  #ping(): Promise<unknown> {
+    const id = ++this.#lastId;
+    return this.#ask(id, { type: 'ping', id });
   }
 
   #ask(id: number, message: ToChild): Promise<unknown> {
@@ -116,9 +143,14 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
     };
     child.once('exit', (code, signal) => onGone(signal ?? `exit code ${code ?? 0}`));
     child.on('error', (error) => onGone(error.message));
+    const watchdog = new Watchdog(child, 'main', () => this.#ping());
+    watchdog.allow(LOADING_PATIENCE);
+    void watchdog.watch();
     try {
       await this.#ask(LOAD_ID, { type: 'load', setup: this.options.setup });
       wasUp = true;
+      this.#state = { name: 'up' };
+      watchdog.allow(USUAL_PATIENCE);
     } catch (error) {
       child.kill('SIGKILL');
       throw error;
@@ -126,13 +158,9 @@ export class Child<Api extends Methods<Api>, Notice = never> extends EventEmitte
   }
 
   #replace(): void {
-    this.#loaded = this.#spawn().then(() => this.emit('up'));
+    this.#state = { name: 'starting' };
+    this.keepStarting();
     this.emit('down');
-    this.#loaded.catch(async (error: unknown) => {
-      if (!this.#closed) this.emit('stuck', messageOf(error));
-      await sleep(RESTART_PAUSE_MS, undefined, { ref: false });
-      if (!this.#closed) this.#replace();
-    });
   }
 
   #receive(message: FromChild): void {

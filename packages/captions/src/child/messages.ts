@@ -4,6 +4,7 @@ export type Methods<Api> = { [Name in keyof Api]: (argument: never, signal: Abor
 export type ToChild =
   | { type: 'load'; setup: unknown }
   | { type: 'call'; id: number; method: string; argument: unknown }
+  | { type: 'ping'; id: number }
   | { type: 'abort'; id: number };
 
 export type FromChild =

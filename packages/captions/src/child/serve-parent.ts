@@ -3,7 +3,8 @@ import { type FromChild, LOAD_ID, type Methods, type ToChild } from './messages.
 
 type Method = (argument: never, signal: AbortSignal) => unknown;
 
-const send = (message: FromChild) => process.connected && process.send?.(message);
+/** Sending fails only when the parent is gone, which ends this process too. */
+const send = (message: FromChild) => process.connected && process.send?.(message, () => undefined);
 
 async function answer(id: number, work: () => unknown) {
   try {
@@ -32,13 +33,17 @@ export function serveParent<Api extends Methods<Api>>(
         const work = () => api[message.method]?.(message.argument as never, controller.signal);
         return void answer(message.id, work).finally(() => running.delete(message.id));
       }
+      case 'ping':
+        return void answer(message.id, () => undefined);
       case 'abort':
         return running.get(message.id)?.abort();
     }
   });
 
   // No orphans, even when the parent is killed. A native runtime's exit hooks can hang or crash, so they are skipped.
-  process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+  const end = () => process.kill(process.pid, 'SIGKILL');
+  process.on('disconnect', end);
+  if (!process.connected) end();
   // Ctrl-C and service managers signal the whole group, but the parent has lines to finish first.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 }

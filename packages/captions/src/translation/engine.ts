@@ -1,4 +1,5 @@
 import type { LanguageCode } from '@mvm/protocol';
+import type { ChildState } from '../child/child.ts';
 
 /** A term as a sentence says it, and as its translation should. */
 export interface Wording {
@@ -28,6 +29,8 @@ export interface Engine {
   readonly hubs?: readonly LanguageCode[];
   /** Undefined when the model didn't come to an end. */
   answer(job: Job, signal?: AbortSignal): Promise<string | undefined>;
+  /** Of its process, if that is ours. */
+  state?(): ChildState;
   close(): Promise<void>;
 }
 

@@ -1,4 +1,5 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import type { ChildState } from '../child/child.ts';
 import { toSimplified } from '../chinese-script.ts';
 import type { Engine, Job } from './engine.ts';
 import { faultOf } from './guards/fault.ts';
@@ -36,6 +37,10 @@ export class GuardedTranslator implements Translator {
   constructor(private readonly engine: Engine) {
     this.name = engine.name;
     this.usesCores = engine.usesCores;
+  }
+
+  get state(): ChildState | undefined {
+    return this.engine.state?.();
   }
 
   async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {

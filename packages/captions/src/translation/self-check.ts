@@ -14,6 +14,9 @@ export const KNOWN_SENTENCES: (TranslationRequest & { holds: RegExp })[] = [
 /** One odd wording is forgiven. Each language is a target twice, so one that is never written still fails. */
 const MISSES_FORGIVEN = 1;
 
+/** The model ran, and gave wrong answers. It would give the same again. */
+export class Mistranslation extends Error {}
+
 /** Throws, with an example, if this is no translator. It also warms the model up for the commonest pairs. */
 export async function selfCheck(translator: Translator): Promise<void> {
   let misses = 0;
@@ -21,6 +24,6 @@ export async function selfCheck(translator: Translator): Promise<void> {
     const answer = await translator.translate(request);
     if (holds.test(answer ?? '') || ++misses <= MISSES_FORGIVEN) continue;
     const result = answer ? JSON.stringify(answer) : 'nothing usable';
-    throw new Error(`for "${request.text}" in ${LANGUAGES[request.to].englishName} it gave ${result}`);
+    throw new Mistranslation(`for "${request.text}" in ${LANGUAGES[request.to].englishName} it gave ${result}`);
   }
 }

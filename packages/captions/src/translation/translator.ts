@@ -1,4 +1,5 @@
 import type { LanguageCode, Term } from '@mvm/protocol';
+import type { ChildState } from '../child/child.ts';
 
 export interface TranslationRequest {
   text: string;
@@ -17,6 +18,8 @@ export interface Translator {
   readonly name: string;
   /** Whether it computes on this machine's cores, and so must take turns with the recogniser. */
   readonly usesCores: boolean;
+  /** Of its process, if that is ours. */
+  readonly state?: ChildState;
   /** Undefined when no answer passed the guards. After an abort it rejects, as soon as the cores are free. */
   translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined>;
   close(): Promise<void>;

@@ -50,13 +50,17 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
   const report = (line: CaptionLine) => notify({ type: 'line', line });
   const problem = (message: string) => notify({ type: 'problem', message });
   const delay = (stage: Stage, ms: number) => notify({ type: 'measure', measure: { type: 'delay', stage, ms } });
+  let known: (string | undefined)[] = [];
   function reportStatus() {
+    const problems = [engine.recognizerProblem, engine.translatorProblem];
+    for (const message of problems) if (message && !known.includes(message)) problem(message);
+    known = problems;
     const meetings = new Map([...listeners].map(([meetingId, { status }]) => [meetingId, status]));
     notify({ type: 'status', general: engine.status, meetings });
     notify({ type: 'measure', measure: { type: 'queue', depths: engine.queueDepths } });
   }
 
-  if (engine.translatorProblem) problem(engine.translatorProblem);
+  void engine.keepTryingTranslator();
   reportStatus();
   setInterval(reportStatus, STATUS_EVERY_MS);
 

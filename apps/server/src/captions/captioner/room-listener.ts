@@ -25,7 +25,7 @@ export interface RoomReports {
 /** An unseen member of one meeting's room, who gives each microphone a speaker of its own. */
 export class RoomListener {
   readonly #speakers = new Set<Speaker>();
-  #isDeaf = false;
+  #hearing: 'fine' | 'broken' | 'deaf' = 'fine';
   #heardAt = Date.now();
   readonly #stopping = new AbortController();
   readonly #listening: Promise<void>;
@@ -40,9 +40,11 @@ export class RoomListener {
   }
 
   get status(): CaptionStatus {
-    if (this.#isDeaf) return 'unavailable';
+    const { status } = this.engine;
+    if (this.#hearing === 'deaf' || status === 'unavailable') return 'unavailable';
+    if (this.#hearing === 'broken' || status === 'starting') return 'starting';
     const isBehind = [...this.#speakers].some((speaker) => speaker.backlogMs > BEHIND_AFTER_MS);
-    return isBehind && this.engine.status !== 'starting' ? 'behind' : this.engine.status;
+    return isBehind ? 'behind' : status;
   }
 
   /** Resolves once the last words have been reported. */
@@ -56,8 +58,8 @@ export class RoomListener {
     while (!signal.aborted) {
       // Joining fails while LiveKit restarts, and until the server has made the room again.
       await this.#listen(signal).catch((error: unknown) => {
-        if (this.#isDeaf || signal.aborted || Date.now() - this.#heardAt < DEAF_AFTER_MS) return;
-        this.#isDeaf = true;
+        if (this.#hearing === 'deaf' || signal.aborted || Date.now() - this.#heardAt < DEAF_AFTER_MS) return;
+        this.#hearing = 'deaf';
         this.reports.problem(`Captions can't hear a meeting (${messageOf(error)}). Check that a network is connected.`);
       });
       await sleep(REJOIN_PAUSE_MS, undefined, { signal }).catch(() => undefined);
@@ -95,8 +97,9 @@ export class RoomListener {
     try {
       await room.connect(this.livekit.url, await this.#token(), { autoSubscribe: false, dynacast: false });
       for (const participant of room.remoteParticipants.values()) participant.trackPublications.forEach(subscribe);
-      this.#isDeaf = false;
+      this.#hearing = 'fine';
       await left;
+      this.#hearing = 'broken';
       this.#heardAt = Date.now();
     } finally {
       signal.removeEventListener('abort', leave);

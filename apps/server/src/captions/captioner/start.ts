@@ -15,7 +15,7 @@ interface CaptionerOptions extends CaptionerSetup {
 
 /** The server's end of the captioner's process. */
 class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner {
-  /** Resolves once captions work, or are known not to. */
+  /** Resolves once captions work, or are known not to for now. */
   readonly settled: Promise<void>;
   readonly #child: Child<CaptionerApi, CaptionerNotice>;
   readonly #jobs = new Map<string, CaptionJob>();
@@ -42,10 +42,8 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     this.#child.on('down', () => this.#wentDown());
     this.#child.on('up', () => this.#cameUp());
     this.#child.on('stuck', (message) => this.#failed(message));
-    this.settled = this.#child.start().then(
-      () => this.#cameUp(),
-      (error: unknown) => this.#failed(messageOf(error)),
-    );
+    this.settled = new Promise((resolve) => this.#child.once('up', resolve).once('stuck', () => resolve()));
+    this.#child.keepStarting();
   }
 
   statusOf(meetingId: string): CaptionStatus {
@@ -89,6 +87,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
 
   #wentDown(): void {
     this.#isUp = false;
+    this.#onProblem('The captioner stopped, and is being started again.');
     if (this.#general !== 'unavailable') this.#setStatus('starting');
     this.#giveUp(() => true);
   }
@@ -142,5 +141,5 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   }
 }
 
-/** Never throws: if captions can't start, the status says so and `onProblem` says why. */
+/** Never throws: if captions can't start, the status says so, `onProblem` says why, and it keeps trying. */
 export const startCaptioner = (options: CaptionerOptions) => new ChildCaptioner(options);

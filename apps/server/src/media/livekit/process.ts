@@ -1,13 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Problem } from '@mvm/captions';
+import { Problem, Watchdog } from '@mvm/captions';
 import { spawnTethered } from './tethered.ts';
 
 const START_LIMIT_MS = 20_000;
 const START_POLL_MS = 25;
-const ANSWER_LIMIT_MS = 1500;
-const CHECK_EVERY_MS = 500;
-/** With the two above, a hang is noticed within 6 s, and one slow answer is forgiven. */
-const MISSES_WHEN_HUNG = 3;
+/** Only frees the connection. The watchdog is the judge of a hang. */
+const ANSWER_LIMIT_MS = 10_000;
 const KEPT_OUTPUT_CHARS = 300;
 
 /** One run of `livekit-server`. It is ended if it stops answering. */
@@ -41,7 +39,8 @@ export class LiveKitProcess {
   async ready(): Promise<void> {
     const deadline = performance.now() + START_LIMIT_MS;
     while (this.#running && performance.now() < deadline) {
-      if (await this.#answers()) return void this.#endWhenHung();
+      const answer = await this.#ask().catch(() => undefined);
+      if (answer === 'OK') return void new Watchdog(this.#child, 'any', () => this.#ask()).watch();
       await sleep(START_POLL_MS);
     }
     await this.stop();
@@ -55,21 +54,8 @@ export class LiveKitProcess {
     await this.exited;
   }
 
-  async #endWhenHung(): Promise<void> {
-    let misses = 0;
-    while (this.#running && misses < MISSES_WHEN_HUNG) {
-      await sleep(CHECK_EVERY_MS, undefined, { ref: false });
-      misses = (await this.#answers()) ? 0 : misses + 1;
-    }
-    await this.stop();
-  }
-
-  async #answers(): Promise<boolean> {
-    try {
-      const reply = await fetch(this.url, { signal: AbortSignal.timeout(ANSWER_LIMIT_MS) });
-      return (await reply.text()) === 'OK';
-    } catch {
-      return false;
-    }
+  async #ask(): Promise<string> {
+    const reply = await fetch(this.url, { signal: AbortSignal.timeout(ANSWER_LIMIT_MS) });
+    return reply.text();
   }
 }

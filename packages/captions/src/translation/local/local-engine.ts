@@ -38,6 +38,7 @@ export async function openLocalEngine(setup: ModelSetup): Promise<Engine> {
   return {
     ...(await child.call('describe', undefined)),
     answer: (job, signal) => child.call('answer', job, signal),
+    state: () => child.state,
     close: () => child.close(),
   };
 }
