@@ -1,22 +1,18 @@
 // Speech on real LiveKit tracks, through the real models, to a viewer's socket.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { clipPath, readAll } from '@mvm/captions/testing';
 import { holdMeeting } from '../bench/captions/meeting.ts';
-import { processTree } from '../bench/processes.ts';
 import { joinCall } from './support/call.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button } from './support/hosting.ts';
-
-const [english, japanese] = [await readAll(clipPath('en.wav')), await readAll(clipPath('ja.wav'))];
-const PRICE = { sourceLanguage: 'en', sourceText: expect.stringMatching(/^The price is a little too high/) };
+import { pidOf, slowDown } from './support/processes.ts';
+import { english, giveVoice, japanese, PRICE } from './support/speech.ts';
 
 test('every line arrives: from two at once, through the death of each process, and at the very end', async ({
   server,
 }) => {
   const meeting = await holdMeeting(server.url, ['en', 'ja']);
   const [first, second] = [await meeting.addSpeaker(), await meeting.addSpeaker()];
-  const kill = (name, signal = 'SIGKILL') =>
-    process.kill(processTree(server.pid).find(({ command }) => command.includes(name)).pid, signal);
+  const kill = (part) => process.kill(pidOf(server, part), 'SIGKILL');
   const arrived = (speaker) =>
     meeting.arrivals.map(({ line }) => line).filter((line) => line.speakerParticipantId === speaker.id);
   const translated = (speaker) =>
@@ -40,12 +36,22 @@ test('every line arrives: from two at once, through the death of each process, a
       .toMatchObject({ sourceLanguage: 'ja', sourceText: expect.stringContaining('天気') });
   });
 
+  await test.step('someone who hangs up in mid-sentence has their line finished', async () => {
+    forget();
+    const timeOf = second.microphone.play(english);
+    await sleep(timeOf(0.8 * english.length) - performance.now());
+    await second.microphone.close();
+    await expect.poll(() => arrived(second).at(-1)).toMatchObject({ isFinal: true });
+  });
+
   await test.step('a line that is late is announced, and still arrives', async () => {
     forget();
-    kill('recognizer-process', 'SIGSTOP');
+    const speedUp = slowDown(pidOf(server, 'recogniser'));
     first.microphone.play(english);
-    await expect.poll(() => meeting.statuses.at(-1)).toBe('behind');
-    kill('recognizer-process', 'SIGCONT');
+    await expect
+      .poll(() => meeting.statuses.at(-1))
+      .toBe('behind')
+      .finally(speedUp);
     await expect.poll(() => translated(first)).toMatchObject(PRICE);
     await expect.poll(() => meeting.statuses.at(-1)).toBe('ready');
   });
@@ -54,15 +60,16 @@ test('every line arrives: from two at once, through the death of each process, a
     forget();
     first.microphone.play(english);
     await expect.poll(() => arrived(first).length, { intervals: [20] }).toBeGreaterThan(0);
-    kill('recognizer-process');
-    kill('model-process');
+    kill('recogniser');
+    kill('translator');
     await expect.poll(() => translated(first), { timeout: 40_000 }).toMatchObject(PRICE);
+    await expect.poll(() => meeting.statuses.at(-1), { timeout: 40_000 }).toBe('ready');
   });
 
   await test.step('captions come back unaided after the captioner is killed', async () => {
     forget();
     meeting.statuses.length = 0;
-    kill('captioner-process');
+    kill('captioner');
     await untilCaptioned(first);
     expect(meeting.statuses.slice(0, 2)).toEqual(['starting', 'ready']);
   });
@@ -81,27 +88,7 @@ test('every line arrives: from two at once, through the death of each process, a
 test('nothing said while muted is captioned, and the first word after unmuting is', async ({ server, openPerson }) => {
   const meeting = await holdMeeting(server.url, ['en', 'ja']);
   const page = await openPerson();
-  // Chromium's own fake microphone can't be told when to speak.
-  await page.addInitScript(() => {
-    const context = new AudioContext();
-    const microphone = new MediaStreamAudioDestinationNode(context);
-    const capture = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
-    navigator.mediaDevices.getUserMedia = async ({ audio, video }) =>
-      new MediaStream([
-        ...(audio ? microphone.stream.clone().getTracks() : []),
-        ...(video ? (await capture({ video })).getTracks() : []),
-      ]);
-    globalThis.say = async (samples) => {
-      const buffer = new AudioBuffer({ length: samples.length, sampleRate: 16_000 });
-      buffer.copyToChannel(Float32Array.from(samples), 0);
-      const source = new AudioBufferSourceNode(context, { buffer });
-      source.connect(microphone);
-      await context.resume();
-      source.start();
-      await new Promise((resolve) => (source.onended = resolve));
-    };
-  });
-  const say = (pcm) => page.evaluate((samples) => globalThis.say(samples), [...pcm]);
+  const say = await giveVoice(page);
   const finals = () => meeting.arrivals.map(({ line }) => line).filter((line) => line.isFinal);
 
   await joinCall(page, meeting.code, 'Sam');
@@ -117,5 +104,13 @@ test('nothing said while muted is captioned, and the first word after unmuting i
   await button(page, 'Turn on microphone').click();
   await say(english);
   await expect.poll(() => finals().find(({ id }) => !earlier.has(id))).toMatchObject(PRICE);
+
+  await test.step('muting in mid-sentence finishes the line', async () => {
+    const before = new Set(finals().map(({ id }) => id));
+    const newest = () => meeting.arrivals.findLast(({ line }) => !before.has(line.id))?.line;
+    await say(english.subarray(0, 0.75 * english.length));
+    await button(page, 'Turn off microphone').click();
+    await expect.poll(newest).toMatchObject({ isFinal: true });
+  });
   await meeting.close();
 });

@@ -3,6 +3,7 @@ import { X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { DatabaseSync } from '@photostructure/sqlite';
 import { obtainBrowser } from '../../scripts/setup/browser.ts';
 
@@ -23,38 +24,70 @@ export async function makeMachine(unshare: string[]) {
     '--net',
     ...(isRoot ? [] : ['--user', '--preserve-credentials']),
   ];
+  const run = (...command: string[]) => execFileSync(launcher[0], [...launcher.slice(1), ...command]);
   return {
     pid: holder.pid,
     launcher,
-    run: (...command: string[]) => execFileSync(launcher[0], [...launcher.slice(1), ...command]),
+    run,
+    ip: (command: string) => run('ip', ...command.split(' ')),
     close: () => holder.stdin.end(),
   };
 }
 
 export type Machine = Awaited<ReturnType<typeof makeMachine>>;
 
-/** A computer and a phone, joined by one cable and to nothing else. */
-export async function makeLan() {
+const POOR_LINK = fileURLToPath(new URL('poor-link.ts', import.meta.url));
+const [TUNNEL_PORT, RELAY_PORT] = ['4789', '4790'];
+
+/**
+ * Makes the device `poor`: a tunnel over the cable, whose packets pass a lossy, slow relay as they arrive. Many kernels
+ * lack netem. Since whole packets are relayed, TCP feels it as it would a real network.
+ */
+async function addPoorLink({ ip, run, launcher }: Machine, index: number) {
+  ip(`address add 192.168.78.${index + 1}/24 dev lan${index}`);
+  ip(`link add poor mtu 1450 up type vxlan id 1 dstport ${TUNNEL_PORT} nolearning udpcsum`);
+  // Otherwise many TCP segments travel, and are lost, as one.
+  ip('link set poor gso_max_segs 1');
+  run(...`bridge fdb append 00:00:00:00:00:00 dev poor dst 192.168.78.${2 - index} port ${RELAY_PORT}`.split(' '));
+  const command = [process.execPath, '--import', 'tsx', POOR_LINK, RELAY_PORT, TUNNEL_PORT];
+  const relay = spawn(launcher[0], [...launcher.slice(1), ...command], { stdio: ['pipe', 'pipe', 'inherit'] });
+  await once(relay.stdout, 'data');
+  return { close: () => relay.stdin.end() };
+}
+
+/** A computer and a phone, joined by one cable and to nothing else. A poor one loses 5% and takes 150 ms, each way. */
+export async function makeLan({ isPoor = false } = {}) {
   const computer = await makeMachine(UNSHARE);
   const phone = await makeMachine([...computer.launcher, 'unshare', '--net']);
+  const machines = [computer, phone];
   computer.run(...CABLE, 'netns', String(phone.pid));
-  function giveAddress(machine: Machine, index: number) {
-    machine.run('ip', 'address', 'add', `192.168.77.${index + 1}/24`, 'dev', `lan${index}`);
-    machine.run('ip', 'route', 'add', 'default', 'dev', `lan${index}`);
+  for (const [index, { ip }] of machines.entries())
+    for (const device of ['lo', `lan${index}`]) ip(`link set ${device} up`);
+  const relays = isPoor ? await Promise.all(machines.map(addPoorLink)) : [];
+
+  const deviceOf = (index: number) => (isPoor ? 'poor' : `lan${index}`);
+  function giveAddress({ ip }: Machine, index: number) {
+    ip(`address add 192.168.77.${index + 1}/24 dev ${deviceOf(index)}`);
+    ip(`route add default dev ${deviceOf(index)}`);
   }
-  for (const [index, machine] of [computer, phone].entries()) {
-    for (const device of ['lo', `lan${index}`]) machine.run('ip', 'link', 'set', device, 'up');
-    giveAddress(machine, index);
-  }
+  machines.forEach(giveAddress);
   return {
     computer,
     phone,
     /** The phone loses its address, so no packet comes or goes. Pulling the cable would cut the computer off too. */
-    cutPhone: () => void phone.run('ip', 'address', 'flush', 'dev', 'lan1'),
+    cutPhone: () => void phone.ip(`address flush dev ${deviceOf(1)}`),
     mendPhone: () => giveAddress(phone, 1),
-    close: () => [phone, computer].forEach((machine) => machine.close()),
+    /** Applies nftables rules to all that has crossed the cable, so that its sender notices nothing. The result lifts them. */
+    firewall(...rules: string[]) {
+      const chain = `type filter hook input priority 0; iifname lo accept; ${rules.join('; ')};`;
+      for (const { run } of machines) run('nft', `table inet fault { chain arriving { ${chain} }; }`);
+      return () => machines.forEach(({ run }) => run('nft', 'delete table inet fault'));
+    },
+    close: () => [...relays, phone, computer].forEach((part) => part.close()),
   };
 }
+
+export type Lan = Awaited<ReturnType<typeof makeLan>>;
 
 /** Chromium's `CertificateMetadata` message for "trusted". */
 const TRUSTED = Buffer.from([0x0a, 0x02, 0x08, 0x03]);

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 
 declare global {
@@ -31,18 +32,21 @@ export const watchMedia = (page: Page) =>
 export const liveCaptures = (page: Page) =>
   page.evaluate(() => window.captured.flatMap(({ kind, readyState }) => (readyState === 'live' ? kind : [])).sort());
 
+/** WebRTC's own figures for the connections that are open. */
+export const statistics = (page: Page) =>
+  page.evaluate(async () => {
+    const open = window.connections.filter(({ connectionState }) => connectionState === 'connected');
+    const reports = await Promise.all(open.map((connection) => connection.getStats()));
+    return reports.flatMap((report) => [...report.values()]);
+  });
+
 /** Whether any packet of this kind arrives over the next half second. */
-export const receives = (page: Page, kind: 'audio' | 'video') =>
-  page.evaluate(async (wanted) => {
-    async function bytes() {
-      const open = window.connections.filter(({ connectionState }) => connectionState === 'connected');
-      const reports = await Promise.all(open.map((connection) => connection.getStats()));
-      return reports
-        .flatMap((report) => [...report.values()])
-        .filter(({ type, kind }) => type === 'inbound-rtp' && kind === wanted)
-        .reduce((sum, { bytesReceived }) => sum + bytesReceived, 0);
-    }
-    const before = await bytes();
-    await new Promise((resolve) => setTimeout(resolve, 500));
-    return (await bytes()) > before;
-  }, kind);
+export async function receives(page: Page, wanted: 'audio' | 'video') {
+  const bytes = async () =>
+    (await statistics(page))
+      .filter(({ type, kind }) => type === 'inbound-rtp' && kind === wanted)
+      .reduce((sum, { bytesReceived }) => sum + bytesReceived, 0);
+  const before = await bytes();
+  await sleep(500);
+  return (await bytes()) > before;
+}

@@ -20,7 +20,7 @@ export interface PersonOptions extends BrowserContextOptions {
   speech?: string;
   /** Whether the file starts again when it ends. */
   repeatSpeech?: boolean;
-  /** A JPEG, named `.mjpeg`, that their camera shows. Without one, it shows a moving test card. */
+  /** A JPEG, named `.mjpeg`, or a `.y4m` film that their camera shows. Without one, it shows a moving test card. */
   picture?: string;
   /** Their answer when asked for the camera and microphone. */
   devices?: 'allow' | 'refuse';

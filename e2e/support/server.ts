@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { ROOT } from '../../scripts/setup/run.ts';
 import { testTranslator } from '../../scripts/test-translator-file.ts';
 
@@ -17,11 +16,37 @@ export interface Server {
   /** `http://localhost:PORT`, unless the settings open it up. */
   url: string;
   dataDir: string;
-  pid: number;
+  readonly pid: number;
   /** Its standard output so far. */
   printed(): string;
+  /** Sends a signal, and gives the exit code once it has ended. Its data stays. */
+  end(signal: NodeJS.Signals): Promise<number | null>;
+  /** Starts it again at the same address, on the same data. */
+  startAgain(): void;
+  /** Resolves once its latest start has said so. */
+  ready(): Promise<unknown>;
   /** Stops it and removes its data. */
   stop(): Promise<void>;
+}
+
+function serve(env: NodeJS.ProcessEnv, [program = process.execPath, ...args]: string[]) {
+  const child = spawn(program, [...args, 'serve'], { cwd: ROOT, env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const endWithTests = () => child.kill();
+  process.once('exit', endWithTests);
+  const exited = once(child, 'exit').finally(() => process.off('exit', endWithTests));
+
+  let output = '';
+  const announced = new Promise<string>((resolve) => {
+    child.stdout.on('data', (chunk: Buffer) => {
+      output += chunk.toString();
+      const url = /^Ready: (\S+)\n/m.exec(output)?.[1];
+      if (url) resolve(url);
+    });
+  });
+  function failToStart(): never {
+    throw new Error(`mvm serve ended before it was ready (exit code ${child.exitCode}).`);
+  }
+  return { child, exited, printed: () => output, ready: () => Promise.race([announced, exited.then(failToStart)]) };
 }
 
 /**
@@ -38,28 +63,32 @@ export async function startServer(
   const env: NodeJS.ProcessEnv = { ...inherited, MVM_PORT: '0', MVM_DATA_DIR: dataDir, ...settings };
   env.MVM_TRANSLATOR ||= await testTranslator();
 
-  const [program = process.execPath, ...args] = [...launcher, ...mvm];
-  const child = spawn(program, [...args, 'serve'], {
-    cwd: ROOT,
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  let output = '';
-  child.stdout.on('data', (chunk: Buffer) => (output += chunk.toString()));
-  const exited = once(child, 'exit');
-  process.once('exit', () => child.kill());
+  const command = [...launcher, ...mvm];
+  let run = serve(env, command);
+  async function end(signal: NodeJS.Signals) {
+    run.child.kill(signal);
+    await run.exited;
+    return run.child.exitCode;
+  }
   async function stop() {
-    child.kill();
-    await exited;
+    await end('SIGTERM');
     await rm(dataDir, { recursive: true, force: true });
   }
+  const url = await run.ready().catch(async (error: unknown) => {
+    await stop();
+    throw error;
+  });
 
-  for await (const line of createInterface(child.stdout)) {
-    const url = /^Ready: (\S+)$/.exec(line)?.[1];
-    if (!url) continue;
-    child.stdout.resume();
-    return { url, dataDir, pid: child.pid ?? 0, printed: () => output, stop };
-  }
-  await stop();
-  throw new Error(`mvm serve ended before it was ready (exit code ${child.exitCode}).`);
+  return {
+    url,
+    dataDir,
+    get pid() {
+      return run.child.pid ?? 0;
+    },
+    printed: () => run.printed(),
+    end,
+    startAgain: () => void (run = serve({ ...env, MVM_PORT: new URL(url).port }, command)),
+    ready: () => run.ready(),
+    stop,
+  };
 }

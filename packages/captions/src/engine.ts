@@ -129,7 +129,8 @@ export class Engine {
 
   /** For a server, which outlasts a failed download or a translator's late start. Resolves when there is no more to try. */
   async keepTryingTranslator(): Promise<void> {
-    const isWorthTrying = () => this.translator instanceof Problem && !(this.translator.cause instanceof Mistranslation);
+    const isWorthTrying = () =>
+      this.translator instanceof Problem && !(this.translator.cause instanceof Mistranslation);
     for (let failures = 1; isWorthTrying(); failures++) {
       await retryPause(failures);
       if (this.#isClosed) return;

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { SignalResponse } from '@livekit/protocol';
+import { EMPTY_MEETING_MS } from '@mvm/protocol';
 import { AccessToken, RoomServiceClient, TokenVerifier, TrackSource } from 'livekit-server-sdk';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
@@ -194,6 +195,12 @@ describe('a room', () => {
     await meeting.asHost('endMeeting');
     expect(await validate(mvm, `access_token=${token}`)).toEqual(refused('meeting_ended'));
     expect(await hasRoom()).toBe(false);
+  });
+
+  test('stays open, empty, for longer than an empty meeting does', async () => {
+    const { meeting, service } = await call();
+    const [{ emptyTimeout, departureTimeout }] = await service.listRooms([meeting.id]);
+    expect(Math.min(emptyTimeout, departureTimeout) * 1000).toBeGreaterThan(EMPTY_MEETING_MS);
   });
 
   test('is opened again when a token is asked for, and when LiveKit has restarted', async () => {

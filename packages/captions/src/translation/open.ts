@@ -44,6 +44,8 @@ export async function openTranslator({ source, threads }: { source?: string; thr
   } catch (error) {
     await translator.close();
     if (error instanceof Problem) throw error;
-    throw new Problem(`The translator ${translator.name} failed its self-check (${inOneLine(error)}). ${REMEDY}`, { cause: error });
+    throw new Problem(`The translator ${translator.name} failed its self-check (${inOneLine(error)}). ${REMEDY}`, {
+      cause: error,
+    });
   }
 }

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { Child, messageOf, type TranslationRequest } from '@mvm/captions';
+import { Child, type TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
 import type { CaptionerApi, CaptionerNotice, CaptionerSetup, CaptionMeasure } from './captioner-process.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from './captioner.ts';
@@ -61,7 +61,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     if (!job) return;
     this.#unfinished.set(line.id, line);
     if (this.#isUp) this.#child.call('retranslate', { line, job }).catch(() => undefined);
-    else this.#giveUp(({ id }) => id === line.id);
+    else if (this.#general === 'unavailable') this.#giveUp(({ id }) => id === line.id);
   }
 
   translate(request: TranslationRequest, meetingId: string): Promise<string | undefined> {
@@ -83,18 +83,21 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   #cameUp(): void {
     this.#isUp = true;
     for (const job of this.#jobs.values()) this.follow(job);
+    for (const line of this.#unfinished.values()) this.retranslate(line);
   }
 
   #wentDown(): void {
     this.#isUp = false;
     this.#onProblem('The captioner stopped, and is being started again.');
     if (this.#general !== 'unavailable') this.#setStatus('starting');
-    this.#giveUp(() => true);
+    // Final lines wait for the successor to translate them.
+    this.#giveUp(({ isFinal }) => !isFinal);
   }
 
   #failed(message: string): void {
     if (!this.#closed && this.#general !== 'unavailable') this.#onProblem(message);
     this.#setStatus('unavailable');
+    this.#giveUp(() => true);
   }
 
   #receive(notice: CaptionerNotice): void {

@@ -7,6 +7,7 @@ import { RoomServiceClient } from 'livekit-server-sdk';
 import which from 'which';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { joinReply } from './ice-servers.ts';
+import { liveKitConfig } from './config.ts';
 import { obtainLiveKit } from './obtain.ts';
 import { startLiveKit } from './start.ts';
 
@@ -39,6 +40,11 @@ describe('startLiveKit', () => {
     await rooms.createRoom({ name: 'room' });
     const { iceServers } = await joinReply(livekit.access, 'room');
     expect(iceServers.flatMap(({ urls }) => urls)).toEqual([`stun:${new URL(livekit.access.url).host}`]);
+  });
+
+  test('is told its address, and asks nobody for it', () => {
+    const { rtc } = liveKitConfig({ url: 'http://127.0.0.1:7880' }, { ip: '203.0.113.7', port: 7882 });
+    expect(rtc).toMatchObject({ use_external_ip: false, node_ip: '203.0.113.7', stun_servers: ['203.0.113.7:7880'] });
   });
 
   test('lets no token create a room', async () => {
