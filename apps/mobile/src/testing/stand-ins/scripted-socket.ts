@@ -28,6 +28,7 @@ export class ScriptedSocket {
       on: (name: string, listener: () => void) => (events.on(name, listener), socket),
       off: () => (events.removeAllListeners(), socket),
       timeout: () => socket,
+      io: { engine: { transport: { close: () => undefined } } },
       emitWithAck: async (name: ClientEventName, payload: unknown): Promise<Acknowledgement> => {
         this.received.push({ name, payload: EVENT_SCHEMAS[name].parse(payload) });
         return { ok: true };

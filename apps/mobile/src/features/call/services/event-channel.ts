@@ -19,6 +19,10 @@ export const eventChannelTo =
     return {
       send: (name: string, payload: unknown) =>
         socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(name, payload) as Promise<Acknowledgement>,
-      close: () => void socket.off().disconnect(),
+      close() {
+        socket.off().disconnect();
+        // Socket.IO leaves a WebSocket that is still connecting, and a browser makes the next try wait behind it.
+        socket.io.engine.transport.close();
+      },
     };
   };
