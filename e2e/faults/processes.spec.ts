@@ -7,7 +7,7 @@ import { holdMeeting } from '../../bench/captions/meeting.ts';
 import { expectToSeeAndHear, joinCall } from '../support/call.ts';
 import { test as base, expect } from '../support/fixtures.ts';
 import { PARTS, pidOf } from '../support/processes.ts';
-import { japanese, PRICE, saying } from '../support/speech.ts';
+import { PRICE, saying } from '../support/speech.ts';
 import { lightweight } from './lightweight.ts';
 import { CLOSELY, IS_LONG_RUN, stopwatch } from './timing.ts';
 import { untilLive, watchScreen } from './watching.ts';
