@@ -13,8 +13,10 @@ const SERVER_PATHS = new Set(
 export async function openFront(ports: { front: number; server: number; metro: number }): Promise<void> {
   const getUpstream = ({ url }: { url: string }) =>
     SERVER_PATHS.has(firstPart(url)) ? `http://${LOOPBACK}:${ports.server}` : `http://localhost:${ports.metro}`;
+  // Metro answers only once it has bundled, which can take minutes the first time.
+  const replyOptions = { getUpstream, undici: { headersTimeout: 0 } };
   const front = Fastify();
-  await front.register(proxy, { upstream: '', websocket: true, replyOptions: { getUpstream } });
+  await front.register(proxy, { upstream: '', websocket: true, replyOptions });
   await front.listen({ host: LOOPBACK, port: ports.front }).catch(() => {
     throw new Problem(`Port ${ports.front} can't be opened. Choose another MVM_PORT; the app takes the next one up.`);
   });

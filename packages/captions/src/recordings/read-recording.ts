@@ -1,8 +1,5 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import libsamplerate from '@alexanderolsen/libsamplerate-js';
-import * as flac from '@audio/decode-flac';
-import * as mp3 from '@audio/decode-mp3';
 import * as wav from '@audio/decode-wav';
 import audioType from 'audio-type';
 import { messageOf, Problem } from '../problem.ts';
@@ -14,10 +11,11 @@ interface Decoder {
   free(): void;
 }
 
+/** The large ones, like the resampler, load when first needed, since a server needs none of them. */
 const DECODERS: Partial<Record<string, () => Decoder | Promise<Decoder>>> = {
   wav: wav.decoder,
-  flac: flac.decoder,
-  mp3: mp3.decoder,
+  flac: async () => (await import('@audio/decode-flac')).decoder(),
+  mp3: async () => (await import('@audio/decode-mp3')).decoder(),
 };
 const FILE_ERRORS: Partial<Record<string, string>> = {
   ENOENT: 'there is no such file',
@@ -47,19 +45,24 @@ async function* decode(path: string, onRead?: OnRead): AsyncGenerator<wav.AudioD
   }
 }
 
+async function resamplerFrom(sampleRate: number) {
+  const { default: libsamplerate } = await import('@alexanderolsen/libsamplerate-js');
+  return libsamplerate.create(1, sampleRate, SAMPLE_RATE);
+}
+
 const mixDown = (first: Float32Array, channels: Float32Array[]) =>
   first.map((_, i) => channels.reduce((sum, channel) => sum + (channel[i] ?? 0), 0) / channels.length);
 
 /** Streams a WAV, FLAC or MP3 file as 16 kHz mono, whatever its rate, depth and channels. */
 export async function* readRecording(path: string, onRead?: OnRead): AsyncGenerator<Float32Array> {
-  let resampler: Awaited<ReturnType<typeof libsamplerate.create>> | undefined;
+  let resampler: Awaited<ReturnType<typeof resamplerFrom>> | undefined;
   let isEmpty = true;
   try {
     for await (const { channelData, sampleRate } of decode(path, onRead)) {
       const [first] = channelData;
       if (!first?.length) continue;
       isEmpty = false;
-      if (sampleRate !== SAMPLE_RATE) resampler ??= await libsamplerate.create(1, sampleRate, SAMPLE_RATE);
+      if (sampleRate !== SAMPLE_RATE) resampler ??= await resamplerFrom(sampleRate);
       const mono = mixDown(first, channelData);
       yield resampler?.full(mono) ?? mono;
     }
