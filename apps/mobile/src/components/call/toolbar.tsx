@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui';
 import { useCallSession, useDevices } from '@/features/call/hooks/use-call';
 import { useCanFlip } from '@/features/call/hooks/use-device-choices';
 import { isWanted } from '@/features/call/media/devices';
-import { TOOLBAR_ROW, type PaneName } from '@/features/call/meeting-layout';
+import { TOOLBAR_GAP, TOOLBAR_ROW, type PaneName } from '@/features/call/meeting-layout';
 import { useUnreadCount } from '@/features/chat/use-unread-count';
 import { useTheme } from '@/hooks';
 import { DeviceToggle } from './device-toggle';
@@ -29,7 +29,7 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onLeav
   const tab = (name: PaneName, open = pane === name) => ({ open, onPress: () => onPane(open ? undefined : name) });
 
   return (
-    <View role="toolbar" className={`items-center justify-center ${oneRow ? 'flex-row gap-4' : 'gap-2'}`}>
+    <View role="toolbar" className={`items-center justify-center ${oneRow ? 'flex-row' : 'gap-2'}`}>
       <View
         className="w-full max-w-[344px] shrink flex-row rounded-full border p-px"
         style={{ height: TOOLBAR_ROW, borderColor: colors.border, backgroundColor: colors.raised }}
@@ -49,7 +49,10 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onLeav
         <ToolbarTab icon="people-outline" label={t('people.title')} onPress={onParticipants} />
         <ToolbarTab icon="person-add-outline" label={t('invite.invite')} onPress={onInvite} />
       </View>
-      <View className={`flex-row ${oneRow ? 'gap-2' : 'w-full max-w-[344px] justify-around'}`}>
+      <View
+        className={`max-w-[344px] flex-row ${oneRow ? '' : 'w-full justify-around'}`}
+        style={oneRow && { gap: TOOLBAR_GAP, paddingLeft: TOOLBAR_GAP }}
+      >
         <DeviceToggle kind="microphone" size={TOOLBAR_ROW} />
         <DeviceToggle kind="camera" size={TOOLBAR_ROW} />
         <FlipButton />

@@ -3,11 +3,12 @@ import type { Size } from './tile-layout';
 export type PaneName = 'subtitles' | 'chat' | 'files' | 'note';
 
 export const TOOLBAR_ROW = 48;
+export const TOOLBAR_GAP = 6;
 const GAP = 8;
 /** From this width there is room for a pane beside the video. */
 const WIDE = 880;
-/** From this width the toolbar's ten buttons fit one row. */
-const ONE_ROW = 520;
+/** What one row of the toolbar needs on a phone: a capsule around five 44-point tabs, then six round buttons. */
+const ONE_ROW = 4 + 5 * 44 + 6 * (TOOLBAR_GAP + TOOLBAR_ROW);
 /** Below this height, as on a phone on its side, the captions stand beside the video. */
 const LOW = 460;
 /** A pane's heading, its field and a few lines between them. */
