@@ -81,7 +81,10 @@ test('an edit that fails keeps the form, and one that succeeds shows at once', a
   await host.open(page, `/app/meetings/${id}`);
   await button(page, 'Edit').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('<b>Q3</b> 価格');
-  await page.getByLabel('Start time (optional)').fill('2030-05-01T09:30');
+  await page.getByLabel('Date', { exact: true }).fill('2030-05-01');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Enter the whole date and time, or clear it')).toBeVisible();
+  await page.getByLabel('Time', { exact: true }).fill('09:30');
   await page.getByRole('switch', { name: 'Let guests in directly' }).click();
   await page.getByRole('switch', { name: 'Let everyone add files and edit the note' }).click();
 

@@ -15,11 +15,6 @@ const linkHost = server?.protocol === 'https:' && /\.[a-z]/.test(server.hostname
 /** The interface languages, under the names that the systems know them by. */
 const LOCALES = ['en', 'ja', 'zh-Hans', 'zh-Hant', 'ko', 'es', 'fr', 'de'];
 
-const inter = Object.entries({ 400: '400Regular', 600: '600SemiBold', 700: '700Bold' }).map(([weight, name]) => ({
-  path: `@expo-google-fonts/inter/${name}/Inter_${name}.ttf`,
-  weight: Number(weight),
-}));
-
 const ios: ExpoConfig['ios'] = {
   bundleIdentifier: APP_ID,
   buildNumber: BUILD_NUMBER,
@@ -121,18 +116,13 @@ const config: ExpoConfig = {
         },
       },
     ],
-    [
-      'expo-font',
-      {
-        ios: { fonts: inter.map(({ path }) => path) },
-        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: inter }] },
-      },
-    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-localization',
     '@react-native-community/datetimepicker',
     './plugins/with-encrypted-transport.ts',
+    './plugins/with-fonts.ts',
     './plugins/with-optional-hardware.ts',
+    './plugins/with-projection-first.ts',
     ['./plugins/with-default-strings.ts', english.android],
     // Makes an Xcode target of each folder in `targets/`.
     '@bacons/apple-targets',

@@ -2,7 +2,7 @@
 const UNBUILT = [
   'expo(-[^/]+)?',
   '@expo/[^/]+',
-  'react-native(-(css-interop|notify-kit|safe-area-context|screens|svg|url-polyfill|webview))?',
+  'react-native(-(css-interop|gesture-handler|notify-kit|reanimated|safe-area-context|screens|svg|url-polyfill|webview|worklets))?',
   '@react-native(-community)?/[^/]+',
   '@react-navigation/[^/]+',
   '@livekit/react-native(-webrtc)?',

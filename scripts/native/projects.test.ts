@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { LANGUAGE_CODES } from '@mvm/protocol';
+import { create as readFont } from 'fontkitten';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ROOT } from '../setup/run.ts';
 import { linkedPackages, prebuild } from './prebuild.ts';
@@ -25,6 +26,7 @@ beforeAll(async () => {
 afterAll(() => built && rmSync(built, { recursive: true }));
 
 const text = (path, root = built) => readFileSync(join(root, path), 'utf8');
+const kotlin = (name) => text(`android/app/src/main/java/${APP_ID.replaceAll('.', '/')}/${name}.kt`);
 const attributes = (elements = []) => elements.map(({ $ }) => $);
 
 describe('the Android project', () => {
@@ -87,6 +89,17 @@ describe('the Android project', () => {
       const strings = names(text(`android/app/src/main/res/${folder}/strings.xml`));
       expect(strings, folder).toEqual(expect.arrayContaining(shown));
     }
+  });
+
+  it('starts the projection service before WebRTC hears of the consent, for as long as WebRTC doesn’t wait itself', () => {
+    const library = (name) => text(`android/src/main/java/com/oney/WebRTCModule/${name}.java`, WEBRTC);
+    expect(library('MediaProjectionService')).toContain('public static void launch(Context context)');
+    expect(library('GetUserMediaImpl')).toMatch(/MediaProjectionService\.launch\(activity\);\s+createScreenStream\(\)/);
+
+    const activity = kotlin('MainActivity');
+    expect(activity).toContain('import com.oney.WebRTCModule.MediaProjectionService\n');
+    expect(activity.match(/fun onActivityResult/g)).toHaveLength(1);
+    expect(activity).toMatch(/class MainActivity[^]+MediaProjectionService\.launch\(this\)[^]+\n {2}}\n}\n$/);
   });
 
   it('allows plain HTTP and an installed authority in development builds only', async () => {
@@ -183,6 +196,20 @@ describe('the iOS project', () => {
     expect(edit('Release')).toBe(
       '-c\nSet :NSAppTransportSecurity:NSAllowsLocalNetworking false\nmy build/Info.plist\n',
     );
+  });
+
+  it('has the fonts that Android has, and finds them under the same names', () => {
+    const files = Object.values(project.pbxFileReferenceSection())
+      .map(({ path }) => unquoted(path))
+      .filter((path) => path.endsWith('.ttf'))
+      .sort((a, b) => basename(a).localeCompare(basename(b)));
+    expect(files.map((path) => basename(path))).toEqual(info.UIAppFonts);
+
+    const fonts = files.map((path) => readFont(readFileSync(join(built, 'ios', path))));
+    const families = [...new Set(fonts.map((font) => font.getName('preferredFamily') ?? font.familyName))];
+    expect(families).toEqual(['Inter', 'Noto Sans JP', 'Noto Sans SC', 'Noto Sans TC']);
+    const registered = kotlin('MainApplication').matchAll(/addCustomFont\(this, "(.+)"/g);
+    expect([...registered].map(([, name]) => name)).toEqual(families);
   });
 
   it('runs on tablets, and rotates', () => {

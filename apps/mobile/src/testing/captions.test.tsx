@@ -39,6 +39,24 @@ test('words appear as they are spoken, translated, and a screen reader hears onl
   expect(phone.announcements).toEqual(['Ann: おはようございます']);
 });
 
+test('Chinese read as Japanese has each language’s glyph shapes, on a phone that is set to neither', async () => {
+  await joinAsGuest();
+  await settle(() =>
+    socket.say(aLine({ sourceLanguage: 'zh', sourceText: '直接说', translations: { ja: '直接話す' } })),
+  );
+  expect(strip().getByText('直接話す')).toHaveStyle({ fontFamily: 'Noto Sans JP' });
+  expect(strip().getByText('直接说')).toHaveStyle({ fontFamily: 'Noto Sans SC' });
+  expect(strip().getByText('Ann')).toHaveStyle({ fontFamily: 'Inter' });
+
+  await tap('Subtitles');
+  await tap('Search subtitles');
+  await type('Search subtitles', '直');
+  expect(screen.getByDisplayValue('直')).toHaveStyle({ fontFamily: 'Noto Sans JP' });
+  const [translated, said] = screen.getAllByTestId('match');
+  expect(translated).toHaveStyle({ fontFamily: 'Noto Sans JP' });
+  expect(said).toHaveStyle({ fontFamily: 'Noto Sans SC' });
+});
+
 test('a change of caption language applies to what was already said', async () => {
   await joinAsGuest();
   await settle(() => socket.say(GREETING));

@@ -79,6 +79,7 @@ test('a guest waits until the host lets them in', async () => {
   records.changeMeeting({ autoAdmit: false });
   await joinAsGuest();
   expect(screen.getByText('Waiting for the host to let you in')).toBeOnTheScreen();
+  expect(phone.keptAwakeBy.size).toBe(1);
   expect(phone.mediaServer).toBeUndefined();
 
   records.putParticipant('me', { status: 'joined' });
@@ -91,6 +92,8 @@ test('a typed code is forgiven its case and dashes, and a wrong one is named', a
   await tap('Join meeting');
   await type('Link or code', 'jhg-fed-cba');
   expect(screen.getByText('Meeting not found')).toBeOnTheScreen();
+  // Android reads the live region by itself.
+  expect(phone.announcements.includes('Meeting not found')).toBe(Platform.OS === 'ios');
   await type('Link or code', 'abc-def-ghj');
   expect(screen.getByText('Weekly sync')).toBeOnTheScreen();
 });
@@ -135,12 +138,14 @@ test('without a network, Join says so and keeps the form', async () => {
 });
 
 test.each([
-  ['ja-JP', '次へ'],
-  ['zh-Hant-TW', '繼續'],
-])('a phone in %s is greeted in its language', async (tag, name) => {
+  ['de-DE', 'Weiter', 'Inter'],
+  ['ja-JP', '次へ', 'Noto Sans JP'],
+  ['zh-Hant-TW', '繼續', 'Noto Sans TC'],
+])('a phone in %s is greeted in its language and its font', async (tag, name, fontFamily) => {
   phone.languages = [tag];
   await launch({ link: LINK });
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  expect(screen.getByText(name)).toHaveStyle({ fontFamily });
 });
 
 // Without its polyfill, i18next counts as English does, and falls back to English for the form that Japanese lacks.

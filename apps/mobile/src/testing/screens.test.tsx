@@ -1,12 +1,15 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import type { ChatMessage, SharedFile } from '@mvm/protocol';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { WebView } from 'react-native-webview';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { Routes } from '@/app/navigation/routes';
+import { NoteEditor } from '@/components/note/note-editor';
 import { aLine } from '@/features/call/testing/records';
 import { joinAsGuest, launch, openLink, settle, sharedFile, tap, type } from './app';
+import { SCREEN } from './phone/native-modules';
 import { phone } from './phone/phone';
 import { CODE, ORIGIN, PASSWORD, records, server, socket, TOKENS } from './stand-ins';
 
@@ -70,6 +73,20 @@ describe('outside the call', () => {
     await tap('Dark', 'radio');
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
     shows('Server address');
+  });
+
+  test('a sheet closes when dragged far down or flicked, and not when nudged', async () => {
+    const drag = (translationY: number, velocityY: number) =>
+      settle(() => fireGestureHandler(getByGestureTestId('sheet'), [{ translationY, velocityY }]));
+    await launch();
+    await tap('Settings');
+    await drag(40, 0);
+    shows('Server address');
+    await drag(200, 0);
+    expect(screen.queryByText('Server address')).toBeNull();
+    await tap('Settings');
+    await drag(40, 1500);
+    expect(screen.queryByText('Server address')).toBeNull();
   });
 
   test('Sign in, which checks its fields and keeps the token in the secure store', async () => {
@@ -157,6 +174,19 @@ describe('in the call', () => {
 
     await tap(/^Shared note/);
     expect(screen.UNSAFE_getByType(WebView).props.source.uri).toContain('editor-page');
+  });
+
+  test('the note follows the phone’s text size, once', async () => {
+    await joinAsGuest();
+    await tap('Files');
+    await tap(/^Shared note/);
+    const { props } = screen.UNSAFE_getByType(NoteEditor);
+    const deliver = jest.fn();
+    props.ref.current = { deliver };
+    await settle(() => props.onMessage({ type: 'ready' }));
+    await settle(() => Dimensions.set({ window: { ...SCREEN, fontScale: 2 } }));
+    expect(deliver.mock.lastCall).toMatchObject([{ look: { css: expect.stringContaining('32px/48px') } }]);
+    expect(screen.UNSAFE_getByType(WebView).props.textZoom).toBe(100);
   });
 
   test('a presented PDF', async () => {

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +20,8 @@ export function WaitingScreen({ seat: { meeting, self }, awaiting }: { seat: Sea
   const start = useAction(() => call.startMeeting());
   const canStart = self.role === 'host' && awaiting === 'start';
   const cannotCapture = useCannotCapture();
+  // With no sound to keep it running, iOS would suspend the app as the screen locked, and the guest would miss the start.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useLeaveGuard(() => setLeaving(true));
 
   return (

@@ -19,7 +19,13 @@ function Correction({ line, onClose }: { line: CaptionLine; onClose: () => void 
   return (
     <Form value={form}>
       <Sheet visible title={t('correct.title')} onClose={close}>
-        <TextField name="text" label={t('correct.label')} hint={t('correct.hint')} multiline />
+        <TextField
+          name="text"
+          label={t('correct.label')}
+          hint={t('correct.hint')}
+          lang={line.sourceLanguage}
+          multiline
+        />
         <FormError />
         {question === undefined && (
           <>

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
-import { inputStyle } from '@/components/form/input-style';
+import { useInputStyle } from '@/components/form/use-input-style';
+import { useViewerTag } from '@/features/captions/hooks/use-viewer';
 import { useTheme } from '@/hooks';
 
 export function SearchField({ value, onChange }: { value: string; onChange: (typed: string) => void }) {
   const { t } = useTranslation('captions');
   const { colors } = useTheme();
+  const box = useInputStyle({ lang: useViewerTag() });
   return (
     <TextInput
       role="searchbox"
@@ -18,7 +20,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (typ
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      style={[inputStyle(colors), { flex: 1, minWidth: 0, minHeight: 44, borderRadius: 22 }]}
+      style={[box, { flex: 1, minWidth: 0, minHeight: 44, borderRadius: 22 }]}
     />
   );
 }

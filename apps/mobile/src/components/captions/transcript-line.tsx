@@ -20,7 +20,7 @@ function Words({ passage, query, variant }: { passage: Passage; query: string; v
         index % 2 === 0 ? (
           piece
         ) : (
-          <Text key={index} testID="match" selectable variant={variant} style={MATCH}>
+          <Text key={index} testID="match" selectable variant={variant} lang={passage.language} style={MATCH}>
             {piece}
           </Text>
         ),

@@ -3,10 +3,11 @@ import { useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { FieldError } from '@/components/form/field-error';
-import { inputStyle } from '@/components/form/input-style';
+import { useInputStyle } from '@/components/form/use-input-style';
 import { IconButton } from '@/components/ui';
 import { TYPE } from '@/config/theme';
 import { useCallSession } from '@/features/call/hooks/use-call';
+import { useViewerTag } from '@/features/captions/hooks/use-viewer';
 import { useChat } from '@/features/chat/use-chat';
 import { useTheme } from '@/hooks';
 import { typingProps } from './typing';
@@ -32,7 +33,9 @@ export function Composer({ onSent }: { onSent: () => void }) {
   const text = messageText(draft);
   const sendable = fitsMessage(text);
   const problem = text === '' || sendable ? undefined : t('app:form.tooLong', { count: LENGTHS.chatMessage.max });
-  const described = { 'aria-invalid': problem !== undefined, 'aria-describedby': problem && errorId };
+  const lang = useViewerTag();
+  const box = useInputStyle({ invalid: problem !== undefined, lang });
+  const described = { lang, 'aria-invalid': problem !== undefined, 'aria-describedby': problem && errorId };
 
   function send() {
     if (!sendable) return;
@@ -55,7 +58,7 @@ export function Composer({ onSent }: { onSent: () => void }) {
           placeholderTextColor={colors.muted}
           value={draft}
           onChangeText={(typed) => chat.setDraft(typed)}
-          style={[inputStyle(colors, problem !== undefined), FIELD, style]}
+          style={[box, FIELD, style]}
         />
         <IconButton
           variant="solid"

@@ -2,10 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
-import { useTheme } from '@/hooks';
 import { formatStart } from '@/utils/format-time';
 import type { DateTimeInputProps } from './date-time-props';
-import { inputStyle } from './input-style';
+import { useInputStyle } from './use-input-style';
 
 function nextHour(): Date {
   const date = new Date();
@@ -15,7 +14,7 @@ function nextHour(): Date {
 
 export function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {
   const { t, i18n } = useTranslation();
-  const { colors } = useTheme();
+  const box = useInputStyle();
   const report = (_: unknown, date: Date) => onChange(date.toISOString());
 
   if (Platform.OS === 'ios' && value) {
@@ -48,13 +47,7 @@ export function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {
   const shown = value ? formatStart(value, i18n.language) : t('meetingForm.pickStart');
 
   return (
-    <Touchable
-      aria-label={label}
-      aria-valuetext={shown}
-      onPress={pick}
-      className="flex-1 justify-center"
-      style={inputStyle(colors)}
-    >
+    <Touchable aria-label={label} aria-valuetext={shown} onPress={pick} className="flex-1 justify-center" style={box}>
       <Text color={value ? 'text' : 'muted'}>{shown}</Text>
     </Touchable>
   );

@@ -1,40 +1,44 @@
 import { useEffect, useRef } from 'react';
-import { useTheme } from '@/hooks';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { INCOMPLETE, type DateTimeInputProps } from './date-time-props';
-import { inputStyle } from './input-style';
+import { useInputStyle } from './use-input-style';
 
-/** The input speaks wall-clock time, with no zone. */
+/** The inputs speak wall-clock time, with no zone. */
 function wallClock(instant: string): string {
   const date = new Date(instant);
   return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
 }
 
+/** Two inputs, which unlike one `datetime-local` can take a row each when the text is large. */
 export function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {
-  const { colors } = useTheme();
-  const input = useRef<HTMLInputElement>(null);
+  const { t } = useTranslation();
+  const box = useInputStyle();
+  const day = useRef<HTMLInputElement>(null);
+  const time = useRef<HTMLInputElement>(null);
 
   // Uncontrolled, since writing a value back would reset the part that is being typed.
   useEffect(() => {
-    const element = input.current;
-    if (element && element !== document.activeElement && value !== INCOMPLETE)
-      element.value = value && wallClock(value);
+    if (value === INCOMPLETE) return;
+    const parts = value ? wallClock(value).split('T') : [];
+    for (const [index, input] of [day.current, time.current].entries()) {
+      if (input && input !== document.activeElement) input.value = parts[index] ?? '';
+    }
   }, [value]);
 
-  const report = ({ currentTarget }: { currentTarget: HTMLInputElement }) => {
-    if (!currentTarget.validity.valid) onChange(INCOMPLETE);
-    else onChange(currentTarget.value && new Date(currentTarget.value).toISOString());
+  const report = () => {
+    const inputs = [day.current, time.current];
+    const parts = inputs.map((input) => input?.value).filter(Boolean);
+    if (parts.length === 1 || !inputs.every((input) => input?.validity.valid)) onChange(INCOMPLETE);
+    else onChange(parts.length === 0 ? '' : new Date(parts.join('T')).toISOString());
   };
+  const style = { ...box, flexGrow: 1, minWidth: 0, appearance: 'none' } as const;
+  const both = { onChange: report, onBlur: report, style };
 
   return (
-    <input
-      ref={input}
-      type="datetime-local"
-      aria-label={label}
-      min="2000-01-01T00:00"
-      max="2999-12-31T23:59"
-      onChange={report}
-      onBlur={report}
-      style={{ ...inputStyle(colors), flex: 1, minWidth: 0, appearance: 'none' }}
-    />
+    <View role="group" aria-label={label} className="flex-1 flex-row flex-wrap gap-2">
+      <input ref={day} type="date" aria-label={t('meetingForm.date')} min="2000-01-01" max="2999-12-31" {...both} />
+      <input ref={time} type="time" aria-label={t('meetingForm.time')} {...both} />
+    </View>
   );
 }

@@ -5,12 +5,14 @@ import { Text } from '@/components/ui';
 import { useTheme } from '@/hooks';
 import { FieldError } from './field-error';
 import { useSubmit } from './form';
-import { inputStyle } from './input-style';
+import { useInputStyle } from './use-input-style';
 
 interface Props extends TextInputProps {
   name: string;
   label: string;
   hint?: string;
+  /** Of what is typed, if that is not the interface's. */
+  lang?: string;
   /** An icon button inside the box, at its end. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -20,13 +22,14 @@ interface Props extends TextInputProps {
  * Enter submits the form unless `onSubmitEditing` says otherwise. That event, unlike a key press, doesn't fire for the
  * Enter that confirms an input method's conversion.
  */
-export function TextField({ name, label, hint, trailing, multiline, ...rest }: Props) {
+export function TextField({ name, label, hint, lang, trailing, multiline, ...rest }: Props) {
   const { colors } = useTheme();
   const [{ value }, { touched, error }, { setValue, setTouched }] = useField<string>(name);
   const submit = useSubmit();
   const noteId = useId();
   const problem = touched ? error : undefined;
-  const described = { 'aria-invalid': problem !== undefined, 'aria-describedby': (problem ?? hint) && noteId };
+  const box = useInputStyle({ invalid: problem !== undefined, lang });
+  const described = { lang, 'aria-invalid': problem !== undefined, 'aria-describedby': (problem ?? hint) && noteId };
 
   return (
     <View className="gap-1.5">
@@ -44,7 +47,7 @@ export function TextField({ name, label, hint, trailing, multiline, ...rest }: P
           multiline={multiline}
           placeholderTextColor={colors.muted}
           style={[
-            inputStyle(colors, problem !== undefined),
+            box,
             multiline && { minHeight: 120, paddingVertical: 12, textAlignVertical: 'top' },
             trailing !== undefined && { paddingRight: 48 },
           ]}

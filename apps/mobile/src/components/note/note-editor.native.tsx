@@ -8,6 +8,8 @@ const WEB_VIEW: DOMProps = {
   style: { flex: 1 },
   // The pane is clear of the system's bars already.
   contentInsetAdjustmentBehavior: 'never',
+  // The style sheet has the person's text size already. Android alone would apply it a second time.
+  textZoom: 100,
   hideKeyboardAccessoryView: true,
   // Lets a toolbar button give the focus back to the text.
   keyboardDisplayRequiresUserAction: false,

@@ -1,12 +1,10 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { MountedEditor } from '@/features/note/editor/mount';
 import type { EditorProps } from '@/features/note/messages';
-import { useFontScale } from '@/hooks';
 
 export function NoteEditor({ ref, onMessage }: EditorProps) {
   const element = useRef<HTMLDivElement>(null);
   const editor = useRef<MountedEditor>(undefined);
-  const zoom = useFontScale();
   const post = useEffectEvent(onMessage);
 
   useImperativeHandle(ref, () => ({ deliver: (message) => editor.current?.deliver(message) }), []);
@@ -26,5 +24,5 @@ export function NoteEditor({ ref, onMessage }: EditorProps) {
     };
   }, []);
 
-  return <div ref={element} style={{ flex: '1 1 0', minHeight: 0, overflowY: 'auto', zoom }} />;
+  return <div ref={element} style={{ flex: '1 1 0', minHeight: 0, overflowY: 'auto' }} />;
 }

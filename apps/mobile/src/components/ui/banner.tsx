@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { STATUS_COLORS, type Status } from '@/config/theme';
-import { useFontScale, useTheme } from '@/hooks';
+import { useFontScale, useLiveRegion, useTheme } from '@/hooks';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -28,12 +28,13 @@ export function Banner({ message, status = 'idle', icon = ICONS[status], action 
   const tone = STATUS_COLORS[status];
   // A pale block would glare on black, so there the pale colour goes to the words.
   const { text, fill } = scheme === 'dark' ? { text: tone.fill, fill: colors.raised } : tone;
+  const live = useLiveRegion(message);
   const short = message.length <= SHORT;
   const flexBasis = (short ? 110 : 176) * useFontScale();
   return (
     <View
       role={status === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      {...live}
       className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl border px-3"
       style={{ backgroundColor: fill, borderColor: scheme === 'dark' ? tone.text : fill }}
     >

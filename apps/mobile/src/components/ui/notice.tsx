@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useTheme } from '@/hooks';
+import { useLiveRegion, useTheme } from '@/hooks';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -16,8 +16,9 @@ interface Props {
 /** An empty, finished or failed state, centred in the room that it has. */
 export function Notice({ icon, title, message, children }: Props) {
   const { colors } = useTheme();
+  const live = useLiveRegion(title);
   return (
-    <View aria-live="polite" className="grow items-center justify-center gap-3 px-4 py-6">
+    <View {...live} className="grow items-center justify-center gap-3 px-4 py-6">
       <View
         className="h-16 w-16 items-center justify-center rounded-full"
         style={{ backgroundColor: colors.primaryTint }}

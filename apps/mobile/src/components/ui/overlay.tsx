@@ -11,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** What dialogs and sheets share: a scrim that closes them, as do Escape and Android's Back. */
+/** What dialogs and sheets share: a scrim that closes them, as do Escape, Android's Back and VoiceOver's scrub. */
 export function Overlay({ visible, label, onClose, children }: Props) {
   const { colors } = useTheme();
   const still = useReducedMotion();
@@ -31,7 +31,7 @@ export function Overlay({ visible, label, onClose, children }: Props) {
         onResponderRelease={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+      <KeyboardAvoidingView behavior="padding" style={styles.content} onAccessibilityEscape={onClose}>
         {/* It may have been opened from a bar. */}
         <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
       </KeyboardAvoidingView>

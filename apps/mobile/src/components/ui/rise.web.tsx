@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import type { RiseProps } from './rise.types';
 
-/** Slides its content up into place as it appears. In CSS (`page.css`), as Animated would add 20 KB to the first page. */
-export function Rise({ style, children }: { style: ViewStyle; children: ReactNode }) {
+/** Slides its content up into place as it appears. In CSS (`page.css`), to keep Reanimated out of the first page. */
+export function Rise({ place, frame, handle, children }: RiseProps) {
   return (
-    <View className="rise" style={style}>
+    <View className="rise" style={[place, frame]}>
+      {handle}
       {children}
     </View>
   );

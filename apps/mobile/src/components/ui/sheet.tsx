@@ -16,28 +16,38 @@ interface Props {
   children: ReactNode;
 }
 
+const RADIUS = 28;
+
 export function Sheet({ visible, title, onClose, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const shape = useWindowShape();
   const centred = shape === 'roomy';
+  const corners = centred
+    ? { borderRadius: RADIUS }
+    : { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS, borderBottomWidth: 0 };
 
   return (
     <Overlay visible={visible} label={title} onClose={onClose}>
       <Rise
-        style={{
+        place={{
           marginTop: 'auto',
           marginBottom: centred ? 'auto' : 0,
           width: '100%',
           maxWidth: 560,
           maxHeight: shape === 'low' ? '96%' : '84%',
         }}
-      >
-        <View
-          className={`shrink overflow-hidden border ${centred ? 'rounded-[28px]' : 'rounded-t-[28px] border-b-0'}`}
-          style={{ borderColor: colors.border, backgroundColor: colors.surface }}
-        >
+        frame={{
+          flexShrink: 1,
+          overflow: 'hidden',
+          borderWidth: 1,
+          borderColor: colors.border,
+          backgroundColor: colors.surface,
+          ...corners,
+        }}
+        onDismiss={onClose}
+        handle={
           <View className="flex-row items-center gap-3 p-4 pb-3 pl-5">
             <BarText>
               <Text role="heading" variant="heading" className="flex-1">
@@ -46,12 +56,13 @@ export function Sheet({ visible, title, onClose, children }: Props) {
             </BarText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-5 pt-1" style={{ paddingBottom: (centred ? 0 : bottom) + 20 }}>
-              {children}
-            </View>
-          </ScrollView>
-        </View>
+        }
+      >
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-4 px-5 pt-1" style={{ paddingBottom: (centred ? 0 : bottom) + 20 }}>
+            {children}
+          </View>
+        </ScrollView>
       </Rise>
     </Overlay>
   );

@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { Platform, StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import { FONT_FAMILY } from '@/config/fonts';
+import { useFont } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
 import { TextScaleLimit } from './bar-text';
@@ -8,10 +8,7 @@ import { TextScaleLimit } from './bar-text';
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   color?: ColorName;
-  /**
-   * A BCP-47 tag, for text that is not in the interface's language. A browser picks glyph shapes and a screen reader's
-   * voice by it. iOS picks only VoiceOver's voice and Android nothing: there the device's languages decide the shapes.
-   */
+  /** A BCP-47 tag, for text that is not in the interface's language. It picks glyph shapes and a screen reader's voice. */
   lang?: string;
 }
 
@@ -22,10 +19,11 @@ function enlarged({ fontSize = 0, lineHeight = 0 }: TextStyle, scale: number): T
 
 export function Text({ variant = 'body', color = 'text', lang, style, ...rest }: Props) {
   const { colors } = useTheme();
+  const font = useFont(lang);
   const limit = use(TextScaleLimit);
   const scale = Math.min(useFontScale(), limit ?? Infinity);
   const scales = Platform.OS === 'web' && scale !== 1 && rest.allowFontScaling !== false;
-  const styles = [TYPE[variant], { fontFamily: FONT_FAMILY, color: colors[color] }, style];
+  const styles = [TYPE[variant], font, { color: colors[color] }, style];
   const language = Platform.OS === 'web' ? { lang } : { accessibilityLanguage: lang };
   return (
     <NativeText

@@ -1,8 +1,8 @@
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { useTheme } from '@/hooks';
+import { useLiveRegion, useTheme } from '@/hooks';
 import { Text } from './text';
 
 const VISIBLE_MS = 4000;
@@ -14,8 +14,6 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 export function showToast(message: string): void {
   clearTimeout(timer);
   useToast.setState({ message });
-  // iOS has no live regions.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   timer = setTimeout(() => useToast.setState({ message: undefined }), VISIBLE_MS);
 }
 
@@ -25,6 +23,7 @@ export function ToastHost() {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const message = useToast((toast) => (toast.hosts.at(-1) === id ? toast.message : undefined));
+  const live = useLiveRegion(message);
 
   useEffect(() => {
     useToast.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
@@ -33,7 +32,7 @@ export function ToastHost() {
 
   return (
     <View
-      aria-live="polite"
+      {...live}
       className="absolute inset-x-4 items-center"
       style={{ top: top + HEADER_HEIGHT, pointerEvents: 'none' }}
     >

@@ -1,10 +1,11 @@
 // The native halves of React Native and of the libraries that are not Expo's.
-import { jest } from '@jest/globals';
+import { beforeEach, jest } from '@jest/globals';
 import { randomUUID } from 'node:crypto';
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Dimensions, Linking, NativeModules } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
 import { phone, type Permission } from './phone';
 
-const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** A module whose other methods do nothing, so that only what a test can see need be written. */
 const lenient = (methods: Record<string, unknown> = {}) =>
@@ -73,7 +74,7 @@ function permissionOf(androidName: string): Permission {
 for (const [name, value] of Object.entries(MODULES)) Object.defineProperty(NativeModules, name, { value });
 
 // React Native's preset replaces these whole, with functions that do nothing.
-Dimensions.set({ window: SCREEN, screen: SCREEN });
+beforeEach(() => Dimensions.set({ window: SCREEN, screen: SCREEN }));
 Object.assign(AppState, { currentState: 'active' });
 Object.assign(Linking, {
   getInitialURL: async () => phone.openingLink,
@@ -89,6 +90,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // Nothing is laid out here, so a list is told that it has the screen, and that each row is 100 points high.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

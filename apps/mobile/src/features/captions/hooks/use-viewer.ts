@@ -33,3 +33,10 @@ export function useViewer(): Viewer {
   const convert = useStore(traditional, (loaded) => (script === 'zh-Hant' ? loaded.convert : undefined));
   return useMemo(() => ({ language, convert }), [language, convert]);
 }
+
+/** The BCP-47 tag of the language that the viewer reads, and so most likely types. */
+export function useViewerTag(): string {
+  const language = useCall(({ captionLanguage }) => captionLanguage);
+  const script = useChineseScript();
+  return language === 'zh' ? script : language;
+}

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
 import { useCallSession } from '@/features/call/hooks/use-call';
-import { useTheme } from '@/hooks';
+import { useFontScale, useTheme } from '@/hooks';
 import { editorStyle } from '../editor-style';
 import type { Command, EditorHandle, FromEditor, ToolbarState } from '../messages';
 
@@ -10,7 +10,7 @@ import type { Command, EditorHandle, FromEditor, ToolbarState } from '../message
 export function useEditor(editable: boolean) {
   const { t, i18n } = useTranslation(['note', 'app']);
   const { note } = useCallSession();
-  const { colors } = useTheme();
+  const css = editorStyle(useTheme().colors, useFontScale());
   const handle = useRef<EditorHandle>(null);
   // More than once if a phone reloads its web view.
   const [starts, setStarts] = useState(0);
@@ -20,9 +20,9 @@ export function useEditor(editable: boolean) {
   useEffect(() => {
     if (starts === 0) return;
     const placeholder = t(editable ? 'note.placeholder' : 'note.empty');
-    const look = { editable, label: t('note.title'), placeholder, language, css: editorStyle(colors) };
+    const look = { editable, label: t('note.title'), placeholder, language, css };
     handle.current?.deliver({ type: 'look', look });
-  }, [starts, editable, colors, language, t]);
+  }, [starts, editable, css, language, t]);
 
   useEffect(
     () => (starts > 0 ? note.attach((message) => handle.current?.deliver(message)) : undefined),

@@ -1,9 +1,12 @@
-import { FONT_FAMILY } from '@/config/fonts';
-import { TYPE, type Colors } from '@/config/theme';
+import { useFont } from '@/config/fonts';
+import { TYPE } from '@/config/theme';
+import { useTheme } from '@/hooks';
 
 /** The box of every input, in terms that both React Native and CSS understand. */
-export const inputStyle = (colors: Colors, invalid = false) =>
-  ({
+export function useInputStyle({ invalid, lang }: { invalid?: boolean; lang?: string } = {}) {
+  const { colors } = useTheme();
+  const font = useFont(lang);
+  return {
     minHeight: 48,
     paddingLeft: 14,
     paddingRight: 14,
@@ -13,6 +16,7 @@ export const inputStyle = (colors: Colors, invalid = false) =>
     borderColor: invalid ? colors.danger : colors.primary,
     backgroundColor: colors.surface,
     color: colors.text,
-    fontFamily: FONT_FAMILY,
+    ...font,
     fontSize: TYPE.body.fontSize,
-  }) as const;
+  } as const;
+}
