@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { Form, SubmitButton, TextField } from '@/components/form';
 import { MeetingLookup } from '@/components/joining/meeting-lookup';
 import { OtherApps } from '@/components/joining/other-apps';
+import { PasteButton } from '@/components/joining/paste-button';
 import { LanguageButton } from '@/components/settings/language-button';
 import { Button, LanguagePicker, Notice, Screen } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
@@ -55,6 +56,7 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
             name="code"
             label={t('join.code')}
             hint={t('join.codeHint')}
+            trailing={<PasteButton onPaste={(text) => void form.setFieldValue('code', text)} />}
             autoFocus
             autoCapitalize="characters"
             autoComplete="off"

@@ -98,6 +98,16 @@ test('a typed code is forgiven its case and dashes, and a wrong one is named', a
   expect(screen.getByText('Weekly sync')).toBeOnTheScreen();
 });
 
+test('Paste finds the meeting in a whole invitation, and says when the clipboard gave nothing', async () => {
+  await launch();
+  await tap('Join meeting');
+  await tap('Paste');
+  expect(screen.getByText(/^Nothing was pasted/)).toBeOnTheScreen();
+  phone.clipboard = `Join us\n${LINK}\nSee you there`;
+  await tap('Paste');
+  expect(screen.getByText('Weekly sync')).toBeOnTheScreen();
+});
+
 test.each([LINK, `mvm://j/${CODE}`])('%s opens Join in an app that is running', async (link) => {
   await launch();
   await openLink(link);

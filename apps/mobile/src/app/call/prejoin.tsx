@@ -53,7 +53,7 @@ export function PrejoinScreen({ phase, onBack }: Props) {
     >
       {/* First, so that nobody can join without having had it in view. */}
       <View className="flex-row gap-2">
-        <Icon name="information-circle-outline" size={18} color="muted" />
+        <Icon inText name="information-circle-outline" size={18} color="muted" />
         <Text variant="note" color="muted" className="flex-1">
           {t('prejoin.notice')}
         </Text>

@@ -8,7 +8,7 @@ import { DeviceToggle } from './device-toggle';
 import { SelfPreview } from './self-preview';
 import { WaysToBrowser } from './ways-to-browser';
 
-const CONTROL = 52;
+const CONTROL = 48;
 
 /** One's own picture and devices on Pre-join, or what to do in a browser that has none. */
 export function DeviceCheck() {
@@ -28,12 +28,11 @@ export function DeviceCheck() {
   }
   return (
     <>
-      <SelfPreview />
-      <View className="flex-row justify-center gap-3">
+      <SelfPreview>
         <DeviceToggle kind="microphone" size={CONTROL} />
         <DeviceToggle kind="camera" size={CONTROL} />
         <DevicePicker size={CONTROL} />
-      </View>
+      </SelfPreview>
       <DeviceBanner />
     </>
   );

@@ -1,38 +1,54 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BarText, Button, Text } from '@/components/ui';
 import { useCallSession, useDevices } from '@/features/call/hooks/use-call';
 import { useTheme } from '@/hooks';
 import { Avatar } from './avatar';
 import { CameraPreview } from './camera-preview';
 import { MicMeter } from './mic-meter';
 
-export function SelfPreview() {
+/** What the rest of Pre-join needs of the window's height, so that the caption language is in view without scrolling. */
+const REST_OF_PAGE = 400;
+const NAME_FIELD = 90;
+const HEIGHT = { least: 168, withAvatar: 240, most: 360 };
+
+/** One's own picture, with `children` as a row of buttons over it. */
+export function SelfPreview({ children }: { children: ReactNode }) {
   const { t } = useTranslation('call');
   const { colors } = useTheme();
   const { devices, entry } = useCallSession();
   const camera = useDevices((state) => state.camera.status);
   const unasked = useDevices((state) => camera === 'unasked' || state.microphone.status === 'unasked');
-  const height = Math.max(160, Math.min(320, useWindowDimensions().height * 0.29));
+  const { top, bottom } = useSafeAreaInsets();
+  const spare = useWindowDimensions().height - top - bottom - REST_OF_PAGE - (entry.asksName ? NAME_FIELD : 0);
+  const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, spare));
   const showsPicture = camera === 'on' || camera === 'previewing';
 
   return (
     <View
       testID="self-preview"
-      className="items-center justify-center gap-3 overflow-hidden rounded-[30px] border"
+      className="overflow-hidden rounded-[30px] border"
       style={{ height, backgroundColor: colors.videoGround, borderColor: colors.border }}
     >
       <CameraPreview />
-      {!showsPicture && <Avatar name={entry.displayName} size={72} />}
-      {unasked ? (
-        <Button compact label={t('prejoin.check')} onPress={() => devices.ask()} />
-      ) : (
-        !showsPicture && (
-          <Text variant="label" color="onFill">
-            {t(camera === 'starting' ? 'camera.starting' : 'camera.off')}
-          </Text>
-        )
-      )}
+      <View className="flex-1 items-center justify-center gap-3 px-3 pt-6">
+        {!showsPicture && height >= HEIGHT.withAvatar && <Avatar name={entry.displayName} size={72} />}
+        <BarText>
+          {' '}
+          {unasked ? (
+            <Button compact label={t('prejoin.check')} onPress={() => devices.ask()} />
+          ) : (
+            !showsPicture && (
+              <Text variant="label" color="onFill">
+                {t(camera === 'starting' ? 'camera.starting' : 'camera.off')}
+              </Text>
+            )
+          )}
+        </BarText>
+      </View>
+      <View className="flex-row justify-center gap-3 pb-3">{children}</View>
       <View className="absolute left-3 top-3">
         <MicMeter />
       </View>

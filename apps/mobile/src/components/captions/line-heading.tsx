@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { BarText, Text } from '@/components/ui';
 import type { NamedReading } from '@/features/captions/hooks/use-reading';
 import { CaptionMark } from './caption-mark';
 
@@ -13,12 +13,15 @@ export function LineHeading({ reading: { speaker, mark, line }, time }: { readin
       <Text testID="speaker" variant="label" color="primary" numberOfLines={1} className="shrink">
         {speaker}
       </Text>
-      {notes.length > 0 && (
-        <Text variant="note" color="muted" numberOfLines={1} className="shrink-0">
-          {notes.join(' · ')}
-        </Text>
-      )}
-      <CaptionMark mark={mark} />
+      {/* At full size these would crowd out the name. */}
+      <BarText>
+        {notes.length > 0 && (
+          <Text variant="note" color="muted" numberOfLines={1} className="shrink-0">
+            {notes.join(' · ')}
+          </Text>
+        )}
+        <CaptionMark mark={mark} />
+      </BarText>
     </View>
   );
 }

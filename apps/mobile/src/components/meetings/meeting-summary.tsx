@@ -35,20 +35,22 @@ export function MeetingSummary({ meeting: { title, state, startAt, languages }, 
       </View>
       {startAt && (
         <View className="flex-row items-center gap-2">
-          <Icon name="time-outline" size={16} color="muted" />
+          <Icon inText name="time-outline" size={16} color="muted" />
           <Text variant="original" color="muted" className="flex-1">
             {formatStart(startAt, i18n.language)}
           </Text>
         </View>
       )}
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <Icon name="language-outline" size={16} color="muted" />
-        {languages.map((code, index) => (
-          <Text key={code} variant="original" color="muted" lang={code}>
-            {LANGUAGES[code].nativeName}
-            {index < languages.length - 1 && '  ·'}
-          </Text>
-        ))}
+      <View className="flex-row items-center gap-2">
+        <Icon inText name="language-outline" size={16} color="muted" />
+        <View className="flex-1 flex-row flex-wrap gap-x-2">
+          {languages.map((code, index) => (
+            <Text key={code} variant="original" color="muted" lang={code}>
+              {LANGUAGES[code].nativeName}
+              {index < languages.length - 1 && '  ·'}
+            </Text>
+          ))}
+        </View>
       </View>
     </View>
   );

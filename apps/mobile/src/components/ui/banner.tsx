@@ -42,7 +42,7 @@ export function Banner({ message, status = 'idle', icon = ICONS[status], action 
         className={`min-h-11 shrink grow flex-row gap-2 ${short ? 'items-center py-1.5' : 'py-3'}`}
         style={{ flexBasis }}
       >
-        <Icon name={icon} tint={text} />
+        <Icon inText name={icon} tint={text} />
         <Text variant="original" className="flex-1" style={{ color: text }}>
           {message}
         </Text>

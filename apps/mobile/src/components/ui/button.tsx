@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { useTheme } from '@/hooks';
+import { useLargeText, useTheme } from '@/hooks';
 import { Gradient } from './gradient';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -25,6 +25,8 @@ interface Props {
 export function Button(props: Props) {
   const { label, onPress, variant = 'solid', icon, busy = false, disabled, compact, className = '' } = props;
   const { colors } = useTheme();
+  // Large words need the whole width.
+  const wordsOnly = useLargeText();
   const ink = variant === 'solid' || variant === 'destructive' ? 'onFill' : 'primary';
   const ground = {
     solid: { backgroundColor: colors.primaryFill[0] },
@@ -47,7 +49,7 @@ export function Button(props: Props) {
     >
       {variant === 'solid' && <Gradient name="primaryFill" />}
       <View className="max-w-full flex-row items-center gap-2" style={{ opacity: busy ? 0 : 1 }}>
-        {icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />}
+        {icon && !wordsOnly && <Icon name={icon} size={compact ? 18 : 20} color={ink} />}
         <Text variant={compact ? 'label' : 'strong'} color={ink} className="min-w-0 shrink text-center">
           {label}
         </Text>

@@ -3,6 +3,11 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const TICKS = {
+  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
+
 interface Props {
   label: string;
   chosen: boolean;
@@ -10,18 +15,20 @@ interface Props {
   /** `checkbox` when several can be chosen at once. */
   role?: 'radio' | 'checkbox';
   lang?: string;
-  /** Shares one row with the others, and so has a heavier border in place of the tick. */
+  /** Fills a row together with the others. */
+  fills?: boolean;
+  /** Has a heavier border in place of the tick, for which there is no room. */
   tight?: boolean;
 }
 
-export function Choice({ label, chosen, onPress, role = 'radio', lang, tight }: Props) {
+export function Choice({ label, chosen, onPress, role = 'radio', lang, fills, tight }: Props) {
   const { colors } = useTheme();
   return (
     <Touchable
       role={role}
       aria-checked={chosen}
       onPress={onPress}
-      className={`max-w-full flex-row items-center gap-1 rounded-[22px] ${tight ? 'grow justify-center px-2' : 'py-2 pl-2.5 pr-3'}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-[22px] ${fills ? 'grow justify-center' : ''} ${tight ? 'px-2' : 'py-2 pl-2.5 pr-3'}`}
       style={{
         borderWidth: tight && chosen ? 2 : 1,
         borderColor: chosen ? colors.primary : colors.border,
@@ -30,7 +37,7 @@ export function Choice({ label, chosen, onPress, role = 'radio', lang, tight }: 
     >
       {/* Always an icon, so that choosing never reflows the row under a thumb. */}
       {!tight && (
-        <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} size={18} color={chosen ? 'primary' : 'muted'} />
+        <Icon inText name={TICKS[role][chosen ? 'on' : 'off']} size={18} color={chosen ? 'primary' : 'muted'} />
       )}
       <Text variant="label" color={chosen ? 'primary' : 'text'} lang={lang} className="shrink">
         {label}

@@ -4,6 +4,9 @@ import { useFewWords } from '@/hooks';
 import { Choice } from './choice';
 import { Text } from './text';
 
+/** A meeting's own languages share one row. */
+const ONE_ROW = 3;
+
 interface Props {
   label: string;
   languages: readonly LanguageCode[];
@@ -11,14 +14,15 @@ interface Props {
   value: LanguageCode | LanguageCode[] | undefined;
   onPick: (language: LanguageCode) => void;
   hint?: string;
-  /** For a bar over a list: keeps to one row, and leaves the label to screen readers. */
+  /** For a bar over a list: leaves the label to screen readers. */
   hideLabel?: boolean;
 }
 
 /** Each language stands under its own name, so that people find theirs whatever the interface's is. */
 export function LanguagePicker({ label, languages, value, onPick, hint, hideLabel }: Props) {
   const several = Array.isArray(value);
-  const tight = useFewWords() && hideLabel;
+  const fills = languages.length <= ONE_ROW;
+  const tight = useFewWords() && fills;
   return (
     <View className="gap-2">
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -29,6 +33,7 @@ export function LanguagePicker({ label, languages, value, onPick, hint, hideLabe
             role={several ? 'checkbox' : 'radio'}
             label={LANGUAGES[code].nativeName}
             lang={code}
+            fills={fills && languages.length > 1}
             tight={tight}
             chosen={several ? value.includes(code) : value === code}
             onPress={() => onPick(code)}

@@ -15,7 +15,7 @@ export function LinkRow({ icon, label, disabled, onPress }: Props) {
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={onPress} className="justify-center py-3">
       <View className="flex-row items-center gap-3">
-        <Icon name={icon} size={22} color="primary" />
+        <Icon inText name={icon} size={22} color="primary" />
         <Text variant="label" className="flex-1">
           {label}
         </Text>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,7 @@ interface Props {
   children: ReactNode;
 }
 
+const END_PADDING = 16;
 const COLUMN = 'w-full max-w-page self-center px-4';
 
 /** A page: one centred column, clear of the system's bars and the keyboard. */
@@ -32,6 +33,10 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
   const shape = useWindowShape();
   // A phone on its side has no height to give to the main action.
   const beside = shape === 'low' && Boolean(footer);
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  // A line over the main action shows that the page goes on beneath it. Its width is constant, as it takes from the room.
+  const edge = { borderTopWidth: 1, borderColor: needed - END_PADDING > room ? colors.border : 'transparent' };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
@@ -41,7 +46,7 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
         tabIndex={-1}
         className="flex-1"
         style={{
-          paddingTop: insets.top,
+          paddingTop: insets.top + (shape === 'roomy' ? 24 : 0),
           paddingBottom: insets.bottom,
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -49,7 +54,7 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
       >
         <View className={`w-full self-center px-4 py-3 ${beside ? 'max-w-[860px]' : 'max-w-page'}`}>
           {header ?? (
-            <View className="flex-row items-center gap-2">
+            <View className="min-h-11 flex-row items-center gap-2">
               {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
               <View className="flex-1">
                 {title !== undefined && (
@@ -69,21 +74,23 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
             <ScrollView
               style={beside ? { flex: 1 } : { flexGrow: shape === 'roomy' && footer ? 0 : 1 }}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ flexGrow: 1 }}
+              contentContainerStyle={{ flexGrow: 1, paddingBottom: END_PADDING }}
+              onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setNeeded(height)}
             >
-              <View className={`${COLUMN} grow gap-4 pb-4 pt-2`}>{children}</View>
+              <View className={`${COLUMN} grow gap-4 pt-2`}>{children}</View>
             </ScrollView>
           ) : (
             <View className={`${COLUMN} flex-1 gap-4`}>{children}</View>
           )}
           {footer && (
             <ScrollView
-              style={[{ flexGrow: 0, flexShrink: 0 }, beside ? { width: '40%' } : { maxHeight: '60%' }]}
+              style={[{ flexGrow: 0, flexShrink: 0 }, beside ? { width: '40%' } : { maxHeight: '60%', ...edge }]}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end' }}
             >
-              <View className={`${COLUMN} gap-2 pb-4 pt-2`}>{footer}</View>
+              <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
             </ScrollView>
           )}
         </View>

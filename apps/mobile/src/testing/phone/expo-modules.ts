@@ -20,7 +20,10 @@ const MODULES: Partial<Record<string, object>> = {
     requestCameraPermissionsAsync: () => ask('camera'),
     requestMicrophonePermissionsAsync: () => ask('microphone'),
   },
-  ExpoClipboard: { setStringAsync: async (text: string) => ((phone.clipboard = text), true) },
+  ExpoClipboard: {
+    getStringAsync: async () => phone.clipboard,
+    setStringAsync: async (text: string) => ((phone.clipboard = text), true),
+  },
   ExpoCrypto: { randomUUID, getRandomValues: randomFillSync },
   ExpoKeepAwake: {
     activate: async (tag: string) => void phone.keptAwakeBy.add(tag),
