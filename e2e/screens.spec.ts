@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { smallTargets } from './screens/small-targets.ts';
 import { tour } from './screens/tour.ts';
 import { expect, test } from './support/fixtures.ts';
 import { expectAccessible } from './support/hosting.ts';
@@ -15,15 +16,20 @@ const SIZES = {
 /** Lets the layout and the video catch up with a new size or theme. */
 const SETTLE_MS = 350;
 
-// Both are set by `npm run screenshots`.
-const { SCREENSHOTS: folder, SCREENSHOT_LANGUAGES: languages = '' } = process.env;
+// These are set by `npm run screenshots`.
+const { SCREENSHOTS: folder, SCREENSHOT_LANGUAGES: languages = '', SCREENSHOT_SIZES: sizes } = process.env;
 
 if (folder) {
+  const names = sizes?.split(',') ?? Object.keys(SIZES);
+  const unknown = names.find((name) => !(name in SIZES));
+  if (unknown !== undefined) throw new Error(`"${unknown}" is not one of the sizes: ${Object.keys(SIZES).join(', ')}.`);
+  const wanted = Object.entries(SIZES).filter(([name]) => names.includes(name));
+
   for (const language of languages.split(',')) {
     test(`screenshots in ${language}`, async ({ request, openPerson }) => {
       test.setTimeout(900_000);
       async function visit(page, screen) {
-        for (const [size, { fontSize = 16, ...viewport }] of Object.entries(SIZES)) {
+        for (const [size, { fontSize = 16, ...viewport }] of wanted) {
           // Stands for the browser's text size, which Playwright keeps resetting. The app reads it on a resize.
           await page.evaluate((px) => document.documentElement.style.setProperty('--text-size', `${px}px`), fontSize);
           await page.setViewportSize(viewport);
@@ -32,13 +38,14 @@ if (folder) {
             await page.waitForTimeout(SETTLE_MS);
             await page.screenshot({ path: join(folder, language, `${size}-${colorScheme}`, `${screen}.png`) });
           }
+          expect.soft(await smallTargets(page), `${screen}, ${size}`).toEqual([]);
         }
       }
       await tour({ language, forShow: true, request, openPerson, visit });
     });
   }
 } else {
-  test('axe finds no violation on any screen, light or dark, and none scrolls sideways', async ({
+  test('axe finds no violation on any screen, light or dark, and none scrolls sideways or has a small target', async ({
     request,
     openPerson,
   }) => {
@@ -52,6 +59,7 @@ if (folder) {
       await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
       await expectAccessible(page, 'color-contrast');
       expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(page.viewportSize().width);
+      expect(await smallTargets(page)).toEqual([]);
     }
     await tour({ language: 'en', request, openPerson, visit });
   });

@@ -121,6 +121,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     './plugins/with-encrypted-transport.ts',
     './plugins/with-fonts.ts',
+    './plugins/with-lasting-activity.ts',
     './plugins/with-optional-hardware.ts',
     './plugins/with-projection-first.ts',
     ['./plugins/with-default-strings.ts', english.android],

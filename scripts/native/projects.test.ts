@@ -121,10 +121,12 @@ describe('the Android project', () => {
     ]);
   });
 
-  it('rotates without restarting, and installs on a tablet that has no camera', () => {
+  it('rotates and changes its text size without restarting, and installs on a tablet that has no camera', () => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest }).$;
     expect(activity['android:screenOrientation']).toBe('unspecified');
-    expect(activity['android:configChanges'].split('|')).toEqual(expect.arrayContaining(['orientation', 'screenSize']));
+    expect(activity['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'screenSize', 'fontScale', 'mnc']),
+    );
     expect(attributes(manifest['uses-feature'])).toContainEqual({
       'android:name': 'android.hardware.camera',
       'android:required': 'false',

@@ -1,6 +1,6 @@
 import { shareAsync } from 'expo-sharing';
+import { newCacheFolder, remove } from '@/services/native/cache-folders';
 import { fileIn } from '@/services/native/file-in';
-import { newCacheFolder, remove } from './cache-folders';
 import { KEEP_COPY_MS } from './keep-copy';
 import type { TextFile } from './text-file';
 

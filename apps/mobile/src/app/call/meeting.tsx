@@ -1,7 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
 import { CaptionAnnouncer } from '@/components/captions/caption-announcer';
 import { CaptionStatusBanner } from '@/components/captions/caption-status-banner';
 import { CaptionStrip } from '@/components/captions/caption-strip';
@@ -14,8 +13,7 @@ import { WaitingPrompt } from '@/components/call/waiting-prompt';
 import { CaptionOptions } from '@/components/captions/caption-options';
 import { CorrectionSheet } from '@/components/captions/correction-sheet';
 import { ChatAnnouncer } from '@/components/chat/chat-announcer';
-import { useUploadFailures } from '@/components/files/use-upload-failures';
-import { BarText } from '@/components/ui';
+import { BarText, SafeFrame } from '@/components/ui';
 import { useCallSession, useCaptions } from '@/features/call/hooks/use-call';
 import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
 import { useNotices } from '@/features/call/hooks/use-notices';
@@ -25,18 +23,15 @@ import type { Size } from '@/features/call/tile-layout';
 import { useStripLayout } from '@/features/captions/hooks/use-strip-layout';
 import { usePrepareScript } from '@/features/captions/hooks/use-viewer';
 import { STRIP_PADDING } from '@/features/captions/strip-layout';
+import { useUploadFailures } from '@/features/files/hooks/use-upload-failures';
 import { useInvite } from '@/features/invitations';
-import { useCatchFocus, useTheme } from '@/hooks';
 import { OpenPane } from './open-pane';
 import { ParticipantsSheet } from './participants';
 
 export function MeetingScreen({ seat }: { seat: Seat }) {
-  const { colors } = useTheme();
   const { devices } = useCallSession();
   const { invite } = useInvite(seat.meeting);
-  const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const main = useCatchFocus();
   const [room, setRoom] = useState<Size>();
   const [pane, setPane] = useState<PaneName>();
   const [overlay, setOverlay] = useState<'participants' | 'captions' | 'leave'>();
@@ -56,19 +51,11 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
   useLeaveGuard(() => (stage ? setOverlay('leave') : setPane(undefined)));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
-      <View
-        ref={main}
-        role="main"
-        tabIndex={-1}
+    <>
+      <SafeFrame
+        margin={8}
+        style={{ gap: 8 }}
         onLayout={({ nativeEvent: { layout } }) => setRoom({ width: layout.width, height: layout.height })}
-        className="flex-1 gap-2"
-        style={{
-          marginTop: insets.top + 8,
-          marginBottom: insets.bottom + 8,
-          marginLeft: insets.left + 8,
-          marginRight: insets.right + 8,
-        }}
       >
         <BarText>
           <ConnectionBanner />
@@ -105,13 +92,13 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
             onLeave={() => setOverlay('leave')}
           />
         )}
-      </View>
+      </SafeFrame>
       <CaptionAnnouncer />
       <ChatAnnouncer selfId={seat.self.id} />
       <CaptionOptions visible={overlay === 'captions'} seat={seat} onClose={close} />
       {correcting !== undefined && <CorrectionSheet lineId={correcting} onClose={() => setCorrecting(undefined)} />}
       <ParticipantsSheet visible={overlay === 'participants'} seat={seat} onClose={close} />
       <LeaveDialog visible={overlay === 'leave'} isHost={seat.self.role === 'host'} onClose={close} />
-    </KeyboardAvoidingView>
+    </>
   );
 }

@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, type IconName } from '@/components/ui';
-import { useTheme } from '@/hooks';
+import { IconDisc, Text, type IconName } from '@/components/ui';
 
 /** A file's icon and name, with `children` under the name. */
 export function FileHeading({ icon, name, children }: { icon: IconName; name: string; children: ReactNode }) {
-  const { colors } = useTheme();
   return (
     <View className="flex-1 flex-row items-center gap-3">
-      <View
-        className="h-10 w-10 items-center justify-center rounded-xl"
-        style={{ backgroundColor: colors.primaryTint }}
-      >
-        <Icon name={icon} color="primary" />
-      </View>
+      <IconDisc name={icon} />
       <View className="flex-1">
         <Text variant="label" numberOfLines={3}>
           {name}

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '@/hooks';
 import { BarText } from './bar-text';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { IconDisc } from './icon-disc';
 import { Overlay } from './overlay';
 import { Text } from './text';
 
@@ -35,12 +36,7 @@ export function Dialog({ visible, icon, title, message, onClose, actions, action
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-4 p-5">
             <View className="flex-row items-center gap-3">
-              <View
-                className="h-10 w-10 items-center justify-center rounded-full"
-                style={{ backgroundColor: colors.primaryTint }}
-              >
-                <Icon name={icon} color="primary" />
-              </View>
+              <IconDisc name={icon} />
               <BarText>
                 <Text role="heading" variant="heading" className="flex-1">
                   {title}

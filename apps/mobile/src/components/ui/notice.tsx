@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useLiveRegion, useTheme } from '@/hooks';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { IconDisc } from './icon-disc';
 import { Text } from './text';
 
 interface Props {
@@ -15,16 +16,10 @@ interface Props {
 
 /** An empty, finished or failed state, centred in the room that it has. */
 export function Notice({ icon, title, message, children }: Props) {
-  const { colors } = useTheme();
   const live = useLiveRegion(title);
   return (
     <View {...live} className="grow items-center justify-center gap-3 px-4 py-6">
-      <View
-        className="h-16 w-16 items-center justify-center rounded-full"
-        style={{ backgroundColor: colors.primaryTint }}
-      >
-        <Icon name={icon} size={28} color="primary" />
-      </View>
+      <IconDisc name={icon} size={64} />
       <Text variant="strong" className="max-w-full text-center">
         {title}
       </Text>

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCatchFocus, useTheme, useWindowShape } from '@/hooks';
+import { ScrollView, View } from 'react-native';
+import { useTheme, useWindowShape } from '@/hooks';
 import { BarText } from './bar-text';
 import { IconButton } from './icon-button';
+import { SafeFrame } from './safe-frame';
 import { Text } from './text';
 
 interface Props {
@@ -28,8 +28,6 @@ const COLUMN = 'w-full max-w-page self-center px-4';
 export function Screen({ title, onBack, actions, header, footer, scroll = true, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const main = useCatchFocus();
   const shape = useWindowShape();
   // A phone on its side has no height to give to the main action.
   const beside = shape === 'low' && Boolean(footer);
@@ -39,62 +37,49 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
   const edge = { borderTopWidth: 1, borderColor: needed - END_PADDING > room ? colors.border : 'transparent' };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
-      <View
-        ref={main}
-        role="main"
-        tabIndex={-1}
-        className="flex-1"
-        style={{
-          paddingTop: insets.top + (shape === 'roomy' ? 24 : 0),
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        }}
-      >
-        <View className={`w-full self-center px-4 py-3 ${beside ? 'max-w-[860px]' : 'max-w-page'}`}>
-          {header ?? (
-            <View className="min-h-11 flex-row items-center gap-2">
-              {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-              <View className="flex-1">
-                {title !== undefined && (
-                  <BarText>
-                    <Text role="heading" variant="subtitle" numberOfLines={2}>
-                      {title}
-                    </Text>
-                  </BarText>
-                )}
-              </View>
-              {actions}
+    <SafeFrame style={shape === 'roomy' && { paddingTop: 24 }}>
+      <View className={`w-full self-center px-4 py-3 ${beside ? 'max-w-[860px]' : 'max-w-page'}`}>
+        {header ?? (
+          <View className="min-h-11 flex-row items-center gap-2">
+            {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+            <View className="flex-1">
+              {title !== undefined && (
+                <BarText>
+                  <Text role="heading" variant="subtitle" numberOfLines={2}>
+                    {title}
+                  </Text>
+                </BarText>
+              )}
             </View>
-          )}
-        </View>
-        <View className={`flex-1 ${beside ? 'w-full max-w-[860px] flex-row self-center' : ''}`}>
-          {scroll ? (
-            <ScrollView
-              style={beside ? { flex: 1 } : { flexGrow: shape === 'roomy' && footer ? 0 : 1 }}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ flexGrow: 1, paddingBottom: END_PADDING }}
-              onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-              onContentSizeChange={(_, height) => setNeeded(height)}
-            >
-              <View className={`${COLUMN} grow gap-4 pt-2`}>{children}</View>
-            </ScrollView>
-          ) : (
-            <View className={`${COLUMN} flex-1 gap-4`}>{children}</View>
-          )}
-          {footer && (
-            <ScrollView
-              style={[{ flexGrow: 0, flexShrink: 0 }, beside ? { width: '40%' } : { maxHeight: '60%', ...edge }]}
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end' }}
-            >
-              <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
-            </ScrollView>
-          )}
-        </View>
+            {actions}
+          </View>
+        )}
       </View>
-    </KeyboardAvoidingView>
+      <View className={`flex-1 ${beside ? 'w-full max-w-[860px] flex-row self-center' : ''}`}>
+        {scroll ? (
+          <ScrollView
+            style={beside ? { flex: 1 } : { flexGrow: shape === 'roomy' && footer ? 0 : 1 }}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1, paddingBottom: END_PADDING }}
+            onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setNeeded(height)}
+          >
+            <View className={`${COLUMN} grow gap-4 pt-2`}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={`${COLUMN} flex-1 gap-4`}>{children}</View>
+        )}
+        {footer && (
+          <ScrollView
+            style={[{ flexGrow: 0, flexShrink: 0 }, beside ? { width: '40%' } : { maxHeight: '60%', ...edge }]}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end' }}
+          >
+            <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
+          </ScrollView>
+        )}
+      </View>
+    </SafeFrame>
   );
 }

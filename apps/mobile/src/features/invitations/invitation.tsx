@@ -2,8 +2,7 @@ import { formatCode } from '@mvm/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Card, Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { useTheme } from '@/hooks';
+import { Banner, Button, Card, IconDisc, Text, Touchable, type IconName } from '@/components/ui';
 import { isLoopback } from '@/utils/server-address';
 import type { InvitedMeeting } from './invitation-text';
 import { QrSheet } from './qr-sheet';
@@ -46,15 +45,9 @@ export function Invitation({ meeting }: { meeting: InvitedMeeting }) {
 }
 
 function Shortcut({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
-  const { colors } = useTheme();
   return (
     <Touchable onPress={onPress} className="flex-1 items-center gap-1.5">
-      <View
-        className="h-11 w-11 items-center justify-center rounded-full"
-        style={{ backgroundColor: colors.primaryTint }}
-      >
-        <Icon name={icon} color="primary" />
-      </View>
+      <IconDisc name={icon} size={44} />
       <Text variant="note" className="max-w-full text-center">
         {label}
       </Text>

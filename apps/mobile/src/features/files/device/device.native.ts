@@ -4,8 +4,8 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ApiError, type FailureCode } from '@/services/api';
 import { pathOf } from '@/services/api/client';
+import { newCacheFolder, remove } from '@/services/native/cache-folders';
 import { fileIn } from '@/services/native/file-in';
-import { newCacheFolder, remove } from '@/utils/cache-folders';
 import { nameOnDisk } from '../name-on-disk';
 import type { FileDevice } from './types';
 

@@ -1,8 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, type File, Paths } from 'expo-file-system';
 
-// For phones only.
-
 const OWN = 'meeting-files';
 /** Where expo-document-picker copies what is picked. */
 const PICKED = 'DocumentPicker';
