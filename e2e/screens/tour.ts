@@ -110,7 +110,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await tap('call:toolbar.chat');
   await button(guest, 'Chat').click();
   await say(guest, other === 'ja' ? '明日、資料を送ります。' : 'I will send the documents tomorrow.');
-  await say(page, '👍');
+  await say(page, 'OK');
   await composer(page).blur();
   await see('chat', 'chat:message.you');
   await tap('call:toolbar.files');

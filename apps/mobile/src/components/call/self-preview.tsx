@@ -12,9 +12,9 @@ import { MicMeter } from './mic-meter';
 /** What the rest of Pre-join needs of the window's height, so that the caption language is in view without scrolling. */
 const REST_OF_PAGE = 400;
 const NAME_FIELD = 90;
-const HEIGHT = { least: 168, withAvatar: 240, most: 360 };
+const HEIGHT = { least: 168, tall: 240, most: 360 };
 
-/** One's own picture, with `children` as a row of buttons over it. */
+/** One's own picture, with `children` as buttons over it. */
 export function SelfPreview({ children }: { children: ReactNode }) {
   const { t } = useTranslation('call');
   const { colors } = useTheme();
@@ -24,17 +24,19 @@ export function SelfPreview({ children }: { children: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
   const spare = useWindowDimensions().height - top - bottom - REST_OF_PAGE - (entry.asksName ? NAME_FIELD : 0);
   const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, spare));
+  // In a low picture a row of buttons would cover the face, so they stand at its side.
+  const tall = height >= HEIGHT.tall;
   const showsPicture = camera === 'on' || camera === 'previewing';
 
   return (
     <View
       testID="self-preview"
-      className="overflow-hidden rounded-[30px] border"
+      className={`overflow-hidden rounded-[30px] border ${tall ? '' : 'flex-row'}`}
       style={{ height, backgroundColor: colors.videoGround, borderColor: colors.border }}
     >
       <CameraPreview />
       <View className="flex-1 items-center justify-center gap-3 px-3 pt-6">
-        {!showsPicture && height >= HEIGHT.withAvatar && <Avatar name={entry.displayName} size={72} />}
+        {!showsPicture && tall && <Avatar name={entry.displayName} size={72} />}
         <BarText>
           {' '}
           {unasked ? (
@@ -48,7 +50,7 @@ export function SelfPreview({ children }: { children: ReactNode }) {
           )}
         </BarText>
       </View>
-      <View className="flex-row justify-center gap-3 pb-3">{children}</View>
+      <View className={`justify-center ${tall ? 'flex-row gap-3 pb-3' : 'gap-1 pr-2'}`}>{children}</View>
       <View className="absolute left-3 top-3">
         <MicMeter />
       </View>

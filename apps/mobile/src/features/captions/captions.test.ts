@@ -162,3 +162,11 @@ it.each(Object.keys(TEXT_SIZES))('the strip leaves most of a small phone to the 
   expect(height).toBeLessThan(0.35 * window.height);
   expect(alone.main).toBeGreaterThanOrEqual(3);
 });
+
+it.each([1, 2])('gives a lone speaker’s original two rows on a small phone, at a text size of %i', (fontScale) => {
+  const { alone } = stripLayout(
+    { width: 320, height: 568, fontScale },
+    { textSize: 'medium', showOriginal: true, place: 'below' },
+  );
+  expect(alone).toEqual({ main: 3, original: 2 });
+});

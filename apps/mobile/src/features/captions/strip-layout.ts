@@ -42,12 +42,17 @@ export function stripLayout(
 ): StripLayout {
   const mainRow = captionType('main', textSize).lineHeight;
   const originalRow = showOriginal ? captionType('original', textSize).lineHeight : 0;
-  const heightWith = (rows: number) =>
-    2 * (TYPE.label.lineHeight + rows * mainRow + originalRow) * window.fontScale + LINE_GAP;
-  const fits = window.width < WIDE && heightWith(2) <= window.height * MOST_OF_WINDOW;
+  const heightWith = (rows: number) => 2 * (TYPE.label.lineHeight + rows * mainRow + originalRow) + LINE_GAP;
+  const fits = window.width < WIDE && heightWith(2) * window.fontScale <= window.height * MOST_OF_WINDOW;
   const roomy = place === 'beside' || (place === 'below' && fits);
   const rows = roomy ? 2 : 1;
-  const height = heightWith(rows);
-  const left = height / window.fontScale - TYPE.label.lineHeight - rows * originalRow;
-  return { height, alone: { main: Math.floor(left / mainRow), original: rows }, shared: { main: rows, original: 1 } };
+  // One speaker's translation takes what rows it can, and the original gets what is left over.
+  const underName = heightWith(rows) - TYPE.label.lineHeight;
+  const main = Math.floor((underName - rows * originalRow) / mainRow);
+  const original = showOriginal ? Math.floor((underName - main * mainRow) / originalRow) : 0;
+  return {
+    height: heightWith(rows) * window.fontScale,
+    alone: { main, original },
+    shared: { main: rows, original: 1 },
+  };
 }
