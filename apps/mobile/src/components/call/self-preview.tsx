@@ -50,7 +50,12 @@ export function SelfPreview({ children }: { children: ReactNode }) {
           )}
         </BarText>
       </View>
-      <View className={`justify-center ${tall ? 'flex-row gap-3 pb-3' : 'gap-1 pr-2'}`}>{children}</View>
+      <View
+        className={`self-center rounded-full ${tall ? 'mb-3 flex-row gap-2 p-1' : 'mr-1.5 gap-0.5 p-0.5'}`}
+        style={{ backgroundColor: colors.raised }}
+      >
+        {children}
+      </View>
       <View className="absolute left-3 top-3">
         <MicMeter />
       </View>
