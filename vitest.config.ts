@@ -9,7 +9,7 @@ const ON_ENGINES = {
     include: ['apps/server/**/*.engines.test.ts', ...testsThatUseStores()],
     globalSetup: 'apps/server/src/testing/engines/global-setup.ts',
     expect: { poll: { timeout: 20_000 } },
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     hookTimeout: 60_000,
   },
 };

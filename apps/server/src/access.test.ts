@@ -167,7 +167,7 @@ test('every route and event has a rule', () => {
 
 test.each(STATES)(
   'when a meeting is %s, each caller is served by the rules, and no refusal changes it',
-  { timeout: 120_000 },
+  { timeout: 300_000 },
   async (state) => {
     const mvm = await start();
     const rowsOf = await rowReader(mvm);

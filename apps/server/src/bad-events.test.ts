@@ -31,7 +31,7 @@ function spoilt(good) {
 
 test(
   'any payload of any event is acknowledged, and none is a failure of the server',
-  { timeout: 120_000 },
+  { timeout: 300_000 },
   async () => {
     const mvm = await start();
     const meeting = await mvm.meeting();
@@ -74,7 +74,7 @@ test(
   },
 );
 
-test('a broken frame costs no more than its own connection', { timeout: 120_000 }, async () => {
+test('a broken frame costs no more than its own connection', { timeout: 300_000 }, async () => {
   const mvm = await start();
   const meeting = await mvm.meeting();
   const [bystander, { token }] = [await mvm.enter(meeting), await mvm.join(meeting)];

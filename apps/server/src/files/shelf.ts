@@ -31,7 +31,7 @@ export class Shelf {
     platform.bus.on('meeting.deleted', ({ id }) => this.sweep(id));
     platform.bus.on('content.expired', () => this.sweep());
     // For what a crash left, or the store failed to delete.
-    platform.chores.every(MINUTE_MS, 'delete unwanted files', async () => {
+    platform.chores.everyOnOneServer(MINUTE_MS, 'delete unwanted files', async () => {
       await this.ledger.lapse(timestamp(platform.clock));
       await this.sweep();
     });

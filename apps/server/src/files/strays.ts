@@ -26,7 +26,7 @@ export function watchForStrays({ db, chores, clock, log }: Platform, store: File
     return count;
   }
 
-  chores.every(HOUR_MS, 'find stray files', async () => {
+  chores.everyOnOneServer(HOUR_MS, 'find stray files', async () => {
     const keys = await FileKeys.load(db);
     let [forgotten, foreign] = [0, 0];
     for await (const page of store.keys()) {

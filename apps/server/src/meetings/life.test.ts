@@ -135,7 +135,7 @@ const move = fc.tuple(
   fc.constantFrom('host', ...GUESTS),
 );
 
-test('whatever people do, in any order, a meeting follows the spec’s rules', { timeout: 120_000 }, async () => {
+test('whatever people do, in any order, a meeting follows the spec’s rules', { timeout: 300_000 }, async () => {
   const mvm = await start();
   const { token } = await mvm.signUp();
   const allowed = new Set();

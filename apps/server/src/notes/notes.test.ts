@@ -134,7 +134,7 @@ test('large steps are read in pages, and the oldest are dropped once too many ar
   expect(await save(host, 0, type('Stale'))).toEqual(no('note_outdated'));
   expect(await host.heard('note.conflict')).toMatchObject([{ version: 0, steps: [] }]);
   expect(await save(host, 2 * rounds, type('Typing still works'))).toEqual(OK);
-}, 60_000);
+}, 180_000);
 
 test('one save’s work is bounded, and so is what one person can make the server do', async () => {
   const { mvm, host, aiko, read } = await scene();

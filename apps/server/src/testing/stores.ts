@@ -6,6 +6,7 @@ import { openDatabase } from '../platform/database/database.ts';
 import { openFileStore } from '../platform/file-store/open.ts';
 import { readS3Url } from '../platform/file-store/s3-url.ts';
 import { newDatabase, queryOnce } from './engines/postgres.ts';
+import { startValkey } from './engines/valkey.ts';
 
 const DUMP = fileURLToPath(new URL('engines/dump.js', import.meta.url));
 const engines = inject('engines');
@@ -20,6 +21,14 @@ export async function emptyStores() {
   const name = new URL(databaseUrl).pathname.slice(1);
   onTestFinished(() => queryOnce(engines.postgres, `drop database "${name}" with (force)`));
   return { databaseUrl, s3Url: `${engines.s3}?prefix=${randomUUID()}/` };
+}
+
+/** The server's option for a Valkey of this test's own, in the project "engines". */
+export async function emptyValkey() {
+  if (!engines) return {};
+  const valkey = await startValkey();
+  onTestFinished(() => valkey.stop());
+  return { redisUrl: valkey.url };
 }
 
 /** Every row and object in a server's PostgreSQL and bucket, as text. A process of its own makes that synchronous. */

@@ -7,7 +7,7 @@ import { startServer } from '../server.ts';
 import { Client } from './client.ts';
 import { ManualClock } from './manual-clock.ts';
 import { ScriptedCaptioner } from './scripted-captioner.ts';
-import { dumpOf, emptyStores } from './stores.ts';
+import { dumpOf, emptyStores, emptyValkey } from './stores.ts';
 
 /** The first run on a machine may have to build LiveKit. */
 const LIVEKIT_TIMEOUT_MS = 600_000;
@@ -43,8 +43,10 @@ export function testServers() {
       captioner: new ScriptedCaptioner(),
       clock: new ManualClock(),
       logStream: { write: (line) => logs.push(line) },
-      // A test that brings a data folder brings all of its stores.
-      ...(overrides.dataDir ? {} : await emptyStores()),
+      // A test that brings a data folder or a database brings all of its stores.
+      ...(overrides.dataDir || 'databaseUrl' in overrides
+        ? {}
+        : { ...(await emptyStores()), ...(await emptyValkey()) }),
       ...overrides,
     };
     mkdirSync(options.webDir, { recursive: true });

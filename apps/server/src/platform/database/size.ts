@@ -36,7 +36,7 @@ async function weighRows(db: Database): Promise<number> {
 /** Gives a quick way to ask how many bytes the records take. On PostgreSQL the answer is up to a minute old. */
 export function watchSize(db: Database, chores: Chores): () => Promise<number> {
   if (!isPostgres(db)) return () => pagesInUse(db);
-  chores.every(MINUTE_MS, 'weigh the database', async () =>
+  chores.everyOnOneServer(MINUTE_MS, 'weigh the database', async () =>
     db
       .updateTable('installation')
       .set({ recordBytes: await weighRows(db) })
