@@ -93,7 +93,7 @@ describe('through a whole meeting,', () => {
   test('no token or address is stored', async () => {
     const mvm = await start(BEHIND_A_PROXY);
     const [password, , ...tokens] = await wholeMeeting(mvm);
-    const stored = mvm.storedBytes();
+    const stored = await mvm.readStored();
     expect([password, ...tokens, STRANGER, '127.0.0.1'].filter((secret) => stored.includes(secret))).toEqual([]);
   });
 });

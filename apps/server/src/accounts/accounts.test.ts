@@ -40,7 +40,7 @@ test('passwords and tokens are stored only as hashes', async () => {
   const mvm = await start();
   const meeting = await mvm.meeting();
   const guest = await mvm.join(meeting);
-  const stored = mvm.storedBytes();
+  const stored = await mvm.readStored();
   expect(stored).toContain('$argon2id$');
   for (const secret of [PASSWORD, meeting.hostToken, guest.token]) expect(stored).not.toContain(secret);
 });
@@ -144,7 +144,7 @@ test('deleting an account ends its meetings for everyone, leaves no byte of it, 
     await person.closed;
     expect((await person.heard('meeting.update')).at(-1)).toMatchObject({ state: 'ended' });
   }
-  expect(mvm.storedBytes()).not.toContain('planted');
+  expect(await mvm.readStored()).not.toContain('planted');
   expect(await mvm.call('me', { token })).toEqual(refused('unauthorized'));
   expect(await mvm.tryJoin(live)).toEqual(refused('meeting_not_found'));
   expect(await bystander.send('participant.update', { micOn: true })).toMatchObject({ ok: true });

@@ -32,7 +32,7 @@ test('a correction is marked, sent and translated again, and no late version of 
 
   expect(await viewer.heard('caption.final')).toEqual([line, first, second, translated]);
   expect(await history()).toEqual([translated]);
-  expect(mvm.storedBytes()).not.toMatch(/misheard|first-try/);
+  expect(await mvm.readStored()).not.toMatch(/misheard|first-try/);
 });
 
 test('a withdrawn line is gone for good, and someone who was away learns of it', async () => {
@@ -45,7 +45,7 @@ test('a withdrawn line is gone for good, and someone who was away learns of it',
   const tombstone = { ...line, sourceText: '', translations: {}, withdrawn: true };
   expect(await viewer.heard('caption.final')).toEqual([line, tombstone]);
   expect(await history(`?after=${cursor}`)).toEqual([tombstone]);
-  expect(mvm.storedBytes()).not.toMatch('secret-');
+  expect(await mvm.readStored()).not.toMatch('secret-');
   expect(await speaker.send('caption.correct', { lineId: line.id, text: 'Back' })).toMatchObject({
     code: 'line_not_found',
   });

@@ -43,7 +43,7 @@ test('terms go with a deleted meeting, and with the transcript of an ended one',
   expect(await mvm.call('setTerms', { id: ended.id, token: ended.hostToken, body: { terms } })).toEqual(
     refused('meeting_ended'),
   );
-  expect(mvm.storedBytes()).toMatch('Planted-term');
+  expect(await mvm.readStored()).toMatch('Planted-term');
   await mvm.clock.advance(RETENTION_MS);
-  expect(mvm.storedBytes()).not.toMatch('Planted-term');
+  expect(await mvm.readStored()).not.toMatch('Planted-term');
 });

@@ -102,7 +102,7 @@ test('chat is gone from the disk a day after the end', async () => {
   await say(guest, 'A secret price');
   await meeting.asHost('endMeeting');
   expect(textsOf(await history(guest))).toEqual(['A secret price']);
-  expect((await mvm.restart(RETENTION_MS)).storedBytes()).not.toContain('secret price');
+  expect(await (await mvm.restart(RETENTION_MS)).readStored()).not.toContain('secret price');
 });
 
 test('translations follow, first what is being read, with the terms, keeping lines and leaving links alone', async () => {

@@ -17,7 +17,7 @@ async function endedMeeting(mvm, mark) {
   return marked;
 }
 
-const stored = (mvm, mark) => marksIn(mvm.storedBytes(), mark);
+const stored = async (mvm, mark) => marksIn(await mvm.readStored(), mark);
 
 describe('what a meeting held, and who was there,', () => {
   test.each([
@@ -38,8 +38,8 @@ describe('what a meeting held, and who was there,', () => {
     }
 
     mvm = await lastMinute(mvm);
-    expect(stored(mvm, 'old')).toEqual([]);
-    expect(stored(mvm, 'recent')).toEqual(KINDS);
+    expect(await stored(mvm, 'old')).toEqual([]);
+    expect(await stored(mvm, 'recent')).toEqual(KINDS);
     expect(await mvm.call('captionHistory', guest)).toEqual(refused('unauthorized'));
     expect((await mvm.ok('getMeeting', host)).state).toBe('ended');
   });
@@ -52,8 +52,8 @@ describe('what a meeting held, and who was there,', () => {
     const { meeting } = await endedMeeting(mvm, 'deleted');
     await endedMeeting(mvm, 'other');
     await meeting.asHost(route, body);
-    expect(stored(mvm, 'deleted')).toEqual([]);
-    expect(stored(mvm, 'other')).toEqual(KINDS);
+    expect(await stored(mvm, 'deleted')).toEqual([]);
+    expect(await stored(mvm, 'other')).toEqual(KINDS);
   });
 
   test('are scrubbed at the start, if a crash came between deleting and scrubbing', async () => {
@@ -66,7 +66,7 @@ describe('what a meeting held, and who was there,', () => {
     const dataDir = temporaryFolder();
     cpSync(mvm.dataDir, dataDir, { recursive: true });
     expect(bytesIn(dataDir)).toContain('old-chat-');
-    expect(stored(await start({ dataDir }), 'old')).not.toContain('chat');
+    expect(await stored(await start({ dataDir }), 'old')).not.toContain('chat');
   });
 
   test('are not kept for a meeting that never starts', async () => {
@@ -78,6 +78,6 @@ describe('what a meeting held, and who was there,', () => {
     const host = await mvm.enterAsHost(meeting);
     expect(await host.send('participant.remove', { participantId: declined.id })).toEqual({ ok: true });
     await mvm.clock.advance(RETENTION_MS);
-    expect(mvm.storedBytes()).not.toContain('planted');
+    expect(await mvm.readStored()).not.toContain('planted');
   });
 });

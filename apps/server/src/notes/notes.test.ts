@@ -206,5 +206,5 @@ test('the note is edited only while live, and kept for a day for the host and th
 
   await mvm.clock.advance(RETENTION_MS);
   expect(await meeting.asHost('getNote')).toMatchObject({ contentJson: EMPTY_NOTE_JSON, version: 0 });
-  expect(mvm.storedBytes()).not.toContain('Confidential');
+  expect(await mvm.readStored()).not.toContain('Confidential');
 });

@@ -17,8 +17,8 @@ test('an error report is stored once, without any field that it should not have'
   const mvm = await start();
   await mvm.ok('reportError', { body: { ...report, displayName: 'planted-name' } });
   await mvm.ok('reportError', { body: { ...report, message: 'second-message' } });
-  expect(mvm.storedBytes()).toContain('first-message');
-  expect(mvm.storedBytes()).not.toMatch(/planted-name|second-message/);
+  expect(await mvm.readStored()).toContain('first-message');
+  expect(await mvm.readStored()).not.toMatch(/planted-name|second-message/);
 });
 
 test('error reports from one address are limited', async () => {
@@ -33,5 +33,5 @@ test('a host can request a language, with a note of up to 500 characters', async
   const request = (note) => mvm.call('requestLanguage', { token, body: { language: 'Tagalog', note } });
   expect(await request('x'.repeat(501))).toEqual(refused('invalid_request'));
   expect((await request(' ')).body).toMatchObject({ userId: user.id, language: 'Tagalog', note: null });
-  expect(mvm.storedBytes()).toContain('Tagalog');
+  expect(await mvm.readStored()).toContain('Tagalog');
 });

@@ -1,14 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
+import { text } from 'node:stream/consumers';
 import { inject, onTestFinished } from 'vitest';
 import { openDatabase } from '../platform/database/database.ts';
 import { openFileStore } from '../platform/file-store/open.ts';
-import { readS3Url } from '../platform/file-store/s3-url.ts';
 import { newDatabase, queryOnce } from './engines/postgres.ts';
 import { startValkey } from './engines/valkey.ts';
 
-const DUMP = fileURLToPath(new URL('engines/dump.js', import.meta.url));
 const engines = inject('engines');
 
 /** For a test of the data folder itself. */
@@ -31,10 +28,16 @@ export async function emptyValkey() {
   return { redisUrl: valkey.url };
 }
 
-/** Every row and object in a server's PostgreSQL and bucket, as text. A process of its own makes that synchronous. */
-export function dumpOf({ databaseUrl, s3Url }) {
-  const stores = JSON.stringify({ databaseUrl, bucket: readS3Url(s3Url) });
-  return execFileSync(process.execPath, [DUMP, stores], { encoding: 'latin1', maxBuffer: Infinity });
+/** Every row and object in a server's PostgreSQL and bucket, as text. */
+export async function dumpOf(options) {
+  const ask = (query) => queryOnce(options.databaseUrl, query);
+  const parts = [];
+  for (const { tablename } of await ask('select tablename from pg_tables where schemaname = current_schema'))
+    parts.push(`select each::text as row from "${tablename}" as each`);
+  const rows = await ask(parts.join(' union all '));
+  const store = await openFileStore(options);
+  const objects = await Promise.all((await storedKeys(options)).map(async (key) => text(await store.get(key))));
+  return [...rows.map(({ row }) => row), ...objects].join('\n');
 }
 
 /** A server's database, open until the test ends. */

@@ -62,7 +62,7 @@ export function testServers() {
         await options.clock.advance(downMs);
         return start({ ...options, captioner: new ScriptedCaptioner() });
       },
-      storedBytes: () => (options.databaseUrl ? dumpOf(options) : bytesIn(options.dataDir)),
+      readStored: async () => (options.databaseUrl ? dumpOf(options) : bytesIn(options.dataDir)),
     });
   };
 }

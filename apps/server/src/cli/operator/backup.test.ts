@@ -28,7 +28,7 @@ test('a backup of a busy server restores accounts and meetings, and holds nothin
     stderr: '',
     code: 0,
   });
-  expect(marksIn(mvm.storedBytes(), 'live')).toEqual(KINDS);
+  expect(marksIn(await mvm.readStored(), 'live')).toEqual(KINDS);
   expect(marksIn(bytesIn(folder), 'live')).toEqual([]);
   expect(readdirSync(join(folder, 'backups'), { recursive: true })).toEqual(['monday', 'monday/mvm.sqlite']);
   expect(statSync(dataDir).mode & 0o077).toBe(0);
