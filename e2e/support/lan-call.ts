@@ -32,7 +32,8 @@ export const test = base.extend<Fixtures>({
   },
 
   server: async ({ lan }, use) => {
-    const server = await startServer({ MVM_LAN: 'true', MVM_TRANSLATOR: 'none' }, lan.computer.launcher);
+    const settings = { MVM_LAN: 'true', MVM_IP: lan.computerAddress, MVM_TRANSLATOR: 'none' };
+    const server = await startServer(settings, lan.computer.launcher);
     await use(server);
     await server.stop();
   },

@@ -46,6 +46,9 @@ const [TUNNEL_PORT, RELAY_PORT] = ['4789', '4790'];
 async function addPoorLink({ ip, run, launcher }: Machine, index: number) {
   ip(`address add 192.168.78.${index + 1}/24 dev lan${index}`);
   ip(`link add poor mtu 1450 up type vxlan id 1 dstport ${TUNNEL_PORT} nolearning udpcsum`);
+  // Otherwise WebRTC would find the good way round.
+  const onlyTunnel = `iifname lan${index} udp dport ${RELAY_PORT} accept; iifname lan${index} drop;`;
+  run('nft', `table inet cable { chain arriving { type filter hook input priority 0; ${onlyTunnel} }; }`);
   // Otherwise many TCP segments travel, and are lost, as one.
   ip('link set poor gso_max_segs 1');
   run(...`bridge fdb append 00:00:00:00:00:00 dev poor dst 192.168.78.${2 - index} port ${RELAY_PORT}`.split(' '));
@@ -65,14 +68,16 @@ export async function makeLan({ isPoor = false } = {}) {
     for (const device of ['lo', `lan${index}`]) ip(`link set ${device} up`);
   const relays = isPoor ? await Promise.all(machines.map(addPoorLink)) : [];
 
+  const addressOf = (index: number) => `192.168.77.${index + 1}`;
   const deviceOf = (index: number) => (isPoor ? 'poor' : `lan${index}`);
   function giveAddress({ ip }: Machine, index: number) {
-    ip(`address add 192.168.77.${index + 1}/24 dev ${deviceOf(index)}`);
+    ip(`address add ${addressOf(index)}/24 dev ${deviceOf(index)}`);
     ip(`route add default dev ${deviceOf(index)}`);
   }
   machines.forEach(giveAddress);
   return {
     computer,
+    computerAddress: addressOf(0),
     phone,
     /** The phone loses its address, so no packet comes or goes. Pulling the cable would cut the computer off too. */
     cutPhone: () => void phone.ip(`address flush dev ${deviceOf(1)}`),
