@@ -4,6 +4,8 @@ import { apiAt } from '../../bench/api.ts';
 
 const FILE_BYTES = 1024 * 1024;
 
+class Refused extends Error {}
+
 /**
  * A guest who writes far faster than a person, so that a crash comes in the middle of a write. Like the app, it repeats
  * what got no answer, under the same id. It remembers all that the server has confirmed or shown to it.
@@ -18,13 +20,13 @@ export async function busyGuest(url: string, { id, code }: { id: string; code: s
   async function request(path: string, init = {}) {
     const headers = { authorization: `Bearer ${token}` };
     const response = await fetch(`${url}/meetings/${id}/${path}`, { ...init, headers });
-    if (!response.ok) throw new Error(`${path}: ${await response.text()}`);
+    if (!response.ok) throw new Refused(`${path}: ${await response.text()}`);
     return response;
   }
 
   async function untilAnswered(send) {
     while (socket.active) {
-      const answer = await send().catch(() => sleep(200));
+      const answer = await send().catch((error) => (error instanceof Refused ? Promise.reject(error) : sleep(200)));
       if (answer) return answer;
     }
   }
