@@ -3,7 +3,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 /** A way to the server, on loopback, that a test can cut: every connection through it breaks, and none opens. */
 export async function startRelay(serverUrl: string) {
-  const target = new URL(serverUrl);
+  let target = new URL(serverUrl);
   const sockets = new Set<Socket>();
   let open = true;
 
@@ -30,6 +30,8 @@ export async function startRelay(serverUrl: string) {
   return {
     url: `http://${target.hostname}:${(relay.address() as AddressInfo).port}`,
     cut,
+    /** Sends new connections to another server, as a load balancer would. */
+    moveTo: (url: string) => void (target = new URL(url)),
     mend: () => void (open = true),
     close() {
       cut();

@@ -29,8 +29,14 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-function serve(env: NodeJS.ProcessEnv, [program = process.execPath, ...args]: string[]) {
-  const child = spawn(program, [...args, 'serve'], { cwd: ROOT, env, stdio: ['ignore', 'pipe', 'inherit'] });
+async function environment(settings: Record<string, string>): Promise<NodeJS.ProcessEnv> {
+  const inherited = Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
+  const env = { ...inherited, ...settings };
+  return { ...env, MVM_TRANSLATOR: env.MVM_TRANSLATOR || (await testTranslator()) };
+}
+
+function launch(env: NodeJS.ProcessEnv, [program = process.execPath, ...args]: string[]) {
+  const child = spawn(program, args, { cwd: ROOT, env, stdio: ['ignore', 'pipe', 'inherit'] });
   const endWithTests = () => child.kill();
   process.once('exit', endWithTests);
   const exited = once(child, 'exit').finally(() => process.off('exit', endWithTests));
@@ -39,12 +45,12 @@ function serve(env: NodeJS.ProcessEnv, [program = process.execPath, ...args]: st
   const announced = new Promise<string>((resolve) => {
     child.stdout.on('data', (chunk: Buffer) => {
       output += chunk.toString();
-      const url = /^Ready: (\S+)\n/m.exec(output)?.[1];
+      const url = /^Ready: (.+)\n/m.exec(output)?.[1];
       if (url) resolve(url);
     });
   });
   function failToStart(): never {
-    throw new Error(`mvm serve ended before it was ready (exit code ${child.exitCode}).`);
+    throw new Error(`mvm ended before it was ready (exit code ${child.exitCode}).`);
   }
   return { child, exited, printed: () => output, ready: () => Promise.race([announced, exited.then(failToStart)]) };
 }
@@ -58,13 +64,11 @@ export async function startServer(
   launcher: string[] = [],
   mvm = MVM,
 ): Promise<Server> {
-  const inherited = Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
   const dataDir = await mkdtemp(join(tmpdir(), 'mvm-e2e-'));
-  const env: NodeJS.ProcessEnv = { ...inherited, MVM_PORT: '0', MVM_DATA_DIR: dataDir, ...settings };
-  env.MVM_TRANSLATOR ||= await testTranslator();
+  const env = await environment({ MVM_PORT: '0', MVM_DATA_DIR: dataDir, ...settings });
 
-  const command = [...launcher, ...mvm];
-  let run = serve(env, command);
+  const command = [...launcher, ...mvm, 'serve'];
+  let run = launch(env, command);
   async function end(signal: NodeJS.Signals) {
     run.child.kill(signal);
     await run.exited;
@@ -87,8 +91,16 @@ export async function startServer(
     },
     printed: () => run.printed(),
     end,
-    startAgain: () => void (run = serve({ ...env, MVM_PORT: new URL(url).port }, command)),
+    startAgain: () => void (run = launch({ ...env, MVM_PORT: new URL(url).port }, command)),
     ready: () => run.ready(),
     stop,
   };
+}
+
+/** Runs the real `mvm worker`. */
+export async function startWorker(settings: Record<string, string>) {
+  const { child, exited, ready } = launch(await environment(settings), [...MVM, 'worker']);
+  const end = (signal: NodeJS.Signals) => (child.kill(signal), exited);
+  await ready();
+  return { end, stop: () => end('SIGTERM') };
 }
