@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { hasEngines } from '../apps/server/src/testing/engines.ts';
 import { apiAt } from '../bench/api.ts';
 import { busyGuest } from './faults/busy-guest.ts';
+import { lightweight } from './faults/lightweight.ts';
 import { CLOSELY, stopwatch } from './faults/timing.ts';
 import { untilLive, untilNotLive } from './faults/watching.ts';
 import { expectToSeeAndHear, joinCall } from './support/call.ts';
@@ -39,8 +40,8 @@ test('two servers and two workers hold a meeting, which goes on when one of each
   await keep(startWorker(settings[1]));
 
   const people = [
-    await keep(openPerson(stays.url, { ...TABLET, ...(await saying('en.wav', 2)) })),
-    await keep(openPerson(balancer.url, TABLET)),
+    await keep(openPerson(stays.url, { ...TABLET, ...lightweight(), ...(await saying('en.wav', 2)) })),
+    await keep(openPerson(balancer.url, { ...TABLET, ...lightweight() })),
   ];
   const [host, guest] = people.map(({ page }) => page);
   await openSignedIn(host, session, '/');

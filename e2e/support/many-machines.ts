@@ -6,8 +6,8 @@ import { startPostgres, startS3, startValkey } from '../../apps/server/src/testi
 import { freePort, HOST } from '../../apps/server/src/testing/engines/engine.ts';
 
 /** All that many machines share, with two LiveKits that act as one. Each of `settings` leads to one of those. */
-export async function startSharedEngines() {
-  const [postgres, s3, valkey] = await Promise.all([startPostgres(), startS3(), startValkey()]);
+export async function startSharedEngines({ durable = false } = {}) {
+  const [postgres, s3, valkey] = await Promise.all([startPostgres({ durable }), startS3(), startValkey()]);
   const keys = { apiKey: 'mvm', apiSecret: randomUUID() };
 
   async function startLiveKitNode() {
