@@ -1,7 +1,7 @@
 // The pipeline's own logic, on scripted models: a step of audio is speech if it holds a number, which is "heard" as a word.
 import { setImmediate as turn } from 'node:timers/promises';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { Scheduler } from './scheduler.ts';
 import { Speaker } from './speaker.ts';
 
@@ -184,4 +184,16 @@ test('a line is timed from the end of its speech, and only the translation that 
   await speaker.flush();
   expect(delays.map(({ stage }) => stage)).toEqual(['ended', 'original', 'translated']);
   for (const { ms } of delays) expect(Math.round(ms)).toBeGreaterThanOrEqual(3 * 32);
+});
+
+test('audio that waits for a starved voice detector counts as backlog, until it is made up', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const { speaker, pause } = converse();
+  const heard = speaker.hear(new Float32Array(STEP), 0);
+  vi.advanceTimersByTime(4032);
+  await heard;
+  expect(speaker.backlogMs).toBe(4000);
+  await pause(125);
+  expect(speaker.backlogMs).toBe(0);
 });

@@ -1,4 +1,5 @@
 import type { LanguageCode } from '@mvm/protocol';
+import { millisecondsOf } from '../voice/audio.ts';
 import { type Step, STEP_MS, type VoiceDetector } from '../voice/detector.ts';
 import { Utterance } from '../voice/utterance.ts';
 import type { Conversation } from './conversation.ts';
@@ -29,6 +30,8 @@ export class Speaker {
   #leadIn: Step[] = [];
   #line?: Line;
   #unreadMs = 0;
+  /** The audio that has queued up because even listening takes longer than it lasts. */
+  #unheardMs = 0;
   #isReadingAtHush = false;
   #habit?: LanguageCode;
 
@@ -40,14 +43,15 @@ export class Speaker {
     this.#detect = models.newVoiceDetector();
   }
 
-  /** How long the oldest line that has ended has been waiting for the models. */
+  /** How long ago the oldest speech that still waits for the models ended. */
   get backlogMs(): number {
     const [endedAt] = this.#finishing.values();
-    return endedAt === undefined ? 0 : performance.now() - endedAt;
+    return this.#unheardMs + (endedAt === undefined ? 0 : performance.now() - endedAt);
   }
 
   /** Takes the next 16 kHz samples, which begin `offsetMs` into the meeting. Calls must not overlap. */
   async hear(pcm: Float32Array, offsetMs: number): Promise<void> {
+    const startMs = performance.now();
     let stepOffsetMs = offsetMs;
     for await (const step of this.#detect(pcm)) {
       const line = this.#line;
@@ -64,10 +68,12 @@ export class Speaker {
       stepOffsetMs += STEP_MS;
       if (this.pace === 'recorded') await Promise.all(this.#finishing.keys());
     }
+    this.#unheardMs = Math.max(0, this.#unheardMs + performance.now() - startMs - millisecondsOf(pcm.length));
   }
 
   /** Ends the open line, as when the audio stops. Resolves once every line is final and translated. */
   async flush(): Promise<void> {
+    this.#unheardMs = 0;
     this.#close();
     await Promise.all(this.#finishing.keys());
   }
