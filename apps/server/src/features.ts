@@ -97,7 +97,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
 
   const rooms = new Rooms(platform, livekit, meetings.store, roster.store, seatTokens);
   const access = new MediaAccess(livekit.access, meetings, seatTokens);
-  mediaRoutes(api, access, rooms);
+  mediaRoutes(platform, api, access, rooms);
   await signallingGate(app, livekit.access.url, access);
 
   // After the rooms, so that the captioner is sent to a room that exists.

@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { testServers } from '../testing/test-server.ts';
 import { TRANSLATED_BACK_LINES } from './catch-up.ts';
+import { ROOMS_JOINED_AHEAD } from './jobs.ts';
 import { PAGE_LINES } from './transcript.ts';
 
 const start = testServers();
@@ -35,6 +36,16 @@ test('the captioner follows live meetings and what is read in them, also after a
   expect([...restarted.captioner.jobs.values()]).toEqual([changed]);
   await restarted.ok('endMeeting', { id: meeting.id, token: meeting.hostToken });
   expect(restarted.captioner.jobs.size).toBe(0);
+});
+
+test('on a busy server, a room is joined only once someone asks for its media', async () => {
+  const mvm = await start();
+  for (let i = 0; i < ROOMS_JOINED_AHEAD; i++) await mvm.meeting();
+  const guest = await mvm.enter(await mvm.meeting());
+  const silent = () => [...mvm.captioner.jobs.values()].filter(({ isSilent }) => isSilent);
+  expect(silent()).toMatchObject([{ meetingId: guest.id }]);
+  await mvm.ok('mediaToken', guest);
+  expect(silent()).toEqual([]);
 });
 
 test('partials, finals, drops and status reach the meeting in order, and lines reach no other', async () => {

@@ -10,6 +10,9 @@ import { describeJob } from './describe-job.ts';
 /** The longest wait for the last words. A stuck model must not hold "End for all" past the client's timeout. */
 const LAST_WORDS_MS = 10 * SECOND_MS;
 
+/** Being in a room costs about 15 MB and some processor time, so past this many the captioner waits to be needed. */
+export const ROOMS_JOINED_AHEAD = 8;
+
 const readingOf = (participant?: Participant) =>
   participant?.status === 'joined' ? participant.captionLanguage : undefined;
 
@@ -23,6 +26,7 @@ function mayChangeReading(job: CaptionJob | undefined, participant: Participant,
 export class CaptionJobs {
   /** What the captioner was last told, unless that was by another server. */
   private readonly jobs = new Map<string, CaptionJob | undefined>();
+  private readonly silent = new Set<string>();
 
   constructor(
     private readonly platform: Platform,
@@ -35,7 +39,12 @@ export class CaptionJobs {
     bus.on('server.started', async () => {
       for (const { id } of await meetings.live()) await inTurn(id, () => refresh(id));
     });
-    bus.on('meeting.changed', (meeting) => this.follow(meeting));
+    bus.on('meeting.changed', (meeting, before) => {
+      const starts = before.state === 'scheduled' && meeting.state === 'live';
+      if (starts && this.jobs.size >= ROOMS_JOINED_AHEAD) this.silent.add(meeting.id);
+      return this.follow(meeting);
+    });
+    bus.on('media.requested', async (id) => this.silent.delete(id) && inTurn(id, () => refresh(id)));
     bus.on('participant.changed', async (participant, before) => {
       const { meetingId } = participant;
       if (mayChangeReading(this.jobs.get(meetingId), participant, before)) await refresh(meetingId);
@@ -43,7 +52,10 @@ export class CaptionJobs {
     bus.on('terms.changed', refresh);
     bus.on('meeting.ending', ({ id }) => this.finish(id));
     bus.onEveryServer('captions.jobChanged', (meetingId) => this.jobs.set(meetingId, undefined));
-    bus.onEveryServer('captions.finished', (meetingId) => this.jobs.delete(meetingId));
+    bus.onEveryServer('captions.finished', (meetingId) => {
+      this.jobs.delete(meetingId);
+      this.silent.delete(meetingId);
+    });
     cluster.on('gap', () => this.jobs.forEach((_, meetingId) => this.jobs.set(meetingId, undefined)));
   }
 
@@ -57,6 +69,7 @@ export class CaptionJobs {
 
   private async follow(meeting: Meeting | undefined): Promise<void> {
     const job = await describeJob(this.platform.db, meeting);
+    if (job && this.silent.has(job.meetingId)) job.isSilent = true;
     if (!job || isDeepStrictEqual(job, this.jobs.get(job.meetingId))) return;
     await this.platform.bus.publish('captions.jobChanged', job.meetingId);
     this.jobs.set(job.meetingId, job);

@@ -27,6 +27,8 @@ export interface BusEvents {
   'participant.muted': [before: Participant];
   'mute.answered': [meetingId: string, participantId: string];
   'note.saveTried': [meetingId: string, participantId: string, outcome: 'served' | 'conflicted'];
+  /** Someone is about to connect to a meeting's sound and video. */
+  'media.requested': [meetingId: string];
   'terms.changed': [meetingId: string];
   /** What the captioner was last told about a meeting no longer holds. */
   'captions.jobChanged': [meetingId: string];

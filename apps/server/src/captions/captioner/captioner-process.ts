@@ -70,7 +70,7 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
       const drop = (lineId: string) => notify({ type: 'drop', meetingId, lineId });
       const listener =
         listeners.get(meetingId) ?? new RoomListener(job, livekit, engine, { line: report, drop, delay, problem });
-      listener.job = job;
+      listener.update(job);
       listeners.set(meetingId, listener);
     },
     retranslate: ({ line, job }) => void retranslate(engine, line, job, report),

@@ -10,6 +10,8 @@ export interface CaptionJob {
   /** What those present are reading. These translations are made first. */
   readLanguages: LanguageCode[];
   terms: Term[];
+  /** Nobody has asked to use its sound yet, so its room needn't be joined. */
+  isSilent?: boolean;
 }
 
 export interface CaptionerEvents {

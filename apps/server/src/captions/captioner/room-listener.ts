@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type RemoteTrackPublication, Room, RoomEvent, TrackKind, TrackSource } from '@livekit/rtc-node';
 import { type Engine, messageOf, type Speaker, type Stage } from '@mvm/captions';
@@ -28,10 +29,11 @@ export class RoomListener {
   #hearing: 'fine' | 'broken' | 'deaf' = 'fine';
   #heardAt = Date.now();
   readonly #stopping = new AbortController();
+  readonly #updates = new EventEmitter();
   readonly #listening: Promise<void>;
 
   constructor(
-    public job: CaptionJob,
+    private job: CaptionJob,
     private readonly livekit: LiveKitAccess,
     private readonly engine: Engine,
     private readonly reports: RoomReports,
@@ -47,6 +49,11 @@ export class RoomListener {
     return isBehind ? 'behind' : status;
   }
 
+  update(job: CaptionJob): void {
+    this.job = job;
+    this.#updates.emit('job');
+  }
+
   /** Resolves once the last words have been reported. */
   stop(): Promise<void> {
     this.#stopping.abort();
@@ -55,6 +62,8 @@ export class RoomListener {
 
   async #keepListening(): Promise<void> {
     const { signal } = this.#stopping;
+    while (this.job.isSilent && !signal.aborted) await once(this.#updates, 'job', { signal }).catch(() => undefined);
+    this.#heardAt = Date.now();
     while (!signal.aborted) {
       // Joining fails while LiveKit restarts, and until the server has made the room again.
       await this.#listen(signal).catch((error: unknown) => {
