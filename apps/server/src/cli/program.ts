@@ -1,13 +1,7 @@
 import { Command, CommanderError, Option } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
-import {
-  MODEL_SETTINGS,
-  readSettings,
-  readValues,
-  BadSetting,
-  SETTINGS,
-  WORKER_SETTINGS,
-} from '../platform/settings.ts';
+import { BadSetting } from '../platform/setting-readers.ts';
+import { MODEL_SETTINGS, readSettings, readValues, SETTINGS, WORKER_SETTINGS } from '../platform/settings.ts';
 import { IS_CHECKOUT } from '../platform/installation.ts';
 import type { CaptionFlags } from './caption/caption.ts';
 import { EXIT_USAGE, runToExit } from './exit.ts';

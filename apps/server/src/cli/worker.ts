@@ -4,7 +4,8 @@ import { startCaptioner } from '../captions/captioner/start.ts';
 import { canCaption } from '../captions/workers/take-meetings.ts';
 import { useOutsideLiveKit } from '../media/livekit/outside.ts';
 import { serveMetrics } from '../monitoring/metrics-port.ts';
-import { BadSetting, outsideLiveKitOf, type Values, type WORKER_SETTINGS } from '../platform/settings.ts';
+import { BadSetting } from '../platform/setting-readers.ts';
+import { outsideLiveKitOf, type Values, type WORKER_SETTINGS } from '../platform/settings.ts';
 import { startWorker } from '../worker.ts';
 import { stopRequest } from './exit.ts';
 

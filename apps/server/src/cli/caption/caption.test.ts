@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { BadSetting } from '../../platform/settings.ts';
+import { BadSetting } from '../../platform/setting-readers.ts';
 import { temporaryFolder } from '../../testing/test-server.ts';
 import { parseReader } from './languages.ts';
 import { progressOf } from './progress.ts';

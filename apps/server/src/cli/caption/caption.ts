@@ -1,6 +1,6 @@
 import { type Caption, captionRecording, Engine, type ModelSettings, Problem, readRecording } from '@mvm/captions';
 import type { CaptionLine } from '@mvm/protocol';
-import { BadSetting } from '../../platform/settings.ts';
+import { BadSetting } from '../../platform/setting-readers.ts';
 import { parseReader } from './languages.ts';
 import { progressOf } from './progress.ts';
 import { readTermsFile } from './terms-file.ts';

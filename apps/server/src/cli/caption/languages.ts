@@ -1,6 +1,6 @@
 import { toTraditional } from '@mvm/captions';
 import { LANGUAGE_CODES, type LanguageCode, languageNamed, MAX_MEETING_LANGUAGES } from '@mvm/protocol';
-import { BadSetting } from '../../platform/settings.ts';
+import { BadSetting } from '../../platform/setting-readers.ts';
 
 export interface Reader {
   languages: LanguageCode[];
