@@ -1,4 +1,8 @@
 import { runToExit } from '../apps/server/src/cli/exit.ts';
 import { obtainEngines } from './setup/engines.ts';
+import { obtainNetworkTools } from './setup/network-tools.ts';
 
-await runToExit(() => obtainEngines({ required: true }));
+await runToExit(async () => {
+  await obtainEngines({ required: true });
+  await obtainNetworkTools({ required: true });
+});
