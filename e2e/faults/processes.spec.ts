@@ -84,18 +84,23 @@ test('when a process dies or hangs, people are told, and all works again unaided
 });
 
 if (IS_LONG_RUN) {
-  test('nothing is taken for hung while it shares one core with 40 endless loops', async ({ server, call }) => {
+  test('sharing one core with 40 endless loops shows as behind, and is not taken for hung', async ({
+    server,
+    call,
+  }) => {
     test.skip(process.platform !== 'linux', 'It takes taskset.');
     const pids = PARTS.map((part) => pidOf(server, part));
     const [cores] = /\S+$/m.exec(execFileSync('taskset', ['-cp', `${server.pid}`], { encoding: 'utf8' }));
     const core = `${parseInt(cores)}`;
     const moveTo = (list) => pids.forEach((pid) => execFileSync('taskset', ['-acp', list, `${pid}`]));
+    call.meeting.statuses.length = 0;
     moveTo(core);
     const loop = ['-c', core, 'timeout', '15', 'sh', '-c', 'while :; do :; done'];
     for (let count = 0; count < 40; count++) spawn('taskset', loop);
     await sleep(15_000);
     moveTo(cores);
     await call.untilCaptioned();
+    expect(call.meeting.statuses).toContain('behind');
     expect(PARTS.map((part) => pidOf(server, part))).toEqual(pids);
   });
 }
