@@ -65,9 +65,14 @@ export class Line {
     await this.#begin(mayBeFinal).recognized;
   }
 
+  /** Resolves once the newest reading's words are known. */
+  async untilRead(): Promise<void> {
+    await this.#attempt?.recognized;
+  }
+
   /** Sends the final line as soon as its original is known, and again with each translation. */
-  async finish(): Promise<void> {
-    const speechEnd = performance.now() - this.utterance.pauseMs;
+  async finish(endedAt: number): Promise<void> {
+    const speechEnd = endedAt - this.utterance.pauseMs;
     const reached = (stage: Stage) => this.conversation.onDelay?.(stage, performance.now() - speechEnd);
     reached('ended');
     const attempt = this.#attempt?.reading.mayBeFinal ? this.#attempt : this.#begin(true);

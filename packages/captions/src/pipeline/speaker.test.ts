@@ -110,15 +110,42 @@ test('partials come while the person talks, translated only into what is being r
   expect(Object.keys(talk.events.at(-1).translations)).toEqual(['zh']);
 });
 
-test('a breath does not end the line, and a pause does', async () => {
-  const talk = converse();
-  await talk.speak(50);
-  await talk.pause(5);
+test.each([1, 40])(
+  'a breath does not end the line, and a pause does, when a reading takes %i steps',
+  async (slowness) => {
+    const talk = converse({ slowness });
+    await talk.speak(50);
+    await talk.pause(5);
+    await talk.speak(50);
+    await talk.pause(12);
+    await talk.speak(50);
+    await talk.speaker.flush();
+    expect(talk.lines().map((line) => line.offsetMs)).toEqual([0, 117 * 32]);
+  },
+);
+
+test('a short pause after half a sentence does not end the line, however late that is known', async () => {
+  const talk = converse({ slowness: 40, hear: { text: 'We sent it to the' } });
   await talk.speak(50);
   await talk.pause(12);
   await talk.speak(50);
   await talk.speaker.flush();
-  expect(talk.lines().map((line) => line.offsetMs)).toEqual([0, 117 * 32]);
+  expect(talk.lines()).toMatchObject([{ isFinal: true }]);
+});
+
+test('speech that waits for the reading of a pause counts as backlog, and as its own line’s delay', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const { speak, pause, speaker, delays } = converse({ slowness: 100 });
+  for (let sentence = 0; sentence < 2; sentence++) {
+    await speak(10);
+    await pause(12);
+  }
+  vi.advanceTimersByTime(4000);
+  expect(speaker.backlogMs).toBe(4000);
+  await speaker.flush();
+  expect(speaker.backlogMs).toBe(0);
+  expect(delays.filter(({ stage }) => stage === 'original').map(({ ms }) => ms)).toEqual([4288, 4288]);
 });
 
 test('the original is final before a slow translation arrives', async () => {

@@ -27,6 +27,10 @@ export class Speaker {
   readonly #detect: VoiceDetector;
   /** Lines that have ended and are not yet final and translated, with the time at which each ended. */
   readonly #finishing = new Map<Promise<void>, number>();
+  /** Steps are taken in order, and queue up while a pause waits for its reading. */
+  #queue = Promise.resolve();
+  /** When the step that is being taken arrived. */
+  #arrivedAt?: number;
   #leadIn: Step[] = [];
   #line?: Line;
   #unreadMs = 0;
@@ -45,28 +49,18 @@ export class Speaker {
 
   /** How long ago the oldest speech that still waits for the models ended. */
   get backlogMs(): number {
-    const [endedAt] = this.#finishing.values();
+    const [endedAt = this.#arrivedAt] = this.#finishing.values();
     return this.#unheardMs + (endedAt === undefined ? 0 : performance.now() - endedAt);
   }
 
   /** Takes the next 16 kHz samples, which begin `offsetMs` into the meeting. Calls must not overlap. */
   async hear(pcm: Float32Array, offsetMs: number): Promise<void> {
     const startMs = performance.now();
-    let stepOffsetMs = offsetMs;
+    let count = 0;
     for await (const step of this.#detect(pcm)) {
-      const line = this.#line;
-      line?.utterance.add(step);
-      this.#unreadMs += STEP_MS;
-      if (!step.isSpeech) {
-        this.#leadIn = [...this.#leadIn, step].slice(-LEAD_IN_STEPS);
-        if (line) await this.#inPause(line);
-      } else {
-        if (line) this.#inSpeech(line);
-        else this.#open(new Utterance([...this.#leadIn, step]), stepOffsetMs);
-        this.#leadIn = [];
-      }
-      stepOffsetMs += STEP_MS;
-      if (this.pace === 'recorded') await Promise.all(this.#finishing.keys());
+      const stepOffsetMs = offsetMs + count++ * STEP_MS;
+      this.#enqueue(() => this.#take(step, stepOffsetMs));
+      if (this.pace === 'recorded') await this.#untilIdle();
     }
     this.#unheardMs = Math.max(0, this.#unheardMs + performance.now() - startMs - millisecondsOf(pcm.length));
   }
@@ -74,8 +68,36 @@ export class Speaker {
   /** Ends the open line, as when the audio stops. Resolves once every line is final and translated. */
   async flush(): Promise<void> {
     this.#unheardMs = 0;
-    this.#close();
+    this.#enqueue(() => this.#close());
+    await this.#untilIdle();
+  }
+
+  #enqueue(work: () => Promise<void> | void): void {
+    const arrivedAt = performance.now();
+    this.#queue = this.#queue.then(async () => {
+      this.#arrivedAt = arrivedAt;
+      await work();
+      this.#arrivedAt = undefined;
+    });
+  }
+
+  async #untilIdle(): Promise<void> {
+    await this.#queue;
     await Promise.all(this.#finishing.keys());
+  }
+
+  async #take(step: Step, offsetMs: number): Promise<void> {
+    const line = this.#line;
+    line?.utterance.add(step);
+    this.#unreadMs += STEP_MS;
+    if (!step.isSpeech) {
+      this.#leadIn = [...this.#leadIn, step].slice(-LEAD_IN_STEPS);
+      if (line) await this.#inPause(line);
+    } else {
+      if (line) this.#inSpeech(line);
+      else this.#open(new Utterance([...this.#leadIn, step]), offsetMs);
+      this.#leadIn = [];
+    }
   }
 
   #open(utterance: Utterance, offsetMs: number): void {
@@ -103,31 +125,31 @@ export class Speaker {
   async #read(line: Line, mayBeFinal: boolean): Promise<void> {
     this.#unreadMs = 0;
     await line.read(mayBeFinal);
-    this.#closeIfEnded(line);
   }
 
   async #inPause(line: Line): Promise<void> {
-    if (!line.upToDate) {
-      // Live, the reading overlaps the wait for the end of the sentence, and becomes a partial if speech goes on.
-      if (this.pace === 'live') void this.#read(line, true);
-      else if (line.utterance.pauseMs >= SHORTEST_PAUSE_MS) await this.#read(line, true);
-    }
+    const mayEnd = line.utterance.pauseMs >= SHORTEST_PAUSE_MS;
+    // Live, the reading overlaps the wait for the end of the sentence, and becomes a partial if speech goes on.
+    if (!line.upToDate && (mayEnd || this.pace === 'live')) void this.#read(line, true);
+    // Only the words tell whether this is the end. Going on without them would run sentences together on a slow machine.
+    if (mayEnd) await line.untilRead();
     this.#closeIfEnded(line);
   }
 
   #closeIfEnded(line: Line): void {
     const { pauseMs, lengthMs } = line.utterance;
-    if (line === this.#line && pauseMs >= pauseThatEnds(lengthMs - pauseMs, line.speech)) this.#close();
+    if (pauseMs >= pauseThatEnds(lengthMs - pauseMs, line.speech)) this.#close();
   }
 
   #close(): void {
     const line = this.#line;
     if (!line) return;
     this.#line = undefined;
-    const finished = line.finish().then(() => {
+    const endedAt = this.#arrivedAt ?? performance.now();
+    const finished = line.finish(endedAt).then(() => {
       this.#habit = line.speech?.language ?? this.#habit;
       this.#finishing.delete(finished);
     });
-    this.#finishing.set(finished, performance.now());
+    this.#finishing.set(finished, endedAt);
   }
 }
