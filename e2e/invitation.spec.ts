@@ -101,7 +101,7 @@ test('the invitation can be copied, scanned and added to a calendar', async ({ o
   const page = await openPerson({ viewport: { width: 320, height: 568 } });
   await page.addInitScript(() => (navigator.share = undefined));
   await host.open(page, `/app/meetings/${id}`);
-  await expect(shown(page, 'npm start -- --lan')).toBeVisible();
+  for (const command of ['npm start -- --lan', 'mvm serve --lan']) await expect(shown(page, command)).toBeVisible();
 
   await button(page, 'Invite').click();
   await expect(shown(page, 'Invitation copied')).toBeVisible();

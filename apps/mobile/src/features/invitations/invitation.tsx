@@ -8,7 +8,7 @@ import type { InvitedMeeting } from './invitation-text';
 import { QrSheet } from './qr-sheet';
 import { useInvite } from './use-invite';
 
-const LAN_COMMAND = 'npm start -- --lan';
+const LAN_COMMANDS = { inCheckout: 'npm start -- --lan', installed: 'mvm serve --lan' };
 
 /** A meeting's code and link, with every way of passing them on. */
 export function Invitation({ meeting }: { meeting: InvitedMeeting }) {
@@ -37,7 +37,7 @@ export function Invitation({ meeting }: { meeting: InvitedMeeting }) {
         {addToCalendar && <Shortcut icon="calendar-outline" label={t('invitation.calendar')} onPress={addToCalendar} />}
       </View>
       {isLoopback(meeting.link) && (
-        <Banner status="muted" icon="desktop-outline" message={t('invitation.localOnly', { command: LAN_COMMAND })} />
+        <Banner status="muted" icon="desktop-outline" message={t('invitation.localOnly', LAN_COMMANDS)} />
       )}
       <QrSheet meeting={meeting} visible={showingQr} onClose={() => setShowingQr(false)} />
     </Card>
