@@ -60,12 +60,12 @@ export class Line {
     this.models.scheduler.review();
   }
 
-  /** Starts a new reading. Resolves once its words are known; their translation into what people read goes on. */
-  async read(mayBeFinal: boolean): Promise<void> {
-    await this.#begin(mayBeFinal).recognized;
+  /** Starts a new reading. */
+  read(mayBeFinal: boolean): void {
+    this.#begin(mayBeFinal);
   }
 
-  /** Resolves once the newest reading's words are known. */
+  /** Resolves once the newest reading's words are known. Their translation into what people read goes on. */
   async untilRead(): Promise<void> {
     await this.#attempt?.recognized;
   }

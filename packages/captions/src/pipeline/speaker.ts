@@ -116,28 +116,25 @@ export class Speaker {
       // One never cancels another, or on a slow machine none would finish.
       if (line.upToDate || this.#isReadingAtHush || this.#unreadMs < HUSH_READING_AFTER_MS) return;
       this.#isReadingAtHush = true;
-      void this.#read(line, true).then(() => (this.#isReadingAtHush = false));
+      this.#read(line, true);
+      void line.untilRead().then(() => (this.#isReadingAtHush = false));
     } else if (this.pace === 'live' && this.#unreadMs >= PARTIAL_EVERY_MS && !line.busy) {
-      void this.#read(line, false);
+      this.#read(line, false);
     }
   }
 
-  async #read(line: Line, mayBeFinal: boolean): Promise<void> {
+  #read(line: Line, mayBeFinal: boolean): void {
     this.#unreadMs = 0;
-    await line.read(mayBeFinal);
+    line.read(mayBeFinal);
   }
 
   async #inPause(line: Line): Promise<void> {
-    const mayEnd = line.utterance.pauseMs >= SHORTEST_PAUSE_MS;
+    const { pauseMs, lengthMs } = line.utterance;
+    const mayEnd = pauseMs >= SHORTEST_PAUSE_MS;
     // Live, the reading overlaps the wait for the end of the sentence, and becomes a partial if speech goes on.
-    if (!line.upToDate && (mayEnd || this.pace === 'live')) void this.#read(line, true);
+    if (!line.upToDate && (mayEnd || this.pace === 'live')) this.#read(line, true);
     // Only the words tell whether this is the end. Going on without them would run sentences together on a slow machine.
     if (mayEnd) await line.untilRead();
-    this.#closeIfEnded(line);
-  }
-
-  #closeIfEnded(line: Line): void {
-    const { pauseMs, lengthMs } = line.utterance;
     if (pauseMs >= pauseThatEnds(lengthMs - pauseMs, line.speech)) this.#close();
   }
 
