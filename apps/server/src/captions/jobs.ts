@@ -26,6 +26,7 @@ function mayChangeReading(job: CaptionJob | undefined, participant: Participant,
 export class CaptionJobs {
   /** What the captioner was last told, unless that was by another server. */
   private readonly jobs = new Map<string, CaptionJob | undefined>();
+  /** Only a lone server's captioner heeds this. Workers read their jobs from the database, and join at once. */
   private readonly silent = new Set<string>();
 
   constructor(
