@@ -8,7 +8,7 @@ export { download } from './downloads/download.ts';
 export { hubFile } from './downloads/hub-file.ts';
 export { checkModels, type Finding } from './checks/check-models.ts';
 export { Engine, type ModelSettings, prepareModels } from './engine.ts';
-export type { Caption, Conversation, Stage } from './pipeline/conversation.ts';
+export type { Addition, Caption, Conversation, Gap, Stage } from './pipeline/conversation.ts';
 export type { QueueDepths } from './pipeline/scheduler.ts';
 export type { Speaker } from './pipeline/speaker.ts';
 export { captionRecording } from './recordings/caption-recording.ts';

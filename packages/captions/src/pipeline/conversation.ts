@@ -3,6 +3,15 @@ import type { CaptionLine, LanguageCode, Term } from '@mvm/protocol';
 /** A caption line, less what says whose it is. */
 export type Caption = Omit<CaptionLine, 'meetingId' | 'speakerParticipantId'>;
 
+/** What a speaker added to a final line. It stands as a line of its own if that one has been corrected or withdrawn. */
+export type Addition = Pick<Caption, 'id' | 'offsetMs' | 'sourceText'>;
+
+/** Speech that will never be written down. */
+export interface Gap {
+  offsetMs: number;
+  durationMs: number;
+}
+
 /** The steps to a final line: the pause is taken for its end, its words are sent, and each translation is. */
 export type Stage = 'ended' | 'original' | 'translated';
 
@@ -15,8 +24,17 @@ export interface Conversation {
   readLanguages(): readonly LanguageCode[];
   /** They guide recognition and translation. */
   terms(): readonly Term[];
-  /** A partial or final line. It replaces any earlier one with its id. */
-  onCaption(caption: Caption): void;
+  /** The language that this speaker reads, and so is likely to speak. */
+  ownLanguage?(): LanguageCode | undefined;
+  /** The presenter's speech goes before the others'. */
+  isPresenter?(): boolean;
+  /**
+   * A partial or final line. It replaces any earlier one with its id. A final line that its speaker went on with comes
+   * again, whole, and each such version has its newest `addition`, whose own partial is then dropped.
+   */
+  onCaption(caption: Caption, addition?: Addition): void;
+  /** Speech was given up, because too much of it was waiting or a model failed on it. */
+  onGap?(gap: Gap): void;
   /** A partial line came to nothing. */
   onDrop(id: string): void;
   /** A model failed on a final line. */

@@ -53,6 +53,11 @@ export class Speaker {
     return this.#unheardMs + (endedAt === undefined ? 0 : performance.now() - endedAt);
   }
 
+  /** Where in the meeting the oldest speech began that is not yet in a final line or a gap. */
+  get unwrittenFromMs(): number | undefined {
+    return this.#line?.offsetMs;
+  }
+
   /** Takes the next 16 kHz samples, which begin `offsetMs` into the meeting. Calls must not overlap. */
   async hear(pcm: Float32Array, offsetMs: number): Promise<void> {
     const startMs = performance.now();

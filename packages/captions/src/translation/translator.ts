@@ -9,6 +9,8 @@ export interface TranslationRequest {
   terms?: readonly Term[];
   /** The translation of an earlier form of this text. It makes the answer come sooner. */
   draft?: string;
+  /** What readers already see of the translation. The answer starts with it unless the model clearly prefers other words. */
+  shown?: string;
   /** The text is unfinished and the answer will be replaced, so a bad one is not retried. */
   partial?: boolean;
 }
