@@ -46,9 +46,9 @@ export interface ServerEvents extends ChatEvents, FileEvents, NoteEvents {
 
   /** Words so far. Replaced, by its id, with a later partial or the final line. Never stored. */
   'caption.partial': (line: CaptionLine) => void;
-  /** Sent once the original is known, and again under the same id as translations arrive, and when corrected or withdrawn. */
+  /** Sent once the original is known, and again under the same id as translations arrive, and when extended or revised. */
   'caption.final': (line: CaptionLine, cursor: number) => void;
-  /** A partial line came to nothing or, with no id, all of them did. */
+  /** A partial line came to nothing or was added to an earlier line. With no id, all of them came to nothing. */
   'caption.drop': (lineId: string | null) => void;
   'caption.status': (status: CaptionStatus) => void;
 }

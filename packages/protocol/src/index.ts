@@ -3,6 +3,7 @@ export * from './chat.ts';
 export * from './errors.ts';
 export type * from './events.ts';
 export * from './files.ts';
+export * from './gap.ts';
 export * from './languages.ts';
 export * from './limits.ts';
 export * from './meeting-code.ts';

@@ -26,7 +26,12 @@ export const EVENT_SCHEMAS = {
   'chat.send': chatSend,
   'note.save': noteSave,
   /** Replaces the words of one's own final line. It is marked, and translated again. */
-  'caption.correct': z.object({ lineId: id, text: text(LENGTHS.correction) }),
+  'caption.correct': z.object({
+    lineId: id,
+    text: text(LENGTHS.correction),
+    /** How many of the line's `additions` were in the words that were edited. Later ones become lines of their own. */
+    additionsSeen: z.int().min(0).optional(),
+  }),
   /** Takes one's own final line back, for good. */
   'caption.withdraw': z.object({ lineId: id }),
 };

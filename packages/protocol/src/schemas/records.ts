@@ -75,11 +75,18 @@ export const captionLine = z.object({
   corrected: z.literal(true).optional(),
   /** The speaker has taken the line back. It has no text or translations. */
   withdrawn: z.literal(true).optional(),
+  /** What the speaker went on to add, oldest first, each under its partial's id. A revision empties their text. */
+  additions: z.array(z.object({ id, offsetMs: z.number(), sourceText: z.string() })).optional(),
+  /**
+   * This is no speech, but the mark of a stretch from `offsetMs` on whose captions are missing. With `everyone`, anyone's
+   * may be, and the line's speaker is only one of those whose microphones were open.
+   */
+  gap: z.object({ durationMs: z.number(), everyone: z.literal(true).optional() }).optional(),
 });
 
 /**
  * - `starting`: the models are loading, or being restarted.
- * - `behind`: lines are more than a few seconds late. None is lost.
+ * - `behind`: lines are more than a few seconds late.
  * - `english_only`: there is no translator, so only English readers get a translation.
  * - `unavailable`: the recogniser can't start. The call goes on without captions.
  */
@@ -91,6 +98,8 @@ export const captionPage = z.object({
   /** Ask again with this to get what came later. */
   cursor: z.int(),
   more: z.boolean(),
+  /** Earlier speech is still being written down, so ask again soon. */
+  transcribing: z.literal(true).optional(),
 });
 
 /** Carries no personal fields. */

@@ -1,4 +1,5 @@
+export { clockTime, gapNote } from './clock-time.ts';
 export { transcriptFileName } from './file-name.ts';
-export { clockTime, transcriptText } from './text.ts';
+export { transcriptText } from './text.ts';
 export type { Transcript } from './entries.ts';
 export { transcriptVtt } from './vtt.ts';

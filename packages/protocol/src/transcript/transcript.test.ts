@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import webvtt from 'webvtt-parser';
 import entities from 'webvtt-parser/html-entities.json';
+import { gapLine } from '../gap.ts';
 import { clockTime, transcriptFileName, transcriptText, transcriptVtt } from './index.ts';
 
 const line = (offsetMs, sourceText, fields = {}) => ({
@@ -17,7 +18,7 @@ const transcript = (lines, rest = {}) => ({
   lines,
   language: 'en',
   nameOf: (id) => id,
-  marks: { uncertain: '?', corrected: '訂正', untranslated: '未翻訳' },
+  marks: { uncertain: '?', corrected: '訂正', untranslated: '未翻訳', gap: '欠落' },
   ...rest,
 });
 
@@ -46,6 +47,24 @@ test('the text gives final lines in spoken order, with their marks and the chose
     '[1:04:07] Ann (?)\nObrigado\n',
   ]);
   expect(clockTime(-5)).toBe('0:00');
+});
+
+test('both formats mark each gap, and say when more is still to come', () => {
+  const gap = (offsetMs, details) => gapLine({ speakerParticipantId: 'Ann', offsetMs }, details);
+  const lines = [gap(5000, { durationMs: 65_000, everyone: true }), gap(1000, { durationMs: 400 }), line(80_000, 'Hi')];
+  const unfinished = transcript(lines, { unfinishedNote: '作成中' });
+  expect(transcriptText(unfinished).split('\n\n').slice(1)).toEqual([
+    '[0:01] Ann (欠落 · 0:01)',
+    '[0:05] (欠落 · 1:05)',
+    '[1:20] Ann\nHi',
+    '[1:20] (作成中)\n',
+  ]);
+  expect(readBack(transcriptVtt(unfinished))).toEqual([
+    [1, 3, '(欠落 · 0:01)'],
+    [5, 70, '(欠落 · 1:05)'],
+    [80, 82, 'Hi'],
+    [80, 82, '(作成中)'],
+  ]);
 });
 
 test('in WebVTT, what people say and are called stays text', () => {

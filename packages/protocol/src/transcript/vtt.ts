@@ -13,7 +13,8 @@ function timestamp(ms: number): string {
   return `${hours}:${new Date(ms).toISOString().slice(14, 23)}`;
 }
 
-function durationMs({ passages }: Entry): number {
+function durationMs({ passages, gapMs }: Entry): number {
+  if (gapMs !== undefined) return Math.max(CUE_MS.min, gapMs);
   const needs = passages.map(({ language, text }) => {
     const spaced = language === UNDETERMINED || LANGUAGES[language].spaced;
     return characterCount(text) * MS_PER_CHARACTER[spaced ? 'spaced' : 'unspaced'];
@@ -24,7 +25,7 @@ function durationMs({ passages }: Entry): number {
 function cueOf(entry: Entry, endMs: number): string {
   const { offsetMs, name, marks, passages } = entry;
   const said = passages.map(({ language, text }) => `<lang ${language}>${escaped(text)}</lang>`).join('\n');
-  const text = marks ? `${said} ${escaped(marks)}` : said;
+  const text = [said, escaped(marks)].filter(Boolean).join(' ');
   return `${timestamp(offsetMs)} --> ${timestamp(endMs)}\n${name ? `<v ${escaped(name)}>${text}</v>` : text}`;
 }
 
