@@ -90,8 +90,11 @@ export class Client {
     });
     const send = (name, payload = {}) => socket.timeout(50_000).emitWithAck(name, payload);
     const received = (name) => events.filter((event) => event.name === name).map(({ details }) => details[0]);
+    const readHistory = () => this.call('captionHistory', { token, id: snapshot.meeting.id });
     /** The events of one name, after a round trip has flushed all that the server sent before it. */
     async function heard(name) {
+      // Captions are delivered outside the meeting's turn, so no event's answer waits for them. Their history does.
+      if (socket.connected && name.startsWith('caption.')) await readHistory();
       if (socket.connected) await Promise.race([send('participant.update').catch(() => {}), closed]);
       return received(name);
     }
