@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import type { Captioner } from './captions/captioner/captioner.ts';
 import { Delivery } from './captions/delivery.ts';
+import { Gaps } from './captions/gaps/gaps.ts';
 import { Transcript } from './captions/transcript.ts';
 import { takeMeetings } from './captions/workers/take-meetings.ts';
 import { MeetingStore } from './meetings/store.ts';
@@ -34,13 +35,14 @@ export async function startWorker(options: WorkerOptions): Promise<RunningWorker
 
   const sockets = cluster.socketEmitter();
   const transcript = new Transcript(core);
-  const delivery = new Delivery(core, transcript, (meetingId) => sockets.to(AUDIENCE.joined(meetingId)));
-  captioner.on('line', (line) => delivery.send(line));
+  const delivery = new Delivery(core, transcript, captioner, (meetingId) => sockets.to(AUDIENCE.joined(meetingId)));
+  captioner.on('line', (line, addition) => delivery.send(line, addition));
   captioner.on('drop', (meetingId, lineId) => delivery.drop(meetingId, lineId));
 
   // A worker never shows a link, so it needs no origin.
   const meetings = new MeetingStore(db, () => '');
-  const parts = { ...core, captioner, transcript, delivery, findMeeting: (id: string) => meetings.find(id) };
+  const gaps = new Gaps(core, delivery);
+  const parts = { ...core, captioner, transcript, delivery, gaps, findMeeting: (id: string) => meetings.find(id) };
   const giveUpMeetings = await takeMeetings(parts, options.meetings);
 
   async function stop() {

@@ -38,6 +38,19 @@ test('the captioner follows live meetings and what is read in them, also after a
   expect(restarted.captioner.jobs.size).toBe(0);
 });
 
+test('the job names the presenter, and the languages of only those who speak', async () => {
+  const { mvm, meeting, guest } = await call();
+  const { id } = guest.participant;
+  const host = await mvm.enterAsHost(meeting);
+  const job = () => mvm.captioner.jobs.get(meeting.id);
+  expect(job().presenterId).toBe(host.participant.id);
+  mvm.captioner.emit('hearing', meeting.id, { sinceMs: 0, untilMs: 0, speakerIds: [id] });
+  await expect.poll(() => job().ownLanguages).toEqual({ [id]: 'ja' });
+  await guest.send('participant.update', { captionLanguage: 'en' });
+  await host.send('presenter.set', { participantId: id });
+  expect([job().presenterId, job().ownLanguages]).toEqual([id, { [id]: 'en' }]);
+});
+
 test('on a busy server, a room is joined only once someone asks for its media', async () => {
   const mvm = await start();
   for (let i = 0; i < ROOMS_JOINED_AHEAD; i++) await mvm.meeting();

@@ -7,6 +7,8 @@ import type { Captioner } from './captioner/captioner.ts';
 import { catchUpHistory } from './catch-up.ts';
 import { Delivery } from './delivery.ts';
 import { captionEvents } from './events.ts';
+import { Gaps } from './gaps/gaps.ts';
+import { Outages } from './gaps/outages.ts';
 import { CaptionJobs } from './jobs.ts';
 import { captionRoutes } from './routes.ts';
 import type { Terms } from './terms.ts';
@@ -23,12 +25,14 @@ interface Parts {
 export function addCaptions(platform: Platform, api: Api, { io, meetings, captioner, terms }: Parts): void {
   const { bus } = platform;
   const viewersOf = (meetingId: string) => io.to(AUDIENCE.joined(meetingId));
-  const jobs = new CaptionJobs(platform, captioner, meetings.store);
   const transcript = new Transcript(platform);
-  const delivery = new Delivery(platform, transcript, viewersOf);
+  const delivery = new Delivery(platform, transcript, captioner, viewersOf);
+  const gaps = new Gaps(platform, delivery);
+  const jobs = new CaptionJobs(platform, captioner, gaps, meetings.store);
+  const outages = new Outages(platform, gaps, captioner, meetings.store);
   const catchUp = ({ id, languages }: Meeting) => catchUpHistory(id, languages, { transcript, captioner, delivery });
 
-  captioner.on('line', (line) => jobs.has(line.meetingId) && delivery.send(line));
+  captioner.on('line', (line, addition) => jobs.has(line.meetingId) && delivery.send(line, addition));
   captioner.on('drop', (meetingId, lineId) => delivery.drop(meetingId, lineId));
   captioner.on('status', (meetingId, status) => {
     // Each server learns of it for itself.
@@ -46,8 +50,8 @@ export function addCaptions(platform: Platform, api: Api, { io, meetings, captio
   });
   bus.on('meeting.ending', ({ id }) => delivery.flush(id));
 
-  captionRoutes(platform, api, { meetings, transcript, delivery, terms });
-  captionEvents(api, { meetings, delivery, captioner });
+  captionRoutes(platform, api, { meetings, transcript, delivery, outages, terms });
+  captionEvents(api, { meetings, delivery });
 
   if (captioner.isShared) return;
   bus.on('server.started', async () => {

@@ -1,11 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Addition } from '@mvm/captions';
 import type { CaptionLine, ServerEvents } from '@mvm/protocol';
 import { SECOND_MS } from '../platform/clock.ts';
 import { scrubDeleted } from '../platform/database/database.ts';
 import type { Core } from '../platform/platform.ts';
 import { asRefusal } from '../platform/refusals.ts';
 import { createTurns, type InTurn } from '../platform/turns.ts';
-import { isOutdated } from './revisions.ts';
+import type { Captioner } from './captioner/captioner.ts';
+import { isNewTo, standingAlone, withAdditions } from './extensions.ts';
+import { isOutdated, isRevised } from './revisions.ts';
 import type { Transcript } from './transcript.ts';
 
 /** A line waits about this many seconds for a database or Valkey that is restarting. */
@@ -24,15 +27,16 @@ export class Delivery {
   constructor(
     private readonly core: Core,
     private readonly transcript: Transcript,
+    private readonly captioner: Pick<Captioner, 'retranslate'>,
     private readonly viewersOf: (meetingId: string) => Viewers,
   ) {
     this.inTurn = core.cluster.turns('transcript');
   }
 
-  send(line: CaptionLine): void {
+  send(line: CaptionLine, addition?: Addition): void {
     const { meetingId, isFinal } = line;
     this.enqueue(meetingId, () =>
-      isFinal ? this.sendFinal(line) : this.viewersOf(meetingId).emit('caption.partial', line),
+      isFinal ? this.sendFinal(line, addition) : this.viewersOf(meetingId).emit('caption.partial', line),
     );
   }
 
@@ -45,21 +49,23 @@ export class Delivery {
     return this.inOrder(meetingId, () => Promise.resolve());
   }
 
-  /** Replaces a line with what `change` makes of it, if anything. Resolves once the earlier words are gone from the disk. */
+  /** Stores the lines that `change` makes of one, and has them translated. Resolves once the earlier words are gone from the disk. */
   async revise(
     meetingId: string,
     lineId: string,
-    change: (stored: CaptionLine | undefined) => CaptionLine | undefined,
-  ): Promise<CaptionLine | undefined> {
+    change: (stored: CaptionLine | undefined) => CaptionLine[] | Promise<CaptionLine[]>,
+  ): Promise<void> {
     await this.flush(meetingId);
-    return this.inTurn(meetingId, async () => {
-      const found = await this.transcript.lookUp(meetingId, lineId);
-      const line = change(found?.stored);
-      if (!found || !line) return undefined;
-      await this.transcript.put(line, found.cursor);
-      this.viewersOf(meetingId).emit('caption.final', line, found.cursor);
-      await scrubDeleted(this.core.db);
-      return line;
+    await this.inTurn(meetingId, async () => {
+      const lines = await change((await this.transcript.lookUp(meetingId, lineId))?.stored);
+      for (const line of lines) {
+        const found = await this.transcript.lookUp(meetingId, line.id);
+        if (!found) return;
+        await this.transcript.put(line, found.cursor);
+        this.viewersOf(meetingId).emit('caption.final', line, found.cursor);
+        if (!line.withdrawn) this.captioner.retranslate(line);
+      }
+      if (lines.length > 0) await scrubDeleted(this.core.db);
     });
   }
 
@@ -67,23 +73,43 @@ export class Delivery {
     void this.core.chores.run('deliver a caption', () => this.inOrder(meetingId, () => Promise.resolve(task())));
   }
 
-  private async sendFinal(line: CaptionLine, triesLeft = STORE_TRIES): Promise<void> {
+  private async sendFinal(line: CaptionLine, addition?: Addition, triesLeft = STORE_TRIES): Promise<void> {
     try {
-      await this.inTurn(line.meetingId, () => this.storeAndSend(line));
+      await this.inTurn(line.meetingId, () => this.takeFinal(line, addition));
     } catch (error) {
       if (triesLeft === 1) throw error;
       await sleep(SECOND_MS);
-      await this.sendFinal(line, triesLeft - 1);
+      await this.sendFinal(line, addition, triesLeft - 1);
     }
   }
 
-  private async storeAndSend(line: CaptionLine): Promise<void> {
+  /** The pipeline isn't told of revisions, so only here, in turn with them, is it known which came first. */
+  private async takeFinal(version: CaptionLine, addition?: Addition): Promise<void> {
+    const found = await this.transcript.lookUp(version.meetingId, version.id);
+    if (!found) return;
+    const { stored, cursor } = found;
+    if (!addition || !isNewTo(stored, addition)) {
+      if (!isOutdated(version, stored)) await this.storeAndSend(withAdditions(version, stored), cursor);
+    } else if (isRevised(stored)) {
+      await this.storeOnce(standingAlone(version, addition));
+    } else {
+      await this.storeAndSend(withAdditions(version, stored, addition), cursor);
+      this.viewersOf(version.meetingId).emit('caption.drop', addition.id);
+    }
+  }
+
+  private async storeOnce(line: CaptionLine): Promise<void> {
     const found = await this.transcript.lookUp(line.meetingId, line.id);
-    if (!found || isOutdated(line, found.stored)) return;
-    await this.transcript.put(line, found.cursor).catch((error: unknown) => {
+    if (!found || found.stored) return;
+    await this.storeAndSend(line, found.cursor);
+    this.captioner.retranslate(line);
+  }
+
+  private async storeAndSend(line: CaptionLine, cursor: number): Promise<void> {
+    await this.transcript.put(line, cursor).catch((error: unknown) => {
       // Captions go on when the disk is full.
       if (asRefusal(error, this.core.log).code !== 'storage_full') throw error;
     });
-    this.viewersOf(line.meetingId).emit('caption.final', line, found.cursor);
+    this.viewersOf(line.meetingId).emit('caption.final', line, cursor);
   }
 }

@@ -1,14 +1,12 @@
-import { setTimeout } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { Meeting, Participant } from '@mvm/protocol';
 import type { MeetingStore } from '../meetings/store.ts';
-import { SECOND_MS } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import type { CaptionJob, Captioner } from './captioner/captioner.ts';
-import { describeJob } from './describe-job.ts';
-
-/** The longest wait for the last words. A stuck model must not hold "End for all" past the client's timeout. */
-const LAST_WORDS_MS = 10 * SECOND_MS;
+import { describeJob, hasNewSpeaker } from './describe-job.ts';
+import { GapWatch } from './gaps/gap-watch.ts';
+import type { Gaps } from './gaps/gaps.ts';
+import { lastWordsLimit } from './last-words.ts';
 
 /** Being in a room costs about 15 MB and some processor time, so past this many the captioner waits to be needed. */
 export const ROOMS_JOINED_AHEAD = 8;
@@ -28,15 +26,26 @@ export class CaptionJobs {
   private readonly jobs = new Map<string, CaptionJob | undefined>();
   /** Only a lone server's captioner heeds this. Workers read their jobs from the database, and join at once. */
   private readonly silent = new Set<string>();
+  /** Only a lone server has these, since workers keep their own. */
+  private readonly watches = new Map<string, GapWatch>();
+  private isStopping = false;
 
   constructor(
     private readonly platform: Platform,
     private readonly captioner: Captioner,
+    private readonly gaps: Gaps,
     meetings: MeetingStore,
   ) {
-    const { bus, cluster, inTurn } = platform;
+    const { bus, chores, cluster, inTurn } = platform;
     const refresh = async (meetingId: string) => this.follow(await meetings.find(meetingId));
 
+    captioner.on('hearing', (id, hearing) => {
+      const watch = this.watches.get(id);
+      if (!watch) return;
+      if (hasNewSpeaker(hearing, watch.speakerIds))
+        void chores.run('describe a speaker', () => inTurn(id, () => refresh(id)));
+      watch.note(hearing);
+    });
     bus.on('server.started', async () => {
       for (const { id } of await meetings.live()) await inTurn(id, () => refresh(id));
     });
@@ -48,6 +57,9 @@ export class CaptionJobs {
     bus.on('media.requested', async (id) => this.silent.delete(id) && inTurn(id, () => refresh(id)));
     bus.on('participant.changed', async (participant, before) => {
       const { meetingId } = participant;
+      // Only the worker knows who speaks, and so whether this changes its job.
+      const readsAnother = before && participant.captionLanguage !== before.captionLanguage;
+      if (captioner.isShared && readsAnother && this.jobs.has(meetingId)) this.jobs.set(meetingId, undefined);
       if (mayChangeReading(this.jobs.get(meetingId), participant, before)) await refresh(meetingId);
     });
     bus.on('terms.changed', refresh);
@@ -56,6 +68,7 @@ export class CaptionJobs {
     bus.onEveryServer('captions.finished', (meetingId) => {
       this.jobs.delete(meetingId);
       this.silent.delete(meetingId);
+      this.watches.delete(meetingId);
     });
     cluster.on('gap', () => this.jobs.forEach((_, meetingId) => this.jobs.set(meetingId, undefined)));
   }
@@ -64,24 +77,38 @@ export class CaptionJobs {
     return this.jobs.has(meetingId);
   }
 
+  /** For a lone server that is stopping. What isn't written down in time is marked as a gap. */
   async finishAll(): Promise<void> {
-    await Promise.allSettled([...this.jobs.keys()].map((id) => this.finish(id)));
+    this.isStopping = true;
+    const limit = lastWordsLimit();
+    const leave = async ([meetingId, watch]: [string, GapWatch]) => {
+      watch.release();
+      await Promise.race([Promise.allSettled([this.captioner.release(meetingId)]), limit]);
+      this.jobs.delete(meetingId);
+      await watch.leave();
+    };
+    await Promise.all([...this.watches].map(leave));
   }
 
   private async follow(meeting: Meeting | undefined): Promise<void> {
-    const job = await describeJob(this.platform.db, meeting);
+    const job = await describeJob(this.platform.db, meeting, meeting && this.watches.get(meeting.id)?.speakerIds);
     if (job && this.silent.has(job.meetingId)) job.isSilent = true;
-    if (!job || isDeepStrictEqual(job, this.jobs.get(job.meetingId))) return;
+    if (!job || this.isStopping || isDeepStrictEqual(job, this.jobs.get(job.meetingId))) return;
     await this.platform.bus.publish('captions.jobChanged', job.meetingId);
     this.jobs.set(job.meetingId, job);
+    if (!this.captioner.isShared && !this.watches.has(job.meetingId))
+      this.watches.set(job.meetingId, new GapWatch(this.platform, this.gaps, job));
     this.captioner.follow(job);
   }
 
   private async finish(meetingId: string): Promise<void> {
+    const watch = this.watches.get(meetingId);
+    watch?.release({ isEnd: true });
     // Lines that outlast the wait still reach the transcript.
     const released = this.captioner
       .release(meetingId)
+      .finally(() => watch?.leave())
       .finally(() => this.platform.bus.publish('captions.finished', meetingId));
-    await Promise.race([released, setTimeout(LAST_WORDS_MS, undefined, { ref: false })]);
+    await Promise.race([released, lastWordsLimit()]);
   }
 }

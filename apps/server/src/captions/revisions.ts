@@ -1,27 +1,38 @@
 import { toSimplified } from '@mvm/captions';
 import { type CaptionLine, type LanguageCode, languagesByScript, UNDETERMINED } from '@mvm/protocol';
+import { languageIfAmong } from '../chat/language.ts';
 
-/** Retyping a line in another script says that its language was misheard too. A "?" line stays one. */
-function languageOfCorrection({ sourceLanguage }: CaptionLine, text: string, languages: LanguageCode[]) {
-  if (sourceLanguage === UNDETERMINED) return sourceLanguage;
+/** Retyping a line in another script says that its language was misheard too. A "?" line is judged as typed text is. */
+export async function languageOfCorrection(
+  { sourceLanguage }: CaptionLine,
+  text: string,
+  languages: LanguageCode[],
+  speakerReads: LanguageCode,
+): Promise<CaptionLine['sourceLanguage']> {
+  if (sourceLanguage === UNDETERMINED) return (await languageIfAmong(text, languages, speakerReads)) ?? UNDETERMINED;
   const [fitting, ...others] = languagesByScript(text, [...new Set([sourceLanguage, ...languages])]);
   return fitting && others.length === 0 ? fitting : sourceLanguage;
 }
 
-export function corrected(line: CaptionLine, text: string, languages: LanguageCode[]): CaptionLine {
-  const { untranslated, ...rest } = line;
-  const sourceLanguage = languageOfCorrection(line, text, languages);
+/** The additions' ids stay, so that their late versions are known for what they are. */
+function withoutWords({ untranslated, corrected, additions, ...rest }: CaptionLine): CaptionLine {
+  const emptied = additions && { additions: additions.map((addition) => ({ ...addition, sourceText: '' })) };
+  return { ...rest, ...emptied, sourceText: '', translations: {} };
+}
+
+export function corrected(line: CaptionLine, text: string, sourceLanguage: CaptionLine['sourceLanguage']): CaptionLine {
   // Chinese travels in one script, which each viewer's device turns into their own.
   const sourceText = sourceLanguage === 'zh' ? toSimplified(text) : text;
-  return { ...rest, sourceLanguage, sourceText, translations: {}, corrected: true };
+  const uncertain = sourceLanguage === UNDETERMINED;
+  return { ...withoutWords(line), sourceLanguage, sourceText, uncertain, corrected: true };
 }
 
-export function withdrawn({ untranslated, corrected, ...rest }: CaptionLine): CaptionLine {
-  return { ...rest, sourceText: '', translations: {}, withdrawn: true };
-}
+export const withdrawn = (line: CaptionLine): CaptionLine => ({ ...withoutWords(line), withdrawn: true });
 
-/** Whether the captioner's version is of words that the speaker has since replaced or withdrawn. */
+export const isRevised = (line: CaptionLine | undefined): boolean => Boolean(line?.corrected ?? line?.withdrawn);
+
+/** Whether the captioner's version is of words that the speaker has since added to, replaced or withdrawn. */
 export function isOutdated(version: CaptionLine, stored: CaptionLine | undefined): boolean {
-  if (stored?.withdrawn) return true;
-  return stored?.corrected === true && (!version.corrected || version.sourceText !== stored.sourceText);
+  if (stored?.withdrawn || (stored?.corrected && !version.corrected)) return true;
+  return Boolean(stored?.corrected ?? stored?.additions) && version.sourceText !== stored?.sourceText;
 }

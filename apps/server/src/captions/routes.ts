@@ -3,6 +3,7 @@ import { requireNotEnded } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
 import type { Platform } from '../platform/platform.ts';
 import type { Delivery } from './delivery.ts';
+import type { Outages } from './gaps/outages.ts';
 import type { Terms } from './terms.ts';
 import type { Transcript } from './transcript.ts';
 
@@ -10,15 +11,21 @@ interface Parts {
   meetings: Meetings;
   transcript: Transcript;
   delivery: Delivery;
+  outages: Outages;
   terms: Terms;
 }
 
 export function captionRoutes({ inTurn }: Platform, { route }: Api, parts: Parts): void {
-  const { meetings, transcript, delivery, terms } = parts;
+  const { meetings, transcript, delivery, outages, terms } = parts;
 
   route('captionHistory', async ({ caller, query }) => {
-    await delivery.flush(caller.meetingId);
-    return transcript.page(caller.meetingId, query.after, caller.until);
+    const { meetingId, until } = caller;
+    await delivery.flush(meetingId);
+    // Before the page is read, so that a page without the mark is whole.
+    const isTranscribing = await outages.isTranscribing(meetingId);
+    const page = await transcript.page(meetingId, query.after, until);
+    // Someone who has left is shown no later lines.
+    return isTranscribing && !until ? { ...page, transcribing: true as const } : page;
   });
 
   route('getTerms', async ({ caller, params: { id } }) => {

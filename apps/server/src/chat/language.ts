@@ -1,4 +1,4 @@
-import { type LanguageCode, languagesByScript } from '@mvm/protocol';
+import { LANGUAGE_CODES, type LanguageCode, languagesByScript } from '@mvm/protocol';
 import { inMainScript } from './main-script.ts';
 import { hasWords, withoutAddresses } from './words.ts';
 
@@ -17,12 +17,17 @@ function japaneseOrChinese(words: string, senderReads: LanguageCode): LanguageCo
   return isPhrase && senderReads === 'ja' ? 'ja' : 'zh';
 }
 
-async function byWords(words: string, candidates: LanguageCode[], senderReads: LanguageCode): Promise<LanguageCode> {
-  const isShort = words.replace(/\P{L}/gu, '').length < FEWEST_TELLING_LETTERS;
-  if (isShort && candidates.includes(senderReads)) return senderReads;
-  // It takes 90 MB, and only a meeting with two languages in Latin letters needs it. Lighter ones misjudge short lines.
+const isShort = (words: string) => words.replace(/\P{L}/gu, '').length < FEWEST_TELLING_LETTERS;
+
+async function scoresOf(words: string): Promise<Record<string, number>> {
+  // It takes 90 MB, and few meetings need it. Lighter ones misjudge short lines.
   const { eld } = await import('eld/extrasmall');
-  const scores = eld.detect(words).getScores();
+  return eld.detect(words).getScores();
+}
+
+async function byWords(words: string, candidates: LanguageCode[], senderReads: LanguageCode): Promise<LanguageCode> {
+  if (isShort(words) && candidates.includes(senderReads)) return senderReads;
+  const scores = await scoresOf(words);
   const scoreOf = (language: LanguageCode) => (scores[language] ?? 0) + (language === senderReads ? CLEAR_LEAD : 0);
   return candidates.reduce((best, language) => (scoreOf(language) > scoreOf(best) ? language : best));
 }
@@ -39,4 +44,21 @@ export async function languageOfMessage(
   if (candidates.length < 2) return candidates[0];
   const isInKanji = candidates.includes('ja') && candidates.includes('zh');
   return isInKanji ? japaneseOrChinese(words, senderReads) : byWords(words, candidates, senderReads);
+}
+
+/** Like `languageOfMessage`, for text that may well be in none of the meeting's languages. Undefined if it clearly is. */
+export async function languageIfAmong(
+  text: string,
+  languages: readonly LanguageCode[],
+  senderReads: LanguageCode,
+): Promise<LanguageCode | undefined> {
+  const language = await languageOfMessage(text, languages, senderReads);
+  if (!language) return undefined;
+  const words = inMainScript(withoutAddresses(text));
+  const isInLatinLetters = languagesByScript(words, ['en']).length > 0;
+  if (!isInLatinLetters)
+    return (await languageOfMessage(text, LANGUAGE_CODES, language)) === language ? language : undefined;
+  if (isShort(words)) return language;
+  const scores = await scoresOf(words);
+  return Math.max(0, ...Object.values(scores)) > (scores[language] ?? 0) + CLEAR_LEAD ? undefined : language;
 }

@@ -61,6 +61,12 @@ export class MeetingStore {
     return this.where('state', 'live');
   }
 
+  async liveIds(): Promise<string[]> {
+    return (await this.db.selectFrom('meetings').select('id').where('state', '=', 'live').execute()).map(
+      ({ id }) => id,
+    );
+  }
+
   async count(column: 'hostUserId' | 'state', value: string): Promise<number> {
     const { count } = await this.db
       .selectFrom('meetings')

@@ -96,6 +96,29 @@ export class ParticipantStore {
     return rows.map(({ captionLanguage }) => captionLanguage);
   }
 
+  /** The caption language of each of these participants. */
+  async languagesOf(ids: string[]): Promise<Record<string, LanguageCode>> {
+    const rows = await this.db
+      .selectFrom('participants')
+      .select(['id', 'captionLanguage'])
+      .where('id', 'in', ids)
+      .execute();
+    return Object.fromEntries(rows.map(({ id, captionLanguage }) => [id, captionLanguage]));
+  }
+
+  /** The id of someone in the meeting whose microphone is on, if there is anyone. */
+  async anyOpenMicrophone(meetingId: string): Promise<string | undefined> {
+    const row = await this.db
+      .selectFrom('participants')
+      .select('id')
+      .where('meetingId', '=', meetingId)
+      .where('status', '=', 'joined')
+      .where('micOn', '=', 1)
+      .limit(1)
+      .executeTakeFirst();
+    return row?.id;
+  }
+
   private all() {
     return this.db.selectFrom('participants').selectAll().orderBy('joinedAt').orderBy('id');
   }

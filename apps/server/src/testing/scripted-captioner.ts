@@ -29,6 +29,15 @@ export class ScriptedCaptioner extends EventEmitter {
     this.jobs.delete(meetingId);
   }
 
+  /** The speaker goes on with a line. Gives the longer line and its addition, to be sent again with translations. */
+  extend(line, words, fields = {}) {
+    const addition = { id: randomUUID(), offsetMs: line.offsetMs + 2000, sourceText: words };
+    const longer = { ...line, sourceText: `${line.sourceText} ${words}`, translations: {}, ...fields };
+    this.emit('line', { ...line, ...addition, translations: {}, isFinal: false });
+    this.emit('line', longer, addition);
+    return [longer, addition];
+  }
+
   say(speaker, sourceText, fields = {}) {
     const line = {
       id: randomUUID(),

@@ -1,6 +1,7 @@
 // Audio never enters the server's own process, so neither the work nor a crash in native code can hold up a meeting.
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
+  type Addition,
   Engine,
   type ModelSettings,
   type QueueDepths,
@@ -10,7 +11,7 @@ import {
 } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
-import type { CaptionJob } from './captioner.ts';
+import type { CaptionJob, Hearing } from './captioner.ts';
 import { retranslate } from './retranslate.ts';
 import { RoomListener } from './room-listener.ts';
 
@@ -34,7 +35,8 @@ export type CaptionMeasure =
 
 export type CaptionerNotice =
   | { type: 'measure'; measure: CaptionMeasure }
-  | { type: 'line'; line: CaptionLine }
+  | { type: 'line'; line: CaptionLine; addition?: Addition }
+  | { type: 'hearing'; meetingId: string; hearing: Hearing }
   | { type: 'drop'; meetingId: string; lineId: string }
   /** `general` is what a meeting that is not among `meetings` can expect. */
   | { type: 'status'; general: CaptionStatus; meetings: Map<string, CaptionStatus> }
@@ -47,7 +49,7 @@ const TYPED_TEXT_LIMIT_MS = 5 * 60_000;
 serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (notice: CaptionerNotice) => void) => {
   const engine = await Engine.start(models);
   const listeners = new Map<string, RoomListener>();
-  const report = (line: CaptionLine) => notify({ type: 'line', line });
+  const report = (line: CaptionLine, addition?: Addition) => notify({ type: 'line', line, addition });
   const problem = (message: string) => notify({ type: 'problem', message });
   const delay = (stage: Stage, ms: number) => notify({ type: 'measure', measure: { type: 'delay', stage, ms } });
   let known: (string | undefined)[] = [];
@@ -56,6 +58,7 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
     for (const message of problems) if (message && !known.includes(message)) problem(message);
     known = problems;
     const meetings = new Map([...listeners].map(([meetingId, { status }]) => [meetingId, status]));
+    for (const listener of listeners.values()) listener.reportHearing();
     notify({ type: 'status', general: engine.status, meetings });
     notify({ type: 'measure', measure: { type: 'queue', depths: engine.queueDepths } });
   }
@@ -68,8 +71,10 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
     follow(job) {
       const { meetingId } = job;
       const drop = (lineId: string) => notify({ type: 'drop', meetingId, lineId });
-      const listener =
-        listeners.get(meetingId) ?? new RoomListener(job, livekit, engine, { line: report, drop, delay, problem });
+      const hearing = (hearing: Hearing) => notify({ type: 'hearing', meetingId, hearing });
+      const reports = { line: report, drop, hearing, delay, problem };
+      const earlier = listeners.get(meetingId);
+      const listener = earlier && !earlier.isStopping ? earlier : new RoomListener(job, livekit, engine, reports);
       listener.update(job);
       listeners.set(meetingId, listener);
     },
@@ -81,8 +86,8 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
       ]),
     async release(meetingId) {
       const listener = listeners.get(meetingId);
-      listeners.delete(meetingId);
       await listener?.stop();
+      if (listeners.get(meetingId) === listener) listeners.delete(meetingId);
     },
   };
 });

@@ -1,5 +1,5 @@
 import type { EventEmitter } from 'node:events';
-import type { TranslationRequest } from '@mvm/captions';
+import type { Addition, TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus, LanguageCode, Term } from '@mvm/protocol';
 
 export interface CaptionJob {
@@ -10,13 +10,29 @@ export interface CaptionJob {
   /** What those present are reading. These translations are made first. */
   readLanguages: LanguageCode[];
   terms: Term[];
+  presenterId?: string;
+  /** What each speaker reads, by participant. It holds only those whose microphones the captioner has reported. */
+  ownLanguages?: Record<string, LanguageCode>;
   /** Nobody has asked to use its sound yet, so its room needn't be joined. */
   isSilent?: boolean;
 }
 
+/** How far a meeting has been heard and written down. Times count from its start. */
+export interface Hearing {
+  /** The room has been heard without a break for this stretch. */
+  sinceMs: number;
+  untilMs: number;
+  /** Whose microphones were open at the stretch's end. */
+  speakerIds: string[];
+  /** The oldest speech that is in no final line or gap yet. */
+  unwritten?: { speakerId: string; fromMs: number };
+}
+
 export interface CaptionerEvents {
-  /** A partial or final line. A final comes again under the same id as its translations arrive. */
-  line: [line: CaptionLine];
+  /** A partial or final line. A final comes again under the same id as its translations arrive, and as it is added to. */
+  line: [line: CaptionLine, addition?: Addition];
+  /** Comes again and again, from when the room is first heard until its last words have been reported. */
+  hearing: [meetingId: string, hearing: Hearing];
   drop: [meetingId: string, lineId: string];
   status: [meetingId: string, status: CaptionStatus];
 }

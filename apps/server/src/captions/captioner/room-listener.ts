@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type RemoteTrackPublication, Room, RoomEvent, TrackKind, TrackSource } from '@livekit/rtc-node';
-import { type Engine, messageOf, type Speaker, type Stage } from '@mvm/captions';
-import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
+import { type Addition, type Engine, messageOf, type Speaker, type Stage } from '@mvm/captions';
+import { type CaptionLine, type CaptionStatus, gapLine } from '@mvm/protocol';
 import { AccessToken } from 'livekit-server-sdk';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
-import type { CaptionJob } from './captioner.ts';
+import type { CaptionJob, Hearing } from './captioner.ts';
 import { listenToTrack } from './track-listener.ts';
 
 const IDENTITY = 'captioner';
@@ -17,15 +18,29 @@ const DEAF_AFTER_MS = 10_000;
 const BEHIND_AFTER_MS = 3000;
 
 export interface RoomReports {
-  line(line: CaptionLine): void;
+  line(line: CaptionLine, addition?: Addition): void;
+  hearing(hearing: Hearing): void;
   drop(lineId: string): void;
   delay(stage: Stage, ms: number): void;
   problem(message: string): void;
 }
 
+const isMicrophone = ({ kind, source }: RemoteTrackPublication) =>
+  kind === TrackKind.KIND_AUDIO && source === TrackSource.SOURCE_MICROPHONE;
+
+const openMicrophonesIn = (room: Room) =>
+  [...room.remoteParticipants.values()]
+    .filter(({ trackPublications }) =>
+      [...trackPublications.values()].some((each) => isMicrophone(each) && !each.muted),
+    )
+    .map(({ identity }) => identity);
+
 /** An unseen member of one meeting's room, who gives each microphone a speaker of its own. */
 export class RoomListener {
-  readonly #speakers = new Set<Speaker>();
+  /** Each with its participant's id. */
+  readonly #speakers = new Map<Speaker, string>();
+  /** The latest time in the room without a break. While it lasts, it has the room. */
+  #stretch?: Omit<Hearing, 'unwritten'> & { room?: Room };
   #hearing: 'fine' | 'broken' | 'deaf' = 'fine';
   #heardAt = Date.now();
   readonly #stopping = new AbortController();
@@ -45,8 +60,22 @@ export class RoomListener {
     const { status } = this.engine;
     if (this.#hearing === 'deaf' || status === 'unavailable') return 'unavailable';
     if (this.#hearing === 'broken' || status === 'starting') return 'starting';
-    const isBehind = [...this.#speakers].some((speaker) => speaker.backlogMs > BEHIND_AFTER_MS);
+    const isBehind = [...this.#speakers.keys()].some((speaker) => speaker.backlogMs > BEHIND_AFTER_MS);
     return isBehind ? 'behind' : status;
+  }
+
+  get isStopping(): boolean {
+    return this.#stopping.signal.aborted;
+  }
+
+  reportHearing(): void {
+    this.#extendStretch();
+    if (!this.#stretch) return;
+    const { room, ...stretch } = this.#stretch;
+    const [unwritten] = [...this.#speakers]
+      .flatMap(([{ unwrittenFromMs: fromMs }, speakerId]) => (fromMs === undefined ? [] : [{ speakerId, fromMs }]))
+      .sort((a, b) => a.fromMs - b.fromMs);
+    this.reports.hearing({ ...stretch, unwritten });
   }
 
   update(job: CaptionJob): void {
@@ -58,6 +87,17 @@ export class RoomListener {
   stop(): Promise<void> {
     this.#stopping.abort();
     return this.#listening;
+  }
+
+  #extendStretch(): void {
+    const stretch = this.#stretch;
+    if (!stretch?.room) return;
+    stretch.untilMs = this.#nowMs();
+    stretch.speakerIds = openMicrophonesIn(stretch.room);
+  }
+
+  #nowMs(): number {
+    return Date.now() - Date.parse(this.job.startedAt);
   }
 
   async #keepListening(): Promise<void> {
@@ -80,9 +120,7 @@ export class RoomListener {
     const room = new Room();
     const tracks = new Map<string | undefined, () => Promise<void>>();
     const subscribe = (publication: RemoteTrackPublication) => {
-      const isMicrophone =
-        publication.kind === TrackKind.KIND_AUDIO && publication.source === TrackSource.SOURCE_MICROPHONE;
-      if (isMicrophone) publication.setSubscribed(true);
+      if (isMicrophone(publication)) publication.setSubscribed(true);
     };
     const stopTrack = async (sid: string | undefined) => {
       const stop = tracks.get(sid);
@@ -94,9 +132,13 @@ export class RoomListener {
       void stopTrack(sid);
       const speaker = this.#speaker(identity);
       const stop = listenToTrack(track, speaker, Date.parse(this.job.startedAt));
-      this.#speakers.add(speaker);
+      this.#speakers.set(speaker, identity);
       tracks.set(sid, () => stop().then(() => void this.#speakers.delete(speaker)));
     });
+    // At once, since the answer brings the language that the speaker reads.
+    room
+      .on(RoomEvent.TrackPublished, () => this.reportHearing())
+      .on(RoomEvent.TrackUnmuted, () => this.reportHearing());
     room.on(RoomEvent.TrackUnsubscribed, (_track, { sid }) => void stopTrack(sid));
 
     let leave = () => undefined as unknown;
@@ -107,13 +149,19 @@ export class RoomListener {
       await room.connect(this.livekit.url, await this.#token(), { autoSubscribe: false, dynacast: false });
       for (const participant of room.remoteParticipants.values()) participant.trackPublications.forEach(subscribe);
       this.#hearing = 'fine';
+      const nowMs = this.#nowMs();
+      this.#stretch = { room, sinceMs: nowMs, untilMs: nowMs, speakerIds: [] };
+      this.reportHearing();
       await left;
+      // A room that has broken may have let go of its people already, so they stay as they were last seen.
+      this.#stretch = { ...this.#stretch, room: undefined, untilMs: this.#nowMs() };
       this.#hearing = 'broken';
       this.#heardAt = Date.now();
     } finally {
       signal.removeEventListener('abort', leave);
       room.removeAllListeners();
       await Promise.all([...tracks.keys()].map(stopTrack));
+      this.reportHearing();
       await room.disconnect();
     }
   }
@@ -132,13 +180,20 @@ export class RoomListener {
 
   #speaker(speakerParticipantId: string) {
     const { meetingId } = this.job;
+    const whose = { meetingId, speakerParticipantId };
+    // The job forgets someone who has muted, whose last words may still be waiting.
+    let ownLanguage = this.job.ownLanguages?.[speakerParticipantId];
     return this.engine.speaker(
       {
         id: meetingId,
         languages: () => this.job.languages,
         readLanguages: () => this.job.readLanguages,
         terms: () => this.job.terms,
-        onCaption: (caption) => this.reports.line({ ...caption, meetingId, speakerParticipantId }),
+        ownLanguage: () => (ownLanguage = this.job.ownLanguages?.[speakerParticipantId] ?? ownLanguage),
+        isPresenter: () => this.job.presenterId === speakerParticipantId,
+        onCaption: (caption, addition) => this.reports.line({ ...caption, ...whose }, addition),
+        onGap: ({ offsetMs, durationMs }) =>
+          this.reports.line(gapLine({ ...whose, id: randomUUID(), offsetMs }, { durationMs })),
         onDrop: (lineId) => this.reports.drop(lineId),
         onDelay: (stage, ms) => this.reports.delay(stage, ms),
         onError: (error) => this.reports.problem(`A model failed on a line: ${messageOf(error)}`),

@@ -1,8 +1,9 @@
 import { EventEmitter } from 'node:events';
-import { Child, type TranslationRequest } from '@mvm/captions';
+import { type Addition, Child, type TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
 import type { CaptionerApi, CaptionerNotice, CaptionerSetup, CaptionMeasure } from './captioner-process.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from './captioner.ts';
+import { UnfinishedLines } from './unfinished-lines.ts';
 
 /** Releasing a meeting waits for its whole backlog. The models, which are what may hang, have limits of their own. */
 const CALL_LIMIT_MS = 10 * 60_000;
@@ -19,8 +20,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   readonly settled: Promise<void>;
   readonly #child: Child<CaptionerApi, CaptionerNotice>;
   readonly #jobs = new Map<string, CaptionJob>();
-  /** Lines that viewers expect more of: partials, and finals that lack a translation. */
-  readonly #unfinished = new Map<string, CaptionLine>();
+  readonly #unfinished = new UnfinishedLines();
   readonly #onProblem: CaptionerOptions['onProblem'];
   readonly #onMeasure: CaptionerOptions['onMeasure'];
   #general: CaptionStatus = 'starting';
@@ -59,7 +59,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   retranslate(line: CaptionLine): void {
     const job = this.#jobs.get(line.meetingId);
     if (!job) return;
-    this.#unfinished.set(line.id, line);
+    this.#unfinished.note(line, false);
     if (this.#isUp) this.#child.call('retranslate', { line, job }).catch(() => undefined);
     else if (this.#general === 'unavailable') this.#giveUp(({ id }) => id === line.id);
   }
@@ -74,16 +74,17 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     this.#jobs.delete(meetingId);
   }
 
+  /** Whoever followed a meeting has released it by now, and marked what it didn't wait for. */
   async close(): Promise<void> {
     this.#closed = true;
-    await Promise.all([...this.#jobs.keys()].map((meetingId) => this.release(meetingId)));
+    this.removeAllListeners();
     await this.#child.close();
   }
 
   #cameUp(): void {
     this.#isUp = true;
     for (const job of this.#jobs.values()) this.follow(job);
-    for (const line of this.#unfinished.values()) this.retranslate(line);
+    for (const line of this.#unfinished.all) this.retranslate(line);
   }
 
   #wentDown(): void {
@@ -101,22 +102,22 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   }
 
   #receive(notice: CaptionerNotice): void {
-    if (notice.type === 'line') this.#report(notice.line);
+    if (notice.type === 'line') this.#report(notice.line, notice.addition);
+    else if (notice.type === 'hearing') this.emit('hearing', notice.meetingId, notice.hearing);
     else if (notice.type === 'drop') this.#drop(notice.meetingId, notice.lineId);
     else if (notice.type === 'status') this.#setStatus(notice.general, notice.meetings);
     else if (notice.type === 'measure') this.#onMeasure?.(notice.measure);
     else this.#onProblem(notice.message);
   }
 
-  #report(line: CaptionLine): void {
-    if (line.isFinal && this.#missing(line).length === (line.untranslated?.length ?? 0))
-      this.#unfinished.delete(line.id);
-    else this.#unfinished.set(line.id, line);
-    this.emit('line', line);
+  #report(line: CaptionLine, addition?: Addition): void {
+    const isFinished = line.isFinal && this.#missing(line).length === (line.untranslated?.length ?? 0);
+    this.#unfinished.note(line, isFinished, addition);
+    this.emit('line', line, addition);
   }
 
   #drop(meetingId: string, lineId: string): void {
-    this.#unfinished.delete(lineId);
+    this.#unfinished.drop(lineId);
     this.emit('drop', meetingId, lineId);
   }
 
@@ -127,7 +128,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
 
   /** Tells viewers that no more will come of these lines, so that none says "Translating…" for ever. */
   #giveUp(isLost: (line: CaptionLine) => boolean): void {
-    for (const line of [...this.#unfinished.values()].filter(isLost)) {
+    for (const line of this.#unfinished.all.filter(isLost)) {
       if (line.isFinal) this.#report({ ...line, untranslated: this.#missing(line) });
       else this.#drop(line.meetingId, line.id);
     }

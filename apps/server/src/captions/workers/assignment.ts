@@ -3,10 +3,13 @@ import { SECOND_MS } from '../../platform/clock.ts';
 import type { ValkeyCluster } from '../../platform/cluster/valkey.ts';
 import type { Core } from '../../platform/platform.ts';
 import { createTurns } from '../../platform/turns.ts';
-import type { Captioner, CaptionJob } from '../captioner/captioner.ts';
+import type { Captioner, CaptionJob, Hearing } from '../captioner/captioner.ts';
 import { catchUpHistory } from '../catch-up.ts';
 import type { Delivery } from '../delivery.ts';
-import { describeJob } from '../describe-job.ts';
+import { describeJob, hasNewSpeaker } from '../describe-job.ts';
+import { GapWatch } from '../gaps/gap-watch.ts';
+import type { Gaps } from '../gaps/gaps.ts';
+import { lastWordsLimit } from '../last-words.ts';
 import type { Transcript } from '../transcript.ts';
 import { type Order, ordersChannel, type Reply, STATUS_EVERY_MS, STATUS_LASTS_MS, statusKey } from './queue.ts';
 
@@ -19,6 +22,7 @@ export interface WorkerParts extends Core {
   captioner: Captioner;
   transcript: Transcript;
   delivery: Delivery;
+  gaps: Gaps;
 }
 
 /** One meeting, for as long as this worker has it. */
@@ -28,6 +32,9 @@ export class Assignment {
   private isOver = false;
   private onEnd = (): void => undefined;
   private readonly ended = new Promise<void>((resolve) => (this.onEnd = resolve));
+  private onOutOfTime = (): void => undefined;
+  private readonly outOfTime = new Promise<void>((resolve) => (this.onOutOfTime = resolve));
+  private watch?: GapWatch;
 
   constructor(
     readonly meetingId: string,
@@ -54,7 +61,9 @@ export class Assignment {
       await this.ended;
     } finally {
       this.end();
-      await captioner.release(meetingId);
+      this.watch?.release();
+      await Promise.race([captioner.release(meetingId), this.outOfTime]);
+      await this.watch?.leave();
       await delivery.flush(meetingId);
       for (const stop of stops) stop();
       // Servers offer a live meeting again as soon as it has no status.
@@ -67,6 +76,20 @@ export class Assignment {
   end(): void {
     this.isOver = true;
     this.onEnd();
+  }
+
+  /** Like `end`, for a worker that is stopping. What isn't written down in time is marked as a gap. */
+  endSoon(): void {
+    this.end();
+    void lastWordsLimit().then(this.onOutOfTime);
+  }
+
+  note(hearing: Hearing): void {
+    const { watch } = this;
+    if (!watch) return;
+    if (hasNewSpeaker(hearing, watch.speakerIds))
+      void this.parts.chores.run('describe a speaker', () => this.refresh());
+    watch.note(hearing);
   }
 
   private async obey(order: Order): Promise<void> {
@@ -82,14 +105,17 @@ export class Assignment {
       await cluster.tell(order.replyTo, reply);
     } else {
       this.repliesAtEnd.push(order.replyTo);
+      this.watch?.release({ isEnd: true });
       this.end();
     }
   }
 
   private refresh(): Promise<CaptionJob | undefined> {
-    const { db, findMeeting, captioner } = this.parts;
+    const { db, findMeeting, captioner, gaps } = this.parts;
     return this.inOrder(this.meetingId, async () => {
-      const job = await describeJob(db, await findMeeting(this.meetingId));
+      const job = await describeJob(db, await findMeeting(this.meetingId), this.watch?.speakerIds);
+      if (job) this.watch ??= new GapWatch(this.parts, gaps, job);
+      else this.watch?.release({ isEnd: true });
       if (job && !this.isOver) captioner.follow(job);
       else this.end();
       return job;

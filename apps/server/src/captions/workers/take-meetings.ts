@@ -21,6 +21,8 @@ export async function takeMeetings(parts: WorkerParts, places: number): Promise<
   const assignments = new Map<string, { assignment: Assignment; done: Promise<void>; renewedAtMs: number }>();
   let isStopping = false;
 
+  captioner.on('hearing', (meetingId, hearing) => assignments.get(meetingId)?.assignment.note(hearing));
+
   async function take(meetingId: string): Promise<void> {
     // After a lost lock the job may come back while its earlier run is still here.
     const earlier = assignments.get(meetingId);
@@ -71,7 +73,7 @@ export async function takeMeetings(parts: WorkerParts, places: number): Promise<
     isStopping = true;
     stopAdjusting();
     const closed = worker.close(!cluster.isConnected);
-    for (const { assignment } of assignments.values()) assignment.end();
+    for (const { assignment } of assignments.values()) assignment.endSoon();
     await closed;
     connection.disconnect();
   };

@@ -53,6 +53,50 @@ test('the worker follows changes made on either server, translates chat, and lea
   expect(stored.join()).not.toMatch(/planted|Aiko|127\.0\.0\.1/);
 });
 
+test('a worker extends lines, and keeps apart what is added to a corrected one', async () => {
+  const { worker, host, guest } = await call();
+  const [longer] = worker.extend(worker.say(guest.participant, 'One'), 'two');
+  const texts = async () => (await host.heard('caption.final')).map(({ sourceText }) => sourceText);
+  await soon(texts).toEqual(['One', 'One two']);
+  await guest.send('caption.correct', { lineId: longer.id, text: 'Won two', additionsSeen: 1 });
+  worker.extend(longer, 'three');
+  await soon(texts).toEqual(['One', 'One two', 'Won two', 'three']);
+  await soon(() => worker.retranslating.map(({ sourceText }) => sourceText).sort()).toEqual(['Won two', 'three']);
+});
+
+test('a worker learns what its speakers read, also when the meeting’s read languages stay the same', async () => {
+  const { a, worker, meeting, guest } = await call();
+  const { id } = guest.participant;
+  await a.enter(meeting, { captionLanguage: 'ja' });
+  worker.emit('hearing', meeting.id, { sinceMs: 0, untilMs: 0, speakerIds: [id] });
+  await soon(() => worker.jobs.get(meeting.id).ownLanguages).toEqual({ [id]: 'ja' });
+  await guest.send('participant.update', { captionLanguage: 'en' });
+  await soon(() => worker.jobs.get(meeting.id).ownLanguages).toEqual({ [id]: 'en' });
+});
+
+test('a worker that stops in a backlog leaves a gap, which the next one ends', async () => {
+  const { a, clock, addWorker, worker, meeting, guest } = await call();
+  const next = await addWorker();
+  const speakerId = guest.participant.id;
+  const hearing = { sinceMs: 0, untilMs: 0, speakerIds: [speakerId] };
+  worker.emit('hearing', meeting.id, { ...hearing, unwritten: { speakerId, fromMs: 500 } });
+  worker.lastWords = () => new Promise(() => {});
+  await worker.close();
+  await soon(() => clock.advance(1000).then(() => next.jobs.size)).toBe(1);
+  next.emit('hearing', meeting.id, { ...hearing, sinceMs: 60_000, untilMs: 60_000 });
+  await soon(async () => (await a.ok('captionHistory', guest)).lines).toMatchObject([
+    { offsetMs: 500, gap: { durationMs: 59_500 } },
+  ]);
+});
+
+test('a meeting that never gets a worker has a gap for its open microphone', async () => {
+  const { a, clock } = await start();
+  const meeting = await a.meeting();
+  const guest = await a.enter(meeting);
+  await guest.send('participant.update', { micOn: true });
+  await soon(() => clock.advance(1000).then(() => guest.heard('caption.final'))).toMatchObject([{ gap: {} }]);
+});
+
 test('ending waits for the worker’s last words, and a server that stops takes no captions with it', async () => {
   const { a, b, worker, meeting, guest } = await call();
   await a.server.close();
