@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type RemoteTrackPublication, Room, RoomEvent, TrackKind, TrackSource } from '@livekit/rtc-node';
-import { type Addition, type Engine, messageOf, type Speaker, type Stage } from '@mvm/captions';
+import { type Addition, type Engine, type Gap, messageOf, type Speaker, type Stage } from '@mvm/captions';
 import { type CaptionLine, type CaptionStatus, gapLine } from '@mvm/protocol';
 import { AccessToken } from 'livekit-server-sdk';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
 import type { CaptionJob, Hearing } from './captioner.ts';
+import { LISTENING_OPTIONS } from './track-listener-options.ts';
 import { listenToTrack } from './track-listener.ts';
 
 const IDENTITY = 'captioner';
@@ -131,7 +132,9 @@ export class RoomListener {
     room.on(RoomEvent.TrackSubscribed, (track, { sid }, { identity }) => {
       void stopTrack(sid);
       const speaker = this.#speaker(identity);
-      const stop = listenToTrack(track, speaker, Date.parse(this.job.startedAt));
+      const stop = listenToTrack(track, speaker, Date.parse(this.job.startedAt), (gap) =>
+        this.#reportGap(identity, gap),
+      );
       this.#speakers.set(speaker, identity);
       tracks.set(sid, () => stop().then(() => void this.#speakers.delete(speaker)));
     });
@@ -146,7 +149,7 @@ export class RoomListener {
     room.on(RoomEvent.Reconnecting, leave).on(RoomEvent.Disconnected, () => leave());
     signal.addEventListener('abort', leave);
     try {
-      await room.connect(this.livekit.url, await this.#token(), { autoSubscribe: false, dynacast: false });
+      await room.connect(this.livekit.url, await this.#token(), LISTENING_OPTIONS);
       for (const participant of room.remoteParticipants.values()) participant.trackPublications.forEach(subscribe);
       this.#hearing = 'fine';
       const nowMs = this.#nowMs();
@@ -178,6 +181,11 @@ export class RoomListener {
     return token.toJwt();
   }
 
+  #reportGap(speakerParticipantId: string, { offsetMs, durationMs }: Gap): void {
+    const { meetingId } = this.job;
+    this.reports.line(gapLine({ meetingId, speakerParticipantId, id: randomUUID(), offsetMs }, { durationMs }));
+  }
+
   #speaker(speakerParticipantId: string) {
     const { meetingId } = this.job;
     const whose = { meetingId, speakerParticipantId };
@@ -192,8 +200,7 @@ export class RoomListener {
         ownLanguage: () => (ownLanguage = this.job.ownLanguages?.[speakerParticipantId] ?? ownLanguage),
         isPresenter: () => this.job.presenterId === speakerParticipantId,
         onCaption: (caption, addition) => this.reports.line({ ...caption, ...whose }, addition),
-        onGap: ({ offsetMs, durationMs }) =>
-          this.reports.line(gapLine({ ...whose, id: randomUUID(), offsetMs }, { durationMs })),
+        onGap: (gap) => this.#reportGap(speakerParticipantId, gap),
         onDrop: (lineId) => this.reports.drop(lineId),
         onDelay: (stage, ms) => this.reports.delay(stage, ms),
         onError: (error) => this.reports.problem(`A model failed on a line: ${messageOf(error)}`),
