@@ -14,7 +14,7 @@ export async function busyGuest(url: string, { id, code }: { id: string; code: s
   const { socket, token } = await apiAt(url).enter(code, 'Busy', 'ja');
   socket.io.reconnectionDelay(200).reconnectionDelayMax(200);
   const confirmed = { messages: [], files: [], lines: new Map(), noteVersions: [] };
-  socket.on('caption.final', (line) => confirmed.lines.set(line.id, line));
+  socket.on('caption.final', (line) => !line.gap && confirmed.lines.set(line.id, line));
   socket.on('note.update', ({ version }) => confirmed.noteVersions.push(version));
 
   async function request(path: string, init = {}) {

@@ -3,11 +3,12 @@ import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { apiAt } from '../../bench/api.ts';
-import { holdMeeting } from '../../bench/captions/meeting.ts';
+import { holdMeeting, SETTLE_MS } from '../../bench/captions/meeting.ts';
 import { expectToSeeAndHear, joinCall } from '../support/call.ts';
 import { test as base, expect } from '../support/fixtures.ts';
 import { PARTS, pidOf } from '../support/processes.ts';
-import { PRICE, saying } from '../support/speech.ts';
+import { english, PRICE, saying } from '../support/speech.ts';
+import { gapsAround } from './gaps.ts';
 import { lightweight } from './lightweight.ts';
 import { CLOSELY, IS_LONG_RUN, stopwatch } from './timing.ts';
 import { untilLive, watchScreen } from './watching.ts';
@@ -84,6 +85,34 @@ test('when a process dies or hangs, people are told, and all works again unaided
 });
 
 if (IS_LONG_RUN) {
+  test('what is said while the captioner restarts is marked as one gap, and nothing else is', async ({ server }) => {
+    test.slow();
+    const meeting = await holdMeeting(server.url, ['en', 'ja']);
+    const { microphone } = await meeting.addSpeaker();
+    const history = () => apiAt(server.url).call('captionHistory', { id: meeting.id, token: meeting.hostToken });
+    const written = async () => (await history()).lines.filter(({ gap }) => !gap).length;
+    async function sayAndWait() {
+      const before = await written();
+      await sleep(SETTLE_MS);
+      microphone.play(english);
+      await expect.poll(written, CLOSELY).toBeGreaterThan(before);
+    }
+    await sayAndWait();
+
+    meeting.statuses.length = 0;
+    process.kill(pidOf(server, 'captioner'), 'SIGKILL');
+    const missedAt = microphone.play(english)(english.length / 4);
+    await expect.poll(() => meeting.statuses.join(), CLOSELY).toMatch(/starting.*ready/);
+    await sayAndWait();
+    await meeting.end();
+    await meeting.close();
+
+    await expect.poll(async () => (await history()).transcribing, CLOSELY).toBeUndefined();
+    const { lines } = await history();
+    expect(gapsAround(lines, meeting, missedAt)).toMatchObject([{ gap: { everyone: true } }]);
+    expect(lines.filter(({ gap }) => gap)).toHaveLength(1);
+  });
+
   test('sharing one core with 40 endless loops shows as behind, and is not taken for hung', async ({
     server,
     call,

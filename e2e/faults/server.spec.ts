@@ -1,15 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { apiAt } from '../../bench/api.ts';
-import { holdMeeting } from '../../bench/captions/meeting.ts';
+import { holdMeeting, SETTLE_MS } from '../../bench/captions/meeting.ts';
 import { processTree } from '../../bench/processes.ts';
 import { expectToSeeAndHear, joinCall } from '../support/call.ts';
 import { say } from '../support/chat.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { button } from '../support/hosting.ts';
 import { TABLET } from '../support/lan-call.ts';
-import { survivorsOf } from '../support/processes.ts';
+import { pidOf, slowDown, survivorsOf } from '../support/processes.ts';
 import { english, saying } from '../support/speech.ts';
 import { busyGuest } from './busy-guest.ts';
+import { gapsAround } from './gaps.ts';
 import { lightweight } from './lightweight.ts';
 import { CLOSELY, IS_LONG_RUN, stopwatch } from './timing.ts';
 import { untilLive, untilNotLive, watchScreen } from './watching.ts';
@@ -161,3 +162,29 @@ test('on SIGTERM the line being spoken is finished and stored, and every process
     translations: { ja: expect.any(String) },
   });
 });
+
+if (IS_LONG_RUN) {
+  test('on SIGTERM in a backlog, it stops in time, and all that was said is written down or marked', async ({
+    server,
+  }) => {
+    test.slow();
+    await server.ready();
+    const meeting = await holdMeeting(server.url, ['en', 'ja']);
+    const { microphone } = await meeting.addSpeaker();
+    await sleep(SETTLE_MS);
+    const processes = processTree(server.pid);
+    const stopSlowing = slowDown(pidOf(server, 'recogniser'));
+    const timeOf = microphone.play(Float32Array.from(numbered(4, () => [...english]).flat()));
+    const lastWordsAt = timeOf(3.5 * english.length);
+    await sleep(timeOf(4 * english.length) - performance.now());
+    expect(meeting.statuses).toContain('behind');
+    expect(await server.end('SIGTERM')).toBe(0);
+    await stopSlowing();
+    await expect.poll(() => survivorsOf(processes), CLOSELY).toEqual([]);
+
+    server.startAgain();
+    await Promise.all([meeting.close(), server.ready()]);
+    const { lines } = await apiAt(server.url).call('captionHistory', { id: meeting.id, token: meeting.hostToken });
+    expect(gapsAround(lines, meeting, lastWordsAt)).not.toEqual([]);
+  });
+}

@@ -37,7 +37,10 @@ export function slowDown(pid: number): () => Promise<void> {
       do await sleep(2);
       while (awaitsCore(await activityOf(pid, 'main')));
     }
-  })();
+  })().catch((error: unknown) => {
+    // The process has ended meanwhile.
+    if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
+  });
   return () => {
     isSlow = false;
     return slowing;

@@ -1,3 +1,4 @@
+import { gapLine } from '@mvm/protocol';
 import type { APIRequestContext, Page, WebSocketRoute } from '@playwright/test';
 import { joinToRead } from './call.ts';
 import { expect } from './fixtures.ts';
@@ -15,6 +16,7 @@ export async function scriptedMeeting(request: APIRequestContext, page: Page, la
   await account.send('POST', `/meetings/${id}/start`);
 
   let socket: WebSocketRoute | undefined;
+  let transcribing: true | undefined;
   const changes: object[] = [];
   const emit = (...event: unknown[]) => socket?.send(`42${JSON.stringify(event)}`);
   await page.routeWebSocket(/socket\.io/, (route) => {
@@ -25,7 +27,7 @@ export async function scriptedMeeting(request: APIRequestContext, page: Page, la
     const after = Number(new URL(route.request().url()).searchParams.get('after'));
     const lines = changes.slice(after, after + PAGE_SIZE);
     const cursor = after + lines.length;
-    return route.fulfill({ json: { lines, cursor, more: cursor < changes.length } });
+    return route.fulfill({ json: { lines, cursor, more: cursor < changes.length, transcribing } });
   });
 
   function say(number: number, sourceText: string, fields = {}) {
@@ -49,6 +51,13 @@ export async function scriptedMeeting(request: APIRequestContext, page: Page, la
     emit,
     say,
     sayNumber: (number: number) => say(number, `文${number}`, { translations: { en: `Line ${number}` } }),
+    gap: (number: number, gap: Parameters<typeof gapLine>[1]) =>
+      say(
+        number,
+        '',
+        gapLine({ id: `line-${number}`, meetingId: id, speakerParticipantId: 'Aiko', offsetMs: number * 1000 }, gap),
+      ),
+    setTranscribing: (isSo: boolean) => (transcribing = isSo || undefined),
     async join() {
       await joinToRead(page, code, 'Sam');
       await expect(page.getByTestId('alone-invitation')).toBeVisible();

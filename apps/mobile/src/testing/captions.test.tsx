@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import type { CaptionLine } from '@mvm/protocol';
+import { type CaptionLine, gapLine } from '@mvm/protocol';
 import { act, screen, within } from '@testing-library/react-native';
 import { Profiler, type ReactNode } from 'react';
 import { StripLine } from '@/components/captions/strip-line';
@@ -104,7 +104,48 @@ test('a speaker corrects their own line', async () => {
   await tap('Correct my line');
   await type('What you said', '納期');
   await tap('Save correction');
-  expect(socket.received.at(-1)).toEqual({ name: 'caption.correct', payload: { lineId: 'line', text: '納期' } });
+  expect(socket.received.at(-1)).toEqual({
+    name: 'caption.correct',
+    payload: { lineId: 'line', text: '納期', additionsSeen: 0 },
+  });
+});
+
+test('a correction says which words it replaces, though the line grew while it was typed', async () => {
+  await joinAsGuest();
+  const own = aLine({ speakerParticipantId: 'me', sourceLanguage: 'ja', sourceText: '農期は' });
+  await settle(() => socket.say(own));
+  await tap('Correct my line');
+  await type('What you said', '納期は');
+  await settle(() =>
+    socket.say({ ...own, sourceText: '農期は明日', additions: [{ id: 'b', offsetMs: 1, sourceText: '明日' }] }),
+  );
+  await tap('Save correction');
+  expect(socket.received.at(-1)?.payload).toEqual({ lineId: 'line', text: '納期は', additionsSeen: 0 });
+});
+
+test('an extended line keeps its translation in view, and no word is shown or read aloud twice', async () => {
+  await joinAsGuest();
+  await settle(() => socket.say({ ...GREETING, translations: { ja: 'おはよう。' } }));
+  await settle(() => socket.emit('caption.partial', soFar(AGENDA, 'everyone', '皆さん')));
+  const additions = [{ id: AGENDA.id, offsetMs: AGENDA.offsetMs, sourceText: 'everyone' }];
+  const longer = { ...GREETING, sourceText: 'Good morning everyone', translations: {}, additions };
+  await settle(() => socket.say(longer));
+  expect(strip().getByTestId('caption-main')).toHaveTextContent('おはよう。皆さん');
+  expect(strip().queryByText('Translating…')).toBeNull();
+
+  await settle(() => socket.say({ ...longer, translations: { ja: 'おはよう、みなさん。' } }));
+  expect(strip().getByTestId('caption-main')).toHaveTextContent('おはよう、みなさん。');
+  expect(phone.announcements).toEqual(['Ann: おはよう。', 'Ann: みなさん。']);
+});
+
+test('a gap is shown and announced once, and can’t be corrected', async () => {
+  await joinAsGuest();
+  const place = { id: 'gap', meetingId: GREETING.meetingId, speakerParticipantId: 'me', offsetMs: 0 };
+  for (const durationMs of [10_000, 19_000])
+    await settle(() => socket.say(gapLine(place, { durationMs, everyone: true })));
+  expect(strip().getByText('Captions missing · 0:19')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Correct my line' })).toBeNull();
+  expect(phone.announcements.map((text) => text.trim())).toEqual(['Captions missing · 0:10']);
 });
 
 test.each([

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CaptionLanguagePicker } from '@/components/captions/caption-language-picker';
 import { ChineseScriptChoice } from '@/components/captions/chinese-script-choice';
+import { TranscribingBanner } from '@/components/captions/transcribing-banner';
 import { KeptFiles } from '@/components/files/kept-files';
 import { KeptNote } from '@/components/note/kept-note';
 import { UnsavedNote } from '@/components/note/unsaved-note';
 import { Button, Card, Notice, Screen, Text, type IconName } from '@/components/ui';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { useSaveTranscript } from '@/features/captions/hooks/use-save-transcript';
+import { useStillTranscribing } from '@/features/captions/hooks/use-still-transcribing';
 import type { Outcome, Over, Seat } from '@/features/call/state/call-state';
 import { namesOf } from '@/features/call/state/roster';
 
@@ -28,6 +30,10 @@ function SaveTranscript({ meeting }: { meeting: Meeting }) {
   const { t } = useTranslation('captions');
   const save = useSaveTranscript(meeting, 'txt');
   return <Button icon="download-outline" label={t('ended.save')} busy={save.busy} onPress={save.run} />;
+}
+
+function StillTranscribing({ meeting }: { meeting: Meeting }) {
+  return useStillTranscribing(meeting.id) && <TranscribingBanner />;
 }
 
 function TranscriptOptions({ meeting }: { meeting: Meeting }) {
@@ -98,6 +104,7 @@ export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
           </View>
         )}
       </Notice>
+      {attended && outcome === 'ended' && <StillTranscribing meeting={attended.seat.meeting} />}
       <UnsavedNote />
       {attended && <TranscriptOptions meeting={attended.seat.meeting} />}
       {attended && <KeptRecords seat={attended.seat} withNote={outcome === 'ended'} />}

@@ -62,9 +62,9 @@ function WithNames({ id, children }: { id: string; children: (nameOf: (id: strin
 function Transcript({ meeting }: Props) {
   return (
     <Fetched query={useKeptLines(meeting.id)}>
-      {(lines) => (
+      {(kept) => (
         <WithNames id={meeting.id}>
-          {(nameOf) => <KeptTranscript meeting={meeting} lines={lines} nameOf={nameOf} />}
+          {(nameOf) => <KeptTranscript meeting={meeting} {...kept} nameOf={nameOf} />}
         </WithNames>
       )}
     </Fetched>

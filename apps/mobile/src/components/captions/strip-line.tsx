@@ -5,6 +5,7 @@ import { useReading } from '@/features/captions/hooks/use-reading';
 import { useCaptionPreferences } from '@/features/captions/preferences';
 import type { Passage } from '@/features/captions/reading';
 import { captionType, type Rows } from '@/features/captions/strip-layout';
+import { GapLine } from './gap-line';
 import { LineHeading, WithdrawnNote } from './line-heading';
 
 /** A browser that keeps Japanese phrases whole would move a growing one to the next row as it is being read. */
@@ -51,7 +52,8 @@ export const StripLine = memo(function StripLine({ id, past, ...rows }: Props) {
   const reading = useReading(id);
   const showOriginal = useCaptionPreferences((preferences) => preferences.showOriginal);
   if (!reading) return null;
-  const { main, original, own, line } = reading;
+  const { main, original, own, line, speaker } = reading;
+  if (line.gap) return <GapLine gap={line.gap} speaker={speaker} />;
   // Speakers always see their own words, so that they can tell when they were misheard.
   const large = own && !showOriginal ? (original ?? main) : main;
   return (

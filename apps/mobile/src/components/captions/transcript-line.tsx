@@ -9,6 +9,7 @@ import { useSelfId } from '@/features/captions/hooks/use-viewer';
 import type { Passage } from '@/features/captions/reading';
 import { splitAtMatches } from '@/features/captions/search';
 import { STATUS_COLORS } from '@/config/theme';
+import { GapLine } from './gap-line';
 import { LineHeading, WithdrawnNote } from './line-heading';
 
 const MATCH = { color: STATUS_COLORS.muted.text, backgroundColor: STATUS_COLORS.muted.fill };
@@ -50,7 +51,14 @@ export const TranscriptLine = memo(function TranscriptLine({ id, query, onCorrec
   const reading = useReading(id);
   const selfId = useSelfId();
   if (!reading) return null;
-  const { line, main, original } = reading;
+  const { line, main, original, speaker } = reading;
+  if (line.gap) {
+    return (
+      <View className="px-4 py-3">
+        <GapLine gap={line.gap} speaker={speaker} time={clockTime(line.offsetMs)} />
+      </View>
+    );
+  }
   const copy = async () => {
     const copied = await setStringAsync(original ? `${original.text}\n${main.text}` : main.text).catch(() => false);
     showToast(t(copied ? 'line.copied' : 'line.notCopied'));

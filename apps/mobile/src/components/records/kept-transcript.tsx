@@ -2,6 +2,7 @@ import type { CaptionLine, Meeting } from '@mvm/protocol';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TranscribingBanner } from '@/components/captions/transcribing-banner';
 import { BarText, Button, LanguagePicker, Notice } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useKeptViewer } from '@/features/records/use-kept-viewer';
@@ -11,19 +12,21 @@ import { KeptLine } from './kept-line';
 interface Props {
   meeting: Meeting;
   lines: CaptionLine[];
+  transcribing: boolean;
   nameOf: (participantId: string) => string;
 }
 
 const keyOf = ({ id }: CaptionLine) => id;
 
 /** An ended meeting's transcript, to read and save in any of its languages. */
-export function KeptTranscript({ meeting, lines, nameOf }: Props) {
+export function KeptTranscript({ meeting, lines, transcribing, nameOf }: Props) {
   const { t } = useTranslation(['captions', 'app']);
   const [viewer, setLanguage] = useKeptViewer(meeting);
   const saveAs = useTranscriptFile(meeting);
-  const save = useAction(() => saveAs('txt', { lines, language: viewer.language, nameOf }));
+  const save = useAction(() => saveAs('txt', { lines, transcribing, language: viewer.language, nameOf }));
 
-  if (lines.length === 0) return <Notice icon="language-outline" title={t('app:records.nothingSaid')} />;
+  if (lines.length === 0 && !transcribing)
+    return <Notice icon="language-outline" title={t('app:records.nothingSaid')} />;
   return (
     <View className="flex-1 gap-2 pb-4 pt-2">
       <BarText>
@@ -35,6 +38,7 @@ export function KeptTranscript({ meeting, lines, nameOf }: Props) {
           onPick={setLanguage}
         />
       </BarText>
+      {transcribing && <TranscribingBanner />}
       <FlashList
         tabIndex={0}
         data={lines}

@@ -1,10 +1,11 @@
 import type { CaptionLine, CaptionPage } from '@mvm/protocol';
 import { createStore } from 'zustand/vanilla';
+import { draftsOf } from './drafts';
 import { chooseStrip, EMPTY_STRIP, withTouch, type Strip, type Touch } from './strip';
 
 export interface CaptionEntry {
   line: CaptionLine;
-  /** The latest partial words in each language, shown until the final line's own arrive. */
+  /** The latest words in each language, shown until the final line's own arrive. */
   drafts: CaptionLine['translations'];
   /** The history cursor at which this version was current; 0 for a partial. */
   version: number;
@@ -20,11 +21,6 @@ export interface CaptionState {
   latestFinalId: string | undefined;
   /** Goes up whenever a final line comes or changes, and never for a partial. */
   revision: number;
-}
-
-function draftsOf(line: CaptionLine, known: CaptionEntry | undefined): CaptionEntry['drafts'] {
-  if (line.isFinal) return line.corrected || line.withdrawn ? {} : (known?.drafts ?? {});
-  return { ...known?.drafts, ...line.translations, [line.sourceLanguage]: line.sourceText };
 }
 
 /** Merges live caption events and pages of history into one transcript, with no gap and no repeat. */
@@ -56,8 +52,9 @@ export class CaptionLog {
 
   final(line: CaptionLine, cursor: number): void {
     if (this.caughtUp) this.cursor = Math.max(this.cursor, cursor);
-    // Withdrawing a line must not bring it back into the strip.
-    if (!line.withdrawn) this.touches = withTouch(this.touches, line, this.now());
+    // Withdrawing a line must not bring it back into the strip, nor must a gap's growing.
+    const isNews = !line.withdrawn && !(line.gap && this.entries.has(line.id));
+    if (isNews) this.touches = withTouch(this.touches, line, this.now());
     this.publish(this.put(line, cursor), line.id);
   }
 
@@ -86,10 +83,10 @@ export class CaptionLog {
   }
 
   /** Fetches the rest without moving the cursor: someone who has left is not shown every line, and may come back. */
-  async complete(fetchAfter: (cursor: number) => Promise<CaptionPage>): Promise<void> {
-    for (let page = { cursor: this.cursor, more: true }; page.more;) {
-      page = this.putPage(await fetchAfter(page.cursor));
-    }
+  async complete(fetchAfter: (cursor: number) => Promise<CaptionPage>): Promise<{ transcribing: boolean }> {
+    let page = this.putPage(await fetchAfter(this.cursor));
+    while (page.more) page = this.putPage(await fetchAfter(page.cursor));
+    return { transcribing: page.transcribing ?? false };
   }
 
   finalLines(): CaptionLine[] {
@@ -108,9 +105,19 @@ export class CaptionLog {
   private put(line: CaptionLine, version: number): boolean {
     const known = this.entries.get(line.id);
     if (known && known.version > version) return false;
-    this.entries.set(line.id, { line, drafts: draftsOf(line, known), version });
+    const added = this.takeAddedPartial(line);
+    this.entries.set(line.id, { line, drafts: draftsOf(line, known, added), version });
     if (line.isFinal) this.revision++;
-    return known?.line.offsetMs !== line.offsetMs;
+    return added !== undefined || known?.line.offsetMs !== line.offsetMs;
+  }
+
+  /** Its own drop comes a moment after the line that took it in, in which its words would be on screen twice. */
+  private takeAddedPartial({ additions }: CaptionLine): CaptionEntry | undefined {
+    const added = this.entries.get(additions?.at(-1)?.id ?? '');
+    if (!added || added.line.isFinal) return undefined;
+    this.entries.delete(added.line.id);
+    this.touches = this.touches.filter(({ id }) => id !== added.line.id);
+    return added;
   }
 
   private dropPartials(matches: (lineId: string) => boolean): void {

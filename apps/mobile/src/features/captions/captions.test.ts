@@ -6,6 +6,7 @@ import { readingOf } from './reading';
 import { fold, searchFor, splitAtMatches } from './search';
 import { stripLayout, TEXT_SIZES } from './strip-layout';
 import { loadTraditional } from './traditional';
+import { unheardPart } from './unheard';
 
 let log: CaptionLog;
 const state = () => log.store.getState();
@@ -15,6 +16,15 @@ const partial = (changes) => log.partial(aLine({ isFinal: false, ...changes }));
 beforeEach(() => {
   let now = 0;
   log = new CaptionLog(() => (now += 100));
+});
+
+it.each([
+  ['We profile the health.', 'We profile the health status.', 'status.'],
+  ['It is health', 'It is healthy food', 'It is healthy food'],
+  ['I read books.', 'I didn’t read books at all.', 'I didn’t read books at all.'],
+  ['読書を全く', '読書を全くしていませんでした', 'していませんでした'],
+])('after “%s”, a screen reader is given of “%s” only “%s”', (heard, text, rest) => {
+  expect(unheardPart(text, heard)).toBe(rest);
 });
 
 describe('reading a line', () => {

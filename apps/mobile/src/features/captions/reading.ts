@@ -34,6 +34,7 @@ export function readingOf({ line, drafts }: Pick<CaptionEntry, 'line' | 'drafts'
   const { language, convert } = viewer;
   const said = passageOf(line.sourceText, line.sourceLanguage, convert);
   const translated = (text: string) => ({ main: passageOf(text, language, convert), original: said });
+  if (line.gap) return { main: { ...said, text: '' }, settled: true };
   if (line.withdrawn || line.sourceLanguage === language) return { main: said, settled: line.isFinal };
 
   if (line.isFinal) {
@@ -45,7 +46,8 @@ export function readingOf({ line, drafts }: Pick<CaptionEntry, 'line' | 'drafts'
 
   // Once there are words in the viewer's language, only the final line can take them away.
   const draft = drafts[language];
-  if (draft) return { ...translated(draft), mark: 'translating', settled: false };
+  // An extended line had lost its mark, which would only flash.
+  if (draft) return { ...translated(draft), mark: line.additions ? undefined : 'translating', settled: false };
   if (line.untranslated?.includes(language)) return { main: said, mark: 'untranslated', settled: false };
   return { main: said, mark: line.uncertain ? 'uncertain' : 'translating', settled: false };
 }

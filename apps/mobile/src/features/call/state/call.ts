@@ -174,14 +174,15 @@ export class Call implements StreamHost {
   }
 
   /** Fetches what the transcript lacks, such as lines that were finished after the call closed. Rejects if it can't. */
-  async completeTranscript(): Promise<void> {
-    const { phase, links } = this.state;
+  async completeTranscript(): Promise<{ transcribing: boolean }> {
+    const { phase, links, captionStatus } = this.state;
     const seat = phase.name === 'over' ? phase.attended?.seat : this.seat;
-    if (!seat || links.history === 'up') return;
-    await Promise.all([
+    if (!seat || links.history === 'up') return { transcribing: captionStatus === 'behind' };
+    const [, rest] = await Promise.all([
       this.recallNames(),
       this.captions.complete((cursor) => this.ports.api.captionsAfter(keyOf(seat), cursor)),
     ]);
+    return rest;
   }
 
   private async recallNames(): Promise<void> {

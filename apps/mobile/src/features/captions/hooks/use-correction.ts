@@ -1,4 +1,5 @@
 import { LENGTHS, singleLine, type CaptionLine } from '@mvm/protocol';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { textRule, useForm } from '@/components/form';
@@ -7,7 +8,9 @@ import { useCallSession } from '@/features/call/hooks/use-call';
 import { passageOf } from '../reading';
 import { useViewer } from './use-viewer';
 
-export function useCorrection({ id: lineId, sourceText, sourceLanguage }: CaptionLine, onDone: () => void) {
+export function useCorrection(line: CaptionLine, onDone: () => void) {
+  // The line may grow while it is being edited, and the server must know which words the correction replaces.
+  const [{ id: lineId, sourceText, sourceLanguage, uncertain, additions = [] }] = useState(line);
   const { t } = useTranslation();
   const { call } = useCallSession();
   const heard = passageOf(sourceText, sourceLanguage, useViewer().convert).text;
@@ -17,8 +20,9 @@ export function useCorrection({ id: lineId, sourceText, sourceLanguage }: Captio
     validationSchema: object({ text: textRule(t, LENGTHS.correction) }),
     onSubmit: async (values) => {
       const text = singleLine(values.text);
-      // A line that wasn't changed must not be marked as corrected.
-      if (text !== singleLine(heard)) await call.ask('caption.correct', { lineId, text });
+      // A line that wasn't changed must not be marked as corrected. Saving a "?" line vouches for its words.
+      if (uncertain || text !== singleLine(heard))
+        await call.ask('caption.correct', { lineId, text, additionsSeen: additions.length });
       onDone();
     },
   });

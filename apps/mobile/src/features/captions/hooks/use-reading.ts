@@ -11,7 +11,7 @@ export interface NamedReading extends Reading {
 
 /** Whether this viewer may correct or withdraw the line. */
 export const isCorrectable = (line: CaptionLine | undefined, selfId: string | undefined): boolean =>
-  line !== undefined && line.isFinal && !line.withdrawn && line.speakerParticipantId === selfId;
+  line !== undefined && line.isFinal && !line.withdrawn && !line.gap && line.speakerParticipantId === selfId;
 
 /** One caption line as this viewer reads it. Only a change to that line redraws the caller. */
 export function useReading(lineId: string): NamedReading | undefined {

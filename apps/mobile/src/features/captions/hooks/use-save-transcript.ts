@@ -15,21 +15,18 @@ export function useSaveTranscript(
   const { call } = useCallSession();
   const save = useTranscriptFile(meeting);
   return useAction(async () => {
-    const whole = await call.completeTranscript().then(
-      () => true,
-      (error: unknown) => {
-        // Part of a transcript is worth saving, but an empty file is not.
-        if (call.captions.finalLines().length === 0) throw error;
-        return false;
-      },
-    );
+    const fetched = await call.completeTranscript().catch((error: unknown) => {
+      // Part of a transcript is worth saving, but an empty file is not.
+      if (call.captions.finalLines().length === 0) throw error;
+    });
     const { participants, captionLanguage } = call.store.getState();
     await save(format, {
       lines: call.captions.finalLines(),
       language: captionLanguage,
+      transcribing: fetched?.transcribing ?? false,
       nameOf: (id) => namesOf(participants).get(id) ?? t('captions.unknownSpeaker'),
     });
-    if (!whole) showToast(t('save.incomplete'));
+    if (!fetched) showToast(t('save.incomplete'));
     onSaved?.();
   });
 }

@@ -20,7 +20,8 @@ export function useSearch(typed: string): { ids: readonly string[]; query: strin
     const speakers = [...namesOf(participants)].filter(([, name]) => fold(name).includes(query)).map(([id]) => id);
     return order.filter((id) => {
       const entry = entries.get(id);
-      return entry?.line.isFinal && (speakers.includes(entry.line.speakerParticipantId) || matches(entry, query));
+      if (!entry?.line.isFinal || entry.line.gap?.everyone) return false;
+      return speakers.includes(entry.line.speakerParticipantId) || matches(entry, query);
     });
   }, [captions, matches, order, participants, query, revision]);
   return { ids, query };
