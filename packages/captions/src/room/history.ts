@@ -11,6 +11,7 @@ export const decibels = (power: number): number => 10 * Math.log10(power + Numbe
 const KEPT_TICKS = ticksIn(5000);
 /** Offsets waver by less than this. More is a gap in the sound. */
 const WAVER_TICKS = 2;
+const NEARLY_DB = 10;
 
 interface Moment {
   step: Step;
@@ -48,6 +49,17 @@ export class History {
   speechTicks(from: number, to: number): number[] {
     const ticks = [];
     for (let tick = from; tick <= to; tick++) if (this.#moments.get(tick)?.step.isSpeech) ticks.push(tick);
+    return ticks;
+  }
+
+  /** The speech, and whatever is nearly as loud, since the detector hears a faint voice only in patches. */
+  soundTicks(from: number, to: number): number[] {
+    const floorDb = this.peakDb(from, to) - NEARLY_DB;
+    const ticks = [];
+    for (let tick = from; tick <= to; tick++) {
+      const moment = this.#moments.get(tick);
+      if (moment && (moment.step.isSpeech || decibels(moment.power) > floorDb)) ticks.push(tick);
+    }
     return ticks;
   }
 

@@ -6,6 +6,8 @@ import { UsualLevel } from './usual-level.ts';
 const MAX_HOLD_TICKS = MAX_LAG_TICKS + MIN_COMPARED_TICKS + 2;
 /** A few syllables: the span over which voices and their levels are compared. */
 const PHRASE_TICKS = ticksIn(900);
+const SENTENCE_TICKS = ticksIn(3000);
+const PAUSE_TICKS = ticksIn(250);
 const COMPARE_EVERY_TICKS = ticksIn(256);
 /** Only the loudest voices are compared with, so that the cost grows with the microphones and not with their square. */
 const MAX_RIVALS = 3;
@@ -53,7 +55,7 @@ export class Microphone {
     if (contenders.some(({ other }) => other === this.#source?.microphone)) return true;
     const startsUnderAnother =
       spoken.length < MAX_HOLD_TICKS && contenders.some((rival) => rival.levelDb > levelDb + CLEARLY_DB);
-    if (this.#isOwnLevel(levelDb, tick)) return startsUnderAnother;
+    if (this.#isOwnLevel(tick)) return startsUnderAnother;
     // At the start of speech, a nearer microphone's copy may still be on its way.
     return contenders.length > 0 || newest - (spoken[0] ?? tick) <= MAX_LAG_TICKS;
   }
@@ -82,7 +84,11 @@ export class Microphone {
     return length < MIN_COMPARED_TICKS ? this.history.peakDb(start, start + length - 1) : Infinity;
   }
 
-  #isOwnLevel(levelDb: number, tick: number): boolean {
+  /** Judged since the last pause, because a sentence trails off. */
+  #isOwnLevel(tick: number): boolean {
+    const spoken = this.history.speechTicks(tick - SENTENCE_TICKS, tick);
+    const start = spoken.findLast((each, i) => each - (spoken[i - 1] ?? -Infinity) > PAUSE_TICKS) ?? tick;
+    const levelDb = this.history.peakDb(start, this.history.newest);
     const ownDb = this.#ownLevel.at(tick) ?? Infinity;
     const echoDb = this.#echoLevel.at(tick) ?? -Infinity;
     return levelDb > Math.max(ownDb - CLEARLY_DB, echoDb + CLEARLY_DB);
@@ -106,7 +112,7 @@ export class Microphone {
 
   #findSource(tick: number): void {
     const { history } = this;
-    const ticks = history.speechTicks(Math.min(tick, history.newest - PHRASE_TICKS), history.newest);
+    const ticks = history.soundTicks(Math.min(tick, history.newest - PHRASE_TICKS), history.newest);
     this.#comparedAt = history.newest;
     const levelDb = this.#levelDb(tick);
     for (const rival of this.#rivals(tick)) {
