@@ -106,7 +106,7 @@ export class Microphone {
   #isTimeToCompare(tick: number): boolean {
     const { history } = this;
     // Speech that has just begun is compared at every step, until there is enough of it to be sure.
-    const isSettled = history.speechTicks(tick - PHRASE_TICKS, history.newest).length > MAX_HOLD_TICKS;
+    const isSettled = history.speechTicks(tick - PHRASE_TICKS, tick).length > MAX_LAG_TICKS;
     return Math.abs(history.newest - this.#comparedAt) >= (isSettled ? COMPARE_EVERY_TICKS : 1);
   }
 
