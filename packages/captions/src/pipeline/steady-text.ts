@@ -4,12 +4,16 @@ import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
 const MAX_HOLDS = 2;
 /** About one word, in a language without spaces. */
 const UNSETTLED_CHARACTERS = 2;
+/** Their verbs come last, so a translation from or into one of them ends in a guess until the sentence is over. */
+const VERB_LAST: readonly LanguageCode[] = ['ja', 'ko'];
+/** The words held back of such a translation. */
+const REORDERED_WORDS = 2;
 
 const bare = (unit: string) => unit.toLowerCase().replace(/[\p{P}\s]/gu, '');
 
-/** Words, or characters where there are no spaces, each with the punctuation and space that follow it. */
+/** Words, or characters in a script without spaces, each with the punctuation and space that follow it. */
 const unitsOf = (text: string, language: LanguageCode): string[] =>
-  text.match(LANGUAGES[language].spaced ? /\S+\s*/gu : /.[\p{P}\s]*/gu) ?? [];
+  text.match(LANGUAGES[language].spaced ? /\S+\s*/gu : /([\p{sc=Latin}\d]+|.)[\p{P}\s]*/gu) ?? [];
 
 function sharedStart(a: string[], b: string[]): string[] {
   const end = a.findIndex((unit, i) => b[i] === undefined || bare(unit) !== bare(b[i]));
@@ -19,31 +23,49 @@ const startsWith = (units: string[], start: string[]) => sharedStart(start, unit
 
 /**
  * What a partial shows of a text that is rewritten with each reading. The last word is held back, because speech was
- * cut off in it, and words on screen are changed only when two readings in a row agree on others.
+ * cut off in it, and words on screen are changed only when two readings in a row agree on others. A translation
+ * can change anywhere as its source grows, so its words also wait until two in a row agree on them.
  */
 export class SteadyText {
   #shown: string[] = [];
   #previous: string[] = [];
   #holds = 0;
+  /** How many units at a text's end are held back. */
+  readonly #tail: number;
+  readonly #isTranslation: boolean;
 
-  constructor(private readonly language: LanguageCode) {}
+  /** `source` is the spoken language, for a translation. */
+  constructor(
+    private readonly language: LanguageCode,
+    source = language,
+  ) {
+    const words = VERB_LAST.includes(language) === VERB_LAST.includes(source) ? 1 : REORDERED_WORDS;
+    this.#tail = words * (LANGUAGES[language].spaced ? 1 : UNSETTLED_CHARACTERS);
+    this.#isTranslation = source !== language;
+  }
 
   /** `isWhole`: the speaker had paused, so the last word was not cut off. */
   update(text: string, isWhole: boolean): void {
     const units = unitsOf(text, this.language);
-    const unsettled = LANGUAGES[this.language].spaced ? 1 : UNSETTLED_CHARACTERS;
-    const settled = isWhole ? units : units.slice(0, Math.max(1, units.length - unsettled));
     const agreed = sharedStart(units, this.#previous);
+    const settled = units.slice(0, this.#settledLength(units.length, agreed.length, isWhole));
     this.#previous = units;
 
-    if (startsWith(settled, this.#shown) || this.#holds >= MAX_HOLDS) this.#show(settled);
-    else if (!startsWith(this.#shown, agreed)) this.#show(settled.length > agreed.length ? settled : agreed);
-    else this.#holds++;
+    if (this.#isTranslation && startsWith(units, this.#shown))
+      this.#show(units.slice(0, Math.max(settled.length, this.#shown.length)));
+    else if (startsWith(settled, this.#shown) || this.#holds >= MAX_HOLDS) this.#show(settled);
+    else if (startsWith(this.#shown, agreed)) this.#holds++;
+    else this.#show(this.#isTranslation || settled.length > agreed.length ? settled : agreed);
   }
 
   /** Without a closing full stop, which the models put after any fragment. */
   get text(): string {
     return this.#shown.join('').replace(/[\s.。…-]+$/u, '');
+  }
+
+  #settledLength(all: number, agreed: number, isWhole: boolean): number {
+    if (!this.#isTranslation) return isWhole ? all : Math.max(1, all - this.#tail);
+    return Math.max(0, Math.min(all - this.#tail, isWhole ? all : agreed));
   }
 
   #show(units: string[]): void {

@@ -17,6 +17,10 @@ export interface Job {
   /** Only those that the text holds. */
   wordings?: Wording[];
   draft?: string;
+  /** As in `TranslationRequest`. An engine that can't favour it leaves it aside. */
+  shown?: string;
+  /** The draft is of nearly the same text, so it may be kept where the model hardly prefers other words. */
+  favoursDraft?: boolean;
   /** The likeliest answer was bad, so take another. */
   vary?: boolean;
 }

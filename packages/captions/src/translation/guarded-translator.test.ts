@@ -23,7 +23,7 @@ test('a growing line asks only for its last sentence, with that part of the draf
   const { translator, jobs } = scripted({ 'ja Yes.': 'はい。', 'ja I go': '行く', 'ja I go home.': '家に行く。' });
   const draft = await translator.translate({ ...enJa, text: 'Yes. I go', partial: true });
   expect(await translator.translate({ ...enJa, text: 'Yes. I go home.', draft })).toBe('はい。家に行く。');
-  expect(jobs.slice(2)).toEqual([{ ...enJa, text: 'I go home.', draft: '行く' }]);
+  expect(jobs.slice(2)).toEqual([{ ...enJa, text: 'I go home.', draft: '行く', favoursDraft: true }]);
 });
 
 test('a pair without a hub goes through English, and each leg gets its own draft', async () => {
@@ -51,10 +51,96 @@ test('a failed direct pair is tried through English', async () => {
   expect(await translator.translate({ from: 'ja', to: 'zh', text: 'ねこです。' })).toBe('是猫。');
 });
 
-test('a line with one sentence that fails twice is not shown in part', async () => {
+test('typed text with one sentence that fails twice is not shown in part', async () => {
   const { translator, jobs } = scripted({ 'ja Yes.': 'はい。' });
   expect(await translator.translate({ ...enJa, text: 'Yes. Not today.' })).toBeUndefined();
   expect(jobs).toHaveLength(3);
+});
+
+const spoken = { ...enJa, spoken: true };
+
+test.each([
+  ['Yes. Not today. Not ever. Yes.', 'はい。[…]はい。'],
+  ['If it rains, we stay home.', '雨なら、[…]'],
+  ['If it rains, we stay home and the others go out', '雨なら、[…]他の人は出かけます。'],
+  ['Not today. 42', undefined],
+  ['Unless it snows, we stay home.', undefined],
+])('a spoken line marks the gap where a part failed: %s', async (text, translation) => {
+  const answers = {
+    'ja Yes.': 'はい。',
+    'ja If it rains,': '雨なら、',
+    'ja and the others go out': '他の人は出かけます。',
+  };
+  expect(await scripted(answers).translator.translate({ ...spoken, text })).toBe(translation);
+});
+
+test('a gap is remembered neither for typed text nor for a partial', async () => {
+  const { translator } = scripted({ 'ja If it rains,': '雨なら、' });
+  const text = 'If it rains, we stay home.';
+  expect(await translator.translate({ ...spoken, text })).toBe('雨なら、[…]');
+  expect(await translator.translate({ ...enJa, text })).toBeUndefined();
+  expect(await translator.translate({ ...spoken, text, partial: true })).toBeUndefined();
+});
+
+test('the clauses of a pair without English go through it', async () => {
+  const { translator } = scripted({ 'en 如果下雨，': 'If it rains,', 'ja If it rains,': '雨なら、' });
+  const text = '如果下雨，我们就在家。';
+  expect(await translator.translate({ from: 'zh', to: 'ja', text, spoken: true })).toBe('雨なら、[…]');
+});
+
+test('a clause that was said in English is its own translation', async () => {
+  const { translator } = scripted({ 'en 我们把它叫做，': 'We call it' });
+  const text = '我们把它叫做，the guide on the other side';
+  expect(await translator.translate({ from: 'zh', to: 'en', text })).toBe('We call it the guide on the other side');
+});
+
+test('fillers are left out of speech, and typed text is taken as written', async () => {
+  const { translator } = scripted({ 'ja I go.': '行きます。', 'ja Um, I I go.': 'えー、行きます。' });
+  expect(await translator.translate({ ...spoken, text: 'Um, I I go.' })).toBe('行きます。');
+  expect(await translator.translate({ ...enJa, text: 'Um, I I go.' })).toBe('えー、行きます。');
+});
+
+test('a final does not ask again what failed as a partial, and a hopeless sentence takes few answers', async () => {
+  const { translator, jobs } = scripted({});
+  const text = Array.from({ length: 12 }, (_, index) => `and then came part ${index}`).join(', ');
+  await translator.translate({ ...spoken, text, partial: true });
+  await translator.translate({ ...spoken, text });
+  expect(jobs.filter((job) => job.text === text)).toHaveLength(1);
+  expect(jobs).toHaveLength(7);
+});
+
+test('a final that only closes its partial needs no model, unless it asks a question', async () => {
+  const { translator, jobs } = scripted({ 'ja You go': '行きます', 'ja You go?': '行きますか？' });
+  const draft = await translator.translate({ ...spoken, text: 'You go', partial: true });
+  expect(await translator.translate({ ...spoken, text: 'You go.', draft })).toBe('行きます。');
+  expect(jobs).toHaveLength(1);
+  expect(await translator.translate({ ...spoken, text: 'You go?', draft })).toBe('行きますか？');
+});
+
+test('each sentence is given its own shown words, and only a final favours its draft', async () => {
+  const { translator, jobs } = scripted({ 'ja Yes.': 'はい。', 'ja I go home': '家に行く' });
+  await translator.translate({
+    ...spoken,
+    text: 'Yes. I go home',
+    draft: 'はい。家だ',
+    shown: 'はい。家',
+    partial: true,
+  });
+  expect(jobs.map(({ draft, shown, favoursDraft }) => [draft, shown, favoursDraft])).toEqual([
+    ['はい。', 'はい。', undefined],
+    ['家だ', '家', undefined],
+  ]);
+});
+
+test.each([
+  ['ja', '読書を全くしていませんでした。', 'I read a lot.'],
+  ['zh', '我今天去不了学校。', 'Today I went.'],
+  ['de', 'Ich komme morgen nicht.', 'I am coming tomorrow.'],
+  ['ja', '明日は行けます。', "I can't go tomorrow."],
+])('nothing is favoured once a negation comes or goes: %s %s', async (from, text, earlier) => {
+  const { translator, jobs } = scripted({});
+  await translator.translate({ from, to: 'en', text, draft: earlier, shown: earlier, spoken: true });
+  expect(jobs[0]).toEqual({ from, to: 'en', text, draft: earlier });
 });
 
 const BUDGET = [{ text: 'budget', translations: { ja: '予算案', ko: '예산안' } }];

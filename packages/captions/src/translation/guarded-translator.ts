@@ -1,42 +1,51 @@
-import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import type { LanguageCode } from '@mvm/protocol';
 import type { ChildState } from '../child/child.ts';
 import { toSimplified } from '../chinese-script.ts';
+import { fluent } from './disfluencies.ts';
+import { Earlier } from './earlier.ts';
 import type { Engine, Job } from './engine.ts';
-import { faultOf } from './guards/fault.ts';
-import { halves, sentencesOf } from './sentences.ts';
-import type { TranslationRequest, Translator } from './translator.ts';
+import { GuardedEngine } from './guarded-engine.ts';
+import { passed } from './guards/fault.ts';
+import { weightOf } from './guards/length.ts';
+import { Memory } from './memory.ts';
+import { clausesOf, joinedIn, sentencesOf } from './sentences.ts';
+import { GAP, type TranslationRequest, type Translator } from './translator.ts';
 import { hasWordings, masked, wordingsFor } from './wordings.ts';
 
 const PIVOT = 'en';
 const LINE_BREAK = /\r\n|[\n\v\f\r\x85\u2028\u2029]/;
-/** Enough for the sentences that a few speakers have in hand, in every language. */
-const REMEMBERED = 64;
-const CLAUSES = /.{8}([,;]\s|[、，；]).{8}/;
+/** How often a failed sentence is halved. Each time, readers wait for up to twice as many more answers. */
+const MAX_HALVINGS = 2;
 
-/** Meetings share the memory, and their terms differ. */
-const keyOf = ({ from, to, text, wordings = [] }: Job) =>
-  JSON.stringify([from, to, text, ...wordings.map(({ said, wanted }) => [said, wanted])]);
-const gapIn = (language: LanguageCode) => (LANGUAGES[language].spaced ? ' ' : '');
+/** A translation in order, with undefined for each part that failed. */
+type Parts = (string | undefined)[];
 
-function remember(memory: Map<string, string>, key: string, value: string): void {
-  memory.delete(key);
-  memory.set(key, value);
-  const [oldest] = memory.keys();
-  if (memory.size > REMEMBERED && oldest !== undefined) memory.delete(oldest);
+const isWhole = (parts: Parts) => !parts.includes(undefined);
+
+function joined(parts: Parts, to: LanguageCode): string {
+  const marked = parts.map((part) => part ?? GAP);
+  const withoutRepeats = marked.filter((part, index) => part !== GAP || marked[index - 1] !== GAP);
+  return joinedIn(to, withoutRepeats);
 }
 
-/** Gives an engine one sentence at a time, and lets through only what passes the guards. */
+/** What is shown can be the start of the first clause's translation, unless it says more than that clause. */
+function clauseOf(job: Job, text: string, index: number): Job {
+  const fits = index === 0 && weightOf(job.shown ?? '') <= weightOf(text);
+  return { ...job, text, shown: fits ? job.shown : undefined };
+}
+
+/** Gives an engine one sentence at a time, and finds another way for one that fails the guards. */
 export class GuardedTranslator implements Translator {
   readonly name: string;
   readonly usesCores: boolean;
-  /** A partial's finished sentences, a final that equals its partial, and the English of a pivot cost nothing again. */
-  readonly #answers = new Map<string, string>();
+  readonly #guarded: GuardedEngine;
   /** The English that each pivoted answer came from. When that answer returns as a draft, this is the first leg's. */
-  readonly #pivots = new Map<string, string>();
+  readonly #pivots = new Memory<string>();
 
   constructor(private readonly engine: Engine) {
     this.name = engine.name;
     this.usesCores = engine.usesCores;
+    this.#guarded = new GuardedEngine(engine);
   }
 
   get state(): ChildState | undefined {
@@ -44,87 +53,81 @@ export class GuardedTranslator implements Translator {
   }
 
   async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {
-    const { text, from, to, partial, terms = [] } = request;
+    const { text, from, to, partial, spoken, terms = [] } = request;
     signal?.throwIfAborted();
     if (from === to) return text;
-    const drafts = sentencesOf(request.draft ?? '');
-    const lines: string[] = [];
-    for (const line of text.split(LINE_BREAK)) {
-      const answers: string[] = [];
-      for (const sentence of sentencesOf(line)) {
-        const plain = { text: sentence, from, to, draft: drafts[0] };
+    const earlier = new Earlier(request);
+    const source = text.split(LINE_BREAK).map(sentencesOf);
+    let left = source.flat().length;
+    const lines: Parts[] = [];
+    for (const sentences of source) {
+      const line: Parts = [];
+      for (const sentence of sentences) {
+        const said = spoken ? fluent(sentence, from) : sentence;
+        const plain = { text: said, from, to, ...earlier.for(said, --left === 0) };
         const job = { ...plain, wordings: wordingsFor(plain, terms) };
-        const answer = await (partial ? this.#firstTry(job, signal) : this.#final(job, signal));
-        if (answer === undefined) return undefined;
-        remember(this.#answers, keyOf(job), answer);
-        drafts.splice(0, sentencesOf(answer).length);
-        answers.push(answer);
+        const parts = partial ? [await this.#firstTry(job, signal)] : await this.#final(job, signal);
+        if (!isWhole(parts) && (partial || !spoken)) return undefined;
+        earlier.pass(joined(parts, to));
+        line.push(...parts);
       }
-      lines.push(answers.join(gapIn(to)));
+      lines.push(line);
     }
+    const translation = lines.map((line) => joined(line, to)).join('\n');
+    if (!lines.every(isWhole) && !/\p{L}/u.test(translation)) return undefined;
     // Models mix the two Chinese scripts, and each reader's device converts from this one.
-    return to === 'zh' ? toSimplified(lines.join('\n')) : lines.join('\n');
+    return to === 'zh' ? toSimplified(translation) : translation;
   }
 
   close(): Promise<void> {
     return this.engine.close();
   }
 
-  #isDirect({ from, to }: Job): boolean {
-    return this.engine.hubs?.some((hub) => hub === from || hub === to) ?? true;
-  }
-
-  async #firstTry(job: Job, signal?: AbortSignal): Promise<string | undefined> {
-    if (!/\p{L}/u.test(job.text)) return job.text;
-    return (
-      this.#answers.get(keyOf(job)) ?? (this.#isDirect(job) ? this.#direct(job, signal) : this.#pivoted(job, signal))
-    );
+  #firstTry(job: Job, signal?: AbortSignal): Promise<string | undefined> {
+    const isDirect = this.engine.hubs?.some((hub) => hub === job.from || hub === job.to) ?? true;
+    return isDirect ? this.#guarded.answer(job, signal) : this.#throughEnglish(job, signal);
   }
 
   /** A sound translation that lacks a term's wording is still better than none. */
-  async #final(job: Job, signal?: AbortSignal): Promise<string | undefined> {
+  async #final(job: Job, signal?: AbortSignal): Promise<Parts> {
     const first = await this.#firstTry(job, signal);
-    if (first !== undefined && hasWordings(job, first)) return first;
-    if (!job.wordings) return this.#retry(job, signal);
+    if (first !== undefined && hasWordings(job, first)) return [first];
+    if (!job.wordings) return this.#retry({ ...job, draft: undefined }, MAX_HALVINGS, signal);
     const plain = { ...job, wordings: undefined };
     const { text, unmask } = masked(job);
-    const answer = await this.#firstTry({ ...plain, text, draft: undefined }, signal);
-    return unmask(answer ?? '') ?? first ?? this.#final(plain, signal);
+    const answer = await this.#firstTry({ ...plain, text, draft: undefined, shown: undefined }, signal);
+    const best = unmask(answer ?? '') ?? first;
+    return best === undefined ? this.#final(plain, signal) : [best];
   }
 
-  /** Asking the same again would give the same, so this goes through English, or by clauses, or samples. */
-  async #retry(first: Job, signal?: AbortSignal): Promise<string | undefined> {
-    const job = { ...first, draft: undefined };
-    if (!this.#isDirect(job)) return this.#pivoted({ ...job, vary: true }, signal);
-    if (job.from !== PIVOT && job.to !== PIVOT) return this.#pivoted(job, signal);
-    if (!CLAUSES.test(job.text)) return this.#direct({ ...job, vary: true }, signal);
-    const answers: string[] = [];
-    for (const text of halves(job.text)) {
-      const answer = await this.#firstTry({ ...job, text }, signal);
-      if (answer === undefined) return undefined;
-      answers.push(answer);
+  /** Through English if the pair lacks it, then by clauses, or by sampling if there is only one. */
+  async #retry(job: Job, halvings: number, signal?: AbortSignal): Promise<Parts> {
+    const answer = await this.#throughEnglish(job, signal);
+    if (answer !== undefined) return [answer];
+    const clauses = halvings > 0 ? clausesOf(job.text) : undefined;
+    // A clause on its own gets no sampling, which then mostly gives nonsense that the guards can't see.
+    if (!clauses && halvings < MAX_HALVINGS) return [undefined];
+    if (!clauses) return [await this.#throughEnglish({ ...job, shown: undefined, vary: true }, signal)];
+    const parts: Parts = [];
+    for (const [index, clause] of clauses.entries()) {
+      parts.push(...(await this.#retry(clauseOf(job, clause, index), halvings - 1, signal)));
     }
-    return passed(job, answers.join(gapIn(job.to)));
+    // Parts that each passed may still be too long or short together.
+    return isWhole(parts) ? [passed(job, joined(parts, job.to))] : parts;
   }
 
-  async #direct(job: Job, signal?: AbortSignal): Promise<string | undefined> {
-    return passed(job, await this.engine.answer(job, signal));
-  }
-
-  async #pivoted(job: Job, signal?: AbortSignal): Promise<string | undefined> {
+  /** A pair that holds English takes one step, and so does a text without words. */
+  async #throughEnglish(job: Job, signal?: AbortSignal): Promise<string | undefined> {
+    if (job.from === PIVOT || job.to === PIVOT || !/\p{L}/u.test(job.text)) return this.#guarded.answer(job, signal);
     const intoEnglish = job.wordings?.map(({ said, wanted, english = wanted }) => ({ said, wanted: english }));
     const outOfEnglish = job.wordings?.map(({ wanted, english = wanted }) => ({ said: english, wanted }));
-    const firstLeg: Job = { ...job, to: PIVOT, wordings: intoEnglish, draft: this.#pivots.get(job.draft ?? '') };
-    const english = this.#answers.get(keyOf(firstLeg)) ?? (await this.#direct(firstLeg, signal));
+    const draft = this.#pivots.get(job.draft ?? '');
+    const firstLeg: Job = { ...job, to: PIVOT, wordings: intoEnglish, draft, shown: undefined };
+    const english = await this.#guarded.answer(firstLeg, signal);
     if (english === undefined) return undefined;
-    remember(this.#answers, keyOf(firstLeg), english);
-    const answer = passed(
-      job,
-      await this.#direct({ ...job, from: PIVOT, text: english, wordings: outOfEnglish }, signal),
-    );
-    if (answer !== undefined) remember(this.#pivots, answer, english);
+    const secondLeg: Job = { ...job, from: PIVOT, text: english, wordings: outOfEnglish };
+    const answer = passed(job, await this.#guarded.answer(secondLeg, signal));
+    if (answer !== undefined) this.#pivots.set(answer, english);
     return answer;
   }
 }
-
-const passed = (job: Job, answer?: string) => (answer && !faultOf(job, answer) ? answer : undefined);

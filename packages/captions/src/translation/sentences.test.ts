@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { weightOf } from './guards/length.ts';
-import { LONGEST_SENTENCE, sentencesOf } from './sentences.ts';
+import { clausesOf, LONGEST_SENTENCE, sentencesOf } from './sentences.ts';
 
 test.each([
   [['Yes. ', 'Mr. Smith paid 3.50 dollars. ', 'Did you?']],
@@ -19,4 +19,14 @@ test('any text is cut into pieces that fit, with nothing lost', () => {
     expect(sentences.every((it) => weightOf(it) <= LONGEST_SENTENCE && it.isWellFormed())).toBe(true);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  ['Well, we looked at the plan but nobody liked it', ['Well, we looked at the plan', 'but nobody liked it']],
+  ['雨が降っているので私は家にいます', ['雨が降っているので', '私は家にいます']],
+  ['我们看了计划但是没有人喜欢', ['我们看了计划', '但是没有人喜欢']],
+  ['私は読書を全くしていませんでした', undefined],
+  ['We sold 12,345 of the new remote controls', undefined],
+])('parts %s only between clauses', (text, clauses) => {
+  expect(clausesOf(text)).toEqual(clauses);
 });

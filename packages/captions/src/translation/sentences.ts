@@ -1,3 +1,4 @@
+import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
 import { weightOf } from './guards/length.ts';
 
 /** In `weightOf`'s letters: about 100 tokens, so that a prompt and its answer fit the model's context. */
@@ -12,21 +13,43 @@ const FALSE_END =
 /** They also leave the next sentence's opening bracket with this one, where no space parts them. */
 const OPENING = /[「『（“《]+$/;
 
+const AFTER_COMMA = /(?<=[,;:]\s|[、，；])/gu;
+/** Where a clause starts in talk that was written down without commas. */
+const AT_CONJUNCTION =
+  /(?<= )(?=(and|but|so|because|which|where|when|whether|while|if|although) )|(?<=けど|ので(?![すしはも])|[でま]すが)|(?=但是|所以|因为|然后|而且)/gu;
+/** In `weightOf`'s letters. A shorter part says too little for the guards to judge its translation. */
+const SHORTEST_CLAUSE = 8;
+
+const placesOf = (pattern: RegExp, text: string) => [...text.matchAll(pattern)].map(({ index }) => index);
+const cutAt = (text: string, cut: number): [string, string] => [text.slice(0, cut).trim(), text.slice(cut).trim()];
+const fromMiddle = (text: string, cut: number) => Math.abs(cut - text.length / 2);
+const middlemost = (text: string, cuts: number[]) => cuts.sort((a, b) => fromMiddle(text, a) - fromMiddle(text, b))[0];
+const nearMiddle = (text: string, cuts: number[]) =>
+  middlemost(
+    text,
+    cuts.filter((cut) => fromMiddle(text, cut) < text.length * 0.3),
+  );
+
+/** Cuts in two between clauses, never inside one, which could part a verb from its negation. */
+export function clausesOf(text: string): [string, string] | undefined {
+  const [commas = [], conjunctions = []] = [AFTER_COMMA, AT_CONJUNCTION].map((pattern) =>
+    placesOf(pattern, text).filter((cut) => cutAt(text, cut).every((part) => weightOf(part) >= SHORTEST_CLAUSE)),
+  );
+  const cut = nearMiddle(text, commas) ?? middlemost(text, [...commas, ...conjunctions]);
+  return cut === undefined ? undefined : cutAt(text, cut);
+}
+
 /** Cuts near the middle: at a comma if there is one, else between words, else anywhere. */
-export function halves(text: string): [string, string] {
-  const middle = text.length / 2;
-  const nearest = (cuts: number[]) =>
-    cuts
-      .filter((cut) => Math.abs(cut - middle) < middle * 0.6)
-      .sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle))[0];
+function halves(text: string): [string, string] {
+  const nearest = (cuts: number[]) => nearMiddle(text, cuts);
   const cut =
-    nearest([...text.matchAll(/[,;:]\s|[、，；]/g)].map(({ index }) => index + 1)) ??
-    nearest([...text.matchAll(/\s/g)].map(({ index }) => index)) ??
+    nearest(placesOf(AFTER_COMMA, text)) ??
+    nearest(placesOf(/\s/g, text)) ??
     nearest([...WORDS.segment(text)].map(({ index }) => index)) ??
     Array.from(text)
       .slice(0, Array.from(text).length / 2)
       .join('').length;
-  return [text.slice(0, cut).trim(), text.slice(cut).trim()];
+  return cutAt(text, cut);
 }
 
 const shortened = (text: string): string[] =>
@@ -42,3 +65,6 @@ export function sentencesOf(line: string): string[] {
   }
   return sentences.flatMap((sentence) => shortened(sentence.trim())).filter(Boolean);
 }
+
+export const joinedIn = (language: LanguageCode, sentences: string[]): string =>
+  sentences.join(LANGUAGES[language].spaced ? ' ' : '');

@@ -1,6 +1,9 @@
 import type { LanguageCode, Term } from '@mvm/protocol';
 import type { ChildState } from '../child/child.ts';
 
+/** Stands for the part of a spoken line that has no trustworthy translation. */
+export const GAP = '[…]';
+
 export interface TranslationRequest {
   text: string;
   from: LanguageCode;
@@ -13,6 +16,8 @@ export interface TranslationRequest {
   shown?: string;
   /** The text is unfinished and the answer will be replaced, so a bad one is not retried. */
   partial?: boolean;
+  /** Fillers and stutters are left out, and a final has a `GAP` for each part that fails. Typed text is all or nothing. */
+  spoken?: boolean;
 }
 
 export interface Translator {

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { faultOf } from './fault.ts';
+import { faultOf, isHopeless } from './fault.ts';
 
 // All sentences here are model-written.
 test.each([
   ['Thank you.', 'ja', 'ありがとうございます。'],
   ['OK.', 'zh', 'OK。'],
   ['Open it in Google Chrome.', 'ja', 'Google Chromeで開いて。'],
+  ['这个叫做 teach to learn。', 'ja', 'これは teach to learn です。'],
   ['No.', 'es', 'No.'],
   ['No, no, no, no, no, no.', 'zh', '不不不不不不。'],
   ['It costs 1.5 million yen.', 'ja', '150万円かかります。'],
@@ -31,6 +32,10 @@ test.each([
   ['length', 'I read the report last night, and I have several questions about the budget.', 'ja', 'はい。'],
   ['length', 'はい。', 'en', 'Sure, here is the translation of the text that you gave me: yes.'],
   ['loop', 'I think that we should go there soon.', 'ja', '行くべきだと思う思う思う思う思う思う'],
+  ['loop', 'We have, we have some of the best schools in the world.', 'zh', '我们有，'.repeat(8)],
+  ['loop', 'We have to make a profit of fifty million.', 'zh', '利润是50000000000000000'],
+  ['script', '这个叫做 teach to learn。', 'ja', 'This is called teach to learn です。'],
+  ['script', 'We call it teach to learn.', 'ja', 'これは teach to learn です。'],
   ['numbers', 'We need 3 rooms.', 'ja', '5部屋必要です。'],
   ['numbers', 'It costs 50 dollars.', 'ja', '500ドルです。'],
   ['numbers', 'We sold 12,345 units.', 'zh', '我们卖了很多台。'],
@@ -51,4 +56,13 @@ test('a number passes in any grouping, and fails with another first digit', () =
     ).toBe('numbers');
   });
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  [true, 'it copies the source', '老师的角色现在也开始变化了，大家都知道。', '老师的角色现在也开始变化了'],
+  [true, 'it is too long already', '是的。', 'はい、その通りだと私も思いますし、皆さんも同じ意見です'],
+  [false, 'it starts with the same name', '北京大学的老师都来了。', '北京大学'],
+  [false, 'it is only short so far', '老师的角色现在也开始变化了，大家都知道。', '教師の'],
+])('giving up on an answer is %s when %s', (hopeless, _, text, start) => {
+  expect(isHopeless({ text, from: 'zh', to: 'ja' }, start)).toBe(hopeless);
 });

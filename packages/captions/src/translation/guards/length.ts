@@ -14,7 +14,8 @@ export const count = (text: string, pattern: RegExp): number => text.match(patte
 export const weightOf = (text: string): number =>
   WEIGHTS.reduce((sum, [script, weight]) => sum + count(text, script) * (weight - 1), count(text, /[\p{L}\p{N}]/gu));
 
-export function isOutOfProportion(source: string, answer: string): boolean {
-  const [said, written] = [weightOf(source), weightOf(answer)];
-  return written > said * MAX_RATIO + SLACK.longer || written < said / MAX_RATIO - SLACK.shorter;
-}
+export const isTooLong = (source: string, answer: string): boolean =>
+  weightOf(answer) > weightOf(source) * MAX_RATIO + SLACK.longer;
+
+export const isOutOfProportion = (source: string, answer: string): boolean =>
+  isTooLong(source, answer) || weightOf(answer) < weightOf(source) / MAX_RATIO - SLACK.shorter;

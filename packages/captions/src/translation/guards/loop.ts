@@ -1,9 +1,16 @@
 /** A short run six times over, or a phrase three times. */
 const LOOP = /(\p{L}{1,5}?)\1{5}|(\p{L}{6,80}?)\2{2}/u;
-/** People repeat themselves too ("no, no, no"), and a translation may then do so once more. */
+/** People repeat themselves too ("no, no, no"), and a translation may then do so a little more. */
 const REPETITION = /(\p{L}{1,80}?)\1{2}|(\p{L}{4,80}?)\2/u;
+const LONG_LOOP = /(\p{L}{1,5}?)\1{7}|(\p{L}{6,80}?)\2{3}/u;
+/** More zeros than a trillion has. */
+const DIGIT_LOOP = /(\d)\1{12}/;
 
 const lettersOf = (text: string) => text.toLowerCase().replace(/\P{L}/gu, '');
 
-export const isLooping = (source: string, answer: string): boolean =>
-  LOOP.test(lettersOf(answer)) && !REPETITION.test(lettersOf(source));
+export function isLooping(source: string, answer: string): boolean {
+  if (DIGIT_LOOP.test(answer.replaceAll(',', '')) && !DIGIT_LOOP.test(source.replaceAll(',', ''))) return true;
+  const [said, written] = [lettersOf(source), lettersOf(answer)];
+  if (!LOOP.test(written) || LOOP.test(said)) return false;
+  return LONG_LOOP.test(written) || !REPETITION.test(said);
+}

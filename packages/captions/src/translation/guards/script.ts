@@ -8,6 +8,9 @@ const MAX_FOREIGN_SHARE = 0.3;
 const LONGEST_WITHOUT_KANA = 12;
 /** In Latin letters. Up to this, two languages may well write the same. */
 const LONGEST_SHARED = 16;
+/** In Latin letters: a dozen Chinese characters. */
+const LONGEST_COPIED = 34;
+const LATIN_WORD = /\p{sc=Latin}+/gu;
 
 const plain = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
@@ -23,6 +26,18 @@ export function isInWrongScript(answer: string, to: LanguageCode): boolean {
   if (to === 'zh') return count(words, /\p{sc=Hiragana}/gu) > 1;
   return to === 'ja' && kana === 0 && letters.length > LONGEST_WITHOUT_KANA;
 }
+
+/** Without the Latin words that a speaker of Chinese, say, used among their own. A translation may keep those. */
+export function withoutBorrowed(source: string, answer: string): string {
+  const borrowed = new Set(source.toLowerCase().match(LATIN_WORD));
+  if (!/(?!\p{sc=Latin})\p{L}/u.test(source)) return answer;
+  const rest = answer.replace(LATIN_WORD, (word) => (borrowed.has(word.toLowerCase()) ? ' ' : word));
+  return /\p{L}/u.test(rest) ? rest : answer;
+}
+
+/** Whether an answer has begun by copying out its source, for longer than any name or heading would. */
+export const startsAsEcho = (source: string, start: string): boolean =>
+  weightOf(start.replace(NAME, '')) > LONGEST_COPIED && plain(source).startsWith(plain(start));
 
 export const isEcho = (source: string, answer: string): boolean =>
   plain(source) === plain(answer) && weightOf(source.replace(NAME, '')) > LONGEST_SHARED;

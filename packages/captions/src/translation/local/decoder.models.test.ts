@@ -9,9 +9,9 @@ const JOB = { from: 'zh', to: 'en', text: '我的朋友是医生。' };
 let llama, model, decoder;
 
 beforeAll(async () => {
-  llama = await openLlama(2);
+  llama = await openLlama(1);
   model = await llama.loadModel({ modelPath: process.env.MVM_TRANSLATOR });
-  decoder = await Decoder.open(model, new Prompter(model, BASE), 2);
+  decoder = await Decoder.open(model, new Prompter(model, BASE), 1);
 });
 afterAll(() => llama?.dispose());
 afterEach(() => vi.restoreAllMocks());
@@ -32,6 +32,24 @@ test('a right draft takes two passes, and any other gives the same answer', asyn
   for (const draft of ['My', 'My friend is a', 'My friend is a cat.', 'Bananas are yellow.', `${answer} And more.`]) {
     expect((await run({ ...JOB, draft })).answer).toBe(answer);
   }
+});
+
+test('a draft is taken up again after a difference', async () => {
+  const job = { ...JOB, text: '我的朋友是医生，他每天在医院工作。' };
+  const plain = await run(job);
+  const resumed = await run({ ...job, draft: plain.answer.replace('friend', 'banana') });
+  expect(resumed.answer).toBe(plain.answer);
+  expect(resumed.passes.length).toBeLessThan(plain.passes.length - 2);
+});
+
+test('shown words stay where the model hardly prefers others, and go where they are wrong', async () => {
+  const job = { ...JOB, text: '这个问题很难。' };
+  const starts = ['This is a difficult problem', 'This is a difficult question'];
+  for (const shown of starts)
+    expect((await run({ ...job, shown, draft: `${shown} to solve.` })).answer).toContain(shown);
+  expect((await run({ ...JOB, shown: 'My friend is a cat', draft: 'My friend is a cat, I say.' })).answer).toMatch(
+    /doctor/,
+  );
 });
 
 test("alternating targets keep each other's prefix", async () => {

@@ -1,13 +1,15 @@
-import type {
-  ControlledEvaluateInputItem,
-  LlamaContext,
-  LlamaContextSequence,
-  LlamaModel,
-  Token,
+import {
+  type ControlledEvaluateInputItem,
+  type LlamaContext,
+  type LlamaContextSequence,
+  type LlamaModel,
+  type Token,
+  TokenBias,
 } from 'node-llama-cpp';
 import { type Job, VARIED_SAMPLING, withoutReasoning } from '../engine.ts';
-import { isLooping } from '../guards/loop.ts';
+import { isHopeless } from '../guards/fault.ts';
 import { prefilled } from '../wordings.ts';
+import { Draft, type Guess } from './draft.ts';
 import type { Prompter } from './prompter.ts';
 import { ThreadGovernor } from './thread-governor.ts';
 
@@ -17,8 +19,6 @@ const CACHED_PAIRS = 6;
 const CONTEXT_TOKENS = 512;
 /** The most that one pass takes, which bounds its memory and the wait after an abort. */
 const PASS_TOKENS = 48;
-/** Checking a token costs about half of writing it, so a draft's start is tried before the rest is paid for. */
-const DRAFT_PROBE_TOKENS = 3;
 /** An answer of more tokens than this, for its source's, has run away. */
 const answerLimit = (sourceTokens: number) => 3 * sourceTokens + 24;
 
@@ -66,7 +66,7 @@ export class Decoder {
     const prompt = this.prompter.prompt(job);
     const limit = Math.min(answerLimit(this.prompter.plain(prefilled(job)).length), CONTEXT_TOKENS - prompt.length - 2);
     if (limit <= 0) return undefined;
-    const draft = this.prompter.answer(job.vary ? '' : (job.draft ?? '')).slice(0, limit);
+    const draft = this.#draftFor(job, limit);
     const tokens: Token[] = [];
     let text = '';
     for await (const token of this.#write(job, prompt, draft, signal)) {
@@ -74,7 +74,7 @@ export class Decoder {
       tokens.push(token);
       text = withoutReasoning(model.detokenize(tokens));
       if (text.includes('\n')) return text.slice(0, text.indexOf('\n')).trim();
-      if (tokens.length >= limit || isLooping(job.text, text)) break;
+      if (tokens.length >= limit || isHopeless(job, text)) break;
     }
     return undefined;
   }
@@ -89,30 +89,43 @@ export class Decoder {
     return sequence;
   }
 
-  /** Yields the answer's tokens: first as far as the model agrees with the draft, then one by one. */
-  async *#write(job: Job, prompt: Token[], draft: Token[], signal: AbortSignal): AsyncGenerator<Token> {
+  #draftFor({ draft = '', shown = '', favoursDraft = false }: Job, limit: number): Draft {
+    const tokens = this.prompter.answer(draft.startsWith(shown) ? draft : shown).slice(0, limit);
+    const isClosing = (token: Token) => /\p{Sentence_Terminal}|…/u.test(this.context.model.detokenize([token]));
+    return new Draft(tokens, { shown: this.prompter.answer(shown).length, favoursDraft, isClosing });
+  }
+
+  /** Yields the answer's tokens: several to a pass while the model agrees with the draft, and else one by one. */
+  async *#write(job: Job, prompt: Token[], draft: Draft, signal: AbortSignal): AsyncGenerator<Token> {
     const sequence = this.#sequenceFor(job);
     const known = [...prompt];
-    for (let size = DRAFT_PROBE_TOKENS; draft.length > 0; size = PASS_TOKENS) {
-      const guesses = draft.splice(0, size);
-      const choices = await this.#check(sequence, await this.#catchUp(sequence, known, signal), guesses, signal);
-      for (const [index, choice] of choices.entries()) {
-        known.push(choice);
-        yield choice;
-        // The choice after the last guess is compared with the start of the draft's rest.
-        if (choice === (guesses[index] ?? draft.shift())) continue;
-        draft.length = 0;
-        break;
+    for (;;) {
+      const unread = await this.#catchUp(sequence, known, signal);
+      const isGuessing = draft.ahead.guesses.length > 0;
+      const tokens = isGuessing
+        ? await this.#check(sequence, unread, draft, signal)
+        : this.#continue(sequence, unread, job, signal);
+      for await (const token of tokens) {
+        known.push(token);
+        draft.follow(token);
+        yield token;
+        if (!isGuessing && draft.ahead.guesses.length > 0) break;
       }
     }
+  }
 
-    // `controlledEvaluate` builds a sampler the size of the vocabulary on each call, and `evaluate` only once.
-    const unread = await this.#catchUp(sequence, known, signal);
+  /** `controlledEvaluate` builds a sampler the size of the vocabulary on each call, and `evaluate` only once. */
+  async *#continue(
+    sequence: LlamaContextSequence,
+    unread: Token[],
+    job: Job,
+    signal: AbortSignal,
+  ): AsyncGenerator<Token> {
     const steps = sequence.evaluate(unread, { yieldEogToken: true, ...(job.vary ? VARIED_SAMPLING : {}) });
     try {
       for (let size = unread.length; ; size = 1) {
         const step = await this.#pass(size, signal, () => steps.next());
-        if (step.done) return;
+        if (step.done) throw new Error('the model gave no token');
         yield step.value;
       }
     } finally {
@@ -131,18 +144,24 @@ export class Decoder {
     return unread;
   }
 
-  /** In one pass, the model's choice after `unread` and after each guess. */
-  async #check(
-    sequence: LlamaContextSequence,
-    unread: Token[],
-    guesses: Token[],
-    signal: AbortSignal,
-  ): Promise<Token[]> {
-    const input = [...unread, ...guesses].map((token, index): ControlledEvaluateInputItem =>
-      index < unread.length - 1 ? token : [token, { generateNext: { token: true } }],
-    );
+  /** In one pass, the guesses that the model agrees with, and its own choice after them. */
+  async #check(sequence: LlamaContextSequence, unread: Token[], draft: Draft, signal: AbortSignal): Promise<Token[]> {
+    const { guesses, worthChecking } = draft.ahead;
+    const checked = guesses.slice(0, Math.min(worthChecking, PASS_TOKENS)).map(({ token }) => token);
+    const input = [...unread, ...checked].map((token, index): ControlledEvaluateInputItem => {
+      const place = index - unread.length + 1;
+      return place < 0 ? token : [token, { generateNext: { token: true, options: this.#favouring(guesses[place]) } }];
+    });
     const results = await this.#pass(input.length, signal, () => sequence.controlledEvaluate(input));
-    return results.flatMap((result) => result?.next.token ?? []);
+    const choices = results.flatMap((result) => result?.next.token ?? []);
+    if (choices.length <= checked.length) throw new Error('the model gave no token');
+    return choices.slice(0, choices.findIndex((choice, index) => choice !== checked[index]) + 1);
+  }
+
+  #favouring(guess?: Guess): { tokenBias?: TokenBias } {
+    return guess?.favour
+      ? { tokenBias: TokenBias.for(this.context.model).set(guess.token, { logit: guess.favour }) }
+      : {};
   }
 
   async #pass<Result>(tokens: number, signal: AbortSignal, run: () => Promise<Result>): Promise<Result> {
