@@ -157,7 +157,8 @@ test('on SIGTERM the line being spoken is finished and stored, and every process
   server.startAgain();
   await Promise.all([meeting.close(), server.ready()]);
   const { lines } = await apiAt(server.url).call('captionHistory', { id: meeting.id, token: meeting.hostToken });
-  expect(lines.findLast(({ id }) => !earlier.has(id))).toMatchObject({
+  // The restart itself is a gap, as the microphone was open.
+  expect(lines.findLast(({ id, gap }) => !gap && !earlier.has(id))).toMatchObject({
     sourceText: expect.stringMatching(/^The price/),
     translations: { ja: expect.any(String) },
   });

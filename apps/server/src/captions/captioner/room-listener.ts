@@ -199,7 +199,11 @@ export class RoomListener {
         terms: () => this.job.terms,
         ownLanguage: () => (ownLanguage = this.job.ownLanguages?.[speakerParticipantId] ?? ownLanguage),
         isPresenter: () => this.job.presenterId === speakerParticipantId,
-        onCaption: (caption, addition) => this.reports.line({ ...caption, ...whose }, addition),
+        onCaption: (caption, addition) => {
+          this.reports.line({ ...caption, ...whose }, addition);
+          // Or a crash in the next moment would have these words marked as missing.
+          if (caption.isFinal) setImmediate(() => this.reportHearing());
+        },
         onGap: (gap) => this.#reportGap(speakerParticipantId, gap),
         onDrop: (lineId) => this.reports.drop(lineId),
         onDelay: (stage, ms) => this.reports.delay(stage, ms),
