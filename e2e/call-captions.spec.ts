@@ -297,11 +297,11 @@ test('gaps are on screen and in saved files, and the end says when lines are sti
   meeting.sayNumber(1);
   meeting.gap(2, { durationMs: 12_000 });
   meeting.gap(20, { durationMs: 65_000, everyone: true });
-  await expect(page.getByTestId('caption-strip')).toContainText('Captions missing · 1:05');
+  await expect(page.getByTestId('caption-strip')).toContainText('Captions missing for 1:05');
   await button(page, 'Subtitles').click();
   await expect(page.getByTestId('transcript').getByTestId('caption-gap')).toHaveText([
-    /Aiko0:02.*Captions missing · 0:12/,
-    /^0:20.*Captions missing · 1:05/,
+    /Aiko0:02.*Captions missing for 0:12/,
+    /^0:20.*Captions missing for 1:05/,
   ]);
   await expectAccessible(page);
 
@@ -309,12 +309,12 @@ test('gaps are on screen and in saved files, and the end says when lines are sti
   await meeting.end();
   const notice = page.getByText('Still transcribing. The last lines are on their way.');
   await expect(notice).toBeVisible();
-  expect(await saved(page, 'Save transcript')).toMatch(/Aiko \(Captions missing · 0:12\)[^]*Still transcribing/);
+  expect(await saved(page, 'Save transcript')).toMatch(/Aiko \(Captions missing for 0:12\)[^]*Still transcribing/);
 
   meeting.sayNumber(90);
   meeting.setTranscribing(false);
   await expect(notice).toBeHidden();
   const subtitles = await saved(page, 'Save as WebVTT subtitles');
-  expect(subtitles).toMatch(/00:00:20.000 --> 00:01:25.000\n\(Captions missing · 1:05\)[^]*Line 90/);
+  expect(subtitles).toMatch(/00:00:20.000 --> 00:01:25.000\n\(Captions missing for 1:05\)[^]*Line 90/);
   expect(subtitles).not.toContain('Still transcribing');
 });

@@ -143,9 +143,9 @@ test('a gap is shown and announced once, and can’t be corrected', async () => 
   const place = { id: 'gap', meetingId: GREETING.meetingId, speakerParticipantId: 'me', offsetMs: 0 };
   for (const durationMs of [10_000, 19_000])
     await settle(() => socket.say(gapLine(place, { durationMs, everyone: true })));
-  expect(strip().getByText('Captions missing · 0:19')).toBeOnTheScreen();
+  expect(strip().getByText('Captions missing for 0:19')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Correct my line' })).toBeNull();
-  expect(phone.announcements.map((text) => text.trim())).toEqual(['Captions missing · 0:10']);
+  expect(phone.announcements.map((text) => text.trim())).toEqual(['Captions missing for 0:10']);
 });
 
 test.each([

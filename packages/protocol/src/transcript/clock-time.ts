@@ -6,6 +6,5 @@ export function clockTime(ms: number): string {
   return `${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(seconds % 60)}`;
 }
 
-/** What stands in a gap's place: the reader's words for it, and its length, which never shows as none. */
-export const gapNote = (label: string, durationMs: number): string =>
-  `${label} · ${clockTime(Math.max(1000, durationMs))}`;
+/** A gap's length, which never shows as none. */
+export const gapLength = (durationMs: number): string => clockTime(Math.max(1000, durationMs));

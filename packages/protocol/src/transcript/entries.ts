@@ -1,7 +1,7 @@
 import type { LanguageCode } from '../languages.ts';
 import type { CaptionLine } from '../records.ts';
 import { singleLine } from '../text.ts';
-import { gapNote } from './clock-time.ts';
+import { gapLength } from './clock-time.ts';
 
 /** What to save. Every word that isn't speech is passed in, so that it can be in the reader's language. */
 export interface Transcript {
@@ -14,7 +14,7 @@ export interface Transcript {
   /** An empty name is left out. */
   nameOf: (participantId: string) => string;
   /** Each is shown in brackets beside the lines that it fits. */
-  marks: { uncertain: string; corrected: string; untranslated: string; gap: string };
+  marks: { uncertain: string; corrected: string; untranslated: string; gap: (length: string) => string };
   /** Says that more is still to be written down. It follows the last line. */
   unfinishedNote?: string;
   /** Puts Chinese into the reader's script. No other language is passed to it. */
@@ -44,7 +44,7 @@ export function entriesOf({ lines, language, nameOf, marks, unfinishedNote, conv
     const name = line.gap?.everyone ? '' : singleLine(nameOf(line.speakerParticipantId));
     if (line.gap) {
       const gapMs = Math.round(line.gap.durationMs);
-      return { offsetMs, name, marks: `(${gapNote(marks.gap, gapMs)})`, passages: [], gapMs };
+      return { offsetMs, name, marks: `(${marks.gap(gapLength(gapMs))})`, passages: [], gapMs };
     }
     const isForeign = !line.uncertain && line.sourceLanguage !== language;
     const translation = isForeign ? line.translations[language] : undefined;

@@ -1,4 +1,4 @@
-export { clockTime, gapNote } from './clock-time.ts';
+export { clockTime, gapLength } from './clock-time.ts';
 export { transcriptFileName } from './file-name.ts';
 export { transcriptText } from './text.ts';
 export type { Transcript } from './entries.ts';

@@ -18,7 +18,7 @@ const transcript = (lines, rest = {}) => ({
   lines,
   language: 'en',
   nameOf: (id) => id,
-  marks: { uncertain: '?', corrected: '訂正', untranslated: '未翻訳', gap: '欠落' },
+  marks: { uncertain: '?', corrected: '訂正', untranslated: '未翻訳', gap: (length) => `欠落 · ${length}` },
   ...rest,
 });
 

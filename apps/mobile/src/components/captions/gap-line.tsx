@@ -1,5 +1,5 @@
 import type { CaptionLine } from '@mvm/protocol';
-import { gapNote } from '@mvm/protocol/transcript';
+import { gapLength } from '@mvm/protocol/transcript';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
@@ -33,7 +33,7 @@ export function GapLine({ gap: { durationMs, everyone }, speaker, time }: Props)
       <View className="flex-row gap-1.5">
         <Icon inText name="warning-outline" color="muted" />
         <Text variant="original" color="muted" className="shrink">
-          {gapNote(t('line.gap'), durationMs)}
+          {t('line.gap', { length: gapLength(durationMs) })}
         </Text>
       </View>
     </View>

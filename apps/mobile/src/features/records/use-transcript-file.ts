@@ -29,7 +29,7 @@ export function useTranscriptFile({ title, startedAt, createdAt, languages }: Me
         uncertain: t('captions.uncertain'),
         corrected: t('line.corrected'),
         untranslated: t('captions.untranslated'),
-        gap: t('line.gap'),
+        gap: (length) => t('line.gap', { length }),
       },
       unfinishedNote: transcribing ? t('save.unfinished') : undefined,
       convertChinese: needsTraditional ? await loadTraditional() : undefined,

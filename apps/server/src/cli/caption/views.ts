@@ -6,7 +6,12 @@ import type { Reader } from './languages.ts';
 /** Turns one recording's lines into what is printed. Each piece ends with a line break. */
 type View = (lines: AsyncIterable<CaptionLine>, file: string, reader: Reader) => AsyncIterable<string>;
 
-const MARKS = { uncertain: '?', corrected: 'corrected', untranslated: 'not translated', gap: 'captions missing' };
+const MARKS = {
+  uncertain: '?',
+  corrected: 'corrected',
+  untranslated: 'not translated',
+  gap: (length: string) => `captions missing for ${length}`,
+};
 
 function inScript(line: CaptionLine, { convertChinese }: Reader): CaptionLine {
   if (!convertChinese) return line;

@@ -1,4 +1,4 @@
-import { gapNote } from '@mvm/protocol/transcript';
+import { gapLength } from '@mvm/protocol/transcript';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCallSession } from '@/features/call/hooks/use-call';
@@ -36,7 +36,7 @@ export function useAnnouncements(announce: (announcement: Announcement) => void)
     const name = namesOf(call.store.getState().participants).get(speakerParticipantId) ?? t('captions.unknownSpeaker');
     const about = { key: `${id} ${entry.version}`, lineId: id };
     if (gap) {
-      const note = gapNote(t('line.gap'), gap.durationMs);
+      const note = t('line.gap', { length: gapLength(gap.durationMs) });
       announce({ ...about, label: gap.everyone ? note : `${name} (${note})` });
     } else if (withdrawn) {
       announce({ ...about, label: `${name} (${t('line.withdrawn')})` });
