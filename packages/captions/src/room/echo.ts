@@ -5,8 +5,8 @@ import { likeness } from './pattern.ts';
 export const MAX_LAG_TICKS = ticksIn(350);
 /** With less speech than this, voices match by chance. */
 export const MIN_COMPARED_TICKS = ticksIn(200);
-/** Unrelated voices stay under this 999 times in 1,000. */
-const SAME_VOICE = 1;
+/** Unrelated voices pass 1 about once in 1,000 comparisons. Losing words is worse than an echo, so this is higher. */
+const SAME_VOICE = 1.25;
 /** Unrelated voices are mostly under this, and copies hardly ever. */
 const OTHER_VOICE = 0.5;
 /** Two steps this alike hold mostly the same sound. */
