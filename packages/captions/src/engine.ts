@@ -1,14 +1,16 @@
 import { availableParallelism } from 'node:os';
 import type { CaptionStatus } from '@mvm/protocol';
-import { Child } from './child/child.ts';
 import { retryPause } from './child/retry-pause.ts';
 import type { Conversation } from './pipeline/conversation.ts';
+import type { Pace } from './pipeline/dictation.ts';
 import type { Models } from './pipeline/models.ts';
 import { type Claim, type QueueDepths, Scheduler } from './pipeline/scheduler.ts';
-import { type Pace, Speaker } from './pipeline/speaker.ts';
+import { Speaker } from './pipeline/speaker.ts';
 import { messageOf, Problem } from './problem.ts';
-import { prepareRecognizer, unusableRecognizer, type WhisperModel } from './recognition/model-files.ts';
-import type { RecognizerApi, RecognizerSetup } from './recognition/recognizer-process.ts';
+import type { Recognizer } from './recognition/recognizer.ts';
+import { prepareRecognizer, unusableRecognizer } from './recognition/whisper/model-files.ts';
+import { openWhisper } from './recognition/whisper/open.ts';
+import { Room } from './room/room.ts';
 import { openTranslator, prepareTranslator } from './translation/open.ts';
 import { Mistranslation } from './translation/self-check.ts';
 import { sentencesOf } from './translation/sentences.ts';
@@ -24,8 +26,6 @@ export interface ModelSettings {
 }
 
 const NO_TRANSLATOR = 'none';
-/** The longest line takes a few seconds on one slow core. */
-const RECOGNITION_LIMIT_MS = 30_000;
 /** Partials fill the cores while anyone talks, so background work that has waited this long takes turns with them. */
 const BACKGROUND_PATIENCE_MS = 3000;
 /** Beyond this, the models gain nothing from more threads. */
@@ -40,16 +40,6 @@ export async function prepareModels({ recognizer, translator }: ModelSettings): 
   if (translator !== NO_TRANSLATOR) await prepareTranslator(translator);
 }
 
-async function startRecognizer(model: WhisperModel, threads: number) {
-  const entry = new URL('recognition/recognizer-process.ts', import.meta.url);
-  const setup: RecognizerSetup = { model, threads };
-  const child = new Child<RecognizerApi>(entry, { setup, callLimitMs: RECOGNITION_LIMIT_MS });
-  await child.start().catch((error: unknown) => {
-    throw unusableRecognizer(model.name, messageOf(error));
-  });
-  return child;
-}
-
 type TranslatorOutcome = Translator | Problem | undefined;
 
 async function startTranslator(source: string | undefined, threads: number): Promise<TranslatorOutcome> {
@@ -62,11 +52,11 @@ async function startTranslator(source: string | undefined, threads: number): Pro
 /** The loaded models, each in a child process, under one thread budget. */
 export class Engine {
   readonly #models: Models;
+  readonly #rooms = new Map<string, Room>();
   #isClosed = false;
 
   private constructor(
-    readonly recognizerName: string,
-    private readonly recognizer: Child<RecognizerApi>,
+    private readonly recognizer: Recognizer,
     newVoiceDetector: Models['newVoiceDetector'],
     private translator: TranslatorOutcome,
     private readonly tryTranslatorAgain: () => Promise<TranslatorOutcome>,
@@ -75,7 +65,7 @@ export class Engine {
       this.translator instanceof Problem || this.translatorProblem ? undefined : this.translator;
     this.#models = {
       newVoiceDetector,
-      recognize: (request, signal) => recognizer.call('recognize', request, signal),
+      recognizer,
       get translator() {
         return usableTranslator();
       },
@@ -91,8 +81,8 @@ export class Engine {
     // Loading keeps each to about one core, so they load side by side.
     const translator = open();
     try {
-      const [recognizer, newVoiceDetector] = await Promise.all([startRecognizer(model, threads), loadVoiceDetectors()]);
-      return new Engine(model.name, recognizer, newVoiceDetector, await translator, open);
+      const [recognizer, newVoiceDetector] = await Promise.all([openWhisper(model, threads), loadVoiceDetectors()]);
+      return new Engine(recognizer, newVoiceDetector, await translator, open);
     } catch (error) {
       void translator.then((started) => (started instanceof Problem ? undefined : started?.close()));
       throw error;
@@ -102,12 +92,23 @@ export class Engine {
   get status(): CaptionStatus {
     const { translator } = this.#models;
     if (this.recognizerProblem) return 'unavailable';
-    if (this.recognizer.state.name === 'starting' || translator?.state?.name === 'starting') return 'starting';
+    if (this.recognizer.state?.name === 'starting' || translator?.state?.name === 'starting') return 'starting';
     return translator ? 'ready' : 'english_only';
   }
 
   get queueDepths(): QueueDepths {
     return this.#models.scheduler.depths;
+  }
+
+  get recognizerName(): string {
+    return this.recognizer.name;
+  }
+
+  /** Why the recogniser, which works for recordings, can't keep up with a meeting. */
+  get liveProblem(): string | undefined {
+    const { name, slowness } = this.recognizer;
+    const remedy = 'It suits mvm caption. For meetings, unset MVM_RECOGNIZER.';
+    return slowness && `The recogniser ${name} can't keep up with live speech: ${slowness}. ${remedy}`;
   }
 
   get translatorName(): string | undefined {
@@ -117,7 +118,7 @@ export class Engine {
   /** Why the recogniser, which has worked, can't be started again. */
   get recognizerProblem(): string | undefined {
     const { state } = this.recognizer;
-    return state.name === 'stuck' ? unusableRecognizer(this.recognizerName, state.cause).message : undefined;
+    return state?.name === 'stuck' ? unusableRecognizer(this.recognizerName, state.cause).message : undefined;
   }
 
   /** Why the translator that was asked for is not in use. */
@@ -139,8 +140,12 @@ export class Engine {
     if (this.#isClosed) await this.close();
   }
 
+  /** Live speakers of one conversation share a room, until each calls `leave`. */
   speaker(conversation: Conversation, pace: Pace): Speaker {
-    return new Speaker(this.#models, conversation, pace);
+    for (const [id, room] of this.#rooms) if (room.isEmpty) this.#rooms.delete(id);
+    const room = this.#rooms.get(conversation.id) ?? new Room();
+    if (pace === 'live') this.#rooms.set(conversation.id, room);
+    return new Speaker(this.#models, room, conversation, pace);
   }
 
   /**

@@ -33,13 +33,13 @@ export async function* checkModels(settings: ModelSettings): AsyncGenerator<Find
     return;
   }
   try {
-    const { recognizerName, translatorName, translatorProblem } = engine;
+    const { recognizerName, liveProblem, translatorName, translatorProblem } = engine;
     const translator = translatorName
       ? `${translatorName} passed its self-check`
       : 'none, so only English is translated into';
-    yield { name: 'Recogniser', ok: true, detail: recognizerName };
+    yield { name: 'Recogniser', ok: !liveProblem, detail: liveProblem ?? recognizerName };
     yield { name: 'Translator', ok: !translatorProblem, detail: translatorProblem ?? translator };
-    yield judgeDelay(await measureCaptionDelay(engine), Boolean(translatorName));
+    if (!liveProblem) yield judgeDelay(await measureCaptionDelay(engine), Boolean(translatorName));
   } finally {
     await engine.close();
   }

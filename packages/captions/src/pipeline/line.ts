@@ -1,179 +1,168 @@
 import { randomUUID } from 'node:crypto';
 import { type LanguageCode, UNDETERMINED } from '@mvm/protocol';
-import type { Heard } from '../recognition/whisper.ts';
-import type { Utterance } from '../voice/utterance.ts';
 import type { Caption, Conversation, Stage } from './conversation.ts';
-import type { Models } from './models.ts';
-import { Reading, type Speech } from './reading.ts';
+import type { Said } from './passage.ts';
+import { Rendering } from './rendering.ts';
 import { SteadyText } from './steady-text.ts';
+import type { Turns } from './turns.ts';
 
-type Translations = Caption['translations'];
-
-/** A reading, with what has come of it so far. */
-interface Attempt {
-  reading: Reading;
-  recognized: Promise<Speech | undefined>;
-  speech?: Speech;
-  started: Map<LanguageCode, Promise<void>>;
-  translations: Translations;
-  untranslated: LanguageCode[];
-  busy: boolean;
+/** A line's texts in one spoken language. */
+interface Texts {
+  language: LanguageCode;
+  original: SteadyText;
+  renderings: Map<LanguageCode, Rendering>;
 }
 
-/** The caption of one utterance: read again as the utterance grows, each reading the draft of the next, then made final. */
+/** One caption line as readers get it: partials, then the final words, then those again with each translation. */
 export class Line {
   readonly #id = randomUUID();
-  #attempt?: Attempt;
-  #draft?: Heard;
-  #draftTranslations: Translations = {};
-  /** What the partial shows in each language, the spoken one included. */
-  readonly #partial = new Map<LanguageCode, SteadyText>();
-  #state: 'unseen' | 'partial' | 'final' = 'unseen';
+  readonly offsetMs: number;
+  #texts?: Texts;
+  #shown = '';
+  /** The final line that these words are added to. */
+  #extended?: Line;
+  #final?: Caption;
+  readonly #awaited = new Set<LanguageCode>();
+  #isOver = false;
 
   constructor(
-    readonly utterance: Utterance,
-    readonly offsetMs: number,
-    private readonly models: Models,
+    offsetMs: number,
+    private readonly turns: Turns,
     private readonly conversation: Conversation,
-    private readonly habit: LanguageCode | undefined,
-  ) {}
-
-  /** Whether a reading is waiting or running. */
-  get busy(): boolean {
-    return this.#attempt?.busy ?? false;
+  ) {
+    this.offsetMs = Math.max(0, Math.round(offsetMs));
   }
 
-  /** Whether the newest reading covers all the speech. */
-  get upToDate(): boolean {
-    return this.#attempt?.reading.mayBeFinal ?? false;
+  /** Whether a partial's translation is waiting or running. */
+  get isBusy(): boolean {
+    return [...(this.#texts?.renderings.values() ?? [])].some((rendering) => rendering.isBusy);
   }
 
-  /** What the newest reading heard, once it is known. */
-  get speech(): Speech | undefined {
-    return this.#attempt?.speech;
+  /** Whether a final translation has yet to have its first try. */
+  get isAwaited(): boolean {
+    return this.#awaited.size > 0;
   }
 
-  /** The pause was not the end. The reading in hand goes on as a partial. */
-  speechResumed(): void {
-    if (!this.#attempt?.reading.mayBeFinal) return;
-    this.#attempt.reading.mayBeFinal = false;
-    this.models.scheduler.review();
+  extend(earlier: Line): void {
+    this.#extended = earlier;
+    this.#stopTranslating();
+    this.#texts?.renderings.clear();
   }
 
-  /** Starts a new reading. */
-  read(mayBeFinal: boolean): void {
-    this.#begin(mayBeFinal);
+  /** `whole`: all of these words or their start, if the line is likely to end there. */
+  show(said: Said, { isPaused, whole }: { isPaused: boolean; whole?: Said }): void {
+    // The first second of a sentence often seems to be in another language, so only a final line may say so.
+    if (!said.language) return;
+    const { original } = this.#textsIn(said.language);
+    original.update(said.added, isPaused);
+    this.#publishPartial();
+
+    const earlier = said.text.slice(0, said.text.length - said.added.length);
+    const speech = whole ?? { ...said, text: earlier + original.text };
+    const { language } = said;
+    const read = this.conversation.readLanguages().filter((to) => to !== language);
+    const due = read
+      .map((to) => this.#rendering(language, to))
+      .filter((each) => each.isDue(speech, whole !== undefined));
+    // One between two readings, as it is the readings that find the end of the sentence.
+    for (const rendering of isPaused ? due : due.toSorted((a, b) => a.sketchedLength - b.sketchedLength).slice(0, 1))
+      void rendering.sketch(speech, whole !== undefined).then(() => this.#publishPartial());
   }
 
-  /** Resolves once the newest reading's words are known. Their translation into what people read goes on. */
-  async untilRead(): Promise<void> {
-    await this.#attempt?.recognized;
+  /** It came to nothing. */
+  drop(): void {
+    this.#isOver = true;
+    this.#stopTranslating();
+    if (this.#shown) this.conversation.onDrop(this.#id);
   }
 
-  /** Sends the final line as soon as its original is known, and again with each translation. */
-  async finish(endedAt: number): Promise<void> {
-    const speechEnd = endedAt - this.utterance.pauseMs;
-    const reached = (stage: Stage) => this.conversation.onDelay?.(stage, performance.now() - speechEnd);
-    reached('ended');
-    const attempt = this.#attempt?.reading.mayBeFinal ? this.#attempt : this.#begin(true);
-    const speech = await attempt.recognized;
-    if (!speech) {
-      if (this.#state === 'partial') this.conversation.onDrop(this.#id);
+  /** Sends the final words at once, and again with each translation. The speech ended at `endedAt`. */
+  async finish(said: Said, endedAt: number): Promise<void> {
+    const { conversation } = this;
+    const { language } = said;
+    const earlier = this.#extended;
+    const final: Caption = (this.#final = {
+      id: (earlier && earlier.#final?.id) ?? this.#id,
+      offsetMs: (earlier && earlier.#final?.offsetMs) ?? this.offsetMs,
+      sourceLanguage: language ?? UNDETERMINED,
+      sourceText: said.text,
+      translations: {},
+      isFinal: true,
+      uncertain: !language,
+    });
+    const addition = earlier && { id: this.#id, offsetMs: this.offsetMs, sourceText: said.added };
+    const publish = () => conversation.onCaption(structuredClone(final), addition);
+    const reached = (stage: Stage) => conversation.onDelay?.(stage, performance.now() - endedAt);
+    if (earlier) earlier.#giveWay();
+    publish();
+    reached('original');
+    if (!language) {
+      this.#stopTranslating();
       return;
     }
-    const translated = this.#translate(attempt, speech, this.conversation.languages());
-    this.#state = 'final';
-    this.#publishFinal(attempt);
-    reached('original');
-    for (const to of this.conversation.readLanguages())
-      void attempt.started.get(to)?.then(() => to in attempt.translations && reached('translated'));
-    await translated;
-  }
 
-  #begin(mayBeFinal: boolean): Attempt {
-    this.#attempt?.reading.cancel();
-    const reading = new Reading(this.models, this.conversation, mayBeFinal);
-    const context = { languages: [...this.conversation.languages()], habit: this.habit };
-    const recognized = reading.recognize(this.utterance, context, this.#draft).then(
-      (speech) => (attempt.speech = speech),
-      (error: unknown) => this.#failed(attempt, error),
-    );
-    const attempt: Attempt = {
-      reading,
-      recognized,
-      started: new Map(),
-      translations: {},
-      untranslated: [],
-      busy: true,
+    const read = conversation.readLanguages();
+    const translateInto = async (to: LanguageCode) => {
+      const rendering = this.#rendering(language, to);
+      this.#awaited.add(to);
+      const text = await rendering
+        .finish(said, read.includes(to) ? 'final' : 'unread')
+        .finally(() => this.#awaited.delete(to))
+        .then((first) => first ?? rendering.retry(said))
+        .catch((error: unknown) => this.#failed(error));
+      if (this.#isOver) return;
+      if (text === undefined) (final.untranslated ??= []).push(to);
+      else final.translations[to] = text;
+      publish();
+      if (text !== undefined && read.includes(to)) reached('translated');
     };
-    void recognized.then((speech) => speech && this.#showPartial(attempt, speech)).then(() => (attempt.busy = false));
-    return (this.#attempt = attempt);
+    const translated = conversation.languages().flatMap((to) => (to === language ? [] : translateInto(to)));
+    this.#extended = undefined;
+    await Promise.all(translated);
   }
 
-  async #showPartial(attempt: Attempt, speech: Speech): Promise<void> {
-    if (speech.language !== this.#draft?.match) {
-      this.#draftTranslations = {};
-      this.#partial.clear();
-    }
-    this.#draft = speech.heard;
-    // The first second of a sentence often seems to be in another language, so only a final line may say so.
-    if (speech.language) this.#publishPartial(attempt, speech.language, speech.text);
-    await this.#translate(attempt, speech, this.conversation.readLanguages());
+  #failed(error: unknown): undefined {
+    if (!this.#isOver) this.conversation.onError(error);
   }
 
-  async #translate(attempt: Attempt, speech: Speech, languages: readonly LanguageCode[]): Promise<void> {
-    const targets = speech.language ? languages.filter((language) => language !== speech.language) : [];
-    for (const to of targets) {
-      if (!attempt.started.has(to)) attempt.started.set(to, this.#translateInto(attempt, speech, to));
-    }
-    await Promise.all(attempt.started.values());
+  /** A longer version has taken its place. */
+  #giveWay(): void {
+    this.#isOver = true;
+    this.#stopTranslating();
   }
 
-  async #translateInto(attempt: Attempt, speech: Speech, to: LanguageCode): Promise<void> {
-    const urgency = this.conversation.readLanguages().includes(to) ? 'final' : 'unread';
-    const text = await attempt.reading
-      .translate(speech, to, urgency, this.#draftTranslations[to])
-      .catch((error: unknown) => this.#failed(attempt, error));
-    if (text === undefined) attempt.untranslated.push(to);
-    else attempt.translations[to] = this.#draftTranslations[to] = text;
-    if (this.#state === 'final') this.#publishFinal(attempt);
-    else if (text !== undefined) this.#publishPartial(attempt, to, text);
+  #stopTranslating(): void {
+    for (const rendering of this.#texts?.renderings.values() ?? []) rendering.cancel();
   }
 
-  /** Partials are aborted all the time, and lose nothing by it. */
-  #failed(attempt: Attempt, error: unknown): undefined {
-    if (attempt === this.#attempt && attempt.reading.mayBeFinal) this.conversation.onError(error);
+  #textsIn(language: LanguageCode): Texts {
+    if (this.#texts?.language === language) return this.#texts;
+    this.#stopTranslating();
+    return (this.#texts = { language, original: new SteadyText(language), renderings: new Map() });
   }
 
-  #publishPartial(attempt: Attempt, language: LanguageCode, text: string): void {
-    const sourceLanguage = attempt.speech?.language;
-    if (attempt !== this.#attempt || !sourceLanguage) return;
-    const steady = this.#partial.get(language) ?? new SteadyText(language);
-    this.#partial.set(language, steady);
-    const before = steady.text;
-    steady.update(text, attempt.reading.mayBeFinal);
-    if (steady.text === before) return;
-
-    const texts: Translations = Object.fromEntries([...this.#partial].map(([code, shown]) => [code, shown.text]));
-    const { [sourceLanguage]: sourceText = '', ...translations } = texts;
-    this.#state = 'partial';
-    this.#publish({ sourceLanguage, sourceText, translations, isFinal: false, uncertain: false });
+  #rendering(from: LanguageCode, to: LanguageCode): Rendering {
+    const { renderings } = this.#textsIn(from);
+    const extended = this.#extended && this.#extended.#final?.translations[to];
+    const rendering = renderings.get(to) ?? new Rendering(from, to, this.turns, extended);
+    renderings.set(to, rendering);
+    return rendering;
   }
 
-  #publishFinal(attempt: Attempt): void {
-    const { speech, translations, untranslated } = attempt;
-    if (attempt !== this.#attempt || !speech) return;
-    this.#publish({
-      sourceLanguage: speech.language ?? UNDETERMINED,
-      sourceText: speech.text,
-      translations: { ...translations },
-      isFinal: true,
-      uncertain: !speech.language,
-      ...(untranslated.length > 0 && { untranslated: [...untranslated] }),
+  #publishPartial(): void {
+    if (this.#final || this.#isOver || !this.#texts) return;
+    const { language, original, renderings } = this.#texts;
+    const translations = Object.fromEntries([...renderings].flatMap(([to, { text }]) => (text ? [[to, text]] : [])));
+    const content = { sourceLanguage: language, sourceText: original.text, translations };
+    const shown = JSON.stringify(content);
+    if (shown === this.#shown || !original.text) return;
+    this.#shown = shown;
+    this.conversation.onCaption({
+      id: this.#id,
+      offsetMs: this.offsetMs,
+      ...content,
+      isFinal: false,
+      uncertain: false,
     });
-  }
-
-  #publish(content: Omit<Caption, 'id' | 'offsetMs'>): void {
-    this.conversation.onCaption({ id: this.#id, offsetMs: this.offsetMs, ...content });
   }
 }

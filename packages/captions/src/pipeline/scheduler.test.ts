@@ -69,3 +69,22 @@ test('background work gives way even to a partial, and is then done again', asyn
   expect(await background).toBe('done');
   expect(log).toEqual(['background', 'partial', 'background']);
 });
+
+async function orderOf(calls) {
+  const scheduler = new Scheduler();
+  const log = [];
+  const standings = { P: 'presenter', N: 'near', M: 'near', x: 'far', y: 'far' };
+  const voices = Object.fromEntries(Object.entries(standings).map(([name, is]) => [name, { standing: () => is }]));
+  const run = ([name, mark]) =>
+    scheduler.run({ ...claim(mark ? 'partial' : 'final'), voice: voices[name] }, never, async () => log.push(name));
+  await Promise.all(calls.split(' ').map(run));
+  return log.join('');
+}
+
+test('in a meeting the presenter goes first, near voices take turns, and far ones come last', async () => {
+  expect(await orderOf('x y N N N M P P')).toBe('PPNMNNxy');
+});
+
+test('all the far voices together take turns with a near voice’s partials', async () => {
+  expect(await orderOf('x y x y N~ N~ N~')).toBe('xNyNxNy');
+});

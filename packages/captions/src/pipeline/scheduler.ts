@@ -3,23 +3,40 @@ const ORDER = ['final', 'unread', 'partial', 'background'] as const;
 export type Urgency = (typeof ORDER)[number];
 export type QueueDepths = Record<Urgency, number>;
 
+/** Someone who speaks in a meeting. `far` is talk in the background of a microphone. */
+export interface Voice {
+  standing(): 'presenter' | 'near' | 'far';
+}
+
 export interface Claim {
   owner: string;
+  voice?: Voice;
   /** Asked again at each choice, as a pause may turn out not to be the end of the sentence. */
   urgency: () => Urgency;
 }
-
-const rank = (claim: Claim) => ORDER.indexOf(claim.urgency());
 
 interface Task extends Claim {
   start: () => Promise<void>;
   interrupt: () => void;
 }
 
+const isFar = (claim: Claim) => claim.voice?.standing() === 'far';
+const isExpendable = (claim: Claim) => ORDER.indexOf(claim.urgency()) >= ORDER.indexOf('partial');
+const goesFirst = (claim: Claim) => claim.voice?.standing() === 'presenter' && !isExpendable(claim);
+/** A meeting's far voices share one turn. */
+const sharesTurn = (a: Claim, b: Claim) => a.owner === b.owner && (a.voice === b.voice || (isFar(a) && isFar(b)));
+
+/** A far voice's final lines take turns with the others' partials, so neither can starve the other. */
+function rank(claim: Claim): number {
+  if (!isFar(claim)) return ORDER.indexOf(claim.urgency());
+  return ORDER.indexOf(isExpendable(claim) ? 'background' : 'partial');
+}
+
 /**
  * Gives the thread budget to one model call at a time, because models that compete for cores slow down manyfold.
- * The most urgent call goes first. Among equals, owners take turns, so that one busy meeting can't starve another.
- * A running partial, or background work, is aborted for anything more urgent.
+ * The most urgent call goes first. Among equals, owners take turns, so that one busy meeting can't starve another,
+ * and so do an owner's voices, after its presenter. A running partial, or background work, is aborted for anything
+ * more urgent.
  */
 export class Scheduler {
   #waiting: Task[] = [];
@@ -46,9 +63,13 @@ export class Scheduler {
   }
 
   /** Like `run`, for work that is begun again after each interruption. */
-  async runToEnd<Result>(claim: Claim, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  async runToEnd<Result>(
+    claim: Claim,
+    work: (signal: AbortSignal) => Promise<Result>,
+    cancel = new AbortController().signal,
+  ): Promise<Result> {
     for (;;) {
-      const outcome = await this.run(claim, new AbortController().signal, (signal) =>
+      const outcome = await this.run(claim, cancel, (signal) =>
         work(signal).then(
           (result) => ({ result }),
           (error: unknown) => {
@@ -63,19 +84,26 @@ export class Scheduler {
   /** To be called when an urgency has changed. */
   review(): void {
     const running = this.#running;
-    if (!running || rank(running) < ORDER.indexOf('partial')) return;
+    if (!running || !isExpendable(running)) return;
     if (this.#waiting.some((task) => rank(task) < rank(running))) running.interrupt();
+  }
+
+  #next(): Task | undefined {
+    const [first] = this.#waiting.toSorted((a, b) => rank(a) - rank(b));
+    const isRival = (task: Task) => task.owner === first?.owner && rank(task) === rank(first);
+    return this.#waiting.find((task) => isRival(task) && goesFirst(task)) ?? first;
   }
 
   /** Not at once, so that the work which follows from a result can take its place in the queue first. */
   #startNextSoon(): void {
     setImmediate(() => {
       if (this.#running) return;
-      const [task] = this.#waiting.toSorted((a, b) => rank(a) - rank(b));
+      const task = this.#next();
       this.#waiting = this.#waiting.filter((other) => other !== task);
       this.#running = task;
       void task?.start().then(() => {
         this.#running = undefined;
+        this.#waiting.sort((a, b) => Number(sharesTurn(a, task)) - Number(sharesTurn(b, task)));
         this.#waiting.sort((a, b) => Number(a.owner === task.owner) - Number(b.owner === task.owner));
         this.#startNextSoon();
       });

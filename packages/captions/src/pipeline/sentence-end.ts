@@ -1,16 +1,6 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
-import type { Speech } from './reading.ts';
-
-/** The pause that ends a line after a complete clause, and after one that seems to go on. */
-export const SHORTEST_PAUSE_MS = 288;
-const LONGEST_PAUSE_MS = 800;
-/** The longer a line, the sooner it ends, so that only the last few seconds are ever decoded again. */
-const LONG_LINE_MS = 7000;
-const VERY_LONG_LINE_MS = 10_000;
-const BREATH_MS = 128;
-/** A word or two that Whisper is unsure of are often the start of a sentence, and clear once the rest is heard. */
-const FRAGMENT_MS = 1500;
-const SURE_LOG_PROBABILITY = -0.7;
+import { textOf, type Word } from '../recognition/recognizer.ts';
+import { sentencesOf } from '../translation/sentences.ts';
 
 const lastWord = (words: string) => new RegExp(`(?:^|\\s)(?:${words.replaceAll(' ', '|')})$`, 'iu');
 
@@ -25,19 +15,42 @@ const GOES_ON: Partial<Record<LanguageCode, RegExp>> = {
   de: lastWord('und aber oder weil wenn dass der die den dem eine einen von äh ähm'),
 };
 
-function isComplete(text: string, language: LanguageCode): boolean {
-  if (/(?:[,，、:;-]|\.\.\.|…)$/u.test(text)) return false;
-  if (/[?？!！]$/u.test(text)) return true;
-  // Whisper leaves out the full stop after many whole Japanese and Chinese sentences.
-  if (LANGUAGES[language].spaced && !/\p{P}$/u.test(text)) return false;
-  return !GOES_ON[language]?.test(text.replace(/\p{P}+$/u, ''));
+const HESITATION = /^(?:[\p{P}\s]|u+[hm]+|e+r+m*|h+m+|euh|ähm?|呃|えー+と?|あのー)*$/iu;
+
+/** Whether nothing was said but "uh". */
+export const isHesitation = (text: string): boolean => HESITATION.test(text);
+
+const STOP = /(?<!\.)[.?!。？！]["'”’」』)）]*$/u;
+const CLAUSE_MARK = /[,，、:;：；]["'”’」』]*$/u;
+
+const goesOn = (text: string, language?: LanguageCode) =>
+  !/[?？!！]$/u.test(text) && Boolean(language && GOES_ON[language]?.test(text.replace(/\p{P}+$/u, '')));
+
+/** Whether the words before a pause seem to be a whole sentence. */
+export function isComplete(text: string, language: LanguageCode): boolean {
+  return STOP.test(text) && !goesOn(text, language);
 }
 
-/** How long a pause ends the line. Half a sentence translates badly, so one that isn't known to be whole waits longer. */
-export function pauseThatEnds(lengthMs: number, speech: Speech | undefined): number {
-  if (lengthMs > VERY_LONG_LINE_MS) return BREATH_MS;
-  if (lengthMs > LONG_LINE_MS) return SHORTEST_PAUSE_MS;
-  if (!speech?.language || !isComplete(speech.text, speech.language)) return LONGEST_PAUSE_MS;
-  const isDoubtful = lengthMs < FRAGMENT_MS && speech.heard.meanLogProbability < SURE_LOG_PROBABILITY;
-  return isDoubtful ? LONGEST_PAUSE_MS : SHORTEST_PAUSE_MS;
+export type Boundary = 'sentence' | 'clause';
+
+/** What ends with the first `count` words, given the word after them. */
+export function boundaryAfter(words: readonly Word[], count: number, language?: LanguageCode): Boundary | undefined {
+  const [last, next] = [words[count - 1], words[count]];
+  if (!last || !next) return undefined;
+  const text = textOf(words.slice(0, count));
+  if (isHesitation(last.text)) return undefined;
+  // "Dr." and "U.S." end nothing.
+  if (STOP.test(text)) return sentencesOf(`${last.text} Next`).length > 1 ? 'sentence' : undefined;
+  const isSpacedOff = /[\p{sc=Han}\p{sc=Hiragana}]$/u.test(text) && /^\s[^\w]/u.test(next.text);
+  if (!CLAUSE_MARK.test(text) && !isSpacedOff) return undefined;
+  // In Japanese and Korean, the very particles that call for more are what ends a clause.
+  return language && LANGUAGES[language].script.test('a') && goesOn(text, language) ? undefined : 'clause';
+}
+
+/** With a mark after the last word. As a recogniser's context, one bare line would lead to the next. */
+export function punctuated(words: readonly Word[], language?: LanguageCode): Word[] {
+  const stop = !language || LANGUAGES[language].spaced ? '.' : '。';
+  return words.map((word, i) =>
+    i < words.length - 1 || /\p{P}$/u.test(word.text) ? word : { ...word, text: word.text + stop },
+  );
 }

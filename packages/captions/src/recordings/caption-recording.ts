@@ -32,9 +32,12 @@ export async function* captionRecording(
     },
     'recorded',
   );
-  function* takeFinals() {
-    yield* finals.values();
-    finals.clear();
+  /** The newest line may yet be extended, so it waits for the next or for the end. */
+  function* takeFinals(waiting: number) {
+    for (const caption of [...finals.values()].slice(0, finals.size - waiting)) {
+      finals.delete(caption.id);
+      yield caption;
+    }
     if (errors.length > 0) throw new Problem(`A model failed on ${path}: ${messageOf(errors[0])}. Run mvm doctor.`);
   }
 
@@ -42,8 +45,8 @@ export async function* captionRecording(
   for await (const pcm of readRecording(path, (share) => onProgress?.(millisecondsOf(samples), share))) {
     await speaker.hear(pcm, millisecondsOf(samples));
     samples += pcm.length;
-    yield* takeFinals();
+    yield* takeFinals(1);
   }
   await speaker.flush();
-  yield* takeFinals();
+  yield* takeFinals(0);
 }

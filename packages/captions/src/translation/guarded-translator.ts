@@ -53,7 +53,7 @@ export class GuardedTranslator implements Translator {
   }
 
   async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {
-    const { text, from, to, partial, spoken, terms = [] } = request;
+    const { text, from, to, partial, hurried, spoken, terms = [] } = request;
     signal?.throwIfAborted();
     if (from === to) return text;
     const earlier = new Earlier(request);
@@ -66,8 +66,9 @@ export class GuardedTranslator implements Translator {
         const said = spoken ? fluent(sentence, from) : sentence;
         const plain = { text: said, from, to, ...earlier.for(said, --left === 0) };
         const job = { ...plain, wordings: wordingsFor(plain, terms) };
-        const parts = partial ? [await this.#firstTry(job, signal)] : await this.#final(job, signal);
-        if (!isWhole(parts) && (partial || !spoken)) return undefined;
+        const parts = partial || hurried ? [await this.#firstTry(job, signal)] : await this.#final(job, signal);
+        if (!isWhole(parts) && (partial || hurried || !spoken)) return undefined;
+        if (hurried && !hasWordings(job, joined(parts, to))) return undefined;
         earlier.pass(joined(parts, to));
         line.push(...parts);
       }

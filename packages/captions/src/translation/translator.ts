@@ -16,6 +16,8 @@ export interface TranslationRequest {
   shown?: string;
   /** The text is unfinished and the answer will be replaced, so a bad one is not retried. */
   partial?: boolean;
+  /** For a final: only the first way is tried. Asking again without this repeats none of the work. */
+  hurried?: boolean;
   /** Fillers and stutters are left out, and a final has a `GAP` for each part that fails. Typed text is all or nothing. */
   spoken?: boolean;
 }

@@ -54,7 +54,7 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
   const delay = (stage: Stage, ms: number) => notify({ type: 'measure', measure: { type: 'delay', stage, ms } });
   let known: (string | undefined)[] = [];
   function reportStatus() {
-    const problems = [engine.recognizerProblem, engine.translatorProblem];
+    const problems = [engine.recognizerProblem, engine.liveProblem, engine.translatorProblem];
     for (const message of problems) if (message && !known.includes(message)) problem(message);
     known = problems;
     const meetings = new Map([...listeners].map(([meetingId, { status }]) => [meetingId, status]));

@@ -136,7 +136,11 @@ export class RoomListener {
         this.#reportGap(identity, gap),
       );
       this.#speakers.set(speaker, identity);
-      tracks.set(sid, () => stop().then(() => void this.#speakers.delete(speaker)));
+      tracks.set(sid, async () => {
+        await stop();
+        speaker.leave();
+        this.#speakers.delete(speaker);
+      });
     });
     // At once, since the answer brings the language that the speaker reads.
     room

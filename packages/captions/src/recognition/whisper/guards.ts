@@ -1,12 +1,6 @@
-import { LANGUAGES } from '@mvm/protocol';
-import { toSimplified } from '../chinese-script.ts';
-import type { Clip } from '../voice/utterance.ts';
-import type { Heard } from './whisper.ts';
+import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import type { Clip } from '../../voice/utterance.ts';
 
-/** Shorter than any word: a click. */
-const MIN_SPEECH_MS = 96;
-/** Noise that passes the detector does so narrowly. */
-const MIN_VOICE = 0.75;
 /** Whisper's own thresholds, which it too applies only together. */
 const MAX_NO_SPEECH = 0.6;
 const MIN_LOG_PROBABILITY = -1;
@@ -24,8 +18,20 @@ const WORDS = /[\p{L}\p{N}]/u;
 /** Names, "OK" and numbers are written this way in every language. */
 const UNIVERSAL = /[A-Za-z0-9]/;
 
-/** Whether a clip is worth recognising at all. */
-export const soundsLikeSpeech = (clip: Clip): boolean => clip.speechMs >= MIN_SPEECH_MS && clip.voice >= MIN_VOICE;
+/** What Whisper wrote, and its signs of doubt. */
+export interface Heard {
+  text: string;
+  /** Its language, if that is one of the meeting's. */
+  match?: LanguageCode;
+  noSpeechProbability: number;
+  meanLogProbability: number;
+  /** It was stopped at the cap on tokens. */
+  ranAway: boolean;
+}
+
+/** The thresholds here are for text written without a prompt, which would make Whisper surer of its inventions. */
+export const doubtsSpeech = (noSpeechProbability: number, clip: Clip): boolean =>
+  noSpeechProbability > MAX_NO_SPEECH || clip.voice < DOUBTFUL_VOICE;
 
 /** Whether the sound could have been these words, where the detector or Whisper doubts that it was speech. */
 export function fitsClip(heard: Heard, clip: Pick<Clip, 'speechMs' | 'voice'>): boolean {
@@ -38,11 +44,10 @@ export function fitsClip(heard: Heard, clip: Pick<Clip, 'speechMs' | 'voice'>): 
 export function trustedText(heard: Heard): string | undefined {
   if (heard.noSpeechProbability > MAX_NO_SPEECH && heard.meanLogProbability < MIN_LOG_PROBABILITY) return undefined;
 
-  const text = heard.runaway ? beforeLoop(heard.text) : heard.text;
+  const text = heard.ranAway ? beforeLoop(heard.text) : heard.text;
   if (!WORDS.test(text) || SOUND_NOTE.test(text)) return undefined;
   if (heard.match && !LANGUAGES[heard.match].script.test(text) && !UNIVERSAL.test(text)) return undefined;
-  // Whisper mixes the two Chinese scripts, even within a line.
-  return heard.spoken === 'zh' ? toSimplified(text) : text;
+  return text;
 }
 
 /** Only for text that ran to the cap: "no, no, no, no" may well have been said. Without a loop, none of it is trusted. */

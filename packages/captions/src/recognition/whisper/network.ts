@@ -1,9 +1,18 @@
-import { InferenceSession, Tensor } from '../onnx-runtime.ts';
+import { InferenceSession, Tensor } from '../../onnx-runtime.ts';
+import { type Feed, layOut } from './branches.ts';
 import type { WhisperModel } from './model-files.ts';
-import { FRAME_SAMPLES, sparseWindow } from './sparse-window.ts';
+import { FRAME_SAMPLES, sparseWindow, type WindowKind } from './sparse-window.ts';
 
 type Tensors = InferenceSession.ReturnType;
 export type EncodedAudio = Tensors;
+
+/** What the decoder makes of the place after one token. */
+export interface Prediction {
+  logits: Float32Array;
+  /** Where in the audio it looked for the next token, by frame. */
+  attention: Float32Array;
+}
+export type Pass = (feeds: Feed[]) => Promise<Prediction[][]>;
 
 const int32 = (values: number[], dims = [values.length]) => new Tensor('int32', Int32Array.from(values), dims);
 const floats = (tensor: Tensor | undefined) => (tensor?.data ?? new Float32Array()) as Float32Array;
@@ -23,8 +32,8 @@ export class Network {
     return new Network(await Promise.all(paths.encoderStages.map(load)), await load(paths.decoder), config.d_model);
   }
 
-  async encode(pcm: Float32Array, signal: AbortSignal): Promise<EncodedAudio> {
-    const { frames, rows } = sparseWindow(pcm.length);
+  async encode(pcm: Float32Array, window: WindowKind, signal: AbortSignal): Promise<EncodedAudio> {
+    const { frames, rows } = sparseWindow(pcm.length, window);
     const padded = new Float32Array(frames * FRAME_SAMPLES);
     padded.set(pcm);
     const logSizes = Float32Array.from(rows, (row) => Math.log(row.size));
@@ -43,28 +52,30 @@ export class Network {
     return { ...tensors, bias };
   }
 
-  /**
-   * Starts a sequence of tokens. The function returned keeps the first `kept` tokens fed so far, feeds `tokens` after
-   * them in one pass, and gives the logits that follow each.
-   */
-  sequence(audio: EncodedAudio, signal: AbortSignal): (kept: number, tokens: number[]) => Promise<Float32Array[]> {
+  /** Starts decoding. Each call of the function returned is one pass, which feeds every branch that is still wanted. */
+  decoding(audio: EncodedAudio, signal: AbortSignal): Pass {
     let cache: Tensors = {};
-    return async (kept, tokens) => {
-      const feeds: Record<string, Tensor> = {
+    return async (feeds) => {
+      const { kept, tokens, positions, wanted, mask } = layOut(feeds);
+      const inputs: Record<string, Tensor> = {
         ...audio,
         tokens: int32(tokens, [1, tokens.length]),
-        positions: int32(tokens.map((_, i) => kept + i)),
-        mask: causalMask(kept, tokens.length),
+        positions: int32(positions),
+        wanted: int32(wanted),
+        mask: new Tensor(mask, [1, 1, tokens.length, kept + tokens.length]),
       };
       for (const name of this.decoder.inputNames.filter((input) => input.startsWith('past_'))) {
         const past = floats(cache[name.replace('past_', 'next_')]).subarray(0, kept * this.width);
-        feeds[name] = new Tensor(past, [1, kept, this.width]);
+        inputs[name] = new Tensor(past, [1, kept, this.width]);
       }
-      cache = await this.decoder.run(feeds);
+      cache = await this.decoder.run(inputs);
       await checkpoint(signal);
-      const logits = floats(cache.logits);
-      const size = logits.length / tokens.length;
-      return tokens.map((_, i) => logits.subarray(i * size, (i + 1) * size));
+      const rowOf = (tensor: Tensor | undefined, i: number) => {
+        const size = floats(tensor).length / wanted.length;
+        return floats(tensor).subarray(i * size, (i + 1) * size);
+      };
+      const rows = wanted.map((_, i) => ({ logits: rowOf(cache.logits, i), attention: rowOf(cache.alignment, i) }));
+      return feeds.map((feed) => rows.splice(0, feed.wanted));
     };
   }
 }
@@ -73,11 +84,4 @@ export class Network {
 async function checkpoint(signal: AbortSignal): Promise<void> {
   await new Promise(setImmediate);
   signal.throwIfAborted();
-}
-
-function causalMask(kept: number, count: number): Tensor {
-  const total = kept + count;
-  const mask = new Float32Array(count * total);
-  for (let row = 0; row < count; row++) mask.fill(-1e9, row * total + kept + row + 1, (row + 1) * total);
-  return new Tensor(mask, [1, 1, count, total]);
 }

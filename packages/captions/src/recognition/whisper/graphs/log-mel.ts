@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../voice/audio.ts';
+import { SAMPLE_RATE } from '../../../voice/audio.ts';
 import { HOP_SAMPLES } from '../sparse-window.ts';
 import type { Graph, Value } from './onnx.ts';
 

@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { open, readFile, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
-import { cachePath } from '../downloads/cache-path.ts';
-import { cached } from '../downloads/cached.ts';
-import { hubFile } from '../downloads/hub-file.ts';
-import { messageOf, Problem } from '../problem.ts';
+import { cachePath } from '../../downloads/cache-path.ts';
+import { cached } from '../../downloads/cached.ts';
+import { hubFile } from '../../downloads/hub-file.ts';
+import { messageOf, Problem } from '../../problem.ts';
 import { buildDecoder } from './graphs/decoder.ts';
 import { buildEncoderStage, ENCODER_STAGES } from './graphs/encoder.ts';
 import { WhisperGraph } from './graphs/layers.ts';
@@ -14,7 +14,7 @@ import { readSafetensors } from './graphs/weights.ts';
 
 const DEFAULT_MODEL = 'openai/whisper-small';
 /** Raise it with any change under `graphs/`, so that cached graphs are built again. */
-const GRAPHS_VERSION = 1;
+const GRAPHS_VERSION = 2;
 const REMEDY = `Set MVM_RECOGNIZER to a multilingual Whisper model's name or folder, or unset it to use ${DEFAULT_MODEL}.`;
 
 const whisperConfig = z.object({
@@ -29,6 +29,8 @@ const generationConfig = z.object({
   suppress_tokens: z.array(z.int()),
   begin_suppress_tokens: z.array(z.int()),
   lang_to_id: z.record(z.string(), z.int()),
+  /** The layer and number of each head whose attention follows the speech in time. */
+  alignment_heads: z.array(z.tuple([z.int(), z.int()])).optional(),
 });
 export type WhisperConfig = z.infer<typeof whisperConfig>;
 
@@ -100,7 +102,9 @@ export async function prepareRecognizer(setting = DEFAULT_MODEL): Promise<Whispe
       const build = (graph: WhisperGraph) => buildEncoderStage(graph, stage);
       encoderStages.push(await cachedGraph(source, config, `encoder-${stage + 1}`, build));
     }
-    const decoder = await cachedGraph(source, config, 'decoder', buildDecoder);
+    const decoder = await cachedGraph(source, config, 'decoder', (graph) =>
+      buildDecoder(graph, generation.alignment_heads),
+    );
     return { name: source.name, config, generation, paths: { tokenizer, encoderStages, decoder } };
   } catch (error) {
     throw error instanceof Problem ? error : unusableRecognizer(source.name, messageOf(error));

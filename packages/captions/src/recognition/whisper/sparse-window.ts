@@ -21,10 +21,14 @@ export interface Row {
   size: number;
 }
 
+/** Some models can't do with the sparse one. */
+export type WindowKind = 'sparse' | 'full';
+
 /** The encoder's rows for a clip, and how many frames of it, silence included, are to be computed. */
-export function sparseWindow(samples: number): { frames: number; rows: Row[] } {
-  const frames = Math.ceil(samples / FRAME_SAMPLES) + SILENT_FRAMES;
-  if (frames > POSITIONS) throw new RangeError('An utterance can last 29.5 s at most');
+export function sparseWindow(samples: number, kind: WindowKind = 'sparse'): { frames: number; rows: Row[] } {
+  const needed = Math.ceil(samples / FRAME_SAMPLES) + SILENT_FRAMES;
+  if (needed > POSITIONS) throw new RangeError('An utterance can last 29.5 s at most');
+  const frames = kind === 'full' ? POSITIONS : needed;
   const rows = Array.from({ length: frames }, (_, i) => ({ frame: i, position: i, size: 1 }));
 
   // Silence has no fixed features, as their floor follows the clip's peak. The very last frame sees the edge.

@@ -4,6 +4,8 @@ import { quantise, type Weight, type Weights } from './weights.ts';
 
 /** Seven bits: with all eight, AVX2's 16-bit sums saturate. */
 const WEIGHT_LIMIT = 63;
+/** GELU's lowest value is -0.17, so no row needs a finer scale than this. */
+const LEAST_PEAK = 0.2;
 
 /** The layers that Whisper's encoder and decoder share, with int8 weights. */
 export class WhisperGraph extends Graph {
@@ -73,6 +75,9 @@ export class WhisperGraph extends Graph {
 
   feedForward(x: Value, layer: string): Value {
     const hidden = this.op('Gelu', [this.linear(this.norm(x, `${layer}.final_layer_norm`), `${layer}.fc1`)]);
-    return this.op('Add', [x, this.linear(hidden, `${layer}.fc2`)]);
+    // A product rounds all its rows to one int8 scale, and here a few rows are far larger than the rest.
+    const peaks = this.op('Max', [this.op('ReduceMax', [hidden, this.integers(-1)]), this.scalar(LEAST_PEAK)]);
+    const even = this.product(this.op('Div', [hidden, peaks]), this.weights(`${layer}.fc2.weight`));
+    return this.op('Add', [x, this.op('Add', [this.op('Mul', [even, peaks]), this.weight(`${layer}.fc2.bias`)])]);
   }
 }

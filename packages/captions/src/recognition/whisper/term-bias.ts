@@ -1,5 +1,5 @@
 import { LANGUAGES, languageOfTag, type Term } from '@mvm/protocol';
-import { toSimplified } from '../chinese-script.ts';
+import { toSimplified } from '../../chinese-script.ts';
 
 /** Added to the logit of a token that starts a term, or goes on with one. */
 export interface Bonus {

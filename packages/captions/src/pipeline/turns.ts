@@ -1,0 +1,75 @@
+import type { LanguageCode } from '@mvm/protocol';
+import type { Recognition, RecognitionRequest } from '../recognition/recognizer.ts';
+import type { TranslationRequest } from '../translation/translator.ts';
+import { soundsLikeSpeech } from '../voice/utterance.ts';
+import type { Conversation } from './conversation.ts';
+import type { Models } from './models.ts';
+import type { Urgency, Voice } from './scheduler.ts';
+
+/** One piece of work's hold on the models. */
+export interface Errand {
+  urgency: () => Urgency;
+  signal: AbortSignal;
+  /** It begins again after giving way to more urgent work. */
+  isResumed?: boolean;
+}
+
+export type Sound = Omit<RecognitionRequest, 'languages' | 'terms'>;
+
+/** Words in one of the meeting's languages, or with none, and the sound that they were heard in. */
+export interface Speech {
+  text: string;
+  language?: LanguageCode;
+  pcm: Float32Array;
+}
+
+/** One speaker's calls on the shared models, each in its turn. */
+export class Turns {
+  constructor(
+    private readonly models: Models,
+    private readonly conversation: Conversation,
+    private readonly voice: Voice,
+  ) {}
+
+  /** Undefined for noise. The sound is taken when its turn comes, so a partial that had to wait is not stale. */
+  recognize(takeSound: () => Sound, errand: Errand): Promise<Recognition | undefined> {
+    const { conversation, models } = this;
+    return this.#inTurn(errand, async (signal) => {
+      const sound = takeSound();
+      if (!soundsLikeSpeech(sound.clip)) return undefined;
+      const request = { ...sound, languages: [...conversation.languages()], terms: conversation.terms() };
+      return models.recognizer.recognize(request, signal);
+    });
+  }
+
+  /** Undefined when there is no trustworthy translation. */
+  async translate(
+    { text, language: from, pcm }: Speech,
+    request: Omit<TranslationRequest, 'text' | 'from' | 'terms'>,
+    errand: Errand,
+  ): Promise<string | undefined> {
+    const { translator, recognizer } = this.models;
+    if (!from) return undefined;
+    if (!translator) {
+      if (request.to !== 'en') return undefined;
+      return this.#inTurn(errand, async (signal) => recognizer.inEnglish?.({ pcm, from }, signal));
+    }
+    const work = (signal: AbortSignal) =>
+      translator.translate({ ...request, text, from, terms: this.conversation.terms() }, signal);
+    return translator.usesCores ? this.#inTurn(errand, work) : work(errand.signal);
+  }
+
+  /** To be called when an errand's urgency has changed. */
+  review(): void {
+    this.models.scheduler.review();
+  }
+
+  #inTurn<Result>(
+    { urgency, signal, isResumed }: Errand,
+    work: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const { scheduler } = this.models;
+    const claim = { owner: this.conversation.id, voice: this.voice, urgency };
+    return isResumed ? scheduler.runToEnd(claim, work, signal) : scheduler.run(claim, signal, work);
+  }
+}
