@@ -2,10 +2,14 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { readSample, SAMPLE_TEXT } from './checks/sample.ts';
 import { Engine } from './engine.ts';
 import { captionRecording } from './recordings/caption-recording.ts';
 import { clipPath, readAll } from './testing/clips.ts';
-import { joinAudio } from './voice/audio.ts';
+import { joinAudio, millisecondsOf, samplesIn } from './voice/audio.ts';
+
+/** In the sample, after "The price is". */
+const HESITATION_AT_MS = 760;
 
 async function linesOf(engine, name, languages = ['en', 'ja', 'zh']) {
   const lines = [];
@@ -61,6 +65,28 @@ describe('with a translator', () => {
     expect(await finalsOf(engine, pcm)).toMatchObject([
       { sourceLanguage: 'ja', sourceText: expect.stringContaining('天気') },
       { sourceLanguage: 'en', sourceText: expect.stringContaining('price') },
+    ]);
+  });
+
+  test('two sentences with no pause between them are two lines, the second timed where it starts', async () => {
+    const [first, second] = await Promise.all([readSample(), readAll(clipPath('en-name.flac'))]);
+    const lines = await finalsOf(engine, joinAudio([first, second]));
+    expect(lines.map((line) => line.sourceText)).toEqual([SAMPLE_TEXT, 'Please ask Catherine about the price.']);
+    expect(Math.abs(lines[1].offsetMs - millisecondsOf(first.length))).toBeLessThan(400);
+  });
+
+  test('a sentence with a long hesitation in it is one line, translated whole', async () => {
+    const pcm = await readSample();
+    const cut = samplesIn(HESITATION_AT_MS);
+    const lines = await finalsOf(
+      engine,
+      joinAudio([pcm.subarray(0, cut), new Float32Array(24_000), pcm.subarray(cut)]),
+    );
+    expect(lines).toMatchObject([
+      {
+        sourceText: expect.stringMatching(/^The price is\W+a little too high/i),
+        translations: { ja: expect.stringContaining('高') },
+      },
     ]);
   });
 

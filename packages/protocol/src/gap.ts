@@ -4,7 +4,10 @@ import type { CaptionLine } from './records.ts';
 type Place = Pick<CaptionLine, 'id' | 'meetingId' | 'speakerParticipantId' | 'offsetMs'>;
 
 /** The mark of missing captions. A client that knows no `gap` shows it as a "?" line that reads `[…]`. */
-export const gapLine = (place: Place, gap: NonNullable<CaptionLine['gap']>): CaptionLine => ({
+export const gapLine = <Where extends Partial<Place>>(
+  place: Where,
+  gap: NonNullable<CaptionLine['gap']>,
+): Where & Omit<CaptionLine, keyof Place> => ({
   ...place,
   sourceLanguage: UNDETERMINED,
   sourceText: '[…]',

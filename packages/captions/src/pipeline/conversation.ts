@@ -12,7 +12,7 @@ export interface Gap {
   durationMs: number;
 }
 
-/** The steps to a final line: the pause is taken for its end, its words are sent, and each translation is. */
+/** The steps to a final line: its end is found, its words are sent, and each translation is. */
 export type Stage = 'ended' | 'original' | 'translated';
 
 /** Where a speaker's lines go, and in which languages. The languages may change at any time. */
@@ -33,7 +33,7 @@ export interface Conversation {
    * again, whole, and each such version has its newest `addition`, whose own partial is then dropped.
    */
   onCaption(caption: Caption, addition?: Addition): void;
-  /** Speech was given up, because too much of it was waiting or a model failed on it. */
+  /** Speech was given up, because too much of it was waiting or no words could be had from it. */
   onGap?(gap: Gap): void;
   /** A partial line came to nothing. */
   onDrop(id: string): void;

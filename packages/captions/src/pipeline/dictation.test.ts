@@ -46,11 +46,11 @@ describe('someone who does not pause', () => {
     });
     const talk = converse({ hear, pace: 'recorded' });
     await talk.say('The price is too high.');
-    await talk.say('sou desu ne takai desu.', 'ja');
+    await talk.say('sou desu ne takai.', 'ja');
     await talk.speaker.flush();
     expect(talk.lines()).toMatchObject([
       { sourceLanguage: 'en', sourceText: 'The price is too high.' },
-      { sourceLanguage: 'ja', sourceText: 'sou desu ne takai desu.' },
+      { sourceLanguage: 'ja', sourceText: 'sou desu ne takai.' },
     ]);
   });
 });
@@ -120,4 +120,93 @@ test('a translation of the shorter line that is still under way never follows th
   answer('late');
   await talk.speaker.flush();
   expect(talk.lines()).toMatchObject([{ sourceText: 'I did not read.', translations: { ja: 'ja:I did not read.' } }]);
+});
+
+test('the end of one sentence is not written again when the next is in another language', async () => {
+  const talk = converse();
+  await talk.say('The price is far too high.');
+  await talk.say('sou desu ne totemo takai to omoi masu.', 'ja');
+  await talk.speaker.flush();
+  expect(talk.lines()).toMatchObject([
+    { sourceLanguage: 'en', sourceText: 'The price is far too high.' },
+    { sourceLanguage: 'ja', sourceText: 'sou desu ne totemo takai to omoi masu.' },
+  ]);
+});
+
+test('no line ends on a reading whose language was only guessed', async () => {
+  const talk = converse({ hear: (recognition) => ({ ...recognition, isGuess: true }) });
+  await talk.say('Okay. So we go on with it');
+  expect(finals(talk)).toEqual([]);
+});
+
+test('a last reading that breaks off early loses no word', async () => {
+  let breaksOff = false;
+  const hear = (recognition) => {
+    if (!breaksOff) return recognition;
+    breaksOff = false;
+    return { ...recognition, words: recognition.words.slice(0, 1) };
+  };
+  const talk = converse({ hear });
+  await talk.say('We all agree that the plan is not good');
+  breaksOff = true;
+  await talk.speaker.flush();
+  expect(talk.texts()).toEqual(['We all agree that the plan is not good.']);
+});
+
+test('long, plain speech that gets no words is marked as a gap, and a short sound is not', async () => {
+  const talk = converse({ hear: () => undefined });
+  await talk.say('cough');
+  await talk.pause(3200);
+  await talk.say(babble(10));
+  await talk.speaker.flush();
+  expect(talk.gaps).toEqual([{ offsetMs: 3456, durationMs: 2560 }]);
+});
+
+test.each([
+  [
+    'leaves out words of the first',
+    (joined) => ({ ...joined, words: joined.words.filter(({ text }) => !/not|ever/.test(text)) }),
+  ],
+  ['fails', () => Promise.reject(new Error('down'))],
+])('two lines stay as they are when their joined reading %s', async (_, spoil) => {
+  const isJoined = ({ words }) => /ship.*Japan/.test(words.map(({ text }) => text).join(''));
+  const talk = converse({ hear: (recognition) => (isJoined(recognition) ? spoil(recognition) : recognition) });
+  await talk.say('We will not ever ship it to');
+  await talk.pause(1000);
+  await talk.say('Japan');
+  await talk.speaker.flush();
+  expect([talk.texts(), talk.gaps]).toEqual([['We will not ever ship it to.', 'Japan.'], []]);
+});
+
+test('the partial of added words never shows the earlier line’s, which may have been withdrawn', async () => {
+  const talk = converse({
+    translate: async ({ text, to }) => (text === 'My secret is.' ? undefined : `${to}:${text}`),
+  });
+  await talk.say('My secret is');
+  await talk.pause(1000);
+  const { length } = talk.events;
+  await talk.say(babble(16));
+  expect(talk.events.length).toBeGreaterThan(length);
+  expect(JSON.stringify(talk.events.slice(length))).not.toContain('secret');
+});
+
+test('sentences still end while a translator elsewhere is slow to answer', async () => {
+  const talk = converse({ usesCores: false, translate: () => new Promise(() => undefined) });
+  await talk.say('We sent it to the office on Friday. Did it come to you');
+  expect(finals(talk)).toMatchObject([{ sourceText: 'We sent it to the office on Friday.' }]);
+});
+
+test('a final line’s second try at a translation gives way to the next sentence, and still arrives', async () => {
+  const translate = ({ text, to, partial, hurried }, signal) => {
+    if (text !== 'Hard.') return Promise.resolve(`${to}:${text}`);
+    if (partial || hurried) return Promise.resolve(undefined);
+    if (finals(talk).length > 1) return Promise.resolve('at last');
+    return new Promise((_, reject) => signal.addEventListener('abort', reject));
+  };
+  const talk = converse({ translate });
+  await talk.say('Hard.');
+  await talk.pause(3000);
+  await talk.say('Easy.');
+  await talk.speaker.flush();
+  expect(talk.lines().map((line) => line.translations.zh)).toEqual(['at last', 'zh:Easy.']);
 });

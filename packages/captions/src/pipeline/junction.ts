@@ -19,7 +19,7 @@ const ROOM_MS = 3000;
 /** Speech up to this long may get its language from the words beside it. */
 const SCRAP_MS = 2000;
 /** A joined reading with fewer letters than this share of either part's has left words out. */
-const LEAST_SHARE = 0.6;
+const KEPT_SHARE = { before: 0.95, after: 0.6 };
 /** A scrap that was read alone may be out by this many. */
 const SCRAP_LETTERS = 3;
 
@@ -42,8 +42,9 @@ function junctionIn(joined: readonly Word[], ...sides: [readonly Word[], readonl
     return { count, first, second, edits: distance(first, before) + distance(second.slice(0, after.length), after) };
   });
   const { count, first, second } = cuts.reduce((a, b) => (b.edits < a.edits ? b : a));
-  const hasSecond = second.length > Math.max(0, LEAST_SHARE * after.length - SCRAP_LETTERS);
-  return first.length >= LEAST_SHARE * before.length && hasSecond ? count : undefined;
+  const hasFirst = first.length > Math.max(0, KEPT_SHARE.before * before.length - SCRAP_LETTERS);
+  const hasSecond = second.length > Math.max(0, KEPT_SHARE.after * after.length - SCRAP_LETTERS);
+  return hasFirst && hasSecond ? count : undefined;
 }
 
 export type Verdict =
@@ -60,7 +61,10 @@ export async function join(ended: Passage, next: Passage, turns: Turns, errand: 
   const seemedWhole = before.language !== undefined && isComplete(textOf(before.words), before.language);
   const put = () => ended.joinedTo(next, seemedWhole ? TAIL_MS : Infinity, KEPT_PAUSE_MS);
   const known = before.language === after.language ? before.language : undefined;
-  const recognition = await turns.recognize(() => ({ ...put().sound, ...(known && { language: known }) }), errand);
+  // If it fails, both lines still stand.
+  const recognition = await turns
+    .recognize(() => ({ ...put().sound, ...(known && { language: known }) }), errand)
+    .catch(() => undefined);
   errand.signal.throwIfAborted();
   if (!recognition?.language) return APART;
 

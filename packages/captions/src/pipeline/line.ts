@@ -60,7 +60,9 @@ export class Line {
     const earlier = said.text.slice(0, said.text.length - said.added.length);
     const speech = whole ?? { ...said, text: earlier + original.text };
     const { language } = said;
-    const read = this.conversation.readLanguages().filter((to) => to !== language);
+    // Without the earlier line's translation, the added words' part of the whole can't be told from it.
+    const hasBase = (to: LanguageCode) => !this.#extended || this.#extendedIn(to) !== undefined;
+    const read = this.conversation.readLanguages().filter((to) => to !== language && hasBase(to));
     const due = read
       .map((to) => this.#rendering(language, to))
       .filter((each) => each.isDue(speech, whole !== undefined));
@@ -141,10 +143,13 @@ export class Line {
     return (this.#texts = { language, original: new SteadyText(language), renderings: new Map() });
   }
 
+  #extendedIn(language: LanguageCode): string | undefined {
+    return this.#extended && this.#extended.#final?.translations[language];
+  }
+
   #rendering(from: LanguageCode, to: LanguageCode): Rendering {
     const { renderings } = this.#textsIn(from);
-    const extended = this.#extended && this.#extended.#final?.translations[to];
-    const rendering = renderings.get(to) ?? new Rendering(from, to, this.turns, extended);
+    const rendering = renderings.get(to) ?? new Rendering(from, to, this.turns, this.#extendedIn(to));
     renderings.set(to, rendering);
     return rendering;
   }

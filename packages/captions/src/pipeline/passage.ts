@@ -14,7 +14,7 @@ const OVERLAP_MS = 800;
 /** How far from the start of a word its true edge is looked for. */
 const EDGE_MS = 100;
 /** The last word's time, and the detector's, can be out by half of this. */
-const UNWRITTEN_MS = { afterSentence: 640, otherwise: 900 };
+const UNWRITTEN_MS = { afterStale: 256, afterSentence: 640, otherwise: 900 };
 const SHORTFALL_MS = 600;
 /** Noise seldom passes for words that last this long. */
 const NOISE_MS = 1500;
@@ -47,6 +47,8 @@ export class Passage {
   #lastOpen: Word[] = [];
   #recognition?: Recognition;
   #draft?: unknown;
+  /** The open words are those of an earlier reading, of less sound. */
+  #isStale = false;
   /** What a joined passage's first reading is expected to be. */
   #guess?: string;
   /** How many of the earlier and settled words are still in the window. */
@@ -105,10 +107,9 @@ export class Passage {
     const words = shifted(recognition?.words ?? [], this.#windowFromMs);
     const reach = (of: Word[]) => of.at(-1)?.endMs ?? this.#windowFromMs;
     const lostMs = reach(this.#open) - reach(words);
-    if (
-      lostMs > (recognition ? SHORTFALL_MS : NOISE_MS) &&
-      this.heard.confidence >= Math.min(SURE, recognition?.confidence ?? SURE)
-    ) {
+    const wasSure = this.heard.confidence >= Math.min(SURE, recognition?.confidence ?? SURE);
+    this.#isStale = wasSure && lostMs > (recognition ? SHORTFALL_MS : NOISE_MS);
+    if (this.#isStale) {
       this.#lastOpen = [];
       return;
     }
@@ -117,6 +118,18 @@ export class Passage {
     this.#recognition = recognition ?? this.#recognition;
     this.#draft = recognition?.draft;
     this.#guess = undefined;
+  }
+
+  /**
+   * A recogniser can be told the overlap's words only in their own language, and in another would write them again.
+   * So if the line in hand is in another, this gives up the overlap and the words, and a new reading is due.
+   */
+  leaveOverlap(): boolean {
+    const isForeign = this.#open.length > 0 && this.heard.language !== this.#earlier.language;
+    if (!isForeign || this.#overlap === 0 || this.#settled.length > 0) return false;
+    this.#startWindow(this.utterance.quietestMs(this.#lineFromMs - EDGE_MS, this.#lineFromMs + EDGE_MS));
+    [this.#open, this.#draft] = [[], undefined];
+    return true;
   }
 
   /** Takes words that were heard in a longer sound. */
@@ -152,7 +165,7 @@ export class Passage {
     const { heard } = this;
     const isSure = (count: number) =>
       isLastWord || count <= this.#settled.length || isAgreedEnd(heard.words[count - 1] as Word, this.#lastOpen);
-    const [first, second] = this.#ends;
+    const [first, second] = this.#recognition?.isGuess && !isLastWord ? [] : this.#ends;
     // A later end shows that the first had enough speech after it to be judged.
     if (first !== undefined && (second !== undefined || isSure(first))) return this.#endLine(first);
     const isTooLong = this.utterance.speechEndMs - this.#lineFromMs > LONGEST_LINE_MS;
@@ -166,6 +179,12 @@ export class Passage {
   skipToUnwritten(heardToMs: number, isLastWord: boolean): { ended?: Said } | undefined {
     const last = this.#open.at(-1);
     if (!last) return undefined;
+    if (this.#isStale && isLastWord && this.utterance.clip(last.endMs, heardToMs).speechMs >= UNWRITTEN_MS.afterStale) {
+      // Its full stop marks only where that reading's sound ended.
+      last.text = last.text.replace(/\p{P}+$/u, '');
+      this.#settle(this.#open.length);
+      return {};
+    }
     const { language, words, confidence } = this.heard;
     const isWhole = words.length > this.#final && (!language || isComplete(textOf(words), language));
     // While speech goes on, the next reading mostly mends one that broke off by chance.
@@ -175,7 +194,7 @@ export class Passage {
 
     const edgeMs = this.utterance.quietestMs(last.endMs, last.endMs + leastMs / 2);
     this.#settle(this.#open.length);
-    [this.#windowFromMs, this.#overlap] = [edgeMs, 0];
+    this.#startWindow(edgeMs);
     return { ended: isWhole ? this.#endLine(words.length, edgeMs) : undefined };
   }
 
@@ -240,8 +259,15 @@ export class Passage {
     this.#draft = undefined;
     this.#earlier = { ...this.#earlier, words: [...this.#earlier.words, ...words].slice(-EARLIER_WORDS) };
     this.#lineFromMs = said.endMs;
+    // Where the speaker drew breath, no word can be cut through.
+    const breathMs = this.utterance.breathMs((words.at(-1)?.endMs ?? said.endMs) - EDGE_MS, said.endMs + EDGE_MS);
+    if (breathMs !== undefined && this.#settled.length === 0) this.#startWindow(breathMs);
     this.utterance.forgetBefore(Math.min(this.#lineFromMs, this.#windowFromMs));
     return said;
+  }
+
+  #startWindow(fromMs: number): void {
+    [this.#windowFromMs, this.#overlap] = [fromMs, 0];
   }
 
   /** Settles the first `count` open words, and moves the window past them. */

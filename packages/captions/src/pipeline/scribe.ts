@@ -52,6 +52,7 @@ export class Scribe {
   /** Only one reading may be under way. One that is aborted changes nothing more. */
   async read(current: InHand, reading: Reading): Promise<void> {
     const heardToMs = await this.#hear(current, reading);
+    if (current.passage.leaveOverlap()) return this.read(current, reading);
     this.endLines(current, false);
     const skipped = current.passage.skipToUnwritten(heardToMs, reading.urgency() === 'final');
     if (skipped?.ended) this.#endLine(current, skipped.ended);
@@ -60,7 +61,7 @@ export class Scribe {
     const { passage, line } = current;
     passage.shorten(false);
     const said = passage.line();
-    if (!this.showsPartials || isHesitation(said.added)) return;
+    if (!this.showsPartials || isHesitation(said.added, said.language)) return;
     const isPaused = reading.isPaused();
     line.show(said, { isPaused, whole: passage.likelyLine ?? (isPaused ? said : undefined) });
   }
@@ -80,7 +81,9 @@ export class Scribe {
     const offsetMs = Math.round(passage.heard.words.at(-1)?.endMs ?? line.offsetMs);
     const durationMs = Math.round(passage.utterance.speechEndMs - offsetMs);
     const isLost = hasFailed || isPlainlySpeech(passage.utterance.clip(offsetMs));
-    if (isLost && durationMs > 0) this.conversation.onGap?.({ offsetMs, durationMs });
+    if (!isLost || durationMs <= 0) return;
+    this.#previous = undefined;
+    this.conversation.onGap?.({ offsetMs, durationMs });
   }
 
   /** Gives the passage new words, and says up to when its own sound was read for them. */
@@ -107,7 +110,8 @@ export class Scribe {
   /** Asks once whether the speech extends the line before it. True if that gave the passage new words. */
   async #join(current: InHand, reading: Reading): Promise<boolean> {
     const previous = this.#previous;
-    if (!previous || isHesitation(current.passage.line().added)) return false;
+    const { added, language } = current.passage.line();
+    if (!previous || isHesitation(added, language)) return false;
     const verdict = await join(previous.passage, current.passage, this.turns, reading);
     this.#previous = undefined;
     if (verdict.isOneSentence) {
@@ -129,7 +133,7 @@ export class Scribe {
 
   /** False if there were no words to send. */
   #finish({ passage, line }: InHand, said: Said): boolean {
-    if (isHesitation(said.added)) {
+    if (isHesitation(said.added, said.language)) {
       line.drop();
       return false;
     }

@@ -40,6 +40,7 @@ test.each([
   ['en', ' um,| then', undefined],
   ['en', ' will...| I', undefined],
   ['en', ' 3.5| percent', undefined],
+  ['de', ' um.| Dann', 'sentence'],
   ['ja', 'ます。|それ', 'sentence'],
   ['ja', 'ですが、|牛', 'clause'],
   ['zh', '吧| 然后', 'clause'],
@@ -48,7 +49,16 @@ test.each([
   expect(boundaryAfter(wordsOf(text), 1, language)).toBe(boundary);
 });
 
-test('"uh" is no line, but a short answer is', () => {
-  expect(['Uh...', 'Um, uh.', 'えーと、', '呃'].filter((text) => !isHesitation(text))).toEqual([]);
-  expect(['Uh-huh.', 'Mm-hmm.', 'Huh?', '嗯', 'ええ', 'Her', 'No.'].filter(isHesitation)).toEqual([]);
+test.each([
+  ['en', 'Uh...', true],
+  ['en', 'Um, uh.', true],
+  ['ja', 'えーと、', true],
+  ['zh', '呃', true],
+  ['en', 'Uh-uh.', false],
+  ['en', 'Hmm?', false],
+  ['de', 'Er.', false],
+  ['zh', '嗯', false],
+  ['ja', 'ええ', false],
+])('in %s, %j is only a hesitation: %s', (language, text, expected) => {
+  expect(isHesitation(text, language)).toBe(expected);
 });

@@ -15,10 +15,18 @@ const GOES_ON: Partial<Record<LanguageCode, RegExp>> = {
   de: lastWord('und aber oder weil wenn dass der die den dem eine einen von äh ähm'),
 };
 
-const HESITATION = /^(?:[\p{P}\s]|u+[hm]+|e+r+m*|h+m+|euh|ähm?|呃|えー+と?|あのー)*$/iu;
+/** Not "uh-uh" or "Hmm?", which are answers, nor German's "um" and "er". */
+const HESITATIONS: Partial<Record<LanguageCode, string>> = {
+  en: 'u+h+m*|u+m+|erm?|h+m+',
+  ja: 'えー+と?|あのー+',
+  zh: '呃',
+  fr: 'euh',
+  de: 'ähm?',
+};
 
-/** Whether nothing was said but "uh". */
-export const isHesitation = (text: string): boolean => HESITATION.test(text);
+/** Whether nothing was said, or nothing but "uh". */
+export const isHesitation = (text: string, language: LanguageCode = 'en'): boolean =>
+  text.split(/[\s.,…、。，]+/u).every((word) => new RegExp(`^(?:${HESITATIONS[language] ?? ''})?$`, 'iu').test(word));
 
 const STOP = /(?<!\.)[.?!。？！]["'”’」』)）]*$/u;
 const CLAUSE_MARK = /[,，、:;：；]["'”’」』]*$/u;
@@ -38,7 +46,7 @@ export function boundaryAfter(words: readonly Word[], count: number, language?: 
   const [last, next] = [words[count - 1], words[count]];
   if (!last || !next) return undefined;
   const text = textOf(words.slice(0, count));
-  if (isHesitation(last.text)) return undefined;
+  if (isHesitation(last.text, language)) return undefined;
   // "Dr." and "U.S." end nothing.
   if (STOP.test(text)) return sentencesOf(`${last.text} Next`).length > 1 ? 'sentence' : undefined;
   const isSpacedOff = /[\p{sc=Han}\p{sc=Hiragana}]$/u.test(text) && /^\s[^\w]/u.test(next.text);

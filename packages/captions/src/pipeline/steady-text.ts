@@ -1,4 +1,5 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { lettersOf } from '../recognition/recognizer.ts';
 
 /** After this many readings that contradict what is shown and each other, the newest is shown regardless. */
 const MAX_HOLDS = 2;
@@ -9,14 +10,12 @@ const VERB_LAST: readonly LanguageCode[] = ['ja', 'ko'];
 /** The words held back of such a translation. */
 const REORDERED_WORDS = 2;
 
-const bare = (unit: string) => unit.toLowerCase().replace(/[\p{P}\s]/gu, '');
-
 /** Words, or characters in a script without spaces, each with the punctuation and space that follow it. */
 const unitsOf = (text: string, language: LanguageCode): string[] =>
   text.match(LANGUAGES[language].spaced ? /\S+\s*/gu : /([\p{sc=Latin}\d]+|.)[\p{P}\s]*/gu) ?? [];
 
 function sharedStart(a: string[], b: string[]): string[] {
-  const end = a.findIndex((unit, i) => b[i] === undefined || bare(unit) !== bare(b[i]));
+  const end = a.findIndex((unit, i) => b[i] === undefined || lettersOf(unit) !== lettersOf(b[i]));
   return end < 0 ? a : a.slice(0, end);
 }
 const startsWith = (units: string[], start: string[]) => sharedStart(start, units).length === start.length;

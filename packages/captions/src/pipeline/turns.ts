@@ -25,11 +25,19 @@ export interface Speech {
 
 /** One speaker's calls on the shared models, each in its turn. */
 export class Turns {
+  /** A translator remembers its answers, and a recogniser that stands in for one doesn't. */
+  #inEnglish?: { text: string; answer?: string };
+
   constructor(
     private readonly models: Models,
     private readonly conversation: Conversation,
     private readonly voice: Voice,
   ) {}
+
+  /** Whether translations and readings wait for each other. */
+  get translatesOnCores(): boolean {
+    return this.models.translator?.usesCores ?? true;
+  }
 
   /** Undefined for noise. The sound is taken when its turn comes, so a partial that had to wait is not stale. */
   recognize(takeSound: () => Sound, errand: Errand): Promise<Recognition | undefined> {
@@ -37,7 +45,8 @@ export class Turns {
     return this.#inTurn(errand, async (signal) => {
       const sound = takeSound();
       if (!soundsLikeSpeech(sound.clip)) return undefined;
-      const request = { ...sound, languages: [...conversation.languages()], terms: conversation.terms() };
+      const languages = conversation.languages().filter((code) => models.recognizer.languages.includes(code));
+      const request = { ...sound, languages, terms: conversation.terms() };
       return models.recognizer.recognize(request, signal);
     });
   }
@@ -52,7 +61,10 @@ export class Turns {
     if (!from) return undefined;
     if (!translator) {
       if (request.to !== 'en') return undefined;
-      return this.#inTurn(errand, async (signal) => recognizer.inEnglish?.({ pcm, from }, signal));
+      if (this.#inEnglish?.text === text) return this.#inEnglish.answer;
+      const answer = await this.#inTurn(errand, async (signal) => recognizer.inEnglish?.({ pcm, from }, signal));
+      this.#inEnglish = { text, answer };
+      return answer;
     }
     const work = (signal: AbortSignal) =>
       translator.translate({ ...request, text, from, terms: this.conversation.terms() }, signal);

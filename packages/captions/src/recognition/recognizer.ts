@@ -40,6 +40,8 @@ export interface RecognitionRequest {
 export interface Recognition {
   /** Absent when it is none of the meeting's, or is in doubt. */
   language?: LanguageCode;
+  /** A partial's language was only guessed, so no line may end on it. */
+  isGuess?: boolean;
   /** Never empty. */
   words: Word[];
   /** In the words, from 0 to 1. */

@@ -1,4 +1,5 @@
-import type { LanguageCode, Term } from '@mvm/protocol';
+import { randomUUID } from 'node:crypto';
+import { gapLine, type LanguageCode, type Term } from '@mvm/protocol';
 import type { Engine } from '../engine.ts';
 import type { Caption } from '../pipeline/conversation.ts';
 import { messageOf, Problem } from '../problem.ts';
@@ -27,6 +28,10 @@ export async function* captionRecording(
       readLanguages: () => [],
       terms: () => terms,
       onCaption: (caption) => caption.isFinal && finals.set(caption.id, caption),
+      onGap: ({ offsetMs, durationMs }) => {
+        const id = randomUUID();
+        finals.set(id, gapLine({ id, offsetMs }, { durationMs }));
+      },
       onDrop: () => undefined,
       onError: (error) => errors.push(error),
     },
@@ -38,15 +43,22 @@ export async function* captionRecording(
       finals.delete(caption.id);
       yield caption;
     }
+  }
+  function throwIfFailed() {
     if (errors.length > 0) throw new Problem(`A model failed on ${path}: ${messageOf(errors[0])}. Run mvm doctor.`);
   }
 
   let samples = 0;
-  for await (const pcm of readRecording(path, (share) => onProgress?.(millisecondsOf(samples), share))) {
-    await speaker.hear(pcm, millisecondsOf(samples));
-    samples += pcm.length;
-    yield* takeFinals(1);
+  try {
+    for await (const pcm of readRecording(path, (share) => onProgress?.(millisecondsOf(samples), share))) {
+      await speaker.hear(pcm, millisecondsOf(samples));
+      samples += pcm.length;
+      yield* takeFinals(1);
+      throwIfFailed();
+    }
+    await speaker.flush();
+    throwIfFailed();
+  } finally {
+    yield* takeFinals(0);
   }
-  await speaker.flush();
-  yield* takeFinals(0);
 }

@@ -92,6 +92,15 @@ export class Utterance {
     return this.startMs + (first + 1 + pairs.indexOf(Math.min(...pairs))) * STEP_MS;
   }
 
+  /** The start of the last pause in a span, if it has one. */
+  breathMs(fromMs: number, toMs: number): number | undefined {
+    const steps = this.#between(fromMs, toMs);
+    const last = steps.findLastIndex((step) => !step.isSpeech);
+    if (last < 0) return undefined;
+    const first = steps.slice(0, last).findLastIndex((step) => step.isSpeech) + 1;
+    return this.startMs + (this.#indexAt(fromMs) + first) * STEP_MS;
+  }
+
   forgetBefore(ms: number): void {
     this.startMs += this.steps.splice(0, this.#indexAt(ms)).length * STEP_MS;
   }

@@ -30,20 +30,22 @@ export function converse({
     });
     // A sliver of a word at the window's start goes unheard, as do the words that it was told are there.
     const audible = [...spans].filter(([, [startMs, endMs]]) => startMs > 0 || endMs > 128);
-    const heard = audible.slice(request.preceding?.overlap.match(/\S+/g)?.length ?? 0);
+    const spoken = audible.map(([number]) => script[number].language);
+    const language = request.language ?? spoken[spoken.length >> 1];
+    const overlap = language && request.preceding?.language === language ? request.preceding.overlap : '';
+    const heard = audible.slice(overlap.match(/\S+/g)?.length ?? 0);
     if (heard.length === 0) return undefined;
     const words = heard.map(([number, [startMs, endMs]], i) => {
       const { text } = script[number];
       const stop = i === heard.length - 1 && /\w$/.test(text) ? '.' : '';
       return { text: ` ${text.replace('~', '')}${stop}`, startMs, endMs };
     });
-    const language = request.language ?? script[heard[0][0]].language;
     return hear({ language, words, confidence: 0.9, closure: 0.9, draft: {} });
   }
 
   const models = {
     scheduler: new Scheduler(),
-    recognizer: { recognize },
+    recognizer: { recognize, languages: ['en', 'ja', 'zh'] },
     translator: { usesCores, translate },
     newVoiceDetector: () =>
       async function* (pcm) {

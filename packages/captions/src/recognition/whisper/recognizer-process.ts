@@ -1,5 +1,5 @@
 import { serveParent } from '../../child/serve-parent.ts';
-import { hearsSample } from '../self-check.ts';
+import { fitWindow } from './fit-window.ts';
 import type { WhisperModel } from './model-files.ts';
 import type { WindowKind } from './sparse-window.ts';
 import { Whisper } from './whisper.ts';
@@ -16,10 +16,7 @@ export interface RecognizerApi extends Pick<Whisper, 'recognize' | 'inEnglish'> 
 serveParent<RecognizerApi>(async ({ model, threads }: RecognizerSetup) => {
   const whisper = await Whisper.load(model, threads);
   // The first run is the slowest, so the check also spares somebody's first sentence that.
-  if (!(await hearsSample(whisper))) {
-    whisper.window = 'full';
-    if (!(await hearsSample(whisper))) throw new Error("it didn't write down a clear English sentence");
-  }
+  await fitWindow(whisper);
   return {
     window: () => whisper.window,
     recognize: (request, signal) => whisper.recognize(request, signal),

@@ -23,6 +23,7 @@ interface Draft {
 interface Choice {
   spoken: string;
   isInDoubt?: boolean;
+  isGuess?: boolean;
   contest?: Drafts;
 }
 
@@ -53,7 +54,7 @@ export async function transcribe(
     if (draft && !draft.contest && candidates.some(({ spoken }) => spoken === draft.spoken)) return draft;
     const drafts = draft?.contest ?? {};
     if (candidates.length === 1) return { spoken: candidates[0]?.spoken ?? guessed, contest: drafts };
-    if (request.partial && isShort(audioMs)) return guessLanguage(candidates);
+    if (request.partial && isShort(audioMs)) return { ...guessLanguage(candidates), isGuess: true };
     const start = { [guessed]: hypothesis.brief.draft, ...drafts };
     const outcome = await holdContest(candidates, { decoder, vocabulary, audioMs, drafts: start });
     return { spoken: outcome.best.spoken, isInDoubt: outcome.isInDoubt, contest: outcome.drafts };
@@ -88,6 +89,7 @@ export async function transcribe(
   const kept = words.filter((_, i) => textOf(words.slice(0, i)).length < trusted.length);
   return {
     language: match,
+    isGuess: choice.isGuess,
     words: spoken === 'zh' ? inSimplified(kept) : kept,
     confidence: Math.exp(meanLogProbability),
     closure,
