@@ -1,6 +1,6 @@
 // Whether speech after a pause goes on with the line before it. Only a reading of both together can tell.
 import { distance } from 'fastest-levenshtein';
-import { lettersOf, textOf, type Word } from '../recognition/recognizer.ts';
+import { lettersOf, type Recognition, textOf, type Word } from '../recognition/recognizer.ts';
 import { endsAfter, LONGEST_LINE_MS } from './line-end.ts';
 import type { Passage } from './passage.ts';
 import { boundaryAfter, isComplete } from './sentence-end.ts';
@@ -9,7 +9,7 @@ import type { Errand, Turns } from './turns.ts';
 /** After a longer pause, speech starts a new line whatever it says. */
 const LONGEST_PAUSE_MS = 2500;
 /** How much of the line is read again. All of one that seemed unfinished is, as half a sentence is heard worse. */
-const TAIL_MS = 1500;
+const TAIL_MS = 1000;
 /** How much of the pause is kept. The lead-in of the speech after it adds 200 ms. */
 const KEPT_PAUSE_MS = 288;
 /** Speech of this length shows whether it starts a sentence. */
@@ -49,8 +49,8 @@ function junctionIn(joined: readonly Word[], ...sides: [readonly Word[], readonl
 
 export type Verdict =
   | { isOneSentence: true; joined: Passage }
-  /** `words` are those after the pause, in the meeting's time, where the reading had them. */
-  | { isOneSentence: false; words?: Word[] };
+  /** `after` has the words after the pause, in the meeting's time. */
+  | { isOneSentence: false; after?: Recognition };
 
 const APART: Verdict = { isOneSentence: false };
 
@@ -73,7 +73,8 @@ export async function join(ended: Passage, next: Passage, turns: Turns, errand: 
   const { heard } = joined;
   const count = junctionIn(heard.words, before.words, after.words);
   if (count === undefined) return APART;
-  if (endsAfter(heard, count)) return { isOneSentence: false, words: known && heard.words.slice(count) };
+  if (endsAfter(heard, count))
+    return { isOneSentence: false, after: known && { ...recognition, words: heard.words.slice(count) } };
   // A word in doubt after a comma may well be an answer in another language.
   if (!after.language && boundaryAfter(heard.words, count, heard.language)) return APART;
   joined.extendAfter(count);

@@ -1,7 +1,7 @@
 // Where a line ends: at a pause, or inside speech.
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
 import { lettersOf, textOf, type Word } from '../recognition/recognizer.ts';
-import { boundaryAfter, isComplete } from './sentence-end.ts';
+import { boundaryAfter, endsClause, isComplete } from './sentence-end.ts';
 
 /** The pause that ends a line after a sentence that is surely whole, one that seems so, and one that may go on. */
 export const SHORTEST_PAUSE_MS = 192;
@@ -11,8 +11,8 @@ const SURE_CLOSURE = 0.9;
 /** A word or two that the recogniser is unsure of are often the start of a sentence, and clear once the rest is heard. */
 const FRAGMENT_MS = 1500;
 export const SURE = 0.5;
-/** Any fragment gets a full stop, but seldom one as likely as this. Without spaces, a comma often stands for it. */
-const LEAST_CLOSURE = { spaced: 0.8, unspaced: 0.5 };
+/** Any fragment gets a full stop, but seldom one as likely as this. */
+const LEAST_CLOSURE = { spaced: 0.8, unspaced: 0.6 };
 
 /** From this length a clause's end will do. */
 const LONG_LINE_MS = 6000;
@@ -35,9 +35,15 @@ export interface Heard {
 const lengthOf = (words: readonly Word[], count = words.length) =>
   (words[count - 1]?.endMs ?? 0) - (words[0]?.startMs ?? 0);
 
+const isLong = (words: readonly Word[], language?: LanguageCode) =>
+  lengthOf(words) >= (language === 'zh' ? LONG_CHINESE_LINE_MS : LONG_LINE_MS);
+
 /** Half a sentence translates badly, so one that isn't known to be whole waits longer. */
 export function pauseThatEnds({ language, words, confidence, closure }: Heard): number {
-  if (!language || !isComplete(textOf(words), language)) return LONGEST_PAUSE_MS;
+  if (!language) return LONGEST_PAUSE_MS;
+  const text = textOf(words);
+  if (endsClause(text, language) && isLong(words, language)) return USUAL_PAUSE_MS;
+  if (!isComplete(text, language)) return LONGEST_PAUSE_MS;
   if (closure < (LANGUAGES[language].spaced ? LEAST_CLOSURE.spaced : LEAST_CLOSURE.unspaced)) return LONGEST_PAUSE_MS;
   if (lengthOf(words) < FRAGMENT_MS) return confidence < SURE ? LONGEST_PAUSE_MS : USUAL_PAUSE_MS;
   return closure >= SURE_CLOSURE ? SHORTEST_PAUSE_MS : USUAL_PAUSE_MS;
@@ -46,10 +52,7 @@ export function pauseThatEnds({ language, words, confidence, closure }: Heard): 
 /** Whether a line may end after its first `count` words, though speech goes on. */
 export function endsAfter({ language, words }: Heard, count: number): boolean {
   const boundary = boundaryAfter(words, count, language);
-  return (
-    boundary === 'sentence' ||
-    (boundary === 'clause' && lengthOf(words, count) >= (language === 'zh' ? LONG_CHINESE_LINE_MS : LONG_LINE_MS))
-  );
+  return boundary === 'sentence' || (boundary === 'clause' && isLong(words.slice(0, count), language));
 }
 
 const isSame = (a: Word, b: Word) =>

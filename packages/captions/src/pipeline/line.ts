@@ -67,7 +67,9 @@ export class Line {
       .map((to) => this.#rendering(language, to))
       .filter((each) => each.isDue(speech, whole !== undefined));
     // One between two readings, as it is the readings that find the end of the sentence.
-    for (const rendering of isPaused ? due : due.toSorted((a, b) => a.sketchedLength - b.sketchedLength).slice(0, 1))
+    for (const rendering of isPaused && whole
+      ? due
+      : due.toSorted((a, b) => a.sketchedLength - b.sketchedLength).slice(0, 1))
       void rendering.sketch(speech, whole !== undefined).then(() => this.#publishPartial());
   }
 

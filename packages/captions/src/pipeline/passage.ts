@@ -72,6 +72,10 @@ export class Passage {
     return { language, confidence, closure, words: [...this.#settled, ...this.#open] };
   }
 
+  get sureLanguage(): LanguageCode | undefined {
+    return this.#recognition?.isGuess ? undefined : this.#recognition?.language;
+  }
+
   get lineFromMs(): number {
     return this.#lineFromMs;
   }
@@ -133,8 +137,9 @@ export class Passage {
   }
 
   /** Takes words that were heard in a longer sound. */
-  takeWords(words: Word[]): void {
-    [this.#lastOpen, this.#open] = [this.#open, words];
+  takeWords(recognition: Recognition): void {
+    [this.#lastOpen, this.#open] = [this.#open, recognition.words];
+    [this.#recognition, this.#isStale] = [recognition, false];
   }
 
   /** The first `count` words of the line in hand. */

@@ -4,7 +4,7 @@ import { Habits } from './habits.ts';
 import { isWithinReach, join, TELLING_MS } from './junction.ts';
 import { Line } from './line.ts';
 import { type Earlier, Passage, type Said } from './passage.ts';
-import { isHesitation } from './sentence-end.ts';
+import { isComplete, isHesitation } from './sentence-end.ts';
 import type { Errand, Turns } from './turns.ts';
 
 /** The speech since the last long pause, and the line that it has reached. A reading may replace either. */
@@ -63,7 +63,8 @@ export class Scribe {
     const said = passage.line();
     if (!this.showsPartials || isHesitation(said.added, said.language)) return;
     const isPaused = reading.isPaused();
-    line.show(said, { isPaused, whole: passage.likelyLine ?? (isPaused ? said : undefined) });
+    const mayEnd = isPaused && said.language !== undefined && isComplete(said.text, said.language);
+    line.show(said, { isPaused, whole: passage.likelyLine ?? (mayEnd ? said : undefined) });
   }
 
   /** Sends the lines that have ended inside the speech. `isLastWord`: no later reading is waited for. */
@@ -89,12 +90,12 @@ export class Scribe {
   /** Gives the passage new words, and says up to when its own sound was read for them. */
   async #hear(current: InHand, reading: Reading): Promise<number> {
     const isTelling = () => reading.isPaused() || current.passage.windowMs >= TELLING_MS;
-    // Once its language is known, speech that goes on needs only the joined reading.
-    const { language } = current.passage.heard;
+    let heardToMs = current.passage.utterance.endMs;
+    // Once its language is known, the joined reading may be the only one needed.
+    const language = current.passage.sureLanguage;
     const isKnown = language !== undefined && language === this.#previous?.passage.heard.language;
-    if (isKnown && !reading.isPaused() && isTelling() && (await this.#join(current, reading))) return 0;
+    if (isKnown && isTelling() && (await this.#join(current, reading))) return heardToMs;
 
-    let heardToMs = 0;
     const takeSound = () => {
       heardToMs = current.passage.utterance.endMs;
       const habits = this.#habits.shares(this.conversation.ownLanguage?.());
@@ -119,9 +120,8 @@ export class Scribe {
       current.line.extend(previous.line);
       return true;
     }
-    // A final line keeps the words that were read alone, as only that reading was free to choose the language.
-    if (!verdict.words || reading.isPaused()) return false;
-    current.passage.takeWords(verdict.words);
+    if (!verdict.after) return false;
+    current.passage.takeWords(verdict.after);
     return true;
   }
 

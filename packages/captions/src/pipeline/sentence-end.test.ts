@@ -30,6 +30,11 @@ test.each([
   expect(pause(language, text)).toBeGreaterThan(600);
 });
 
+test('a short pause at a comma ends a line that is long, which in Chinese is sooner', () => {
+  expect(pause('zh', '我们星期五发货,')).toBeLessThan(300);
+  expect(pause('zh', '我们星期五发货,但是,')).toBeGreaterThan(600);
+});
+
 test.each([
   ['en', ' Friday.| Then', 'sentence'],
   ['en', ' "Why?"| She', 'sentence'],

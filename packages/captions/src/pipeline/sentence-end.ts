@@ -39,6 +39,10 @@ export function isComplete(text: string, language: LanguageCode): boolean {
   return STOP.test(text) && !goesOn(text, language);
 }
 
+/** In Japanese and Korean, the very particles that call for more are what ends a clause. */
+export const endsClause = (text: string, language?: LanguageCode): boolean =>
+  CLAUSE_MARK.test(text) && (language === 'ja' || language === 'ko' || !goesOn(text, language));
+
 export type Boundary = 'sentence' | 'clause';
 
 /** What ends with the first `count` words, given the word after them. */
@@ -50,9 +54,7 @@ export function boundaryAfter(words: readonly Word[], count: number, language?: 
   // "Dr." and "U.S." end nothing.
   if (STOP.test(text)) return sentencesOf(`${last.text} Next`).length > 1 ? 'sentence' : undefined;
   const isSpacedOff = /[\p{sc=Han}\p{sc=Hiragana}]$/u.test(text) && /^\s[^\w]/u.test(next.text);
-  if (!CLAUSE_MARK.test(text) && !isSpacedOff) return undefined;
-  // In Japanese and Korean, the very particles that call for more are what ends a clause.
-  return language && LANGUAGES[language].script.test('a') && goesOn(text, language) ? undefined : 'clause';
+  return isSpacedOff || endsClause(text, language) ? 'clause' : undefined;
 }
 
 /** With a mark after the last word. As a recogniser's context, one bare line would lead to the next. */

@@ -122,7 +122,9 @@ export class Hypothesis {
     const mark = vocabulary.marks.reduce((a, b) => ((logits[b] ?? 0) > (logits[a] ?? 0) ? b : a));
     const isMarked = (logits[mark] ?? 0) + this.#markBonus > (logits[best] ?? 0);
     const token = brief.bias.choose(logits, isMarked ? mark : best);
-    const stopProbability = vocabulary.stops.reduce((sum, id) => sum + Math.exp(logProbability(logits, id, logSum)), 0);
+    // Chinese often ends a sentence with a comma.
+    const stops = brief.language === 'zh' ? vocabulary.marks : vocabulary.stops;
+    const stopProbability = stops.reduce((sum, id) => sum + Math.exp(logProbability(logits, id, logSum)), 0);
     return { token, logProbability: logProbability(logits, token, logSum), stopProbability, attention };
   }
 }
