@@ -9,7 +9,7 @@ import { clipPath, readAll } from './testing/clips.ts';
 import { joinAudio, millisecondsOf, samplesIn } from './voice/audio.ts';
 
 /** In the sample, after "The price is". */
-const HESITATION_AT_MS = 760;
+const HESITATION_AT_MS = 820;
 
 async function linesOf(engine, name, languages = ['en', 'ja', 'zh']) {
   const lines = [];

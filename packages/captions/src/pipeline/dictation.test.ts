@@ -50,7 +50,7 @@ describe('someone who does not pause', () => {
     await talk.speaker.flush();
     expect(talk.lines()).toMatchObject([
       { sourceLanguage: 'en', sourceText: 'The price is too high.' },
-      { sourceLanguage: 'ja', sourceText: 'sou desu ne takai.' },
+      { sourceLanguage: 'ja', sourceText: 'Sou desu ne takai.' },
     ]);
   });
 });
@@ -129,7 +129,7 @@ test('the end of one sentence is not written again when the next is in another l
   await talk.speaker.flush();
   expect(talk.lines()).toMatchObject([
     { sourceLanguage: 'en', sourceText: 'The price is far too high.' },
-    { sourceLanguage: 'ja', sourceText: 'sou desu ne totemo takai to omoi masu.' },
+    { sourceLanguage: 'ja', sourceText: 'Sou desu ne totemo takai to omoi masu.' },
   ]);
 });
 

@@ -2,7 +2,7 @@ import type { LanguageCode } from '@mvm/protocol';
 import { type Recognition, textOf, type Word } from '../recognition/recognizer.ts';
 import type { Utterance } from '../voice/utterance.ts';
 import { endsAfter, forcedEnd, type Heard, isAgreed, isAgreedEnd, LONGEST_LINE_MS, SURE } from './line-end.ts';
-import { isComplete, punctuated } from './sentence-end.ts';
+import { capitalised, endsClause, isComplete, punctuated } from './sentence-end.ts';
 import type { Sound, Speech } from './turns.ts';
 
 /** Past this much sound, words that two readings agree on are settled, so that a reading's cost stays bounded. */
@@ -145,7 +145,11 @@ export class Passage {
   /** The first `count` words of the line in hand. */
   line(count = Infinity, nextMs = this.heard.words[count]?.startMs): Said {
     const { language, words } = this.heard;
-    const textFrom = (first: number) => textOf(words.slice(first, count));
+    const startsSentence = !endsClause(textOf(this.#earlier.words));
+    const textFrom = (first: number) => {
+      const text = textOf(words.slice(first, count));
+      return first === 0 && startsSentence ? capitalised(text) : text;
+    };
     const { pcm } = this.utterance.clip(this.#lineFromMs, nextMs);
     return {
       language,

@@ -88,3 +88,15 @@ test('in a meeting the presenter goes first, near voices take turns, and far one
 test('all the far voices together take turns with a near voice’s partials', async () => {
   expect(await orderOf('x y x y N~ N~ N~')).toBe('xNyNxNy');
 });
+
+test('a far voice’s final line gives way to a near one’s, and is then done again', async () => {
+  const scheduler = new Scheduler();
+  const log = [];
+  const far = scheduler.runToEnd({ ...claim('final'), voice: { standing: () => 'far' } }, async (signal) => {
+    if (log.push('far') === 1) await once(signal, 'abort');
+    signal.throwIfAborted();
+  });
+  await turn();
+  await Promise.all([far, scheduler.run(claim('final'), never, async () => log.push('near'))]);
+  expect(log).toEqual(['far', 'near', 'far']);
+});

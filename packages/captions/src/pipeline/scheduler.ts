@@ -35,8 +35,8 @@ function rank(claim: Claim): number {
 /**
  * Gives the thread budget to one model call at a time, because models that compete for cores slow down manyfold.
  * The most urgent call goes first. Among equals, owners take turns, so that one busy meeting can't starve another,
- * and so do an owner's voices, after its presenter. A running partial, or background work, is aborted for anything
- * more urgent.
+ * and so do an owner's voices, after its presenter. A running partial, background work or a far voice's is aborted
+ * for anything more urgent.
  */
 export class Scheduler {
   #waiting: Task[] = [];
@@ -62,18 +62,18 @@ export class Scheduler {
     });
   }
 
-  /** Like `run`, for work that is begun again after each interruption. */
+  /** Like `run`, for work that is begun again after each interruption, while it is still wanted. */
   async runToEnd<Result>(
     claim: Claim,
     work: (signal: AbortSignal) => Promise<Result>,
-    cancel = new AbortController().signal,
+    { cancel = new AbortController().signal, isWanted = (): boolean => true } = {},
   ): Promise<Result> {
     for (;;) {
       const outcome = await this.run(claim, cancel, (signal) =>
         work(signal).then(
           (result) => ({ result }),
           (error: unknown) => {
-            if (!signal.aborted) throw error;
+            if (!signal.aborted || !isWanted()) throw error;
           },
         ),
       );
@@ -84,7 +84,7 @@ export class Scheduler {
   /** To be called when an urgency has changed. */
   review(): void {
     const running = this.#running;
-    if (!running || !isExpendable(running)) return;
+    if (!running || !(isExpendable(running) || isFar(running))) return;
     if (this.#waiting.some((task) => rank(task) < rank(running))) running.interrupt();
   }
 

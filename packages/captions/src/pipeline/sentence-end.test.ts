@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { pauseThatEnds } from './line-end.ts';
-import { boundaryAfter, isHesitation } from './sentence-end.ts';
+import { boundaryAfter, capitalised, isHesitation } from './sentence-end.ts';
 
 const pause = (language, text, closure = 0.85) =>
   pauseThatEnds({ language, words: [{ text, startMs: 0, endMs: 3000 }], confidence: 0.8, closure });
@@ -66,4 +66,13 @@ test.each([
   ['ja', 'ええ', false],
 ])('in %s, %j is only a hesitation: %s', (language, text, expected) => {
   expect(isHesitation(text, language)).toBe(expected);
+});
+
+test('a sentence starts with a capital, unless its first word has its own spelling', () => {
+  expect(['she is', 'él es', 'iPhone is', 'h264 is'].map(capitalised)).toEqual([
+    'She is',
+    'Él es',
+    'iPhone is',
+    'h264 is',
+  ]);
 });

@@ -64,3 +64,7 @@ export function punctuated(words: readonly Word[], language?: LanguageCode): Wor
     i < words.length - 1 || /\p{P}$/u.test(word.text) ? word : { ...word, text: word.text + stop },
   );
 }
+
+/** After a prompt, recognisers often start a sentence in lower case. "iPhone" stays as it is. */
+export const capitalised = (text: string): string =>
+  text.replace(/^\p{Ll}(?=\p{Ll}*(?![\p{L}\d]))/u, (letter) => letter.toUpperCase());

@@ -10,7 +10,7 @@ import type { Urgency, Voice } from './scheduler.ts';
 export interface Errand {
   urgency: () => Urgency;
   signal: AbortSignal;
-  /** It begins again after giving way to more urgent work. */
+  /** It begins again after giving way to more urgent work, as all but a partial does. */
   isResumed?: boolean;
 }
 
@@ -80,8 +80,8 @@ export class Turns {
     { urgency, signal, isResumed }: Errand,
     work: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
-    const { scheduler } = this.models;
     const claim = { owner: this.conversation.id, voice: this.voice, urgency };
-    return isResumed ? scheduler.runToEnd(claim, work, signal) : scheduler.run(claim, signal, work);
+    const isWanted = () => isResumed ?? urgency() !== 'partial';
+    return this.models.scheduler.runToEnd(claim, work, { cancel: signal, isWanted });
   }
 }
