@@ -49,6 +49,7 @@ test.each([
   ['ja', 'ます。|それ', 'sentence'],
   ['ja', 'ですが、|牛', 'clause'],
   ['zh', '吧| 然后', 'clause'],
+  ['zh', '鲁.|阿', undefined],
   ['zh', '叫| copyright', undefined],
 ])('in %s, what ends at the bar of %j: %s', (language, text, boundary) => {
   expect(boundaryAfter(wordsOf(text), 1, language)).toBe(boundary);

@@ -28,7 +28,8 @@ const HESITATIONS: Partial<Record<LanguageCode, string>> = {
 export const isHesitation = (text: string, language: LanguageCode = 'en'): boolean =>
   text.split(/[\s.,…、。，]+/u).every((word) => new RegExp(`^(?:${HESITATIONS[language] ?? ''})?$`, 'iu').test(word));
 
-const STOP = /(?<!\.)[.?!。？！]["'”’」』)）]*$/u;
+/** After a Chinese character, a dot parts a foreign name. */
+const STOP = /(?:(?<![.\p{sc=Han}])\.|[?!。？！])["'”’」』)）]*$/u;
 const CLAUSE_MARK = /[,，、:;：；]["'”’」』]*$/u;
 
 const goesOn = (text: string, language?: LanguageCode) =>
