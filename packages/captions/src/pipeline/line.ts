@@ -75,8 +75,7 @@ export class Line {
 
   /** It came to nothing. */
   drop(): void {
-    this.#isOver = true;
-    this.#stopTranslating();
+    this.#retire();
     if (this.#shown) this.conversation.onDrop(this.#id);
   }
 
@@ -97,7 +96,7 @@ export class Line {
     const addition = earlier && { id: this.#id, offsetMs: this.offsetMs, sourceText: said.added };
     const publish = () => conversation.onCaption(structuredClone(final), addition);
     const reached = (stage: Stage) => conversation.onDelay?.(stage, performance.now() - endedAt);
-    if (earlier) earlier.#giveWay();
+    if (earlier) earlier.#retire();
     publish();
     reached('original');
     if (!language) {
@@ -129,8 +128,8 @@ export class Line {
     if (!this.#isOver) this.conversation.onError(error);
   }
 
-  /** A longer version has taken its place. */
-  #giveWay(): void {
+  /** Nothing more is sent of it, as it came to nothing or a longer version has taken its place. */
+  #retire(): void {
     this.#isOver = true;
     this.#stopTranslating();
   }

@@ -25,8 +25,10 @@ const HESITATIONS: Partial<Record<LanguageCode, string>> = {
 };
 
 /** Whether nothing was said, or nothing but "uh". */
-export const isHesitation = (text: string, language: LanguageCode = 'en'): boolean =>
-  text.split(/[\s.,…、。，]+/u).every((word) => new RegExp(`^(?:${HESITATIONS[language] ?? ''})?$`, 'iu').test(word));
+export function isHesitation(text: string, language: LanguageCode = 'en'): boolean {
+  const hesitation = new RegExp(`^(?:${HESITATIONS[language] ?? ''})?$`, 'iu');
+  return text.split(/[\s.,…、。，]+/u).every((word) => hesitation.test(word));
+}
 
 /** After a Chinese character, a dot parts a foreign name. */
 const STOP = /(?:(?<![.\p{sc=Han}])\.|[?!。？！])["'”’」』)）]*$/u;

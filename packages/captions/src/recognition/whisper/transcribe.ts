@@ -77,8 +77,9 @@ export async function transcribe(
     repeatsPrompt(textOf(words), spoken, preceding);
   if (isMisled || longestWordMs(words) > LONGEST_WORD_MS) {
     const plain = await decoder.finish(begin(spoken, hypothesis.tokens, false));
-    const isFuller = !plain.ranAway && longestWordMs(timed(plain)) < longestWordMs(words) - LONGEST_WORD_MS / 2;
-    if (isMisled || isFuller) words = timed((hypothesis = plain));
+    const plainWords = timed(plain);
+    const isFuller = !plain.ranAway && longestWordMs(plainWords) < longestWordMs(words) - LONGEST_WORD_MS / 2;
+    if (isMisled || isFuller) [hypothesis, words] = [plain, plainWords];
   }
 
   const match = choice.isInDoubt ? undefined : languages.find((code) => code === spoken);
