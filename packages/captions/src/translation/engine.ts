@@ -1,5 +1,5 @@
-import type { LanguageCode } from '@mvm/protocol';
 import type { ChildState } from '../child/child.ts';
+import type { Load, Pair } from './translator.ts';
 
 /** A term as a sentence says it, and as its translation should. */
 export interface Wording {
@@ -10,10 +10,8 @@ export interface Wording {
 }
 
 /** One sentence for a model, with no line break in it. */
-export interface Job {
+export interface Job extends Pair {
   text: string;
-  from: LanguageCode;
-  to: LanguageCode;
   /** Only those that the text holds. */
   wordings?: Wording[];
   draft?: string;
@@ -25,12 +23,20 @@ export interface Job {
   vary?: boolean;
 }
 
-/** A model, wherever it runs. Its answers are not yet guarded. */
+/** What a caller must know of the model that takes a pair. */
+export interface PairModel {
+  load: Load;
+  /** Whether it has a prompt, in which a job's wordings can be asked for. */
+  isPrompted: boolean;
+}
+
+/** Models, wherever they run. Their answers are not yet guarded. */
 export interface Engine {
   readonly name: string;
-  readonly usesCores: boolean;
-  /** Languages of which a pair must hold one to be taken directly. Without them, every pair is. */
-  readonly hubs?: readonly LanguageCode[];
+  /** Undefined for a pair that no model takes in one step. */
+  modelFor(pair: Pair): PairModel | undefined;
+  /** Settles once it is known which model takes the pair, and that one is loaded. */
+  prepare?(pair: Pair): Promise<void>;
   /** Undefined when the model didn't come to an end. */
   answer(job: Job, signal?: AbortSignal): Promise<string | undefined>;
   /** Of its process, if that is ours. */

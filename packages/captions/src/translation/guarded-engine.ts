@@ -24,7 +24,7 @@ export class GuardedEngine {
   /** Failures too, so that a final doesn't wait for what already failed as a partial. */
   readonly #answers = new Memory<string | undefined>();
 
-  constructor(private readonly engine: Engine) {}
+  constructor(private readonly engine: Pick<Engine, 'answer'>) {}
 
   async answer(job: Job, signal?: AbortSignal): Promise<string | undefined> {
     if (!/\p{L}/u.test(job.text) || isAlreadyEnglish(job)) return job.text;

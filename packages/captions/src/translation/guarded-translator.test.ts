@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { GuardedTranslator } from './guarded-translator.ts';
 
+const PROMPTED = { load: 'none', isPrompted: true };
+
 /** Answers are looked up by the target and the text, with "!" first for a varied job. */
 function scripted(answers, hubs?) {
   const jobs = [];
@@ -8,7 +10,8 @@ function scripted(answers, hubs?) {
     jobs.push(job);
     return answers[`${job.vary ? '!' : ''}${job.to} ${job.text}`];
   };
-  return { jobs, translator: new GuardedTranslator({ name: 'scripted', usesCores: false, hubs, answer }) };
+  const modelFor = ({ from, to }) => (!hubs || hubs.includes(from) || hubs.includes(to) ? PROMPTED : undefined);
+  return { jobs, translator: new GuardedTranslator({ modelFor, answer }) };
 }
 const enJa = { from: 'en', to: 'ja' };
 
@@ -147,7 +150,7 @@ const BUDGET = [{ text: 'budget', translations: { ja: '予算案', ko: '예산�
 
 test("one meeting's wording is not remembered for another", async () => {
   const answer = async ({ wordings }) => `${wordings?.[0].wanted ?? 'お金'}です。`;
-  const translator = new GuardedTranslator({ name: 'obedient', usesCores: false, answer });
+  const translator = new GuardedTranslator({ modelFor: () => PROMPTED, answer });
   const request = { ...enJa, text: 'The budget.' };
   expect(await translator.translate({ ...request, terms: BUDGET })).toBe('予算案です。');
   expect(await translator.translate(request)).toBe('お金です。');

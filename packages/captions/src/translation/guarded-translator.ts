@@ -1,5 +1,4 @@
 import type { LanguageCode } from '@mvm/protocol';
-import type { ChildState } from '../child/child.ts';
 import { toSimplified } from '../chinese-script.ts';
 import { fluent } from './disfluencies.ts';
 import { Earlier } from './earlier.ts';
@@ -9,7 +8,7 @@ import { passed } from './guards/fault.ts';
 import { weightOf } from './guards/length.ts';
 import { Memory } from './memory.ts';
 import { clausesOf, joinedIn, sentencesOf } from './sentences.ts';
-import { GAP, type TranslationRequest, type Translator } from './translator.ts';
+import { GAP, type TranslationRequest } from './translator.ts';
 import { hasWordings, masked, wordingsFor } from './wordings.ts';
 
 const PIVOT = 'en';
@@ -35,21 +34,13 @@ function clauseOf(job: Job, text: string, index: number): Job {
 }
 
 /** Gives an engine one sentence at a time, and finds another way for one that fails the guards. */
-export class GuardedTranslator implements Translator {
-  readonly name: string;
-  readonly usesCores: boolean;
+export class GuardedTranslator {
   readonly #guarded: GuardedEngine;
   /** The English that each pivoted answer came from. When that answer returns as a draft, this is the first leg's. */
   readonly #pivots = new Memory<string>();
 
-  constructor(private readonly engine: Engine) {
-    this.name = engine.name;
-    this.usesCores = engine.usesCores;
+  constructor(private readonly engine: Pick<Engine, 'modelFor' | 'answer'>) {
     this.#guarded = new GuardedEngine(engine);
-  }
-
-  get state(): ChildState | undefined {
-    return this.engine.state?.();
   }
 
   async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {
@@ -80,13 +71,8 @@ export class GuardedTranslator implements Translator {
     return to === 'zh' ? toSimplified(translation) : translation;
   }
 
-  close(): Promise<void> {
-    return this.engine.close();
-  }
-
   #firstTry(job: Job, signal?: AbortSignal): Promise<string | undefined> {
-    const isDirect = this.engine.hubs?.some((hub) => hub === job.from || hub === job.to) ?? true;
-    return isDirect ? this.#guarded.answer(job, signal) : this.#throughEnglish(job, signal);
+    return this.engine.modelFor(job) ? this.#guarded.answer(job, signal) : this.#throughEnglish(job, signal);
   }
 
   /** A sound translation that lacks a term's wording is still better than none. */

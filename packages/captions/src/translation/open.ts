@@ -37,7 +37,17 @@ export async function prepareTranslator(setting?: string): Promise<void> {
 
 /** `source` is MVM_TRANSLATOR. Throws a `Problem` if the model is missing, can't load or fails the self-check. */
 export async function openTranslator({ source, threads }: { source?: string; threads: number }): Promise<Translator> {
-  const translator = new GuardedTranslator(await openEngine(readSource(source), threads));
+  const engine = await openEngine(readSource(source), threads);
+  const guarded = new GuardedTranslator(engine);
+  const translator: Translator = {
+    name: engine.name,
+    usesCores: engine.modelFor({ from: 'en', to: 'ja' })?.load !== 'none',
+    get state() {
+      return engine.state?.();
+    },
+    translate: (request, signal) => guarded.translate(request, signal),
+    close: () => engine.close(),
+  };
   try {
     await selfCheck(translator);
     return translator;

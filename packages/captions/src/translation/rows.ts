@@ -1,6 +1,7 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
 import type { Job } from './engine.ts';
 import { EXAMPLES } from './examples.ts';
+import type { Pair } from './translator.ts';
 import { prefilled } from './wordings.ts';
 
 /** All that is particular to one kind of model. */
@@ -75,6 +76,9 @@ export const BASE: Row = {
     return [...examples, labelled(job)].join('\n\n');
   },
 };
+
+export const takesDirectly = ({ hubs }: Pick<Row, 'hubs'>, { from, to }: Pair): boolean =>
+  hubs?.some((hub) => hub === from || hub === to) ?? true;
 
 export const knownRow = (...names: string[]): HubRow | undefined =>
   HUB_ROWS.find(({ pattern }) => names.some((name) => pattern.test(name)));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Problem } from '../problem.ts';
 import { type Engine, type Job, VARIED_SAMPLING, withoutReasoning } from './engine.ts';
-import { INSTRUCTED, knownRow, type Row } from './rows.ts';
+import { INSTRUCTED, knownRow, type Row, takesDirectly } from './rows.ts';
 import { type Patience, Refused, ServerClient } from './server-client.ts';
 
 /** A server may still be loading its model, or load it on the first request. */
@@ -74,8 +74,7 @@ export async function openServerEngine(address: URL, env = process.env): Promise
 
   return {
     name: `${model} at ${address.host}`,
-    usesCores: false,
-    hubs: row.hubs,
+    modelFor: (pair) => (takesDirectly(row, pair) ? { load: 'none', isPrompted: true } : undefined),
     async answer(job, signal) {
       const [choice] = (await complete(job, signal)).choices;
       hasAnswered = true;

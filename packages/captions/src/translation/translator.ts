@@ -4,10 +4,16 @@ import type { ChildState } from '../child/child.ts';
 /** Stands for the part of a spoken line that has no trustworthy translation. */
 export const GAP = '[…]';
 
-export interface TranslationRequest {
-  text: string;
+export interface Pair {
   from: LanguageCode;
   to: LanguageCode;
+}
+
+/** What a model takes of this machine's cores: nothing, one thread, or as many threads as the recogniser. */
+export type Load = 'none' | 'light' | 'heavy';
+
+export interface TranslationRequest extends Pair {
+  text: string;
   /** All of the meeting's, whether or not the text holds them. */
   terms?: readonly Term[];
   /** The translation of an earlier form of this text. It makes the answer come sooner. */

@@ -1,5 +1,7 @@
 import { Child } from '../../child/child.ts';
 import type { Engine, Job } from '../engine.ts';
+import { type Row, takesDirectly } from '../rows.ts';
+import type { Load } from '../translator.ts';
 
 export interface ModelSetup {
   path: string;
@@ -7,7 +9,7 @@ export interface ModelSetup {
 }
 
 export interface ModelApi {
-  describe(nothing: undefined): Pick<Engine, 'name' | 'usesCores' | 'hubs'>;
+  describe(nothing: undefined): { name: string; load: Load } & Pick<Row, 'hubs'>;
   answer(job: Job, signal: AbortSignal): Promise<string | undefined>;
 }
 
@@ -35,8 +37,10 @@ export async function openLocalEngine(setup: ModelSetup): Promise<Engine> {
     callLimitMs: CALL_LIMIT_MS,
   });
   await child.start();
+  const { name, load, hubs } = await child.call('describe', undefined);
   return {
-    ...(await child.call('describe', undefined)),
+    name,
+    modelFor: (pair) => (takesDirectly({ hubs }, pair) ? { load, isPrompted: true } : undefined),
     answer: (job, signal) => child.call('answer', job, signal),
     state: () => child.state,
     close: () => child.close(),

@@ -11,7 +11,11 @@ serveParent(async ({ path, threads }: ModelSetup): Promise<ModelApi> => {
   let turn: Promise<unknown> = Promise.resolve();
 
   return {
-    describe: () => ({ name, usesCores: model.gpuLayers < model.fileInsights.totalLayers, hubs: row.hubs }),
+    describe: () => ({
+      name,
+      load: model.gpuLayers < model.fileInsights.totalLayers ? 'heavy' : 'none',
+      hubs: row.hubs,
+    }),
     answer(job, signal) {
       const answer = turn.then(() => decoder.answer(job, signal));
       turn = answer.catch(() => undefined);
