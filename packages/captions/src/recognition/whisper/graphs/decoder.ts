@@ -1,6 +1,6 @@
 import type { WhisperConfig } from '../model-files.ts';
 import type { WhisperGraph } from './layers.ts';
-import { FLOAT, INT32, type Value } from './onnx.ts';
+import { FLOAT, INT32, type Value } from '../../../onnx/graph.ts';
 import { quantise, type Weight } from './weights.ts';
 
 /** A layer, and the number of one of its heads. */

@@ -1,6 +1,6 @@
 import type { WhisperGraph } from './layers.ts';
 import { logMel } from './log-mel.ts';
-import { INT32, type Value } from './onnx.ts';
+import { INT32, type Value } from '../../../onnx/graph.ts';
 
 /** A run can't be interrupted, so the encoder comes in stages, between which a partial gives way to a final. */
 export const ENCODER_STAGES = 4;

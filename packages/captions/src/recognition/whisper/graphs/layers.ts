@@ -1,5 +1,5 @@
 import type { WhisperConfig } from '../model-files.ts';
-import { ABSENT, Graph, INT32, type Value } from './onnx.ts';
+import { ABSENT, Graph, INT32, type Value } from '../../../onnx/graph.ts';
 import { quantise, type Weight, type Weights } from './weights.ts';
 
 /** Seven bits: with all eight, AVX2's 16-bit sums saturate. */

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '../../../voice/audio.ts';
 import { HOP_SAMPLES } from '../sparse-window.ts';
-import type { Graph, Value } from './onnx.ts';
+import type { Graph, Value } from '../../../onnx/graph.ts';
 
 const FFT_SAMPLES = 400;
 const BINS = FFT_SAMPLES / 2 + 1;
