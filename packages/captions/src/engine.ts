@@ -1,10 +1,10 @@
 import { availableParallelism } from 'node:os';
-import type { CaptionStatus } from '@mvm/protocol';
+import { type CaptionStatus, LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import { retryPause } from './child/retry-pause.ts';
 import type { Conversation } from './pipeline/conversation.ts';
 import type { Pace } from './pipeline/dictation.ts';
 import type { Models } from './pipeline/models.ts';
-import { type Claim, type QueueDepths, Scheduler } from './pipeline/scheduler.ts';
+import { type Claim, type QueueDepths, Scheduler, type Threads } from './pipeline/scheduler.ts';
 import { Speaker } from './pipeline/speaker.ts';
 import { messageOf, Problem } from './problem.ts';
 import type { Recognizer } from './recognition/recognizer.ts';
@@ -12,9 +12,9 @@ import { prepareRecognizer, unusableRecognizer } from './recognition/whisper/mod
 import { openWhisper } from './recognition/whisper/open.ts';
 import { Room } from './room/room.ts';
 import { openTranslator, prepareTranslator } from './translation/open.ts';
-import { Mistranslation } from './translation/self-check.ts';
-import { sentencesOf } from './translation/sentences.ts';
-import type { TranslationRequest, Translator } from './translation/translator.ts';
+import { isLasting } from './translation/self-check.ts';
+import { joinedIn, sentencesOf } from './translation/sentences.ts';
+import { type Pair, pairsAmong, type TranslationRequest, type Translator } from './translation/translator.ts';
 import { loadVoiceDetectors } from './voice/detector.ts';
 
 export interface ModelSettings {
@@ -31,8 +31,13 @@ const BACKGROUND_PATIENCE_MS = 3000;
 /** Beyond this, the models gain nothing from more threads. */
 const MAX_THREADS = 8;
 
-/** All cores but one, which is left for media. */
-const defaultThreads = () => Math.min(MAX_THREADS, Math.max(1, availableParallelism() - 1));
+/** Unless the budget is set, a heavy model leaves one core, which media shares with a light model's short calls. */
+function threadsOf(budget?: number): Threads {
+  if (budget) return { heavy: budget, spare: 0 };
+  const cores = availableParallelism();
+  const heavy = Math.min(MAX_THREADS, Math.max(1, cores - 1));
+  return { heavy, spare: cores - heavy };
+}
 
 /** Downloads and builds the models without loading them. */
 export async function prepareModels({ recognizer, translator }: ModelSettings): Promise<void> {
@@ -60,29 +65,33 @@ export class Engine {
     newVoiceDetector: Models['newVoiceDetector'],
     private translator: TranslatorOutcome,
     private readonly tryTranslatorAgain: () => Promise<TranslatorOutcome>,
+    threads: Threads,
   ) {
     const usableTranslator = () =>
-      this.translator instanceof Problem || this.translatorProblem ? undefined : this.translator;
+      this.translator instanceof Problem || this.translator?.state?.name === 'stuck' ? undefined : this.translator;
     this.#models = {
       newVoiceDetector,
       recognizer,
       get translator() {
         return usableTranslator();
       },
-      scheduler: new Scheduler(),
+      scheduler: new Scheduler(threads),
     };
   }
 
   /** Throws a `Problem` if the recogniser can't start. A translator that can't is left out: see `translatorProblem`. */
   static async start(settings: ModelSettings): Promise<Engine> {
-    const threads = settings.threads ?? defaultThreads();
+    const threads = threadsOf(settings.threads);
     const model = await prepareRecognizer(settings.recognizer);
-    const open = () => startTranslator(settings.translator, threads);
+    const open = () => startTranslator(settings.translator, threads.heavy);
     // Loading keeps each to about one core, so they load side by side.
     const translator = open();
     try {
-      const [recognizer, newVoiceDetector] = await Promise.all([openWhisper(model, threads), loadVoiceDetectors()]);
-      return new Engine(recognizer, newVoiceDetector, await translator, open);
+      const [recognizer, newVoiceDetector] = await Promise.all([
+        openWhisper(model, threads.heavy),
+        loadVoiceDetectors(),
+      ]);
+      return new Engine(recognizer, newVoiceDetector, await translator, open, threads);
     } catch (error) {
       void translator.then((started) => (started instanceof Problem ? undefined : started?.close()));
       throw error;
@@ -121,18 +130,29 @@ export class Engine {
     return state?.name === 'stuck' ? unusableRecognizer(this.recognizerName, state.cause).message : undefined;
   }
 
-  /** Why the translator that was asked for is not in use. */
+  /** Why the translator that was asked for is not in use, for all pairs or for some. */
   get translatorProblem(): string | undefined {
     if (this.translator instanceof Problem) return this.translator.message;
     const state = this.translator?.state;
-    return state?.name === 'stuck' ? `The translator can't be started again (${state.cause}).` : undefined;
+    return state?.name === 'stuck'
+      ? `The translator can't be started again (${state.cause}).`
+      : this.translator?.problem;
+  }
+
+  /** The directions that are known to go without translation for now. The recogniser stands in for those into English. */
+  get untranslated(): Pair[] {
+    const { translator } = this.#models;
+    return pairsAmong(LANGUAGE_CODES).filter((pair) => pair.to !== 'en' && (translator?.lacks(pair) ?? true));
+  }
+
+  /** Fetches and loads these languages' models ahead of their first sentence, and keeps them for some minutes. */
+  expect(languages: readonly LanguageCode[]): void {
+    for (const pair of pairsAmong(languages)) void this.#models.translator?.prepare(pair);
   }
 
   /** For a server, which outlasts a failed download or a translator's late start. Resolves when there is no more to try. */
   async keepTryingTranslator(): Promise<void> {
-    const isWorthTrying = () =>
-      this.translator instanceof Problem && !(this.translator.cause instanceof Mistranslation);
-    for (let failures = 1; isWorthTrying(); failures++) {
+    for (let failures = 1; this.translator instanceof Problem && !isLasting(this.translator); failures++) {
       await retryPause(failures);
       if (this.#isClosed) return;
       this.translator = await this.tryTranslatorAgain();
@@ -149,7 +169,7 @@ export class Engine {
   }
 
   /**
-   * Translates typed text, in turn with the captions, or in the `background`, where it always gives way to final lines.
+   * Translates one line of text, in turn with the captions, or in the `background`, where it always gives way to final lines.
    * Undefined when there is no trustworthy translation.
    */
   async translate(
@@ -158,15 +178,22 @@ export class Engine {
     { background = false } = {},
   ): Promise<string | undefined> {
     const { translator, scheduler } = this.#models;
-    if (!translator?.usesCores) return translator?.translate(request);
+    await translator?.prepare(request);
+    const load = translator?.loadOf(request);
+    if (!translator || !load) return undefined;
+    if (load === 'none') return translator.translate(request);
     const patientUntil = performance.now() + BACKGROUND_PATIENCE_MS;
     const inBackground = () => (performance.now() < patientUntil ? 'background' : 'partial');
-    const claim: Claim = { owner: conversationId, urgency: background ? inBackground : () => 'unread' };
-    const inTurn = (text: string) =>
-      scheduler.runToEnd(claim, (signal) => translator.translate({ ...request, text }, signal));
-    // A turn for each sentence, so that a long text holds up no caption. The translator remembers them for the whole.
-    for (const sentence of sentencesOf(request.text)) if ((await inTurn(sentence)) === undefined) return undefined;
-    return inTurn(request.text);
+    const urgency = background ? inBackground : () => 'unread' as const;
+    const claim: Claim = { owner: conversationId, urgency, isLight: load === 'light' };
+    const answers: string[] = [];
+    // A turn for each sentence, so that a long text holds up no caption.
+    for (const text of sentencesOf(request.text)) {
+      const answer = await scheduler.runToEnd(claim, (signal) => translator.translate({ ...request, text }, signal));
+      if (answer === undefined) return undefined;
+      answers.push(answer);
+    }
+    return joinedIn(request.to, answers);
   }
 
   async close(): Promise<void> {

@@ -112,7 +112,7 @@ test('a translation of the shorter line that is still under way never follows th
   let answer;
   const slow = new Promise((resolve) => (answer = resolve));
   const translate = async ({ text, to }) => (to === 'ja' && text === 'I did.' ? slow : `${to}:${text}`);
-  const talk = converse({ translate, usesCores: false });
+  const talk = converse({ translate, load: 'none' });
   await talk.say('I did');
   await talk.pause(1000);
   await talk.say('not read');
@@ -191,7 +191,7 @@ test('the partial of added words never shows the earlier line’s, which may hav
 });
 
 test('sentences still end while a translator elsewhere is slow to answer', async () => {
-  const talk = converse({ usesCores: false, translate: () => new Promise(() => undefined) });
+  const talk = converse({ load: 'none', translate: () => new Promise(() => undefined) });
   await talk.say('We sent it to the office on Friday. Did it come to you');
   expect(finals(talk)).toMatchObject([{ sourceText: 'We sent it to the office on Friday.' }]);
 });

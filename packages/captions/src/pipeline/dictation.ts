@@ -109,7 +109,7 @@ export class Dictation {
       this.turns.review();
     }
     if (passage.windowMs >= LONGEST_WINDOW_MS) return this.#catchUp(current);
-    if (this.pace === 'recorded' || (line.isBusy && this.turns.translatesOnCores)) return;
+    if (this.pace === 'recorded' || (line.isBusy && this.turns.translatesInTurn)) return;
     if (isHushed) {
       // One never cancels another, or on a slow machine none would finish.
       const isInHand = reading && (reading.mayBeFinal || ((reading.isAtHush || this.#isChoppy) && reading.pending));

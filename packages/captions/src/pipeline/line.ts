@@ -66,10 +66,9 @@ export class Line {
     const due = read
       .map((to) => this.#rendering(language, to))
       .filter((each) => each.isDue(speech, whole !== undefined));
-    // One between two readings, as it is the readings that find the end of the sentence.
-    for (const rendering of isPaused && whole
-      ? due
-      : due.toSorted((a, b) => a.sketchedLength - b.sketchedLength).slice(0, 1))
+    // Where they take turns, one between two readings, as it is the readings that find the end of the sentence.
+    const takesAll = (isPaused && whole !== undefined) || !this.turns.translatesInTurn;
+    for (const rendering of takesAll ? due : due.toSorted((a, b) => a.sketchedLength - b.sketchedLength).slice(0, 1))
       void rendering.sketch(speech, whole !== undefined).then(() => this.#publishPartial());
   }
 

@@ -7,7 +7,7 @@ import type { Scheduler } from './scheduler.ts';
 export interface Models {
   newVoiceDetector(): VoiceDetector;
   readonly recognizer: Recognizer;
-  /** Without one, the recogniser translates into English if it can, and other languages go without. */
+  /** For a pair that it lacks, the recogniser translates into English if it can, and other languages go without. */
   readonly translator?: Translator;
   readonly scheduler: Scheduler;
 }

@@ -100,3 +100,81 @@ test('a far voice’s final line gives way to a near one’s, and is then done a
   await Promise.all([far, scheduler.run(claim('final'), never, async () => log.push('near'))]);
   expect(log).toEqual(['far', 'near', 'far']);
 });
+
+const light = (urgency) => ({ ...claim(urgency), isLight: true });
+
+test('whatever comes and whenever, all is done within the budget, with one heavy call at a time', async () => {
+  const call = fc.record({
+    isLight: fc.boolean(),
+    urgency: fc.constantFrom('final', 'unread', 'partial', 'background'),
+    owner: fc.constantFrom('A', 'B'),
+    waits: fc.nat(6),
+    lasts: fc.nat(6),
+  });
+  const budget = fc.record({ heavy: fc.integer({ min: 1, max: 3 }), spare: fc.nat(3) });
+  await fc.assert(
+    fc.asyncProperty(budget, fc.array(call), async (threads, calls) => {
+      const scheduler = new Scheduler(threads);
+      const running = { light: 0, heavy: 0 };
+      const run = async ({ isLight, urgency, owner, waits, lasts }, i) => {
+        for (let n = 0; n < waits; n++) await turn();
+        return scheduler.runToEnd({ ...claim(urgency, owner), isLight }, async (signal) => {
+          running[isLight ? 'light' : 'heavy']++;
+          expect(running.heavy).toBeLessThanOrEqual(1);
+          expect(running.light + running.heavy * threads.heavy).toBeLessThanOrEqual(threads.heavy + threads.spare);
+          for (let n = 0; n < lasts; n++) await turn();
+          running[isLight ? 'light' : 'heavy']--;
+          signal.throwIfAborted();
+          return i;
+        });
+      };
+      expect(await Promise.all(calls.map(run))).toEqual([...calls.keys()]);
+    }),
+    { seed: 5 },
+  );
+});
+
+/** Starts calls that last until they are aborted or ended by hand. */
+function held(threads) {
+  const scheduler = new Scheduler(threads);
+  const running = new Map();
+  async function start(name, claim) {
+    void scheduler.run(claim, never, async (signal) => {
+      await new Promise((end) => running.set(name, (signal.onabort = end)));
+      running.delete(name);
+    });
+    for (let i = 0; i < 3; i++) await turn();
+  }
+  return { start, running };
+}
+
+test('light calls run side by side, and one runs beside a heavy call without stopping it', async () => {
+  const idle = held({ heavy: 3, spare: 1 });
+  await idle.start('ja', light('final'));
+  await idle.start('zh', light('final'));
+  expect([...idle.running.keys()]).toEqual(['ja', 'zh']);
+
+  const busy = held({ heavy: 3, spare: 1 });
+  await busy.start('reading', claim('partial'));
+  await busy.start('ja', light('final'));
+  await busy.start('zh', light('final'));
+  expect([...busy.running.keys()]).toEqual(['reading', 'ja']);
+});
+
+test('with no spare thread, a partial reading gives way to a final translation', async () => {
+  const { start, running } = held({ heavy: 3, spare: 0 });
+  await start('reading', claim('partial'));
+  await start('ja', light('final'));
+  expect([...running.keys()]).toEqual(['ja']);
+});
+
+test('less urgent light calls leave a waiting heavy call its threads', async () => {
+  const { start, running } = held({ heavy: 3, spare: 1 });
+  await start('ja', light('final'));
+  await start('zh', light('final'));
+  await start('reading', claim('final'));
+  await start('chat', light('background'));
+  running.get('ja')();
+  await start('more chat', light('background'));
+  expect([...running.keys()]).toEqual(['zh', 'reading']);
+});

@@ -11,8 +11,17 @@ export interface Voice {
 export interface Claim {
   owner: string;
   voice?: Voice;
+  /** It takes one thread. Any other call takes the heavy models' share. */
+  isLight?: boolean;
   /** Asked again at each choice, as a pause may turn out not to be the end of the sentence. */
   urgency: () => Urgency;
+}
+
+export interface Threads {
+  /** What one call of a heavy model takes. */
+  heavy: number;
+  /** What the budget leaves beside it. */
+  spare: number;
 }
 
 interface Task extends Claim {
@@ -32,15 +41,23 @@ function rank(claim: Claim): number {
   return ORDER.indexOf(isExpendable(claim) ? 'background' : 'partial');
 }
 
+function firstOf(tasks: Task[]): Task | undefined {
+  const [first] = tasks.toSorted((a, b) => rank(a) - rank(b));
+  const isRival = (task: Task) => task.owner === first?.owner && rank(task) === rank(first);
+  return tasks.find((task) => isRival(task) && goesFirst(task)) ?? first;
+}
+
 /**
- * Gives the thread budget to one model call at a time, because models that compete for cores slow down manyfold.
- * The most urgent call goes first. Among equals, owners take turns, so that one busy meeting can't starve another,
- * and so do an owner's voices, after its presenter. A running partial, background work or a far voice's is aborted
- * for anything more urgent.
+ * Keeps model calls within the thread budget, because models that compete for cores slow down manyfold. Heavy calls run
+ * one at a time, and light ones side by side on the threads that are left. The most urgent call goes first. Among equals,
+ * owners take turns, so that one busy meeting can't starve another, and so do an owner's voices, after its presenter. A
+ * running partial, background work or a far voice's is aborted for anything more urgent that it keeps waiting.
  */
 export class Scheduler {
   #waiting: Task[] = [];
-  #running?: Task;
+  readonly #running = new Set<Task>();
+
+  constructor(readonly threads: Threads = { heavy: 1, spare: 0 }) {}
 
   /** How many calls are waiting. */
   get depths(): QueueDepths {
@@ -83,30 +100,55 @@ export class Scheduler {
 
   /** To be called when an urgency has changed. */
   review(): void {
-    const running = this.#running;
-    if (!running || !(isExpendable(running) || isFar(running))) return;
-    if (this.#waiting.some((task) => rank(task) < rank(running))) running.interrupt();
+    for (const running of this.#running) {
+      if (!isExpendable(running) && !isFar(running)) continue;
+      if (this.#waiting.some((task) => rank(task) < rank(running) && this.#holdsUp(running, task))) running.interrupt();
+    }
   }
 
+  #holdsUp(running: Task, task: Task): boolean {
+    if (this.#fits(task)) return false;
+    // A light call gets a spare thread sooner than a heavy one would stop.
+    if (task.isLight) return running.isLight === true || this.threads.spare === 0;
+    return !running.isLight || this.#lights > this.threads.spare;
+  }
+
+  get #lights(): number {
+    return [...this.#running].filter((task) => task.isLight).length;
+  }
+
+  #fits(task: Task, isHeavyTaken = this.#running.size > this.#lights): boolean {
+    const { heavy, spare } = this.threads;
+    return task.isLight ? this.#lights < spare + (isHeavyTaken ? 0 : heavy) : !isHeavyTaken && this.#lights <= spare;
+  }
+
+  /** A heavy call that must wait keeps its threads, so the light ones behind it get only the spare. */
   #next(): Task | undefined {
-    const [first] = this.#waiting.toSorted((a, b) => rank(a) - rank(b));
-    const isRival = (task: Task) => task.owner === first?.owner && rank(task) === rank(first);
-    return this.#waiting.find((task) => isRival(task) && goesFirst(task)) ?? first;
+    const first = firstOf(this.#waiting);
+    if (!first || this.#fits(first)) return first;
+    const light = firstOf(this.#waiting.filter((task) => task.isLight));
+    return light && this.#fits(light, true) ? light : undefined;
   }
 
   /** Not at once, so that the work which follows from a result can take its place in the queue first. */
   #startNextSoon(): void {
     setImmediate(() => {
-      if (this.#running) return;
-      const task = this.#next();
-      this.#waiting = this.#waiting.filter((other) => other !== task);
-      this.#running = task;
-      void task?.start().then(() => {
-        this.#running = undefined;
-        this.#waiting.sort((a, b) => Number(sharesTurn(a, task)) - Number(sharesTurn(b, task)));
-        this.#waiting.sort((a, b) => Number(a.owner === task.owner) - Number(b.owner === task.owner));
-        this.#startNextSoon();
-      });
+      for (let task; (task = this.#next());) void this.#start(task);
+      this.review();
     });
+  }
+
+  async #start(task: Task): Promise<void> {
+    this.#waiting = this.#waiting.filter((other) => other !== task);
+    this.#running.add(task);
+    await task.start();
+    this.#running.delete(task);
+    // A turn on a spare thread costs its owner no turn at the recogniser.
+    const isLike = (other: Task) => !other.isLight === !task.isLight;
+    const lastIf = (hadTurn: (other: Task) => boolean) =>
+      this.#waiting.sort((a, b) => Number(isLike(a) && hadTurn(a)) - Number(isLike(b) && hadTurn(b)));
+    lastIf((other) => sharesTurn(other, task));
+    lastIf((other) => other.owner === task.owner);
+    this.#startNextSoon();
   }
 }

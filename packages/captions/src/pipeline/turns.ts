@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@mvm/protocol';
 import type { Recognition, RecognitionRequest } from '../recognition/recognizer.ts';
-import type { TranslationRequest } from '../translation/translator.ts';
+import { pairsAmong, type TranslationRequest } from '../translation/translator.ts';
 import { soundsLikeSpeech } from '../voice/utterance.ts';
 import type { Conversation } from './conversation.ts';
 import type { Models } from './models.ts';
@@ -35,8 +35,10 @@ export class Turns {
   ) {}
 
   /** Whether translations and readings wait for each other. */
-  get translatesOnCores(): boolean {
-    return this.models.translator?.usesCores ?? true;
+  get translatesInTurn(): boolean {
+    const { translator, scheduler } = this.models;
+    const loads = pairsAmong(this.conversation.languages()).map((pair) => translator?.loadOf(pair));
+    return !translator || loads.includes('heavy') || (loads.includes('light') && scheduler.threads.spare === 0);
   }
 
   /** Undefined for noise. The sound is taken when its turn comes, so a partial that had to wait is not stale. */
@@ -57,18 +59,20 @@ export class Turns {
     request: Omit<TranslationRequest, 'text' | 'from' | 'terms'>,
     errand: Errand,
   ): Promise<string | undefined> {
-    const { translator, recognizer } = this.models;
+    const { translator } = this.models;
     if (!from) return undefined;
-    if (!translator) {
-      if (request.to !== 'en') return undefined;
-      if (this.#inEnglish?.text === text) return this.#inEnglish.answer;
-      const answer = await this.#inTurn(errand, async (signal) => recognizer.inEnglish?.({ pcm, from }, signal));
-      this.#inEnglish = { text, answer };
-      return answer;
+    const pair = { from, to: request.to };
+    if (translator && !translator.loadOf(pair) && !translator.lacks(pair)) {
+      const prepared = translator.prepare(pair);
+      // Only a final's later try waits for a model to arrive, as nothing waits for that one.
+      if (!errand.isResumed) return undefined;
+      await prepared;
     }
+    const load = translator?.loadOf(pair);
+    if (!translator || !load) return pair.to === 'en' ? this.#byRecognizer(text, { pcm, from }, errand) : undefined;
     const work = (signal: AbortSignal) =>
       translator.translate({ ...request, text, from, terms: this.conversation.terms() }, signal);
-    return translator.usesCores ? this.#inTurn(errand, work) : work(errand.signal);
+    return load === 'none' ? work(errand.signal) : this.#inTurn(errand, work, load === 'light');
   }
 
   /** To be called when an errand's urgency has changed. */
@@ -76,11 +80,19 @@ export class Turns {
     this.models.scheduler.review();
   }
 
+  async #byRecognizer(text: string, speech: { pcm: Float32Array; from: LanguageCode }, errand: Errand) {
+    if (this.#inEnglish?.text === text) return this.#inEnglish.answer;
+    const answer = await this.#inTurn(errand, async (signal) => this.models.recognizer.inEnglish?.(speech, signal));
+    this.#inEnglish = { text, answer };
+    return answer;
+  }
+
   #inTurn<Result>(
     { urgency, signal, isResumed }: Errand,
     work: (signal: AbortSignal) => Promise<Result>,
+    isLight = false,
   ): Promise<Result> {
-    const claim = { owner: this.conversation.id, voice: this.voice, urgency };
+    const claim = { owner: this.conversation.id, voice: this.voice, urgency, isLight };
     const isWanted = () => isResumed ?? urgency() !== 'partial';
     return this.models.scheduler.runToEnd(claim, work, { cancel: signal, isWanted });
   }

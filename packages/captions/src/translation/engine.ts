@@ -33,10 +33,12 @@ export interface PairModel {
 /** Models, wherever they run. Their answers are not yet guarded. */
 export interface Engine {
   readonly name: string;
-  /** Undefined for a pair that no model takes in one step. */
+  /** Undefined for a pair that no loaded model takes in one step. */
   modelFor(pair: Pair): PairModel | undefined;
-  /** Settles once it is known which model takes the pair, and that one is loaded. */
+  /** As in `Translator`, for an engine that loads its models pair by pair. */
   prepare?(pair: Pair): Promise<void>;
+  lacks?(pair: Pair): boolean;
+  problem?(): string | undefined;
   /** Undefined when the model didn't come to an end. */
   answer(job: Job, signal?: AbortSignal): Promise<string | undefined>;
   /** Of its process, if that is ours. */

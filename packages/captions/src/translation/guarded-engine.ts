@@ -23,12 +23,23 @@ function closedLike({ text, to }: Job, answer: string): string {
 export class GuardedEngine {
   /** Failures too, so that a final doesn't wait for what already failed as a partial. */
   readonly #answers = new Memory<string | undefined>();
+  /** A line's languages are translated side by side, and those that go through English share that step. */
+  readonly #asking = new Map<string, Promise<unknown>>();
 
   constructor(private readonly engine: Pick<Engine, 'answer'>) {}
 
   async answer(job: Job, signal?: AbortSignal): Promise<string | undefined> {
     if (!/\p{L}/u.test(job.text) || isAlreadyEnglish(job)) return job.text;
     const key = keyOf(job);
+    // Whoever is asking may be aborted, and then this caller asks.
+    while (this.#asking.has(key)) await this.#asking.get(key)?.catch(() => undefined);
+    signal?.throwIfAborted();
+    const asking = this.#ask(key, job, signal).finally(() => this.#asking.delete(key));
+    this.#asking.set(key, asking);
+    return asking;
+  }
+
+  async #ask(key: string, job: Job, signal?: AbortSignal): Promise<string | undefined> {
     const answer = this.#answers.has(key)
       ? this.#answers.get(key)
       : (this.#closedDraft(job) ?? passed(job, await this.engine.answer(job, signal)));

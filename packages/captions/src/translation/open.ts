@@ -1,7 +1,7 @@
 import { hubFile } from '../downloads/hub-file.ts';
 import { messageOf, Problem } from '../problem.ts';
 import type { Engine } from './engine.ts';
-import { GuardedTranslator } from './guarded-translator.ts';
+import { RoutedTranslator } from './routed-translator.ts';
 import { hasGpu, openLocalEngine } from './local/local-engine.ts';
 import { CPU_DEFAULT, GPU_DEFAULT } from './rows.ts';
 import { selfCheck } from './self-check.ts';
@@ -38,18 +38,9 @@ export async function prepareTranslator(setting?: string): Promise<void> {
 /** `source` is MVM_TRANSLATOR. Throws a `Problem` if the model is missing, can't load or fails the self-check. */
 export async function openTranslator({ source, threads }: { source?: string; threads: number }): Promise<Translator> {
   const engine = await openEngine(readSource(source), threads);
-  const guarded = new GuardedTranslator(engine);
-  const translator: Translator = {
-    name: engine.name,
-    usesCores: engine.modelFor({ from: 'en', to: 'ja' })?.load !== 'none',
-    get state() {
-      return engine.state?.();
-    },
-    translate: (request, signal) => guarded.translate(request, signal),
-    close: () => engine.close(),
-  };
+  const translator = new RoutedTranslator(engine);
   try {
-    await selfCheck(translator);
+    await selfCheck(engine);
     return translator;
   } catch (error) {
     await translator.close();

@@ -9,6 +9,13 @@ export interface Pair {
   to: LanguageCode;
 }
 
+export const pairsAmong = (languages: readonly LanguageCode[]): Pair[] =>
+  languages.flatMap((from) => languages.flatMap((to) => (from === to ? [] : { from, to })));
+
+/** One step for a pair that holds English, and two for any other. */
+export const legsThroughEnglish = ({ from, to }: Pair): Pair[] =>
+  [{ from, to: 'en' } as const, { from: 'en', to } as const].filter((leg) => leg.from !== leg.to);
+
 /** What a model takes of this machine's cores: nothing, one thread, or as many threads as the recogniser. */
 export type Load = 'none' | 'light' | 'heavy';
 
@@ -31,10 +38,16 @@ export interface TranslationRequest extends Pair {
 export interface Translator {
   /** For messages and benchmark figures. */
   readonly name: string;
-  /** Whether it computes on this machine's cores, and so must take turns with the recogniser. */
-  readonly usesCores: boolean;
   /** Of its process, if that is ours. */
   readonly state?: ChildState;
+  /** Why some pairs don't get their own models. */
+  readonly problem?: string;
+  /** Whether the pair has been tried, and has no model for now. */
+  lacks(pair: Pair): boolean;
+  /** Undefined unless the pair's models are loaded. */
+  loadOf(pair: Pair): Load | undefined;
+  /** Fetches and loads the pair's models if they can be had, and keeps them for some minutes. It never rejects. */
+  prepare(pair: Pair): Promise<void>;
   /** Undefined when no answer passed the guards. After an abort it rejects, as soon as the cores are free. */
   translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined>;
   close(): Promise<void>;

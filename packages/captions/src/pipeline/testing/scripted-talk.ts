@@ -15,7 +15,9 @@ export function converse({
   translate = async ({ text, to }) => `${to}:${text}`,
   hear = (recognition) => recognition,
   ownLanguage = undefined,
-  usesCores = true,
+  load = 'heavy',
+  translator = {},
+  threads = undefined,
 } = {}) {
   const [events, additions, errors, delays, gaps, requests] = [[], [], [], [], [], []];
   const script = [undefined];
@@ -44,9 +46,9 @@ export function converse({
   }
 
   const models = {
-    scheduler: new Scheduler(),
+    scheduler: new Scheduler(threads),
     recognizer: { recognize, languages: ['en', 'ja', 'zh'] },
-    translator: { usesCores, translate },
+    translator: { loadOf: () => load, lacks: () => false, translate, ...translator },
     newVoiceDetector: () =>
       async function* (pcm) {
         yield { pcm, voice: pcm[0] ? 1 : 0, isSpeech: pcm[0] > 0 };

@@ -1,4 +1,5 @@
 import { serveParent } from '../../child/serve-parent.ts';
+import { oneAtATime } from '../one-at-a-time.ts';
 import { Decoder } from './decoder.ts';
 import { openLlama } from './llama.ts';
 import { loadModel } from './load-model.ts';
@@ -8,7 +9,6 @@ import { Prompter } from './prompter.ts';
 serveParent(async ({ path, threads }: ModelSetup): Promise<ModelApi> => {
   const { name, model, row } = await loadModel(await openLlama(threads), path);
   const decoder = await Decoder.open(model, new Prompter(model, row), threads);
-  let turn: Promise<unknown> = Promise.resolve();
 
   return {
     describe: () => ({
@@ -16,10 +16,6 @@ serveParent(async ({ path, threads }: ModelSetup): Promise<ModelApi> => {
       load: model.gpuLayers < model.fileInsights.totalLayers ? 'heavy' : 'none',
       hubs: row.hubs,
     }),
-    answer(job, signal) {
-      const answer = turn.then(() => decoder.answer(job, signal));
-      turn = answer.catch(() => undefined);
-      return answer;
-    },
+    answer: oneAtATime((job, signal) => decoder.answer(job, signal)),
   };
 });

@@ -1,0 +1,51 @@
+import type { ChildState } from '../child/child.ts';
+import type { Engine } from './engine.ts';
+import { GuardedTranslator } from './guarded-translator.ts';
+import { legsThroughEnglish, type Load, type Pair, type TranslationRequest, type Translator } from './translator.ts';
+
+const HEAVIEST_FIRST: Load[] = ['heavy', 'light', 'none'];
+
+/** An engine as the pipeline sees it: guarded, and by whole pairs, however many steps they take. */
+export class RoutedTranslator implements Translator {
+  readonly #guarded: GuardedTranslator;
+
+  constructor(private readonly engine: Engine) {
+    this.#guarded = new GuardedTranslator(engine);
+  }
+
+  get name(): string {
+    return this.engine.name;
+  }
+
+  get state(): ChildState | undefined {
+    return this.engine.state?.();
+  }
+
+  get problem(): string | undefined {
+    return this.engine.problem?.();
+  }
+
+  lacks(pair: Pair): boolean {
+    return this.engine.lacks?.(pair) ?? false;
+  }
+
+  loadOf(pair: Pair): Load | undefined {
+    const legs = this.engine.modelFor(pair) ? [pair] : legsThroughEnglish(pair);
+    const loads = legs.map((leg) => this.engine.modelFor(leg)?.load);
+    return loads.includes(undefined) ? undefined : HEAVIEST_FIRST.find((load) => loads.includes(load));
+  }
+
+  async prepare(pair: Pair): Promise<void> {
+    await this.engine.prepare?.(pair);
+  }
+
+  async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {
+    if (request.from === request.to) return request.text;
+    await this.prepare(request);
+    return this.lacks(request) ? undefined : this.#guarded.translate(request, signal);
+  }
+
+  close(): Promise<void> {
+    return this.engine.close();
+  }
+}
