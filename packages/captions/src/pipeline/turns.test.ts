@@ -7,9 +7,9 @@ test('while a pair’s model is being fetched, originals go on, and their transl
   let load, arrive;
   const arrived = new Promise((resolve) => (arrive = resolve));
   const talk = converse({ translator: { loadOf: () => load, prepare: () => arrived } });
-  await talk.say('one two three four');
+  await talk.say('One two three four.');
   await talk.pause(1500);
-  await talk.say('five six seven eight');
+  await talk.say('Five six seven eight.');
   await talk.pause(1500);
   expect(translationsOf(talk)).toEqual([{ translations: {} }, { translations: {} }]);
 
@@ -22,9 +22,9 @@ test('while a pair’s model is being fetched, originals go on, and their transl
 test('a pair that has no model is marked, and the line’s other language is translated', async () => {
   const lacks = ({ to }) => to === 'ja';
   const talk = converse({ translator: { lacks, loadOf: (pair) => (lacks(pair) ? undefined : 'light') } });
-  await talk.say('one two three');
+  await talk.say('One two three');
   await talk.speaker.flush();
-  expect(translationsOf(talk)).toEqual([{ translations: { zh: 'zh:one two three.' }, untranslated: ['ja'] }]);
+  expect(translationsOf(talk)).toEqual([{ translations: { zh: 'zh:One two three.' }, untranslated: ['ja'] }]);
 });
 
 test('with a spare thread, speech goes on being read while a light model translates', async () => {
