@@ -55,17 +55,20 @@ async function lock(path: string): Promise<() => Promise<void>> {
 
 const remove = (path: string) => rm(path, { recursive: true, force: true });
 
-async function makeUnderLock(path: string, make: (tempPath: string) => Promise<void>): Promise<void> {
+type Make = (tempPath: string) => Promise<void>;
+type IsThere = (path: string) => boolean | Promise<boolean>;
+
+async function makeUnderLock(path: string, make: Make, isThere: IsThere): Promise<void> {
   await mkdir(dirname(path), { recursive: true });
   const release = await lock(path);
   const folder = `${workPrefix(path)}${process.pid}`;
   try {
-    if (existsSync(path)) return;
+    if (await isThere(path)) return;
     for (const maker of await makers(path)) if (!maker.alive || maker.folder === folder) await remove(maker.folder);
     await mkdir(folder);
     const tempPath = join(folder, basename(path));
     await make(tempPath);
-    if (!existsSync(path)) await rename(tempPath, path);
+    if (!(await isThere(path))) await rename(tempPath, path);
   } finally {
     await remove(folder);
     await release().catch(() => undefined);
@@ -74,11 +77,12 @@ async function makeUnderLock(path: string, make: (tempPath: string) => Promise<v
 
 /**
  * Gives `path`, which `make` first creates (a file or a folder) at `tempPath` if it is missing.
- * One process makes it while others wait, and `path` is either whole or absent.
+ * One process makes it while others wait, and `path` is either whole or absent. A file that `isThere` rejects
+ * is kept until its replacement is ready.
  */
-export async function cached(path: string, make: (tempPath: string) => Promise<void>): Promise<string> {
+export async function cached(path: string, make: Make, isThere: IsThere = existsSync): Promise<string> {
   try {
-    if (!existsSync(path)) await makeUnderLock(path, make);
+    if (!(await isThere(path))) await makeUnderLock(path, make, isThere);
     return path;
   } catch (error) {
     if (!isDiskError(error)) throw error;

@@ -7,6 +7,8 @@ export interface Checksum {
   sha256?: string;
   /** Git's id for the content, which is what the hub gives for small files. */
   gitBlob?: string;
+  /** In bytes. */
+  size?: number;
 }
 
 async function digest(path: string, algorithm: string, header = ''): Promise<string> {
@@ -16,8 +18,10 @@ async function digest(path: string, algorithm: string, header = ''): Promise<str
 }
 
 /** True also when there is no sum to compare with. */
-export async function matchesChecksum(path: string, { sha256, gitBlob }: Checksum): Promise<boolean> {
+export async function matchesChecksum(path: string, { sha256, gitBlob, size }: Checksum): Promise<boolean> {
+  const bytes = (await stat(path)).size;
+  if (bytes !== (size ?? bytes)) return false;
   if (sha256) return (await digest(path, 'sha256')) === sha256.toLowerCase();
-  if (gitBlob) return (await digest(path, 'sha1', `blob ${(await stat(path)).size}\0`)) === gitBlob;
+  if (gitBlob) return (await digest(path, 'sha1', `blob ${bytes}\0`)) === gitBlob;
   return true;
 }

@@ -1,4 +1,5 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import type { Pin } from '../downloads/hub-file.ts';
 import type { Job } from './engine.ts';
 import { EXAMPLES } from './examples.ts';
 import type { Pair } from './translator.ts';
@@ -19,6 +20,7 @@ export interface HubRow extends Row {
   name: string;
   repo: string;
   file: string;
+  pin: Pin & { size: number };
   /** Knows the model by its file's name, the name in its metadata, or its name on a server. */
   pattern: RegExp;
 }
@@ -31,6 +33,11 @@ export const CPU_DEFAULT: HubRow = {
   name: 'LMT-60-0.6B',
   repo: 'mradermacher/LMT-60-0.6B-GGUF',
   file: 'LMT-60-0.6B.Q4_K_M.gguf',
+  pin: {
+    sha256: '743c6cdc13294b5c470ec0e89e79d64f96ef0cab94ce1285c78da4dc0f56be5c',
+    size: 484_220_000,
+    revision: '86942b9f925bfccd4196d4982578b46413a1f73f',
+  },
   pattern: /\bLMT.?60/i,
   prompt: (job) => `Translate the following text from ${nameOf(job.from)} into ${nameOf(job.to)}:\n${labelled(job)}`,
   chat: {},
@@ -42,6 +49,11 @@ export const GPU_DEFAULT: HubRow = {
   name: 'Hy-MT2-1.8B',
   repo: 'tencent/Hy-MT2-1.8B-GGUF',
   file: 'Hy-MT2-1.8B-Q4_K_M.gguf',
+  pin: {
+    sha256: 'dc5f44fcf1fa496ee7ad725982c0c8c553a4de00259b53af84c4b89fb0c06699',
+    size: 1_133_080_448,
+    revision: 'a0c709d9fac510f2c807aa3af52872340dc37a4a',
+  },
   pattern: /Hy.?MT2.1\.8B/i,
   prompt: ({ text, to, wordings }) => {
     const instruction = (demand: string) =>

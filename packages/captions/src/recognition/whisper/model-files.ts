@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { cachePath } from '../../downloads/cache-path.ts';
 import { cached } from '../../downloads/cached.ts';
-import { hubFile } from '../../downloads/hub-file.ts';
+import { hubFile, type Pin } from '../../downloads/hub-file.ts';
 import { messageOf, Problem } from '../../problem.ts';
 import { buildDecoder } from './graphs/decoder.ts';
 import { buildEncoderStage, ENCODER_STAGES } from './graphs/encoder.ts';
@@ -13,6 +13,17 @@ import { WhisperGraph } from './graphs/layers.ts';
 import { readSafetensors } from './graphs/weights.ts';
 
 const DEFAULT_MODEL = 'openai/whisper-small';
+const pin = (size: number, sha256: string): Pin => ({
+  size,
+  sha256,
+  revision: '973afd24965f72e36ca33b3055d56a652f456b4d',
+});
+const DEFAULT_PINS: Partial<Record<string, Pin>> = {
+  'config.json': pin(1967, 'e6a2b489da1b5aed65a8eb8d1e7466fa867ad5643a8bc138ba708bd56b2875c4'),
+  'generation_config.json': pin(3868, '71565b8ef50d0bf7a1193ed4bbed195b94e70c18894d81bba2f1233dcec3ab53'),
+  'tokenizer.json': pin(2_480_466, '27fc476bfe7f17299480be2273fc0608e4d5a99aba2ab5dec5374b4482d1a566'),
+  'model.safetensors': pin(966_995_080, '1d7734884874f1a1513ed9aa760a4f8e97aaa02fd6d93a3a85d27b2ae9ca596b'),
+};
 /** Raise it with any change under `graphs/`, so that cached graphs are built again. */
 const GRAPHS_VERSION = 2;
 const REMEDY = `Set MVM_RECOGNIZER to a multilingual Whisper model's name or folder, or unset it to use ${DEFAULT_MODEL}.`;
@@ -65,7 +76,8 @@ async function findSource(setting: string): Promise<Source> {
   const size = /^(?:openai\/)?(?:whisper-)?((?:tiny|base|small|medium|large)[\w.-]*)$/i.exec(setting)?.[1];
   const name = size ? `openai/whisper-${size.toLowerCase()}` : setting;
   if (!/^\w[\w.-]*\/\w[\w.-]*$/.test(name)) throw unusableRecognizer(setting, 'there is no such folder');
-  return { name, identity: name, file: (file) => hubFile(name, file) };
+  const pins = name === DEFAULT_MODEL ? DEFAULT_PINS : {};
+  return { name, identity: name, file: (file) => hubFile(name, file, pins[file]) };
 }
 
 async function readJson<Schema extends z.ZodType>(source: Source, file: string, schema: Schema) {

@@ -1,7 +1,8 @@
 import { Child } from '../../child/child.ts';
 import type { Engine, Job } from '../engine.ts';
-import { type Row, takesDirectly } from '../rows.ts';
+import { GPU_DEFAULT, type Row, takesDirectly } from '../rows.ts';
 import type { Load } from '../translator.ts';
+import { hasCardFor } from './gpu.ts';
 
 export interface ModelSetup {
   path: string;
@@ -16,19 +17,7 @@ export interface ModelApi {
 /** Far beyond the longest sentence on one slow core. */
 const CALL_LIMIT_MS = 60_000;
 
-/** Asked in a child, because a faulty driver can crash the process that loads it. */
-export async function hasGpu(): Promise<boolean> {
-  const entry = new URL('gpu-process.ts', import.meta.url);
-  const child = new Child<{ hasGpu(nothing: undefined): boolean }>(entry, { setup: {}, callLimitMs: CALL_LIMIT_MS });
-  try {
-    await child.start();
-    return await child.call('hasGpu', undefined);
-  } catch {
-    return false;
-  } finally {
-    await child.close();
-  }
-}
+export const hasGpu = (): Promise<boolean> => hasCardFor(GPU_DEFAULT);
 
 /** A GGUF model in a child process. */
 export async function openLocalEngine(setup: ModelSetup): Promise<Engine> {
