@@ -1,0 +1,25 @@
+import { Child } from '../../child/child.ts';
+import type { Engine, Job } from '../engine.ts';
+import type { Pair } from '../translator.ts';
+import type { MarianFiles } from './marian.ts';
+
+export interface MarianApi {
+  answer(job: Job, signal: AbortSignal): Promise<string | undefined>;
+}
+
+/** Far beyond the longest sentence on a slow core, with the others that may wait before it. */
+const CALL_LIMIT_MS = 20_000;
+
+/** One direction's model. A run blocks its thread, so each has a process, whose end also gives all its memory back. */
+export async function openMarianEngine(name: string, pair: Pair, files: MarianFiles): Promise<Engine> {
+  const entry = new URL('marian-process.ts', import.meta.url);
+  const child = new Child<MarianApi>(entry, { setup: files, callLimitMs: CALL_LIMIT_MS });
+  await child.start();
+  return {
+    name,
+    modelFor: ({ from, to }) => (from === pair.from && to === pair.to ? { load: 'light', isPrompted: false } : undefined),
+    answer: (job, signal) => child.call('answer', job, signal),
+    state: () => child.state,
+    close: () => child.close(),
+  };
+}
