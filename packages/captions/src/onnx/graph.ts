@@ -1,11 +1,12 @@
 import proto, { type onnx as Onnx } from 'onnx-proto';
 
 const { ModelProto, TensorProto, AttributeProto } = proto.onnx;
-const { INT, INTS } = AttributeProto.AttributeType;
-export const { FLOAT, INT8, INT32, INT64 } = TensorProto.DataType;
+const { INT, INTS, FLOAT: FRACTION } = AttributeProto.AttributeType;
+export const { FLOAT, INT32, INT64 } = TensorProto.DataType;
+const { INT8, UINT8 } = TensorProto.DataType;
 
 /** ONNX Runtime's own operators, which are not in the ONNX standard. */
-const RUNTIME_OPERATORS = ['DynamicQuantizeMatMul', 'MultiHeadAttention'];
+const RUNTIME_OPERATORS = ['DynamicQuantizeMatMul', 'MatMulIntegerToFloat', 'MultiHeadAttention'];
 
 /** The name of a tensor in a graph. */
 export type Value = string;
@@ -13,6 +14,18 @@ export type Value = string;
 export const ABSENT: Value = '';
 
 type Attributes = Record<string, number | number[]>;
+type Data = Float32Array | Int8Array | Uint8Array | BigInt64Array;
+
+function typeOf(data: Data) {
+  if (data instanceof Float32Array) return FLOAT;
+  if (data instanceof BigInt64Array) return INT64;
+  return data instanceof Int8Array ? INT8 : UINT8;
+}
+
+function attributeOf([name, value]: [string, number | number[]]): Onnx.IAttributeProto {
+  if (Array.isArray(value)) return { name, type: INTS, ints: value };
+  return Number.isInteger(value) ? { name, type: INT, i: value } : { name, type: FRACTION, f: value };
+}
 
 /** Builds an ONNX graph, one operator at a time. */
 export class Graph {
@@ -26,17 +39,16 @@ export class Graph {
     return name;
   }
 
-  output(name: string, value: Value): Value {
+  output(name: string, value: Value, elemType = FLOAT): Value {
     this.#nodes.push({ opType: 'Identity', input: [value], output: [name] });
-    this.#outputs.push({ name, type: { tensorType: { elemType: FLOAT } } });
+    this.#outputs.push({ name, type: { tensorType: { elemType } } });
     return value;
   }
 
-  constant(data: Float32Array | Int8Array | BigInt64Array, dims = [data.length]): Value {
+  constant(data: Data, dims = [data.length]): Value {
     const name = `c${this.#constants.length}`;
-    const dataType = data instanceof Float32Array ? FLOAT : data instanceof Int8Array ? INT8 : INT64;
     const rawData = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
-    this.#constants.push({ name, dims, dataType, rawData });
+    this.#constants.push({ name, dims, dataType: typeOf(data), rawData });
     return name;
   }
 
@@ -52,6 +64,13 @@ export class Graph {
     const output = `v${this.#nodes.length}`;
     this.#add(type, inputs, [output], attributes);
     return output;
+  }
+
+  opWithTwoOutputs(type: string, inputs: Value[], attributes: Attributes = {}): [Value, Value] {
+    const name = `v${this.#nodes.length}`;
+    const outputs: [Value, Value] = [`${name}a`, `${name}b`];
+    this.#add(type, inputs, outputs, attributes);
+    return outputs;
   }
 
   splitInThree(value: Value, axis: number): [Value, Value, Value] {
@@ -79,9 +98,7 @@ export class Graph {
   }
 
   #add(opType: string, input: Value[], output: Value[], attributes: Attributes): void {
-    const attribute = Object.entries(attributes).map(([name, value]) =>
-      Array.isArray(value) ? { name, type: INTS, ints: value } : { name, type: INT, i: value },
-    );
+    const attribute = Object.entries(attributes).map(attributeOf);
     const domain = RUNTIME_OPERATORS.includes(opType) ? 'com.microsoft' : '';
     this.#nodes.push({ opType, input, output, attribute, domain });
   }
