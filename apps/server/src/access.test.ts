@@ -44,6 +44,7 @@ const RULES = {
 
   listMeetings: always(ACCOUNTS),
   createMeeting: always(ACCOUNTS),
+  checkLanguages: always(ACCOUNTS),
   getMeeting: always(OWNER),
   editMeeting: untilTheEnd(OWNER),
   deleteMeeting: during(['scheduled', 'ended', 'expired'], OWNER),
@@ -96,6 +97,7 @@ function inputOf(name, { meeting, username, file, line, callers: { attendee, wai
     changePassword: { password: PASSWORD, newPassword: PASSWORD },
     deleteAccount: { password: PASSWORD },
     createMeeting: { title: 'New', languages: ['en'], autoAdmit: true },
+    checkLanguages: { languages: ['en', 'ja'] },
     editMeeting: { title: 'Renamed' },
     setTerms: { terms: [{ text: 'Term', translations: {} }] },
     previewMeeting: { code: meeting.code },

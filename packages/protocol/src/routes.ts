@@ -20,6 +20,8 @@ export const ROUTES = {
 
   listMeetings: { method: 'GET', path: '/meetings', caller: 'account' },
   createMeeting: { method: 'POST', path: '/meetings', caller: 'account' },
+  /** Which directions between these languages go untranslated for now. It also has their models fetched ahead. */
+  checkLanguages: { method: 'POST', path: '/meetings/check-languages', caller: 'account' },
   getMeeting: { method: 'GET', path: '/meetings/:id', caller: 'account' },
   editMeeting: { method: 'PATCH', path: '/meetings/:id', caller: 'account' },
   deleteMeeting: { method: 'DELETE', path: '/meetings/:id', caller: 'account' },

@@ -50,7 +50,7 @@ export function addCaptions(platform: Platform, api: Api, { io, meetings, captio
   });
   bus.on('meeting.ending', ({ id }) => delivery.flush(id));
 
-  captionRoutes(platform, api, { meetings, transcript, delivery, outages, terms });
+  captionRoutes(platform, api, { meetings, captioner, transcript, delivery, outages, terms });
   captionEvents(api, { meetings, delivery });
 
   if (captioner.isShared) return;

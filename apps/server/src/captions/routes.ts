@@ -2,6 +2,7 @@ import type { Meetings } from '../meetings/meetings.ts';
 import { requireNotEnded } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
 import type { Platform } from '../platform/platform.ts';
+import type { Captioner } from './captioner/captioner.ts';
 import type { Delivery } from './delivery.ts';
 import type { Outages } from './gaps/outages.ts';
 import type { Terms } from './terms.ts';
@@ -9,6 +10,7 @@ import type { Transcript } from './transcript.ts';
 
 interface Parts {
   meetings: Meetings;
+  captioner: Captioner;
   transcript: Transcript;
   delivery: Delivery;
   outages: Outages;
@@ -16,7 +18,7 @@ interface Parts {
 }
 
 export function captionRoutes({ inTurn }: Platform, { route }: Api, parts: Parts): void {
-  const { meetings, transcript, delivery, outages, terms } = parts;
+  const { meetings, captioner, transcript, delivery, outages, terms } = parts;
 
   route('captionHistory', async ({ caller, query }) => {
     const { meetingId, until } = caller;
@@ -26,6 +28,12 @@ export function captionRoutes({ inTurn }: Platform, { route }: Api, parts: Parts
     const page = await transcript.page(meetingId, query.after, until);
     // Someone who has left is shown no later lines.
     return isTranscribing && !until ? { ...page, transcribing: true as const } : page;
+  });
+
+  route('checkLanguages', ({ body: { languages } }) => {
+    // Whether a language's models can be had shows only once they are asked for.
+    if (languages.length > 1) captioner.expect(languages);
+    return { untranslated: captioner.untranslated(languages) };
   });
 
   route('getTerms', async ({ caller, params: { id } }) => {

@@ -6,6 +6,8 @@ import type { Api } from '../platform/api.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, seatRoom, type Sockets } from '../platform/realtime/sockets.ts';
+import { CatchUp } from './catch-up.ts';
+import { Lanes } from './lanes.ts';
 import { languageOfMessage } from './language.ts';
 import { ChatStore, type Version } from './store.ts';
 import { ChatTranslations, type TranslationParts } from './translations.ts';
@@ -27,6 +29,8 @@ export function addChat(platform: Platform, { event, route }: Api, parts: Parts)
   const announce = ({ message, cursor }: Version) =>
     io.to(AUDIENCE.joined(message.meetingId)).emit('chat.message', message, cursor);
   const translations = new ChatTranslations(platform, parts, store, announce);
+  const lanes = new Lanes(platform, (message) => translations.complete(message));
+  new CatchUp(platform, parts, store, lanes);
 
   async function post(sender: Participant, id: string, text: string): Promise<ChatMessage> {
     const meeting = await meetings.get(sender.meetingId);
@@ -40,13 +44,13 @@ export function addChat(platform: Platform, { event, route }: Api, parts: Parts)
       ...(await wordingOf(text, meeting, sender)),
     });
     announce(stored);
-    translations.request(stored.message);
+    lanes.add(stored.message);
     return stored.message;
   }
 
   event('chat.send', 'joined', async (sender, { id, text }) => {
     const earlier = await store.find({ id, meetingId: sender.meetingId, senderParticipantId: sender.id });
-    const message = earlier ?? (await post(sender, id, text));
+    const message = earlier?.message ?? (await post(sender, id, text));
     io.to(seatRoom(sender.id)).emit('chat.ack', message);
   });
 

@@ -1,16 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { pairsWithin } from '../captions/captioner/pairs.ts';
 
 /** A captioner that hears nothing, and says what a test tells it to. */
 export class ScriptedCaptioner extends EventEmitter {
   status = 'ready';
   readonly jobs = new Map();
   readonly retranslating = [];
+  readonly expected = [];
+  /** The directions that it can't translate. */
+  lacks = [];
   /** Runs while a meeting is being released. */
   lastWords = async () => {};
 
   /** Answers for typed text. */
-  translate = async () => undefined;
+  translate = () => Promise.reject(new Error('No translator'));
+
+  untranslated(languages) {
+    return pairsWithin(languages, this.lacks);
+  }
+
+  expect(languages) {
+    this.expected.push(languages);
+  }
 
   statusOf() {
     return this.status;

@@ -51,6 +51,10 @@ export const ROUTE_SCHEMAS = {
 
   listMeetings: { reply: z.array(records.meeting) },
   createMeeting: { body: meetingSettings, reply: records.meeting },
+  checkLanguages: {
+    body: meetingSettings.pick({ languages: true }),
+    reply: z.object({ untranslated: z.array(z.object({ from: languageCode, to: languageCode })) }),
+  },
   getMeeting: { params, reply: records.meeting },
   editMeeting: { params, body: meetingSettings.partial(), reply: records.meeting },
   deleteMeeting: { params },

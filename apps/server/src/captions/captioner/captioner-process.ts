@@ -1,19 +1,20 @@
 // Audio never enters the server's own process, so neither the work nor a crash in native code can hold up a meeting.
-import { setTimeout as sleep } from 'node:timers/promises';
 import {
   type Addition,
   Engine,
   type ModelSettings,
+  type Pair,
   type QueueDepths,
   serveParent,
   type Stage,
   type TranslationRequest,
 } from '@mvm/captions';
-import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
+import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
 import type { CaptionJob, Hearing } from './captioner.ts';
 import { retranslate } from './retranslate.ts';
 import { RoomListener } from './room-listener.ts';
+import { translateTypedText } from './typed-text.ts';
 
 export interface CaptionerSetup {
   livekit: LiveKitAccess;
@@ -24,6 +25,7 @@ export interface CaptionerApi {
   follow(job: CaptionJob): void;
   retranslate(request: { line: CaptionLine; job: CaptionJob }): void;
   translate(typed: { request: TranslationRequest; meetingId: string }): Promise<string | undefined>;
+  expect(languages: readonly LanguageCode[]): void;
   release(meetingId: string): Promise<void>;
 }
 
@@ -40,11 +42,10 @@ export type CaptionerNotice =
   | { type: 'drop'; meetingId: string; lineId: string }
   /** `general` is what a meeting that is not among `meetings` can expect. */
   | { type: 'status'; general: CaptionStatus; meetings: Map<string, CaptionStatus> }
+  | { type: 'untranslated'; pairs: Pair[] }
   | { type: 'problem'; message: string };
 
 const STATUS_EVERY_MS = 500;
-/** Captions may keep typed text waiting for any time, and a call that long would have this process taken for hung. */
-const TYPED_TEXT_LIMIT_MS = 5 * 60_000;
 
 serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (notice: CaptionerNotice) => void) => {
   const engine = await Engine.start(models);
@@ -58,7 +59,11 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
     for (const message of problems) if (message && !known.includes(message)) problem(message);
     known = problems;
     const meetings = new Map([...listeners].map(([meetingId, { status }]) => [meetingId, status]));
-    for (const listener of listeners.values()) listener.reportHearing();
+    for (const listener of listeners.values()) {
+      listener.reportHearing();
+      engine.expect(listener.languages);
+    }
+    notify({ type: 'untranslated', pairs: engine.untranslated });
     notify({ type: 'status', general: engine.status, meetings });
     notify({ type: 'measure', measure: { type: 'queue', depths: engine.queueDepths } });
   }
@@ -76,14 +81,12 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
       const earlier = listeners.get(meetingId);
       const listener = earlier && !earlier.isStopping ? earlier : new RoomListener(job, livekit, engine, reports);
       listener.update(job);
+      engine.expect(job.languages);
       listeners.set(meetingId, listener);
     },
     retranslate: ({ line, job }) => void retranslate(engine, line, job, report),
-    translate: ({ request, meetingId }) =>
-      Promise.race([
-        engine.translate(request, meetingId, { background: true }),
-        sleep(TYPED_TEXT_LIMIT_MS, undefined, { ref: false }),
-      ]),
+    translate: ({ request, meetingId }) => translateTypedText(engine, request, meetingId),
+    expect: (languages) => engine.expect(languages),
     async release(meetingId) {
       const listener = listeners.get(meetingId);
       await listener?.stop();

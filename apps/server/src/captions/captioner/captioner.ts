@@ -1,5 +1,5 @@
 import type { EventEmitter } from 'node:events';
-import type { Addition, TranslationRequest } from '@mvm/captions';
+import type { Addition, Pair, TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus, LanguageCode, Term } from '@mvm/protocol';
 
 export interface CaptionJob {
@@ -46,8 +46,15 @@ export interface Captioner extends EventEmitter<CaptionerEvents> {
   follow(job: CaptionJob): void;
   /** Gives a final line the translations that it lacks. It comes back as `line` events, with the same `sourceText`. */
   retranslate(line: CaptionLine): void;
-  /** Translates a line of typed text, giving way to captions. Undefined when there is no trustworthy translation. */
+  /**
+   * Translates a line of typed text, giving way to captions. Undefined when the guards pass no translation. It rejects
+   * when no translator answered, and then asking again may help.
+   */
   translate(request: TranslationRequest, meetingId: string): Promise<string | undefined>;
+  /** The directions between these languages that are known not to be translated for now. */
+  untranslated(languages: readonly LanguageCode[]): Pair[];
+  /** Has these languages' models fetched and loaded ahead of a meeting. */
+  expect(languages: readonly LanguageCode[]): void;
   /** Stops listening. Resolves once the last words have been reported. */
   release(meetingId: string): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type RemoteTrackPublication, Room, RoomEvent, TrackKind, TrackSource } from '@livekit/rtc-node';
 import { type Addition, type Engine, type Gap, messageOf, type Speaker, type Stage } from '@mvm/captions';
-import { type CaptionLine, type CaptionStatus, gapLine } from '@mvm/protocol';
+import { type CaptionLine, type CaptionStatus, gapLine, type LanguageCode } from '@mvm/protocol';
 import { AccessToken } from 'livekit-server-sdk';
 import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
 import type { CaptionJob, Hearing } from './captioner.ts';
@@ -63,6 +63,10 @@ export class RoomListener {
     if (this.#hearing === 'broken' || status === 'starting') return 'starting';
     const isBehind = [...this.#speakers.keys()].some((speaker) => speaker.backlogMs > BEHIND_AFTER_MS);
     return isBehind ? 'behind' : status;
+  }
+
+  get languages(): LanguageCode[] {
+    return this.job.languages;
   }
 
   get isStopping(): boolean {

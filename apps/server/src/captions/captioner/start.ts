@@ -1,8 +1,9 @@
 import { EventEmitter } from 'node:events';
-import { type Addition, Child, type TranslationRequest } from '@mvm/captions';
+import { type Addition, Child, type Pair, type TranslationRequest } from '@mvm/captions';
 import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
 import type { CaptionerApi, CaptionerNotice, CaptionerSetup, CaptionMeasure } from './captioner-process.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from './captioner.ts';
+import { pairsWithin } from './pairs.ts';
 import { UnfinishedLines } from './unfinished-lines.ts';
 
 /** Releasing a meeting waits for its whole backlog. The models, which are what may hang, have limits of their own. */
@@ -25,6 +26,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   readonly #onMeasure: CaptionerOptions['onMeasure'];
   #general: CaptionStatus = 'starting';
   #statuses = new Map<string, CaptionStatus>();
+  #untranslated: Pair[] = [];
   #isUp = false;
   #closed = false;
 
@@ -65,7 +67,15 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   }
 
   translate(request: TranslationRequest, meetingId: string): Promise<string | undefined> {
-    return this.#child.call('translate', { request, meetingId }).catch(() => undefined);
+    return this.#child.call('translate', { request, meetingId });
+  }
+
+  untranslated(languages: readonly LanguageCode[]): Pair[] {
+    return pairsWithin(languages, this.#untranslated);
+  }
+
+  expect(languages: readonly LanguageCode[]): void {
+    if (this.#isUp) this.#child.call('expect', languages).catch(() => undefined);
   }
 
   async release(meetingId: string): Promise<void> {
@@ -106,6 +116,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     else if (notice.type === 'hearing') this.emit('hearing', notice.meetingId, notice.hearing);
     else if (notice.type === 'drop') this.#drop(notice.meetingId, notice.lineId);
     else if (notice.type === 'status') this.#setStatus(notice.general, notice.meetings);
+    else if (notice.type === 'untranslated') this.#untranslated = notice.pairs;
     else if (notice.type === 'measure') this.#onMeasure?.(notice.measure);
     else this.#onProblem(notice.message);
   }

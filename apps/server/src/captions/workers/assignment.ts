@@ -1,3 +1,4 @@
+import type { TranslationRequest } from '@mvm/captions';
 import type { Meeting } from '@mvm/protocol';
 import { SECOND_MS } from '../../platform/clock.ts';
 import type { ValkeyCluster } from '../../platform/cluster/valkey.ts';
@@ -93,7 +94,7 @@ export class Assignment {
   }
 
   private async obey(order: Order): Promise<void> {
-    const { cluster, captioner } = this.parts;
+    const { captioner } = this.parts;
     if (order.kind === 'refresh') {
       await this.refresh();
     } else if (order.kind === 'retranslate') {
@@ -101,13 +102,26 @@ export class Assignment {
       await this.inOrder(this.meetingId, () => Promise.resolve());
       captioner.retranslate(order.line);
     } else if (order.kind === 'translate') {
-      const reply: Reply = { translation: await captioner.translate(order.request, this.meetingId) };
-      await cluster.tell(order.replyTo, reply);
+      await this.translate(order.request, order.replyTo);
     } else {
       this.repliesAtEnd.push(order.replyTo);
       this.watch?.release({ isEnd: true });
       this.end();
     }
+  }
+
+  private async translate(request: TranslationRequest, replyTo: string): Promise<void> {
+    const { cluster, clock, captioner } = this.parts;
+    const tell = (reply: Reply) => cluster.tell(replyTo, reply).then(() => undefined);
+    const stopTelling = clock.repeat(STATUS_EVERY_MS, () => tell({ isWorking: true }));
+    const answer = captioner.translate(request, this.meetingId).then(
+      (translation): Reply => ({ translation, isRefused: translation === undefined }),
+      () => ({}),
+    );
+    // A worker that stops doesn't wait for its translator. The server asks the next one.
+    const reply = await Promise.race([answer, this.ended.then(() => ({}))]);
+    stopTelling();
+    await tell(reply);
   }
 
   private refresh(): Promise<CaptionJob | undefined> {

@@ -15,10 +15,19 @@ export const statusKey = ({ prefix }: ValkeyCluster, meetingId: string): string 
 /** Where the worker that has a meeting takes orders. */
 export const ordersChannel = (meetingId: string): string => `orders:${meetingId}`;
 
+/** Where each worker tells all servers, as often as its statuses, which directions it can't translate. */
+export const UNTRANSLATED_CHANNEL = 'untranslated';
+/** Where a server tells all workers of languages that a meeting is about to need. */
+export const EXPECTED_CHANNEL = 'expected';
+
 export type Question = { kind: 'translate'; request: TranslationRequest } | { kind: 'release' };
 
 export type Order = { kind: 'refresh' } | { kind: 'retranslate'; line: CaptionLine } | (Question & { replyTo: string });
 
 export interface Reply {
   translation?: string;
+  /** The guards passed no translation. A reply with neither says that no translator answered. */
+  isRefused?: boolean;
+  /** The real reply is still to come. This is sent as often as a status. */
+  isWorking?: boolean;
 }

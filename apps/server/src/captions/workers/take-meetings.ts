@@ -1,8 +1,9 @@
+import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import { Worker } from 'bullmq';
 import { SECOND_MS } from '../../platform/clock.ts';
 import type { Captioner } from '../captioner/captioner.ts';
 import { Assignment, type WorkerParts } from './assignment.ts';
-import { QUEUE } from './queue.ts';
+import { EXPECTED_CHANNEL, QUEUE, STATUS_EVERY_MS, UNTRANSLATED_CHANNEL } from './queue.ts';
 
 /** A dead worker's job is free after its lock has run out and one or two checks have passed: within 6 s. */
 const LEASE = { lockDuration: 4 * SECOND_MS, lockRenewTime: SECOND_MS, stalledInterval: SECOND_MS };
@@ -67,11 +68,16 @@ export async function takeMeetings(parts: WorkerParts, places: number): Promise<
     const isFree = !isBehind && clock.now() >= restsUntilMs && canCaption(captioner);
     return chores.run('pace the queue', () => (isFree ? worker.resume() : worker.pause(true)));
   });
+  await cluster.listen(EXPECTED_CHANNEL, (languages) => captioner.expect(languages as LanguageCode[]));
+  const stopReporting = clock.repeat(STATUS_EVERY_MS, async () => {
+    if (canCaption(captioner)) await cluster.tell(UNTRANSLATED_CHANNEL, captioner.untranslated(LANGUAGE_CODES));
+  });
   await worker.waitUntilReady();
 
   return async () => {
     isStopping = true;
     stopAdjusting();
+    stopReporting();
     const closed = worker.close(!cluster.isConnected);
     for (const { assignment } of assignments.values()) assignment.endSoon();
     await closed;

@@ -53,6 +53,25 @@ test('the worker follows changes made on either server, translates chat, and lea
   expect(stored.join()).not.toMatch(/planted|Aiko|127\.0\.0\.1/);
 });
 
+test('hosts learn what any idle worker can’t translate, and every worker hears what they will need', async () => {
+  const { a, clock, addWorker } = await start();
+  const workers = [await addWorker(), await addWorker()];
+  const { hostToken: token } = await a.meeting({ start: false });
+  const languages = ['en', 'ja', 'ko'];
+  const untranslated = async () => {
+    await clock.advance(1000);
+    return (await a.ok('checkLanguages', { token, body: { languages } })).untranslated;
+  };
+  workers[0].lacks = [{ from: 'en', to: 'ja' }];
+  workers[1].lacks = [{ from: 'en', to: 'ko' }];
+  await soon(untranslated).toEqual([...workers[0].lacks, ...workers[1].lacks]);
+  for (const worker of workers) await soon(() => worker.expected).toContainEqual(languages);
+
+  workers[0].lacks = [];
+  await workers[1].close();
+  await soon(untranslated).toEqual([]);
+});
+
 test('a worker extends lines, and keeps apart what is added to a corrected one', async () => {
   const { worker, host, guest } = await call();
   const [longer] = worker.extend(worker.say(guest.participant, 'One'), 'two');

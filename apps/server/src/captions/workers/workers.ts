@@ -1,18 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { EventEmitter, once } from 'node:events';
-import type { TranslationRequest } from '@mvm/captions';
-import type { CaptionLine, CaptionStatus } from '@mvm/protocol';
+import { EventEmitter } from 'node:events';
+import type { Pair, TranslationRequest } from '@mvm/captions';
+import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
 import { Queue } from 'bullmq';
 import { MINUTE_MS, SECOND_MS } from '../../platform/clock.ts';
 import type { ValkeyCluster } from '../../platform/cluster/valkey.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from '../captioner/captioner.ts';
-import { type Order, ordersChannel, type Question, QUEUE, type Reply, STATUS_EVERY_MS, statusKey } from './queue.ts';
+import { pairsWithin } from '../captioner/pairs.ts';
+import {
+  EXPECTED_CHANNEL,
+  type Order,
+  ordersChannel,
+  type Question,
+  QUEUE,
+  type Reply,
+  STATUS_EVERY_MS,
+  STATUS_LASTS_MS,
+  statusKey,
+  UNTRANSLATED_CHANNEL,
+} from './queue.ts';
 
 /** A meeting that has had no worker for this long is not about to get one. */
 const UNAVAILABLE_AFTER_MS = 10 * SECOND_MS;
-/** Typed text waits behind captions, and a worker that has died never answers. */
-const ANSWER_LIMIT_MS = MINUTE_MS;
+/** A worker that has died never answers. One that translates says so each second, and one that finishes a meeting doesn't. */
+const SILENCE_LIMIT_MS: Record<Question['kind'], number> = { translate: 10 * SECOND_MS, release: MINUTE_MS };
 
 interface Standing {
   status: CaptionStatus;
@@ -25,6 +37,8 @@ export class Workers extends EventEmitter<CaptionerEvents> implements Captioner 
   readonly isShared = true;
   private readonly queue: Queue;
   private standings = new Map<string, Standing>();
+  /** What the workers have lately said they can't translate. */
+  private lacks: { pairs: Pair[]; untilMs: number }[] = [];
 
   constructor(
     private readonly platform: Platform,
@@ -36,6 +50,14 @@ export class Workers extends EventEmitter<CaptionerEvents> implements Captioner 
     // The connection's own, which the cluster has logged.
     this.queue.on('error', () => undefined);
     platform.chores.every(STATUS_EVERY_MS, 'watch the workers', () => this.watch());
+    void platform.chores.run('hear the workers', () =>
+      valkey.listen(UNTRANSLATED_CHANNEL, (pairs) => {
+        this.lacks = [
+          ...this.currentLacks(),
+          { pairs: pairs as Pair[], untilMs: platform.clock.now() + STATUS_LASTS_MS },
+        ];
+      }),
+    );
   }
 
   statusOf(meetingId: string): CaptionStatus {
@@ -54,12 +76,28 @@ export class Workers extends EventEmitter<CaptionerEvents> implements Captioner 
   }
 
   async translate(request: TranslationRequest, meetingId: string): Promise<string | undefined> {
-    return (await this.ask(meetingId, { kind: 'translate', request })).translation;
+    const { translation, isRefused } = await this.ask(meetingId, { kind: 'translate', request });
+    if (translation === undefined && !isRefused) throw new Error('No worker translated the text');
+    return translation;
+  }
+
+  /** Those that any worker lacks, since any may get the meeting. */
+  untranslated(languages: readonly LanguageCode[]): Pair[] {
+    const lacked = this.currentLacks().flatMap(({ pairs }) => pairs);
+    return pairsWithin(languages, lacked);
+  }
+
+  expect(languages: readonly LanguageCode[]): void {
+    void this.valkey.tell(EXPECTED_CHANNEL, languages);
   }
 
   async release(meetingId: string): Promise<void> {
     await this.queue.remove(meetingId);
     await this.ask(meetingId, { kind: 'release' });
+  }
+
+  private currentLacks() {
+    return this.lacks.filter(({ untilMs }) => untilMs > this.platform.clock.now());
   }
 
   /** BullMQ ignores a job whose id is taken, so every server may do this. */
@@ -76,12 +114,16 @@ export class Workers extends EventEmitter<CaptionerEvents> implements Captioner 
   /** Empty if no answer comes. */
   private async ask(meetingId: string, question: Question): Promise<Reply> {
     const replyTo = `replies:${randomUUID()}`;
-    const inbox = new EventEmitter();
-    const replied = once(inbox, 'reply', { signal: AbortSignal.timeout(ANSWER_LIMIT_MS) }).catch(() => [{}]);
-    const stopListening = await this.valkey.listen(replyTo, (reply) => inbox.emit('reply', reply));
+    let settle: (reply: Reply) => void;
+    const replied = new Promise<Reply>((resolve) => (settle = resolve));
+    const silence = setTimeout(() => settle({}), SILENCE_LIMIT_MS[question.kind]).unref();
+    const stopListening = await this.valkey.listen(replyTo, (reply) =>
+      (reply as Reply).isWorking ? silence.refresh() : settle(reply as Reply),
+    );
     try {
-      return (await this.order(meetingId, { ...question, replyTo })) ? ((await replied)[0] as Reply) : {};
+      return (await this.order(meetingId, { ...question, replyTo })) ? await replied : {};
     } finally {
+      clearTimeout(silence);
       stopListening();
     }
   }

@@ -1,0 +1,9 @@
+import type { Pair } from '@mvm/captions';
+import type { LanguageCode } from '@mvm/protocol';
+
+export const holdsPair = (pairs: readonly Pair[], { from, to }: Pair): boolean =>
+  pairs.some((pair) => pair.from === from && pair.to === to);
+
+/** Those of `pairs` that lie between `languages`: each once, and in the languages' order. */
+export const pairsWithin = (languages: readonly LanguageCode[], pairs: readonly Pair[]): Pair[] =>
+  languages.flatMap((to) => languages.map((from) => ({ from, to }))).filter((pair) => holdsPair(pairs, pair));
