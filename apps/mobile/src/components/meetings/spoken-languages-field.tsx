@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FieldError } from '@/components/form';
 import { LanguagePicker } from '@/components/ui';
+import { UntranslatedNotice } from './untranslated-notice';
 
 /** `onLimit` hears, at each tap, whether the tap was blocked for adding one language too many. */
 export function SpokenLanguagesField({ onLimit }: { onLimit: (blocked: boolean) => void }) {
@@ -26,6 +27,7 @@ export function SpokenLanguagesField({ onLimit }: { onLimit: (blocked: boolean) 
         value={value}
         onPick={toggle}
       />
+      <UntranslatedNotice languages={value} />
       {touched && error !== undefined && <FieldError message={error} />}
     </View>
   );

@@ -55,6 +55,7 @@ export class MemoryServer {
     listMeetings: () => [this.records.meeting],
     createMeeting: ({ body }) =>
       this.records.changeMeeting({ ...body, languages: body.languages as LanguageCode[], state: 'scheduled' }),
+    checkLanguages: () => ({ untranslated: [] }),
     startMeeting: () => this.records.changeMeeting({ state: 'live' }),
     getTerms: () => ({ terms: this.records.terms }),
     previewMeeting: ({ body }) => this.meetingOf(body.code),
