@@ -18,6 +18,7 @@ beforeEach(() => {
   path = join(folder, 'cache', 'livekit-server');
   mkdirSync(join(folder, 'bin'));
   vi.stubEnv('PATH', join(folder, 'bin'));
+  for (const name of ['http_proxy', 'HTTP_PROXY']) vi.stubEnv(name, '');
 });
 
 afterEach(() => {
@@ -41,7 +42,9 @@ async function publishRelease({ checksum } = {}) {
   const requests = [];
   const server = createServer(({ url }, reply) => {
     requests.push(url);
-    reply.writeHead(files[url] ? 200 : 404, { 'content-length': files[url]?.length ?? 0 }).end(files[url]);
+    // As a proxy, it is asked for whole addresses.
+    const file = files[url.replace(/^http:\/\/[^/]+/, '')];
+    reply.writeHead(file ? 200 : 404, { 'content-length': file?.length ?? 0 }).end(file);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => void server.close());
@@ -75,6 +78,14 @@ describe('obtainLiveKit', () => {
     expect(requests).toEqual([]);
   });
 
+  test('fetches the checksums and the archive through a proxy', async () => {
+    const { source, releaseUrl, requests } = await publishRelease();
+    vi.stubEnv('http_proxy', releaseUrl);
+    const url = 'http://releases.invalid';
+    expect(await obtainLiveKit({ path, sources: [source({ releaseUrl: url })] })).toBe(path);
+    expect(requests).toEqual([`${url}/checksums.txt`, `${url}/${ARCHIVE}`]);
+  });
+
   test('keeps nothing of an archive with the wrong checksum', async () => {
     const { source } = await publishRelease({ checksum: '0'.repeat(64) });
     await expect(obtainLiveKit({ path, sources: [source()] })).rejects.toThrow("Can't get LiveKit");
@@ -92,7 +103,7 @@ describe('obtainLiveKit', () => {
     const { source, releaseUrl } = await publishRelease();
     const sources = [source({ releaseUrl: `${releaseUrl}/gone` }), buildFromSource];
     await expect(obtainLiveKit({ path, sources })).rejects.toThrow(
-      /^Can't get LiveKit.*out of reach; Go is not installed\)\. (Put|Run) .*$/,
+      /^Can't get LiveKit.*HTTP 404.*out of reach; Go is not installed\)\. (Put|Run) .*$/,
     );
   });
 });

@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
-import { rename } from 'node:fs/promises';
+import { readFile, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import { download } from '@mvm/captions';
+import { download, messageOf } from '@mvm/captions';
 import { extract } from 'tar';
 import which from 'which';
 
@@ -13,13 +13,15 @@ const RELEASE_URL = `https://github.com/livekit/livekit/releases/download/v${LIV
 const GO_PACKAGE = `github.com/livekit/livekit-server/cmd/server@v${LIVEKIT_VERSION}`;
 /** The makers publish no archive for macOS. */
 const RELEASE_TARGETS: Partial<Record<string, string>> = { 'linux-x64': 'linux_amd64', 'linux-arm64': 'linux_arm64' };
-const CHECKSUMS_LIMIT_MS = 15_000;
 
-async function publishedChecksum(releaseUrl: string, archiveName: string): Promise<string> {
-  const signal = AbortSignal.timeout(CHECKSUMS_LIMIT_MS);
-  const reply = await fetch(`${releaseUrl}/checksums.txt`, { signal }).catch(() => undefined);
-  if (!reply?.ok) throw new Error(`its release at ${new URL(releaseUrl).host} is out of reach`);
-  const rows = (await reply.text()).split('\n').map((line) => line.trim().split(/\s+/));
+/** `download` names the cause in its first sentence. Its remedy would be one too many here. */
+function outOfReach(error: unknown): never {
+  throw new Error(`${messageOf(error).split('. ')[0] ?? ''}, so its release is out of reach`);
+}
+
+async function publishedChecksum(releaseUrl: string, archiveName: string, folder: string): Promise<string> {
+  const list = await download(`${releaseUrl}/checksums.txt`, join(folder, 'checksums.txt')).catch(outOfReach);
+  const rows = (await readFile(list, 'utf8')).split('\n').map((line) => line.trim().split(/\s+/));
   const checksum = rows.find(([, name]) => name === archiveName)?.[0];
   if (!checksum) throw new Error(`its release lists no ${archiveName}`);
   return checksum;
@@ -33,8 +35,8 @@ export async function fetchRelease(
   const target = RELEASE_TARGETS[system];
   if (!target) throw new Error(`it has no release archive for ${system}`);
   const name = `livekit_${LIVEKIT_VERSION}_${target}.tar.gz`;
-  const sha256 = await publishedChecksum(releaseUrl, name);
   const folder = dirname(path);
+  const sha256 = await publishedChecksum(releaseUrl, name, folder);
   const file = await download(`${releaseUrl}/${name}`, join(folder, name), { sha256 });
   await extract({ file, cwd: folder, strict: true }, [PROGRAM_NAME]);
   await rename(join(folder, PROGRAM_NAME), path);

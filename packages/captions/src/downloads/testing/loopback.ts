@@ -6,6 +6,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 
+// A developer's proxy can't reach this machine's loopback.
+for (const name of ['http_proxy', 'HTTP_PROXY']) Reflect.deleteProperty(process.env, name);
+
 /** A server on loopback that lasts as long as the test. */
 export async function serve(listener: RequestListener) {
   const server = createServer(listener).listen(0, '127.0.0.1');

@@ -1,8 +1,7 @@
 import { Child } from '../../child/child.ts';
 import type { Engine, Job } from '../engine.ts';
-import { GPU_DEFAULT, type Row, takesDirectly } from '../rows.ts';
+import { type Row, takesDirectly } from '../rows.ts';
 import type { Load } from '../translator.ts';
-import { hasCardFor } from './gpu.ts';
 
 export interface ModelSetup {
   path: string;
@@ -16,8 +15,6 @@ export interface ModelApi {
 
 /** Far beyond the longest sentence on one slow core. */
 const CALL_LIMIT_MS = 60_000;
-
-export const hasGpu = (): Promise<boolean> => hasCardFor(GPU_DEFAULT);
 
 /** A GGUF model in a child process. */
 export async function openLocalEngine(setup: ModelSetup): Promise<Engine> {
