@@ -1,5 +1,5 @@
 import { BlockList, isIPv4 } from 'node:net';
-import type { Dispatcher, RequestInit, Response } from 'undici';
+import type { RequestInit, Response } from 'undici';
 import { Problem } from '../problem.ts';
 
 /** As in curl, the name in lower case comes first. An empty variable counts as unset. */
@@ -43,9 +43,9 @@ export async function requestOutside<Result>(
   init: RequestInit,
   read: (response: Response) => Result | Promise<Result>,
 ): Promise<Result> {
-  // A start that has nothing to fetch is spared loading it.
-  const { EnvHttpProxyAgent, fetch } = await import('undici');
-  const dispatcher: Dispatcher = new EnvHttpProxyAgent({
+  // A start that has nothing to fetch is spared loading it. In the bundle it has only its default export.
+  const { EnvHttpProxyAgent, fetch } = (await import('undici')).default;
+  const dispatcher = new EnvHttpProxyAgent({
     httpProxy: proxyIn('HTTP_PROXY'),
     httpsProxy: proxyIn('HTTPS_PROXY'),
     noProxy: exceptionsFor(new URL(url).hostname),
