@@ -41,8 +41,8 @@ export class ChatTranslations {
       missingOf(stored, [...languages]).map((to) =>
         this.lineByLine({ ...source, to }, meetingId).then(
           (translation) => this.keep(queued, to, translation),
-          // No answer came, so the language is still missing, and catching up asks again.
-          () => undefined,
+          // The language is still missing, so catching up asks again. The captioner tells the operator of the cause.
+          (err: unknown) => this.platform.log.debug({ err }, 'A chat message could not be translated for now'),
         ),
       ),
     );
