@@ -4,8 +4,9 @@ import { retryPause } from './child/retry-pause.ts';
 import type { Conversation } from './pipeline/conversation.ts';
 import type { Pace } from './pipeline/dictation.ts';
 import type { Models } from './pipeline/models.ts';
-import { type Claim, type QueueDepths, Scheduler, type Threads } from './pipeline/scheduler.ts';
+import { type QueueDepths, Scheduler, type Threads } from './pipeline/scheduler.ts';
 import { Speaker } from './pipeline/speaker.ts';
+import { translateText } from './pipeline/typed-text.ts';
 import { messageOf, Problem } from './problem.ts';
 import type { Recognizer } from './recognition/recognizer.ts';
 import { prepareRecognizer, unusableRecognizer } from './recognition/whisper/model-files.ts';
@@ -13,7 +14,6 @@ import { openWhisper } from './recognition/whisper/open.ts';
 import { Room } from './room/room.ts';
 import { openTranslator, prepareTranslator } from './translation/open.ts';
 import { isLasting } from './translation/self-check.ts';
-import { joinedIn, sentencesOf } from './translation/sentences.ts';
 import { type Pair, pairsAmong, type TranslationRequest, type Translator } from './translation/translator.ts';
 import { loadVoiceDetectors } from './voice/detector.ts';
 
@@ -26,8 +26,6 @@ export interface ModelSettings {
 }
 
 const NO_TRANSLATOR = 'none';
-/** Partials fill the cores while anyone talks, so background work that has waited this long takes turns with them. */
-const BACKGROUND_PATIENCE_MS = 3000;
 /** Beyond this, the models gain nothing from more threads. */
 const MAX_THREADS = 8;
 
@@ -168,32 +166,9 @@ export class Engine {
     return new Speaker(this.#models, room, conversation, pace);
   }
 
-  /**
-   * Translates one line of text, in turn with the captions, or in the `background`, where it always gives way to final lines.
-   * Undefined when there is no trustworthy translation.
-   */
-  async translate(
-    request: TranslationRequest,
-    conversationId: string,
-    { background = false } = {},
-  ): Promise<string | undefined> {
-    const { translator, scheduler } = this.#models;
-    await translator?.prepare(request);
-    const load = translator?.loadOf(request);
-    if (!translator || !load) return undefined;
-    if (load === 'none') return translator.translate(request);
-    const patientUntil = performance.now() + BACKGROUND_PATIENCE_MS;
-    const inBackground = () => (performance.now() < patientUntil ? 'background' : 'partial');
-    const urgency = background ? inBackground : () => 'unread' as const;
-    const claim: Claim = { owner: conversationId, urgency, isLight: load === 'light' };
-    const answers: string[] = [];
-    // A turn for each sentence, so that a long text holds up no caption.
-    for (const text of sentencesOf(request.text)) {
-      const answer = await scheduler.runToEnd(claim, (signal) => translator.translate({ ...request, text }, signal));
-      if (answer === undefined) return undefined;
-      answers.push(answer);
-    }
-    return joinedIn(request.to, answers);
+  /** See `translateText`. */
+  translate(request: TranslationRequest, conversationId: string, { background = false } = {}) {
+    return translateText(this.#models, request, { owner: conversationId, background });
   }
 
   async close(): Promise<void> {

@@ -1,12 +1,11 @@
 import type { LanguageCode } from '@mvm/protocol';
 import { weightOf } from '../translation/guards/length.ts';
-import type { Urgency } from './scheduler.ts';
+import { patiently, type Urgency } from './scheduler.ts';
 import { SteadyText } from './steady-text.ts';
 import type { Speech, Turns } from './turns.ts';
 
 /** In `weightOf`'s letters, about two words: a partial is translated again when it has grown by this much. */
 const WORTHWHILE_GROWTH = 10;
-const RETRY_PATIENCE_MS = 3000;
 
 interface Job {
   text: string;
@@ -77,14 +76,13 @@ export class Rendering {
 
   /** Other ways can take seconds, so at first they give way to the next lines. Undefined when none is trustworthy. */
   retry(speech: Speech): Promise<string | undefined> {
-    const patientUntil = performance.now() + RETRY_PATIENCE_MS;
     const { cancel } = (this.#running = {
       text: speech.text,
       isWhole: true,
       urgency: 'partial',
       cancel: new AbortController(),
     });
-    const urgency = () => (performance.now() < patientUntil ? 'partial' : 'unread');
+    const urgency = patiently('partial', 'unread');
     return this.turns.translate(speech, this.#request, { urgency, signal: cancel.signal, isResumed: true });
   }
 

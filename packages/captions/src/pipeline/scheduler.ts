@@ -3,6 +3,14 @@ const ORDER = ['final', 'unread', 'partial', 'background'] as const;
 export type Urgency = (typeof ORDER)[number];
 export type QueueDepths = Record<Urgency, number>;
 
+/** Partials can fill the cores for as long as anyone talks, so work that gives way to them does so only this long. */
+const PATIENCE_MS = 3000;
+
+export function patiently(atFirst: Urgency, later: Urgency): () => Urgency {
+  const until = performance.now() + PATIENCE_MS;
+  return () => (performance.now() < until ? atFirst : later);
+}
+
 /** Someone who speaks in a meeting. `far` is talk in the background of a microphone. */
 export interface Voice {
   standing(): 'presenter' | 'near' | 'far';
