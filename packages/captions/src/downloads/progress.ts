@@ -8,6 +8,8 @@ const megabytes = (bytes: number) => Math.round(bytes / 1e6);
 
 /** A download's progress, on standard error. */
 export class Progress {
+  /** Downloads run side by side, and only one at a time can redraw the terminal's last line. */
+  static #drawing?: Progress;
   #step = -1;
 
   constructor(private readonly name: string) {}
@@ -23,12 +25,15 @@ export class Progress {
       console.error(`Downloading ${this.name}: ${amount}`);
       return;
     }
+    if ((Progress.#drawing ??= this) !== this) return;
     const bar = '█'.repeat(Math.floor(share * BAR_CELLS)).padEnd(BAR_CELLS, '░');
     // A line that wraps can't be redrawn.
     process.stderr.write(`\r${`${bar} ${amount}  ${this.name}`.slice(0, (process.stderr.columns || 80) - 1)}\x1b[K`);
   }
 
   end(): void {
-    if (process.stderr.isTTY && this.#step >= 0) process.stderr.write('\n');
+    if (Progress.#drawing !== this) return;
+    Progress.#drawing = undefined;
+    process.stderr.write('\n');
   }
 }
