@@ -93,8 +93,14 @@ export default defineConfig(
   },
 
   mayImport('packages/protocol'),
-  mayImport('packages/captions', 'protocol', 'protocol/schemas'),
-  mayImport('apps/server', 'protocol', 'protocol/(note|schemas|terms|transcript)', 'captions', 'captions/testing'),
-  mayImport('apps/mobile', 'protocol', 'protocol/(note|terms|transcript)'),
+  mayImport('packages/captions', 'protocol', 'protocol/(chinese|schemas|verbatim)'),
+  mayImport(
+    'apps/server',
+    'protocol',
+    'protocol/(note|schemas|terms|transcript|verbatim)',
+    'captions',
+    'captions/testing',
+  ),
+  mayImport('apps/mobile', 'protocol', 'protocol/(chinese|note|terms|transcript)'),
   mayImport('apps/mobile/src/testing', 'protocol', 'protocol/(note|schemas)'),
 );

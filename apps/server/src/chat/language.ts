@@ -1,6 +1,7 @@
 import { LANGUAGE_CODES, type LanguageCode, languagesByScript } from '@mvm/protocol';
+import { withoutVerbatim } from '@mvm/protocol/verbatim';
 import { inMainScript } from './main-script.ts';
-import { hasWords, withoutAddresses } from './words.ts';
+import { hasWords } from './words.ts';
 
 /** The detector takes `Hello` for Spanish. */
 const FEWEST_TELLING_LETTERS = 7;
@@ -39,7 +40,7 @@ export async function languageOfMessage(
   senderReads: LanguageCode,
 ): Promise<LanguageCode | undefined> {
   if (!hasWords(text)) return undefined;
-  const words = inMainScript(withoutAddresses(text));
+  const words = inMainScript(withoutVerbatim(text));
   const candidates = languagesByScript(words, languages);
   if (candidates.length < 2) return candidates[0];
   const isInKanji = candidates.includes('ja') && candidates.includes('zh');
@@ -54,7 +55,7 @@ export async function languageIfAmong(
 ): Promise<LanguageCode | undefined> {
   const language = await languageOfMessage(text, languages, senderReads);
   if (!language) return undefined;
-  const words = inMainScript(withoutAddresses(text));
+  const words = inMainScript(withoutVerbatim(text));
   const isInLatinLetters = languagesByScript(words, ['en']).length > 0;
   if (!isInLatinLetters)
     return (await languageOfMessage(text, LANGUAGE_CODES, language)) === language ? language : undefined;

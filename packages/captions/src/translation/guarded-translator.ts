@@ -1,18 +1,17 @@
 import type { LanguageCode } from '@mvm/protocol';
-import { toSimplified } from '../chinese-script.ts';
+import { linesOf } from '@mvm/protocol/verbatim';
 import { fluent } from './disfluencies.ts';
 import { Earlier } from './earlier.ts';
 import type { Engine, Job } from './engine.ts';
-import { GuardedEngine } from './guarded-engine.ts';
 import { passed } from './guards/fault.ts';
 import { weightOf } from './guards/length.ts';
+import { MaskedEngine, type Way } from './masked-engine.ts';
 import { Memory } from './memory.ts';
 import { clausesOf, joinedIn, sentencesOf } from './sentences.ts';
 import { GAP, type TranslationRequest } from './translator.ts';
-import { hasWordings, masked, wordingsFor } from './wordings.ts';
+import { hasWordings, throughEnglish, wordingsFor } from './wordings.ts';
 
 const PIVOT = 'en';
-const LINE_BREAK = /\r\n|[\n\v\f\r\x85\u2028\u2029]/;
 /** How often a failed sentence is halved. Each time, readers wait for up to twice as many more answers. */
 const MAX_HALVINGS = 2;
 
@@ -35,20 +34,21 @@ function clauseOf(job: Job, text: string, index: number): Job {
 
 /** Gives an engine one sentence at a time, and finds another way for one that fails the guards. */
 export class GuardedTranslator {
-  readonly #guarded: GuardedEngine;
+  readonly #masked: MaskedEngine;
   /** The English that each pivoted answer came from. When that answer returns as a draft, this is the first leg's. */
   readonly #pivots = new Memory<string>();
 
   constructor(private readonly engine: Pick<Engine, 'modelFor' | 'answer'>) {
-    this.#guarded = new GuardedEngine(engine);
+    this.#masked = new MaskedEngine(engine);
   }
 
   async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {
     const { text, from, to, partial, hurried, spoken, terms = [] } = request;
     signal?.throwIfAborted();
     if (from === to) return text;
+    const way = { terms, signal };
     const earlier = new Earlier(request);
-    const source = text.split(LINE_BREAK).map(sentencesOf);
+    const source = linesOf(text).map(sentencesOf);
     let left = source.flat().length;
     const lines: Parts[] = [];
     for (const sentences of source) {
@@ -57,7 +57,7 @@ export class GuardedTranslator {
         const said = spoken ? fluent(sentence, from) : sentence;
         const plain = { text: said, from, to, ...earlier.for(said, --left === 0) };
         const job = { ...plain, wordings: wordingsFor(plain, terms) };
-        const parts = partial || hurried ? [await this.#firstTry(job, signal)] : await this.#final(job, signal);
+        const parts = partial || hurried ? [await this.#firstTry(job, way)] : await this.#final(job, way);
         if (!isWhole(parts) && (partial || hurried || !spoken)) return undefined;
         if (hurried && !hasWordings(job, joined(parts, to))) return undefined;
         earlier.pass(joined(parts, to));
@@ -66,54 +66,53 @@ export class GuardedTranslator {
       lines.push(line);
     }
     const translation = lines.map((line) => joined(line, to)).join('\n');
-    if (!lines.every(isWhole) && !/\p{L}/u.test(translation)) return undefined;
-    // Models mix the two Chinese scripts, and each reader's device converts from this one.
-    return to === 'zh' ? toSimplified(translation) : translation;
+    return lines.every(isWhole) || /\p{L}/u.test(translation) ? translation : undefined;
   }
 
-  #firstTry(job: Job, signal?: AbortSignal): Promise<string | undefined> {
-    return this.engine.modelFor(job) ? this.#guarded.answer(job, signal) : this.#throughEnglish(job, signal);
+  #firstTry(job: Job, way: Way): Promise<string | undefined> {
+    return this.engine.modelFor(job) ? this.#masked.answer(job, way) : this.#throughEnglish(job, way);
   }
 
-  /** A sound translation that lacks a term's wording is still better than none. */
-  async #final(job: Job, signal?: AbortSignal): Promise<Parts> {
-    const first = await this.#firstTry(job, signal);
+  /** A way that makes no difference to this sentence costs nothing, since no question is put to a model twice. */
+  async #final(job: Job, way: Way): Promise<Parts> {
+    const first = await this.#firstTry(job, way);
     if (first !== undefined && hasWordings(job, first)) return [first];
-    if (!job.wordings) return this.#retry({ ...job, draft: undefined }, MAX_HALVINGS, signal);
-    const plain = { ...job, wordings: undefined };
-    const { text, unmask } = masked(job);
-    const answer = await this.#firstTry({ ...plain, text, draft: undefined, shown: undefined }, signal);
-    const best = unmask(answer ?? '') ?? first;
-    return best === undefined ? this.#final(plain, signal) : [best];
+    const afresh = { ...job, draft: undefined };
+    const hidden =
+      job.wordings && (await this.#firstTry({ ...afresh, shown: undefined }, { ...way, hidesTerms: true }));
+    const best = hidden ?? first ?? (await this.#firstTry(afresh, { ...way, showsAmounts: true }));
+    if (best !== undefined) return [best];
+    // A sound translation that lacks a term's wording is still better than none.
+    if (job.wordings) return this.#final({ ...job, wordings: undefined }, { ...way, terms: [] });
+    return this.#retry(afresh, MAX_HALVINGS, way);
   }
 
   /** Through English if the pair lacks it, then by clauses, or by sampling if there is only one. */
-  async #retry(job: Job, halvings: number, signal?: AbortSignal): Promise<Parts> {
-    const answer = await this.#throughEnglish(job, signal);
+  async #retry(job: Job, halvings: number, way: Way): Promise<Parts> {
+    const answer = await this.#throughEnglish(job, way);
     if (answer !== undefined) return [answer];
     const clauses = halvings > 0 ? clausesOf(job.text) : undefined;
     // A clause on its own gets no sampling, which then mostly gives nonsense that the guards can't see.
     if (!clauses && halvings < MAX_HALVINGS) return [undefined];
-    if (!clauses) return [await this.#throughEnglish({ ...job, shown: undefined, vary: true }, signal)];
+    if (!clauses) return [await this.#throughEnglish({ ...job, shown: undefined, vary: true }, way)];
     const parts: Parts = [];
     for (const [index, clause] of clauses.entries()) {
-      parts.push(...(await this.#retry(clauseOf(job, clause, index), halvings - 1, signal)));
+      parts.push(...(await this.#retry(clauseOf(job, clause, index), halvings - 1, way)));
     }
     // Parts that each passed may still be too long or short together.
     return isWhole(parts) ? [passed(job, joined(parts, job.to))] : parts;
   }
 
   /** A pair that holds English takes one step, and so does a text without words. */
-  async #throughEnglish(job: Job, signal?: AbortSignal): Promise<string | undefined> {
-    if (job.from === PIVOT || job.to === PIVOT || !/\p{L}/u.test(job.text)) return this.#guarded.answer(job, signal);
-    const intoEnglish = job.wordings?.map(({ said, wanted, english = wanted }) => ({ said, wanted: english }));
-    const outOfEnglish = job.wordings?.map(({ wanted, english = wanted }) => ({ said: english, wanted }));
+  async #throughEnglish(job: Job, way: Way): Promise<string | undefined> {
+    if (job.from === PIVOT || job.to === PIVOT || !/\p{L}/u.test(job.text)) return this.#masked.answer(job, way);
+    const [intoEnglish, outOfEnglish] = throughEnglish(job, way.terms);
     const draft = this.#pivots.get(job.draft ?? '');
     const firstLeg: Job = { ...job, to: PIVOT, wordings: intoEnglish, draft, shown: undefined };
-    const english = await this.#guarded.answer(firstLeg, signal);
+    const english = await this.#masked.answer(firstLeg, way);
     if (english === undefined) return undefined;
     const secondLeg: Job = { ...job, from: PIVOT, text: english, wordings: outOfEnglish };
-    const answer = passed(job, await this.#guarded.answer(secondLeg, signal));
+    const answer = passed(job, await this.#masked.answer(secondLeg, way));
     if (answer !== undefined) this.#pivots.set(answer, english);
     return answer;
   }

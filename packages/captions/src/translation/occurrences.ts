@@ -1,11 +1,20 @@
+import type { Span } from '@mvm/protocol/verbatim';
+
 const CHARACTERS = new Intl.Segmenter('en', { granularity: 'grapheme' });
 /** A letter or digit of writing that parts its words. Korean parts them too, but joins its particles to their ends. */
 const SPACED = /(?![\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}])[\p{L}\p{N}]/u;
 const HANGUL = /\p{sc=Hangul}/u;
 
-export interface Span {
-  start: number;
-  end: number;
+export const spansOf = (pattern: RegExp, text: string): Span[] =>
+  Array.from(text.matchAll(pattern), ({ 0: found, index }) => ({ start: index, end: index + found.length }));
+
+/** In the text's order. Of two that overlap, the one listed first stays. */
+export function apart<S extends Span>(spans: readonly S[]): S[] {
+  const taken: S[] = [];
+  for (const span of spans) {
+    if (taken.every(({ start, end }) => end <= span.start || span.end <= start)) taken.push(span);
+  }
+  return taken.sort((a, b) => a.start - b.start);
 }
 
 /** Without the differences of case, width and apostrophe. */

@@ -6,6 +6,8 @@ import { clausesOf, LONGEST_SENTENCE, sentencesOf } from './sentences.ts';
 test.each([
   [['Yes. ', 'Mr. Smith paid 3.50 dollars. ', 'Did you?']],
   [['はい。', '「行きますか？」と聞きました。']],
+  [['Run `stop. Then go` on a.example/x?Q=1. ', 'It is ǂ.']],
+  [['Es sind 3 Mio. Euro. ', 'Gut.']],
   [['Wir kommen am 3. Mai. ', 'Gut.']],
 ])('finds the sentences of %j', (sentences) => {
   expect(sentencesOf(sentences.join(''))).toEqual(sentences.map((sentence) => sentence.trim()));
@@ -26,6 +28,8 @@ test.each([
   ['雨が降っているので私は家にいます', ['雨が降っているので', '私は家にいます']],
   ['我们看了计划但是没有人喜欢', ['我们看了计划', '但是没有人喜欢']],
   ['私は読書を全くしていませんでした', undefined],
+  ['The price is two hundred and fifty thousand yen', undefined],
+  ['Now we call `send(first, second)` twice', undefined],
   ['We sold 12,345 of the new remote controls', undefined],
 ])('parts %s only between clauses', (text, clauses) => {
   expect(clausesOf(text)).toEqual(clauses);

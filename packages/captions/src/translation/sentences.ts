@@ -1,5 +1,8 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { replaced, verbatimIn } from '@mvm/protocol/verbatim';
+import { quantitiesIn } from './amounts/read.ts';
 import { weightOf } from './guards/length.ts';
+import { apart, spansOf } from './occurrences.ts';
 
 /** In `weightOf`'s letters: about 100 tokens, so that a prompt and its answer fit the model's context. */
 export const LONGEST_SENTENCE = 320;
@@ -8,7 +11,7 @@ const SENTENCES = new Intl.Segmenter('en', { granularity: 'sentence' });
 const WORDS = new Intl.Segmenter('en', { granularity: 'word' });
 /** Unicode's rules end a sentence after a title, an initial, a German ordinal, and a question mark in a quotation. */
 const FALSE_END =
-  /(^|[\s.(])(\p{Lu}|Mrs?|Ms|Dra?|Prof|St|Sra?|Mme|Nr|Jr|Gov|Sen|Rep|Gen|Mt|vs|bzw|ca|\p{Ll}|\d\d?)\.\s*$|[?!？！。][」』]$/u;
+  /(^|[\s.(])(\p{Lu}|Mrs?|Ms|Dra?|Prof|St|Sra?|Mme|Nr|Jr|Gov|Sen|Rep|Gen|Mt|vs|bzw|ca|Tsd|Mio|Mrd|\p{Ll}|\d\d?)\.\s*$|[?!？！。][」』]$/u;
 
 /** They also leave the next sentence's opening bracket with this one, where no space parts them. */
 const OPENING = /[「『（“《]+$/;
@@ -20,6 +23,17 @@ const AT_CONJUNCTION =
 /** In `weightOf`'s letters. A shorter part says too little for the guards to judge its translation. */
 const SHORTEST_CLAUSE = 8;
 
+/** A rare letter that has no case, and so says nothing of where a sentence ends. */
+const HELD = 'ǂ';
+
+/** Lets `cut` see each piece of code, address, file name and English number of several words as one letter. */
+function keepingWhole(text: string, cut: (text: string) => string[]): string[] {
+  const numbers = quantitiesIn(text, 'en').filter(({ start, end }) => /[\s，]/.test(text.slice(start, end)));
+  const spans = apart([...verbatimIn(text), ...numbers, ...spansOf(new RegExp(HELD, 'g'), text)]);
+  const held = spans.map(({ start, end }) => text.slice(start, end));
+  return cut(replaced(text, spans, () => HELD)).map((part) => part.replaceAll(HELD, () => held.shift() ?? ''));
+}
+
 const placesOf = (pattern: RegExp, text: string) => [...text.matchAll(pattern)].map(({ index }) => index);
 const cutAt = (text: string, cut: number): [string, string] => [text.slice(0, cut).trim(), text.slice(cut).trim()];
 const fromMiddle = (text: string, cut: number) => Math.abs(cut - text.length / 2);
@@ -30,13 +44,18 @@ const nearMiddle = (text: string, cuts: number[]) =>
     cuts.filter((cut) => fromMiddle(text, cut) < text.length * 0.3),
   );
 
-/** Cuts in two between clauses, never inside one, which could part a verb from its negation. */
-export function clausesOf(text: string): [string, string] | undefined {
+function cutBetweenClauses(text: string): string[] {
   const [commas = [], conjunctions = []] = [AFTER_COMMA, AT_CONJUNCTION].map((pattern) =>
     placesOf(pattern, text).filter((cut) => cutAt(text, cut).every((part) => weightOf(part) >= SHORTEST_CLAUSE)),
   );
   const cut = nearMiddle(text, commas) ?? middlemost(text, [...commas, ...conjunctions]);
-  return cut === undefined ? undefined : cutAt(text, cut);
+  return cut === undefined ? [] : cutAt(text, cut);
+}
+
+/** Cuts in two between clauses, never inside one, which could part a verb from its negation. */
+export function clausesOf(text: string): string[] | undefined {
+  const clauses = keepingWhole(text, cutBetweenClauses);
+  return clauses.length > 0 ? clauses : undefined;
 }
 
 /** Cuts near the middle: at a comma if there is one, else between words, else anywhere. */
@@ -55,8 +74,7 @@ function halves(text: string): [string, string] {
 const shortened = (text: string): string[] =>
   weightOf(text) > LONGEST_SENTENCE || text.length > 2 * LONGEST_SENTENCE ? halves(text).flatMap(shortened) : [text];
 
-/** The sentences of one line. Small models drop the last of several, so each is translated by itself. */
-export function sentencesOf(line: string): string[] {
+function cutIntoSentences(line: string): string[] {
   const sentences: string[] = [];
   for (const { segment } of SENTENCES.segment(line)) {
     const last = sentences.pop() ?? '';
@@ -65,6 +83,9 @@ export function sentencesOf(line: string): string[] {
   }
   return sentences.flatMap((sentence) => shortened(sentence.trim())).filter(Boolean);
 }
+
+/** The sentences of one line. Small models drop the last of several, so each is translated by itself. */
+export const sentencesOf = (line: string): string[] => keepingWhole(line, cutIntoSentences);
 
 export const joinedIn = (language: LanguageCode, sentences: string[]): string =>
   sentences.join(LANGUAGES[language].spaced ? ' ' : '');

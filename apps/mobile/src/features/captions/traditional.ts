@@ -8,9 +8,8 @@ let loading: Promise<Convert> | undefined;
 
 /** Changes characters only. A speaker's words are never swapped for another region's. */
 export function loadTraditional(): Promise<Convert> {
-  loading ??= import('opencc-js/cn2t').then(
-    ({ Converter }) => {
-      const convert = Converter({ from: 'cn', to: 'tw' });
+  loading ??= import('./to-traditional').then(
+    ({ toTraditional: convert }) => {
       traditional.setState({ convert });
       return convert;
     },

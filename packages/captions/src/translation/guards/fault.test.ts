@@ -43,6 +43,19 @@ test.each([
   expect(faultOf({ text, to }, answer)).toBe(fault);
 });
 
+test.each([
+  ['zh', 'en', '预算是3亿元。', 'The budget is 300 million yuan.', 'The budget is 3 billion yuan.'],
+  ['ja', 'en', '予算は300万円です。', 'The budget is 3 million yen.', 'The budget is 300,000 yen.'],
+  ['en', 'ja', 'We sold twenty million units.', '2000万台売りました。', '20万台売りました。'],
+  ['en', 'de', 'We need 2 billion.', 'Wir brauchen 2 Milliarden.', 'Wir brauchen 2 Billionen.'],
+  ['ja', 'zh', '300円です。', '是300日元。', '是300元。'],
+  ['en', 'ja', 'It is $2.50.', '2ドル50セントです。', '250ドルです。'],
+  ['zh', 'en', '打8折。', 'It is 20% off.', 'It is 30% off.'],
+])('from %s to %s, %s may be %s and not %s', (from, to, text, right, wrong) => {
+  expect(faultOf({ from, to, text }, right)).toBeUndefined();
+  expect(faultOf({ from, to, text }, wrong)).toBe('numbers');
+});
+
 test('a number passes in any grouping, and fails with another first digit', () => {
   const property = fc.property(fc.integer({ min: 25, max: 799_999_999 }), (number) => {
     const job = { text: `We counted ${number.toLocaleString('en')} boxes.`, to: 'de' };

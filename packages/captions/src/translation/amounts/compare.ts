@@ -1,0 +1,64 @@
+import type { Job } from '../engine.ts';
+import { isStandInFigure } from '../stand-ins.ts';
+import { agree, mentions } from './currencies.ts';
+import { isAmount, isYear, narrowed, quantitiesIn, type Quantity } from './read.ts';
+
+const HALF_DAY_HOURS = 12;
+/** Translators convert between these, and the numbers then rightly differ. */
+const IMPERIAL = /\d[ -]?(inch|foot|feet|yard|mile|mph|pound|lb|acre|gallon|°F|degrees F)/i;
+const METRIC =
+  /\d ?([ck]?m\b|kg|°C|[cz]ent[ií]m|kil[oó]|m[eè]t[er]|he[ck]t|lit[er]|センチ|キロ|メートル|厘米|公里|公斤|米|센티|킬로|미터)/i;
+/** 3割 is 30%, and 8折 is 20% off. */
+const TENTHS = /^ ?[割成折할]/;
+
+/** The other numbers that say the same: an hour on the other clock, a year without its century, tenths in percent. */
+function equivalentsOf(quantity: Quantity, text: string): number[] {
+  const { value, readings, parts, end } = quantity;
+  if (isAmount(quantity) && (quantity.isLarge || Number.isInteger(value))) return readings;
+  const hours = [value, ...parts].filter((hour) => hour <= 24).map((hour) => (hour + HALF_DAY_HOURS) % 24 || 24);
+  const years = isYear(quantity) ? [value % 100] : [];
+  const percents = TENTHS.test(text.slice(end)) ? [value * 10, 100 - value * 10, 100 - value] : [];
+  return [...readings, ...parts, ...hours, ...years, ...percents];
+}
+
+/** Those of one text's numbers that the other lacks. */
+function missing(own: Quantity[], ownText: string, others: Quantity[], otherText: string): Quantity[] {
+  const values = new Set(others.flatMap(({ readings }) => readings));
+  const known = new Set(others.flatMap((other) => equivalentsOf(other, otherText)));
+  return own.filter((quantity) => {
+    const { readings, parts, isLarge } = quantity;
+    if (isLarge) return !readings.some((value) => values.has(value));
+    if (readings.some((value) => known.has(value))) return false;
+    const isInParts = parts.length > 0 && parts.every((part) => part === 0 || known.has(part));
+    const isRestated = parts.length < 2 && equivalentsOf(quantity, ownText).some((value) => values.has(value));
+    return !isInParts && !isRestated && (parts.length > 0 || isAmount(quantity));
+  });
+}
+
+const converts = (text: string, other: string) => IMPERIAL.test(text) && METRIC.test(other);
+
+/** A text's numbers beside its translation's. Small spelled ones, which languages add and drop freely, count for neither. */
+export function compared({ text, from, to }: Pick<Job, 'text' | 'from' | 'to'>, answer: string) {
+  const [source, target] = [narrowed(text), narrowed(answer)];
+  const [said, written] = [quantitiesIn(source, from), quantitiesIn(target, to)];
+  const mayDiffer = converts(source, target) || converts(target, source);
+  const counts = ({ currency }: Quantity) => !mayDiffer || currency?.isDoubtful === false;
+  return {
+    said,
+    written,
+    lost: missing(said, source, written, target).filter(counts),
+    gained: missing(written, target, said, source).filter(counts),
+  };
+}
+
+export const matters = (said: Quantity): boolean => isAmount(said) || isStandInFigure(said.value);
+
+/** Whether `written` is in another currency than `said`. */
+export const changesCurrency = (said: Quantity, written: Quantity): boolean =>
+  said.isSure && !!said.currency && !!written.currency && !agree(said.currency, written.currency);
+
+export const losesCurrency = ({ currency, isSure, value }: Quantity, answer: string): boolean =>
+  isSure && value > 1 && currency?.isDoubtful === false && !mentions(narrowed(answer), currency);
+
+/** The digits that stay the same between "1.5 million" and "150万", and also when a model gets the magnitude wrong. */
+export const digitsOf = ({ value }: Quantity): string => value.toExponential().replace(/\.|e.*/g, '');

@@ -1,0 +1,81 @@
+import { LANGUAGE_CODES } from '@mvm/protocol';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { isAmount, quantitiesIn } from './read.ts';
+import { writtenIn } from './write.ts';
+
+const amountsIn = (text, language) =>
+  quantitiesIn(text, language)
+    .filter(isAmount)
+    .map(({ value, currency }) => `${value}${currency?.codes.join('/') ?? ''}`)
+    .join(' ');
+
+// All phrases here are model-written.
+test.each([
+  ['en', 'two and a half million dollars', '2500000USD'],
+  ['en', 'a million and a half, or half a million', '1500000 500000'],
+  ['en', 'two point two five billion yen, 3 point 5 million', '2250000000JPY 3500000'],
+  ['en', 'three hundred and fifty thousand', '350000'],
+  ['en', 'one million, two hundred thousand', '1200000'],
+  ['en', 'twenty million two years ago', '20000000'],
+  ['en', 'a five-million-dollar deal', '5000000USD'],
+  ['en', '$5M, 50k, 2.5bn and 20M users', '5000000USD 50000 2500000000 20000000'],
+  ['en', '$3-5 million', '3000000USD 5000000'],
+  ['en', 'between two hundred and three hundred thousand', '200000 300000'],
+  ['en', 'from 500 to 2 million', '2000000'],
+  ['en', 'HK$20,000, ¥300 and 10.000,50 €', '20000HKD 300JPY/CNY 10000.5EUR'],
+  ['en', '1,00,000 units', '100000'],
+  ['zh', '三百万，两千五，一万五，一万零五百元', '3000000 2500 15000 10500CNY'],
+  ['zh', '一点五亿，两个亿，3万亿，三万客户', '150000000 200000000 3000000000000 30000'],
+  ['zh', '5万一台，300万三年，30多万元', '50000 3000000 300000CNY'],
+  ['zh', '三到五万元', '30000CNY 50000CNY'],
+  ['zh', '３００萬美元，港币300万元，¥3,000', '3000000USD 3000000HKD 3000CNY'],
+  ['ja', '1億2000万円、百万円、１，５００円、1,500千円', '120000000JPY 1000000JPY 1500JPY 1500000JPY'],
+  ['ja', '3〜5千万円', '30000000JPY 50000000JPY'],
+  ['ja', '1兆ウォン', '1000000000000KRW'],
+  ['ko', '1억 2000만 원, 삼백만 원, 만 원, 7만 6천 명', '120000000KRW 3000000KRW 10000KRW 76000'],
+  ['de', '1,5 Mrd. Euro, zwei Billionen, 1.500 Stück', '1500000000EUR 2000000000000 1500'],
+  ['de', 'zweihundertfünfundzwanzigtausend oder zweieinhalb Millionen', '225000 2500000'],
+  ['fr', "1,5 milliard d'euros, quatre-vingt-dix mille, 3 M€", '1500000000EUR 90000 3000000EUR'],
+  ['es', '3 mil millones de dólares, mil euros, un millón y medio', '3000000000USD 1000EUR 1500000'],
+])('in %s, %s is %s', (language, text, amounts) => {
+  expect(amountsIn(text, language)).toBe(amounts);
+});
+
+test.each([
+  ['en', 'In two thousand and nineteen, at 10:30 on 3/4/2027, it rose 12.5%.'],
+  ['en', 'Call +1 415 555 0100 about order 1234567, a 4K screen from 3M and 5m of cable.'],
+  ['en', 'Thanks a million for a few hundred thousand, or a quarter of a million.'],
+  ['zh', '万一下雨，周一千万不要迟到，十分钟后一起走，十万火急。'],
+  ['zh', '三四万，几十万，上百万，5千克，100兆宽带，百分之三十，二〇二四年'],
+  ['ja', '五十嵐さんは千葉の百貨店と八百屋、四万十川、2025万博へ。数百万円。二千二十四年。03-1234-5678'],
+  ['ko', '이만 가볼게요. 천만에요. 구조 원인은 제3조, 100만큼.'],
+  ['de', 'Millionen Euro am 12.03.2024'],
+  ['fr', "Des millions d'euros, trente pour cent, au 06 12 34 56 78"],
+  ['es', 'Cientos de euros, al 612 345 678'],
+])('in %s, there is no amount in %s', (language, text) => {
+  expect(amountsIn(text, language)).toBe('');
+});
+
+test.each([
+  ['en', 3e8, '300 million'],
+  ['en', 3e5, '300,000'],
+  ['en', 1_234_567, '1,234,567'],
+  ['ja', 2e7, '2000万'],
+  ['zh', 1.2e8, '1.2亿'],
+  ['de', 3e6, '3 Millionen'],
+  ['es', 1.5e9, '1500 millones'],
+])('in %s, %d is written %s', (language, value, text) => {
+  expect(writtenIn(language, value)).toBe(text);
+});
+
+test('what is written reads back the same, in any language and width', () => {
+  const values = fc.tuple(fc.integer({ min: 1, max: 99_999 }), fc.integer({ min: 0, max: 9 }));
+  const property = fc.property(fc.constantFrom(...LANGUAGE_CODES), values, (language, [digits, zeros]) => {
+    const value = digits * 10 ** zeros;
+    const text = writtenIn(language, value);
+    const wide = text.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
+    for (const form of [text, wide]) expect(quantitiesIn(form, language).map((it) => it.value)).toEqual([value]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

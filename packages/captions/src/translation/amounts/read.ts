@@ -1,0 +1,118 @@
+import type { LanguageCode } from '@mvm/protocol';
+import type { Span } from '@mvm/protocol/verbatim';
+import { type Compound, compoundsIn, exact } from './compounds.ts';
+import { type Currency, currencyAt, KOREAN_END } from './currencies.ts';
+
+export interface Quantity extends Span {
+  value: number;
+  /** Its value first, then any other that it may have. */
+  readings: number[];
+  /** Its runs of digits, which a date or a time may give in another order. None if it is spelled. */
+  parts: number[];
+  /** False for what may be an idiom, a name or a rough guess. Such a number is left to the model. */
+  isSure: boolean;
+  /** From 1,000 up, and written with units or separators, which differ between languages. */
+  isLarge: boolean;
+  currency?: Currency;
+}
+
+const LARGE = 1000;
+const MYRIAD = 10_000;
+/** A rough number, an ordinal, a weekday, a fraction or a saying. */
+const LOOSE_BEFORE =
+  /([数數几幾何上第周週]|星期|礼拜|[수몇제] ?|\b(thanks|of|few|several|couple|quelques|plusieurs|vari[oa]s|unos cuantos|paar|mehrere|einige|pour|por) )$/i;
+const LOOSE_HAN =
+  /[一二两三四五六七八九]{2}[十百千万萬亿億]|[十百千][几幾数]|千万[不别別要记得小注]|十万(火急|八千里)|八百万の神/;
+/** What follows Chinese numerals that count something, and not those of 五十嵐, 八百屋 or 四万十川. */
+const COUNTING =
+  /^(?!\p{sc=Han})|^[人名个個台件本枚部份次回家户戶辆吨株股条张套只箱瓶位年天日時小倍点公平美欧日港多余左以的吧了呢啊是就到至和或一用程前未弱強]/u;
+const KOREAN_PEOPLE = new RegExp(`^ ?명${KOREAN_END}`);
+const PLURAL = /^ (people|\p{L}{2,}[^s]s)\b/u;
+/** A screen, a company and a pension plan. */
+const NAMED = /^([248]k|3m|401k)$/i;
+
+/** The same length, with digits, signs and spaces in their plain forms. A wide comma may also end a clause. */
+export const narrowed = (text: string): string =>
+  text.replace(/(?<=[０-９])，(?=[０-９]{3})|(?<=\d)，(?=000)|(?!，)[！-～￡￥￦\u00a0\u2009\u202f\u3000]/g, (wide) =>
+    wide.normalize('NFKC'),
+  );
+
+export const isYear = ({ value, currency }: Pick<Quantity, 'value' | 'currency'>): boolean =>
+  !currency && Number.isInteger(value) && value >= 1900 && value < 2100;
+
+function isSure(text: string, { tokens, first, last }: Compound, language: LanguageCode, currency?: Currency): boolean {
+  const [before, after] = [text.slice(Math.max(0, first.start - 16), first.start), text.slice(last.end, last.end + 24)];
+  const written = text.slice(first.start, last.end);
+  const isMoney = currency !== undefined && !currency.isDoubtful;
+  if (tokens.some(({ otherwise }) => otherwise)) return false;
+  if (first.kind === 'figure') {
+    if (isMoney) return true;
+    // Part of a code, a version or a phone number.
+    if (/([a-z]|\d[.,:])$/i.test(before) || /^0\d|\d \d+(?<!00)$/.test(written)) return false;
+    if (last.kind === 'letter')
+      return !NAMED.test(written) && (/k$/.test(written) || (/[KM]$/.test(written) && PLURAL.test(after)));
+    // Alone, these are also an article of a contract and a megabyte.
+    return !/^[\d ]+(조|兆)$/.test(written) || language === 'ja';
+  }
+  if (LOOSE_BEFORE.test(before) && (first.isUnit || first.kind !== 'word' || /^a /i.test(written))) return false;
+  if (first.kind === 'hangul') return !/[가-힣]$/.test(before) && last.isUnit && (isMoney || KOREAN_PEOPLE.test(after));
+  if (first.kind === 'han') {
+    if (LOOSE_HAN.test(written + after.slice(0, 3))) return false;
+    if (!first.isUnit || first.value === 10) return !!currency || last.value >= MYRIAD || COUNTING.test(after);
+    return first.value <= LARGE && (isMoney || (language === 'ja' && last.value >= MYRIAD && COUNTING.test(after)));
+  }
+  // "Mil euros" and "cent mille" are exact, and "cientos de euros" and "Millionen" are not.
+  const standsAlone = language !== 'en' && first.value <= LARGE && !/s$/.test(text.slice(first.start, first.end));
+  return !first.isUnit || (standsAlone && (isMoney || tokens.length > 1));
+}
+
+function quantityOf(text: string, compound: Compound, language: LanguageCode): Quantity {
+  const { tokens, first, last, value } = compound;
+  const span = { start: first.start, end: last.end };
+  const written = text.slice(span.start, span.end);
+  const currency = currencyAt(text, span, language);
+  const sure = isSure(text, compound, language, currency);
+  const isBare = /^\d+([.,]\d\d?)?$/.test(written);
+  const isDate = isYear({ value, currency }) && !/\d\D\d/.test(written);
+  const isLarge = sure && value >= LARGE && (isBare ? !!currency && value >= MYRIAD : !isDate);
+  const others = first.otherwise ? [exact((value / first.value) * first.otherwise)] : [];
+  const parts = tokens.some(({ kind }) => kind === 'figure') ? (written.match(/\d+/g) ?? []).map(Number) : [];
+  return { ...span, value, readings: [value, ...others], parts, isSure: sure, isLarge, currency };
+}
+
+const TO = /^ ?([~〜–—、-]|to|or|bis|oder|à|ou|a|o|から|[到至或]|에서) ?[$€£¥₩]?$/i;
+const AND = /^ (and|und|et|y) [$€£¥₩]?$/i;
+const BETWEEN = /(between|zwischen|entre) [$€£¥₩]?$/i;
+
+/** In "3 to 5 million yen", the first number has the second's currency and units, if these bring it just under it. */
+function asRangeStart(text: string, low: Quantity, high: Quantity, { tokens }: Compound): Quantity {
+  const link = text.slice(low.end, high.start);
+  const isRange = TO.test(link) || (AND.test(link) && BETWEEN.test(text.slice(0, low.start)));
+  if (!isRange || !high.isSure || (isYear(low) && link.includes('、'))) return low;
+  const currency = low.currency ?? (high.currency && { ...high.currency, spans: [] });
+  let { value } = low;
+  for (const unit of tokens.slice(tokens.findLastIndex(({ isUnit }) => !isUnit) + 1).reverse()) {
+    value = exact(value * unit.value);
+    if (value < high.value && value * 10 >= high.value && value >= LARGE) {
+      return { ...low, value, readings: [value], isSure: true, isLarge: true, currency };
+    }
+  }
+  return low.value < high.value && !isYear(low) ? { ...low, currency } : low;
+}
+
+/** Every number in a text, in order, whether in digits, numerals or words. */
+export function quantitiesIn(wide: string, language: LanguageCode): Quantity[] {
+  const text = narrowed(wide);
+  const found = compoundsIn(text, language)
+    .map((compound) => ({ compound, ...quantityOf(text, compound, language) }))
+    // Korean's numerals are among its commonest syllables.
+    .filter(({ compound: { first, tokens }, isSure }) => isSure || first.kind !== 'hangul' || tokens.length > 1);
+  return found.map(({ compound, ...quantity }, index) => {
+    const next = found[index + 1];
+    return next ? asRangeStart(text, quantity, next, next.compound) : quantity;
+  });
+}
+
+/** What traders settle on: a large number, or money. */
+export const isAmount = ({ isSure, isLarge, currency }: Quantity): boolean =>
+  isLarge || (isSure && currency !== undefined && !currency.isDoubtful);
