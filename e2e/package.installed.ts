@@ -1,7 +1,10 @@
 // Run by `npm run test:install`, once for each way of installing.
-import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
+import { execFile, execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { clipPath, readAll } from '@mvm/captions/testing';
 import { PDF_VIEWER_PATH } from '@mvm/protocol';
 import { holdMeeting } from '../bench/captions/meeting.ts';
@@ -9,6 +12,7 @@ import { expect, test } from './support/fixtures.ts';
 
 const { INSTALLED_IN, INSTALLED_MVM } = process.env;
 const XDG_DATA_HOME = `${INSTALLED_IN}-data`;
+const TINY_MODELS = join(import.meta.dirname, '../packages/captions/src/translation/marian/testing/models');
 const IS_LINUX = process.platform === 'linux';
 
 test.use({ settings: IS_LINUX ? { MVM_DATA_DIR: '', XDG_DATA_HOME } : {} });
@@ -49,6 +53,20 @@ test('it captions recordings', () => {
   const printed = execFileSync(INSTALLED_MVM, args, { cwd: clipPath(''), encoding: 'utf8' });
   const line = { sourceText: expect.stringMatching(/too high/), translations: { ja: expect.stringContaining('高') } };
   expect(JSON.parse(`[${printed.trim().replaceAll('\n', ',')}]`)).toMatchObject([line, line, line]);
+});
+
+test('it runs a folder of Mozilla’s models, and asks the hub for what that lacks', async () => {
+  const hub = createServer((_, response) => response.writeHead(403).end()).listen(0, '127.0.0.1');
+  await once(hub, 'listening');
+  const folder = test.info().outputPath('models');
+  cpSync(TINY_MODELS, folder, { recursive: true });
+  writeFileSync(join(folder, 'zhen', 'model.zhen.intgemm.alphas.bin'), '<html>');
+  const env = { ...process.env, MVM_TRANSLATOR: folder, HF_ENDPOINT: `http://127.0.0.1:${hub.address().port}` };
+  const args = ['caption', clipPath('en.wav'), '--languages', 'en,ja', '--json'];
+  const { stdout, stderr } = await promisify(execFile)(INSTALLED_MVM, args, { env }).finally(() => hub.close());
+  expect(JSON.parse(stdout).translations).toEqual({ ja: '値段が少し高すぎます。' });
+  // Unless LMT is in this machine's cache.
+  expect(stderr).toMatch(/Chinese to English can't be translated.*HTTP 403|A slower model/);
 });
 
 test('it keeps its data in the user’s data folder', () => {
