@@ -2,8 +2,8 @@ import proto, { type onnx as Onnx } from 'onnx-proto';
 
 const { ModelProto, TensorProto, AttributeProto } = proto.onnx;
 const { INT, INTS, FLOAT: FRACTION } = AttributeProto.AttributeType;
-export const { FLOAT, INT32, INT64 } = TensorProto.DataType;
-const { INT8, UINT8 } = TensorProto.DataType;
+export const { FLOAT, INT8, INT32, INT64 } = TensorProto.DataType;
+const { UINT8 } = TensorProto.DataType;
 
 /** ONNX Runtime's own operators, which are not in the ONNX standard. */
 const RUNTIME_OPERATORS = ['DynamicQuantizeMatMul', 'MatMulIntegerToFloat', 'MultiHeadAttention'];

@@ -7,8 +7,8 @@ import { END, UNKNOWN, type Vocabulary } from './vocabulary.ts';
 /** Taken from a logit when the answer must vary: once to leave the likeliest answer, and for each earlier repeat. */
 const VARYING_PENALTY = 1.5;
 
-/** Chooses an answer's next token, given those before it. */
-export type Choose = (candidates: Candidate[], written: number[]) => number;
+/** Chooses an answer's tokens, one call for each. */
+export type Choose = (candidates: Candidate[]) => number;
 
 function best(candidates: Candidate[], bonus: (token: number) => number): number {
   const score = ({ token, logit }: Candidate) => (token === UNKNOWN ? -Infinity : logit + bonus(token));
@@ -32,13 +32,15 @@ function steadily({ draft = '', shown = '', favoursDraft = false }: Job, vocabul
 
 /** Takes the runner-up at the first close call, unless that ends the answer, and shuns pairs of tokens that it has used. */
 function differently(): Choose {
+  const written: number[] = [];
   let hasLeft = false;
-  return (candidates, written) => {
+  return (candidates) => {
     const likeliest = best(candidates, () => 0);
     const repeats = (token: number) => written.filter((old, i) => old === token && written[i - 1] === written.at(-1));
     const isLeaving = (token: number) => !hasLeft && (token === likeliest || token === END);
     const chosen = best(candidates, (token) => -VARYING_PENALTY * (repeats(token).length + Number(isLeaving(token))));
     hasLeft ||= chosen !== likeliest;
+    written.push(chosen);
     return chosen;
   };
 }

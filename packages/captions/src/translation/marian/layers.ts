@@ -1,5 +1,5 @@
 import { Graph, type Value } from '../../onnx/graph.ts';
-import type { Architecture } from './architecture.ts';
+import { type Architecture, architectureOf } from './architecture.ts';
 import type { ModelFile } from './model-file.ts';
 
 const NORM_EPSILON = 1e-6;
@@ -14,11 +14,11 @@ type Linear = [weight: string, bias?: string];
 
 /** The layers of Marian's transformer, on the file's own 8-bit weights. */
 export class MarianGraph extends Graph {
-  constructor(
-    readonly architecture: Architecture,
-    private readonly file: ModelFile,
-  ) {
+  readonly architecture: Architecture;
+
+  constructor(private readonly file: ModelFile) {
     super();
+    this.architecture = architectureOf(file);
   }
 
   /** One or more layers of the same shape on the same input, as one product. */
@@ -68,14 +68,14 @@ export class MarianGraph extends Graph {
     const total = layers.length * outputs;
     const [values, scales, bias] = [new Uint8Array(inputs * total), new Float32Array(total), new Float32Array(total)];
     layers.forEach(([weightName, biasName], index) => {
-      const { values: stored, multiplier } = this.file.quantised(weightName);
+      const stored = this.file.integers(weightName);
       const offset = index * outputs;
       for (let output = 0; output < outputs; output++) {
         for (let input = 0; input < inputs; input++) {
           values[input * total + offset + output] = (stored[output * inputs + input] ?? 0) + ZERO.weight;
         }
       }
-      scales.fill(1 / multiplier, offset, offset + outputs);
+      scales.fill(1 / this.file.multiplier(weightName), offset, offset + outputs);
       if (biasName) bias.set(this.file.floats(biasName), offset);
     });
     return { values, dims: [inputs, total], scales, bias };

@@ -1,4 +1,5 @@
-import { openSync, readSync } from 'node:fs';
+import { openSync } from 'node:fs';
+import { bytesAt } from './bytes-at.ts';
 
 const FORMAT_VERSION = 1;
 /** Marian's codes for the types of its tensors. */
@@ -15,21 +16,15 @@ interface Entry {
   bytes: number;
 }
 
-/** Whole numbers, which are the real ones times `multiplier`. */
-export interface Quantised {
-  values: Int8Array;
-  multiplier: number;
-}
-
 /** Marian's binary model format. A tensor is read when it is asked for, so that none stays in memory. */
 export class ModelFile {
   readonly #fd: number;
   readonly #entries = new Map<string, Entry>();
 
-  constructor(path: string) {
+  constructor(readonly path: string) {
     this.#fd = openSync(path, 'r');
     let place = 0;
-    const take = (bytes: number) => this.#read((place += bytes) - bytes, bytes);
+    const take = (bytes: number) => bytesAt(this.#fd, (place += bytes) - bytes, bytes);
     const takeNumber = () => Number(take(8).readBigUInt64LE());
 
     const [version, count] = [takeNumber(), takeNumber()];
@@ -63,29 +58,32 @@ export class ModelFile {
 
   text(name: string): string {
     const { start, bytes } = this.#entry(name, 'text');
-    return this.#read(start, bytes).toString().replace(/\0+$/, '');
+    return bytesAt(this.#fd, start, bytes).toString().replace(/\0+$/, '');
   }
 
   floats(name: string): Float32Array {
     const [rows, columns] = this.shape(name);
-    return new Float32Array(this.#read(this.#entry(name, 'float32').start, 4 * rows * columns).buffer);
+    return new Float32Array(bytesAt(this.#fd, this.#entry(name, 'float32').start, 4 * rows * columns).buffer);
   }
 
-  /** Some rows, as they are stored. The multiplier follows the last. */
-  quantised(name: string, firstRow = 0, rowCount = this.shape(name)[0]): Quantised {
+  /** Rows of a quantised tensor, as they are stored. */
+  integers(name: string, firstRow = 0, rows = this.shape(name)[0]): Int8Array {
+    const [, columns] = this.shape(name);
+    return new Int8Array(
+      bytesAt(this.#fd, this.#entry(name, 'intgemm8').start + firstRow * columns, rows * columns).buffer,
+    );
+  }
+
+  /** By what a quantised tensor was multiplied. It is stored after the last row. */
+  multiplier(name: string): number {
     const [rows, columns] = this.shape(name);
-    const { start } = this.#entry(name, 'intgemm8');
-    return {
-      values: new Int8Array(this.#read(start + firstRow * columns, rowCount * columns).buffer),
-      multiplier: this.#read(start + rows * columns, 4).readFloatLE(),
-    };
+    return bytesAt(this.#fd, this.#entry(name, 'intgemm8').start + rows * columns, 4).readFloatLE();
   }
 
   /** Marian's converter quantises any tensor with "Wemb" in its name, even a single number. */
   scalar(name: string): number {
     if (this.#entry(name).type === TYPES.float32) return this.floats(name)[0] ?? NaN;
-    const { values, multiplier } = this.quantised(name);
-    return (values[0] ?? NaN) / multiplier;
+    return (this.integers(name)[0] ?? NaN) / this.multiplier(name);
   }
 
   #entry(name: string, type?: keyof typeof TYPES): Entry {
@@ -93,11 +91,5 @@ export class ModelFile {
     if (!entry) throw new Error(`it lacks ${name}`);
     if (type && entry.type !== TYPES[type]) throw new Error(`its ${name} is not stored as ${type}`);
     return entry;
-  }
-
-  #read(from: number, length: number): Buffer {
-    const bytes = Buffer.alloc(length);
-    if (readSync(this.#fd, bytes, 0, length, from) !== length) throw new Error('it is cut short');
-    return bytes;
   }
 }

@@ -1,92 +1,81 @@
-import { createHash } from 'node:crypto';
-import { stat, writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
-import { cachePath } from '../../downloads/cache-path.ts';
-import { cached } from '../../downloads/cached.ts';
 import { InferenceSession, Tensor } from '../../onnx-runtime.ts';
 import { type Architecture, architectureOf } from './architecture.ts';
-import { buildDecoder, buildEncoder, GRAPHS_VERSION } from './graphs.ts';
-import { MarianGraph } from './layers.ts';
+import { Embeddings } from './embeddings.ts';
+import { cachedGraph } from './graph-cache.ts';
+import { CANDIDATES, type GRAPHS, OUTPUT_BIAS } from './graphs.ts';
 import { ModelFile } from './model-file.ts';
+import { END } from './vocabulary.ts';
 
-/** The slowest of the waves that tell a token's position turns once in 2π times this many tokens. */
-const LONGEST_TIMESCALE = 10_000;
-/** An arena would keep what the longest sentence took, and the graphs leave nothing to optimise. */
-const OPTIONS: InferenceSession.SessionOptions = {
-  intraOpNumThreads: 1,
-  enableCpuMemArena: false,
-  enableMemPattern: false,
-  graphOptimizationLevel: 'disabled',
-};
+/** The graphs leave nothing to optimise, and trying would slow each load. */
+const OPTIONS = { intraOpNumThreads: 1, enableMemPattern: false, graphOptimizationLevel: 'disabled' } as const;
 
 export interface Candidate {
   token: number;
   logit: number;
 }
-/** Gives the likeliest tokens after `last`, best first. The first step has no last token. */
-export type Step = (last?: number) => Promise<Candidate[]>;
+
+/** The decoder after some tokens of an answer. It never changes, so decoding can go back to it. */
+export interface State {
+  hidden: Float32Array;
+  /** The likeliest next token of those that were expected, or the end. */
+  guess: number;
+  after(token: number): Promise<State>;
+}
 
 /** A Marian model on one thread of ONNX Runtime. */
 export class Network {
+  readonly source: Embeddings;
+  readonly target: Embeddings;
+  readonly #biases: Float32Array;
+
   private constructor(
-    private readonly file: ModelFile,
+    file: ModelFile,
     private readonly architecture: Architecture,
-    private readonly encoder: InferenceSession,
-    private readonly decoder: InferenceSession,
-  ) {}
+    private readonly sessions: Record<keyof typeof GRAPHS, InferenceSession>,
+  ) {
+    this.source = new Embeddings(file, architecture.embeddings.source);
+    this.target = new Embeddings(file, architecture.embeddings.target);
+    this.#biases = file.floats(OUTPUT_BIAS);
+  }
 
   static async load(path: string): Promise<Network> {
     const file = new ModelFile(path);
-    const architecture = architectureOf(file);
-    const { size, mtimeMs } = await stat(path);
-    const key = createHash('sha256')
-      .update(`${GRAPHS_VERSION} ${resolve(path)} ${size} ${mtimeMs}`)
-      .digest('hex');
-    const load = async (name: string, build: (graph: MarianGraph) => void) => {
-      const built = await cached(cachePath('graphs', key.slice(0, 16), `${name}.onnx`), async (temporary) => {
-        const graph = new MarianGraph(architecture, file);
-        build(graph);
-        await writeFile(temporary, graph.encode());
-      });
-      return InferenceSession.create(built, OPTIONS);
-    };
-    return new Network(file, architecture, await load('encoder', buildEncoder), await load('decoder', buildDecoder));
-  }
-
-  vocabularySize(side: 'source' | 'target'): number {
-    return this.file.shape(this.architecture.embeddings[side])[0];
-  }
-
-  /** Reads a sentence, and gives the function that writes its translation. */
-  async read(source: number[]): Promise<Step> {
-    const { embeddings, decoderLayers, width } = this.architecture;
-    const inputs = { ...(await this.encoder.run({ embedded: this.#embed(embeddings.source, source, 0) })) };
-    const states = Array.from({ length: decoderLayers }, (_, index) => `state${index}`);
-    const zeros = new Tensor(new Float32Array(width), [1, 1, width]);
-    let outputs: InferenceSession.ReturnType = {};
-    let position = 0;
-    return async (last) => {
-      inputs.embedded = this.#embed(embeddings.target, [last], position++);
-      for (const state of states) inputs[state] = outputs[`next_${state}`] ?? zeros;
-      outputs = await this.decoder.run(inputs);
-      const [tokens, logits] = [outputs.tokens?.data as BigInt64Array, outputs.logits?.data as Float32Array];
-      return Array.from(logits, (logit, rank) => ({ token: Number(tokens[rank]), logit }));
-    };
-  }
-
-  /** A sentence needs few rows of a table that is a quarter of the model or more, so they are read from the file. */
-  #embed(table: string, tokens: (number | undefined)[], firstPosition: number): Tensor {
-    const { width } = this.architecture;
-    const half = width / 2;
-    const embedded = new Float32Array(tokens.length * width);
-    tokens.forEach((token, index) => {
-      const row = token === undefined ? undefined : this.file.quantised(table, token, 1);
-      const scale = row ? Math.sqrt(width) / row.multiplier : 0;
-      for (let i = 0; i < width; i++) {
-        const angle = (firstPosition + index) * LONGEST_TIMESCALE ** (-(i % half) / (half - 1));
-        embedded[index * width + i] = (row?.values[i] ?? 0) * scale + (i < half ? Math.sin(angle) : Math.cos(angle));
-      }
+    const load = async (name: keyof typeof GRAPHS) => InferenceSession.create(await cachedGraph(file, name), OPTIONS);
+    return new Network(file, architectureOf(file), {
+      encoder: await load('encoder'),
+      decoder: await load('decoder'),
+      output: await load('output'),
     });
-    return new Tensor(embedded, [1, tokens.length, width]);
+  }
+
+  /** Reads a sentence, and gives the state before its translation's first token. */
+  async read(source: number[], expected: number[]): Promise<State> {
+    const { decoderLayers, width } = this.architecture;
+    const context = await this.sessions.encoder.run({ embedded: this.source.of(source, 0) });
+    const listed = [...new Set([END, ...expected])].filter((token) => token < this.target.size);
+    const layer = this.target.outputLayerFor(listed, this.#biases);
+    const zeros = new Tensor(new Float32Array(width), [1, 1, width]);
+    const step = async (position: number, before: InferenceSession.ReturnType, last?: number): Promise<State> => {
+      const inputs: Record<string, Tensor> = { ...context, ...layer, embedded: this.target.of([last], position) };
+      for (let i = 0; i < decoderLayers; i++) inputs[`cell${i}`] = before[`next_cell${i}`] ?? zeros;
+      const outputs = await this.sessions.decoder.run(inputs);
+      return {
+        hidden: outputs.hidden?.data as Float32Array,
+        guess: listed[Number(outputs.best?.data[0])] ?? END,
+        after: (token) => step(position + 1, outputs, token),
+      };
+    };
+    return step(0, {});
+  }
+
+  /** The likeliest tokens after each state, best first. Eight states cost twice as much as one. */
+  async rank(states: State[]): Promise<{ state: State; candidates: Candidate[] }[]> {
+    const { width } = this.architecture;
+    const hidden = new Float32Array(states.length * width);
+    states.forEach((state, index) => hidden.set(state.hidden, index * width));
+    const outputs = await this.sessions.output.run({ hidden: new Tensor(hidden, [states.length, width]) });
+    const [tokens, logits] = [outputs.tokens?.data as BigInt64Array, outputs.logits?.data as Float32Array];
+    const all = Array.from(logits, (logit, index) => ({ token: Number(tokens[index]), logit }));
+    return states.map((state) => ({ state, candidates: all.splice(0, CANDIDATES) }));
   }
 }

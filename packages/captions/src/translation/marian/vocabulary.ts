@@ -35,7 +35,8 @@ export class Vocabulary {
   }
 
   encode(text: string): number[] {
-    return this.processor.encodeIds(text);
+    // The library joins half a surrogate pair to the character after it.
+    return this.processor.encodeIds(text.replace(/\p{Surrogate}/gu, ''));
   }
 
   decode(tokens: number[]): string {
