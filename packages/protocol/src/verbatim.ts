@@ -1,13 +1,13 @@
 /** Fenced code may hold line breaks. */
-const CODE = /```[^]*?```|``.+?``|`[^`\n]+`/u;
+const CODE = /```[^]*?```|``.+?``|`[^`\n]+`/;
 /** It ends where ASCII does, as Japanese and Chinese go on without a space. Brackets count only in pairs. */
 const TAIL = String.raw`(?:[!#-'*-;=?-Z\\^_a-z|~]|\([\w.%-]*\))*(?:[\w/=#]|\([\w.%-]*\))`;
 const WITH_SCHEME = String.raw`(?:(?<![A-Za-z])[A-Za-z]{2,10}://|mailto:|(?<![A-Za-z])[Ww]{3}\.)${TAIL}`;
-const MAIL = /(?<![\w.+-])[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63})+/u;
+const MAIL = /(?<![\w.+-])[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63})+/;
 const HOST = String.raw`(?<![\w.-])(?:(?:[\w-]{1,63}\.){1,8}[A-Za-z]{2,12}|localhost)(?=:\d|/\w|\?\w+=)${TAIL}`;
 /** The last digit rules out a round amount with points between its thousands. */
 const NUMERIC_HOST = String.raw`(?<![\w.])(?:(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)(?:\.|(?!\d))){4}(?<=\d\.\d+\.\d+\.\d+)(?:(?=[:/]\w)${TAIL})?`;
-const PATH = /(?<![\w/.:])(?:[A-Z]:\\|~\/|\.{1,2}\/|\/(?=[A-Za-z][\w.-]*\/\w))[\w./\\-]*\w/u;
+const PATH = /(?<![\w/.:])(?:[A-Z]:\\|~\/|\.{1,2}\/|\/(?=[A-Za-z][\w.-]*\/\w))[\w./\\-]*\w/;
 
 const NAME_LETTER = String.raw`[\w\u00c0-\u024f]`;
 /** These are likelier to follow a full stop that lacks its space. */
@@ -29,7 +29,7 @@ const FILE = String.raw`(?<!${NAME_LETTER})(?!\w\.\w\w?(?!\w)|\d\d?\.)${NAME_LET
 
 const VERBATIM = new RegExp(
   [CODE.source, WITH_SCHEME, MAIL.source, HOST, NUMERIC_HOST, PATH.source, BOUNDED_FILE, CHINESE_FILE, FILE].join('|'),
-  'gu',
+  'g',
 );
 
 export interface Span {
@@ -53,7 +53,7 @@ export function replaced<S extends Span>(
 }
 
 const LINE_BREAK = /\r\n|[\n\v\f\r\x85\u2028\u2029]/;
-const CODE_OR_BREAK = new RegExp(`${CODE.source}|(${LINE_BREAK.source})`, 'gu');
+const CODE_OR_BREAK = new RegExp(`${CODE.source}|(${LINE_BREAK.source})`, 'g');
 
 /** A block of code counts as part of one line. */
 export function linesOf(text: string): string[] {

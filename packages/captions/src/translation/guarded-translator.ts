@@ -80,7 +80,7 @@ export class GuardedTranslator {
     const afresh = { ...job, draft: undefined };
     const hidden =
       job.wordings && (await this.#firstTry({ ...afresh, shown: undefined }, { ...way, hidesTerms: true }));
-    const best = hidden ?? first ?? (await this.#firstTry(afresh, { ...way, showsAmounts: true }));
+    const best = hidden ?? first ?? (await this.#firstTry(afresh, { ...way, isSecondTry: true }));
     if (best !== undefined) return [best];
     // A sound translation that lacks a term's wording is still better than none.
     if (job.wordings) return this.#final({ ...job, wordings: undefined }, { ...way, terms: [] });

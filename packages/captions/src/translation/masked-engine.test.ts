@@ -59,15 +59,24 @@ test('a model that loses the figure is given the amount as it was said', async (
   expect(await translate('ja', 'en', '3万人です。')).toBe('It is 30,000 people.');
 });
 
-test.each(['これを開いて。', 'QXAとQXAを開いて。', 'QXBを開いて。', 'QAを開いて。', 'QXAとQXCを開いて。'])(
-  'a file name is never shown as %s',
-  async (answer) => {
-    const { translate } = translatorOf(() => answer);
-    for (const more of [{}, { partial: true }, { spoken: true }]) {
-      expect(await translate('en', 'ja', 'Open a.pdf.', more)).toBeUndefined();
-    }
-  },
-);
+test.each([
+  'これを開いて。',
+  'QXAとQXAを開いて。',
+  'QXBを開いて。',
+  'QAを開いて。',
+  'QXAとQXCを開いて。',
+  'ＱＡＸＡとQXAを開いて。',
+])('a file name is never shown as %s', async (answer) => {
+  const { translate } = translatorOf(() => answer);
+  for (const more of [{}, { partial: true }, { spoken: true }]) {
+    expect(await translate('en', 'ja', 'Open a.pdf.', more)).toBeUndefined();
+  }
+});
+
+test('a model that loses a stand-in is given it in quotation marks', async () => {
+  const { translate } = translatorOf({ 'Open QXA.': 'これを開いて。', 'Open "QXA".': '「QXA」を開いて。' });
+  expect(await translate('en', 'ja', 'Open a.pdf.')).toBe('a.pdfを開いて。');
+});
 
 test('any number of names and amounts come through, and a block of code needs no model', async () => {
   const { translate, jobs } = translatorOf(({ text }) => text.replace('Send', 'Sende'));

@@ -12,8 +12,8 @@ export interface Way {
   signal?: AbortSignal;
   /** Even from a model whose prompt could ask for them. */
   hidesTerms?: boolean;
-  /** The model lost an amount's stand-in, so it gets the amount as it was said. */
-  showsAmounts?: boolean;
+  /** The model lost a stand-in, so it gets amounts as they were said, and the other stand-ins in quotation marks. */
+  isSecondTry?: boolean;
 }
 
 /** One step of a translation: mask, ask, mend, guard and unmask. No stand-in gets out of it. */
@@ -29,9 +29,9 @@ export class MaskedEngine {
     });
   }
 
-  async answer(plain: Job, { signal, hidesTerms = false, showsAmounts = false }: Way): Promise<string | undefined> {
+  async answer(plain: Job, { signal, hidesTerms = false, isSecondTry = false }: Way): Promise<string | undefined> {
     const terms = hidesTerms || !this.engine.modelFor(plain)?.isPrompted;
-    const { job, unmask } = masked(plain, { terms, amounts: !showsAmounts });
+    const { job, unmask } = masked(plain, { terms, amounts: !isSecondTry, inQuotes: isSecondTry });
     const hasWords = /\p{L}/u.test(job.text.replace(STAND_IN, ''));
     const answer = hasWords ? await this.#guarded.answer(job, signal) : job.text;
     return answer && unmask(inScriptOf(job.to, answer));

@@ -3,13 +3,23 @@ import { quantitiesIn } from './amounts/read.ts';
 import { type Edit, rewritten, writtenIn } from './amounts/write.ts';
 import type { Job } from './engine.ts';
 import { apart, spansOf } from './occurrences.ts';
-import { LIKE_STAND_IN, STAND_IN, STAND_IN_FIGURES, standIn, withPlainStandIns } from './stand-ins.ts';
+import {
+  GARBLED_STAND_IN,
+  LIKE_STAND_IN,
+  STAND_IN,
+  STAND_IN_FIGURES,
+  standIn,
+  withoutQuotes,
+  withPlainStandIns,
+} from './stand-ins.ts';
 import { placed } from './wordings.ts';
 
 /** What is hidden from the model, besides code, addresses and file names. */
 export interface Hiding {
   terms: boolean;
   amounts: boolean;
+  /** Whether stand-ins of letters get quotation marks. These help a weak model keep them, and cost it some fluency. */
+  inQuotes: boolean;
 }
 
 export interface Masked {
@@ -49,7 +59,7 @@ export function masked(job: Job, hiding: Hiding): Masked {
     letters.set(wanted, name);
     given.push(name);
     const spaceAt = (index: number) => (LATIN_OR_DIGIT.test(text[index] ?? '') ? ' ' : '');
-    return { start, end, text: spaceAt(start - 1) + name + spaceAt(end) };
+    return { start, end, text: spaceAt(start - 1) + (hiding.inQuotes ? `"${name}"` : name) + spaceAt(end) };
   }
 
   function figured(span: Span, value: number): Edit {
@@ -89,7 +99,9 @@ export function masked(job: Job, hiding: Hiding): Masked {
   }
 
   function unmask(written: string): string | undefined {
-    const answer = withPlainStandIns(written);
+    if (GARBLED_STAND_IN.test(written) && !GARBLED_STAND_IN.test(text)) return undefined;
+    const plain = withPlainStandIns(written);
+    const answer = hiding.inQuotes ? withoutQuotes(plain) : plain;
     const values = new Map(Array.from(figures, ([value, figure]) => [figure, value]));
     const words = new Map(Array.from(letters, ([wanted, name]) => [name, wanted]));
     const numbers = quantitiesIn(answer, to).filter(({ value }) => values.has(value));
