@@ -1,5 +1,6 @@
 import type { TranslationRequest } from '@mvm/captions';
 import type { ChatMessage, LanguageCode } from '@mvm/protocol';
+import { linesOf } from '@mvm/protocol/verbatim';
 import type { Captioner } from '../captions/captioner/captioner.ts';
 import type { Terms } from '../captions/terms.ts';
 import type { Meetings } from '../meetings/meetings.ts';
@@ -51,7 +52,7 @@ export class ChatTranslations {
   /** All or nothing, as a translation that lacked a line would mislead. */
   private async lineByLine(request: TranslationRequest, meetingId: string): Promise<string | undefined> {
     const lines: string[] = [];
-    for (const text of request.text.split(/\r?\n/)) {
+    for (const text of linesOf(request.text)) {
       const translated = hasWords(text) ? await this.parts.captioner.translate({ ...request, text }, meetingId) : text;
       if (translated === undefined) return undefined;
       lines.push(translated);
