@@ -58,7 +58,7 @@ export class ModelFile {
 
   text(name: string): string {
     const { start, bytes } = this.#entry(name, 'text');
-    return bytesAt(this.#fd, start, bytes).toString().replace(/\0+$/, '');
+    return bytesAt(this.#fd, start, bytes).toString().replace(/\0.*/s, '');
   }
 
   floats(name: string): Float32Array {
