@@ -18,6 +18,8 @@ test.each([
   ['请看一下预算表.xlsx', ['预算表.xlsx']],
   ['我把报价单v2.pdf发给你', ['报价单v2.pdf']],
   ['明天讨论budget.xlsx', ['budget.xlsx']],
+  ['Part.STEP, firma.de, a.m4a, 図面.dwg, plan_b.abc', ['Part.STEP', 'firma.de', 'a.m4a', '図面.dwg', 'plan_b.abc']],
+  ['See shop.co.in today, or example.it.', ['shop.co.in', 'example.it']],
   ['예산안.hwp를 보세요', ['예산안.hwp']],
 ])('%s holds %j', (text, parts) => {
   expect(found(text)).toEqual(parts);
@@ -27,6 +29,8 @@ test.each([
   'e.g. at 9 a.m. in the U.S., z.B., p.ej. Mr.Smith, Ph.D.',
   '3.5kg and/or 20 km/h on 3/4/2027 for 1.200.100.000',
   'OK.Thanks, yes.we do. So...yes 1.first',
+  'sounds good.will do, done.next item, thank you.bye, Mr.li of ABC Co.ltd, PRICE IS OK.SEND NOW, price.FOB',
+  "danke.bis morgen, inkl.mwst, d'accord.on y va, hola.que tal, 可以.no problem, 了解.okです",
 ])('%s is prose', (text) => {
   expect(found(text)).toEqual([]);
 });

@@ -10,9 +10,19 @@ const NUMERIC_HOST = String.raw`(?<![\w.])(?:(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)
 const PATH = /(?<![\w/.:])(?:[A-Z]:\\|~\/|\.{1,2}\/|\/(?=[A-Za-z][\w.-]*\/\w))[\w./\\-]*\w/;
 
 const NAME_LETTER = String.raw`[\w\u00c0-\u024f]`;
-/** These are likelier to follow a full stop that lacks its space. */
-const OPENER = 'we|it|he|so|if|my|ok|the|and|but|you|see|how|can|let|she|why|what|this|that|they|then|when';
-const ENDING = String.raw`\.(?!(?:${OPENER}) )(?:[a-z][a-z\d]{1,4}|[A-Z][A-Z\d]{2,3}|7z|sketch|drawio|numbers|parquet|online)(?!${NAME_LETTER})`;
+/** Those with no vowel need no list. */
+const KNOWN_ENDINGS =
+  'com org net edu gov int info biz io ai co app dev xyz top shop site tech cloud online store asia vip eu uk de es ca au ru us ae ie id se fi za ua ' +
+  'doc docx docm dotx potx pub accdb mobi sav odt ods odp pages numbers key epub tex log eml ics json jsonl yaml toml ini conf env lock parquet avro ' +
+  'jpeg gif webp heic heif tif tiff avif ico eps raw indd fig sketch drawio mov avi webm mpeg wav aac ogg opus flac ass ' +
+  'zip rar tar iso exe msi apk aab ipa deb jar bin img bak dat pem cer step iges igs obj asm ofd ' +
+  'java go vue sass woff otf bat mat wasm ipynb lua dart swift scala proto onnx gguf';
+const ABBREVIATIONS = 'ltd|pls|plz|thx|tks|pcs|qty|btw|mwst|mrs?|hmm+|my|by|why|try';
+/** Countries' endings that also start sentences. */
+const WORD_ENDING = String.raw`(?:it|in|me|at|be|no)(?![ '’]\w)`;
+const KNOWN_ENDING = String.raw`${KNOWN_ENDINGS.replaceAll(' ', '|')}|${WORD_ENDING}|(?!(?:${ABBREVIATIONS})\b)[b-df-hj-np-tv-z]{2,5}|[a-z]{1,3}\d[a-z]?|7z`;
+/** Any other short word is likelier to follow a full stop that lacks its space, unless the name is plainly no word. */
+const ENDING = String.raw`\.(?:${KNOWN_ENDING}|${KNOWN_ENDING.replace(/(?<!\\)[a-z]/g, (letter) => letter.toUpperCase())}|(?<=(?:_[\w-]{0,40}|[a-z]\d{1,8}|\.com?)\.)[a-z][a-z\d]{1,4})(?!${NAME_LETTER})`;
 const UNSPACED = String.raw`[\u3400-\u9fff\u30a1-\u30fa\u30fc\uac00-\ud7af]`;
 const HIRAGANA = String.raw`[\u3041-\u3096]`;
 const unspacedFile = (letter: string) =>

@@ -3,7 +3,7 @@ import type { Surname } from './surnames.ts';
 
 const FORMAL_TITLE = /^(先生|小姐|女士|太太|夫人)/;
 const TITLE =
-  /^(老[师板]|[经助]理|教[授练]|博士|医生|大夫|律师|主[任管席编]|同[学志]|师傅|阿姨|叔叔|[爷奶]{2}|秘书|工程师|会计(?!划)|总统|.?[部处科局厂院校社组队市县省会课]长|董事长|某|氏|[总董工](?![结部体数额计共是算和量分价成收支产人面事作程厂资业具艺期])|[哥姐])/;
+  /^副?(老[师板]|警官|护士|设计师|[经助]理|教[授练]|博士|医生|大夫|律师|主[任管席编]|同[学志]|师傅|阿姨|叔叔|[爷奶]{2}|秘书|工程师|会计(?!划)|总统|.?[部处科局厂院校社组队市县省会课]长|董事长|某|氏|[总董工](?![结部体数额计共算量分价成收支产人面事作程厂资业具艺期])|[哥姐])/;
 /** The start of a clause, or a word that a name often follows. */
 const LEADS_TO_NAME =
   /(^|[^\u3400-\u9fff]|[和跟与同请請问問找给給叫是让讓谢謝的位了把被替帮迎诉到]|联系|通知|还有|我们|你们|这个)$/;
@@ -23,7 +23,9 @@ function isName(before: string, after: string, { ends, starts, isPreposition, is
   const isNickname = /[老小阿]$/.test(before);
   if (!isPreposition) return isNickname || (isFree && (TITLE.test(after) || GIVEN_NAME.test(after)));
   if (isNickname) return LEADS_TO_NAME.test(before.slice(0, -1)) && AFTER_NICKNAME.test(after);
-  return LEADS_TO_NAME.test(before) && (TITLE.test(after) || LONG_GIVEN_NAME.test(after));
+  // Places and dates are written like given names: 位于海宁, 我们于国庆.
+  const mayBeGiven = isFree && !before.endsWith('们') && LONG_GIVEN_NAME.test(after);
+  return LEADS_TO_NAME.test(before) && (TITLE.test(after) || mayBeGiven);
 }
 
 /** In characters. No title or leading word is longer. */

@@ -1,5 +1,6 @@
 import type { Job } from '../engine.ts';
 import { isStandInFigure } from '../stand-ins.ts';
+import { sumsIn } from './change.ts';
 import { agree, mentions } from './currencies.ts';
 import { isAmount, isYear, narrowed, quantitiesIn, type Quantity } from './read.ts';
 
@@ -14,7 +15,7 @@ const TENTHS = /^ ?[割成折할]/;
 /** The other numbers that say the same: an hour on the other clock, a year without its century, tenths in percent. */
 function equivalentsOf(quantity: Quantity, text: string): number[] {
   const { value, readings, parts, end } = quantity;
-  if (isAmount(quantity) && (quantity.isLarge || Number.isInteger(value))) return readings;
+  if (isAmount(quantity)) return readings;
   const hours = [value, ...parts].filter((hour) => hour <= 24).map((hour) => (hour + HALF_DAY_HOURS) % 24 || 24);
   const years = isYear(quantity) ? [value % 100] : [];
   const percents = TENTHS.test(text.slice(end)) ? [value * 10, 100 - value * 10, 100 - value] : [];
@@ -23,13 +24,16 @@ function equivalentsOf(quantity: Quantity, text: string): number[] {
 
 /** Those of one text's numbers that the other lacks. */
 function missing(own: Quantity[], ownText: string, others: Quantity[], otherText: string): Quantity[] {
-  const values = new Set(others.flatMap(({ readings }) => readings));
-  const known = new Set(others.flatMap((other) => equivalentsOf(other, otherText)));
+  const sums = sumsIn(otherText, others).map(({ value }) => value);
+  const values = new Set([...others.flatMap(({ readings }) => readings), ...sums]);
+  const known = new Set([...others.flatMap((other) => equivalentsOf(other, otherText)), ...sums]);
+  const summed = sumsIn(ownText, own).flatMap(({ value, terms }) => (values.has(value) ? terms : []));
   return own.filter((quantity) => {
     const { readings, parts, isLarge } = quantity;
+    if (summed.includes(quantity)) return false;
     if (isLarge) return !readings.some((value) => values.has(value));
     if (readings.some((value) => known.has(value))) return false;
-    const isInParts = parts.length > 0 && parts.every((part) => part === 0 || known.has(part));
+    const isInParts = !isAmount(quantity) && parts.length > 0 && parts.every((part) => part === 0 || known.has(part));
     const isRestated = parts.length < 2 && equivalentsOf(quantity, ownText).some((value) => values.has(value));
     return !isInParts && !isRestated && (parts.length > 0 || isAmount(quantity));
   });

@@ -10,6 +10,7 @@ export interface Compound {
 }
 
 const LATIN = /\p{sc=Latin}/u;
+const KOREAN_WORD = /^(?![원명개대톤달엔위유])[가-힣]/;
 /** "Two hundred and fifty-three million, four hundred and…" stays within this. */
 const MOST_TOKENS = 16;
 
@@ -71,17 +72,23 @@ function mayEnd(text: string, tokens: Token[], last: Token, next: Token | undefi
   const after = text.slice(last.end, last.end + 2);
   if (last.kind === 'word' && LATIN.test(after[0] ?? '')) return false;
   const before = tokens.at(-2);
-  if (last.isUnit || !before?.isUnit) return true;
+  // As in 3 천안역, where the unit starts a word of its own.
+  if (before && last.kind === 'hangul' && last.isUnit && last.gap === ' ' && KOREAN_WORD.test(after)) return false;
+  const lastUnit = tokens.findLastIndex(({ isUnit }) => isUnit);
+  if (last.isUnit || !before || lastUnit < 0) return true;
   if (next?.isUnit && next.gap !== undefined && !LATIN.test(text[next.end] ?? '')) return false;
-  if (last.gap === ', ') return false;
-  // As in "twenty million two years ago" and "a hundred a day".
+  if (tokens[lastUnit + 1]?.gap === ', ') return false;
+  if (!before.isUnit) return true;
+  // As in "twenty million two years ago", "a hundred a day" and "a thousand five-star reviews".
+  if (last.kind === 'word' && last.value < 10 && before.value >= 1000 && after.startsWith('-')) return false;
   if (last.kind === 'word')
     return last.value < 1 || (before.value <= 1000 && !/^a$/i.test(text.slice(last.start, last.end)));
   if (last.kind === 'hangul') return /^ ?[원명]/.test(after);
   if (last.gap === ' ') return language === 'ko' && last.value >= 100;
   if (before.kind === 'word') return false;
   // 5万一台 is 50,000 for each, and 300万三年 is 3 million for three years.
-  const isRate = last.value === 1 || (last.value < 10 && (tokens[0]?.value ?? 0) >= 100);
+  const isRate =
+    last.value === 1 || (last.value < 10 && ((tokens[0]?.value ?? 0) >= 100 || /^([天年周]|个月|小时)/.test(after)));
   return !(
     language === 'zh' &&
     isRate &&

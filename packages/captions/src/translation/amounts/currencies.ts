@@ -2,7 +2,7 @@ import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import type { Span } from '@mvm/protocol/verbatim';
 
 /** A Korean word ends at a space or a particle. */
-export const KOREAN_END = '(?:(?![가-힣])|(?=[이입을은의에으과도만씩정짜어쯤밖부까였]|인[데가]))';
+export const KOREAN_END = '(?:(?![가-힣])|(?=[이입을은의에으과도만씩정짜어쯤밖부까였대당요선치]|인[데가]))';
 
 /** Signs, which may also stand before a number, and everyday words. Intl adds the formal names. */
 const WRITINGS = {
@@ -17,7 +17,7 @@ const WRITINGS = {
   JPY: { signs: 'JP¥', words: `yen(?:e?s)?|日[元圆圓币幣円]|日本円|円(?![滑形周柱])|엔화?${KOREAN_END}` },
   CNY: {
     signs: 'CN¥|RMB|人民[币幣]',
-    words: 'yuan(?:e?s)?|renminbi|人民元|元人民[币幣]|元(?![素旦気年件宇老])|[块塊][钱錢]|위안화?',
+    words: 'yuan(?:e?s)?|renminbi|人民元|元人民[币幣]|元(?![素旦気年件器催锂宇老])|[块塊][钱錢]|위안화?',
   },
   KRW: { signs: '₩', words: `Korean won|wones|ウォン|[韩韓][元币幣圜]|원화?${KOREAN_END}` },
 };
@@ -84,6 +84,8 @@ function compile() {
 let compiled: ReturnType<typeof compile> | undefined;
 const rows = () => (compiled ??= compile());
 
+/** Pesos are written with the dollar's sign. */
+const PESOS = /^ ?(de )?(pesos?|MXN|ARS|CLP|COP)\b/i;
 const OWN: Partial<Record<LanguageCode, Code>> = { ja: 'JPY', zh: 'CNY' };
 /** In characters. No currency's name is longer. */
 const REACH = 40;
@@ -93,7 +95,7 @@ export function currencyAt(text: string, { start, end }: Span, language: Languag
   const [sign, word] = [rows().find((row) => row.before.test(before)), rows().find((row) => row.after.test(after))];
   // A bare 元 only repeats the sign, as in 港币300元, and a word tells which dollar a sign means.
   const row = sign && word?.codes[0] === 'CNY' && sign.codes.length === 1 ? sign : (word ?? sign);
-  if (!row) return undefined;
+  if (!row || PESOS.test(after)) return undefined;
   const own = row.codes.filter((code) => code === OWN[language]);
   const spans = [
     { start: start - (sign?.before.exec(before)?.[0].length ?? 0), end: start },

@@ -1,6 +1,7 @@
 import { replaced } from '@mvm/protocol/verbatim';
 import { distance } from 'fastest-levenshtein';
 import type { Job } from '../engine.ts';
+import { sumsIn } from './change.ts';
 import { changesCurrency, compared, digitsOf, matters } from './compare.ts';
 import { agree, mentions } from './currencies.ts';
 import { isAmount, narrowed, type Quantity } from './read.ts';
@@ -23,11 +24,15 @@ export function mended(job: Job, answer: string): string {
   const { said, written, lost, gained } = compared(job, answer);
   if (!said.some(matters)) return answer;
 
+  // One number of 3块5 is not the price, so it can neither replace another nor be replaced.
+  const inSums = [...sumsIn(narrowed(job.text), said), ...sumsIn(narrowed(answer), written)].flatMap(
+    ({ terms }) => terms,
+  );
   const edits = written.flatMap((quantity) => {
     const { start, end, value, currency } = quantity;
     const isWrong = gained.includes(quantity);
     const meant = isWrong ? meantBy(quantity, lost, gained) : only(said.filter((other) => other.value === value));
-    if (!meant || !quantity.isSure) return [];
+    if (!meant || !quantity.isSure || (isWrong && (inSums.includes(meant) || inSums.includes(quantity)))) return [];
     const number = isWrong ? writtenIn(job.to, meant.value) : answer.slice(start, end);
     const [sign, word] = currency?.spans ?? [];
     if (currency && sign && word) {

@@ -13,6 +13,9 @@ interface Spelling {
   units: Words;
   /** May stand between two parts of one number. */
   and: string;
+  /** The decimal mark, as it is said. */
+  point: string;
+  zero: string;
   /** Whether its words run together, as in "zweihundert". */
   joins?: boolean;
 }
@@ -26,6 +29,8 @@ const ENGLISH: Spelling = {
   },
   units: { 100: 'hundred', 1e3: 'thousand', 1e6: 'million|mil|mn|mln', 1e9: 'billion|bn|bln', 1e12: 'trillion|tn' },
   and: 'and',
+  point: 'point',
+  zero: 'zero|oh',
 };
 
 /** German, French and Spanish count on the long scale, where a "billion" is a million millions. */
@@ -46,6 +51,8 @@ const SPELLINGS: Partial<Record<LanguageCode, Spelling>> = {
       1e12: 'billion|billionen|bio.',
     },
     and: 'und',
+    point: 'komma',
+    zero: 'null',
     joins: true,
   },
   fr: {
@@ -63,6 +70,8 @@ const SPELLINGS: Partial<Record<LanguageCode, Spelling>> = {
       1e12: 'billion|billions',
     },
     and: 'et',
+    point: 'virgule',
+    zero: 'zéro',
   },
   es: {
     numbers: {
@@ -82,6 +91,8 @@ const SPELLINGS: Partial<Record<LanguageCode, Spelling>> = {
       1e12: 'billón|billon|billones',
     },
     and: 'y',
+    point: 'coma|punto',
+    zero: 'cero',
     joins: true,
   },
 };
@@ -111,8 +122,8 @@ const entriesOf = (words: Words, isUnit: boolean) =>
 
 /** The words for numbers that a language's text may hold. Japanese, Chinese and Korean borrow English ones. */
 export function numeralsOf(language: LanguageCode) {
-  const { numbers, units, and, joins } = SPELLINGS[language] ?? ENGLISH;
+  const { numbers, units, ...rest } = SPELLINGS[language] ?? ENGLISH;
   const digits = [numbers, HANGUL_DIGITS].flatMap((words) => entriesOf(words, false));
   const multipliers = [units, EASTERN_UNITS].flatMap((words) => entriesOf(words, true));
-  return { words: new Map([...digits, ...multipliers]), and, joins };
+  return { words: new Map([...digits, ...multipliers]), ...rest };
 }

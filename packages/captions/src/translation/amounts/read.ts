@@ -14,6 +14,8 @@ export interface Quantity extends Span {
   /** From 1,000 up, and written with units or separators, which differ between languages. */
   isLarge: boolean;
   currency?: Currency;
+  /** The upper end of a rough range, such as 40,000 for 三四万. */
+  atMost?: number;
 }
 
 const LARGE = 1000;
@@ -21,6 +23,13 @@ const MYRIAD = 10_000;
 /** A rough number, an ordinal, a weekday, a fraction or a saying. */
 const LOOSE_BEFORE =
   /([数數几幾何上第周週]|星期|礼拜|[수몇제] ?|\b(thanks|of|few|several|couple|quelques|plusieurs|vari[oa]s|unos cuantos|paar|mehrere|einige|pour|por) )$/i;
+/** What follows is the end of a fraction or a decimal that can't be read whole, as in "1/2 million". */
+const IN_FRACTION = /(\d\/|\b(point|komma|virgule|coma) |[\d일이삼사오육칠팔구십] ?점 ?)$/i;
+/** What follows names something, however it is grouped. */
+const LABEL = /([a-z]-|#|\b(versi[oó]n|n[or°º]\.?|rooms?|raum|sizes|chapter|kapitel|section|art\.) )$/i;
+/** The others part thousands with a space too seldom to tell them from two numbers, unless they are round. */
+const GROUPS_WITH_SPACES: LanguageCode[] = ['fr', 'es', 'de'];
+const ROUGH_RANGE = /^[一二两三四五六七八九]{2}[十百千万萬亿億]/;
 const LOOSE_HAN =
   /[一二两三四五六七八九]{2}[十百千万萬亿億]|[十百千][几幾数]|千万[不别別要记得小注]|十万(火急|八千里)|八百万の神/;
 /** What follows Chinese numerals that count something, and not those of 五十嵐, 八百屋 or 四万十川. */
@@ -45,10 +54,18 @@ function isSure(text: string, { tokens, first, last }: Compound, language: Langu
   const written = text.slice(first.start, last.end);
   const isMoney = currency !== undefined && !currency.isDoubtful;
   if (tokens.some(({ otherwise }) => otherwise)) return false;
+  if (IN_FRACTION.test(before) && (first.kind !== 'figure' || (first.value < 10 && last.kind === 'word'))) return false;
+  // As in 1万数千.
+  if (/^[数數几幾][十百千万萬]/.test(after)) return false;
+  // A thousandth of an inch.
+  if (language === 'en' && !isMoney && /mil$/i.test(written)) return false;
   if (first.kind === 'figure') {
     if (isMoney) return true;
     // Part of a code, a version or a phone number.
     if (/([a-z]|\d[.,:])$/i.test(before) || /^0\d|\d \d+(?<!00)$/.test(written)) return false;
+    if (tokens.length === 1 && LABEL.test(before)) return false;
+    const isSpaced = /\d \d{3}$/.test(written) && !GROUPS_WITH_SPACES.includes(language);
+    if (isSpaced && (!written.endsWith('000') || /^ \d/.test(after))) return false;
     if (last.kind === 'letter')
       return !NAMED.test(written) && (/k$/.test(written) || (/[KM]$/.test(written) && PLURAL.test(after)));
     // Alone, these are also an article of a contract and a megabyte.
@@ -58,7 +75,9 @@ function isSure(text: string, { tokens, first, last }: Compound, language: Langu
   if (first.kind === 'hangul') return !/[가-힣]$/.test(before) && last.isUnit && (isMoney || KOREAN_PEOPLE.test(after));
   if (first.kind === 'han') {
     if (LOOSE_HAN.test(written + after.slice(0, 3))) return false;
-    if (!first.isUnit || first.value === 10) return !!currency || last.value >= MYRIAD || COUNTING.test(after);
+    // Japanese has many names such as 一万田 and 四万温泉.
+    const isPlain = last.value >= MYRIAD && language !== 'ja';
+    if (!first.isUnit || first.value === 10) return !!currency || isPlain || COUNTING.test(after);
     return first.value <= LARGE && (isMoney || (language === 'ja' && last.value >= MYRIAD && COUNTING.test(after)));
   }
   // "Mil euros" and "cent mille" are exact, and "cientos de euros" and "Millionen" are not.
@@ -77,7 +96,8 @@ function quantityOf(text: string, compound: Compound, language: LanguageCode): Q
   const isLarge = sure && value >= LARGE && (isBare ? !!currency && value >= MYRIAD : !isDate);
   const others = first.otherwise ? [exact((value / first.value) * first.otherwise)] : [];
   const parts = tokens.some(({ kind }) => kind === 'figure') ? (written.match(/\d+/g) ?? []).map(Number) : [];
-  return { ...span, value, readings: [value, ...others], parts, isSure: sure, isLarge, currency };
+  const atMost = ROUGH_RANGE.test(written) ? compoundsIn(written.slice(1), language)[0]?.value : undefined;
+  return { ...span, atMost, value, readings: [value, ...others], parts, isSure: sure, isLarge, currency };
 }
 
 const TO = /^ ?([~〜–—、-]|to|or|bis|oder|à|ou|a|o|から|[到至或]|에서) ?[$€£¥₩]?$/i;
@@ -108,7 +128,12 @@ export function quantitiesIn(wide: string, language: LanguageCode): Quantity[] {
     // Korean's numerals are among its commonest syllables.
     .filter(({ compound: { first, tokens }, isSure }) => isSure || first.kind !== 'hangul' || tokens.length > 1);
   return found.map(({ compound, ...quantity }, index) => {
-    const next = found[index + 1];
+    const [before, next] = [found[index - 1], found[index + 1]];
+    // In "two fifty dollars" and "tres con cincuenta euros", the last word is not the price.
+    const isTail =
+      before?.compound.last.kind === 'word' && !before.compound.last.isUnit && compound.first.kind === 'word';
+    if (isTail && quantity.value < 100 && /^([ -]| con )$/.test(text.slice(before.end, quantity.start)))
+      quantity.isSure = false;
     return next ? asRangeStart(text, quantity, next, next.compound) : quantity;
   });
 }

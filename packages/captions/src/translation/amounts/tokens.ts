@@ -13,19 +13,25 @@ export interface Token extends Span, Numeral {
 
 /** In groups of three, or India's of two, and otherwise with one mark for decimals. */
 const FIGURE = String.raw`[1-9]\d{0,2}(?:(?:,\d\d)+(?=,\d{3}))?(?<mark>[,. '’])\d{3}(?:\k<mark>\d{3})*(?!\d)(?:(?!\k<mark>)[.,]\d+)?|\d+(?:[.,]\d+)?`;
-const HAN_FIGURE = `[${HAN_DIGITS}两兩零]?[点點][${HAN_DIGITS}零]+(?=[万萬亿億])|[${HAN_DIGITS}两兩]+`;
+/** Without a unit or a currency after it, 三点五 may be a time. */
+const HAN_DECIMAL = `(?:[${HAN_DIGITS}两兩零]?[点點][${HAN_DIGITS}零]+|\\d+[点點]\\d+)(?=[万萬亿億元块塊]|[美欧日港][元金币])`;
+/** In 两万五一吨, the price ends with 五 and the ton starts with 一. */
+const HAN_LAST_DIGIT = `(?<=[百千万萬亿億])[${HAN_DIGITS}](?=[${HAN_DIGITS}两兩](?![十百千万萬亿億]))`;
+const HAN_FIGURE = `${HAN_DECIMAL}|${HAN_LAST_DIGIT}|[${HAN_DIGITS}两兩]+`;
 /** Words that start with a unit's character, among them kilometres and kilograms. */
 const NO_UNIT = '千[葉克米瓦卡焦帕赫伏代]|百[貨货分科]|万[博歳全能圣]|만[큼나들약]';
-const SPOKEN_DIGITS = 'zero one two three four five six seven eight nine'.split(' ');
-const SPOKEN_DECIMALS = `point(?: (?:${SPOKEN_DIGITS.join('|')}|\\d+)\\b)+`;
 const LETTER = String.raw`(?<=\d)[kwmb](?![a-z\d])|(?<=\d )[km](?=[€$£])`;
 
 function compile(language: LanguageCode) {
-  const { words, and, joins } = numeralsOf(language);
+  const { words, and, point, zero, joins } = numeralsOf(language);
   const listed = [...words.keys()].sort((a, b) => b.length - a.length).join('|');
+  const digits = [...words].flatMap(([word, { value }]) => (/^[1-9]$/.test(String(value)) && word[1] ? word : []));
+  // Only after a number, or "at this point one million" would hold a decimal.
+  const whole = String.raw`(?<![a-z])(?:${zero}) |(?<=(?:\d|${joins ? '' : '\\b'}(?:${listed})) )`;
+  const decimals = String.raw`(?:${whole})(?:${point})(?<decimals>(?: (?:${digits.join('|')}|${zero}|\d+)(?![\w-]))+)`;
   // A full stop that ends the sentence is no part of "Mio.".
   const word = `(?!${NO_UNIT})(?:${listed.replaceAll('.', '\\.(?= .)')})${joins ? '' : '(?!(?<=[a-z])[a-z])'}`;
-  const pattern = `(?<figure>${FIGURE})|(?<han>${HAN_FIGURE})|(?<decimals>${SPOKEN_DECIMALS})|${word}|(?<letter>${LETTER})`;
+  const pattern = `(?<han>${HAN_FIGURE})|(?<figure>${FIGURE})|${decimals}|${word}|(?<letter>${LETTER})`;
   return {
     words,
     pattern: new RegExp(pattern, 'gi'),
@@ -46,7 +52,7 @@ function figureOf(figure: string, mark: string | undefined, decimalMark?: string
 
 const hanValueOf = (numerals: string) =>
   Number(
-    numerals.replace(/./g, (one) =>
+    numerals.replace(/\D/g, (one) =>
       '点點'.includes(one) ? '.' : '两兩'.includes(one) ? '2' : String(Math.max(0, HAN_DIGITS.indexOf(one))),
     ),
   );
@@ -64,10 +70,12 @@ export function tokensIn(text: string, language: LanguageCode): Token[] {
     if (groups.han) return { kind: 'han', isUnit: false, value: hanValueOf(found) };
     if (groups.letter) return { kind: 'letter', isUnit: true, value: LETTER_UNITS[word] ?? 1 };
     if (!groups.decimals) return { kind: kindOf(word), isUnit: false, value: 0, ...rules.words.get(word) };
-    const digits = word
+    const digits = groups.decimals
+      .toLowerCase()
       .split(' ')
-      .map((digit) => (SPOKEN_DIGITS.includes(digit) ? SPOKEN_DIGITS.indexOf(digit) : digit));
-    return { kind: 'word', isUnit: false, value: Number(digits.join('').replace('point', '.')) };
+      .slice(1)
+      .map((digit) => (/\d/.test(digit) ? digit : (rules.words.get(digit)?.value ?? 0)));
+    return { kind: 'word', isUnit: false, value: Number(`.${digits.join('')}`) };
   }
 
   let end = 0;

@@ -13,6 +13,8 @@ export function changesNumbers(job: Job, answer: string): boolean {
   if (lost.some(isNeverSpelledAway) || (lost.length > 0 && gained.length > 0)) return true;
   const addsAmount = gained.some(({ isLarge }) => isLarge) && said.some(matters) && said.every(({ isSure }) => isSure);
   if (addsAmount) return true;
+  const missesRange = said.some(({ atMost }) => atMost && !written.some(({ value }) => value === atMost));
+  if (missesRange && gained.some(({ isLarge }) => isLarge)) return true;
   return said.some((money) => {
     const alike = written.filter(({ value }) => value === money.value);
     return alike.length > 0 && (alike.every((it) => changesCurrency(money, it)) || losesCurrency(money, answer));
