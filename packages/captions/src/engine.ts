@@ -6,7 +6,7 @@ import type { Pace } from './pipeline/dictation.ts';
 import type { Models } from './pipeline/models.ts';
 import { type QueueDepths, Scheduler, type Threads } from './pipeline/scheduler.ts';
 import { Speaker } from './pipeline/speaker.ts';
-import { translateText } from './pipeline/typed-text.ts';
+import { type TextOptions, translateText } from './pipeline/typed-text.ts';
 import { messageOf, Problem } from './problem.ts';
 import type { Recognizer } from './recognition/recognizer.ts';
 import { prepareRecognizer, unusableRecognizer } from './recognition/whisper/model-files.ts';
@@ -143,9 +143,9 @@ export class Engine {
     return pairsAmong(LANGUAGE_CODES).filter((pair) => pair.to !== 'en' && (translator?.lacks(pair) ?? true));
   }
 
-  /** Fetches and loads these languages' models ahead of their first sentence, and keeps them for some minutes. */
-  expect(languages: readonly LanguageCode[]): void {
-    for (const pair of pairsAmong(languages)) void this.#models.translator?.prepare(pair);
+  /** Fetches and loads these languages' models ahead of their first sentence, and keeps them for a minute. */
+  async expect(languages: readonly LanguageCode[]): Promise<void> {
+    await Promise.all(pairsAmong(languages).map(async (pair) => this.#models.translator?.prepare(pair)));
   }
 
   /** For a server, which outlasts a failed download or a translator's late start. Resolves when there is no more to try. */
@@ -167,8 +167,8 @@ export class Engine {
   }
 
   /** See `translateText`. */
-  translate(request: TranslationRequest, conversationId: string, { background = false } = {}) {
-    return translateText(this.#models, request, { owner: conversationId, background });
+  translate(request: TranslationRequest, conversationId: string, options?: TextOptions): Promise<string | undefined> {
+    return translateText(this.#models, request, conversationId, options);
   }
 
   async close(): Promise<void> {

@@ -7,6 +7,7 @@ import { type ChatStore, missingOf, type Stored } from './store.ts';
 import type { TranslationParts } from './translations.ts';
 
 export const CATCH_UP_EVERY_MS = 5 * SECOND_MS;
+const LONGEST_PAUSE_MS = 120 * SECOND_MS;
 
 /** What this server has found of one meeting. It only saves work, and holds while the same directions can be had. */
 interface Findings {
@@ -76,7 +77,7 @@ export class CatchUp {
     const nowMs = this.platform.clock.now();
     const { dueMs, pauseMs } = retries.get(message.position) ?? { dueMs: nowMs, pauseMs: CATCH_UP_EVERY_MS };
     if (dueMs > nowMs) return;
-    retries.set(message.position, { dueMs: nowMs + pauseMs, pauseMs: 2 * pauseMs });
+    retries.set(message.position, { dueMs: nowMs + pauseMs, pauseMs: Math.min(2 * pauseMs, LONGEST_PAUSE_MS) });
     this.lanes.add(message);
   }
 }

@@ -92,6 +92,11 @@ describe('download', () => {
   });
 });
 
+function goToTomorrow() {
+  vi.setSystemTime(Date.now() + 24 * 3_600_000);
+  onTestFinished(() => void vi.useRealTimers());
+}
+
 describe('hubFile', () => {
   test("checks a large file against the sum on the hub's redirect", async () => {
     const storage = await fileServer({ content: 'tampered' });
@@ -101,6 +106,9 @@ describe('hubFile', () => {
     });
     await expect(hubFile('owner/model', 'weights.bin')).rejects.toThrow(/wrong checksum/);
     storage.content = CONTENT;
+    // A wrong copy is left alone for some hours.
+    await expect(hubFile('owner/model', 'weights.bin')).rejects.toThrow(/wrong checksum/);
+    goToTomorrow();
     const path = await hubFile('owner/model', 'weights.bin');
     expect(path.startsWith(process.env.XDG_CACHE_HOME)).toBe(true);
     expect(await readFile(path, 'utf8')).toBe(CONTENT);
@@ -113,6 +121,7 @@ describe('hubFile', () => {
     await serveHub((_, response) => response.writeHead(200, { etag }).end(body));
     await expect(hubFile('owner/model', 'config.json')).rejects.toThrow(/wrong checksum/);
     body = 'hello\n';
+    goToTomorrow();
     expect(await readFile(await hubFile('owner/model', 'config.json'), 'utf8')).toBe(body);
   });
 

@@ -13,6 +13,10 @@ export interface Expected extends Checksum {
   packed?: boolean;
 }
 
+/** A server keeps trying for its models, and would fetch a mirror's wrong copy every few minutes. */
+const WRONG_COPY_PAUSE_MS = 6 * 3_600_000;
+const wrongCopies = new Map<string, number>();
+
 /** Moves what has arrived to `tempPath`, and tells whether it is the expected file. */
 async function takeIn(partPath: string, tempPath: string, expected: Expected): Promise<boolean> {
   if (!expected.packed) await rename(partPath, tempPath);
@@ -23,6 +27,10 @@ async function takeIn(partPath: string, tempPath: string, expected: Expected): P
 /** Fetches `url` to `tempPath`, by way of a file beside `path` that a later run can go on from. */
 export async function fetchChecked(url: string, path: string, tempPath: string, expected: Expected): Promise<void> {
   const partPath = `${path}.part`;
+  const damaged = new Problem(
+    `${basename(path)} arrived damaged twice (wrong checksum). Check any proxy or mirror, then start again.`,
+  );
+  if (Date.now() < (wrongCopies.get(url) ?? 0)) throw damaged;
   let impostor;
   // The second pass starts from nothing, in case the bytes kept from an earlier run were the bad ones.
   for (let pass = 0; pass < 2; pass++) {
@@ -33,9 +41,8 @@ export async function fetchChecked(url: string, path: string, tempPath: string, 
     if (isRight) return;
   }
   throwIfImpostor(url, impostor);
-  throw new Problem(
-    `${basename(path)} arrived damaged twice (wrong checksum). Check any proxy or mirror, then try again.`,
-  );
+  wrongCopies.set(url, Date.now() + WRONG_COPY_PAUSE_MS);
+  throw damaged;
 }
 
 /** Gives `path`, and fetches it from `url` only if it is missing. */

@@ -47,6 +47,8 @@ function endpoint(): string {
   throw new Problem(`HF_ENDPOINT is not a web address. Unset it, or give one such as ${HUB}.`);
 }
 
+export const isOnDisk = (repo: string, file: string): boolean => existsSync(cachePath('models', repo, file));
+
 /** The path of one file of a model repository, fetched on first use or if it is damaged. HF_ENDPOINT names a mirror. */
 export async function hubFile(repo: string, file: string, pin?: Pin): Promise<string> {
   if (!NAME.test(repo) || !NAME.test(file)) {

@@ -2,9 +2,13 @@ import type { LanguageCode } from '@mvm/protocol';
 import type { Recognition, RecognitionRequest } from '../recognition/recognizer.ts';
 import { pairsAmong, type TranslationRequest } from '../translation/translator.ts';
 import { soundsLikeSpeech } from '../voice/utterance.ts';
+import { awaitModel } from './await-model.ts';
 import type { Conversation } from './conversation.ts';
 import type { Models } from './models.ts';
 import type { Urgency, Voice } from './scheduler.ts';
+
+/** Enough to fetch a direction's model on an ordinary line. A later translation is of use to no reader. */
+const MODEL_WAIT_MS = 30_000;
 
 /** One piece of work's hold on the models. */
 export interface Errand {
@@ -63,10 +67,10 @@ export class Turns {
     if (!from) return undefined;
     const pair = { from, to: request.to };
     if (translator && !translator.loadOf(pair) && !translator.lacks(pair)) {
-      const prepared = translator.prepare(pair);
+      void translator.prepare(pair);
       // Only a final's later try waits for a model to arrive, as nothing waits for that one.
       if (!errand.isResumed) return undefined;
-      await prepared;
+      await awaitModel(translator, pair, MODEL_WAIT_MS, errand.signal);
     }
     const load = translator?.loadOf(pair);
     if (!translator || !load) return pair.to === 'en' ? this.#byRecognizer(text, { pcm, from }, errand) : undefined;

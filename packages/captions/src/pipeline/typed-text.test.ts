@@ -8,7 +8,7 @@ function typing(load, answer = (text) => text.toUpperCase()) {
   const asked = [];
   const translate = async ({ text }) => (asked.push(text), answer(text));
   const models = { scheduler: new Scheduler(), translator: { prepare() {}, loadOf: () => load, translate } };
-  const send = (text) => translateText(models, { text, from: 'en', to: 'de' }, { owner: 'meeting', background: true });
+  const send = (text) => translateText(models, { text, from: 'en', to: 'de' }, 'meeting', { background: true });
   return { asked, send };
 }
 const PASTE = Array.from({ length: 300 }, (_, i) => `This is item ${i + 100} here.`);

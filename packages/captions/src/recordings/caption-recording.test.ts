@@ -7,6 +7,7 @@ const line = (sourceText) => ({ id: 'line', sourceText, isFinal: true });
 /** `atStart` and `atEnd` report to the conversation as the first sound is heard, and after the last. */
 async function caption(atStart, atEnd) {
   const engine = {
+    expect() {},
     speaker(conversation) {
       const first = [atStart];
       return { hear: async () => first.pop()?.(conversation), flush: async () => atEnd(conversation) };

@@ -19,6 +19,7 @@ export async function* captionRecording(
   languages: LanguageCode[],
   { terms = [], onProgress }: RecordingOptions = {},
 ): AsyncGenerator<Caption> {
+  await engine.expect(languages);
   const finals = new Map<string, Caption>();
   const errors: unknown[] = [];
   const speaker = engine.speaker(

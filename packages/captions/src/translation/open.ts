@@ -1,4 +1,4 @@
-import { hubFile } from '../downloads/hub-file.ts';
+import { hubFile, isOnDisk } from '../downloads/hub-file.ts';
 import { messageOf, Problem } from '../problem.ts';
 import type { Engine } from './engine.ts';
 import { hasCardFor } from './local/gpu.ts';
@@ -11,7 +11,7 @@ import { CPU_DEFAULT, GPU_DEFAULT, type HubRow } from './rows.ts';
 import { selfCheck, USUAL_PAIRS } from './self-check.ts';
 import { openServerEngine } from './server-engine.ts';
 import { MARIAN_NAME, readSource, REMEDY, type Source } from './source.ts';
-import type { Pair, Translator } from './translator.ts';
+import { isPair, type Pair, type Translator } from './translator.ts';
 
 const inOneLine = (error: unknown) => messageOf(error).replace(/\s+/g, ' ').trim();
 
@@ -50,7 +50,7 @@ function firstDirections(folder?: string): Pair[] {
   const usual = USUAL_PAIRS.filter(({ from, to }) => from === 'en' || to === 'en');
   if (!folder) return usual;
   const held = marianPairsIn(folder);
-  const usualHeld = held.filter((pair) => usual.some(({ from, to }) => from === pair.from && to === pair.to));
+  const usualHeld = held.filter((pair) => usual.some((other) => isPair(pair, other)));
   return usualHeld.length > 0 ? usualHeld : held.slice(0, 1);
 }
 
@@ -58,6 +58,7 @@ async function openMarian(folder: string | undefined, threads: number): Promise<
   const router = new PairRouter({
     direction: (pair) => openDirection(pair, folder),
     reserve: async () => openFile(await fetchRow(CPU_DEFAULT), threads),
+    isReserveAtHand: isOnDisk(CPU_DEFAULT.repo, CPU_DEFAULT.file),
   });
   const first = firstDirections(folder);
   await Promise.all(first.map((pair) => router.prepare(pair)));

@@ -1,16 +1,18 @@
-import { LANGUAGES } from '@mvm/protocol';
 import type { Engine, Job, PairModel } from './engine.ts';
 import { OnDemand } from './on-demand.ts';
-import { legsThroughEnglish, type Pair } from './translator.ts';
+import { inWords, legsThroughEnglish, type Pair } from './translator.ts';
 
 export interface Openers {
   /** A model for one direction to or from English. It rejects if there is none, or it fails its check. */
   direction: (pair: Pair) => Promise<Engine>;
   /** A model for every pair. */
   reserve: () => Promise<Engine>;
+  /** The reserve needs no download, so it stands in for a direction that is slow to come. */
+  isReserveAtHand?: boolean;
 }
 
-const nameOf = ({ from, to }: Pair) => `${LANGUAGES[from].englishName} to ${LANGUAGES[to].englishName}`;
+/** Several times what a load takes on a busy machine. */
+export const PATIENCE_MS = 15_000;
 
 /** Sends each pair to its own model, and to the reserve where that one fails. Nothing is loaded until a pair needs it. */
 export class PairRouter implements Engine {
@@ -44,7 +46,7 @@ export class PairRouter implements Engine {
   }
 
   modelFor(pair: Pair): PairModel | undefined {
-    const model = this.#needsReserve(pair) ? this.#reserve : this.#directions.get(nameOf(pair));
+    const model = this.#needsReserve(pair) ? this.#reserve : this.#directions.get(inWords(pair));
     return model?.problem ? undefined : model?.engine?.modelFor(pair);
   }
 
@@ -54,7 +56,7 @@ export class PairRouter implements Engine {
 
   async answer(job: Job, signal?: AbortSignal): Promise<string | undefined> {
     const engine = await this.#engineFor(job);
-    if (!engine) throw new Error(`no model translates ${nameOf(job)}`);
+    if (!engine) throw new Error(`no model translates ${inWords(job)}`);
     return engine.answer(job, signal);
   }
 
@@ -67,15 +69,16 @@ export class PairRouter implements Engine {
   }
 
   #needsReserve(pair: Pair): boolean {
-    return legsThroughEnglish(pair).some((leg) => this.#directions.get(nameOf(leg))?.problem);
+    return legsThroughEnglish(pair).some((leg) => this.#directions.get(inWords(leg))?.problem);
   }
 
   /** Only the reserve takes a pair without English in one step. */
   async #engineFor({ from, to }: Pair): Promise<Engine | undefined> {
     const pair = { from, to };
     if (legsThroughEnglish(pair).length > 1) return this.#reserve.want();
-    const direction = this.#directions.get(nameOf(pair)) ?? new OnDemand(() => this.open.direction(pair));
-    this.#directions.set(nameOf(pair), direction);
+    const patienceMs = this.open.isReserveAtHand ? PATIENCE_MS : undefined;
+    const direction = this.#directions.get(inWords(pair)) ?? new OnDemand(() => this.open.direction(pair), patienceMs);
+    this.#directions.set(inWords(pair), direction);
     return (await direction.want()) ?? this.#reserve.want();
   }
 }

@@ -1,7 +1,14 @@
 import type { ChildState } from '../child/child.ts';
 import type { Engine } from './engine.ts';
 import { GuardedTranslator } from './guarded-translator.ts';
-import { legsThroughEnglish, type Load, type Pair, type TranslationRequest, type Translator } from './translator.ts';
+import {
+  inWords,
+  legsThroughEnglish,
+  type Load,
+  type Pair,
+  type TranslationRequest,
+  type Translator,
+} from './translator.ts';
 
 const HEAVIEST_FIRST: Load[] = ['heavy', 'light', 'none'];
 
@@ -41,8 +48,9 @@ export class RoutedTranslator implements Translator {
 
   async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {
     if (request.from === request.to) return request.text;
-    await this.prepare(request);
-    return this.lacks(request) ? undefined : this.#guarded.translate(request, signal);
+    // Waiting here for a model would hold a thread of the budget.
+    if (!this.loadOf(request)) throw new Error(`no model translates ${inWords(request)} for now`);
+    return this.#guarded.translate(request, signal);
   }
 
   close(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { LanguageCode, Term } from '@mvm/protocol';
+import { type LanguageCode, LANGUAGES, type Term } from '@mvm/protocol';
 import type { ChildState } from '../child/child.ts';
 
 /** Stands for the part of a spoken line that has no trustworthy translation. */
@@ -8,6 +8,9 @@ export interface Pair {
   from: LanguageCode;
   to: LanguageCode;
 }
+
+export const isPair = (a: Pair, b: Pair): boolean => a.from === b.from && a.to === b.to;
+export const inWords = ({ from, to }: Pair): string => `${LANGUAGES[from].englishName} to ${LANGUAGES[to].englishName}`;
 
 export const pairsAmong = (languages: readonly LanguageCode[]): Pair[] =>
   languages.flatMap((from) => languages.flatMap((to) => (from === to ? [] : { from, to })));
@@ -46,9 +49,9 @@ export interface Translator {
   lacks(pair: Pair): boolean;
   /** Undefined unless the pair's models are loaded. */
   loadOf(pair: Pair): Load | undefined;
-  /** Fetches and loads the pair's models if they can be had, and keeps them for some minutes. It never rejects. */
+  /** Fetches and loads the pair's models if they can be had, and keeps them for a minute. It never rejects. */
   prepare(pair: Pair): Promise<void>;
-  /** Undefined when no answer passed the guards. After an abort it rejects, as soon as the cores are free. */
+  /** Only for a pair that is prepared. Undefined when no answer passed the guards. After an abort it rejects, as soon as the cores are free. */
   translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined>;
   close(): Promise<void>;
 }

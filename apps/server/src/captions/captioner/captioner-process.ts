@@ -14,7 +14,6 @@ import type { LiveKitAccess } from '../../media/livekit/livekit.ts';
 import type { CaptionJob, Hearing } from './captioner.ts';
 import { retranslate } from './retranslate.ts';
 import { RoomListener } from './room-listener.ts';
-import { translateTypedText } from './typed-text.ts';
 
 export interface CaptionerSetup {
   livekit: LiveKitAccess;
@@ -46,6 +45,8 @@ export type CaptionerNotice =
   | { type: 'problem'; message: string };
 
 const STATUS_EVERY_MS = 500;
+/** Captions may keep typed text waiting for any time, and a call that long would have this process taken for hung. */
+const TYPED_TEXT_LIMIT_MS = 5 * 60_000;
 
 serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (notice: CaptionerNotice) => void) => {
   const engine = await Engine.start(models);
@@ -61,7 +62,7 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
     const meetings = new Map([...listeners].map(([meetingId, { status }]) => [meetingId, status]));
     for (const listener of listeners.values()) {
       listener.reportHearing();
-      engine.expect(listener.languages);
+      void engine.expect(listener.languages);
     }
     notify({ type: 'untranslated', pairs: engine.untranslated });
     notify({ type: 'status', general: engine.status, meetings });
@@ -81,12 +82,13 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
       const earlier = listeners.get(meetingId);
       const listener = earlier && !earlier.isStopping ? earlier : new RoomListener(job, livekit, engine, reports);
       listener.update(job);
-      engine.expect(job.languages);
+      void engine.expect(job.languages);
       listeners.set(meetingId, listener);
     },
     retranslate: ({ line, job }) => void retranslate(engine, line, job, report),
-    translate: ({ request, meetingId }) => translateTypedText(engine, request, meetingId),
-    expect: (languages) => engine.expect(languages),
+    translate: ({ request, meetingId }) =>
+      engine.translate(request, meetingId, { background: true, cancel: AbortSignal.timeout(TYPED_TEXT_LIMIT_MS) }),
+    expect: (languages) => void engine.expect(languages),
     async release(meetingId) {
       const listener = listeners.get(meetingId);
       await listener?.stop();

@@ -1,8 +1,7 @@
-import type { Pair } from '@mvm/captions';
+import { isPair, type Pair } from '@mvm/captions';
 import type { LanguageCode } from '@mvm/protocol';
 
-export const holdsPair = (pairs: readonly Pair[], { from, to }: Pair): boolean =>
-  pairs.some((pair) => pair.from === from && pair.to === to);
+export const holdsPair = (pairs: readonly Pair[], pair: Pair): boolean => pairs.some((other) => isPair(pair, other));
 
 /** Those of `pairs` that lie between `languages`: each once, and in the languages' order. */
 export const pairsWithin = (languages: readonly LanguageCode[], pairs: readonly Pair[]): Pair[] =>

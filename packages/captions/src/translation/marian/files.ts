@@ -1,14 +1,12 @@
 import { basename } from 'node:path';
-import { LANGUAGES } from '@mvm/protocol';
 import { Problem } from '../../problem.ts';
-import type { Pair } from '../translator.ts';
+import { inWords, isPair, type Pair } from '../translator.ts';
 import { CATALOGUE, fetchPublished } from './catalogue.ts';
 import type { NamedFile } from './file-names.ts';
 import { filesUnder, readyToRead } from './folder.ts';
 import type { MarianFiles } from './marian.ts';
 
-const isFor = (pair: Pair) => (other: Pair) => other.from === pair.from && other.to === pair.to;
-const inWords = ({ from, to }: Pair) => `${LANGUAGES[from].englishName} to ${LANGUAGES[to].englishName}`;
+const isFor = (pair: Pair) => (other: Pair) => isPair(pair, other);
 
 /** The one file in a role. Those beside the model come first, and an unpacked file stands for its `.gz` too. */
 function theOnly(role: string, files: readonly NamedFile[], model?: NamedFile): NamedFile | undefined {

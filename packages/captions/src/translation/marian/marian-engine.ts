@@ -1,6 +1,6 @@
 import { Child } from '../../child/child.ts';
 import type { Engine, Job } from '../engine.ts';
-import type { Pair } from '../translator.ts';
+import { isPair, type Pair } from '../translator.ts';
 import type { MarianFiles } from './marian.ts';
 
 export interface MarianApi {
@@ -19,7 +19,7 @@ export async function openMarianEngine(name: string, pair: Pair, files: MarianFi
   await child.start();
   return {
     name,
-    modelFor: ({ from, to }) => (from === pair.from && to === pair.to ? { load: 'light', isPrompted: false } : undefined),
+    modelFor: (asked) => (isPair(asked, pair) ? { load: 'light', isPrompted: false } : undefined),
     answer: (job, signal) => child.call('answer', job, signal),
     state: () => child.state,
     close: () => child.close(),
