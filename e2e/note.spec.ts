@@ -3,15 +3,7 @@ import type { Page, WebSocketRoute } from '@playwright/test';
 import { joinToRead } from './support/call.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, expectAccessible, newHost, shown } from './support/hosting.ts';
-
-const editor = (page: Page) => page.getByRole('textbox', { name: 'Shared note' });
-const lines = (page: Page) => editor(page).locator('p, h3');
-
-async function openNote(page: Page) {
-  await button(page, 'Files').click();
-  await page.getByRole('button', { name: 'Shared note' }).click();
-  await expect(editor(page)).toBeVisible();
-}
+import { editor, inputMethod, lines, openNote, paste } from './support/note.ts';
 
 /** Lets the test hold a page's saves on their way, so that two edits are sure to cross. */
 async function slowSaves(page: Page) {
@@ -30,14 +22,6 @@ async function slowSaves(page: Page) {
       held = undefined;
     },
   };
-}
-
-async function paste(page: Page, html: string) {
-  await page.evaluate(
-    (text) => navigator.clipboard.write([new ClipboardItem({ 'text/html': new Blob([text], { type: 'text/html' }) })]),
-    html,
-  );
-  await page.keyboard.press('ControlOrMeta+V');
 }
 
 test('Check 10: two people edit the shared note at once, end with the same content, and one sees the notice', async ({
@@ -73,23 +57,21 @@ test('Check 10: two people edit the shared note at once, end with the same conte
     await aiko.keyboard.press('End');
     await aiko.keyboard.press('Enter');
     await aiko.keyboard.type('1 ');
-    const ime = await aiko.context().newCDPSession(aiko);
-    const compose = (text: string) =>
-      ime.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
-    await compose('よ');
+    const ime = await inputMethod(aiko);
+    await ime.show('よ');
     await expect(lines(ben)).toHaveText(['Agenda for Monday', '1 よ']);
 
     await lines(ben).first().click();
     await ben.keyboard.press('End');
     await ben.keyboard.type('!');
     await expect(lines(aiko).first()).toHaveText('Agenda for Monday!');
-    await compose('よさ');
+    await ime.show('よさ');
     await expect(lines(ben).last()).toHaveText('1 よさ');
     for (const key of ['ArrowRight', 'ArrowRight', '.']) await ben.keyboard.press(key);
     await expect(shown(aiko, 'Edited by Ben just now')).toBeVisible();
-    await compose('よさん');
+    await ime.show('よさん');
     await expect(lines(ben).last()).toHaveText('1. よさん');
-    await ime.send('Input.insertText', { text: '予算' });
+    await ime.commit('予算');
     await expectBoth(['Agenda for Monday!', '1. 予算']);
   });
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { i18n, INTERFACE_LANGUAGES } from '@/config/i18n';
 import { scriptOfTags } from '@/features/captions/chinese-script';
 import { openingLinkLookedUp } from '@/features/joining/opening-link';
+import { dropExpiredDrafts } from '@/features/note/kept-drafts';
 import { usePreferences } from '@/state/preferences';
 import { useSessionStore } from '@/state/session';
 import { deviceLanguages } from '@/utils/device-languages';
@@ -19,6 +20,7 @@ export function useStartup(): boolean {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
+    dropExpiredDrafts();
     void Promise.allSettled([usePreferences.persist.rehydrate(), useSessionStore.persist.rehydrate()])
       .then(() => Promise.all([applyLanguage(), openingLinkLookedUp]))
       .finally(() => setReady(true));

@@ -2,19 +2,26 @@ import type { SavedStep } from '@mvm/protocol';
 import { parseNote, parseStep } from '@mvm/protocol/note';
 import { collab, receiveTransaction, sendableSteps } from 'prosemirror-collab';
 import { EditorState, type Plugin, type Transaction } from 'prosemirror-state';
-import type { Step } from 'prosemirror-transform';
-import type { DraftJson } from './messages';
+import { ReplaceStep, type Step } from 'prosemirror-transform';
+import type { DraftJson, OwnStep } from './messages';
+import { Continuation } from './ties';
 
 export const SOMEONE_ELSE = '';
 
 export const unconfirmed = (draft: EditorState): readonly Step[] => sendableSteps(draft)?.steps ?? [];
 
-export const stepsToJson = (steps: readonly Step[]): unknown[] => steps.map((step) => step.toJSON() as unknown);
+export const stepsToJson = (steps: readonly Step[]): OwnStep[] =>
+  steps.map((step) => ({ step: step.toJSON() as unknown, continues: step instanceof Continuation }));
+
+function parseOwn({ step: json, continues }: OwnStep): Step {
+  const step = parseStep(json);
+  return continues && step instanceof ReplaceStep ? new Continuation(step.from, step.slice) : step;
+}
 
 /** Adds steps of one's own. */
-export function withSteps(draft: EditorState, steps: unknown[]): EditorState {
+export function withSteps(draft: EditorState, steps: OwnStep[]): EditorState {
   const { tr } = draft;
-  for (const step of steps) tr.step(parseStep(step));
+  for (const step of steps) tr.step(parseOwn(step));
   return draft.apply(tr);
 }
 
@@ -31,7 +38,7 @@ export function receive(draft: EditorState, saved: SavedStep[]): Transaction {
     clientId === own?.clientID && JSON.stringify(step) === JSON.stringify(own.steps[index]) ? clientId : SOMEONE_ELSE,
   );
   const steps = saved.map(({ step }) => parseStep(step));
-  return receiveTransaction(draft, steps, senders, { mapSelectionBackward: true });
+  return receiveTransaction(draft, steps, senders);
 }
 
 /** How many of one's own steps a `receive` undid, to redo them after someone else's. */

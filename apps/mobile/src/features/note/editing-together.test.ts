@@ -7,6 +7,7 @@ import { ACTIONS, KEYS } from './editor/commands';
 import { meet } from './testing/people';
 
 vi.mock('@/services/api', async () => ({ ...(await import('@/services/api/errors')), request: vi.fn() }));
+vi.mock('@/services/storage', () => import('./testing/storage'));
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 

@@ -16,6 +16,7 @@ export const editorStyle = (colors: Colors, fontScale: number): string => `
     white-space: pre-wrap;
     white-space: break-spaces;
     overflow-wrap: anywhere;
+    tab-size: 4em;
     font-variant-ligatures: none;
     -webkit-text-size-adjust: 100%;
   }

@@ -10,12 +10,18 @@ export interface ToolbarState {
   canUndo: boolean;
 }
 
+export interface OwnStep {
+  step: unknown;
+  /** Whether it is a `Continuation`, which only this device needs to know. */
+  continues: boolean;
+}
+
 /** A saved note, and the steps taken since that the server has not confirmed. */
 export interface DraftJson {
   contentJson: string;
   version: number;
   clientId: string;
-  steps: unknown[];
+  steps: OwnStep[];
 }
 
 export interface Look {
@@ -32,7 +38,7 @@ export interface Edit {
   /** Which `load` it follows. */
   load: number;
   version: number;
-  steps: unknown[];
+  steps: OwnStep[];
 }
 
 // On phones the editor runs in a web view, so it and the app exchange only JSON, in order but not at once.

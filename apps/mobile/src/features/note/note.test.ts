@@ -1,13 +1,17 @@
+import { RETENTION_MS } from '@mvm/protocol';
 import { EMPTY_NOTE_JSON, MAX_NOTE_BYTES, noteSchema } from '@mvm/protocol/note';
 import { baseKeymap } from 'prosemirror-commands';
 import { AddMarkStep, RemoveMarkStep } from 'prosemirror-transform';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { deviceStorage } from '@/services/storage';
 import { ACTIONS, KEYS } from './editor/commands';
+import { DRAFTS_KEY, dropExpiredDrafts } from './kept-drafts';
 import { noteLines, noteText } from './lines';
 import { NoteServer } from './testing/network';
-import { meet } from './testing/people';
+import { meet, Person } from './testing/people';
 
 vi.mock('@/services/api', async () => ({ ...(await import('@/services/api/errors')), request: vi.fn() }));
+vi.mock('@/services/storage', () => import('./testing/storage'));
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
@@ -59,6 +63,94 @@ test.each(['before', 'after'])('a save that arrives %s its sender’s catch-up i
   await settle();
   expect([saved(), aiko.text]).toEqual(['once', 'once']);
   expect(aiko.state).toMatchObject({ isSaved: true, rebasedAtMs: undefined });
+});
+
+test.each([
+  ['never left', false],
+  ['was saved unnoticed', true],
+])('typing that %s is in the note once after a reload, and then leaves the device', async (_, arrives) => {
+  const { aiko, ben, settle, saved } = await scene();
+  if (!arrives) aiko.line.drop();
+  aiko.type('on a');
+  aiko.line.drop();
+  aiko.type(' train');
+  await settle();
+  ben.select(0);
+  ben.type('Written ');
+  await settle();
+
+  aiko.reload();
+  aiko.line.connect();
+  await settle();
+  expect([saved(), deviceStorage.getItem(DRAFTS_KEY)]).toEqual(['Written on a train', null]);
+});
+
+test('two tabs that both have the same unsaved typing save it once', async () => {
+  const { server, aiko, ben, settle, saved } = await scene();
+  aiko.line.drop();
+  aiko.type('mine');
+  ben.type('Yours, ');
+  await settle();
+
+  const tab = new Person('Aiko’s other tab', server);
+  tab.line.connect();
+  for (let round = 0; round < 5; round++) {
+    await settle();
+    for (const wire of tab.wires) wire.deliver();
+  }
+  expect(saved()).toBe('Yours, mine');
+  aiko.line.connect();
+  await settle();
+  expect([saved(), aiko.text, deviceStorage.getItem(DRAFTS_KEY)]).toEqual(['Yours, mine', 'Yours, mine', null]);
+});
+
+test('typing that is never saved leaves the device when the meeting’s records would', async () => {
+  const { aiko, settle } = await scene();
+  aiko.line.drop();
+  aiko.type('secret');
+  await settle();
+  expect(deviceStorage.getItem(DRAFTS_KEY)).toContain('secret');
+
+  await vi.advanceTimersByTimeAsync(RETENTION_MS);
+  dropExpiredDrafts();
+  await settle();
+  expect(deviceStorage.getItem(DRAFTS_KEY)).toBeNull();
+});
+
+test.each(['typist', 'other'])(
+  'typing stays on its line when another starts the next, if the %s is offline',
+  async (who) => {
+    const { aiko, ben, settle, saved } = await scene();
+    ben.type('Agenda');
+    await settle();
+    const { line } = who === 'typist' ? aiko : ben;
+    line.drop();
+    aiko.select();
+    aiko.type(' for Monday');
+    ben.run(baseKeymap.Enter);
+    ben.type('Budget');
+    await settle();
+    line.connect();
+    await settle();
+    expect(saved()).toBe('Agenda for Monday\nBudget');
+  },
+);
+
+test('a conversion at the end of the note is whole after someone deletes everything', async () => {
+  const { aiko, ben, settle, saved } = await scene();
+  aiko.type('Old');
+  await settle();
+  aiko.line.drop();
+  aiko.run(baseKeymap['Mod-a']);
+  aiko.run(KEYS.Backspace);
+  for (const reading of ['よ', 'よさ']) ben.compose(reading);
+  await settle();
+  aiko.line.connect();
+  await settle();
+  ben.compose('予算');
+  ben.commit();
+  await settle();
+  expect(saved()).toBe('予算');
 });
 
 test('a held key stays within the connection’s allowance', async () => {

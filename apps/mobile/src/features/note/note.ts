@@ -1,7 +1,8 @@
-import type { NoteChange, SharedNote } from '@mvm/protocol';
+import { type NoteChange, RETENTION_MS, type SharedNote } from '@mvm/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { SeatKey, StreamHost } from '@/features/call/state/ports';
 import { failureCode, type FailureCode, request } from '@/services/api';
+import { DraftKeeper } from './kept-drafts';
 import type { Edit, ToEditor } from './messages';
 import type { Replica } from './replica';
 
@@ -45,6 +46,14 @@ export class Note {
   /** The connection in use, if any. Nothing is saved over it until it has caught up. */
   private connection: { isCaughtUp: boolean; isSaving: boolean } | undefined;
   private changes = 0;
+  private meetingId = '';
+  private readonly keeper = new DraftKeeper(() => {
+    const { meetingId, replica } = this;
+    const { waitingSinceMs } = this.store.getState();
+    if (!replica || waitingSinceMs === undefined) return undefined;
+    // Offline, the meeting's end can't be known. It is no earlier than about when saves stopped getting through.
+    return { meetingId, untilMs: waitingSinceMs + RETENTION_MS, draft: replica.toJson() };
+  });
 
   constructor(
     private readonly call: StreamHost,
@@ -87,6 +96,9 @@ export class Note {
     const connection = { isCaughtUp: false, isSaving: false };
     this.connection = connection;
     const { Replica } = await import('./prosemirror');
+    this.meetingId = meetingId;
+    const kept = this.replica ? undefined : await this.keeper.adopt(meetingId);
+    if (kept) this.replica ??= new Replica(kept);
     while (!connection.isCaughtUp) {
       const after = this.replica?.version;
       const options = { server: this.server, token, params: { id: meetingId }, query: { after } };
@@ -132,6 +144,7 @@ export class Note {
       ...(rebased && { rebasedAtMs: Date.now() }),
     });
     this.changes++;
+    this.keeper.update(isSaved);
     void this.save();
   }
 

@@ -6,10 +6,13 @@ import type { EditorState } from 'prosemirror-state';
 import { Transform } from 'prosemirror-transform';
 import { stepBetween } from './difference';
 import { draftOf, rebasedCount, receive, SOMEONE_ELSE, stepsToJson, unconfirmed, withSteps } from './draft';
-import type { DraftJson, Edit, ToEditor } from './messages';
+import type { DraftJson, Edit, OwnStep, ToEditor } from './messages';
 import { rescueTyping } from './rescue';
+import { asLineBelow } from './ties';
 
 type Content = Pick<SharedNote, 'contentJson' | 'version'>;
+
+const newClientId = () => Math.random().toString(36).slice(2).padEnd(8, '0');
 
 /**
  * This device's copy of the note, which outlives the editor.
@@ -19,7 +22,7 @@ type Content = Pick<SharedNote, 'contentJson' | 'version'>;
  * the same draft, and the editor's typing can be saved before it has caught up.
  */
 export class Replica {
-  private readonly clientId = Math.random().toString(36).slice(2).padEnd(8, '0');
+  private readonly clientId: string;
   private saved: Node;
   private seen: EditorState;
   private unseen: { steps: SavedStep[]; draft: EditorState }[] = [];
@@ -28,9 +31,11 @@ export class Replica {
   /** How far the server's versions are ahead of the drafts', which count a jump as one step. */
   private skipped = 0;
 
-  constructor(note: Content) {
-    this.saved = parseNote(note.contentJson);
-    this.seen = draftOf({ ...note, clientId: this.clientId, steps: [] });
+  /** A draft that was kept comes with its id, by which the steps that were saved after all are known. */
+  constructor({ contentJson, version, clientId = newClientId(), steps = [] }: Content & Partial<DraftJson>) {
+    this.clientId = clientId;
+    this.saved = parseNote(contentJson);
+    this.seen = draftOf({ contentJson, version, clientId, steps });
   }
 
   private get draft(): EditorState {
@@ -50,22 +55,35 @@ export class Replica {
     return JSON.stringify(this.draft.doc);
   }
 
+  /** All that another `Replica` needs to go on from here. */
+  toJson(): DraftJson {
+    return { ...this.savedWith(stepsToJson(unconfirmed(this.draft))), version: this.version };
+  }
+
   /** As many of the unconfirmed steps as one save holds. */
   nextSave(): NoteSave {
     let bytes = 0;
-    const steps = stepsToJson(unconfirmed(this.draft).slice(0, MAX_SAVE_STEPS)).filter(
-      (step, index) => (bytes += jsonBytes(step)) <= MAX_SAVE_BYTES || index === 0,
-    );
+    const steps = stepsToJson(unconfirmed(this.draft).slice(0, MAX_SAVE_STEPS))
+      .map(({ step }) => step)
+      .filter((step, index) => (bytes += jsonBytes(step)) <= MAX_SAVE_BYTES || index === 0);
     return { version: this.version, clientId: this.clientId, steps: withinSaveWork(this.saved, steps) };
   }
 
   /** Takes in the next saved steps, and says whether unsent ones were rebased. */
   receive(steps: SavedStep[]): boolean {
-    this.saved = steps.reduce((doc, { step }) => doc.step(parseStep(step)), new Transform(this.saved)).doc;
-    if (!this.toEditor) return this.advance(steps);
-    const rebased = this.queue(steps);
-    this.toEditor({ type: 'saved', steps });
-    return rebased;
+    // One's own steps are recognized only at the start of a batch. They come later if another tab saved them.
+    const batches: SavedStep[][] = [];
+    let followsOthers = false;
+    for (const { clientId, step: json } of steps) {
+      const step = parseStep(json);
+      const before = this.saved;
+      const isOwn = clientId === this.clientId;
+      this.saved = new Transform(before).step(step).doc;
+      if (batches.length === 0 || (isOwn && followsOthers)) batches.push([]);
+      batches.at(-1)?.push({ clientId, step: isOwn ? json : asLineBelow(step, before, this.saved).toJSON() });
+      followsOthers = !isOwn;
+    }
+    return batches.map((batch) => (this.toEditor ? this.forward(batch) : this.advance(batch))).includes(true);
   }
 
   /** Takes in what the editor did, and says whether its steps were rebased. */
@@ -109,13 +127,19 @@ export class Replica {
     return rebased;
   }
 
-  private savedWith(steps: unknown[]): DraftJson {
+  private savedWith(steps: OwnStep[]): DraftJson {
     return { contentJson: JSON.stringify(this.saved), version: getVersion(this.draft), clientId: this.clientId, steps };
   }
 
   private load(): void {
     const draft = this.savedWith(stepsToJson(unconfirmed(this.draft)));
     this.toEditor?.({ type: 'load', load: ++this.loads, draft });
+  }
+
+  private forward(steps: SavedStep[]): boolean {
+    const rebased = this.queue(steps);
+    this.toEditor?.({ type: 'saved', steps });
+    return rebased;
   }
 
   private queue(steps: SavedStep[]): boolean {

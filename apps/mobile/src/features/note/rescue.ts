@@ -34,7 +34,7 @@ function lossesAmong(positions: number[], doc: Node, onward: Mapping): Loss[] {
     if (last?.to === position) last.to++;
     else runs.push({ doc, from: position, to: position + 1, onward });
   }
-  return runs.filter(({ from, to }) => doc.textBetween(from, to).trim());
+  return runs.filter(({ from, to }) => doc.textBetween(from, to));
 }
 
 /** A rebase undoes one's own steps, applies the others', and then redoes each own step that still fits. */

@@ -7,6 +7,8 @@ import { draftOf, receive, stepsToJson } from '../draft';
 import type { DraftJson, FromEditor } from '../messages';
 import { rescueTyping } from '../rescue';
 import { keymaps, toolbarOf } from './commands';
+import { narrowed } from './narrow';
+import { OwnText } from './own-text';
 
 /** Android ends an idle composition without an event, so the end is watched for. */
 const COMPOSITION_POLL_MS = 100;
@@ -30,6 +32,7 @@ const isWayOut = ({ before, doc, steps }: Transaction) =>
 export class Editor {
   state = EditorState.create({ schema: noteSchema });
   private loadNumber = 0;
+  private own = new OwnText();
   private held: SavedStep[][] = [];
   private poll: ReturnType<typeof setTimeout> | undefined;
   private toolbarJson = '';
@@ -42,17 +45,20 @@ export class Editor {
   load(loadNumber: number, draft: DraftJson): void {
     this.loadNumber = loadNumber;
     this.held = [];
+    this.own = new OwnText();
     this.show(draftOf(draft, [history(), ...keymaps()]));
   }
 
   /** What the server would refuse is refused here, before anything is built on it. A paste stays on the clipboard. */
-  dispatch(change: Transaction): void {
+  dispatch(made: Transaction): void {
+    const change = narrowed(this.state, made);
     const problem = change.docChanged ? problemOf(change.doc) : undefined;
     if (problem && !isWayOut(change)) {
       this.surface.updateState(this.state);
       this.post({ type: 'refused', problem });
       return;
     }
+    this.own.type(change);
     this.show(this.state.apply(change));
     if (change.docChanged) this.report(change);
   }
@@ -76,9 +82,12 @@ export class Editor {
         return;
       }
       this.held.shift();
+      if (received.docChanged) received.setSelection(this.own.receive(before.selection, received));
       // A format that was switched on for the next letter stays on.
       const rebased = before.apply(before.storedMarks ? received.setStoredMarks(before.storedMarks) : received);
       const rescue = rescueTyping(before, received, rebased);
+      if (rescue.selectionSet) this.own.claim(rescue.selection.head - 1, rescue.selection.head);
+      else if (rescue.docChanged) rescue.setSelection(this.own.receive(rebased.selection, rescue));
       this.show(rebased.apply(rescue));
       this.report(rescue);
     }

@@ -4,6 +4,7 @@ import { Decoration, DecorationSet, EditorView, type EditorProps } from 'prosemi
 import type { FromEditor, Look, ToEditor } from '../messages';
 import { ACTIONS } from './commands';
 import { Editor } from './editor';
+import { withoutTablesAndLinks } from './paste';
 
 export interface MountedEditor {
   deliver(message: ToEditor): void;
@@ -32,6 +33,7 @@ export function mountEditor(element: HTMLElement, post: (message: FromEditor) =>
   const view: EditorView = new EditorView(element, {
     state: EditorState.create({ schema: noteSchema }),
     editable: () => false,
+    transformPastedHTML: withoutTablesAndLinks,
     dispatchTransaction: (change) => editor.dispatch(change),
   });
   const editor = new Editor(view, post);

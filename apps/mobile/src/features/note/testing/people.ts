@@ -1,7 +1,9 @@
 import { TextSelection } from 'prosemirror-state';
 import { vi } from 'vitest';
 import { request } from '@/services/api';
+import { deviceStorage } from '@/services/storage';
 import { Editor } from '../editor/editor';
+import { DRAFTS_KEY } from '../kept-drafts';
 import { Note, SAVE_RETRY_MS } from '../note';
 import '../prosemirror';
 import { Line, NoteServer, Wire } from './network';
@@ -9,13 +11,14 @@ import { Line, NoteServer, Wire } from './network';
 /** Someone with the real note and the real editor, less its view, and a phone's bridge between the two. */
 export class Person {
   readonly line;
-  readonly note;
+  note;
   readonly surface = { composing: false, updateState() {} };
   readonly refusals = [];
   toEditor = new Wire();
   fromEditor = new Wire();
   editor;
   private detach;
+  private reading = '';
 
   constructor(name, server) {
     this.line = new Line(name, server);
@@ -74,13 +77,40 @@ export class Person {
     this.fromEditor.deliver();
   }
 
+  /** Shows an input method's next reading or candidate. Like the view, it reports only the part that differs. */
+  compose(text) {
+    const { reading } = this;
+    let same = 0;
+    while (same < reading.length && reading[same] === text[same]) same++;
+    const { tr, selection } = this.editor.state;
+    tr.insertText(text.slice(same), selection.head - reading.length + same, selection.head);
+    this.surface.composing = true;
+    this.reading = text;
+    this.editor.dispatch(tr.setMeta('composition', 1));
+  }
+
+  commit() {
+    this.surface.composing = false;
+    this.reading = '';
+  }
+
+  /** As after a reload: nothing is left but what the device has stored. */
+  reload() {
+    this.line.drop();
+    this.editor?.close();
+    this.editor = undefined;
+    this.toEditor = new Wire();
+    this.note = new Note(this.line, 'https://meet.example');
+  }
+
   run(command) {
     return command(this.editor.state, (change) => this.editor.dispatch(change));
   }
 }
 
-/** People in one meeting, connected and with their editors open. It needs fake timers, and `request` mocked. */
+/** People in one meeting, connected and with their editors open. It needs fake timers, and `request` and the storage mocked. */
 export async function meet(...names) {
+  await deviceStorage.removeItem(DRAFTS_KEY);
   const server = new NoteServer();
   const people = names.map((name) => new Person(name, server));
   vi.mocked(request).mockImplementation((_route, { token, query }) =>

@@ -1,0 +1,3 @@
+import { memoryStore } from '@/services/storage/key-value-store';
+
+export const deviceStorage = memoryStore();
