@@ -4,8 +4,9 @@ import { retryPause } from './child/retry-pause.ts';
 import type { Conversation } from './pipeline/conversation.ts';
 import type { Pace } from './pipeline/dictation.ts';
 import type { Models } from './pipeline/models.ts';
-import { type Claim, type QueueDepths, Scheduler, type Threads } from './pipeline/scheduler.ts';
+import { type QueueDepths, Scheduler, type Threads } from './pipeline/scheduler.ts';
 import { Speaker } from './pipeline/speaker.ts';
+import { type TextOptions, translateText } from './pipeline/typed-text.ts';
 import { messageOf, Problem } from './problem.ts';
 import type { Recognizer } from './recognition/recognizer.ts';
 import { prepareRecognizer, unusableRecognizer } from './recognition/whisper/model-files.ts';
@@ -13,7 +14,6 @@ import { openWhisper } from './recognition/whisper/open.ts';
 import { Room } from './room/room.ts';
 import { openTranslator, prepareTranslator } from './translation/open.ts';
 import { isLasting } from './translation/self-check.ts';
-import { joinedIn, sentencesOf } from './translation/sentences.ts';
 import { type Pair, pairsAmong, type TranslationRequest, type Translator } from './translation/translator.ts';
 import { loadVoiceDetectors } from './voice/detector.ts';
 
@@ -26,8 +26,6 @@ export interface ModelSettings {
 }
 
 const NO_TRANSLATOR = 'none';
-/** Partials fill the cores while anyone talks, so background work that has waited this long takes turns with them. */
-const BACKGROUND_PATIENCE_MS = 3000;
 /** Beyond this, the models gain nothing from more threads. */
 const MAX_THREADS = 8;
 
@@ -145,9 +143,9 @@ export class Engine {
     return pairsAmong(LANGUAGE_CODES).filter((pair) => pair.to !== 'en' && (translator?.lacks(pair) ?? true));
   }
 
-  /** Fetches and loads these languages' models ahead of their first sentence, and keeps them for some minutes. */
-  expect(languages: readonly LanguageCode[]): void {
-    for (const pair of pairsAmong(languages)) void this.#models.translator?.prepare(pair);
+  /** Fetches and loads these languages' models ahead of their first sentence, and keeps them for a minute. */
+  async expect(languages: readonly LanguageCode[]): Promise<void> {
+    await Promise.all(pairsAmong(languages).map(async (pair) => this.#models.translator?.prepare(pair)));
   }
 
   /** For a server, which outlasts a failed download or a translator's late start. Resolves when there is no more to try. */
@@ -168,32 +166,9 @@ export class Engine {
     return new Speaker(this.#models, room, conversation, pace);
   }
 
-  /**
-   * Translates one line of text, in turn with the captions, or in the `background`, where it always gives way to final lines.
-   * Undefined when there is no trustworthy translation.
-   */
-  async translate(
-    request: TranslationRequest,
-    conversationId: string,
-    { background = false } = {},
-  ): Promise<string | undefined> {
-    const { translator, scheduler } = this.#models;
-    await translator?.prepare(request);
-    const load = translator?.loadOf(request);
-    if (!translator || !load) return undefined;
-    if (load === 'none') return translator.translate(request);
-    const patientUntil = performance.now() + BACKGROUND_PATIENCE_MS;
-    const inBackground = () => (performance.now() < patientUntil ? 'background' : 'partial');
-    const urgency = background ? inBackground : () => 'unread' as const;
-    const claim: Claim = { owner: conversationId, urgency, isLight: load === 'light' };
-    const answers: string[] = [];
-    // A turn for each sentence, so that a long text holds up no caption.
-    for (const text of sentencesOf(request.text)) {
-      const answer = await scheduler.runToEnd(claim, (signal) => translator.translate({ ...request, text }, signal));
-      if (answer === undefined) return undefined;
-      answers.push(answer);
-    }
-    return joinedIn(request.to, answers);
+  /** See `translateText`. */
+  translate(request: TranslationRequest, conversationId: string, options?: TextOptions): Promise<string | undefined> {
+    return translateText(this.#models, request, conversationId, options);
   }
 
   async close(): Promise<void> {

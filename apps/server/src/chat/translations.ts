@@ -1,5 +1,6 @@
 import type { TranslationRequest } from '@mvm/captions';
 import type { ChatMessage, LanguageCode } from '@mvm/protocol';
+import { linesOf } from '@mvm/protocol/verbatim';
 import type { Captioner } from '../captions/captioner/captioner.ts';
 import type { Terms } from '../captions/terms.ts';
 import type { Meetings } from '../meetings/meetings.ts';
@@ -41,8 +42,8 @@ export class ChatTranslations {
       missingOf(stored, [...languages]).map((to) =>
         this.lineByLine({ ...source, to }, meetingId).then(
           (translation) => this.keep(queued, to, translation),
-          // No answer came, so the language is still missing, and catching up asks again.
-          () => undefined,
+          // The language is still missing, so catching up asks again. The captioner tells the operator of the cause.
+          (err: unknown) => this.platform.log.debug({ err }, 'A chat message could not be translated for now'),
         ),
       ),
     );
@@ -51,7 +52,7 @@ export class ChatTranslations {
   /** All or nothing, as a translation that lacked a line would mislead. */
   private async lineByLine(request: TranslationRequest, meetingId: string): Promise<string | undefined> {
     const lines: string[] = [];
-    for (const text of request.text.split(/\r?\n/)) {
+    for (const text of linesOf(request.text)) {
       const translated = hasWords(text) ? await this.parts.captioner.translate({ ...request, text }, meetingId) : text;
       if (translated === undefined) return undefined;
       lines.push(translated);
