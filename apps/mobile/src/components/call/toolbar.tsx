@@ -18,6 +18,7 @@ interface Props {
   onPane: (pane: PaneName | undefined) => void;
   onParticipants: () => void;
   onInvite: () => void;
+  onProjector?: () => void;
   onLeave: () => void;
 }
 
