@@ -2,6 +2,13 @@ import type { Meeting, Participant } from './records.ts';
 
 export const isPresenter = (meeting: Meeting, { id }: Participant): boolean => meeting.presenterParticipantId === id;
 
+/** The host and the presenter, whom no limit on the others holds back. */
+export const leads = (meeting: Meeting, participant: Participant): boolean =>
+  participant.role === 'host' || isPresenter(meeting, participant);
+
 /** Whether someone may upload files and edit the note. */
 export const mayContribute = (meeting: Meeting, participant: Participant): boolean =>
-  meeting.everyoneContributes || participant.role === 'host' || isPresenter(meeting, participant);
+  meeting.everyoneContributes || leads(meeting, participant);
+
+export const mayUnmute = (meeting: Meeting, participant: Participant): boolean =>
+  !meeting.listenersMuted || participant.allowedToSpeak === true || leads(meeting, participant);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LENGTHS } from '../limits.ts';
+import { LENGTHS, MAX_MEETING_LANGUAGES } from '../limits.ts';
 import { chatSend } from './chat.ts';
 import { id, languageTag, text } from './fields.ts';
 import { presentedFile } from './files.ts';
@@ -11,7 +11,14 @@ export const handshake = z.object({ token: z.string().min(1).max(128) });
 /** The payload of each event that a client may send. */
 export const EVENT_SCHEMAS = {
   /** One's own state. */
-  'participant.update': z.object({ micOn: z.boolean(), camOn: z.boolean(), captionLanguage: languageTag }).partial(),
+  'participant.update': z
+    .object({
+      micOn: z.boolean(),
+      camOn: z.boolean(),
+      captionLanguage: languageTag,
+      alsoReads: z.array(languageTag).max(MAX_MEETING_LANGUAGES),
+    })
+    .partial(),
   'participant.leave': z.object({}),
   /** Host only. */
   'participant.admit': z.object({ participantId: id }),
@@ -19,6 +26,14 @@ export const EVENT_SCHEMAS = {
   'participant.remove': z.object({ participantId: id }),
   /** Host only. Without an id, everyone else is muted. */
   'participant.mute': z.object({ participantId: id.optional() }),
+  /** One's own. Raising it again keeps its place in the queue. */
+  'hand.set': z.object({ raised: z.boolean() }),
+  /** Host only. Without an id, every hand is lowered. */
+  'hand.lower': z.object({ participantId: id.optional() }),
+  /** Host only. Keeps everyone but the host and the presenter from unmuting, or ends that. */
+  'listeners.mute': z.object({ muted: z.boolean() }),
+  /** Host only. Makes an exception to that for one person and lowers their hand, or takes it back. */
+  'listeners.allow': z.object({ participantId: id, allowed: z.boolean() }),
   /** Host only. */
   'presenter.set': z.object({ participantId: id }),
   /** Presenter only. Puts a shared file on everyone's stage, or takes it off. */

@@ -23,6 +23,8 @@ export const meeting = z.object({
   autoAdmit: z.boolean(),
   /** When false, only the host and the presenter upload files and edit the note. */
   everyoneContributes: z.boolean(),
+  /** Only the host, the presenter and those whom the host has allowed may use a microphone. */
+  listenersMuted: z.literal(true).optional(),
   state: z.enum(['scheduled', 'live', 'ended']),
   presenterParticipantId: id.nullable(),
   presentedFile: presentedFile.nullable(),
@@ -52,6 +54,14 @@ export const participant = z.object({
   micOn: z.boolean(),
   camOn: z.boolean(),
   joinedAt: instant,
+  /** Absent while the hand is down. */
+  handRaisedAt: instant.optional(),
+  /** The host lets them use a microphone although listeners are kept muted. */
+  allowedToSpeak: z.literal(true).optional(),
+  /** Further languages in which they get words as they are spoken. */
+  alsoReads: z.array(languageCode).optional(),
+  /** They lost their connection as the presenter, and are not back yet. */
+  away: z.literal(true).optional(),
 });
 
 /** A name or term that the host expects in the meeting, with its wording in other languages where that matters. */

@@ -1,9 +1,10 @@
 import { isPresenter, type Participant } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { HostActions } from '@/components/call/host-actions';
 import { InviteOptions } from '@/components/call/invite-options';
 import { MeetingToggles } from '@/components/call/meeting-toggles';
+import { Pane } from '@/components/call/pane';
 import { ParticipantRow } from '@/components/call/participant-row';
 import { WaitingActions } from '@/components/call/waiting-actions';
 import { Button, FirstRows, Sheet, Text } from '@/components/ui';
@@ -14,12 +15,31 @@ import type { Seat } from '@/features/call/state/call-state';
 import { withStatus } from '@/features/call/state/roster';
 
 interface Props {
-  visible: boolean;
   seat: Seat;
   onClose: () => void;
 }
 
-export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }: Props) {
+export function Participants({ seat, onClose }: Props) {
+  const { t } = useTranslation(['call', 'app']);
+  return (
+    <Pane title={t('people.title')} closeLabel={t('app:common.close')} onClose={onClose}>
+      <ScrollView contentContainerClassName="gap-3 p-4">
+        <People seat={seat} />
+      </ScrollView>
+    </Pane>
+  );
+}
+
+export function ParticipantsSheet({ visible, seat, onClose }: Props & { visible: boolean }) {
+  const { t } = useTranslation('call');
+  return (
+    <Sheet visible={visible} title={t('people.title')} onClose={onClose}>
+      <People seat={seat} />
+    </Sheet>
+  );
+}
+
+function People({ seat: { meeting, self } }: { seat: Seat }) {
   const { t } = useTranslation('call');
   const { call } = useCallSession();
   const muteAll = useAction(() => call.ask('participant.mute', {}));
@@ -40,7 +60,7 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
   );
 
   return (
-    <Sheet visible={visible} title={t('people.title')} onClose={onClose}>
+    <>
       {waiting.length > 0 && (
         <>
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
@@ -77,6 +97,6 @@ export function ParticipantsSheet({ visible, seat: { meeting, self }, onClose }:
       <FirstRows of={[self, ...others]}>{row}</FirstRows>
       {isHost && <MeetingToggles meeting={meeting} />}
       <InviteOptions meeting={meeting} />
-    </Sheet>
+    </>
   );
 }

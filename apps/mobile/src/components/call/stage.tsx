@@ -27,8 +27,14 @@ function usePresentation(seat: Seat) {
   return screen && presenterId && <SharedScreen track={screen} presenterId={presenterId} />;
 }
 
+interface Props {
+  seat: Seat;
+  /** Opens Participants, from the count of those who have no tile. */
+  onParticipants?: () => void;
+}
+
 /** The call's panel: its state, who is there, and what is presented. */
-export function Stage({ seat }: { seat: Seat }) {
+export function Stage({ seat }: Props) {
   const { meeting, self } = seat;
   const presentation = usePresentation(seat);
   const [height, setHeight] = useState(ROOM_FOR_INVITATION);

@@ -77,8 +77,9 @@ export class CallSession {
     void this.call.join({ readsOnly: how === 'reading' });
   }
 
-  /** For someone who came only to read. Call this from inside a tap. */
+  /** For someone who came only to read, or turned the sound off. Call this from inside a tap. */
   startListening(): void {
+    this.media.silence(false);
     this.media.startSound();
     this.call.turnOnMedia();
   }

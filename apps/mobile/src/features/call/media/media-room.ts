@@ -11,6 +11,7 @@ import {
   Track,
   type LocalTrack,
   type RemoteTrack,
+  type RemoteTrackPublication,
   type RoomOptions,
   type VideoTrack,
 } from 'livekit-client';
@@ -30,6 +31,8 @@ export interface MediaState {
   speakerIds: readonly string[];
   /** The browser wants a tap before it plays sound. */
   soundBlocked: boolean;
+  /** This person has turned the others' sound off. */
+  silenced: boolean;
 }
 
 const ROOM_OPTIONS: RoomOptions = {
@@ -46,14 +49,15 @@ const ROOM_OPTIONS: RoomOptions = {
 };
 
 const SCREEN_SOURCE = Track.sourceToProto(Track.Source.ScreenShare);
-const SILENT: MediaState = { cameras: {}, screens: {}, speakerIds: [], soundBlocked: false };
+const MICROPHONE_SOURCE = Track.sourceToProto(Track.Source.Microphone);
+const UNCONNECTED = { cameras: {}, screens: {}, speakerIds: [], soundBlocked: false };
 
 const failure = (code: string) => Object.assign(new Error('Media could not connect'), { code });
 const ignore = () => undefined;
 
 /** Carries sound and pictures through LiveKit. Who is in the meeting is the backend's to say. */
 export class MediaRoom implements MediaTransport {
-  readonly store = createStore<MediaState>(() => SILENT);
+  readonly store = createStore<MediaState>(() => ({ ...UNCONNECTED, silenced: false }));
 
   /** Each connection gets its own. One that dropped while publishing would skip that track the next time. */
   private room: Room | undefined;
@@ -77,6 +81,14 @@ export class MediaRoom implements MediaTransport {
   /** Browsers allow sound only from inside a tap. A refusal shows as `soundBlocked`. */
   startSound(): void {
     (this.room ??= this.createRoom()).startAudio().catch(ignore);
+  }
+
+  /** Pictures go on, and so does one's own microphone. */
+  silence(silenced: boolean): void {
+    this.store.setState({ silenced });
+    for (const { audioTrackPublications } of this.room?.remoteParticipants.values() ?? []) {
+      audioTrackPublications.forEach((publication) => this.alignSound(publication));
+    }
   }
 
   allowSending(maySend: boolean): void {
@@ -104,20 +116,19 @@ export class MediaRoom implements MediaTransport {
     if (this.room) this.closing = this.room.disconnect(false).catch(ignore);
     this.room = undefined;
     this.published.clear();
-    this.store.setState(SILENT);
+    this.store.setState(UNCONNECTED);
   }
 
   private createRoom(): Room {
     const showVideos = () => this.showVideos();
     const room = new Room(ROOM_OPTIONS);
     return room
-      .on(RoomEvent.TrackSubscribed, (track) => {
-        if (track.kind === Track.Kind.Audio) this.playing.set(track, platform.play(track));
+      .on(RoomEvent.TrackSubscribed, (track, publication) => {
+        if (track.kind === Track.Kind.Audio) this.alignSound(publication);
         showVideos();
       })
       .on(RoomEvent.TrackUnsubscribed, (track) => {
-        this.playing.get(track)?.();
-        this.playing.delete(track);
+        this.stopPlaying(track);
         showVideos();
       })
       .on(RoomEvent.TrackUnpublished, showVideos)
@@ -133,6 +144,21 @@ export class MediaRoom implements MediaTransport {
         if (room !== this.room) return;
         this.onDown?.(reason === DisconnectReason.DUPLICATE_IDENTITY ? 'replaced' : 'dropped');
       });
+  }
+
+  private alignSound(publication: RemoteTrackPublication): void {
+    const { track } = publication;
+    const { silenced } = this.store.getState();
+    if (!track) return;
+    // A phone plays whatever arrives, so LiveKit is asked to send none.
+    if (publication.isEnabled === silenced) publication.setEnabled(!silenced);
+    if (silenced) this.stopPlaying(track);
+    else if (!this.playing.has(track)) this.playing.set(track, platform.play(track));
+  }
+
+  private stopPlaying(track: RemoteTrack): void {
+    this.playing.get(track)?.();
+    this.playing.delete(track);
   }
 
   /** Brings what is published into line with the devices and the screen. A muted track stays published. */
@@ -160,14 +186,15 @@ export class MediaRoom implements MediaTransport {
       });
     };
 
+    // LiveKit's permission may come a moment after the host's word, and when it is withdrawn LiveKit ends the track.
+    const permitted = localParticipant.permissions?.canPublishSources ?? [];
     const devices = this.devices.store.getState();
     for (const kind of DEVICE_KINDS) {
-      align(kind, devices.tracks[kind], devices[kind].status === 'on', () => onDown('publish_failed'));
+      const track = kind === 'camera' || permitted.includes(MICROPHONE_SOURCE) ? devices.tracks[kind] : undefined;
+      align(kind, track, devices[kind].status === 'on', () => onDown('publish_failed'));
     }
-    // LiveKit's permission may come a moment after the role, and when it is withdrawn LiveKit ends the track.
-    const permitted = localParticipant.permissions?.canPublishSources.includes(SCREEN_SOURCE);
     const share = this.screen.store.getState();
-    const screen = permitted && share.status === 'on' ? share.track : undefined;
+    const screen = permitted.includes(SCREEN_SOURCE) && share.status === 'on' ? share.track : undefined;
     align('screen', screen, true, () => this.screen.stop('publish_failed'));
   }
 

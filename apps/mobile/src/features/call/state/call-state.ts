@@ -6,6 +6,10 @@ export interface Seat {
   token: string;
   meeting: Meeting;
   self: Participant;
+  /** They came for the captions alone, whatever they have turned on since. */
+  justReads?: boolean;
+  /** This screen came to show the projector page. */
+  projects?: boolean;
 }
 
 /** `declined` is being turned away while waiting, and `barred` is trying again after that or after a removal. */
@@ -33,6 +37,8 @@ export interface CallState {
   participants: readonly Participant[];
   captionStatus: CaptionStatus;
   captionLanguage: LanguageCode;
+  /** Further languages that this screen shows at the same time. */
+  alsoReads?: LanguageCode[];
   /** The meeting's languages, once there is later word of them than the preview's. */
   languages?: readonly LanguageCode[];
   /** This person chose captions alone, so no media connection is made. */

@@ -99,7 +99,7 @@ export class Call implements StreamHost {
     this.connections.reconnect();
   }
 
-  async join({ readsOnly = false } = {}): Promise<void> {
+  async join({ readsOnly = false, projects = false } = {}): Promise<void> {
     if (this.state.phase.name !== 'prejoin') return;
     const { api } = this.ports;
     const joining = { name: 'joining' } as const;
@@ -108,7 +108,8 @@ export class Call implements StreamHost {
     try {
       const { token, meeting, participant } = await api.join(this.state.captionLanguage);
       if (abandoned()) return;
-      this.store.setState({ phase: phaseOfSeat({ token, meeting, self: participant }) });
+      const purpose = projects ? { projects } : readsOnly && { justReads: true };
+      this.store.setState({ phase: phaseOfSeat({ token, meeting, self: participant, ...purpose }) });
       // Side by side with the socket, as hearing the others needs nothing from it.
       this.startMedia();
       this.connections.links.events.start();
@@ -163,6 +164,11 @@ export class Call implements StreamHost {
 
   setCaptionLanguage(captionLanguage: LanguageCode): void {
     this.store.setState({ captionLanguage });
+    this.announce();
+  }
+
+  alsoRead(alsoReads: LanguageCode[]): void {
+    this.store.setState({ alsoReads });
     this.announce();
   }
 
@@ -221,7 +227,7 @@ export class Call implements StreamHost {
 
   /** Tells the server one's own state. A lost message does no harm, as every snapshot is answered with it again. */
   private announce(): void {
-    const { captionLanguage } = this.state;
-    this.ask('participant.update', { ...this.devices, captionLanguage }).catch(ignore);
+    const { captionLanguage, alsoReads } = this.state;
+    this.ask('participant.update', { ...this.devices, captionLanguage, alsoReads }).catch(ignore);
   }
 }

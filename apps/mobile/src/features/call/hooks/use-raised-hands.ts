@@ -1,0 +1,4 @@
+import { useCall } from './use-call';
+
+export const useRaisedHands = (): number =>
+  useCall(({ participants }) => participants.filter(({ handRaisedAt }) => handRaisedAt).length);

@@ -1,0 +1,23 @@
+import { isWanted } from '../media/devices';
+import { seatOf, type CallState } from '../state/call-state';
+import { withStatus } from '../state/roster';
+import { useCall, useDevices, useMedia, useSharing } from './use-call';
+
+function showsSomething({ phase, participants, readsOnly }: CallState): boolean {
+  const seat = seatOf(phase);
+  const present = withStatus(participants, 'joined');
+  if (seat?.meeting.presentedFile) return true;
+  // A reader is sent no pictures.
+  if (readsOnly) return false;
+  // Someone who is alone is shown the invitation.
+  return present.length === 1 || present.some(({ id, camOn }) => camOn && id !== seat?.self.id);
+}
+
+/** `folded` when there is nothing to look at, so that the captions can have the stage's room. */
+export function useStageWish(): 'folded' | 'full' {
+  const fromCall = useCall(showsSomething);
+  const ownCamera = useDevices(({ camera }) => isWanted(camera));
+  const ownScreen = useSharing();
+  const screen = useMedia(({ screens }) => Object.keys(screens).length > 0);
+  return fromCall || ownCamera || ownScreen || screen ? 'full' : 'folded';
+}
