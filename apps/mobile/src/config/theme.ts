@@ -14,7 +14,7 @@ const colorsOf = (scheme: Scheme) => ({
 
 export const COLORS = { light: colorsOf('light'), dark: colorsOf('dark') };
 export type Colors = (typeof COLORS)[Scheme];
-export type ColorName = Exclude<keyof Colors, 'primaryFill' | 'callPanel'>;
+export type ColorName = Exclude<keyof Colors, 'primaryFill' | 'callPanel' | 'people'>;
 
 export const STATUS_COLORS = palette.status;
 export type Status = keyof typeof STATUS_COLORS;

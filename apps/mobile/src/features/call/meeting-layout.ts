@@ -1,6 +1,6 @@
 import type { Size } from './tile-layout';
 
-export type PaneName = 'subtitles' | 'chat' | 'files' | 'note';
+export type PaneName = 'subtitles' | 'chat' | 'files' | 'note' | 'participants';
 
 export const TOOLBAR_ROW = 48;
 export const TOOLBAR_GAP = 6;

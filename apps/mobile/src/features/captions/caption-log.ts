@@ -1,6 +1,7 @@
 import type { CaptionLine, CaptionPage } from '@mvm/protocol';
 import { createStore } from 'zustand/vanilla';
 import { draftsOf } from './drafts';
+import { withLiveLine, type LiveLine } from './live-lines';
 import { chooseStrip, EMPTY_STRIP, withTouch, type Strip, type Touch } from './strip';
 
 export interface CaptionEntry {
@@ -17,6 +18,7 @@ export interface CaptionState {
   /** Line ids in the order of speech. A new array only when a line comes or goes. */
   order: readonly string[];
   strip: Strip;
+  live: readonly LiveLine[];
   /** The last final line that came live. */
   latestFinalId: string | undefined;
   /** Goes up whenever a final line comes or changes, and never for a partial. */
@@ -30,10 +32,12 @@ export class CaptionLog {
     entries: this.entries,
     order: [],
     strip: EMPTY_STRIP,
+    live: [],
     latestFinalId: undefined,
     revision: 0,
   }));
 
+  private live: readonly LiveLine[] = [];
   private touches: readonly Touch[] = [];
   /** Every change up to here is in hand. */
   private cursor = 0;
@@ -47,6 +51,7 @@ export class CaptionLog {
   partial(line: CaptionLine): void {
     if (this.entries.get(line.id)?.line.isFinal) return;
     this.touches = withTouch(this.touches, line, this.now());
+    this.live = withLiveLine(this.live, line, this.entries.get(line.id)?.line, this.now());
     this.publish(this.put(line, 0));
   }
 
@@ -55,6 +60,7 @@ export class CaptionLog {
     // Withdrawing a line must not bring it back into the strip, nor must a gap's growing.
     const isNews = !line.withdrawn && !(line.gap && this.entries.has(line.id));
     if (isNews) this.touches = withTouch(this.touches, line, this.now());
+    this.live = withLiveLine(this.live, line, this.entries.get(line.id)?.line, this.now());
     this.publish(this.put(line, cursor), line.id);
   }
 
@@ -130,6 +136,7 @@ export class CaptionLog {
     this.store.setState(({ order, strip, latestFinalId }) => ({
       order: reordered ? this.sortedIds() : order,
       strip: chooseStrip(this.touches, strip),
+      live: this.live,
       latestFinalId: finalId ?? latestFinalId,
       revision: this.revision,
     }));

@@ -1,0 +1,32 @@
+import { LANGUAGES, type LanguageCode } from '@mvm/protocol';
+import { useTranslation } from 'react-i18next';
+import { useCall } from '@/features/call/hooks/use-call';
+import { namesOf } from '@/features/call/state/roster';
+import { useSentences } from './use-sentences';
+
+export interface Paragraph {
+  speakerId: string;
+  name: string;
+  /** In the language asked for. */
+  text: string;
+  /** The last words as they were said, while they have no translation. */
+  tail: string;
+}
+
+/** Each turn at speaking as plain text, the newest last, for whatever draws captions by itself. */
+export function useParagraphs(language: LanguageCode): Paragraph[] {
+  const { t } = useTranslation('captions');
+  const names = useCall(({ participants }) => namesOf(participants));
+  const paragraphs: Paragraph[] = [];
+  for (const { speakerId, text, foreign, awaited } of useSentences(language)) {
+    if (!text && !awaited) continue;
+    const before = paragraphs.at(-1)?.speakerId === speakerId ? paragraphs.pop()?.text : undefined;
+    paragraphs.push({
+      speakerId,
+      name: names.get(speakerId) ?? t('captions.unknownSpeaker'),
+      text: [before, !foreign && text].filter(Boolean).join(LANGUAGES[language].spaced ? ' ' : ''),
+      tail: awaited?.text ?? (foreign ? text : ''),
+    });
+  }
+  return paragraphs;
+}
