@@ -5,15 +5,18 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>PDF</title>
     <style>
+      /* A page is as wide as the view. A phone scrolls and pinches the view, and a browser sizes it to the page. */
+      html {
+        scrollbar-width: none;
+      }
       body {
+        display: grid;
+        align-items: center;
+        min-height: 100vh;
         margin: 0;
-        overflow: hidden;
       }
       canvas {
-        position: fixed;
         width: 100%;
-        height: 100%;
-        object-fit: contain;
       }
     </style>
     <script type="module" src="viewer.js"></script>

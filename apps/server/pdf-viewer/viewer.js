@@ -1,10 +1,13 @@
-/* global addEventListener, devicePixelRatio, document, innerHeight, innerWidth, location, parent, window */
+/* global addEventListener, devicePixelRatio, document, location, parent, visualViewport, window */
 /** @import { PdfViewerOrder, PdfViewerReport } from '@mvm/protocol' */
 /** @import * as PdfJs from 'pdfjs-dist' */
 
-/** Sharp enough to be pinched larger, and well under the 16 million pixels at which iOS draws nothing. */
-const MAX_SIDE_PIXELS = 3000;
+/** Under the 16.7 million at which iOS draws nothing, and 290 dots an inch on A4. */
+const MAX_PIXELS = 8_000_000;
+const MAX_SIDE_PIXELS = 8000;
 const MIN_PIXEL_RATIO = 2;
+/** A pinch stretches the drawing, which is made sharp again once the fingers rest this long. */
+const REDRAW_AFTER_MS = 150;
 
 /** @type {PdfViewerOrder | undefined} */
 let order;
@@ -14,6 +17,9 @@ let opened;
 let rendering;
 /** Counts the drawings, so that one that was overtaken can tell. */
 let latest = 0;
+/** @type {number | undefined} */
+let redraw;
+let shownPage = 0;
 
 /** @param {string} path */
 const beside = (path) => new URL(path, import.meta.url).href;
@@ -56,8 +62,10 @@ async function open({ url, token }) {
  */
 async function paint(page) {
   const { width, height } = page.getViewport({ scale: 1 });
-  const fitted = Math.min(innerWidth / width, innerHeight / height) * Math.max(devicePixelRatio, MIN_PIXEL_RATIO);
-  const viewport = page.getViewport({ scale: Math.min(fitted, MAX_SIDE_PIXELS / Math.max(width, height)) });
+  const density = Math.max(devicePixelRatio * (visualViewport?.scale ?? 1), MIN_PIXEL_RATIO);
+  const most = Math.min(Math.sqrt(MAX_PIXELS / (width * height)), MAX_SIDE_PIXELS / Math.max(width, height));
+  // A view that has no width yet still gives the page its shape.
+  const viewport = page.getViewport({ scale: Math.min((document.body.clientWidth / width) * density || 1, most) });
   const canvas = document.createElement('canvas');
   canvas.width = Math.max(1, viewport.width);
   canvas.height = Math.max(1, viewport.height);
@@ -84,6 +92,8 @@ async function draw() {
     const canvas = await paint(page);
     if (drawing !== latest) return;
     document.body.replaceChildren(canvas);
+    if (page.pageNumber !== shownPage) window.scrollTo({ top: 0 });
+    shownPage = page.pageNumber;
     report({ status: 'drawn', pages });
   } catch (error) {
     if (drawing !== latest) return;
@@ -99,6 +109,11 @@ addEventListener('message', (/** @type {MessageEvent<string>} */ { origin, data 
   order = /** @type {PdfViewerOrder} */ (message);
   void draw();
 });
-addEventListener('resize', () => void draw());
+for (const view of [window, visualViewport]) {
+  view?.addEventListener('resize', () => {
+    window.clearTimeout(redraw);
+    redraw = window.setTimeout(() => void draw(), REDRAW_AFTER_MS);
+  });
+}
 document.body.dataset.ready = '';
 report({ status: 'ready' });

@@ -5,6 +5,7 @@ import app from './locales/en/app.json';
 import type call from './locales/en/call.json';
 import type captions from './locales/en/captions.json';
 import type chat from './locales/en/chat.json';
+import type controls from './locales/en/controls.json';
 import type files from './locales/en/files.json';
 import type note from './locales/en/note.json';
 
@@ -17,6 +18,7 @@ declare module 'i18next' {
       call: typeof call;
       captions: typeof captions;
       chat: typeof chat;
+      controls: typeof controls;
       files: typeof files;
       note: typeof note;
     };

@@ -1,18 +1,19 @@
 import { isPresenter, mayContribute, presentationOf } from '@mvm/protocol';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Pane } from '@/components/call/pane';
 import { FileRow } from '@/components/files/file-row';
 import { PresentButton } from '@/components/files/present-button';
 import { UploadRow } from '@/components/files/upload-row';
-import { BarText, Button, FirstRows, Spinner, Text } from '@/components/ui';
+import { Banner, BarText, Button, FirstRows, Spinner, Text } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import type { Seat } from '@/features/call/state/call-state';
 import { namesOf } from '@/features/call/state/roster';
 import { device } from '@/features/files/device/device';
 import { useAccess, useFiles } from '@/features/files/hooks/use-files';
+import { useOthersPresentation } from '@/features/files/hooks/use-presentation';
 import { useLargeText } from '@/hooks';
 
 interface Props {
@@ -22,9 +23,9 @@ interface Props {
 }
 
 export function FilesPane({ seat, onOpenNote, onClose }: Props) {
-  const { t } = useTranslation(['files', 'call']);
+  const { t } = useTranslation(['files', 'call', 'controls']);
   const { files: shared } = useCallSession();
-  const { files, loaded, uploads } = useFiles((state) => state);
+  const { files, loaded, uploads, unseen } = useFiles((state) => state);
   const names = useCall(({ participants }) => namesOf(participants));
   const access = useAccess(seat);
   const mayUpload = mayContribute(seat.meeting, seat.self);
@@ -32,6 +33,8 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
   const stacked = useLargeText();
   const share = stacked ? '' : 'flex-1';
   const list = useRef<ScrollView>(null);
+  const presentation = useOthersPresentation();
+  useEffect(() => shared.markSeen(), [shared, unseen]);
   const pick = useAction(async () => {
     const file = await device.pick();
     if (!file) return;
@@ -41,6 +44,13 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
 
   return (
     <Pane title={t('files.title')} closeLabel={t('files.close')} onClose={onClose}>
+      {presentation !== undefined && (
+        <View className="px-3 pt-2">
+          <BarText>
+            <Banner message={presentation} action={{ label: t('controls:presenting.view'), onPress: onClose }} />
+          </BarText>
+        </View>
+      )}
       <ScrollView ref={list} contentContainerClassName="grow px-4 py-2">
         {uploads.map((upload) => (
           <UploadRow

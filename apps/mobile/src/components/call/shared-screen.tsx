@@ -1,47 +1,76 @@
 import type { VideoTrack } from 'livekit-client';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Icon, Text } from '@/components/ui';
+import { ScrollView, View } from 'react-native';
+import { PresentationFrame } from '@/components/files/presentation-frame';
+import { Zoomable } from '@/components/files/zoomable';
+import { Button, Text } from '@/components/ui';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
+import { useFloat } from '@/features/float/use-float';
 import { useTheme } from '@/hooks';
 import { Video } from './video';
 
-/** Someone else's screen, whole. Their name stands under it, where it hides nothing. */
+/** Follows a shared window that is resized. A phone has no element to ask. */
+function useAspect(track: VideoTrack): number | undefined {
+  const [aspect, setAspect] = useState<number>();
+  useEffect(() => {
+    const [video] = track.attachedElements as HTMLVideoElement[];
+    if (!video) return;
+    const measure = () => setAspect(video.videoWidth / video.videoHeight || undefined);
+    video.addEventListener('resize', measure);
+    return () => video.removeEventListener('resize', measure);
+  }, [track]);
+  return aspect;
+}
+
+/** Someone else's screen. */
 export function SharedScreen({ track, presenterId }: { track: VideoTrack; presenterId: string }) {
   const { t } = useTranslation('call');
-  const { colors } = useTheme();
-  const name = useName(presenterId);
+  const title = t('screen.of', { name: useName(presenterId) });
   return (
-    <View
-      testID="shared-screen"
-      className="flex-1 overflow-hidden rounded-[22px] px-0.5 pt-3"
-      style={{ backgroundColor: colors.videoGround }}
-    >
-      <View className="flex-1">
+    <PresentationFrame testID="shared-screen" title={title}>
+      <Zoomable label={title} aspect={useAspect(track)}>
         <Video track={track} fit="contain" />
-      </View>
-      <Text role="status" variant="note" color="onFill" numberOfLines={1} className="px-4 py-1 text-center">
-        {t('screen.of', { name })}
-      </Text>
-    </View>
+      </Zoomable>
+    </PresentationFrame>
   );
 }
 
 /** The presenter isn't shown their own screen, which would then hold itself without end. */
 export function OwnScreen() {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation(['call', 'controls']);
   const { colors } = useTheme();
   const { screen } = useCallSession();
+  const float = useFloat();
   return (
-    <View
-      className="flex-1 items-center justify-center gap-3 overflow-hidden rounded-[22px] px-4"
-      style={{ backgroundColor: colors.videoGround }}
+    <ScrollView
+      className="flex-1 rounded-[22px] border"
+      style={{ backgroundColor: colors.surface, borderColor: colors.border }}
+      contentContainerClassName="grow items-center justify-center gap-3 p-3"
     >
-      <Icon name="desktop-outline" size={28} color="onFill" />
-      <Text role="status" variant="strong" color="onFill" className="text-center">
-        {t('screen.own')}
-      </Text>
-      <Button compact variant="destructive" label={t('screen.stop')} onPress={() => screen.stop()} />
-    </View>
+      <View className="gap-1">
+        <Text role="status" variant="strong" className="text-center">
+          {t('screen.own')}
+        </Text>
+        {float && (
+          <Text variant="original" color="muted" className="text-center">
+            {t('controls:float.hint')}
+          </Text>
+        )}
+      </View>
+      <View className="max-w-full flex-row flex-wrap justify-center gap-2">
+        {float && (
+          <Button
+            compact
+            className="max-w-full"
+            variant={float.isOn ? 'outline' : 'solid'}
+            icon="browsers-outline"
+            label={float.label}
+            onPress={float.toggle}
+          />
+        )}
+        <Button compact variant="outline" icon="stop" label={t('screen.stop')} onPress={() => screen.stop()} />
+      </View>
+    </ScrollView>
   );
 }

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui';
 import { useCallSession, useDevices } from '@/features/call/hooks/use-call';
 import { useCanFlip } from '@/features/call/hooks/use-device-choices';
+import { useRaisedHands } from '@/features/call/hooks/use-raised-hands';
 import { isWanted } from '@/features/call/media/devices';
 import { TOOLBAR_GAP, TOOLBAR_ROW, type PaneName } from '@/features/call/meeting-layout';
 import { useUnreadCount } from '@/features/chat/use-unread-count';
+import { useFiles } from '@/features/files/hooks/use-files';
+import { usePresentationNotice } from '@/features/files/hooks/use-presentation';
 import { useTheme } from '@/hooks';
-import { DeviceToggle } from './device-toggle';
+import { CameraButton, MicrophoneButton } from './device-toggle';
+import { MoreButton } from './more-button';
 import { ShareButton } from './share-button';
-import { SoundOutputButton } from './sound-output-button';
-import { ToolbarTab } from './toolbar-tab';
+import { ToolbarButton } from './toolbar-button';
 
 interface Props {
   oneRow: boolean;
@@ -18,52 +20,70 @@ interface Props {
   onPane: (pane: PaneName | undefined) => void;
   onParticipants: () => void;
   onInvite: () => void;
-  onProjector?: () => void;
+  onProjector: () => void;
   onLeave: () => void;
 }
 
 /** A capsule of what can be opened, and under it, nearest the thumb, what one sends. */
-export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onLeave }: Props) {
-  const { t } = useTranslation('call');
+export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onProjector, onLeave }: Props) {
+  const { t } = useTranslation(['call', 'controls']);
   const { colors } = useTheme();
   const unread = useUnreadCount();
-  const tab = (name: PaneName, open = pane === name) => ({ open, onPress: () => onPane(open ? undefined : name) });
+  const newFiles = useFiles(({ unseen }) => unseen);
+  const hands = useRaisedHands();
+  // Files says it itself.
+  usePresentationNotice(pane !== undefined && pane !== 'files');
+
+  const tab = (open: boolean, show: () => void) =>
+    ({ open, look: open ? 'solid' : 'tab', onPress: open ? () => onPane(undefined) : show }) as const;
+  const group = `max-w-[400px] flex-row ${oneRow ? 'shrink grow' : 'w-full'}`;
 
   return (
-    <View role="toolbar" className={`items-center justify-center ${oneRow ? 'flex-row' : 'gap-2'}`}>
+    <View role="toolbar" className={`items-center justify-center gap-2 ${oneRow ? 'flex-row' : ''}`}>
       <View
-        className="w-full max-w-[344px] shrink flex-row rounded-full border p-px"
+        className={`${group} rounded-full border p-px`}
         style={{ height: TOOLBAR_ROW, borderColor: colors.border, backgroundColor: colors.raised }}
       >
-        <ToolbarTab icon="language-outline" label={t('subtitles.title')} {...tab('subtitles')} />
-        <ToolbarTab
+        <ToolbarButton
+          icon="logo-closed-captioning"
+          word={t('subtitles.title')}
+          {...tab(pane === 'subtitles', () => onPane('subtitles'))}
+        />
+        <ToolbarButton
           icon="chatbubble-outline"
-          label={unread > 0 ? t('toolbar.chatUnread', { number: unread }) : t('toolbar.chat')}
-          badge={unread}
-          {...tab('chat')}
+          word={t('toolbar.chat')}
+          label={unread > 0 ? t('toolbar.chatUnread', { number: unread }) : undefined}
+          badge={{ count: unread, testID: 'unread-badge' }}
+          {...tab(pane === 'chat', () => onPane('chat'))}
         />
-        <ToolbarTab
+        <ToolbarButton
           icon="folder-outline"
-          label={t('toolbar.files')}
-          {...tab('files', pane === 'files' || pane === 'note')}
+          word={t('toolbar.files')}
+          hint={newFiles > 0 ? t('controls:hint.newFiles', { number: newFiles }) : undefined}
+          badge={{ count: newFiles, testID: 'files-badge' }}
+          {...tab(pane === 'files' || pane === 'note', () => onPane('files'))}
         />
-        <ToolbarTab icon="people-outline" label={t('people.title')} onPress={onParticipants} />
-        <ToolbarTab icon="person-add-outline" label={t('invite.invite')} onPress={onInvite} />
+        <ToolbarButton
+          icon="people-outline"
+          word={t('controls:label.people')}
+          label={t('people.title')}
+          hint={hands > 0 ? t('controls:hint.hands', { number: hands }) : undefined}
+          badge={{ count: hands, icon: 'hand-right', testID: 'hands-badge' }}
+          {...tab(pane === 'participants', onParticipants)}
+        />
+        <ToolbarButton icon="person-add-outline" word={t('invite.invite')} look="tab" onPress={onInvite} />
       </View>
-      <View
-        className={`max-w-[344px] flex-row ${oneRow ? '' : 'w-full justify-around'}`}
-        style={oneRow && { gap: TOOLBAR_GAP, paddingLeft: TOOLBAR_GAP }}
-      >
-        <DeviceToggle kind="microphone" size={TOOLBAR_ROW} />
-        <DeviceToggle kind="camera" size={TOOLBAR_ROW} />
+      <View className={group} style={{ height: TOOLBAR_ROW, gap: TOOLBAR_GAP / 2 }}>
+        <MicrophoneButton />
+        <CameraButton />
         <FlipButton />
-        <SoundOutputButton size={TOOLBAR_ROW} />
-        <ShareButton size={TOOLBAR_ROW} />
-        <IconButton
+        <ShareButton />
+        <MoreButton onProjector={onProjector} />
+        <ToolbarButton
           icon="exit-outline"
+          word={t('controls:label.leave')}
           label={t('leave.leave')}
-          variant="destructive"
-          size={TOOLBAR_ROW}
+          look="leave"
           onPress={onLeave}
         />
       </View>
@@ -72,15 +92,15 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onLeav
 }
 
 function FlipButton() {
-  const { t } = useTranslation('call');
+  const { t } = useTranslation(['call', 'controls']);
   const { devices } = useCallSession();
   const cameraOn = useDevices(({ camera }) => isWanted(camera));
   if (!useCanFlip()) return null;
   return (
-    <IconButton
+    <ToolbarButton
       icon="camera-reverse-outline"
+      word={t('controls:label.flip')}
       label={t('camera.flip')}
-      size={TOOLBAR_ROW}
       disabled={!cameraOn}
       onPress={() => devices.flip()}
     />

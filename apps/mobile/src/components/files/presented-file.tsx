@@ -2,58 +2,55 @@ import { isPresenter, presentationOf, type PresentedFile as Presented } from '@m
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Spinner, Text } from '@/components/ui';
+import { Banner, Spinner } from '@/components/ui';
 import type { Seat } from '@/features/call/state/call-state';
 import type { DrawOutcome } from '@/features/files/draw-outcome';
 import { useAccess, useFiles } from '@/features/files/hooks/use-files';
+import { usePageTurning } from '@/features/files/hooks/use-page-turning';
+import { useTheme, useWindowShape } from '@/hooks';
+import { PresentationFrame } from './presentation-frame';
 import { PresenterControls } from './presenter-controls';
 import { StageImage } from './stage-image';
 import { StagePdf } from './stage-pdf';
 
-function Presentation({ seat, fileId, page: wanted }: Presented & { seat: Seat }) {
+function Presentation({ seat, ...presented }: Presented & { seat: Seat }) {
   const { t } = useTranslation(['files', 'app']);
+  const { colors } = useTheme();
   const access = useAccess(seat);
-  const file = useFiles(({ files }) => files.find(({ id }) => id === fileId));
+  const file = useFiles(({ files }) => files.find(({ id }) => id === presented.fileId));
   const [outcome, setOutcome] = useState<DrawOutcome>();
   const pages = outcome?.pages ?? 0;
-  const page = Math.min(wanted, pages || wanted);
+  const turning = usePageTurning(presented);
+  const page = Math.min(turning.page, pages || turning.page);
+  const presents = isPresenter(seat.meeting, seat.self);
+  const fewWords = useWindowShape() !== 'roomy' && presents;
   const Drawing = file && presentationOf(file) === 'pdf' ? StagePdf : StageImage;
   const unreachable = outcome?.status === 'failed' && outcome.reason === 'unreachable';
 
   return (
-    <View testID="presented-file" className="flex-1 gap-1">
-      <View className="flex-1">
-        {file && !unreachable && <Drawing access={access} file={file} page={page} onOutcome={setOutcome} />}
-        {outcome?.status !== 'drawn' && (
-          <View className="absolute inset-0 justify-center px-2">
-            {!outcome ? (
-              <Spinner />
-            ) : unreachable ? (
-              <Banner
-                status="error"
-                message={t('app:error.unreachable')}
-                action={{ label: t('app:common.retry'), onPress: () => setOutcome(undefined) }}
-              />
-            ) : (
-              <Banner status="muted" message={t('present.unreadable')} />
-            )}
-          </View>
-        )}
-      </View>
-      <View className="flex-row items-center gap-2 px-2">
-        <View className="flex-1">
-          <Text variant="label" numberOfLines={1}>
-            {file?.name}
-          </Text>
-          {pages > 1 && (
-            <Text variant="note" color="muted" numberOfLines={1} aria-live="polite">
-              {t('present.page', { page, pages })}
-            </Text>
+    <PresentationFrame
+      testID="presented-file"
+      title={file?.name}
+      detail={pages > 1 ? t(fewWords ? 'present.pageShort' : 'present.page', { page, pages }) : undefined}
+      controls={presents && <PresenterControls {...turning} page={page} pages={pages} />}
+    >
+      {file && !unreachable && <Drawing access={access} file={file} page={page} onOutcome={setOutcome} />}
+      {outcome?.status !== 'drawn' && (
+        <View className="absolute inset-0 justify-center px-2" style={{ backgroundColor: colors.surface }}>
+          {!outcome ? (
+            <Spinner />
+          ) : unreachable ? (
+            <Banner
+              status="error"
+              message={t('app:error.unreachable')}
+              action={{ label: t('app:common.retry'), onPress: () => setOutcome(undefined) }}
+            />
+          ) : (
+            <Banner status="muted" message={t('present.unreadable')} />
           )}
         </View>
-        {isPresenter(seat.meeting, seat.self) && <PresenterControls fileId={fileId} page={page} pages={pages} />}
-      </View>
-    </View>
+      )}
+    </PresentationFrame>
   );
 }
 

@@ -1,37 +1,39 @@
-import type { PresentedFile } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui';
-import { useAction } from '@/features/call/hooks/use-action';
-import { useCallSession } from '@/features/call/hooks/use-call';
-import { useFewWords } from '@/hooks';
+import type { PageTurning } from '@/features/files/hooks/use-page-turning';
+import { useWindowShape } from '@/hooks';
 
-export function PresenterControls({ fileId, page, pages }: PresentedFile & { pages: number }) {
+export function PresenterControls({ page, pages, turnTo, stop }: PageTurning & { pages: number }) {
   const { t } = useTranslation('files');
-  const { call } = useCallSession();
-  const show = (file: PresentedFile | null) => () => call.ask('presenter.show', { file });
-  const previous = useAction(show({ fileId, page: page - 1 }));
-  const next = useAction(show({ fileId, page: page + 1 }));
-  const stop = useAction(show(null));
-  const narrow = useFewWords();
+  const roomy = useWindowShape() === 'roomy';
   return (
     <>
       {pages > 1 && (
         <>
-          <IconButton icon="chevron-back" label={t('present.previous')} disabled={page <= 1} onPress={previous.run} />
-          <IconButton icon="chevron-forward" label={t('present.next')} disabled={page >= pages} onPress={next.run} />
+          <IconButton
+            icon="chevron-back"
+            label={t('present.previous')}
+            disabled={page <= 1}
+            onPress={() => turnTo(page - 1)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label={t('present.next')}
+            disabled={page >= pages}
+            onPress={() => turnTo(page + 1)}
+          />
         </>
       )}
-      {narrow ? (
-        <IconButton icon="stop" label={t('present.stopLabel')} onPress={stop.run} />
-      ) : (
+      {roomy ? (
         <Button
           compact
           variant="outline"
           label={t('present.stop')}
           accessibilityLabel={t('present.stopLabel')}
-          busy={stop.busy}
-          onPress={stop.run}
+          onPress={stop}
         />
+      ) : (
+        <IconButton icon="stop" label={t('present.stopLabel')} onPress={stop} />
       )}
     </>
   );

@@ -1,23 +1,26 @@
-import { useCallback } from 'react';
+import { useEffect, useState } from 'react';
 import { Image } from 'react-native';
 import { useLocalCopy } from '@/features/files/hooks/use-local-copy';
 import type { StageFileProps } from './stage-file.types';
+import { Zoomable } from './zoomable';
 
 export function StageImage({ access, file, onOutcome }: StageFileProps) {
   const uri = useLocalCopy(access, file, onOutcome);
-  // react-native-web loads the image again whenever these change.
-  const onLoad = useCallback(() => onOutcome({ status: 'drawn', pages: 1 }), [onOutcome]);
-  const onError = useCallback(() => onOutcome({ status: 'failed', reason: 'unreadable' }), [onOutcome]);
-  if (!uri) return null;
+  const [aspect, setAspect] = useState<number>();
+
+  useEffect(() => {
+    if (!uri) return;
+    const show = (width: number, height: number) => {
+      setAspect(width / height);
+      onOutcome({ status: 'drawn', pages: 1 });
+    };
+    Image.getSize(uri, show, () => onOutcome({ status: 'failed', reason: 'unreadable' }));
+  }, [uri, onOutcome]);
+
+  if (!uri || !aspect) return null;
   return (
-    <Image
-      accessible
-      aria-label={file.name}
-      source={{ uri }}
-      resizeMode="contain"
-      style={{ flex: 1 }}
-      onLoad={onLoad}
-      onError={onError}
-    />
+    <Zoomable label={file.name} aspect={aspect}>
+      <Image accessible aria-label={file.name} source={{ uri }} resizeMode="contain" style={{ flex: 1 }} />
+    </Zoomable>
   );
 }

@@ -5,7 +5,10 @@ import { usePdfViewer } from '@/features/files/hooks/use-pdf-viewer';
 import { pathOf } from '@/services/api/client';
 import type { StageFileProps } from './stage-file.types';
 
-/** The page fetches the file itself, since 25 MB of text sent into a web view would stall the call. */
+/**
+ * The page fetches the file itself, since 25 MB of text sent into a web view would stall the call. Scrolling and
+ * pinching are the web view's own.
+ */
 export function StagePdf({ access: { server, meetingId: id, token }, file, page, onOutcome }: StageFileProps) {
   const view = useRef<WebView>(null);
   // The web view's own postMessage names no origin, and reaches a different target on each platform.

@@ -1,12 +1,68 @@
-import { useTranslation } from 'react-i18next';
-import { IconButton, SafeFrame } from '@/components/ui';
-import type { Seat } from '@/features/call/state/call-state';
+import { LANGUAGES, type LanguageCode } from '@mvm/protocol';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ConnectionBanner } from '@/components/call/connection-banner';
+import { WaitingPrompt } from '@/components/call/waiting-prompt';
+import { RollingCaptions } from '@/components/captions/rolling-captions';
+import { BarText, SafeFrame } from '@/components/ui';
+import { useAlsoRead } from '@/features/call/hooks/use-also-read';
+import { useCall } from '@/features/call/hooks/use-call';
+import { connectionOf, type Seat } from '@/features/call/state/call-state';
+import { projectorLayout } from '@/features/projector/projector-layout';
+import { useTheme } from '@/hooks';
+import { ProjectorControls } from './projector-controls';
+import { ReadingCode } from './reading-code';
+import { WallText } from './wall-text';
 
-export function Projector({ onClose }: { seat: Seat; onClose: () => void }) {
-  const { t } = useTranslation();
+/** A language's name, beside its captions. */
+const NAME_SHARE = 0.4;
+
+/** Captions for a room: a band for each language, and the way to read along in a corner. */
+export function Projector({ seat: { meeting }, onClose }: { seat: Seat; onClose: () => void }) {
+  const { colors } = useTheme();
+  const [hidden, setHidden] = useState<LanguageCode[]>([]);
+  const chosen = meeting.languages.filter((language) => !hidden.includes(language));
+  // The host may take away the only language that was shown.
+  const shown = chosen.length > 0 ? chosen : meeting.languages;
+  const { isWide, margin, corner, fontSize } = projectorLayout(useWindowDimensions(), shown.length);
+  const isCutOff = useCall((state) => ['reconnecting', 'lost'].includes(connectionOf(state)));
+  useAlsoRead(shown);
+
+  function toggle(language: LanguageCode) {
+    const next = shown.includes(language) ? shown.filter((other) => other !== language) : [...shown, language];
+    if (next.length > 0) setHidden(meeting.languages.filter((other) => !next.includes(other)));
+  }
+
   return (
-    <SafeFrame>
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+    <SafeFrame testID="projector" margin={margin} style={{ flexDirection: isWide ? 'row' : 'column', gap: margin }}>
+      <View className="flex-1" style={{ gap: margin / 3 }}>
+        {shown.map((language, index) => (
+          <View
+            key={language}
+            testID={`projector-${language}`}
+            className="flex-1"
+            style={index > 0 && { borderTopWidth: 2, borderColor: colors.border, paddingTop: margin / 4 }}
+          >
+            <WallText role="heading" lang={language} color="muted" size={fontSize * NAME_SHARE}>
+              {LANGUAGES[language].nativeName}
+            </WallText>
+            <RollingCaptions language={language} fontSize={fontSize} />
+          </View>
+        ))}
+        <View className="absolute right-0 top-0 w-full max-w-page gap-2">
+          <BarText>
+            {isCutOff && <ConnectionBanner />}
+            <WaitingPrompt onView={onClose} />
+          </BarText>
+        </View>
+      </View>
+      <View
+        className={`justify-between gap-2 ${isWide ? '' : 'flex-row items-end'}`}
+        style={isWide && { width: corner }}
+      >
+        <ProjectorControls languages={meeting.languages} shown={shown} onToggle={toggle} onClose={onClose} />
+        <ReadingCode meeting={meeting} width={corner} languages={shown} />
+      </View>
     </SafeFrame>
   );
 }

@@ -10,7 +10,7 @@ export function LanguageButton() {
   const close = () => setOpen(false);
   return (
     <>
-      <IconButton icon="language-outline" label={t('settings.language')} onPress={() => setOpen(true)} />
+      <IconButton icon="globe-outline" label={t('settings.language')} onPress={() => setOpen(true)} />
       <Sheet visible={open} title={t('settings.language')} onClose={close}>
         <InterfaceLanguagePicker hideLabel onPicked={close} />
       </Sheet>

@@ -1,10 +1,11 @@
 import { useTheme } from '@/hooks';
 import { Icon, type IconName } from './icon';
+import { tooltip } from './tooltip';
 import { Touchable } from './touchable';
 
 interface Props {
   icon: IconName;
-  /** What a screen reader says. */
+  /** What a screen reader says, and the tooltip. */
   label: string;
   onPress: () => void;
   variant?: 'outline' | 'solid' | 'destructive' | 'plain';
@@ -23,6 +24,7 @@ export function IconButton({ icon, label, onPress, variant = 'outline', size = 4
 
   return (
     <Touchable
+      ref={tooltip(label)}
       aria-label={label}
       disabled={disabled}
       onPress={onPress}

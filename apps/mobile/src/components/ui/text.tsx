@@ -4,6 +4,7 @@ import { useFont } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
 import { TextScaleLimit } from './bar-text';
+import { trackTitle } from './titles';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -27,6 +28,7 @@ export function Text({ variant = 'body', color = 'text', lang, style, ...rest }:
   const language = Platform.OS === 'web' ? { lang } : { accessibilityLanguage: lang };
   return (
     <NativeText
+      ref={rest.role === 'heading' ? trackTitle : undefined}
       {...language}
       maxFontSizeMultiplier={limit}
       {...rest}

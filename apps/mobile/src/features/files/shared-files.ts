@@ -1,7 +1,7 @@
 import { MAX_FILE_BYTES, type SharedFile } from '@mvm/protocol';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CallState } from '@/features/call/state/call-state';
+import { seatOf, type CallState } from '@/features/call/state/call-state';
 import type { SeatKey, StreamHost } from '@/features/call/state/ports';
 import { failureCode, type FailureCode } from '@/services/api/errors';
 import type { PickedFile } from './device/types';
@@ -24,6 +24,10 @@ export interface FilesState {
   loaded: boolean;
   /** This person's own, newest first, until each is in `files` or dismissed. */
   uploads: readonly Upload[];
+  /** How many files have come from others since this person arrived, or last looked. */
+  unseen: number;
+  /** This person wants what is presented to fill the window. */
+  fullStage: boolean;
 }
 
 /** Refusals of the file itself. */
@@ -31,7 +35,13 @@ const FINAL: FailureCode[] = ['file_too_large', 'invalid_request'];
 
 /** A meeting's files, and the uploads that go on while their pane is closed. */
 export class SharedFiles {
-  readonly store = createStore<FilesState>(() => ({ files: [], loaded: false, uploads: [] }));
+  readonly store = createStore<FilesState>(() => ({
+    files: [],
+    loaded: false,
+    uploads: [],
+    unseen: 0,
+    fullStage: false,
+  }));
   private readonly inHand = new Map<string, AbortController>();
 
   constructor(
@@ -39,9 +49,9 @@ export class SharedFiles {
     private readonly server: string,
   ) {
     call.follow({
-      handlers: { 'file.added': (file) => this.add([file]) },
+      handlers: { 'file.added': (file) => this.add([file], true) },
       catchUp: async (seat) => {
-        this.add(await listFiles({ ...seat, server }));
+        this.add(await listFiles({ ...seat, server }), this.store.getState().loaded);
         this.store.setState({ loaded: true });
       },
       // Files are only ever added, so a late list does no harm.
@@ -88,14 +98,20 @@ export class SharedFiles {
     this.forget(upload);
   }
 
-  private add(arrivals: SharedFile[]): void {
-    const byId = new Map(
-      [...this.store.getState().files, ...arrivals.map(withHonestName)].map((file) => [file.id, file]),
-    );
+  markSeen(): void {
+    this.store.setState({ unseen: 0 });
+  }
+
+  private add(arrivals: SharedFile[], areNews = false): void {
+    const { files: known, unseen } = this.store.getState();
+    const selfId = seatOf(this.call.store.getState().phase)?.self.id;
+    const byId = new Map(known.map((file) => [file.id, file]));
+    const news = areNews ? arrivals.filter((file) => !byId.has(file.id) && file.uploaderParticipantId !== selfId) : [];
+    for (const file of arrivals) byId.set(file.id, withHonestName(file));
     const files = [...byId.values()].sort(
       (a, b) => b.uploadedAt.localeCompare(a.uploadedAt) || b.id.localeCompare(a.id),
     );
-    this.store.setState({ files });
+    this.store.setState({ files, unseen: unseen + news.length });
   }
 
   private forget({ id, file }: Upload): void {

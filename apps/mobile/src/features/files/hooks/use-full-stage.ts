@@ -1,6 +1,19 @@
-import { create } from 'zustand';
+import { useEffect } from 'react';
+import { useCallSession } from '@/features/call/hooks/use-call';
+import { useFiles } from './use-files';
+import { usePresentationId } from './use-presentation';
 
-/** Whether what is presented has the whole window, less the captions. */
-export const useFullStage = create<boolean>(() => false);
+export function useSetFullStage(): (fullStage: boolean) => void {
+  const { files } = useCallSession();
+  return (fullStage) => files.store.setState({ fullStage });
+}
 
-export const setFullStage = (full: boolean): void => useFullStage.setState(full, true);
+/** Whether what is presented has the whole window, less the captions. That ends with the presentation. */
+export function useFullStage(): boolean {
+  const { files } = useCallSession();
+  const isPresented = usePresentationId() !== undefined;
+  useEffect(() => {
+    if (!isPresented) files.store.setState({ fullStage: false });
+  }, [files, isPresented]);
+  return useFiles(({ fullStage }) => fullStage) && isPresented;
+}

@@ -1,0 +1,86 @@
+import { View, type ViewStyle } from 'react-native';
+import { Icon, showToast, Text, Touchable, type IconName } from '@/components/ui';
+import { tooltip } from '@/components/ui/tooltip';
+import type { ColorName, Colors } from '@/config/theme';
+import { useReturnFocus, useTheme } from '@/hooks';
+
+const MOST_SHOWN = 99;
+
+/** A red fill means one thing on the toolbar: nobody can hear you. */
+type Look = 'tab' | 'outline' | 'solid' | 'muted' | 'leave';
+
+function looksOf(colors: Colors): Record<Look, [ink: ColorName, ground: ViewStyle]> {
+  const outlined = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface };
+  return {
+    tab: ['primary', {}],
+    outline: ['primary', outlined],
+    solid: ['onFill', { backgroundColor: colors.primaryFill[0] }],
+    muted: ['onFill', { backgroundColor: colors.destructiveFill }],
+    leave: ['danger', outlined],
+  };
+}
+
+export interface ToolbarButtonProps {
+  icon: IconName;
+  /** A word, shown under the icon. */
+  word: string;
+  /** What it does, where the word doesn't say. A screen reader reads it, and a tooltip or a long press shows it. */
+  label?: string;
+  /** What the badge means, or why the button is off. */
+  hint?: string;
+  look?: Look;
+  /** Given if it opens something, from which the focus comes back. */
+  open?: boolean;
+  badge?: { count?: number; icon?: IconName; testID?: string };
+  disabled?: boolean;
+  /** For one whose word changes, so that the others don't move under a thumb. */
+  minWidth?: number;
+  onPress: () => void;
+}
+
+/** As in a phone's own tab bar, the word keeps its size. A long press says it in large text. */
+export function ToolbarButton(props: ToolbarButtonProps) {
+  const { icon, word, label = word, hint, look = 'outline', open, badge, disabled, minWidth, onPress } = props;
+  const [ink, ground] = looksOf(useTheme().colors)[look];
+  const focus = useReturnFocus(open === true);
+  return (
+    <Touchable
+      ref={(view) => {
+        focus.current = view;
+        tooltip(hint ?? label)(view);
+      }}
+      aria-label={label}
+      aria-expanded={open}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={onPress}
+      onLongPress={() => showToast(hint ?? label)}
+      className="shrink grow items-center justify-center rounded-[22px] px-1"
+      style={[ground, minWidth !== undefined && { flexBasis: minWidth, flexShrink: 0 }]}
+    >
+      <Icon name={icon} size={20} color={ink} />
+      <Text variant="badge" color={ink} numberOfLines={1} allowFontScaling={false} style={{ fontWeight: '600' }}>
+        {word}
+      </Text>
+      {badge && badge.count !== 0 && <Badge {...badge} />}
+    </Touchable>
+  );
+}
+
+function Badge({ count, icon, testID }: NonNullable<ToolbarButtonProps['badge']>) {
+  const { colors } = useTheme();
+  return (
+    <View
+      testID={testID}
+      className="absolute -top-0.5 left-1/2 ml-1 h-[18px] min-w-[18px] flex-row items-center justify-center rounded-full px-1"
+      style={{ backgroundColor: icon ? colors.warning : colors.destructiveFill }}
+    >
+      {icon && <Icon name={icon} size={11} color="background" />}
+      {count !== undefined && (
+        <Text variant="badge" color={icon ? 'background' : 'onFill'} allowFontScaling={false}>
+          {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        </Text>
+      )}
+    </View>
+  );
+}

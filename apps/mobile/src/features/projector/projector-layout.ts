@@ -1,0 +1,28 @@
+import type { Size } from '@/features/call/tile-layout';
+
+/** A band is at least this many ems high, for three rows and its language's name, and wide, for 40 Latin letters. */
+const EMS = { down: 5.4, across: 19 };
+const LEAST_FONT_SIZE = 18;
+/** Of the longer side. A QR code is scanned from about ten times its width away. */
+const CORNER_SHARE = 0.17;
+const LEAST_CORNER = 140;
+
+export interface ProjectorLayout {
+  /** The QR code's column stands beside the captions, or else under them. */
+  isWide: boolean;
+  margin: number;
+  corner: number;
+  fontSize: number;
+}
+
+/** Everything follows the screen's size, since a projector's picture fills the same wall at any resolution. */
+export function projectorLayout({ width, height }: Size, languages: number): ProjectorLayout {
+  const isWide = width > height;
+  const margin = Math.round(Math.max(8, Math.min(width, height) / 30));
+  const corner = Math.round(Math.max(LEAST_CORNER, Math.max(width, height) * CORNER_SHARE));
+  const taken = corner + margin;
+  const across = width - 2 * margin - (isWide ? taken : 0);
+  const down = (height - 2 * margin - (isWide ? 0 : taken)) / languages;
+  const fontSize = Math.round(Math.max(LEAST_FONT_SIZE, Math.min(across / EMS.across, down / EMS.down)));
+  return { isWide, margin, corner, fontSize };
+}
