@@ -92,7 +92,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
 
   joinRoute(platform, api, { accounts, meetings, lookUpCode, roster, seatTokens, presence });
   participantRoutes(api, roster.store);
-  participantEvents(api, meetings, roster);
+  participantEvents(platform.clock, api, meetings, roster);
   leaveOnSignOut(platform, { roster, seatTokens, presence });
 
   const rooms = new Rooms(platform, livekit, meetings.store, roster.store, seatTokens);

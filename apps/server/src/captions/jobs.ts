@@ -12,12 +12,13 @@ import { lastWordsLimit } from './last-words.ts';
 export const ROOMS_JOINED_AHEAD = 8;
 
 const readingOf = (participant?: Participant) =>
-  participant?.status === 'joined' ? participant.captionLanguage : undefined;
+  participant?.status === 'joined' ? [participant.captionLanguage, ...(participant.alsoReads ?? [])] : [];
 
 /** Spares a look at the whole roster when someone mutes, or joins to read what others already do. */
 function mayChangeReading(job: CaptionJob | undefined, participant: Participant, before?: Participant): boolean {
   const [now, earlier] = [readingOf(participant), readingOf(before)];
-  return now !== earlier && (earlier !== undefined || !job?.readLanguages.some((language) => language === now));
+  if (isDeepStrictEqual(now, earlier)) return false;
+  return earlier.length > 0 || !now.every((language) => job?.readLanguages.includes(language));
 }
 
 /** Keeps the captioner listening to exactly the meetings that are live. */

@@ -1,13 +1,14 @@
-import { isPresenter, type Meeting, type Participant } from '@mvm/protocol';
+import { isPresenter, mayUnmute, type Meeting, type Participant } from '@mvm/protocol';
 import { TrackSource, trackSourceToString, type VideoGrant } from 'livekit-server-sdk';
 
 /** Everything that a participant may do in LiveKit. All else goes through the backend. */
 export function permissionFor(meeting: Meeting, participant: Participant) {
+  const microphone = mayUnmute(meeting, participant) ? [TrackSource.MICROPHONE] : [];
   const screen = isPresenter(meeting, participant) ? [TrackSource.SCREEN_SHARE] : [];
   return {
     canSubscribe: true,
     canPublish: true,
-    canPublishSources: [TrackSource.CAMERA, TrackSource.MICROPHONE, ...screen],
+    canPublishSources: [TrackSource.CAMERA, ...microphone, ...screen],
     canPublishData: false,
   };
 }

@@ -143,6 +143,24 @@ describe('control', () => {
     expect((await validate(mvm, `access_token=${(await mvm.ok('mediaToken', host)).token}`)).status).toBe(200);
   });
 
+  test('of the microphones moves at LiveKit too, and a listener’s earlier token opens nothing', async () => {
+    const { mvm, meeting, host, guest, token, service } = await call();
+    const participantId = guest.participant.id;
+    await signal(mvm, `access_token=${token}`);
+    const sources = async () => (await service.listParticipants(meeting.id))[0]?.permission.canPublishSources;
+
+    for (const [name, payload, allowed] of [
+      ['listeners.mute', { muted: true }, [TrackSource.CAMERA]],
+      ['listeners.allow', { participantId, allowed: true }, DEVICES],
+      ['listeners.allow', { participantId, allowed: false }, [TrackSource.CAMERA]],
+      ['listeners.mute', { muted: false }, DEVICES],
+    ]) {
+      await host.send(name, payload);
+      await expect.poll(sources, PATIENCE).toEqual(allowed);
+      expect((await validate(mvm, `access_token=${token}`)).status).toBe(allowed === DEVICES ? 200 : 403);
+    }
+  });
+
   test('is taken from someone who slipped in while losing it', async () => {
     const { mvm, meeting, host, guest, service } = await call();
     const { token } = await mvm.ok('mediaToken', host);

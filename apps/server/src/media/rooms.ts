@@ -43,14 +43,16 @@ export class Rooms {
       await (state === 'live' ? this.open(id) : this.close(id));
     });
     // These are not awaited, so that a slow LiveKit doesn't hold up the roster.
-    bus.on('meeting.changed', ({ id, presenterParticipantId }, before) => {
-      if (presenterParticipantId !== before.presenterParticipantId)
-        void chores.run('pass control', () => this.align(id));
+    bus.on('meeting.changed', ({ id, presenterParticipantId, listenersMuted }, before) => {
+      if (presenterParticipantId !== before.presenterParticipantId || listenersMuted !== before.listenersMuted)
+        void chores.run('change permissions', () => this.align(id));
     });
     bus.on('seat.revoked', ({ meetingId }) => void chores.run('evict', () => this.align(meetingId)));
     bus.on('participant.changed', (participant, before) => {
       const { id, meetingId, status } = participant;
       if (before?.status === 'joined' && status !== 'joined') void chores.run('evict', () => this.evict(meetingId, id));
+      else if (participant.allowedToSpeak !== before?.allowedToSpeak)
+        void chores.run('change permissions', () => this.align(meetingId));
     });
     bus.on('participant.muted', ({ id, meetingId }) => {
       void chores.run('mute', () => this.mute(meetingId, id).catch(ignoreNotFound));
@@ -105,7 +107,9 @@ export class Rooms {
     return this.inOrder(room, async () => {
       const meeting = await this.meetings.find(room);
       if (meeting?.state !== 'live') return;
-      for (const { identity, metadata: tokenHash, permission: held } of await this.service.listParticipants(room)) {
+      // In a hall this takes a while, so those who are sending come first.
+      const people = (await this.service.listParticipants(room)).sort((a, b) => b.tracks.length - a.tracks.length);
+      for (const { identity, metadata: tokenHash, permission: held } of people) {
         const participant = await this.participants.find(identity);
         if (!participant) continue;
         const permission = permissionFor(meeting, participant);

@@ -74,6 +74,11 @@ export class Meetings {
     return this.change(meeting, settings);
   }
 
+  muteListeners(meeting: Meeting, muted: boolean): Promise<Meeting> {
+    requireNotEnded(meeting);
+    return this.change(meeting, { listenersMuted: muted || undefined });
+  }
+
   setPresenter(meeting: Meeting, presenterParticipantId: string | null): Promise<Meeting> {
     return this.change(meeting, { presenterParticipantId, presentedFile: null });
   }

@@ -9,6 +9,7 @@ function toRow({ link, languages, autoAdmit, everyoneContributes, presentedFile,
     languages: JSON.stringify(languages),
     autoAdmit: flag(autoAdmit),
     everyoneContributes: flag(everyoneContributes),
+    listenersMuted: flag(rest.listenersMuted),
     presentedFile: JSON.stringify(presentedFile),
   };
 }
@@ -101,8 +102,9 @@ export class MeetingStore {
 
   private async where(column: 'id' | 'code' | 'hostUserId' | 'state', value: string): Promise<Meeting[]> {
     const rows = await this.db.selectFrom('meetings').selectAll().where(column, '=', value).execute();
-    return rows.map((row) => ({
+    return rows.map(({ listenersMuted, ...row }) => ({
       ...row,
+      ...(listenersMuted === 1 && { listenersMuted: true }),
       link: meetingLink(this.origin(), row.code),
       languages: JSON.parse(row.languages) as LanguageCode[],
       autoAdmit: row.autoAdmit === 1,

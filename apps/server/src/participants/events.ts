@@ -1,14 +1,17 @@
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireLanguage } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
+import type { Clock } from '../platform/clock.ts';
+import { giveTheFloor } from './floor.ts';
 import { passControl } from './presenter.ts';
 import type { Roster } from './roster.ts';
 
-export function participantEvents(api: Api, meetings: Meetings, roster: Roster): void {
+export function participantEvents(clock: Clock, api: Api, meetings: Meetings, roster: Roster): void {
   const { event } = api;
   event('participant.update', 'seated', async (self, changes) => {
-    if (changes.captionLanguage) requireLanguage(await meetings.get(self.meetingId), changes.captionLanguage);
-    await roster.update(self, changes);
+    const meeting = await meetings.get(self.meetingId);
+    if (changes.captionLanguage) requireLanguage(meeting, changes.captionLanguage);
+    await roster.updateWithin(meeting, self, changes);
   });
 
   event('participant.leave', 'seated', (self) => roster.leave(self));
@@ -31,5 +34,6 @@ export function participantEvents(api: Api, meetings: Meetings, roster: Roster):
     for (const participant of chosen) await roster.mute(participant);
   });
 
+  giveTheFloor(clock, api, meetings, roster);
   passControl(api, meetings, roster);
 }

@@ -52,6 +52,7 @@ export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, 
       ...earlier?.participant,
       displayName: form.displayName,
       captionLanguage: form.captionLanguage,
+      alsoReads: undefined,
     };
     const { token, write } = seatTokens.draw(person.id, earlier?.sessionHash ?? null);
     const participant = await roster.enter(meeting, person, write);

@@ -1,4 +1,4 @@
-import { RETRY_DELAYS_MS, type Participant } from '@mvm/protocol';
+import { isPresenter, RETRY_DELAYS_MS, type Participant } from '@mvm/protocol';
 import type { MeetingStore } from '../meetings/store.ts';
 import { MINUTE_MS, SECOND_MS } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
@@ -10,6 +10,9 @@ import type { SeatTokens } from './seat-tokens.ts';
 export const WAITING_GRACE_MS = 10 * SECOND_MS;
 /** The client's whole retry schedule, and time for the tries themselves. */
 export const JOINED_GRACE_MS = RETRY_DELAYS_MS.reduce<number>((sum, delay) => sum + delay, 10 * SECOND_MS);
+
+/** Everyone is waiting for the presenter, and so is told early. A quick reconnection passes unremarked. */
+export const AWAY_MS = 3 * SECOND_MS;
 
 const ABSENCE_CHECK_MS = 2 * SECOND_MS;
 /** Finds those whose server has died or restarted, and who never came back. */
@@ -117,13 +120,19 @@ export class Presence {
     const { clock, inTurn } = this.platform;
     for (const [id, absence] of [...this.absences]) {
       const awayMs = clock.now() - absence.sinceMs;
-      if (awayMs < WAITING_GRACE_MS) continue;
+      if (awayMs < AWAY_MS) continue;
       await inTurn(absence.meetingId, async () => {
         const participant = await this.roster.store.find(id);
         const meeting = await this.meetings.find(absence.meetingId);
         // They may have come back while this waited for its turn.
         if (this.absences.get(id) !== absence) return;
-        if (participant?.status === 'joined' && awayMs < JOINED_GRACE_MS) return;
+        if (awayMs < (participant?.status === 'joined' ? JOINED_GRACE_MS : WAITING_GRACE_MS)) {
+          // Only the presenter, or a hall that lost its network would tell each of its people about all the others.
+          const presents =
+            participant?.status === 'joined' && meeting?.state === 'live' && isPresenter(meeting, participant);
+          if (presents) await this.roster.update(participant, { away: true });
+          return;
+        }
         // Those who were there at the end stay so, even if this server missed the end.
         if (participant && meeting?.state !== 'ended') await this.roster.leave(participant);
         this.absences.delete(id);

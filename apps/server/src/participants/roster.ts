@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { isPresenter, Refusal, type Meeting, type Participant } from '@mvm/protocol';
+import { isPresenter, mayUnmute, Refusal, type Meeting, type Participant } from '@mvm/protocol';
 import { requireLive } from '../meetings/rules.ts';
 import { timestamp } from '../platform/clock.ts';
 import type { Write } from '../platform/database/tables.ts';
@@ -33,14 +33,19 @@ export class Roster {
     if (!before && person.role !== 'host') await this.requireRoom(meeting);
     const { admittedAt } = await this.store.attendance(person.id);
     const direct = person.role === 'host' || admittedAt !== null || opensDirectly(meeting);
-    const participant = withLanguageOf(meeting, { ...person, status: direct ? 'joined' : 'waiting' });
-    await this.save(participant, before, alongside);
+    const back = withLanguageOf(meeting, { ...person, status: direct ? 'joined' : 'waiting', away: undefined });
+    const participant = await this.save(back, before, alongside);
     await this.showIn(participant, before);
     return participant;
   }
 
   update(before: Participant, changes: Partial<Participant>): Promise<Participant> {
     return this.save({ ...before, ...changes }, before);
+  }
+
+  /** As `update`, for changes that the meeting's settings may forbid. */
+  updateWithin(meeting: Meeting, before: Participant, changes: Partial<Participant>): Promise<Participant> {
+    return this.saveWithin(meeting, { ...before, ...changes }, before);
   }
 
   async leave(participant: Participant): Promise<void> {
@@ -84,7 +89,8 @@ export class Roster {
 
   private async depart(participant: Participant, status: 'left' | 'removed'): Promise<void> {
     const role = participant.role === 'host' ? 'host' : 'attendee';
-    await this.update(participant, { status, role, micOn: false, camOn: false });
+    const lapsed = { handRaisedAt: undefined, allowedToSpeak: undefined, alsoReads: undefined, away: undefined };
+    await this.update(participant, { status, role, micOn: false, camOn: false, ...lapsed });
   }
 
   private async get(meetingId: string, id: string): Promise<Participant> {
@@ -93,14 +99,18 @@ export class Roster {
     return participant;
   }
 
-  /** Starting the meeting, or opening it, lets in those who wait. Dropping a language moves its readers to another. */
+  /**
+   * Starting the meeting, or opening it, lets in those who wait. Dropping a language moves its readers to another.
+   * Whoever may no longer speak is muted, and an exception lasts only as long as the listeners are kept muted.
+   */
   private async followSettings(meeting: Meeting): Promise<void> {
     const saved: [now: Participant, before: Participant][] = [];
     try {
       for (const before of (await this.store.roster(meeting.id)).filter(isPresent)) {
         const status = opensDirectly(meeting) ? 'joined' : before.status;
-        const now = withLanguageOf(meeting, { ...before, status, role: roleIn(meeting, before) });
-        saved.push([await this.save(now, before), before]);
+        const allowedToSpeak = meeting.listenersMuted && before.allowedToSpeak;
+        const now = { ...before, status, role: roleIn(meeting, before), allowedToSpeak };
+        saved.push([await this.saveWithin(meeting, now, before), before]);
       }
     } finally {
       // Only afterwards, or each guest of a crowd would be told of every later one.
@@ -114,11 +124,15 @@ export class Roster {
     await this.platform.bus.publish('participant.admitted', participant);
   }
 
-  private async save(
-    participant: Participant,
-    before: Participant | undefined,
-    alongside?: Write,
-  ): Promise<Participant> {
+  private async saveWithin(meeting: Meeting, wished: Participant, before: Participant): Promise<Participant> {
+    const micOn = wished.micOn && mayUnmute(meeting, wished);
+    const participant = await this.save(withLanguageOf(meeting, { ...wished, micOn }), before);
+    if (micOn !== wished.micOn) await this.platform.bus.publish('participant.muted', wished);
+    return participant;
+  }
+
+  private async save(changed: Participant, before: Participant | undefined, alongside?: Write): Promise<Participant> {
+    const participant = withoutUnset(changed);
     if (isDeepStrictEqual(participant, before)) {
       await alongside?.(this.platform.db);
       return participant;
@@ -144,5 +158,11 @@ function roleIn(meeting: Meeting, participant: Participant): Participant['role']
 
 function withLanguageOf({ languages }: Meeting, participant: Participant): Participant {
   const [first = participant.captionLanguage] = languages;
-  return languages.includes(participant.captionLanguage) ? participant : { ...participant, captionLanguage: first };
+  const captionLanguage = languages.includes(participant.captionLanguage) ? participant.captionLanguage : first;
+  const alsoReads = languages.filter((language) => participant.alsoReads?.includes(language));
+  return { ...participant, captionLanguage, alsoReads: alsoReads.length > 0 ? alsoReads : undefined };
 }
+
+/** As the store would give it back, so that a change that changes nothing is seen as none. */
+const withoutUnset = (participant: Participant) =>
+  Object.fromEntries(Object.entries<unknown>(participant).filter(([, value]) => value !== undefined)) as Participant;

@@ -12,12 +12,23 @@ const toRow = (participant: Participant) => ({
   ...participant,
   micOn: flag(participant.micOn),
   camOn: flag(participant.camOn),
+  handRaisedAt: participant.handRaisedAt ?? null,
+  allowedToSpeak: flag(participant.allowedToSpeak),
+  alsoReads: participant.alsoReads ? JSON.stringify(participant.alsoReads) : null,
+  away: flag(participant.away),
 });
 
-const fromRow = ({ admittedAt, leftAt, micOn, camOn, ...rest }: Row): Participant => ({
-  ...rest,
-  micOn: micOn === 1,
-  camOn: camOn === 1,
+const languagesIn = (json: string | null) => JSON.parse(json ?? '[]') as LanguageCode[];
+
+/** What few people have is left out for the rest, since every snapshot lists everyone. */
+const fromRow = ({ admittedAt, leftAt, handRaisedAt, allowedToSpeak, alsoReads, away, ...row }: Row): Participant => ({
+  ...row,
+  micOn: row.micOn === 1,
+  camOn: row.camOn === 1,
+  ...(handRaisedAt !== null && { handRaisedAt }),
+  ...(allowedToSpeak === 1 && { allowedToSpeak: true }),
+  ...(alsoReads !== null && { alsoReads: languagesIn(alsoReads) }),
+  ...(away === 1 && { away: true }),
 });
 
 export class ParticipantStore {
@@ -87,13 +98,12 @@ export class ParticipantStore {
   async readLanguages(meetingId: string): Promise<LanguageCode[]> {
     const rows = await this.db
       .selectFrom('participants')
-      .select('captionLanguage')
+      .select(['captionLanguage', 'alsoReads'])
       .distinct()
       .where('meetingId', '=', meetingId)
       .where('status', '=', 'joined')
-      .orderBy('captionLanguage')
       .execute();
-    return rows.map(({ captionLanguage }) => captionLanguage);
+    return [...new Set(rows.flatMap((row) => [row.captionLanguage, ...languagesIn(row.alsoReads)]))].sort();
   }
 
   /** The caption language of each of these participants. */

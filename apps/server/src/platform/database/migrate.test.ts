@@ -45,6 +45,7 @@ test('a data folder in the first schema opens with all that it held, and its mee
   expect(snapshot.self).toMatchObject({ displayName: 'first-name-', status: 'joined' });
   expect(await send('chat.send', { id: 'b', text: 'Again' })).toEqual({ ok: true });
   expect(await send('note.save', { version: 1, clientId: 'b', steps: [typing('Again')] })).toEqual({ ok: true });
+  expect(await send('hand.set', { raised: true })).toEqual({ ok: true });
   await mvm.ok('uploadFile', { ...guest, body: fileForm() });
   await mvm.enterAsHost(await mvm.meeting());
   await mvm.ok('endMeeting', host);

@@ -1,13 +1,17 @@
+import { readFileSync } from 'node:fs';
 import { Problem } from '@mvm/captions';
-import { sql } from 'kysely';
+import { Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { AccountStore } from '../../accounts/store.ts';
 import { refused } from '../../testing/client.ts';
 import { freePort } from '../../testing/engines/engine.ts';
 import { queryOnce, startPostgres } from '../../testing/engines/postgres.ts';
+import { ManualClock } from '../../testing/manual-clock.ts';
 import { databaseOf, emptyStores } from '../../testing/stores.ts';
 import { testServers } from '../../testing/test-server.ts';
 import { openDatabase } from './database.ts';
+import * as firstSchema from './migrations/001-first-schema.ts';
+import { createPool } from './postgres-pool.ts';
 
 const start = testServers();
 const changed = (url, parts) => Object.assign(new URL(url), parts).href;
@@ -45,6 +49,23 @@ test('servers that start together make the schema once', async () => {
   const stores = await emptyStores();
   const [db] = await Promise.all(Array.from({ length: 6 }, () => databaseOf(stores)));
   expect(await db.selectFrom('installation').selectAll().execute()).toHaveLength(1);
+});
+
+test('a database in the first schema opens with its records, and its meeting goes on', async () => {
+  const stores = await emptyStores();
+  const db = new Kysely({ dialect: new PostgresDialect({ pool: createPool(stores.databaseUrl) }) });
+  const provider = { getMigrations: async () => ({ '001-first-schema': firstSchema }) };
+  await new Migrator({ db, provider }).migrateToLatest();
+  await db.destroy();
+  const dump = readFileSync(new URL('../../testing/first-schema.sql', import.meta.url), 'utf8');
+  const rows = dump.match(/^INSERT INTO "(?!kysely|installation).*/gm);
+  // The dump has its tables by name, not owners first.
+  await queryOnce(stores.databaseUrl, `set session_replication_role = replica; ${rows.join('')}`);
+
+  const mvm = await start({ ...stores, clock: new ManualClock(Date.parse('2027-01-04T09:00:00Z')) });
+  const { snapshot, send } = await mvm.connect({ token: 'YiWMNna6VyObf8T76Ut5NelxQEo4l4-YbFiMK1djhx4' });
+  expect(snapshot).toMatchObject({ meeting: { code: 'JR92MRY1Y' }, self: { displayName: 'first-name-' } });
+  expect(await send('hand.set', { raised: true })).toEqual({ ok: true });
 });
 
 test('a crash of PostgreSQL fails what is in hand, loses nothing, and needs no restart of the server', async () => {

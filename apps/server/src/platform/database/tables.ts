@@ -3,22 +3,31 @@ import type { Kysely } from 'kysely';
 
 /** SQLite has no booleans. PostgreSQL takes the same integers. */
 export type Flag = 0 | 1;
-export const flag = (value: boolean): Flag => (value ? 1 : 0);
+export const flag = (value: boolean | undefined): Flag => (value ? 1 : 0);
 
 export interface Tables {
   users: User & { passwordHash: string; disabledAt: string | null };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
-  meetings: Omit<Meeting, 'link' | 'languages' | 'autoAdmit' | 'everyoneContributes' | 'presentedFile'> & {
+  meetings: Omit<
+    Meeting,
+    'link' | 'languages' | 'autoAdmit' | 'everyoneContributes' | 'listenersMuted' | 'presentedFile'
+  > & {
     /** A JSON array. */
     languages: string;
     autoAdmit: Flag;
     everyoneContributes: Flag;
+    listenersMuted: Flag;
     /** JSON, which may be `null`. */
     presentedFile: string;
   };
-  participants: Omit<Participant, 'micOn' | 'camOn'> & {
+  participants: Omit<Participant, 'micOn' | 'camOn' | 'handRaisedAt' | 'allowedToSpeak' | 'alsoReads' | 'away'> & {
     micOn: Flag;
     camOn: Flag;
+    handRaisedAt: string | null;
+    allowedToSpeak: Flag;
+    /** A JSON array, or null for none. */
+    alsoReads: string | null;
+    away: Flag;
     /** Null for someone who was never let in. */
     admittedAt: string | null;
     leftAt: string | null;
