@@ -4,29 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pane } from '@/components/call/pane';
 import { CaptionLanguagePicker } from '@/components/captions/caption-language-picker';
-import { CaptionStatusBanner } from '@/components/captions/caption-status-banner';
+import { CaptionStatus } from '@/components/captions/caption-status';
 import { SaveSheet } from '@/components/captions/save-sheet';
 import { SearchField } from '@/components/captions/search-field';
 import { Transcript } from '@/components/captions/transcript';
 import { BarText, IconButton } from '@/components/ui';
-import { useCaptionTrouble } from '@/features/captions/hooks/use-caption-trouble';
 import { useTheme, useWindowShape } from '@/hooks';
 
 interface Props {
   meeting: Meeting;
+  /** The line to show, in place of the newest. */
+  openAt?: string;
+  onMissed?: () => void;
   onOptions: () => void;
   onCorrect: (lineId: string) => void;
   onClose: () => void;
 }
 
-export function SubtitlesPane({ meeting, onOptions, onCorrect, onClose }: Props) {
+export function SubtitlesPane({ meeting, openAt, onMissed, onOptions, onCorrect, onClose }: Props) {
   const { t } = useTranslation('captions');
   const { colors } = useTheme();
   const [search, setSearch] = useState<string>();
   const [saving, setSaving] = useState(false);
-  const trouble = useCaptionTrouble();
-  // A phone on its side has width to spare in the heading, and no height for a second bar.
-  const low = useWindowShape() === 'low';
+  // A wide window has room for it in the heading, and a phone on its side no height for a second bar.
+  const inHeading = useWindowShape() !== 'upright';
   const picker = (
     <BarText>
       <CaptionLanguagePicker hideLabel languages={meeting.languages} />
@@ -34,7 +35,7 @@ export function SubtitlesPane({ meeting, onOptions, onCorrect, onClose }: Props)
   );
   const actions = (
     <>
-      {low && <View className="pr-2">{picker}</View>}
+      {inHeading && <View className="pr-2">{picker}</View>}
       <IconButton
         variant="plain"
         icon="search-outline"
@@ -47,20 +48,31 @@ export function SubtitlesPane({ meeting, onOptions, onCorrect, onClose }: Props)
   );
   return (
     <Pane title={t('subtitles.title')} closeLabel={t('subtitles.close')} onClose={onClose} actions={actions}>
-      {(!low || search !== undefined || trouble) && (
-        <View className="gap-2 border-b px-3 py-2" style={{ borderColor: colors.border }}>
+      {(!inHeading || search !== undefined) && (
+        <View className="border-b px-3 py-2" style={{ borderColor: colors.border }}>
           {search === undefined ? (
-            !low && picker
+            picker
           ) : (
             <View className="flex-row items-center gap-2">
               <SearchField value={search} onChange={setSearch} />
               <IconButton variant="plain" icon="close" label={t('search.close')} onPress={() => setSearch(undefined)} />
             </View>
           )}
-          <CaptionStatusBanner />
         </View>
       )}
-      <Transcript search={search ?? ''} onCorrect={onCorrect} />
+      <View className="flex-1">
+        <Transcript
+          key={openAt}
+          search={search ?? ''}
+          openAt={openAt}
+          onMissed={onMissed}
+          onFound={() => setSearch(undefined)}
+          onCorrect={onCorrect}
+        />
+        <View className="pointer-events-none absolute inset-x-3 top-1.5 items-center">
+          <CaptionStatus floats />
+        </View>
+      </View>
       <SaveSheet visible={saving} meeting={meeting} onClose={() => setSaving(false)} />
     </Pane>
   );

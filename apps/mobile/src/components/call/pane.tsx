@@ -25,7 +25,7 @@ export function Pane({ title, closeLabel, onClose, actions, children }: Props) {
       className="flex-1 overflow-hidden rounded-[30px] border"
       style={{ borderColor: colors.border, backgroundColor: colors.surface }}
     >
-      <View className="flex-row items-center border-b p-3" style={{ borderColor: colors.border }}>
+      <View className="flex-row items-center border-b px-3 py-2" style={{ borderColor: colors.border }}>
         <BarText>
           <Text role="heading" variant="subtitle" numberOfLines={1} className="flex-1 pl-1">
             {title}

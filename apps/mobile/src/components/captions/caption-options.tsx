@@ -39,7 +39,7 @@ function TextSizeChoice() {
               allowFontScaling={false}
               variant="caption"
               color={size === chosen ? 'primary' : 'text'}
-              style={captionType('main', size)}
+              style={captionType('main', TEXT_SIZES[size])}
             >
               {t('options.sample')}
             </Text>

@@ -1,94 +1,71 @@
 import { LANGUAGES } from '@mvm/protocol';
-import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, IconButton, Text } from '@/components/ui';
-import { useCall, useCaptions } from '@/features/call/hooks/use-call';
+import { View, type ViewStyle } from 'react-native';
+import { BarText, IconButton, Text } from '@/components/ui';
+import { useCall } from '@/features/call/hooks/use-call';
+import type { Size } from '@/features/call/tile-layout';
 import { useCaptionTrouble } from '@/features/captions/hooks/use-caption-trouble';
-import { isCorrectable } from '@/features/captions/hooks/use-reading';
-import { useSelfId } from '@/features/captions/hooks/use-viewer';
-import { useStripLayout } from '@/features/captions/hooks/use-strip-layout';
-import { LINE_GAP, STRIP_PADDING, type StripPlace } from '@/features/captions/strip-layout';
-import { useTheme } from '@/hooks';
-import { StripLine } from './strip-line';
+import { useCaptionPreferences } from '@/features/captions/preferences';
+import { rowHeightOf, stripLayout, type StripPlace } from '@/features/captions/strip-layout';
+import { useFontScale, useTheme } from '@/hooks';
+import { CaptionRoll } from './caption-roll';
+import { CaptionStatus } from './caption-status';
+import { StripFoot, type StripActions } from './strip-foot';
+import { StripHandle } from './strip-handle';
 
-interface Props {
-  place: StripPlace;
-  onOptions: () => void;
-  onCorrect: (lineId: string) => void;
-}
-
-/**
- * Lines fill a box of fixed size from its top, so that words stay where they first appeared. Only once it is full do
- * they rise, and fade as they leave. The buttons stand apart at the side, where they never move under a thumb.
- */
-export function CaptionStrip({ place, onOptions, onCorrect }: Props) {
+function Frame({ style, className, children }: { style?: ViewStyle; className: string; children: ReactNode }) {
   const { t } = useTranslation('captions');
   const { colors } = useTheme();
-  const layout = useStripLayout(place);
-  const size = place === 'beside' ? { flex: 1 } : { height: layout.height + 2 * STRIP_PADDING };
-  const { ids, shared } = useCaptions(({ strip }) => strip);
-  const selfId = useSelfId();
-  const ownId = useCaptions(({ strip, entries }) =>
-    strip.ids.filter((id) => isCorrectable(entries.get(id)?.line, selfId)).at(-1),
-  );
-
   return (
     <View
       testID="caption-strip"
       role="region"
       aria-label={t('captions.name')}
-      className="flex-row overflow-hidden rounded-3xl border pl-4"
-      style={{ ...size, borderColor: colors.border, backgroundColor: colors.raised }}
+      className={`overflow-hidden rounded-3xl border ${className}`}
+      style={{ ...style, borderColor: colors.border, backgroundColor: colors.raised }}
     >
-      <View className="flex-1">
-        {ids.length === 0 ? (
-          <EmptyStrip />
-        ) : (
-          <View className="absolute inset-x-0 bottom-0 min-h-full items-center">
-            <View className="w-full max-w-[860px]" style={{ gap: LINE_GAP, paddingVertical: STRIP_PADDING - 1 }}>
-              {ids.map((id) => (
-                <StripLine
-                  key={id}
-                  id={id}
-                  past={!shared && id !== ids.at(-1)}
-                  {...(shared ? layout.shared : layout.alone)}
-                />
-              ))}
-            </View>
-          </View>
-        )}
-        <LinearGradient
-          colors={[colors.raised, `${colors.raised}00`]}
-          locations={[0.35, 1]}
-          style={{ position: 'absolute', top: 0, left: 0, right: 0, height: STRIP_PADDING, pointerEvents: 'none' }}
-        />
-      </View>
-      <View className="justify-between p-0.5">
-        <IconButton variant="plain" icon="text-outline" label={t('options.title')} onPress={onOptions} />
-        {ownId !== undefined && (
-          <IconButton
-            variant="plain"
-            icon="create-outline"
-            label={t('correct.title')}
-            onPress={() => onCorrect(ownId)}
-          />
-        )}
-      </View>
+      {children}
     </View>
   );
 }
 
-function EmptyStrip() {
+export function CaptionStrip({ area, place, ...actions }: StripActions & { area: Size; place: StripPlace }) {
+  const language = useCall(({ captionLanguage }) => captionLanguage);
+  const textSize = useCaptionPreferences((preferences) => preferences.textSize);
+  const [draggedRows, setDraggedRows] = useState<number>();
+  const layout = stripLayout(area, place, { textSize, fontScale: useFontScale(), rows: draggedRows });
+  const { width, height, fontSize, rowWidth, rows, head, hasFoot, mostRows } = layout;
+  return (
+    <Frame className="items-center justify-between" style={place.beside ? { width } : { height }}>
+      <CaptionRoll {...{ language, fontSize, rowWidth, rows, head }} status={<CaptionStatus rows={1} />} />
+      {hasFoot && <StripFoot width={rowWidth} {...actions} />}
+      {mostRows !== undefined && (
+        <StripHandle rows={rows} mostRows={mostRows} rowHeight={rowHeightOf(fontSize)} onRows={setDraggedRows} />
+      )}
+    </Frame>
+  );
+}
+
+/** Until something is said. */
+export function FoldedStrip({ onOptions }: Pick<StripActions, 'onOptions'>) {
   const { t } = useTranslation('captions');
   const trouble = useCaptionTrouble();
   const language = useCall(({ captionLanguage }) => LANGUAGES[captionLanguage].nativeName);
   return (
-    <View className="flex-1 items-center justify-center gap-2 pl-8">
-      <Icon name="language-outline" size={24} color="muted" />
-      <Text variant="original" color="muted" className="text-center">
-        {trouble ? t(`captionStatus.${trouble}`) : t('captions.hint', { language })}
-      </Text>
-    </View>
+    <Frame className="flex-row items-center pl-4 pr-1">
+      <View className="flex-1 items-center py-1">
+        {trouble ? (
+          <CaptionStatus />
+        ) : (
+          <BarText>
+            <Text variant="note" color="muted">
+              {t('captions.hint', { language })}
+            </Text>
+          </BarText>
+        )}
+      </View>
+      <IconButton variant="plain" icon="text-outline" label={t('options.title')} onPress={onOptions} />
+    </Frame>
   );
 }

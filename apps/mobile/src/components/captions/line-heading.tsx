@@ -4,13 +4,27 @@ import { BarText, Text } from '@/components/ui';
 import type { NamedReading } from '@/features/captions/hooks/use-reading';
 import { CaptionMark } from './caption-mark';
 
+interface Props {
+  reading: NamedReading;
+  time?: string;
+  /** The speaker's own, during the call. */
+  color?: string;
+}
+
 /** Who spoke, and what there is to know about their line. */
-export function LineHeading({ reading: { speaker, mark, line }, time }: { reading: NamedReading; time?: string }) {
+export function LineHeading({ reading: { speaker, mark, line }, time, color }: Props) {
   const { t } = useTranslation('captions');
   const notes = [time, line.corrected && !line.withdrawn && t('line.corrected')].filter(Boolean);
   return (
     <View className="z-10 shrink flex-row items-center gap-2">
-      <Text testID="speaker" variant="label" color="primary" numberOfLines={1} className="shrink">
+      <Text
+        testID="speaker"
+        variant="label"
+        color="primary"
+        numberOfLines={1}
+        className="shrink"
+        style={color !== undefined && { color }}
+      >
         {speaker}
       </Text>
       {/* At full size these would crowd out the name. */}

@@ -1,26 +1,31 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice, Text } from '@/components/ui';
 import { useFollowLive } from '@/features/captions/hooks/use-follow-live';
 import { useSearch } from '@/features/captions/hooks/use-search';
-import { TranscriptLine } from './transcript-line';
+import { TranscriptLine, type LineActions } from './transcript-line';
 
 const keyOf = (id: string) => id;
 
-interface ListProps {
+interface ListProps extends LineActions {
   ids: readonly string[];
   query: string;
-  onCorrect: (lineId: string) => void;
+  /** The line to open at and point out. Without one, the list follows the newest. */
+  chosen?: string;
+  onMissed?: () => void;
 }
 
-function Lines({ ids, query, onCorrect }: ListProps) {
+function Lines({ ids, query, chosen, onMissed, onCorrect, onChoose }: ListProps) {
   const { t } = useTranslation('captions');
-  const { following, backToLive, listProps } = useFollowLive<string>();
+  const [chosenIndex] = useState(() => ids.indexOf(chosen ?? ''));
+  const { following, backToLive, listProps } = useFollowLive<string>(chosenIndex < 0 ? undefined : chosenIndex);
   const renderLine = useCallback(
-    ({ item }: { item: string }) => <TranscriptLine id={item} query={query} onCorrect={onCorrect} />,
-    [query, onCorrect],
+    ({ item }: { item: string }) => (
+      <TranscriptLine id={item} query={query} isChosen={item === chosen} onCorrect={onCorrect} onChoose={onChoose} />
+    ),
+    [query, chosen, onCorrect, onChoose],
   );
   return (
     <View testID="transcript" className="flex-1">
@@ -38,29 +43,46 @@ function Lines({ ids, query, onCorrect }: ListProps) {
           <Button compact icon="arrow-down" label={t('subtitles.backToLive')} onPress={backToLive} />
         </View>
       )}
+      {onMissed && following && !query && (
+        <View className="absolute top-11 self-center">
+          <Button compact icon="arrow-up" label={t('missed.read')} onPress={onMissed} />
+        </View>
+      )}
     </View>
   );
 }
 
-export function Transcript({ search, onCorrect }: { search: string } & Pick<ListProps, 'onCorrect'>) {
+interface Props extends Pick<ListProps, 'onCorrect' | 'onMissed'> {
+  search: string;
+  openAt?: string;
+  /** A result was chosen, so the search is over. */
+  onFound: () => void;
+}
+
+export function Transcript({ search, openAt, onFound, ...actions }: Props) {
   const { t } = useTranslation('captions');
   const { ids, query } = useSearch(search);
+  const [chosen, setChosen] = useState(openAt);
+  const choose = (lineId: string) => {
+    setChosen(lineId);
+    onFound();
+  };
   if (ids.length === 0) {
     return query ? (
       <Notice icon="search-outline" title={t('search.none')} message={t('search.noneHint')} />
     ) : (
-      <Notice icon="language-outline" title={t('subtitles.empty')} message={t('subtitles.emptyHint')} />
+      <Notice icon="logo-closed-captioning" title={t('subtitles.empty')} message={t('subtitles.emptyHint')} />
     );
   }
-  return (
+  // Other results are another list, which opens at its newest line.
+  return query === '' ? (
+    <Lines ids={ids} query="" chosen={chosen} {...actions} />
+  ) : (
     <>
-      {query !== '' && (
-        <Text role="status" variant="note" color="muted" className="px-4 pb-1 pt-2">
-          {t('search.found', { number: ids.length })}
-        </Text>
-      )}
-      {/* Other results are another list, which opens at its newest line. */}
-      <Lines key={query} ids={ids} query={query} onCorrect={onCorrect} />
+      <Text role="status" variant="note" color="muted" className="px-4 pb-1 pt-2">
+        {t('search.found', { number: ids.length })}
+      </Text>
+      <Lines key={query} ids={ids} query={query} onChoose={choose} {...actions} />
     </>
   );
 }

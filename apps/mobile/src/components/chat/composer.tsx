@@ -45,7 +45,7 @@ export function Composer({ onSent }: { onSent: () => void }) {
   const { style, ...typing } = typingProps(send);
 
   return (
-    <View className="gap-1.5 border-t p-3" style={{ borderColor: colors.border }}>
+    <View className="gap-1.5 border-t px-3 py-2" style={{ borderColor: colors.border }}>
       <View className="flex-row items-end gap-2">
         <TextInput
           ref={field}

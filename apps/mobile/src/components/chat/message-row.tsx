@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
+import { usePersonColor } from '@/features/captions/hooks/use-person-color';
 import type { ShownMessage } from '@/features/chat/chat';
 import { Bubble } from './bubble';
 
@@ -35,10 +36,11 @@ export const MessageRow = memo(function MessageRow({ message, isOwn }: { message
   const { t, i18n } = useTranslation('chat');
   const { senderParticipantId, status, sentAt } = message;
   const sender = useName(senderParticipantId);
+  const color = usePersonColor(senderParticipantId);
   return (
     <View testID="chat-message" className={`gap-1 px-3 py-1.5 ${isOwn ? 'items-end' : 'items-start'}`}>
       <View className="max-w-full flex-row items-center gap-2 px-1">
-        <Text variant="label" color="primary" numberOfLines={1} className="shrink">
+        <Text variant="label" numberOfLines={1} className="shrink" style={{ color }}>
           {isOwn ? t('message.you') : sender}
         </Text>
         {status !== 'failed' && (

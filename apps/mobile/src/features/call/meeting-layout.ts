@@ -1,3 +1,4 @@
+import type { StripPlace } from '@/features/captions/strip-layout';
 import type { Size } from './tile-layout';
 
 export type PaneName = 'subtitles' | 'chat' | 'files' | 'note' | 'participants';
@@ -9,25 +10,41 @@ const GAP = 8;
 const WIDE = 880;
 /** What one row of the toolbar needs on a phone: a capsule around five 44-point tabs, then six round buttons. */
 const ONE_ROW = 4 + 5 * 44 + 6 * (TOOLBAR_GAP + TOOLBAR_ROW);
-/** Below this height, as on a phone on its side, the captions stand beside the video. */
-const LOW = 460;
-/** A pane's heading, its field and a few lines between them. */
-const LEAST_PANE = 280;
+/** A phone on its side. An upright one is as low with its keyboard open, but narrower. */
+const ON_ITS_SIDE = { height: 460, width: 520 };
+/** A pane's heading, its field and a few lines between them, and the least strip that goes under it. */
+const LEAST = { pane: 260, strip: 110 };
+
+interface Showing {
+  pane: PaneName | undefined;
+  /** `folded` has nothing to look at, and `alone` is a presentation in full screen. */
+  stage: 'folded' | 'full' | 'alone';
+  hasCaptions: boolean;
+}
 
 export interface MeetingLayout {
-  /** False while a pane takes the video's place. */
-  stage: boolean;
-  strip: 'below' | 'beside' | 'underPane' | 'none';
+  pane: 'aside' | 'forStage' | 'none';
+  strip: StripPlace | 'folded' | 'none';
   toolbar: 'oneRow' | 'twoRows' | 'none';
 }
 
-/** What fits in the room that the system's bars and the keyboard leave. A pane displaces the strip, then the toolbar. */
-export function meetingLayout({ width, height }: Size, pane: PaneName | undefined, stripHeight: number): MeetingLayout {
+/** What fits in the room that the system's bars and the keyboard leave. The toolbar gives way before the captions do. */
+export function meetingLayout({ width, height }: Size, { pane, stage, hasCaptions }: Showing): MeetingLayout {
   const toolbar = width >= ONE_ROW ? 'oneRow' : 'twoRows';
-  if (!pane || width >= WIDE) {
-    return { stage: true, strip: height < LOW && width > height ? 'beside' : 'below', toolbar };
+  const beside = height < ON_ITS_SIDE.height && width >= ON_ITS_SIDE.width;
+  if (stage === 'alone') {
+    const strip = hasCaptions ? ({ neighbour: 'fullStage', beside: false } as const) : 'none';
+    return { pane: 'none', strip, toolbar: 'none' };
   }
-  const spare = height - LEAST_PANE - (toolbar === 'oneRow' ? 1 : 2) * (TOOLBAR_ROW + GAP);
-  const captioned = pane !== 'subtitles' && spare >= stripHeight + GAP;
-  return { stage: false, strip: captioned ? 'underPane' : 'none', toolbar: spare >= 0 ? toolbar : 'none' };
+  if (!pane || (pane !== 'subtitles' && width >= WIDE && !beside)) {
+    const common = { pane: pane ? 'aside' : 'none', toolbar } as const;
+    if (!hasCaptions) return { ...common, strip: 'folded' };
+    const strip: StripPlace =
+      stage === 'folded' ? { neighbour: 'foldedStage', beside: false } : { neighbour: 'video', beside };
+    return { ...common, strip };
+  }
+  const strip = hasCaptions && pane !== 'subtitles' ? ({ neighbour: 'pane', beside } as const) : 'none';
+  const needed = LEAST.pane + (strip !== 'none' && !beside ? LEAST.strip : 0);
+  const fits = height >= needed + (toolbar === 'oneRow' ? 1 : 2) * (TOOLBAR_ROW + GAP);
+  return { pane: 'forStage', strip, toolbar: fits ? toolbar : 'none' };
 }

@@ -2,7 +2,6 @@ import type { CaptionLine, CaptionPage } from '@mvm/protocol';
 import { createStore } from 'zustand/vanilla';
 import { draftsOf } from './drafts';
 import { withLiveLine, type LiveLine } from './live-lines';
-import { chooseStrip, EMPTY_STRIP, withTouch, type Strip, type Touch } from './strip';
 
 export interface CaptionEntry {
   line: CaptionLine;
@@ -17,8 +16,9 @@ export interface CaptionState {
   entries: ReadonlyMap<string, CaptionEntry>;
   /** Line ids in the order of speech. A new array only when a line comes or goes. */
   order: readonly string[];
-  strip: Strip;
   live: readonly LiveLine[];
+  /** The first line that ended during the latest spell in another app. */
+  firstMissedId: string | undefined;
   /** The last final line that came live. */
   latestFinalId: string | undefined;
   /** Goes up whenever a final line comes or changes, and never for a partial. */
@@ -31,37 +31,38 @@ export class CaptionLog {
   readonly store = createStore<CaptionState>(() => ({
     entries: this.entries,
     order: [],
-    strip: EMPTY_STRIP,
     live: [],
+    firstMissedId: undefined,
     latestFinalId: undefined,
     revision: 0,
   }));
 
   private live: readonly LiveLine[] = [];
-  private touches: readonly Touch[] = [];
   /** Every change up to here is in hand. */
   private cursor = 0;
   /** Live finals may move the cursor only while no gap lies before them. */
   private caughtUp = false;
   private interruptions = 0;
   private revision = 0;
+  /** Kept after the return until live lines flow, since the missed ones may have yet to be fetched. */
+  private absence: { had: Set<string>; selfId: string; isOver: boolean } | undefined;
 
   constructor(private readonly now: () => number) {}
 
   partial(line: CaptionLine): void {
     if (this.entries.get(line.id)?.line.isFinal) return;
-    this.touches = withTouch(this.touches, line, this.now());
+    this.endAbsence();
     this.live = withLiveLine(this.live, line, this.entries.get(line.id)?.line, this.now());
     this.publish(this.put(line, 0));
   }
 
   final(line: CaptionLine, cursor: number): void {
     if (this.caughtUp) this.cursor = Math.max(this.cursor, cursor);
-    // Withdrawing a line must not bring it back into the strip, nor must a gap's growing.
-    const isNews = !line.withdrawn && !(line.gap && this.entries.has(line.id));
-    if (isNews) this.touches = withTouch(this.touches, line, this.now());
-    this.live = withLiveLine(this.live, line, this.entries.get(line.id)?.line, this.now());
-    this.publish(this.put(line, cursor), line.id);
+    this.endAbsence();
+    const known = this.entries.get(line.id)?.line;
+    this.live = withLiveLine(this.live, line, known, this.now());
+    const isNews = line.withdrawn === true || this.live.some(({ id }) => id === line.id);
+    this.publish(this.put(line, cursor), isNews ? line.id : undefined);
   }
 
   drop(lineId: string | null): void {
@@ -95,6 +96,16 @@ export class CaptionLog {
     return { transcribing: page.transcribing ?? false };
   }
 
+  /** The reader has turned to another app. */
+  lookAway(selfId: string): void {
+    this.absence = { had: new Set(this.finalLines().map(({ id }) => id)), selfId, isOver: false };
+  }
+
+  lookBack(): void {
+    if (this.absence) this.absence.isOver = true;
+    this.markMissed();
+  }
+
   finalLines(): CaptionLine[] {
     return this.store.getState().order.flatMap((id) => {
       const line = this.entries.get(id)?.line;
@@ -104,7 +115,19 @@ export class CaptionLog {
 
   private putPage(page: CaptionPage): CaptionPage {
     this.publish(page.lines.map((line) => this.put(line, page.cursor)).includes(true));
+    this.markMissed();
     return page;
+  }
+
+  private markMissed(): void {
+    if (!this.absence?.isOver) return;
+    const { had, selfId } = this.absence;
+    const missed = this.finalLines().find((line) => !had.has(line.id) && line.speakerParticipantId !== selfId);
+    if (missed) this.store.setState({ firstMissedId: missed.id });
+  }
+
+  private endAbsence(): void {
+    if (this.absence?.isOver && this.caughtUp) this.absence = undefined;
   }
 
   /** Keeps the line unless a newer version is in hand, and returns whether the order has changed. */
@@ -122,20 +145,19 @@ export class CaptionLog {
     const added = this.entries.get(additions?.at(-1)?.id ?? '');
     if (!added || added.line.isFinal) return undefined;
     this.entries.delete(added.line.id);
-    this.touches = this.touches.filter(({ id }) => id !== added.line.id);
+    this.live = this.live.filter(({ id }) => id !== added.line.id);
     return added;
   }
 
   private dropPartials(matches: (lineId: string) => boolean): void {
     for (const [id, { line }] of this.entries) if (!line.isFinal && matches(id)) this.entries.delete(id);
-    this.touches = this.touches.filter(({ id }) => this.entries.has(id));
+    this.live = this.live.filter(({ id }) => this.entries.has(id));
     this.publish(true);
   }
 
   private publish(reordered: boolean, finalId?: string): void {
-    this.store.setState(({ order, strip, latestFinalId }) => ({
+    this.store.setState(({ order, latestFinalId }) => ({
       order: reordered ? this.sortedIds() : order,
-      strip: chooseStrip(this.touches, strip),
       live: this.live,
       latestFinalId: finalId ?? latestFinalId,
       revision: this.revision,

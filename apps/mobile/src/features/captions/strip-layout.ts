@@ -1,58 +1,94 @@
 import { TYPE } from '@/config/theme';
+import type { Size } from '@/features/call/tile-layout';
 
 /** Each is a multiple of the theme's caption type. */
 export const TEXT_SIZES = { small: 0.85, medium: 1, large: 1.25, huge: 1.55 } as const;
 export type TextSize = keyof typeof TEXT_SIZES;
 
-export const LINE_GAP = 8;
-export const STRIP_PADDING = 12;
-
-/** Beside the video the strip takes the whole height, and under a pane as little as it can. */
-export type StripPlace = 'below' | 'beside' | 'underPane';
-
-/** How many rows of text a line may take for its translation, and for its original. */
-export interface Rows {
-  main: number;
-  original: number;
-}
-
-export interface StripLayout {
-  /** The same whatever is said. */
-  height: number;
-  alone: Rows;
-  shared: Rows;
-}
-
 /** The original grows half as fast, so that the translation stays the largest text. */
-export function captionType(part: keyof Rows, size: TextSize): { fontSize: number; lineHeight: number } {
+export function captionType(part: 'main' | 'original', multiple: number): { fontSize: number; lineHeight: number } {
   const { fontSize, lineHeight } = part === 'main' ? TYPE.caption : TYPE.original;
-  const scale = part === 'main' ? TEXT_SIZES[size] : Math.max(1, (1 + TEXT_SIZES[size]) / 2);
+  const scale = part === 'main' ? multiple : Math.max(1, (1 + multiple) / 2);
   return { fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale) };
 }
 
-/** The strip gives up its second rows before it takes more of the window than this. */
-const MOST_OF_WINDOW = 0.33;
-/** From this width, a sentence mostly fits one row. */
-const WIDE = 700;
+const LEADING = TYPE.caption.lineHeight / TYPE.caption.fontSize;
+export const rowHeightOf = (fontSize: number): number => Math.round(fontSize * LEADING);
 
-/** Always has room for two speakers' lines. */
-export function stripLayout(
-  window: { width: number; height: number; fontScale: number },
-  { textSize, showOriginal, place }: { textSize: TextSize; showOriginal: boolean; place: StripPlace },
-): StripLayout {
-  const mainRow = captionType('main', textSize).lineHeight;
-  const originalRow = showOriginal ? captionType('original', textSize).lineHeight : 0;
-  const heightWith = (rows: number) => 2 * (TYPE.label.lineHeight + rows * mainRow + originalRow) + LINE_GAP;
-  const fits = window.width < WIDE && heightWith(2) * window.fontScale <= window.height * MOST_OF_WINDOW;
-  const roomy = place === 'beside' || (place === 'below' && fits);
-  const rows = roomy ? 2 : 1;
-  // One speaker's translation takes what rows it can, and the original gets what is left over.
-  const underName = heightWith(rows) - TYPE.label.lineHeight;
-  const main = Math.floor((underName - rows * originalRow) / mainRow);
-  const original = showOriginal ? Math.floor((underName - main * mainRow) / originalRow) : 0;
-  return {
-    height: heightWith(rows) * window.fontScale,
-    alone: { main, original },
-    shared: { main: rows, original: 1 },
-  };
+export const STRIP_SIDE = 14;
+export const STRIP_FOOT = 44;
+const BORDERS = 2;
+/** Under the rows of a strip that has no foot. */
+const BOTTOM = 6;
+const GAP = 8;
+/** The stage's height while it has only names to show, and the least that dragging leaves of video. */
+export const FOLDED_STAGE = 72;
+const LEAST_STAGE = 150;
+
+/** About six seconds of speech, which leaves a sentence in view while the next is said. */
+const WANTED_EMS = 80;
+/** The rows' width in ems: a few words at the least, and no more than the eye can follow. */
+const ROW_EMS = { least: 7.5, most: 44 };
+/** From this width the reader sits at a desk, further from the screen. */
+const DESK = { width: 1000, scale: 1.25 };
+
+/** The most of the height that the strip takes unasked. With nothing to watch, it takes all that is left. */
+const SHARES = { video: 0.6, pane: 0.25, fullStage: 0.2 };
+
+export interface StripPlace {
+  neighbour: keyof typeof SHARES | 'foldedStage';
+  beside: boolean;
+}
+
+export interface StripLayout extends Size {
+  fontSize: number;
+  rowWidth: number;
+  rows: number;
+  /** Above the rows, for the speaker's name and the status. */
+  head: number;
+  /** Below them, the original and the buttons. */
+  hasFoot: boolean;
+  /** How far it can be dragged, where it can. */
+  mostRows?: number;
+}
+
+interface Wishes {
+  textSize: TextSize;
+  fontScale: number;
+  /** What it has been dragged to. */
+  rows?: number;
+}
+
+export const LEAST_ROWS = 2;
+
+/** Whole rows only, and never fewer than two. `area` is what the strip shares with its neighbour. */
+export function stripLayout(area: Size, { neighbour, beside }: StripPlace, wishes: Wishes): StripLayout {
+  const width = beside ? Math.floor((area.width - GAP) / 2) : area.width;
+  const inner = width - 2 * STRIP_SIDE - BORDERS;
+  const head = wishes.fontScale > 1 ? 32 : 26;
+  const bare = head + BOTTOM + BORDERS;
+  const wished = TYPE.caption.fontSize * TEXT_SIZES[wishes.textSize] * wishes.fontScale;
+  const tallest = ((beside ? area.height : area.height / 2) - bare) / LEAST_ROWS / LEADING;
+  const fitting = Math.min(wished * (width >= DESK.width ? DESK.scale : 1), inner / ROW_EMS.least, tallest);
+  const fontSize = Math.max(TYPE.original.fontSize, Math.floor(fitting));
+  const rowWidth = Math.min(inner, fontSize * ROW_EMS.most);
+  const rowHeight = rowHeightOf(fontSize);
+
+  const fills = beside || neighbour === 'foldedStage';
+  const room = beside
+    ? area.height
+    : neighbour === 'foldedStage'
+      ? area.height - FOLDED_STAGE - GAP
+      : area.height * SHARES[neighbour];
+  const footed = head + STRIP_FOOT + BORDERS;
+  const hasFoot = room >= footed + LEAST_ROWS * rowHeight;
+  const frame = hasFoot ? footed : bare;
+  const rowsIn = (height: number) => Math.max(LEAST_ROWS, Math.floor((height - frame) / rowHeight));
+  const common = { width, fontSize, rowWidth, head, hasFoot };
+  if (fills) return { ...common, rows: rowsIn(room), height: Math.max(room, frame + LEAST_ROWS * rowHeight) };
+
+  const usual = Math.min(rowsIn(room), Math.max(3, Math.round((WANTED_EMS * fontSize) / rowWidth)));
+  const mostRows = neighbour === 'video' ? Math.max(usual, rowsIn(area.height - LEAST_STAGE - GAP)) : undefined;
+  const rows = mostRows ? Math.min(mostRows, wishes.rows ?? usual) : usual;
+  return { ...common, rows, mostRows, height: frame + rows * rowHeight };
 }

@@ -5,11 +5,11 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 /** This near to the end counts as being there. */
 const SLACK = 48;
 
-/** Keeps a growing list at its end, until the reader scrolls back. */
-export function useFollowLive<Item>() {
+/** Keeps a growing list at its end, until the reader scrolls back or it is opened at an earlier item. */
+export function useFollowLive<Item>(startIndex?: number) {
   const list = useRef<FlashListRef<Item>>(null);
   const last = useRef({ offset: 0, height: 0 });
-  const [following, setFollowing] = useState(true);
+  const [following, setFollowing] = useState(startIndex === undefined);
 
   const toEnd = () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   const follow = () => {
@@ -27,5 +27,9 @@ export function useFollowLive<Item>() {
     setFollowing(true);
     toEnd();
   };
-  return { following, backToLive, listProps: { ref: list, onScroll, onContentSizeChange: follow, onLayout: follow } };
+  return {
+    following,
+    backToLive,
+    listProps: { ref: list, initialScrollIndex: startIndex, onScroll, onContentSizeChange: follow, onLayout: follow },
+  };
 }

@@ -1,8 +1,9 @@
 import { LANGUAGES, type LanguageCode } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
-import { useCall } from '@/features/call/hooks/use-call';
+import { useShallow } from 'zustand/react/shallow';
+import { useCall, useCaptions } from '@/features/call/hooks/use-call';
 import { namesOf } from '@/features/call/state/roster';
-import { useSentences } from './use-sentences';
+import { useSentenceSelector } from './use-sentences';
 
 export interface Paragraph {
   speakerId: string;
@@ -17,8 +18,9 @@ export interface Paragraph {
 export function useParagraphs(language: LanguageCode): Paragraph[] {
   const { t } = useTranslation('captions');
   const names = useCall(({ participants }) => namesOf(participants));
+  const sentences = useCaptions(useShallow(useSentenceSelector(language)));
   const paragraphs: Paragraph[] = [];
-  for (const { speakerId, text, foreign, awaited } of useSentences(language)) {
+  for (const { speakerId, text, foreign, awaited } of sentences) {
     if (!text && !awaited) continue;
     const before = paragraphs.at(-1)?.speakerId === speakerId ? paragraphs.pop()?.text : undefined;
     paragraphs.push({

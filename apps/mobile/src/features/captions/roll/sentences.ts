@@ -1,5 +1,5 @@
-import type { CaptionEntry } from '../caption-log';
-import { readingOf, type Passage, type Viewer } from '../reading';
+import type { CaptionEntry, CaptionState } from '../caption-log';
+import { readingOf, type Passage, type Reading, type Viewer } from '../reading';
 
 /** A caption line as it goes into one language's paragraphs. */
 export interface Sentence extends Passage {
@@ -16,13 +16,17 @@ export interface Sentence extends Passage {
   gapMs?: number;
 }
 
-export function sentenceOf(entry: CaptionEntry, viewer: Viewer): Sentence {
+/** What was said, if a translation may yet come. A doubtful start is often recognised a moment later. */
+export const awaitedOf = ({ main, original, mark, settled }: Reading): Passage | undefined =>
+  !original && (mark === 'translating' || (mark === 'uncertain' && !settled)) ? main : undefined;
+
+function sentenceOf(entry: CaptionEntry, viewer: Viewer): Sentence {
   const { id, speakerParticipantId, sourceText, corrected, withdrawn, gap } = entry.line;
-  const { main, original, mark, settled } = readingOf(entry, viewer);
+  const reading = readingOf(entry, viewer);
+  const { main, mark, settled } = reading;
   const unmarked = gap ? 'gap' : withdrawn ? 'withdrawn' : corrected ? 'corrected' : undefined;
   const foreign = mark === 'uncertain' || mark === 'untranslated';
-  // A doubtful start is often recognised a moment later.
-  const awaited = !original && (mark === 'translating' || (mark === 'uncertain' && !settled)) ? main : undefined;
+  const awaited = awaitedOf(reading);
   return {
     key: corrected && !withdrawn ? `${id} ${sourceText}` : id,
     lineId: id,
@@ -35,4 +39,23 @@ export function sentenceOf(entry: CaptionEntry, viewer: Viewer): Sentence {
     note: awaited ? undefined : foreign ? mark : unmarked,
     gapMs: gap?.durationMs,
   };
+}
+
+/** A line that began this long before a reader turned to a language, and lacks it, is old once it is translated. */
+const FRESH_MS = 8000;
+
+/** Reads the live lines for a viewer who begins now. A line that hasn't changed gives the same sentence again. */
+export function sentencesFor(viewer: Viewer, now: () => number): (state: CaptionState) => Sentence[] {
+  const known = new WeakMap<CaptionEntry, Sentence>();
+  const passedOver = new Set<string>();
+  const freshFrom = now() - FRESH_MS;
+  return ({ live, entries }) =>
+    live.flatMap(({ id, heardAt }) => {
+      const entry = entries.get(id);
+      if (!entry) return [];
+      const sentence = known.get(entry) ?? sentenceOf(entry, viewer);
+      known.set(entry, sentence);
+      if (sentence.awaited && entry.line.isFinal && heardAt < freshFrom) passedOver.add(sentence.key);
+      return passedOver.has(sentence.key) ? [] : sentence;
+    });
 }

@@ -1,0 +1,84 @@
+import type { LanguageCode } from '@mvm/protocol';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useName } from '@/features/call/hooks/use-call';
+import { usePersonColor } from '@/features/captions/hooks/use-person-color';
+import { useRoll } from '@/features/captions/hooks/use-roll';
+import { endOf, type Block } from '@/features/captions/roll/blocks';
+import { rowHeightOf } from '@/features/captions/strip-layout';
+import { Glide } from './glide';
+import { RollRow, runsOf } from './roll-row';
+
+/** The bar stands in this margin, left of the rows, in points. */
+export const ROLL_MARGIN = 10;
+
+function Paragraph({ block: { top, speakerId, rows }, fontSize }: { block: Block; fontSize: number }) {
+  const color = usePersonColor(speakerId);
+  const rowHeight = rowHeightOf(fontSize);
+  const filled = rows.filter((row) => row.length > 0);
+  if (filled.length === 0) return null;
+  return (
+    <View
+      testID="caption-paragraph"
+      className="absolute inset-x-0"
+      style={{ top: top * rowHeight, paddingLeft: ROLL_MARGIN }}
+    >
+      <View className="absolute inset-y-1 left-0 w-[3px] rounded-full" style={{ backgroundColor: color }} />
+      {filled.map((row, index) => (
+        <RollRow key={index} runs={runsOf(row)} fontSize={fontSize} speakerColor={color} />
+      ))}
+    </View>
+  );
+}
+
+function SpeakerAbove({ speakerId, height }: { speakerId: string; height: number }) {
+  const type = { color: usePersonColor(speakerId), fontSize: Math.round(height * 0.54), lineHeight: height * 0.8 };
+  return (
+    <Text testID="speaker-above" variant="label" allowFontScaling={false} numberOfLines={1} style={type}>
+      {useName(speakerId)}
+    </Text>
+  );
+}
+
+interface Props {
+  language: LanguageCode;
+  fontSize: number;
+  rowWidth: number;
+  rows: number;
+  /** The height above the rows, where a name stays once its row has scrolled away. */
+  head: number;
+  /** Stands at the head's right. */
+  status?: ReactNode;
+}
+
+/** Each speaker's words as a paragraph, of which only whole rows are in view. */
+export function CaptionRoll({ language, fontSize, rowWidth, rows, head, status }: Props) {
+  const rowEms = (rowWidth - ROLL_MARGIN) / fontSize;
+  const { blocks, top, bottom } = useRoll(language, rowEms, rows);
+  const rowHeight = rowHeightOf(fontSize);
+  const first = blocks.find((block) => endOf(block) > top);
+  const firstWord = first?.rows[top - first.top]?.[0];
+  const unnamedId = firstWord && firstWord.kind !== 'name' ? first.speakerId : '';
+  return (
+    <View style={{ width: rowWidth }}>
+      <View className="flex-row items-end gap-2" style={{ height: head, paddingLeft: ROLL_MARGIN }}>
+        <View className="min-w-12 flex-1">
+          {unnamedId !== '' && <SpeakerAbove speakerId={unnamedId} height={head} />}
+        </View>
+        {status}
+      </View>
+      {/* The margin is for a font that is still loading, whose stand-in may be wider. */}
+      <View testID="caption-rows" className="-mr-3 justify-end overflow-hidden" style={{ height: rows * rowHeight }}>
+        {/* Hung from the bottom, so that a change of height leaves the newest rows where they are. */}
+        {blocks.length > 0 && (
+          <Glide key={`${language} ${rowEms} ${fontSize}`} offset={bottom * rowHeight}>
+            {blocks.map((block) => (
+              <Paragraph key={block.top} block={block} fontSize={fontSize} />
+            ))}
+          </Glide>
+        )}
+      </View>
+    </View>
+  );
+}

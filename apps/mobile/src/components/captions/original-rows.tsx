@@ -1,0 +1,62 @@
+import type { LanguageCode } from '@mvm/protocol';
+import { View } from 'react-native';
+import { useCaptions } from '@/features/call/hooks/use-call';
+import { useHasLasted } from '@/features/captions/hooks/use-has-lasted';
+import { useSelfId, useViewer } from '@/features/captions/hooks/use-viewer';
+import { readingOf } from '@/features/captions/reading';
+import { awaitedOf } from '@/features/captions/roll/sentences';
+import { splitWords, wordOf, wrap } from '@/features/captions/roll/words';
+import { rowHeightOf } from '@/features/captions/strip-layout';
+import { Glide } from './glide';
+import { RowText } from './row-text';
+
+/** Words that are translated sooner than this would only flash. */
+const PATIENCE_MS = 500;
+
+interface Props {
+  language: LanguageCode;
+  fontSize: number;
+  width: number;
+  rows: number;
+  /** Otherwise only while there is no translation. */
+  always: boolean;
+}
+
+/** The end of the newest line as it was said. It has rows of its own, so that it never pushes a translation away. */
+export function OriginalRows({ language, fontSize, width, rows, always }: Props) {
+  const entry = useCaptions(({ live, entries }) => entries.get(live.at(-1)?.id ?? ''));
+  const { convert } = useViewer();
+  // Speakers always see their own words, so that they can tell when they were misheard.
+  const isWanted = useSelfId() === entry?.line.speakerParticipantId || always;
+  const reading = entry && readingOf(entry, { language, convert });
+  const awaited = reading && awaitedOf(reading);
+  const isLate = useHasLasted(awaited && entry?.line.id, PATIENCE_MS);
+  const passage = isWanted ? (reading?.original ?? awaited) : isLate ? awaited : undefined;
+
+  const [ems, lineHeight] = [width / fontSize, rowHeightOf(fontSize)];
+  const all = wrap(
+    splitWords(passage?.text ?? '', ems).map((text) => wordOf('large', text)),
+    ems,
+  );
+  return (
+    <View className="overflow-hidden" style={{ width, height: rows * lineHeight }}>
+      {passage && (
+        <Glide key={entry?.line.id} offset={Math.max(0, all.length - rows) * lineHeight}>
+          <View testID="caption-original" className="absolute inset-x-0">
+            {all.map((row, index) => (
+              <RowText
+                key={index}
+                variant="original"
+                color="muted"
+                lang={passage.language}
+                style={{ fontSize, lineHeight }}
+              >
+                {row.map(({ text }) => text).join('')}
+              </RowText>
+            ))}
+          </View>
+        </Glide>
+      )}
+    </View>
+  );
+}
