@@ -1,10 +1,11 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Form, SubmitButton, TextField } from '@/components/form';
 import { MeetingLookup } from '@/components/joining/meeting-lookup';
 import { OtherApps } from '@/components/joining/other-apps';
 import { PasteButton } from '@/components/joining/paste-button';
+import { TranscriptNotice } from '@/components/joining/transcript-notice';
 import { LanguageButton } from '@/components/settings/language-button';
 import { Button, LanguagePicker, Notice, Screen } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
@@ -20,8 +21,8 @@ export function JoinScreen() {
 }
 
 export function JoinLinkScreen({ route, navigation }: ScreenProps<'JoinLink'>) {
-  const { code, server = '' } = route.params;
-  const link = `${CAN_CHANGE_SERVER ? server : ''}/j/${code}`;
+  const { code, server = '', for: purpose } = route.params;
+  const link = `${CAN_CHANGE_SERVER ? server : ''}/j/${code}${purpose ? `?for=${purpose}` : ''}`;
   return <Join key={link} link={{ text: link, onAnotherCode: () => navigation.replace('Join') }} />;
 }
 
@@ -29,7 +30,7 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
   const { t } = useTranslation();
   const goBack = useGoBack();
   const name = useRef<TextInput>(null);
-  const { form, captionLanguage, pickCaptionLanguage, ...lookup } = useJoin(link?.text ?? '');
+  const { form, purpose, justRead, captionLanguage, pickCaptionLanguage, ...lookup } = useJoin(link?.text ?? '');
   const { destination, preview } = lookup;
   const top = { title: t('join.title'), onBack: goBack, actions: <LanguageButton /> };
   usePreloadCall(!preview.isLoading);
@@ -48,9 +49,26 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
     );
   }
 
+  const footer = purpose ? (
+    <SubmitButton label={t(purpose === 'reading' ? 'join.read' : 'join.project')} />
+  ) : (
+    <View className="flex-row flex-wrap-reverse gap-2">
+      <Button variant="outline" className="max-w-full grow" label={t('join.read')} onPress={() => void justRead()} />
+      <SubmitButton className="max-w-full grow-[8]" label={t('join.continue')} />
+    </View>
+  );
+  const languages = preview.isSuccess && (
+    <LanguagePicker
+      label={t('join.captionLanguage')}
+      languages={preview.data.languages}
+      value={captionLanguage}
+      onPick={pickCaptionLanguage}
+    />
+  );
+
   return (
     <Form value={form}>
-      <Screen {...top} footer={<SubmitButton label={t('join.continue')} />}>
+      <Screen {...top} footer={footer}>
         {!link && (
           <TextField
             name="code"
@@ -67,6 +85,8 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
           />
         )}
         <MeetingLookup {...lookup} />
+        {/* With the name filled in, the language is the one thing to choose. */}
+        {purpose && languages}
         <TextField
           ref={name}
           name="displayName"
@@ -78,15 +98,8 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
           autoCorrect={false}
           enterKeyHint="go"
         />
-        {preview.isSuccess && (
-          <LanguagePicker
-            label={t('join.captionLanguage')}
-            languages={preview.data.languages}
-            value={captionLanguage}
-            onPick={pickCaptionLanguage}
-          />
-        )}
-        {preview.isSuccess && <OtherApps destination={destination} />}
+        {purpose ? <TranscriptNotice /> : languages}
+        {preview.isSuccess && !purpose && <OtherApps destination={destination} />}
       </Screen>
     </Form>
   );

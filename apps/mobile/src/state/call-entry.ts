@@ -2,6 +2,7 @@ import type { LanguageCode, MeetingPreview } from '@mvm/protocol';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Over } from '@/features/call/state/call-state';
+import type { Purpose } from '@/features/joining/reading-link';
 import { tabStorage } from '@/services/storage';
 
 /** All that the call needs to take a seat. */
@@ -13,6 +14,8 @@ export interface CallEntry {
   accountToken?: string;
   /** The host comes from Meeting detail, past the Join form, so Pre-join asks for the name. */
   asksName?: boolean;
+  /** With one, the call is entered at once, with no devices and no sound. */
+  purpose?: Purpose;
   /** How someone who waits means to go in. With it, a reload puts them back on the waiting list unaided. */
   waitingAs?: { readsOnly: boolean; microphone: boolean; camera: boolean };
   /** How the call ended for someone who attended, so that a reload still lets them save the transcript. */

@@ -29,7 +29,7 @@ export default function CallScreens({ entry, onExit, onBack }: Props) {
   useRetryWhenOnline(session.call);
   useEffect(() => followPhone(session.call, session.devices), [session]);
   useEffect(() => {
-    session.resumeWaiting();
+    session.enterUnaided();
     return () => session.close();
   }, [session]);
 

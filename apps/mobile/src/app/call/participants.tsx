@@ -1,73 +1,62 @@
-import { isPresenter, type Participant } from '@mvm/protocol';
+import type { Participant } from '@mvm/protocol';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { HostActions } from '@/components/call/host-actions';
 import { InviteOptions } from '@/components/call/invite-options';
 import { MeetingToggles } from '@/components/call/meeting-toggles';
 import { Pane } from '@/components/call/pane';
 import { ParticipantRow } from '@/components/call/participant-row';
+import { PeopleSearch } from '@/components/call/people-search';
+import { PresentPerson } from '@/components/call/present-person';
+import { ListenersToggle, RoomButtons } from '@/components/call/room-controls';
 import { WaitingActions } from '@/components/call/waiting-actions';
-import { Button, FirstRows, Sheet, Text } from '@/components/ui';
-import { useAction } from '@/features/call/hooks/use-action';
-import { useCall, useCallSession } from '@/features/call/hooks/use-call';
+import { Button, FirstRows, IconButton, Text } from '@/components/ui';
+import { useCall } from '@/features/call/hooks/use-call';
 import { useWaitingList } from '@/features/call/hooks/use-waiting-list';
+import { matchesName } from '@/features/call/name-search';
+import { isLargeCall } from '@/features/call/stage-cast';
 import type { Seat } from '@/features/call/state/call-state';
-import { withStatus } from '@/features/call/state/roster';
+import { inListOrder, namesOf, withStatus } from '@/features/call/state/roster';
 
 interface Props {
   seat: Seat;
   onClose: () => void;
 }
 
-export function Participants({ seat, onClose }: Props) {
+export function Participants({ seat: { meeting, self }, onClose }: Props) {
   const { t } = useTranslation(['call', 'app']);
-  return (
-    <Pane title={t('people.title')} closeLabel={t('app:common.close')} onClose={onClose}>
-      <ScrollView contentContainerClassName="gap-3 p-4">
-        <People seat={seat} />
-      </ScrollView>
-    </Pane>
-  );
-}
-
-export function ParticipantsSheet({ visible, seat, onClose }: Props & { visible: boolean }) {
-  const { t } = useTranslation('call');
-  return (
-    <Sheet visible={visible} title={t('people.title')} onClose={onClose}>
-      <People seat={seat} />
-    </Sheet>
-  );
-}
-
-function People({ seat: { meeting, self } }: { seat: Seat }) {
-  const { t } = useTranslation('call');
-  const { call } = useCallSession();
-  const muteAll = useAction(() => call.ask('participant.mute', {}));
-  const isHost = self.role === 'host';
+  const [typed, setTyped] = useState<string>();
   const roster = useCall(({ participants }) => participants);
   const { waiting, admitAll } = useWaitingList();
-  const others = withStatus(roster, 'joined').filter(({ id }) => id !== self.id);
-  const row = (person: Participant) => (
-    <View key={person.id}>
-      <ParticipantRow
-        participant={person}
-        isSelf={person === self}
-        canMute={isHost && person !== self}
-        presents={isPresenter(meeting, person)}
-      />
-      {isHost && <HostActions participant={person} presents={isPresenter(meeting, person)} />}
-    </View>
-  );
+  const present = [self, ...withStatus(roster, 'joined').filter(({ id }) => id !== self.id)];
+  const isHost = self.role === 'host';
+  const searching = Boolean(typed?.trim());
+  const matches = matchesName(typed ?? '');
+  const isSought = ({ id }: Participant) => matches(namesOf(roster).get(id) ?? '');
+  const [foundWaiting, found] = [waiting.filter(isSought), inListOrder(present.filter(isSought), self.id)];
+  const large = isLargeCall(present.length);
+  // What acts on everyone would seem to act on those found.
+  const governs = isHost && !searching;
 
   return (
-    <>
-      {waiting.length > 0 && (
-        <>
-          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-            <Text variant="label" color="muted" className="grow">
-              {t('people.waiting', { number: waiting.length })}
-            </Text>
-            {waiting.length > 1 && (
+    <Pane
+      title={t('people.title')}
+      closeLabel={t('app:common.close')}
+      onClose={onClose}
+      actions={
+        <IconButton
+          variant={typed === undefined ? 'plain' : 'solid'}
+          icon="search-outline"
+          label={t('people.search')}
+          onPress={() => setTyped(typed === undefined ? '' : undefined)}
+        />
+      }
+    >
+      {typed !== undefined && <PeopleSearch value={typed} onChange={setTyped} />}
+      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={{ gap: 12, padding: 16 }}>
+        {foundWaiting.length > 0 && (
+          <Heading text={t('people.waiting', { number: waiting.length })}>
+            {governs && waiting.length > 1 && (
               <Button
                 compact
                 variant="outline"
@@ -76,27 +65,51 @@ function People({ seat: { meeting, self } }: { seat: Seat }) {
                 onPress={admitAll.run}
               />
             )}
-          </View>
-          <FirstRows of={waiting}>
-            {(person) => (
-              <ParticipantRow key={person.id} participant={person}>
-                <WaitingActions participantId={person.id} />
-              </ParticipantRow>
-            )}
-          </FirstRows>
-        </>
-      )}
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Text variant="label" color="muted" className="grow">
-          {t('people.present', { number: others.length + 1 })}
-        </Text>
-        {isHost && others.length > 0 && (
-          <Button compact variant="outline" label={t('people.muteAll')} busy={muteAll.busy} onPress={muteAll.run} />
+          </Heading>
         )}
-      </View>
-      <FirstRows of={[self, ...others]}>{row}</FirstRows>
-      {isHost && <MeetingToggles meeting={meeting} />}
-      <InviteOptions meeting={meeting} />
-    </>
+        <FirstRows of={foundWaiting}>
+          {(person) => (
+            <ParticipantRow key={person.id} participant={person}>
+              <WaitingActions participantId={person.id} />
+            </ParticipantRow>
+          )}
+        </FirstRows>
+        <Heading text={t('people.present', { number: present.length })}>
+          {governs && present.length > 1 && <RoomButtons />}
+        </Heading>
+        {governs && large && <ListenersToggle meeting={meeting} />}
+        <FirstRows of={found}>
+          {(person) => (
+            <PresentPerson
+              key={person.id}
+              participant={person}
+              meeting={meeting}
+              isSelf={person === self}
+              forHost={isHost}
+              brief={large && !(searching && !isLargeCall(found.length))}
+            />
+          )}
+        </FirstRows>
+        {found.length + foundWaiting.length === 0 && (
+          <Text role="status" color="muted" className="py-6 text-center">
+            {t('people.noMatch')}
+          </Text>
+        )}
+        {governs && !large && <ListenersToggle meeting={meeting} />}
+        {governs && <MeetingToggles meeting={meeting} />}
+        {!searching && <InviteOptions meeting={meeting} />}
+      </ScrollView>
+    </Pane>
+  );
+}
+
+function Heading({ text, children }: { text: string; children: ReactNode }) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <Text variant="label" color="muted" className="grow">
+        {text}
+      </Text>
+      {children}
+    </View>
   );
 }

@@ -4,13 +4,14 @@ import { DeviceCheck } from '@/components/call/device-check';
 import { CaptionLanguagePicker } from '@/components/captions/caption-language-picker';
 import { ChineseScriptChoice } from '@/components/captions/chinese-script-choice';
 import { Form, TextField } from '@/components/form';
-import { Banner, Button, Icon, Screen, Text } from '@/components/ui';
+import { TranscriptNotice } from '@/components/joining/transcript-notice';
+import { Banner, Button, Screen } from '@/components/ui';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
 import { usePrejoin } from '@/features/call/hooks/use-prejoin';
 import type { Phase } from '@/features/call/state/call-state';
 import { useErrorText, useLargeText } from '@/hooks';
 
-const LABELS = { with_devices: 'prejoin.join', listening: 'prejoin.listen', reading: 'prejoin.read' } as const;
+const LABELS = { with_devices: 'prejoin.join', listening: 'prejoin.listen', reading: 'app:join.read' } as const;
 
 interface Props {
   phase: Extract<Phase, { name: 'prejoin' | 'joining' }>;
@@ -20,7 +21,7 @@ interface Props {
 export function PrejoinScreen({ phase, onBack }: Props) {
   const { t } = useTranslation(['call', 'app']);
   const errorText = useErrorText();
-  const { preview, asksName } = useCallSession().entry;
+  const { preview, asksName, purpose } = useCallSession().entry;
   const languages = useCall((state) => state.languages) ?? preview.languages;
   const { form, ways, join } = usePrejoin();
   const [fullest, ...lesser] = ways;
@@ -52,13 +53,8 @@ export function PrejoinScreen({ phase, onBack }: Props) {
       }
     >
       {/* First, so that nobody can join without having had it in view. */}
-      <View className="flex-row gap-2">
-        <Icon inText name="information-circle-outline" size={18} color="muted" />
-        <Text variant="note" color="muted" className="flex-1">
-          {t('prejoin.notice')}
-        </Text>
-      </View>
-      <DeviceCheck />
+      <TranscriptNotice />
+      {!purpose && <DeviceCheck />}
       {asksName && (
         <Form value={form}>
           <TextField

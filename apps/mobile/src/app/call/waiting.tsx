@@ -13,7 +13,13 @@ import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
 import type { Seat } from '@/features/call/state/call-state';
 import { formatStart } from '@/utils/format-time';
 
-export function WaitingScreen({ seat: { meeting, self }, awaiting }: { seat: Seat; awaiting: 'start' | 'admission' }) {
+export function WaitingScreen({
+  seat: { meeting, self, justReads, projects },
+  awaiting,
+}: {
+  seat: Seat;
+  awaiting: 'start' | 'admission';
+}) {
   const { t, i18n } = useTranslation('call');
   const { call } = useCallSession();
   const [leaving, setLeaving] = useState(false);
@@ -45,7 +51,7 @@ export function WaitingScreen({ seat: { meeting, self }, awaiting }: { seat: Sea
             {formatStart(meeting.startAt, i18n.language)}
           </Text>
         )}
-        {!cannotCapture && (
+        {!cannotCapture && !justReads && !projects && (
           <View className="flex-row gap-3 pt-3">
             <DeviceToggle kind="microphone" size={52} />
             <DeviceToggle kind="camera" size={52} />

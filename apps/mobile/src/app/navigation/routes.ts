@@ -14,7 +14,7 @@ export type Routes = {
   Records: { id: string; kind: RecordKind };
   RequestLanguage: undefined;
   Join: undefined;
-  JoinLink: { code: string; server?: string };
+  JoinLink: { code: string; server?: string; for?: string };
   Call: { code: string };
 };
 

@@ -1,22 +1,24 @@
 import { View } from 'react-native';
-import { Gradient, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
+import { usePersonColor } from '@/features/captions/hooks/use-person-color';
 
 /** A name's first letter, with its accents, or its first emoji. */
 const initialOf = (name: string) => /[\p{L}\p{N}\p{So}]\p{M}*/u.exec(name)?.[0].toUpperCase() ?? '';
 
-export function Avatar({ name, size }: { name: string; size: number }) {
+/** Someone who has no seat yet has no colour of their own. */
+export function Avatar({ participantId = '', name, size }: { participantId?: string; name: string; size: number }) {
+  const backgroundColor = usePersonColor(participantId);
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
-      style={{ width: size, height: size }}
+      style={{ width: size, height: size, backgroundColor }}
     >
-      <Gradient name="primaryFill" />
       <Text
         variant="strong"
-        color="onFill"
+        color="background"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.42, lineHeight: size }}
+        style={{ fontSize: Math.max(12, size * 0.42), lineHeight: size }}
       >
         {initialOf(name)}
       </Text>

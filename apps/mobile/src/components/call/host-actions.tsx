@@ -1,11 +1,9 @@
 import type { Participant } from '@mvm/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, Dialog } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
-import { useFewWords } from '@/hooks';
 
 /** What the host can do about someone who is in the meeting, or about themselves. */
 export function HostActions({ participant, presents }: { participant: Participant; presents: boolean }) {
@@ -16,12 +14,11 @@ export function HostActions({ participant, presents }: { participant: Participan
   const [confirming, setConfirming] = useState(false);
   const present = useAction(() => call.ask('presenter.set', { participantId }));
   const remove = useAction(() => call.ask('participant.remove', { participantId }));
-  const narrow = useFewWords();
   const isGuest = role !== 'host';
   const plain = { compact: true, variant: 'plain' } as const;
 
   return (
-    <View className={`flex-row flex-wrap ${narrow ? 'justify-end' : 'pl-9'}`}>
+    <>
       {!presents && (
         <Button
           {...plain}
@@ -52,6 +49,6 @@ export function HostActions({ participant, presents }: { participant: Participan
           </>
         }
       />
-    </View>
+    </>
   );
 }

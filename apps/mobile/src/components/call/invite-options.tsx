@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarText, Button, IconButton, Sheet } from '@/components/ui';
 import { Invitation } from '@/features/invitations';
+import { copyLink } from '@/features/invitations/use-invite';
+import { projectorLink, readingLink } from '@/features/joining/reading-link';
 
 /** A button that opens the whole invitation: code, link and QR code. */
 export function InviteOptions({ meeting, iconOnly }: { meeting: Meeting; iconOnly?: boolean }) {
@@ -15,6 +17,18 @@ export function InviteOptions({ meeting, iconOnly }: { meeting: Meeting; iconOnl
       <Sheet visible={open} title={t('invite.invite')} onClose={() => setOpen(false)}>
         <BarText>
           <Invitation meeting={meeting} />
+          <Button
+            compact
+            variant="plain"
+            label={t('invite.readingLink')}
+            onPress={() => copyLink(readingLink(meeting))}
+          />
+          <Button
+            compact
+            variant="plain"
+            label={t('invite.projectorLink')}
+            onPress={() => copyLink(projectorLink(meeting))}
+          />
         </BarText>
       </Sheet>
     </>

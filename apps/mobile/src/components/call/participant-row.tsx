@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useName } from '@/features/call/hooks/use-call';
 import { Avatar } from './avatar';
+import { HandMark } from './hand-mark';
 import { MuteButton } from './mute-button';
 
 interface Props {
@@ -12,37 +13,45 @@ interface Props {
   isSelf?: boolean;
   presents?: boolean;
   canMute?: boolean;
-  /** What the host can do about someone who waits. */
+  /** The host's buttons. */
   children?: ReactNode;
 }
 
-export function ParticipantRow({
-  participant: { id, role, status, captionLanguage, micOn },
-  isSelf,
-  presents,
-  canMute,
-  children,
-}: Props) {
+export function ParticipantRow({ participant, isSelf, presents, canMute, children }: Props) {
+  const { id, role, status, captionLanguage, micOn, handRaisedAt, allowedToSpeak, away } = participant;
   const { t } = useTranslation('call');
   const name = useName(id);
   const waiting = status === 'waiting';
+  const standing = [
+    away && t('people.away'),
+    !waiting && t(`role.${role}`),
+    presents && role === 'host' && t('role.presenter'),
+    allowedToSpeak && t('listeners.allowed'),
+  ].filter(Boolean);
+
   return (
-    <View testID="participant" className="min-h-11 flex-row items-center gap-3">
-      <Avatar name={name} size={40} />
+    <View testID="participant" className="min-h-11 flex-row items-center gap-1">
+      <View className="pr-2">
+        <Avatar participantId={id} name={name} size={40} />
+        {handRaisedAt && (
+          <View accessible role="img" aria-label={t('hand.raised')} className="absolute -top-1 right-0">
+            <HandMark size={15} />
+          </View>
+        )}
+      </View>
       <View className="flex-1">
         <Text variant="strong" numberOfLines={2}>
           {isSelf ? t('people.you', { name }) : name}
         </Text>
         <Text variant="note" color="muted">
-          {!waiting && `${t(`role.${role}`)} · `}
-          {presents && role === 'host' && `${t('role.presenter')} · `}
+          {[...standing, ''].join(' · ')}
           <Text variant="note" color="muted" lang={captionLanguage}>
             {LANGUAGES[captionLanguage].nativeName}
           </Text>
         </Text>
       </View>
-      {children}
       {!waiting && (micOn && canMute ? <MuteButton participantId={id} /> : <MicState on={micOn} />)}
+      {children}
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import type { Participant } from '@mvm/protocol';
-import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useFollowSpeaker } from '@/features/call/hooks/use-follow-speaker';
-import { TILE_GAP, tileSize, type Size } from '@/features/call/tile-layout';
+import { useSize } from '@/features/call/hooks/use-size';
+import { TILE_GAP, tileSize } from '@/features/call/tile-layout';
 import { Tile } from './tile';
 
 export function TileGrid({ others, self }: { others: Participant[]; self: Participant }) {
-  const [room, setRoom] = useState<Size>();
+  const [room, onLayout] = useSize();
   const people = [...others, self];
   const size = room && tileSize(people.length, room);
   const scrolling = useFollowSpeaker(others, size, room);
@@ -14,7 +14,7 @@ export function TileGrid({ others, self }: { others: Participant[]; self: Partic
   return (
     <ScrollView
       {...scrolling}
-      onLayout={({ nativeEvent: { layout } }) => setRoom({ width: layout.width, height: layout.height })}
+      onLayout={onLayout}
       tabIndex={0}
       showsVerticalScrollIndicator={false}
       style={{ flex: 1 }}
@@ -22,7 +22,15 @@ export function TileGrid({ others, self }: { others: Participant[]; self: Partic
     >
       <View className="flex-row flex-wrap justify-center" style={{ gap: TILE_GAP }}>
         {size &&
-          people.map((person) => <Tile key={person.id} participant={person} isSelf={person === self} {...size} />)}
+          people.map((person) => (
+            <Tile
+              key={person.id}
+              participant={person}
+              isSelf={person === self}
+              pinnable={others.length > 0}
+              {...size}
+            />
+          ))}
       </View>
     </ScrollView>
   );

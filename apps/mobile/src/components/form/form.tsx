@@ -37,7 +37,7 @@ export function useSubmit(): () => void {
   };
 }
 
-export function SubmitButton(props: Pick<ComponentProps<typeof Button>, 'label' | 'variant'>) {
+export function SubmitButton(props: Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'className'>) {
   const { isSubmitting } = useFormikContext();
   return <Button {...props} busy={isSubmitting} onPress={useSubmit()} />;
 }

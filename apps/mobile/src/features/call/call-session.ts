@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { Chat } from '@/features/chat/chat';
 import { SharedFiles } from '@/features/files/shared-files';
 import { Note } from '@/features/note/note';
@@ -11,6 +12,7 @@ import { followNotices, type Notices } from './notices';
 import { governScreenShare } from './presenting';
 import { callApiFor } from './services/call-api';
 import { eventChannelTo } from './services/event-channel';
+import type { Spotlight } from './stage-cast';
 import { Call } from './state/call';
 import type { Clock } from './state/ports';
 
@@ -34,6 +36,7 @@ export class CallSession {
   readonly files: SharedFiles;
   readonly note: Note;
   readonly notices: Notices;
+  readonly spotlight = createStore<Spotlight>(() => ({}));
   displayName: string;
   private closed = false;
 
@@ -71,10 +74,13 @@ export class CallSession {
 
   /** Call this from inside a tap. */
   join(how: WayIn): void {
-    if (how !== 'reading') this.media.startSound();
+    const readsOnly = how === 'reading';
+    // A reader may sit in the room with the speakers, so not even a microphone turned on later brings their sound.
+    this.media.silence(readsOnly);
+    if (!readsOnly) this.media.startSound();
     if (how === 'with_devices') this.devices.ask();
     else this.devices.release('off');
-    void this.call.join({ readsOnly: how === 'reading' });
+    void this.call.join({ readsOnly, projects: this.entry.purpose === 'projector' });
   }
 
   /** For someone who came only to read, or turned the sound off. Call this from inside a tap. */
@@ -84,10 +90,12 @@ export class CallSession {
     this.call.turnOnMedia();
   }
 
-  /** Takes up waiting again after a reload, with the devices as they were. */
-  resumeWaiting(): void {
-    const { waitingAs } = this.entry;
+  /** Passes Pre-join by for a reader or a projector, and for someone who was waiting before a reload. */
+  enterUnaided(): void {
+    const { waitingAs, purpose, over } = this.entry;
+    if (purpose && !over) return this.join('reading');
     if (!waitingAs) return;
+    this.media.silence(waitingAs.readsOnly);
     this.devices.release('off');
     for (const kind of DEVICE_KINDS) if (waitingAs[kind]) this.devices.toggle(kind);
     void this.call.join({ readsOnly: waitingAs.readsOnly });

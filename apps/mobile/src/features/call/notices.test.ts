@@ -48,3 +48,11 @@ it('a host who waited for the start may send once it comes, though no new snapsh
   server.change({ state: 'live' });
   expect(notices.getState().arrived).toBe(true);
 });
+
+it('a listener is muted when the host keeps them so, and is told when they may speak', async () => {
+  const { server, microphone, notices } = await joinAs('attendee', { people: 3 });
+  server.change({ listenersMuted: true });
+  expect([notices.getState().notice, microphone.on]).toEqual(['keptMuted', false]);
+  server.emit('participant.update', { ...server.self, allowedToSpeak: true });
+  expect([notices.getState().notice, microphone.on]).toEqual(['maySpeak', false]);
+});

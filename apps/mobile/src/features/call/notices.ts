@@ -1,21 +1,31 @@
-import { MUTE_NEWCOMERS_ABOVE } from '@mvm/protocol';
+import { mayUnmute, MUTE_NEWCOMERS_ABOVE } from '@mvm/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Devices } from './media/devices';
 import type { Call } from './state/call';
+import { seatOf, type Phase } from './state/call-state';
 import { withStatus } from './state/roster';
 
 export type Notices = StoreApi<{
   /** What was done to this person, which they have yet to be told. */
-  notice?: 'mutedByHost' | 'joinedMuted' | 'presenter';
+  notice?: 'mutedByHost' | 'joinedMuted' | 'presenter' | 'keptMuted' | 'maySpeak';
   /** It has been settled whether they join muted. Nothing is sent before that. */
   arrived?: boolean;
 }>;
 
+function isKeptMuted(phase: Phase): boolean {
+  const seat = seatOf(phase);
+  return seat !== undefined && !mayUnmute(seat.meeting, seat.self);
+}
+
 /** Follows what the host and the size of the meeting decide for this person. */
 export function followNotices(call: Call, devices: Pick<Devices, 'mute'>): Notices {
   const notices: Notices = createStore(() => ({}));
-  call.store.subscribe(({ phase }) => {
+  call.store.subscribe(({ phase, readsOnly }, before) => {
     if (phase.name === 'over') notices.setState({ arrived: false });
+    if (isKeptMuted(phase) === isKeptMuted(before.phase)) return;
+    // A hall of readers is not interrupted by a rule that changes nothing for them.
+    if (isKeptMuted(phase) && (devices.mute() || !readsOnly)) notices.setState({ notice: 'keptMuted' });
+    if (seatOf(phase)?.self.allowedToSpeak) notices.setState({ notice: 'maySpeak' });
   });
 
   call.listen({
@@ -28,7 +38,7 @@ export function followNotices(call: Call, devices: Pick<Devices, 'mute'>): Notic
     },
     'participant.muted': () => {
       devices.mute();
-      notices.setState({ notice: 'mutedByHost' });
+      notices.setState({ notice: isKeptMuted(call.store.getState().phase) ? 'keptMuted' : 'mutedByHost' });
     },
     'presenter.set': (id) => {
       if (id === call.seat?.self.id) notices.setState({ notice: 'presenter' });

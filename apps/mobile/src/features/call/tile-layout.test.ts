@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { offsetToShow, TILE_GAP, tileSize } from './tile-layout';
+import { offsetToShow, spotlightLayout, TILE_GAP, tileSize } from './tile-layout';
 
 const PHONE = { width: 326, height: 380 };
 const DESKTOP = { width: 1240, height: 480 };
@@ -23,6 +23,18 @@ it('keeps 1 to 25 people large enough to make out, and scrolls only when they ca
     }
   }
 });
+
+it.each([PHONE, DESKTOP, { width: 400, height: 180 }, { width: 326, height: 130 }])(
+  'fits a large tile and a line of small ones into %o',
+  (room) => {
+    const { beside, large, small } = spotlightLayout(room);
+    const [along, across] = beside ? ['width', 'height'] : ['height', 'width'];
+    expect(large[along] + TILE_GAP + small[along]).toBeLessThanOrEqual(room[along]);
+    expect(Math.max(large[across], 3 * small[across] + 2 * TILE_GAP)).toBeLessThanOrEqual(room[across]);
+    expect(small.height).toBeGreaterThanOrEqual(44);
+    expect(large.height).toBeGreaterThan(1.5 * small.height);
+  },
+);
 
 it('scrolls to a tile that is out of view, and no further than it must', () => {
   const room = { width: 316, height: 200 };

@@ -9,6 +9,10 @@ export const MIN_TILE = { width: 100, height: 88 };
 /** Tiles fill the room between these shapes, and the picture is cropped to fit. */
 const ASPECT = { tallest: 2 / 3, best: 4 / 3, widest: 16 / 9 };
 
+/** A tile too low for a label in a pill, as in the stage's bar and under a large tile on a phone. */
+export const isSmall = ({ height }: Size): boolean => height < MIN_TILE.height;
+export const tileRadius = (size: Size): number => (isSmall(size) ? 16 : 22);
+
 /** The largest tile with which `count` people fit the room. */
 export function tileSize(count: number, room: Size): Size {
   const share = (length: number, parts: number) => (length - TILE_GAP * (parts - 1)) / parts;
@@ -33,4 +37,22 @@ export function offsetToShow(index: number, tile: Size, room: Size, offset: numb
   const top = Math.floor(index / columns) * (tile.height + TILE_GAP);
   if (top < offset) return top;
   return top + tile.height > offset + room.height ? top + tile.height - room.height : undefined;
+}
+
+/** The least that a thumb can hit. */
+const TAPPABLE = 44;
+
+/** A large tile, and a line of small ones on the side where they take least from it. `count` is the crowd's tile. */
+export function spotlightLayout(room: Size): { beside: boolean; large: Size; small: Size; count: Size } {
+  const beside = room.width > room.height * ASPECT.widest && room.height >= 3 * (TAPPABLE + TILE_GAP);
+  const height = Math.round(Math.max(TAPPABLE, Math.min(104, room.width / 5.5, room.height / (beside ? 3.6 : 4.5))));
+  const small = { width: Math.round(height * ASPECT.best), height };
+  const rest = beside
+    ? { ...room, width: room.width - small.width - TILE_GAP }
+    : { ...room, height: room.height - small.height - TILE_GAP };
+  const large = {
+    width: Math.floor(Math.min(rest.width, rest.height * ASPECT.widest)),
+    height: Math.floor(Math.min(rest.height, rest.width / ASPECT.tallest)),
+  };
+  return { beside, large, small, count: beside ? small : { width: height, height } };
 }

@@ -22,6 +22,7 @@ it('asks before using another server, and agreeing to one is not agreeing to the
 
 it('keeps the server of a link that opens the app', () => {
   expect(toAppLink(`${OTHER}/j/abc-def-ghj`)).toBe(`mvm://j/${code}?server=${encodeURIComponent(OTHER)}`);
+  expect(toAppLink(`${OTHER}/j/${code}?from=line&FOR=Reading`)).toMatch(/\?server=.+&for=reading$/);
   expect(toAppLink(`mvm://j/${code}`)).toBe(`mvm://j/${code}`);
 });
 

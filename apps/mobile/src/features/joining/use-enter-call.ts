@@ -6,7 +6,8 @@ import { accountTokenFor } from '@/state/session';
 export function useEnterCall(): (entry: Omit<CallEntry, 'accountToken'>) => void {
   const navigation = useNavigation();
   return (entry) => {
-    setCallEntry({ ...entry, accountToken: accountTokenFor(entry.server) });
+    // A projector is often a second window of the host's own browser, and must not take their seat.
+    setCallEntry({ ...entry, accountToken: entry.purpose === 'projector' ? undefined : accountTokenFor(entry.server) });
     navigation.navigate('Call', { code: entry.preview.code });
   };
 }

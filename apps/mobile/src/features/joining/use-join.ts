@@ -13,6 +13,7 @@ import { useSession } from '@/state/session';
 import { suggestCaptionLanguage } from './caption-language';
 import { destinationOf } from './destination';
 import { previewQuery } from './preview';
+import { purposeOf, type Purpose } from './reading-link';
 import { useEnterCall } from './use-enter-call';
 
 /** The Join form. `link` is what the app was opened with, if anything. */
@@ -28,8 +29,29 @@ export function useJoin(link: string) {
   const captionLanguageAmong = (offered: LanguageCode[]) =>
     picked && offered.includes(picked) ? picked : suggestCaptionLanguage(offered);
 
+  // Three digits, so that a hall of readers aren't all namesakes.
+  const [number] = useState(() => 100 + Math.floor(Math.random() * 900));
+  const givenNames = { reading: t('join.readerName', { number }), projector: t('join.projectorName') };
+  const linkedPurpose = purposeOf(link);
+  const ownName = linkedPurpose === 'projector' ? undefined : (usePreferences.getState().displayName ?? accountName);
+  const [initialName] = useState(ownName ?? (linkedPurpose ? givenNames[linkedPurpose] : ''));
+
+  async function enter(values: { code: string; displayName: string }, purpose: Purpose | undefined) {
+    const to = resolve(values.code);
+    // A failure is shown from the query, in the meeting's place.
+    const preview = await queryClient.query(previewQuery(to)).catch(() => undefined);
+    if (!preview || to.kind !== 'meeting' || !to.server) return;
+
+    const displayName = singleLine(values.displayName);
+    const isGiven = purpose && [givenNames.reading, !ownName && initialName].includes(displayName);
+    if (purpose !== 'projector')
+      remember({ ...(!isGiven && { displayName }), ...(picked && { captionLanguage: picked }) });
+    const captionLanguage = captionLanguageAmong(preview.languages);
+    enterCall({ server: to.server, preview, displayName, captionLanguage, purpose });
+  }
+
   const form = useForm({
-    initialValues: { code: link, displayName: usePreferences.getState().displayName ?? accountName ?? '' },
+    initialValues: { code: link, displayName: initialName },
     validationSchema: object({
       code: string().test('code', (pasted, { createError }) => {
         const { kind } = resolve(pasted ?? '');
@@ -39,17 +61,17 @@ export function useJoin(link: string) {
       }),
       displayName: textRule(t, LENGTHS.displayName),
     }),
-    onSubmit: async (values) => {
-      const to = resolve(values.code);
-      // A failure is shown from the query, in the meeting's place.
-      const preview = await queryClient.query(previewQuery(to)).catch(() => undefined);
-      if (!preview || to.kind !== 'meeting' || !to.server) return;
-
-      const displayName = singleLine(values.displayName);
-      remember({ displayName, ...(picked && { captionLanguage: picked }) });
-      enterCall({ server: to.server, preview, displayName, captionLanguage: captionLanguageAmong(preview.languages) });
-    },
+    onSubmit: (values) => enter(values, purposeOf(values.code)),
   });
+
+  /** Needs no name. */
+  async function justRead() {
+    const values = { ...form.values, displayName: singleLine(form.values.displayName) || givenNames.reading };
+    const errors = await form.validateForm(values);
+    if (errors.code ?? errors.displayName)
+      await form.setTouched({ code: true, displayName: Boolean(errors.displayName) });
+    else await enter(values, 'reading');
+  }
 
   const destination = resolve(form.values.code);
   const preview = useQuery(previewQuery(destination));
@@ -62,5 +84,6 @@ export function useJoin(link: string) {
   }
 
   const captionLanguage = preview.data && captionLanguageAmong(preview.data.languages);
-  return { form, destination, preview, captionLanguage, pickCaptionLanguage, agreeToServer };
+  const purpose = purposeOf(form.values.code);
+  return { form, purpose, justRead, destination, preview, captionLanguage, pickCaptionLanguage, agreeToServer };
 }

@@ -24,6 +24,7 @@ export function usePrejoin() {
   });
 
   useEffect(() => {
+    if (session.entry.purpose) return;
     void session.devices.preview();
     platform.warmUp();
   }, [session]);
@@ -37,5 +38,6 @@ export function usePrejoin() {
 
   let ways: [WayIn, ...WayIn[]] = ['with_devices', 'listening', 'reading'];
   if (cannotCapture) ways = hasWebRtc() ? ['listening', 'reading'] : ['reading'];
+  if (session.entry.purpose) ways = ['reading'];
   return { form, ways, join };
 }

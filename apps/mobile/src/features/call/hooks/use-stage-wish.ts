@@ -6,11 +6,10 @@ import { useCall, useDevices, useMedia, useSharing } from './use-call';
 function showsSomething({ phase, participants, readsOnly }: CallState): boolean {
   const seat = seatOf(phase);
   const present = withStatus(participants, 'joined');
-  if (seat?.meeting.presentedFile) return true;
-  // A reader is sent no pictures.
-  if (readsOnly) return false;
   // Someone who is alone is shown the invitation.
-  return present.length === 1 || present.some(({ id, camOn }) => camOn && id !== seat?.self.id);
+  if (seat?.meeting.presentedFile || present.length === 1) return true;
+  // A reader is sent no pictures.
+  return !readsOnly && present.some(({ id, camOn }) => camOn && id !== seat?.self.id);
 }
 
 /** `folded` when there is nothing to look at, so that the captions can have the stage's room. */

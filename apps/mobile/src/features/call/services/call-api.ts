@@ -5,8 +5,10 @@ import type { CallApi } from '../state/ports';
 import { seatTokenOf } from './seat-tokens';
 
 /** `currentName` is asked at each join, since the name can still change on Pre-join. */
-export function callApiFor({ server, preview: { code }, accountToken }: CallEntry, currentName: () => string): CallApi {
-  const seatToken = seatTokenOf(server, code);
+export function callApiFor(entry: CallEntry, currentName: () => string): CallApi {
+  const { server, accountToken, purpose } = entry;
+  const { code } = entry.preview;
+  const seatToken = seatTokenOf(server, purpose === 'projector' ? `${code} ${purpose}` : code);
   const asHost = { server, token: accountToken };
   return {
     async join(captionLanguage) {

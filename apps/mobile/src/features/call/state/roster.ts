@@ -13,15 +13,26 @@ export const withStatus = (roster: readonly Participant[], status: Participant['
 function distinctNames(roster: readonly Participant[]): ReadonlyMap<string, string> {
   const byArrival = [...roster].sort((a, b) => a.joinedAt.localeCompare(b.joinedAt) || a.id.localeCompare(b.id));
   const taken = new Set<string>();
+  /** The last number given for each name, or a hall of namesakes would each count up from the start. */
+  const counts = new Map<string, number>();
   const key = (name: string) => name.normalize('NFKC').toLowerCase();
   return new Map(
     byArrival.map(({ id, displayName }) => {
       let name = displayName;
-      for (let count = 2; taken.has(key(name)); count++) name = `${displayName} (${count})`;
+      let count = counts.get(key(displayName)) ?? 1;
+      while (taken.has(key(name))) name = `${displayName} (${++count})`;
+      counts.set(key(displayName), count);
       taken.add(key(name));
       return [id, name];
     }),
   );
+}
+
+/** Raised hands as they went up, then open microphones, those who lead, oneself, and the rest as they came. */
+export function inListOrder(people: readonly Participant[], selfId: string): Participant[] {
+  const rank = ({ id, handRaisedAt, micOn, role, allowedToSpeak }: Participant) =>
+    [handRaisedAt, micOn, role !== 'attendee', allowedToSpeak, id === selfId, true].findIndex(Boolean);
+  return [...people].sort((a, b) => rank(a) - rank(b) || (a.handRaisedAt ?? '').localeCompare(b.handRaisedAt ?? ''));
 }
 
 const names = new WeakMap<readonly Participant[], ReadonlyMap<string, string>>();
