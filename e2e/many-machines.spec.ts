@@ -50,7 +50,7 @@ test('two servers and two workers hold a meeting, which goes on when one of each
   const seats = async () => (await busy.read('participants')).map(({ id, role, status }) => ({ id, role, status }));
   await Promise.all([host, guest].map(expectToSeeAndHear));
   await expect.poll(translated, CLOSELY).toBeGreaterThan(0);
-  await expect(guest.getByTestId('caption-line').first()).toBeVisible();
+  await expect(guest.getByTestId('caption-paragraph').first()).toBeVisible();
   const seatsBefore = await seats();
 
   await test.step('a server and the worker are killed amid chat and uploads', async () => {

@@ -3,18 +3,16 @@ import { expect, test } from './support/fixtures.ts';
 import { button, signUp } from './support/hosting.ts';
 import { saying } from './support/speech.ts';
 
-/** A line in the strip that shows this translation above this original. */
+/** The strip, while it shows this translation above this original. */
 const caption = (page, { language, translation, original }) =>
   page
-    .getByTestId('caption-line')
+    .getByTestId('caption-strip')
     .filter({
       has: page
-        .getByTestId('caption-main')
-        .and(page.locator(`[lang|=${language}]`))
-        .filter({ hasText: translation }),
+        .getByTestId('caption-paragraph')
+        .filter({ has: page.locator(`[lang|=${language}]`), hasText: translation }),
     })
-    .filter({ has: page.getByTestId('caption-original').filter({ hasText: original }) })
-    .first();
+    .filter({ has: page.getByTestId('caption-original').filter({ hasText: original }) });
 
 test('Check 4: a host and a guest with no account see, hear and read each other, translated', async ({
   openPerson,

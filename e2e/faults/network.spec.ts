@@ -27,7 +27,7 @@ test.skip(!which.sync('nft', { nothrow: true }), 'These take nftables.');
 async function expectCallToWork(host: Page, guest: Page) {
   await Promise.all([host, guest].map(expectToSeeAndHear));
   const lineBy = (page, name) =>
-    page.getByTestId('caption-line').filter({ hasText: name }).filter({ hasText: /price/i });
+    page.getByTestId('caption-paragraph').filter({ hasText: name }).filter({ hasText: /price/i });
   for (const line of [lineBy(host, 'Yuki'), lineBy(guest, 'host-')]) await expect(line.first()).toBeVisible(CLOSELY);
 }
 

@@ -1,10 +1,18 @@
-import { gapLine } from '@mvm/protocol';
+import { gapLine, type LanguageCode, LANGUAGES } from '@mvm/protocol';
 import type { APIRequestContext, Page, WebSocketRoute } from '@playwright/test';
-import { joinToRead } from './call.ts';
+import { openLink } from './call.ts';
 import { expect } from './fixtures.ts';
-import { newHost } from './hosting.ts';
+import { button, newHost } from './hosting.ts';
 
 const PAGE_SIZE = 500;
+const NAMES = ['Aiko', 'Wei'];
+
+interface Joining {
+  reads?: LanguageCode;
+  stage?: 'full' | 'folded';
+  /** Their ids. */
+  speakers?: string[];
+}
 
 /**
  * A real meeting whose captions are slipped into the page's socket and history, so that the screens meet lines that
@@ -58,13 +66,24 @@ export async function scriptedMeeting(request: APIRequestContext, page: Page, la
         gapLine({ id: `line-${number}`, meetingId: id, speakerParticipantId: 'Aiko', offsetMs: number * 1000 }, gap),
       ),
     setTranscribing: (isSo: boolean) => (transcribing = isSo || undefined),
-    async join() {
-      await joinToRead(page, code, 'Sam');
-      await expect(page.getByTestId('alone-invitation')).toBeVisible();
-      for (const name of ['Aiko', 'Wei']) {
-        const joinedAt = new Date().toISOString();
-        emit('participant.update', { id: name, displayName: name, role: 'attendee', status: 'left', joinedAt });
-      }
+    /** With a `full` stage the reader is alone and sees the invitation. With a `folded` one, only the speakers' names. */
+    async join({ reads = 'en', stage = 'full', speakers = NAMES }: Joining = {}) {
+      await openLink(page, code, 'Sam');
+      await page.getByRole('radio', { name: LANGUAGES[reads].nativeName }).filter({ visible: true }).click();
+      await button(page, 'Just listen and read').click();
+      await page.getByTestId('alone-invitation').waitFor();
+      speakers.forEach((speakerId, index) => {
+        const [displayName, joinedAt] = [NAMES[index % NAMES.length], new Date(Date.now() + index).toISOString()];
+        const status = stage === 'full' ? 'left' : 'joined';
+        emit('participant.update', {
+          id: speakerId,
+          displayName,
+          role: 'attendee',
+          captionLanguage: reads,
+          status,
+          joinedAt,
+        });
+      });
     },
     async cut() {
       const closing = socket?.close();

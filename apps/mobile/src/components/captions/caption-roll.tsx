@@ -6,12 +6,9 @@ import { useName } from '@/features/call/hooks/use-call';
 import { usePersonColor } from '@/features/captions/hooks/use-person-color';
 import { useRoll } from '@/features/captions/hooks/use-roll';
 import { endOf, type Block } from '@/features/captions/roll/blocks';
-import { rowHeightOf } from '@/features/captions/strip-layout';
+import { ROLL_MARGIN, rowHeightOf } from '@/features/captions/strip-layout';
 import { Glide } from './glide';
 import { RollRow, runsOf } from './roll-row';
-
-/** The bar stands in this margin, left of the rows, in points. */
-export const ROLL_MARGIN = 10;
 
 function Paragraph({ block: { top, speakerId, rows }, fontSize }: { block: Block; fontSize: number }) {
   const color = usePersonColor(speakerId);
@@ -22,11 +19,11 @@ function Paragraph({ block: { top, speakerId, rows }, fontSize }: { block: Block
     <View
       testID="caption-paragraph"
       className="absolute inset-x-0"
-      style={{ top: top * rowHeight, paddingLeft: ROLL_MARGIN }}
+      style={{ top: top * rowHeight, height: filled.length * rowHeight }}
     >
       <View className="absolute inset-y-1 left-0 w-[3px] rounded-full" style={{ backgroundColor: color }} />
       {filled.map((row, index) => (
-        <RollRow key={index} runs={runsOf(row)} fontSize={fontSize} speakerColor={color} />
+        <RollRow key={index} index={index} runs={runsOf(row)} fontSize={fontSize} speakerColor={color} />
       ))}
     </View>
   );

@@ -54,17 +54,11 @@ export function FoldedStrip({ onOptions }: Pick<StripActions, 'onOptions'>) {
   const language = useCall(({ captionLanguage }) => LANGUAGES[captionLanguage].nativeName);
   return (
     <Frame className="flex-row items-center pl-4 pr-1">
-      <View className="flex-1 items-center py-1">
-        {trouble ? (
-          <CaptionStatus />
-        ) : (
-          <BarText>
-            <Text variant="note" color="muted">
-              {t('captions.hint', { language })}
-            </Text>
-          </BarText>
-        )}
-      </View>
+      <BarText>
+        <Text variant="note" color={trouble ? 'warning' : 'muted'} className="flex-1 py-1">
+          {trouble ? t(`captionStatus.${trouble}`) : t('captions.hint', { language })}
+        </Text>
+      </BarText>
       <IconButton variant="plain" icon="text-outline" label={t('options.title')} onPress={onOptions} />
     </Frame>
   );

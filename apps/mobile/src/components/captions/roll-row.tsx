@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Platform, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui';
 import { SMALL, type Word } from '@/features/captions/roll/words';
-import { rowHeightOf } from '@/features/captions/strip-layout';
+import { ROLL_MARGIN, rowHeightOf } from '@/features/captions/strip-layout';
 import { useTheme } from '@/hooks';
 import { RowText } from './row-text';
 
@@ -28,11 +28,13 @@ const WEB = Platform.OS === 'web';
 
 interface Props {
   runs: Run[];
+  /** In its paragraph. */
+  index: number;
   fontSize: number;
   speakerColor: string;
 }
 
-function Row({ runs, fontSize, speakerColor }: Props) {
+function Row({ runs, index, fontSize, speakerColor }: Props) {
   const { colors } = useTheme();
   const lineHeight = rowHeightOf(fontSize);
   // In a browser, smaller words with a height of their own would shift the row's baseline.
@@ -44,11 +46,13 @@ function Row({ runs, fontSize, speakerColor }: Props) {
     foreign: { ...small, fontWeight: '400' },
     note: { ...small, fontWeight: '400', color: colors.muted },
   } as const;
+  // A phone rounds each text's height, which would add up over stacked rows.
+  const place = { position: 'absolute', top: index * lineHeight, left: ROLL_MARGIN, right: 0 } as const;
   return (
-    <RowText testID="caption-row" variant="caption" style={{ fontSize, lineHeight, height: lineHeight }}>
-      {runs.map(({ kind, text, lineId, language }, index) => (
+    <RowText testID="caption-row" variant="caption" style={{ fontSize, lineHeight, ...place }}>
+      {runs.map(({ kind, text, lineId, language }, key) => (
         <Text
-          key={index}
+          key={key}
           testID={TEST_IDS[kind]}
           {...(WEB && { dataSet: { line: lineId } })}
           variant="caption"

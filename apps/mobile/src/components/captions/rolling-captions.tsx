@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { Size } from '@/features/call/tile-layout';
 import { SMALL } from '@/features/captions/roll/words';
-import { LEAST_ROWS, rowHeightOf } from '@/features/captions/strip-layout';
-import { CaptionRoll, ROLL_MARGIN } from './caption-roll';
+import { LEAST_ROWS, ROLL_MARGIN, rowHeightOf } from '@/features/captions/strip-layout';
+import { CaptionRoll } from './caption-roll';
 import { OriginalRows } from './original-rows';
 
 interface Props {

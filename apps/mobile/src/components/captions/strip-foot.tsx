@@ -7,9 +7,8 @@ import { useCall, useCaptions } from '@/features/call/hooks/use-call';
 import { isCorrectable } from '@/features/captions/hooks/use-reading';
 import { useSelfId } from '@/features/captions/hooks/use-viewer';
 import { useCaptionPreferences } from '@/features/captions/preferences';
-import { rowHeightOf, STRIP_FOOT } from '@/features/captions/strip-layout';
+import { ROLL_MARGIN, rowHeightOf, STRIP_FOOT } from '@/features/captions/strip-layout';
 import { useFontScale } from '@/hooks';
-import { ROLL_MARGIN } from './caption-roll';
 import { OriginalRows } from './original-rows';
 
 /** The last button reaches this far into the strip's padding, in points. */

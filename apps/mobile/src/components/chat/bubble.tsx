@@ -21,7 +21,7 @@ export function Bubble({ message, isOwn }: { message: ShownMessage; isOwn: boole
       {translation && (
         <View className="flex-row gap-1.5 border-t pt-1.5" style={{ borderColor: colors.border }}>
           <View className="pt-1">
-            <Icon name="language-outline" size={16} color="primary" />
+            <Icon name="return-down-forward-outline" size={16} color="primary" />
           </View>
           <Text testID="chat-translation" selectable color="primary" lang={translation.language} className="shrink">
             {translation.text}

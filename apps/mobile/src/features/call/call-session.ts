@@ -14,15 +14,7 @@ import { callApiFor } from './services/call-api';
 import { eventChannelTo } from './services/event-channel';
 import type { Spotlight } from './stage-cast';
 import { Call } from './state/call';
-import type { Clock } from './state/ports';
-
-const clock: Clock = {
-  now: Date.now,
-  after(ms, run) {
-    const timer = setTimeout(run, ms);
-    return () => clearTimeout(timer);
-  },
-};
+import { systemClock } from './state/clock';
 
 export type WayIn = 'with_devices' | 'listening' | 'reading';
 
@@ -44,7 +36,7 @@ export class CallSession {
     this.media = new MediaRoom(entry.server, this.devices, this.screen);
     this.displayName = entry.displayName;
     const api = callApiFor(entry, () => this.displayName);
-    const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock };
+    const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock: systemClock };
     this.call = new Call(ports, entry.captionLanguage);
     this.chat = new Chat(this.call, entry.server);
     this.files = new SharedFiles(this.call, entry.server);

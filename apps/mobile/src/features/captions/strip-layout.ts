@@ -12,28 +12,31 @@ export function captionType(part: 'main' | 'original', multiple: number): { font
   return { fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale) };
 }
 
-const LEADING = TYPE.caption.lineHeight / TYPE.caption.fontSize;
-export const rowHeightOf = (fontSize: number): number => Math.round(fontSize * LEADING);
+/** Large type needs less leading: 20 on 28, and 40 on 50. */
+const ROW = { ems: 1.1, points: 6 };
+export const rowHeightOf = (fontSize: number): number => Math.floor(fontSize * ROW.ems + ROW.points);
 
-export const STRIP_SIDE = 14;
+/** A speaker's coloured bar stands in this margin, left of the rows. */
+export const ROLL_MARGIN = 10;
+const STRIP_SIDE = 14;
 export const STRIP_FOOT = 44;
 const BORDERS = 2;
 /** Under the rows of a strip that has no foot. */
 const BOTTOM = 6;
 const GAP = 8;
 /** The stage's height while it has only names to show, and the least that dragging leaves of video. */
-export const FOLDED_STAGE = 72;
+const FOLDED_STAGE = 72;
 const LEAST_STAGE = 150;
 
-/** About six seconds of speech, which leaves a sentence in view while the next is said. */
-const WANTED_EMS = 80;
+/** About six seconds of speech, which leaves a sentence in view while the next is said, and a few turns. */
+const WANTED = { ems: 90, rows: 4 };
 /** The rows' width in ems: a few words at the least, and no more than the eye can follow. */
 const ROW_EMS = { least: 7.5, most: 44 };
 /** From this width the reader sits at a desk, further from the screen. */
 const DESK = { width: 1000, scale: 1.25 };
 
 /** The most of the height that the strip takes unasked. With nothing to watch, it takes all that is left. */
-const SHARES = { video: 0.6, pane: 0.25, fullStage: 0.2 };
+const SHARES = { video: 0.66, pane: 0.25, fullStage: 0.2 };
 
 export interface StripPlace {
   neighbour: keyof typeof SHARES | 'foldedStage';
@@ -68,7 +71,7 @@ export function stripLayout(area: Size, { neighbour, beside }: StripPlace, wishe
   const head = wishes.fontScale > 1 ? 32 : 26;
   const bare = head + BOTTOM + BORDERS;
   const wished = TYPE.caption.fontSize * TEXT_SIZES[wishes.textSize] * wishes.fontScale;
-  const tallest = ((beside ? area.height : area.height / 2) - bare) / LEAST_ROWS / LEADING;
+  const tallest = (((beside ? area.height : area.height / 2) - bare) / LEAST_ROWS - ROW.points) / ROW.ems;
   const fitting = Math.min(wished * (width >= DESK.width ? DESK.scale : 1), inner / ROW_EMS.least, tallest);
   const fontSize = Math.max(TYPE.original.fontSize, Math.floor(fitting));
   const rowWidth = Math.min(inner, fontSize * ROW_EMS.most);
@@ -87,7 +90,7 @@ export function stripLayout(area: Size, { neighbour, beside }: StripPlace, wishe
   const common = { width, fontSize, rowWidth, head, hasFoot };
   if (fills) return { ...common, rows: rowsIn(room), height: Math.max(room, frame + LEAST_ROWS * rowHeight) };
 
-  const usual = Math.min(rowsIn(room), Math.max(3, Math.round((WANTED_EMS * fontSize) / rowWidth)));
+  const usual = Math.min(rowsIn(room), Math.max(WANTED.rows, Math.ceil((WANTED.ems * fontSize) / rowWidth)));
   const mostRows = neighbour === 'video' ? Math.max(usual, rowsIn(area.height - LEAST_STAGE - GAP)) : undefined;
   const rows = mostRows ? Math.min(mostRows, wishes.rows ?? usual) : usual;
   return { ...common, rows, mostRows, height: frame + rows * rowHeight };

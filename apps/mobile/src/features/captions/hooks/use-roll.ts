@@ -4,6 +4,7 @@ import { useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
+import { systemClock } from '@/features/call/state/clock';
 import { namesOf } from '@/features/call/state/roster';
 import { Roll, type Labels, type RollState } from '../roll/roll';
 import { useSentenceSelector } from './use-sentences';
@@ -16,14 +17,6 @@ const NOTES = {
   gap: 'line.gap',
 } as const;
 
-const clock = {
-  now: Date.now,
-  after(ms: number, run: () => void) {
-    const timer = setTimeout(run, ms);
-    return () => clearTimeout(timer);
-  },
-};
-
 /** The live captions in a language, as rows of so many ems. Another language or width sets them anew. */
 export function useRoll(language: LanguageCode, rowEms: number, rowCount: number): RollState {
   const { t } = useTranslation('captions');
@@ -31,7 +24,7 @@ export function useRoll(language: LanguageCode, rowEms: number, rowCount: number
   const names = useCall(({ participants }) => namesOf(participants));
   const select = useSentenceSelector(language);
   const { roll, sentencesOf } = useMemo(
-    () => ({ roll: new Roll(rowEms, clock), sentencesOf: select }),
+    () => ({ roll: new Roll(rowEms, systemClock), sentencesOf: select }),
     [rowEms, select],
   );
 

@@ -1,5 +1,5 @@
 import type { Sentence } from './sentences';
-import { wrap, type Word } from './words';
+import { wordOf, wrap, type Word } from './words';
 
 /**
  * One speaker's paragraph. Once another stands below it, it keeps its number of rows, so that nothing is pushed down:
@@ -23,6 +23,7 @@ export interface Typesetter {
 
 /** A long turn is split, so that a revision or the loss of old lines sets only so much anew. */
 const MOST_SENTENCES = 12;
+const GOES_ON = wordOf('note', '… ');
 
 export const endOf = (block: Block | undefined): number => (block ? block.top + block.rows.length : 0);
 
@@ -36,11 +37,19 @@ export function setBlocks(before: readonly Block[], sentences: readonly Sentence
   const blocks: Block[] = [];
 
   function add(top: number, speakerId: string, own: readonly Sentence[], size?: number) {
-    const words = [...(overflow.get(speakerId) ?? []), ...own.flatMap((sentence) => type.wordsOf(sentence))];
+    const carried = overflow.get(speakerId) ?? [];
+    const words = [...carried, ...own.flatMap((sentence) => type.wordsOf(sentence))];
     const isNamed = words.length > 0 && blocks.at(-1)?.speakerId !== speakerId;
-    const all = wrap(isNamed ? [...type.nameOf(speakerId), ...words] : words, type.width);
+    const opening = isNamed ? [...type.nameOf(speakerId), ...(carried.length > 0 ? [GOES_ON] : [])] : [];
+    const all = wrap([...opening, ...words], type.width);
     const rows = Array.from({ length: size ?? all.length }, (_, index) => all[index] ?? []);
-    overflow.set(speakerId, all.slice(rows.length).flat());
+    overflow.set(
+      speakerId,
+      all
+        .slice(rows.length)
+        .flat()
+        .filter((word) => !opening.includes(word)),
+    );
     blocks.push({ top, speakerId, keys: own.map(({ key }) => key), rows });
   }
 
@@ -52,18 +61,20 @@ export function setBlocks(before: readonly Block[], sentences: readonly Sentence
   }
   if (blocks.at(-1)?.rows.length === 0) return setBlocks(blocks.slice(0, -1), sentences, type);
 
-  // Two drafts would take turns at every word, so only finished words may break into someone's sentence.
-  const mayBegin = (finished: boolean) => finished || !isMidSentence(blocks.at(-1));
+  // Two drafts would take turns at every word, so while people talk at once, only finished words are added.
+  const talking = sentences.filter((sentence) => sentence.underWay && type.wordsOf(sentence).length > 0);
+  const hasFloor = (speakerId: string) => talking.every((sentence) => sentence.speakerId === speakerId);
   const end = () => (blocks.length > 0 ? endOf(blocks.at(-1)) : (before.at(-1)?.top ?? 0));
   for (const [speakerId, words] of [...overflow]) {
-    if (words.length > 0 && mayBegin(!words.every(isUnfinished))) add(end(), speakerId, []);
+    if (words.length > 0 && (hasFloor(speakerId) || !words.every(isUnfinished))) add(end(), speakerId, []);
   }
   for (const sentence of unset.values()) {
+    if (!sentence.finished && !hasFloor(sentence.speakerId)) continue;
     const last = blocks.at(-1);
     if (last?.speakerId === sentence.speakerId && (last.keys.length < MOST_SENTENCES || isMidSentence(last))) {
       const rows = wrap([...last.rows.flat(), ...type.wordsOf(sentence)], type.width);
       blocks[blocks.length - 1] = { ...last, keys: [...last.keys, sentence.key], rows };
-    } else if (mayBegin(sentence.finished)) {
+    } else {
       add(end(), sentence.speakerId, [sentence]);
     }
   }

@@ -6,8 +6,9 @@ const STEP_MS = GLIDE_MS + 40;
 /** A finished row of `FULL_ROW_EMS` stays this long. A shorter one is read sooner. */
 const HOLD_MS = 4200;
 const FULL_ROW_EMS = 15;
-/** New words cut a hold short once they have waited this long, though never to less than `LEAST_MS`. */
-const MOST_WAIT_MS = 2000;
+/** New words cut a hold short once they have waited this long: less in a low strip, which could never catch up. */
+const WAIT_MS = { forEachRow: 600, most: 3000 };
+/** No row is shown for less. */
 const LEAST_MS = 900;
 /** Words that have waited this long are left to the subtitle screen, as after a spell in another app. */
 const STALE_MS = 15_000;
@@ -57,7 +58,10 @@ export class Pace {
       const leaving = between(this.top, this.top + 1);
       const shownAt = Math.max(...leaving.map((times) => times.shownAt ?? now));
       const finishedAt = Math.max(shownAt, ...leaving.map((times) => times.finishedAt ?? -Infinity));
-      const held = Math.min(finishedAt + this.holdMs, waitingSince() + MOST_WAIT_MS);
+      const held = Math.min(
+        finishedAt + this.holdMs,
+        waitingSince() + Math.min(WAIT_MS.most, count * WAIT_MS.forEachRow),
+      );
       return Math.max(held, shownAt + LEAST_MS, this.movedAt + STEP_MS);
     };
 

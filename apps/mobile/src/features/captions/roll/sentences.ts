@@ -11,6 +11,9 @@ export interface Sentence extends Passage {
   foreign: boolean;
   /** What was said, while it has no translation at all. `text` is then empty. */
   awaited?: Passage;
+  /** Its speaker is still saying it. */
+  underWay: boolean;
+  /** Its words are final in this language. */
   finished: boolean;
   note?: 'uncertain' | 'untranslated' | 'corrected' | 'withdrawn' | 'gap';
   gapMs?: number;
@@ -21,7 +24,7 @@ export const awaitedOf = ({ main, original, mark, settled }: Reading): Passage |
   !original && (mark === 'translating' || (mark === 'uncertain' && !settled)) ? main : undefined;
 
 function sentenceOf(entry: CaptionEntry, viewer: Viewer): Sentence {
-  const { id, speakerParticipantId, sourceText, corrected, withdrawn, gap } = entry.line;
+  const { id, speakerParticipantId, sourceText, isFinal, corrected, withdrawn, gap } = entry.line;
   const reading = readingOf(entry, viewer);
   const { main, mark, settled } = reading;
   const unmarked = gap ? 'gap' : withdrawn ? 'withdrawn' : corrected ? 'corrected' : undefined;
@@ -35,6 +38,7 @@ function sentenceOf(entry: CaptionEntry, viewer: Viewer): Sentence {
     language: main.language,
     foreign,
     awaited,
+    underWay: !isFinal,
     finished: settled,
     note: awaited ? undefined : foreign ? mark : unmarked,
     gapMs: gap?.durationMs,

@@ -20,7 +20,7 @@ const OPENS = String.raw`\p{Ps}\p{Pi}`;
 const NEVER_FIRST = String.raw`\p{Pe}\p{Pf}\p{Po}\p{M}ー々ぁぃぅぇぉっゃゅょァィゥェォッャュョ`;
 /** French sets a space inside guillemets and before some marks. */
 const WORD = new RegExp(
-  String.raw`(?:«\s)?[${OPENS}]*(?:[^\s${UNSPACED}\p{Ps}、。，]+|\S)[${NEVER_FIRST}]*(?:\s[?!:;»][.,]?)*\s?`,
+  String.raw`(?:«\s)?[${OPENS}]*(?:-?[^\s${UNSPACED}\p{Ps}、。，-]+-*|\S)[${NEVER_FIRST}]*(?:\s[?!:;»][.,]?)*\s?`,
   'gu',
 );
 const ENDS_UNSPACED = new RegExp(String.raw`[${UNSPACED}\u3000-\u303f\uff00-\uffefー]$`, 'u');
