@@ -13,6 +13,8 @@ export async function openLink(page: Page, code: string, name: string) {
   await page.goto(`/j/${code}`);
   await page.getByLabel('Your name').fill(name);
   await button(page, 'Continue').click();
+  // Join has a "Just read" too.
+  await expect(button(page, 'Continue')).toBeHidden();
   await expect(button(page, 'Just read')).toBeVisible();
 }
 
@@ -21,9 +23,25 @@ export async function joinCall(page: Page, code: string, name: string) {
   await button(page, 'Join now').click();
 }
 
-export async function joinToRead(page: Page, code: string, name: string) {
-  await openLink(page, code, name);
+export const subtitles = (page: Page) => page.getByRole('region', { name: 'Subtitles' });
+
+/** A reader is shown Subtitles first. */
+export const closeSubtitles = (page: Page) =>
+  subtitles(page)
+    .getByRole('button', { name: /^Close/ })
+    .click();
+
+/** As far as the waiting list, or Subtitles. */
+export async function askToRead(page: Page, code: string, name: string) {
+  await page.goto(`/j/${code}`);
+  await page.getByLabel('Your name').fill(name);
   await button(page, 'Just read').click();
+}
+
+/** On to the meeting's own screen. */
+export async function joinToRead(page: Page, code: string, name: string) {
+  await askToRead(page, code, name);
+  await closeSubtitles(page);
 }
 
 /** Waits until the one other person's picture has moved, and their sound has been heard. */

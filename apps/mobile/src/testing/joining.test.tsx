@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { Platform } from 'react-native';
 import { i18n } from '@/config/i18n';
+import { usePreferences } from '@/state/preferences';
 import { joinAsGuest, launch, openLink, reachPrejoin, settle, tap, type } from './app';
 import { phone } from './phone/phone';
 import { CODE, LINK, ORIGIN, records, server, socket, TOKENS } from './stand-ins';
@@ -10,6 +11,7 @@ import { CODE, LINK, ORIGIN, records, server, socket, TOKENS } from './stand-ins
 const joins = () => server.requests.filter(({ route }) => route === 'joinMeeting');
 const captures = () => [...phone.captures.values()].sort();
 const inMeeting = () => screen.queryByTestId('caption-strip') !== null;
+const isReading = () => screen.queryByRole('heading', { name: 'Subtitles' }) !== null;
 
 test('a link takes a guest into the meeting with no account, and leaving gives everything back', async () => {
   await reachPrejoin();
@@ -69,10 +71,30 @@ test('someone who refuses both permissions still joins, and is shown the way to 
 test('someone who only reads is asked for nothing', async () => {
   await reachPrejoin();
   await tap('Just read');
-  expect(inMeeting()).toBe(true);
+  expect(isReading()).toBe(true);
   expect(phone.permissions).toEqual({});
   expect(phone.mediaServer).toBeUndefined();
   expect(phone.holdsSound).toBe(false);
+});
+
+test.each([LINK, `${LINK}?for=reading`])(
+  '%s leads to Subtitles in one tap, under a name that is not kept',
+  async (link) => {
+    phone.permissions = { camera: true, microphone: true };
+    await launch({ link });
+    await tap('Just read');
+    expect(isReading()).toBe(true);
+    expect(joins()).toMatchObject([{ body: { displayName: expect.stringMatching(/^Reader \d{3}$/) } }]);
+    expect(usePreferences.getState().displayName).toBeUndefined();
+    expect([captures(), phone.mediaServer, phone.holdsSound]).toEqual([[], undefined, false]);
+  },
+);
+
+test('a projector’s link takes neither the host’s seat nor their name', async () => {
+  await launch({ link: `${LINK}?for=projector`, signedIn: true });
+  await tap('Show the projector page');
+  expect(joins()).toMatchObject([{ token: undefined, body: { displayName: 'Projector' } }]);
+  expect(screen.getByRole('button', { name: 'Close projector view' })).toBeOnTheScreen();
 });
 
 test('a guest waits until the host lets them in', async () => {
@@ -131,7 +153,7 @@ test('another server hears nothing until the person agrees, and never sees the a
   await type('Your name', 'Yuki');
   await tap('Continue');
   await tap('Just read');
-  expect(inMeeting()).toBe(true);
+  expect(isReading()).toBe(true);
   expect(heard().map(({ token }) => token)).not.toContain(TOKENS.account);
 });
 

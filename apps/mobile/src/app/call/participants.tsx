@@ -10,7 +10,7 @@ import { PeopleSearch } from '@/components/call/people-search';
 import { PresentPerson } from '@/components/call/present-person';
 import { ListenersToggle, RoomButtons } from '@/components/call/room-controls';
 import { WaitingActions } from '@/components/call/waiting-actions';
-import { Button, FirstRows, IconButton, Text } from '@/components/ui';
+import { BarText, Button, FirstRows, IconButton, Text } from '@/components/ui';
 import { useCall } from '@/features/call/hooks/use-call';
 import { useWaitingList } from '@/features/call/hooks/use-waiting-list';
 import { matchesName } from '@/features/call/name-search';
@@ -77,7 +77,7 @@ export function Participants({ seat: { meeting, self }, onClose }: Props) {
         <Heading text={t('people.present', { number: present.length })}>
           {governs && present.length > 1 && <RoomButtons />}
         </Heading>
-        {governs && large && <ListenersToggle meeting={meeting} />}
+        <BarText>{governs && large && <ListenersToggle meeting={meeting} />}</BarText>
         <FirstRows of={found}>
           {(person) => (
             <PresentPerson
@@ -86,7 +86,7 @@ export function Participants({ seat: { meeting, self }, onClose }: Props) {
               meeting={meeting}
               isSelf={person === self}
               forHost={isHost}
-              brief={large && !(searching && !isLargeCall(found.length))}
+              brief={large && found.length > 1}
             />
           )}
         </FirstRows>
@@ -106,10 +106,12 @@ export function Participants({ seat: { meeting, self }, onClose }: Props) {
 function Heading({ text, children }: { text: string; children: ReactNode }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <Text variant="label" color="muted" className="grow">
-        {text}
-      </Text>
-      {children}
+      <BarText>
+        <Text variant="label" color="muted" className="grow">
+          {text}
+        </Text>
+        {children}
+      </BarText>
     </View>
   );
 }

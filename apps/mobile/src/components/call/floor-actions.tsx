@@ -21,7 +21,15 @@ export function FloorActions({ participant, meeting, offersToAll }: Props) {
   const allow = useAction(() => call.ask('listeners.allow', { participantId, allowed: !allowedToSpeak }));
   const offered = allowedToSpeak ?? (!mayUnmute(meeting, participant) && (offersToAll || handRaisedAt !== undefined));
   const button = (label: string, { run, busy }: typeof lower) => (
-    <Button compact variant="plain" label={label} accessibilityLabel={`${label}: ${name}`} busy={busy} onPress={run} />
+    <Button
+      compact
+      variant="plain"
+      className="!px-2"
+      label={label}
+      accessibilityLabel={`${label}: ${name}`}
+      busy={busy}
+      onPress={run}
+    />
   );
   return (
     <>

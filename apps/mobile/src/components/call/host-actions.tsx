@@ -15,7 +15,7 @@ export function HostActions({ participant, presents }: { participant: Participan
   const present = useAction(() => call.ask('presenter.set', { participantId }));
   const remove = useAction(() => call.ask('participant.remove', { participantId }));
   const isGuest = role !== 'host';
-  const plain = { compact: true, variant: 'plain' } as const;
+  const plain = { compact: true, variant: 'plain', className: '!px-2' } as const;
 
   return (
     <>

@@ -2,7 +2,7 @@ import { isPresenter, type Meeting, type Participant } from '@mvm/protocol';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui';
+import { BarText, IconButton } from '@/components/ui';
 import { useName } from '@/features/call/hooks/use-call';
 import { useFewWords } from '@/hooks';
 import { FloorActions } from './floor-actions';
@@ -41,9 +41,11 @@ export const PresentPerson = memo(function PresentPerson({ participant, meeting,
         )}
       </ParticipantRow>
       {forHost && (
-        <View className={`flex-row flex-wrap ${narrow ? 'justify-end' : 'pl-9'}`}>
-          <FloorActions participant={participant} meeting={meeting} offersToAll={open} />
-          {open && <HostActions participant={participant} presents={presents} />}
+        <View className={`flex-row flex-wrap ${narrow ? 'justify-end' : 'pl-11'}`}>
+          <BarText>
+            <FloorActions participant={participant} meeting={meeting} offersToAll={open} />
+            {open && <HostActions participant={participant} presents={presents} />}
+          </BarText>
         </View>
       )}
     </View>

@@ -9,6 +9,10 @@ it('stacks two people on a phone, and sets them side by side on a desktop', () =
   expect([columns(2, PHONE), columns(2, DESKTOP)]).toEqual([1, 2]);
 });
 
+it('sets four people two by two on a tall phone', () => {
+  expect(columns(4, { width: 356, height: 600 })).toBe(2);
+});
+
 it('keeps 1 to 25 people large enough to make out, and scrolls only when they can’t fit', () => {
   for (const [room, fits] of [
     [PHONE, 12],

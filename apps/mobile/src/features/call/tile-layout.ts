@@ -13,22 +13,26 @@ const ASPECT = { tallest: 2 / 3, best: 4 / 3, widest: 16 / 9 };
 export const isSmall = ({ height }: Size): boolean => height < MIN_TILE.height;
 export const tileRadius = (size: Size): number => (isSmall(size) ? 16 : 22);
 
+const shaped = ({ width, height }: Size): Size => ({
+  width: Math.floor(Math.min(width, height * ASPECT.widest)),
+  height: Math.floor(Math.min(height, width / ASPECT.tallest)),
+});
+
 /** The largest tile with which `count` people fit the room. */
 export function tileSize(count: number, room: Size): Size {
   const share = (length: number, parts: number) => (length - TILE_GAP * (parts - 1)) / parts;
   const most = Math.max(1, Math.min(count, Math.floor((room.width + TILE_GAP) / (MIN_TILE.width + TILE_GAP))));
-  const score = ({ width, height }: Size) => Math.min(width / ASPECT.best, height);
+  const score = (cell: Size) => {
+    const { width, height } = shaped(cell);
+    return width * height;
+  };
 
   const { width, height } = Array.from({ length: most }, (_, index) => ({
     width: share(room.width, index + 1),
     height: share(room.height, Math.max(1, Math.ceil(count / (index + 1)))),
   })).reduce((best, cell) => (score(cell) >= score(best) ? cell : best));
 
-  const tall = Math.max(height, MIN_TILE.height);
-  return {
-    width: Math.floor(Math.min(width, tall * ASPECT.widest)),
-    height: Math.floor(Math.min(tall, width / ASPECT.tallest)),
-  };
+  return shaped({ width, height: Math.max(height, MIN_TILE.height) });
 }
 
 /** Where to scroll so that a tile is wholly in view, by the shortest way. Undefined if it already is. */
@@ -45,14 +49,11 @@ const TAPPABLE = 44;
 /** A large tile, and a line of small ones on the side where they take least from it. `count` is the crowd's tile. */
 export function spotlightLayout(room: Size): { beside: boolean; large: Size; small: Size; count: Size } {
   const beside = room.width > room.height * ASPECT.widest && room.height >= 3 * (TAPPABLE + TILE_GAP);
-  const height = Math.round(Math.max(TAPPABLE, Math.min(104, room.width / 5.5, room.height / (beside ? 3.6 : 4.5))));
+  // On a phone this cuts a tile in half at the end of a line that scrolls, which shows that it does.
+  const height = Math.round(Math.max(TAPPABLE, Math.min(104, room.width / 6.2, room.height / (beside ? 3.6 : 4.5))));
   const small = { width: Math.round(height * ASPECT.best), height };
   const rest = beside
     ? { ...room, width: room.width - small.width - TILE_GAP }
     : { ...room, height: room.height - small.height - TILE_GAP };
-  const large = {
-    width: Math.floor(Math.min(rest.width, rest.height * ASPECT.widest)),
-    height: Math.floor(Math.min(rest.height, rest.width / ASPECT.tallest)),
-  };
-  return { beside, large, small, count: beside ? small : { width: height, height } };
+  return { beside, large: shaped(rest), small, count: beside ? small : { width: height, height } };
 }

@@ -1,4 +1,5 @@
 import { isWanted } from '../media/devices';
+import { isLargeCall } from '../stage-cast';
 import { seatOf, type CallState } from '../state/call-state';
 import { withStatus } from '../state/roster';
 import { useCall, useDevices, useMedia, useSharing } from './use-call';
@@ -16,7 +17,9 @@ function showsSomething({ phase, participants, readsOnly }: CallState): boolean 
 export function useStageWish(): 'folded' | 'full' {
   const fromCall = useCall(showsSomething);
   const ownCamera = useDevices(({ camera }) => isWanted(camera));
+  // In a large call one's own tile is small in any case.
+  const isLarge = useCall(({ participants }) => isLargeCall(withStatus(participants, 'joined').length));
   const ownScreen = useSharing();
   const screen = useMedia(({ screens }) => Object.keys(screens).length > 0);
-  return fromCall || ownCamera || ownScreen || screen ? 'full' : 'folded';
+  return fromCall || (ownCamera && !isLarge) || ownScreen || screen ? 'full' : 'folded';
 }

@@ -148,7 +148,8 @@ export class MediaRoom implements MediaTransport {
 
   private alignSound(publication: RemoteTrackPublication): void {
     const { track } = publication;
-    const { silenced } = this.store.getState();
+    // LiveKit takes sound that is labelled as a camera's, even from a listener who is kept muted.
+    const silenced = this.store.getState().silenced || publication.source !== Track.Source.Microphone;
     if (!track) return;
     // A phone plays whatever arrives, so LiveKit is asked to send none.
     if (publication.isEnabled === silenced) publication.setEnabled(!silenced);

@@ -29,7 +29,7 @@ function distinctNames(roster: readonly Participant[]): ReadonlyMap<string, stri
 }
 
 /** Raised hands as they went up, then open microphones, those who lead, oneself, and the rest as they came. */
-export function inListOrder(people: readonly Participant[], selfId: string): Participant[] {
+export function inListOrder(people: readonly Participant[], selfId?: string): Participant[] {
   const rank = ({ id, handRaisedAt, micOn, role, allowedToSpeak }: Participant) =>
     [handRaisedAt, micOn, role !== 'attendee', allowedToSpeak, id === selfId, true].findIndex(Boolean);
   return [...people].sort((a, b) => rank(a) - rank(b) || (a.handRaisedAt ?? '').localeCompare(b.handRaisedAt ?? ''));
