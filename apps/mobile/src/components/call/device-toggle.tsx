@@ -4,7 +4,7 @@ import { useCallSession, useDevices } from '@/features/call/hooks/use-call';
 import { useMayUnmute } from '@/features/call/hooks/use-may-unmute';
 import { isWanted } from '@/features/call/media/devices';
 import type { DeviceKind } from '@/features/call/media/platform.types';
-import { ToolbarButton } from './toolbar-button';
+import { Badge, ToolbarButton } from './toolbar-button';
 
 const ICONS = {
   microphone: { on: 'mic-outline', off: 'mic-off' },
@@ -12,7 +12,7 @@ const ICONS = {
 } as const;
 
 /** Fits the longest word for "Muted". */
-const MICROPHONE_WIDTH = 66;
+const MICROPHONE_WIDTH = 62;
 
 function useDeviceToggle(kind: DeviceKind) {
   const { t } = useTranslation(['call', 'controls']);
@@ -42,7 +42,7 @@ export function MicrophoneButton() {
       word={t(muted ? 'label.muted' : 'label.mic')}
       hint={hint}
       look={muted ? 'muted' : look}
-      badge={hint === undefined ? undefined : { icon: 'lock-closed' }}
+      badge={hint !== undefined && <Badge icon="lock-closed" />}
       minWidth={MICROPHONE_WIDTH}
     />
   );

@@ -6,7 +6,7 @@ import { useHand } from '@/features/call/hooks/use-hand';
 import { useSound } from '@/features/call/hooks/use-sound';
 import { useFloat } from '@/features/float/use-float';
 import { SoundOutputButton } from './sound-output-button';
-import { ToolbarButton } from './toolbar-button';
+import { Badge, ToolbarButton } from './toolbar-button';
 
 function Row({ icon, label, hint, onPress }: { icon: IconName; label: string; hint?: string; onPress: () => void }) {
   return (
@@ -42,7 +42,7 @@ export function MoreButton({ onProjector }: { onProjector: () => void }) {
         icon="ellipsis-horizontal"
         word={t('more.title')}
         hint={hand.isRaised ? t('hand.isRaised') : undefined}
-        badge={hand.isRaised ? { icon: 'hand-right' } : undefined}
+        badge={hand.isRaised && <Badge icon="hand-right" />}
         open={open}
         onPress={() => setOpen(true)}
       />

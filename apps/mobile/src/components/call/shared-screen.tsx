@@ -7,7 +7,6 @@ import { Zoomable } from '@/components/files/zoomable';
 import { Button, Text } from '@/components/ui';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
 import { useFloat } from '@/features/float/use-float';
-import { useTheme } from '@/hooks';
 import { Video } from './video';
 
 /** Follows a shared window that is resized. A phone has no element to ask. */
@@ -39,15 +38,10 @@ export function SharedScreen({ track, presenterId }: { track: VideoTrack; presen
 /** The presenter isn't shown their own screen, which would then hold itself without end. */
 export function OwnScreen() {
   const { t } = useTranslation(['call', 'controls']);
-  const { colors } = useTheme();
   const { screen } = useCallSession();
   const float = useFloat();
   return (
-    <ScrollView
-      className="flex-1 rounded-[22px] border"
-      style={{ backgroundColor: colors.surface, borderColor: colors.border }}
-      contentContainerClassName="grow items-center justify-center gap-3 p-3"
-    >
+    <ScrollView className="flex-1" contentContainerClassName="grow items-center justify-center gap-3 p-3">
       <View className="gap-1">
         <Text role="status" variant="strong" className="text-center">
           {t('screen.own')}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Icon, showToast, Text, Touchable, type IconName } from '@/components/ui';
 import { tooltip } from '@/components/ui/tooltip';
@@ -5,6 +6,8 @@ import type { ColorName, Colors } from '@/config/theme';
 import { useReturnFocus, useTheme } from '@/hooks';
 
 const MOST_SHOWN = 99;
+/** Short words take equal room, and a long one what it needs. */
+const WORD = { minWidth: 42, textAlign: 'center', fontWeight: '600' } as const;
 
 /** A red fill means one thing on the toolbar: nobody can hear you. */
 type Look = 'tab' | 'outline' | 'solid' | 'muted' | 'leave';
@@ -20,7 +23,7 @@ function looksOf(colors: Colors): Record<Look, [ink: ColorName, ground: ViewStyl
   };
 }
 
-export interface ToolbarButtonProps {
+interface Props {
   icon: IconName;
   /** A word, shown under the icon. */
   word: string;
@@ -31,7 +34,7 @@ export interface ToolbarButtonProps {
   look?: Look;
   /** Given if it opens something, from which the focus comes back. */
   open?: boolean;
-  badge?: { count?: number; icon?: IconName; testID?: string };
+  badge?: ReactNode;
   disabled?: boolean;
   /** For one whose word changes, so that the others don't move under a thumb. */
   minWidth?: number;
@@ -39,14 +42,14 @@ export interface ToolbarButtonProps {
 }
 
 /** As in a phone's own tab bar, the word keeps its size. A long press says it in large text. */
-export function ToolbarButton(props: ToolbarButtonProps) {
+export function ToolbarButton(props: Props) {
   const { icon, word, label = word, hint, look = 'outline', open, badge, disabled, minWidth, onPress } = props;
   const [ink, ground] = looksOf(useTheme().colors)[look];
-  const focus = useReturnFocus(open === true);
+  const focusRef = useReturnFocus(open === true);
   return (
     <Touchable
       ref={(view) => {
-        focus.current = view;
+        focusRef.current = view;
         tooltip(hint ?? label)(view);
       }}
       aria-label={label}
@@ -55,24 +58,26 @@ export function ToolbarButton(props: ToolbarButtonProps) {
       disabled={disabled}
       onPress={onPress}
       onLongPress={() => showToast(hint ?? label)}
-      className="shrink grow items-center justify-center rounded-[22px] px-1"
+      className="shrink grow items-center justify-center rounded-[22px]"
       style={[ground, minWidth !== undefined && { flexBasis: minWidth, flexShrink: 0 }]}
     >
       <Icon name={icon} size={20} color={ink} />
-      <Text variant="badge" color={ink} numberOfLines={1} allowFontScaling={false} style={{ fontWeight: '600' }}>
+      <Text variant="badge" color={ink} numberOfLines={1} allowFontScaling={false} style={WORD}>
         {word}
       </Text>
-      {badge && badge.count !== 0 && <Badge {...badge} />}
+      {badge}
     </Touchable>
   );
 }
 
-function Badge({ count, icon, testID }: NonNullable<ToolbarButtonProps['badge']>) {
+/** Red for news. With an icon it is amber, for a state that lasts. */
+export function Badge({ count, icon, testID }: { count?: number; icon?: IconName; testID?: string }) {
   const { colors } = useTheme();
+  if (count === 0) return null;
   return (
     <View
       testID={testID}
-      className="absolute -top-0.5 left-1/2 ml-1 h-[18px] min-w-[18px] flex-row items-center justify-center rounded-full px-1"
+      className="absolute -top-0.5 left-1/2 ml-1.5 h-[18px] min-w-[18px] flex-row items-center justify-center rounded-full px-1"
       style={{ backgroundColor: icon ? colors.warning : colors.destructiveFill }}
     >
       {icon && <Icon name={icon} size={11} color="background" />}

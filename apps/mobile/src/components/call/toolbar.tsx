@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks';
 import { CameraButton, MicrophoneButton } from './device-toggle';
 import { MoreButton } from './more-button';
 import { ShareButton } from './share-button';
-import { ToolbarButton } from './toolbar-button';
+import { Badge, ToolbarButton } from './toolbar-button';
 
 interface Props {
   oneRow: boolean;
@@ -53,14 +53,14 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onProj
           icon="chatbubble-outline"
           word={t('toolbar.chat')}
           label={unread > 0 ? t('toolbar.chatUnread', { number: unread }) : undefined}
-          badge={{ count: unread, testID: 'unread-badge' }}
+          badge={<Badge testID="unread-badge" count={unread} />}
           {...tab(pane === 'chat', () => onPane('chat'))}
         />
         <ToolbarButton
           icon="folder-outline"
           word={t('toolbar.files')}
           hint={newFiles > 0 ? t('controls:hint.newFiles', { number: newFiles }) : undefined}
-          badge={{ count: newFiles, testID: 'files-badge' }}
+          badge={<Badge testID="files-badge" count={newFiles} />}
           {...tab(pane === 'files' || pane === 'note', () => onPane('files'))}
         />
         <ToolbarButton
@@ -68,7 +68,7 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onProj
           word={t('controls:label.people')}
           label={t('people.title')}
           hint={hands > 0 ? t('controls:hint.hands', { number: hands }) : undefined}
-          badge={{ count: hands, icon: 'hand-right', testID: 'hands-badge' }}
+          badge={<Badge testID="hands-badge" count={hands} icon="hand-right" />}
           {...tab(pane === 'participants', onParticipants)}
         />
         <ToolbarButton icon="person-add-outline" word={t('invite.invite')} look="tab" onPress={onInvite} />

@@ -22,14 +22,14 @@ export function PresentationFrame({ testID, title, detail, controls, children }:
   const isFull = useFullStage();
   const readsOnly = useCall((state) => state.readsOnly);
   return (
-    <View testID={testID} className="flex-1 gap-1">
+    <View testID={testID} className="flex-1">
       <View
-        className="flex-1 overflow-hidden rounded-xl border"
+        className="flex-1 overflow-hidden border-y"
         style={{ backgroundColor: colors.videoGround, borderColor: colors.border }}
       >
         {children}
       </View>
-      <View className="flex-row items-center gap-1 pl-2">
+      <View className="flex-row items-center gap-1 py-1 pl-4 pr-2">
         <View role="status" className="flex-1">
           <Text variant="label" numberOfLines={1}>
             {title}

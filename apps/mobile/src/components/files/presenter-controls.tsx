@@ -3,7 +3,7 @@ import { Button, IconButton } from '@/components/ui';
 import type { PageTurning } from '@/features/files/hooks/use-page-turning';
 import { useWindowShape } from '@/hooks';
 
-export function PresenterControls({ page, pages, turnTo, stop }: PageTurning & { pages: number }) {
+export function PresenterControls({ page, pages, turn, stop }: PageTurning & { pages: number }) {
   const { t } = useTranslation('files');
   const roomy = useWindowShape() === 'roomy';
   return (
@@ -14,13 +14,13 @@ export function PresenterControls({ page, pages, turnTo, stop }: PageTurning & {
             icon="chevron-back"
             label={t('present.previous')}
             disabled={page <= 1}
-            onPress={() => turnTo(page - 1)}
+            onPress={() => turn(-1, pages)}
           />
           <IconButton
             icon="chevron-forward"
             label={t('present.next')}
             disabled={page >= pages}
-            onPress={() => turnTo(page + 1)}
+            onPress={() => turn(1, pages)}
           />
         </>
       )}

@@ -54,7 +54,9 @@ export function Zoomable({ label, aspect, page, children }: ZoomableProps) {
 
   const onGesture = useEffectEvent(zoomBy);
   useEffect(() => (scroller.current ? followZoomGestures(scroller.current, onGesture) : undefined), []);
-  useEffect(() => scroller.current?.scrollTo({ top: 0 }), [page]);
+  useEffect(() => {
+    scroller.current?.scrollTo({ top: 0 });
+  }, [page]);
 
   return (
     <View

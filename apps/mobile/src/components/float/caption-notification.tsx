@@ -1,12 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCall } from '@/features/call/hooks/use-call';
+import { useParagraphs } from '@/features/captions/hooks/use-paragraphs';
 import { notifyOfCaptions, permitNotifications } from '@/features/float/notification';
 import { useOfferFloat } from '@/features/float/use-float';
-import { useFloatingParagraphs } from '@/features/float/use-floating-paragraphs';
+import { useFloatNotice } from '@/features/float/use-float-notice';
 
 function Notifier(): null {
   const { t } = useTranslation('call');
-  const { paragraphs, notice } = useFloatingParagraphs();
+  const paragraphs = useParagraphs(useCall(({ captionLanguage }) => captionLanguage));
+  const notice = useFloatNotice();
   const last = paragraphs.filter(({ text }) => text).at(-1);
   const read = useEffectEvent(() => ({ name: last?.name, text: notice ?? last?.text ?? '' }));
   const channelName = t('subtitles.title');

@@ -1,52 +1,52 @@
-import type { Colors } from '@/config/theme';
-import type { Paragraph } from '@/features/captions/hooks/use-paragraphs';
-import { rowsOf } from '@/features/float/rows';
+import { COLORS } from '@/config/theme';
+import { cutToWidth } from '@/features/captions/roll/text-width';
+import { SMALL, type Word } from '@/features/captions/roll/words';
 
+const FONT_SIZE = 54;
+const ROW_HEIGHT = 72;
+const SMALL_ROW_HEIGHT = 48;
+const MARGIN = 20;
+export const ROWS = 4;
 /** In pixels. Browsers show it at half this size or less, and a phone's window is no wider than 2.39 to 1. */
-export const CANVAS = { width: 960, height: 404 };
-const MARGIN = 24;
-const WORDS = { size: 54, height: 72, weight: 600 };
-const SMALL = { size: 36, height: 48, weight: 400 };
-const BLANK = { row: '', type: SMALL, color: 'transparent' };
-/** More than can be in view, since each takes a row at least. */
-const MOST_PARAGRAPHS = 6;
+export const CANVAS = { width: 960, height: ROWS * ROW_HEIGHT + 2 * SMALL_ROW_HEIGHT + MARGIN };
+export const ROW_EMS = (CANVAS.width - 2 * MARGIN) / FONT_SIZE;
 
-export interface Picture {
-  paragraphs: Paragraph[];
-  notice?: string;
-  language: string;
-  colors: Colors;
+/** In either theme, since browsers shade a floating video to show their own buttons on it. */
+const { background, text: ink, primary, muted } = COLORS.dark;
+const font = (weight: number, scale: number) => `${weight} ${FONT_SIZE * scale}px Inter, system-ui, sans-serif`;
+const PENS = {
+  large: { font: font(600, 1), fillStyle: ink },
+  name: { font: font(600, SMALL), fillStyle: primary },
+  foreign: { font: font(400, SMALL), fillStyle: ink },
+  note: { font: font(400, SMALL), fillStyle: muted },
+};
+
+interface Picture {
+  /** Whose words the first row goes on with. */
+  speaker: string;
+  rows: (readonly Word[])[];
+  /** A notice, or words that await their translation. */
+  foot: string;
 }
 
-/** Draws the newest rows that fit whole, above a row that is kept for words that await their translation. */
-export function drawCaptions(canvas: HTMLCanvasElement, { paragraphs, notice, language, colors }: Picture): void {
+export function drawCaptions(canvas: HTMLCanvasElement, { speaker, rows, foot }: Picture): void {
   const pen = canvas.getContext('2d');
   if (!pen) return;
-  const fontOf = ({ weight, size }: typeof WORDS) => `${weight} ${size}px Inter, system-ui, sans-serif`;
-  const set = (text: string, type: typeof WORDS, color: string) => {
-    pen.font = fontOf(type);
-    const rows = rowsOf(text, language, (row) => pen.measureText(row).width <= CANVAS.width - 2 * MARGIN);
-    return rows.map((row) => ({ row, type, color }));
+  const write = (words: readonly Pick<Word, 'kind' | 'text'>[], baseline: number) => {
+    let left = MARGIN;
+    for (const { kind, text } of words) {
+      Object.assign(pen, PENS[kind]);
+      pen.fillText(text, left, baseline, CANVAS.width - MARGIN - left);
+      left += pen.measureText(text).width;
+    }
   };
 
-  const awaited = set(paragraphs.at(-1)?.tail ?? '', SMALL, colors.muted).at(-1);
-  const rows = [
-    ...paragraphs
-      .slice(-MOST_PARAGRAPHS)
-      .filter(({ text }) => text)
-      .flatMap(({ name, text }) => [...set(name, SMALL, colors.primary), ...set(text, WORDS, colors.text)]),
-    ...(notice === undefined ? [awaited ?? BLANK] : set(notice, SMALL, colors.muted)),
-  ];
-
-  pen.fillStyle = colors.background;
+  pen.fillStyle = background;
   pen.fillRect(0, 0, CANVAS.width, CANVAS.height);
-  pen.textBaseline = 'middle';
-  let top = CANVAS.height - MARGIN / 2;
-  for (const { row, type, color } of rows.reverse()) {
-    top -= type.height;
-    if (top < 0) break;
-    pen.font = fontOf(type);
-    pen.fillStyle = color;
-    pen.fillText(row, MARGIN, top + type.height / 2);
-  }
+  write([{ kind: 'name', text: speaker }], SMALL_ROW_HEIGHT);
+  rows.forEach((row, index) => write(row, SMALL_ROW_HEIGHT + (index + 0.9) * ROW_HEIGHT));
+  write([{ kind: 'note', text: foot }], CANVAS.height - MARGIN);
 }
+
+/** As much of the end of some words as the foot holds. */
+export const endOfWords = (words: string): string => cutToWidth(words, ROW_EMS / SMALL).at(-1) ?? '';

@@ -3,7 +3,7 @@ import { RollingCaptions } from '@/components/captions/rolling-captions';
 import { BarText, Text } from '@/components/ui';
 import { useCall } from '@/features/call/hooks/use-call';
 import type { Size } from '@/features/call/tile-layout';
-import { useFloatingParagraphs } from '@/features/float/use-floating-paragraphs';
+import { useFloatNotice } from '@/features/float/use-float-notice';
 import { useTheme } from '@/hooks';
 
 const PADDING = 12;
@@ -12,7 +12,7 @@ const PADDING = 12;
 export function FloatingText({ size: { width, height }, fontSize }: { size: Size; fontSize: number }) {
   const { colors } = useTheme();
   const language = useCall(({ captionLanguage }) => captionLanguage);
-  const { notice } = useFloatingParagraphs();
+  const notice = useFloatNotice();
   const inner = { width: width - 2 * PADDING, height: height - PADDING };
   return (
     <View

@@ -1,16 +1,28 @@
 import { useEffect, useRef, useState, type CSSProperties, type RefObject } from 'react';
+import { useCall, useName } from '@/features/call/hooks/use-call';
+import { useParagraphs } from '@/features/captions/hooks/use-paragraphs';
+import { useRoll } from '@/features/captions/hooks/use-roll';
 import { useViewerTag } from '@/features/captions/hooks/use-viewer';
 import { useOfferFloat } from '@/features/float/use-float';
-import { useFloatingParagraphs } from '@/features/float/use-floating-paragraphs';
-import { useTheme } from '@/hooks';
-import { CANVAS, drawCaptions } from './draw-captions';
+import { useFloatNotice } from '@/features/float/use-float-notice';
+import { CANVAS, drawCaptions, endOfWords, ROW_EMS, ROWS } from './draw-captions';
 
 /** Safari floats no video that isn't laid out. */
 const UNSEEN: CSSProperties = { position: 'fixed', width: 1, height: 1, opacity: 0, pointerEvents: 'none' };
 
 /** Draws as each change is rendered, since a page that is out of sight gets no frames and few timers. */
 function Painter({ canvas }: { canvas: RefObject<HTMLCanvasElement | null> }): null {
-  const picture = { ...useFloatingParagraphs(), language: useViewerTag(), colors: useTheme().colors };
+  const language = useCall(({ captionLanguage }) => captionLanguage);
+  const { blocks, top } = useRoll(language, ROW_EMS, ROWS);
+  const shown = blocks
+    .flatMap((block) => block.rows.map((words, index) => ({ ...block, words, number: block.top + index })))
+    .filter(({ number }) => number >= top && number < top + ROWS);
+  const [first] = shown;
+  const name = useName(first?.speakerId);
+  const isUnnamed = first?.speakerId && first.words[0]?.kind !== 'name';
+  const awaited = useParagraphs(language).at(-1)?.tail ?? '';
+  const foot = useFloatNotice() ?? endOfWords(awaited);
+  const picture = { speaker: isUnnamed ? name : '', rows: shown.map(({ words }) => words), foot };
   useEffect(() => {
     if (canvas.current) drawCaptions(canvas.current, picture);
   });

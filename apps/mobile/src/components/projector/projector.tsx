@@ -1,21 +1,18 @@
-import { LANGUAGES, type LanguageCode } from '@mvm/protocol';
+import type { LanguageCode } from '@mvm/protocol';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ConnectionBanner } from '@/components/call/connection-banner';
 import { WaitingPrompt } from '@/components/call/waiting-prompt';
-import { RollingCaptions } from '@/components/captions/rolling-captions';
+import { CaptionStatus } from '@/components/captions/caption-status';
 import { BarText, SafeFrame } from '@/components/ui';
 import { useAlsoRead } from '@/features/call/hooks/use-also-read';
 import { useCall } from '@/features/call/hooks/use-call';
 import { connectionOf, type Seat } from '@/features/call/state/call-state';
 import { projectorLayout } from '@/features/projector/projector-layout';
 import { useTheme } from '@/hooks';
+import { LanguageBand } from './language-band';
 import { ProjectorControls } from './projector-controls';
 import { ReadingCode } from './reading-code';
-import { WallText } from './wall-text';
-
-/** A language's name, beside its captions. */
-const NAME_SHARE = 0.4;
 
 /** Captions for a room: a band for each language, and the way to read along in a corner. */
 export function Projector({ seat: { meeting }, onClose }: { seat: Seat; onClose: () => void }) {
@@ -35,23 +32,19 @@ export function Projector({ seat: { meeting }, onClose }: { seat: Seat; onClose:
 
   return (
     <SafeFrame testID="projector" margin={margin} style={{ flexDirection: isWide ? 'row' : 'column', gap: margin }}>
-      <View className="flex-1" style={{ gap: margin / 3 }}>
+      <View className="flex-1">
         {shown.map((language, index) => (
           <View
             key={language}
-            testID={`projector-${language}`}
             className="flex-1"
-            style={index > 0 && { borderTopWidth: 2, borderColor: colors.border, paddingTop: margin / 4 }}
+            style={index > 0 && { borderTopWidth: 2, borderColor: colors.border }}
           >
-            <WallText role="heading" lang={language} color="muted" size={fontSize * NAME_SHARE}>
-              {LANGUAGES[language].nativeName}
-            </WallText>
-            <RollingCaptions language={language} fontSize={fontSize} />
+            <LanguageBand language={language} fontSize={fontSize} />
           </View>
         ))}
-        <View className="absolute right-0 top-0 w-full max-w-page gap-2">
+        <View className="absolute top-0 max-w-full gap-2 self-center">
           <BarText>
-            {isCutOff && <ConnectionBanner />}
+            {isCutOff ? <ConnectionBanner /> : <CaptionStatus floats />}
             <WaitingPrompt onView={onClose} />
           </BarText>
         </View>

@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks';
 import { WallText } from './wall-text';
 
 /** The sizes of type, as shares of the QR code's width. Eleven wide letters of the code fit on a row. */
-const CODE_SHARE = 1 / 9.5;
+const CODE_SHARE = 1 / 8.6;
 const NOTE_SHARE = 1 / 14;
 
 /** In the room's language, which needn't be that of the computer's owner. */

@@ -4,7 +4,7 @@ import { useFont } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
 import { TextScaleLimit } from './bar-text';
-import { trackTitle } from './titles';
+import { useTitleRef } from './titles';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -21,6 +21,7 @@ function enlarged({ fontSize = 0, lineHeight = 0 }: TextStyle, scale: number): T
 export function Text({ variant = 'body', color = 'text', lang, style, ...rest }: Props) {
   const { colors } = useTheme();
   const font = useFont(lang);
+  const ref = useTitleRef(rest.role === 'heading');
   const limit = use(TextScaleLimit);
   const scale = Math.min(useFontScale(), limit ?? Infinity);
   const scales = Platform.OS === 'web' && scale !== 1 && rest.allowFontScaling !== false;
@@ -28,7 +29,7 @@ export function Text({ variant = 'body', color = 'text', lang, style, ...rest }:
   const language = Platform.OS === 'web' ? { lang } : { accessibilityLanguage: lang };
   return (
     <NativeText
-      ref={rest.role === 'heading' ? trackTitle : undefined}
+      ref={ref}
       {...language}
       maxFontSizeMultiplier={limit}
       {...rest}

@@ -1,12 +1,19 @@
+import { useEffect, useRef, type RefObject } from 'react';
 import type { Text } from 'react-native';
 import { create } from 'zustand';
 
 /** The headings that are mounted, which a toast keeps clear of. */
 export const useTitles = create<readonly Text[]>(() => []);
 
-export function trackTitle(title: Text): () => void {
-  useTitles.setState((titles) => [...titles, title], true);
-  return () => useTitles.setState((titles) => titles.filter((other) => other !== title), true);
+export function useTitleRef(isTitle: boolean): RefObject<Text | null> {
+  const ref = useRef<Text>(null);
+  useEffect(() => {
+    const title = ref.current;
+    if (!isTitle || !title) return;
+    useTitles.setState((titles) => [...titles, title], true);
+    return () => useTitles.setState((titles) => titles.filter((other) => other !== title), true);
+  }, [isTitle]);
+  return ref;
 }
 
 export type Span = [top: number, height: number];

@@ -45,6 +45,21 @@ async function scene(...answers) {
   };
 }
 
+it('counts as new the files that others add after one’s arrival, each once, even across an outage', async () => {
+  const own = { ...record('own', 3), uploaderParticipantId: 'me' };
+  const list = [record('old', 1), record('live', 2), own, record('missed', 4)];
+  const { files, call, stream, state } = await scene([200, list.slice(0, 1)], [200, list]);
+  call.store.setState({ phase: { name: 'meeting', seat: { self: { id: 'me' } } } });
+  await stream.catchUp(SEAT);
+  expect(state().unseen).toBe(0);
+  for (const file of list.slice(1, 3)) stream.handlers['file.added'](file);
+  expect(state().unseen).toBe(1);
+  await stream.catchUp(SEAT);
+  expect(state().unseen).toBe(2);
+  files.markSeen();
+  expect(state().unseen).toBe(0);
+});
+
 it('merges the list with live events, newest first and each once', async () => {
   const { stream, state } = await scene([200, [record('a', 1), record('b', 2)]]);
   stream.handlers['file.added'](record('b', 2));
