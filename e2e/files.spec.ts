@@ -29,6 +29,22 @@ async function pixelsOf(place: Locator, colour: number[]) {
   return count;
 }
 
+const widthOf = async (place: Locator) => (await place.boundingBox()).width;
+
+/** Two real fingers, spread to so many times their distance. */
+async function pinch(page: Page, times: number) {
+  const { x, y, width, height } = await page.getByTestId('zoomable').boundingBox();
+  const device = await page.context().newCDPSession(page);
+  const touch = (type, apart: number) =>
+    device.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: (apart ? [-1, 1] : []).map((side) => ({ x: x + width / 2 + side * apart, y: y + height / 2 })),
+    });
+  await touch('touchStart', 50);
+  for (const step of [0.5, 1]) await touch('touchMove', 50 * times ** step);
+  await touch('touchEnd', 0);
+}
+
 test('Check 9: a 30 MB file is refused with "File too large (max 25 MB)"', async ({ request, openPerson }) => {
   const { code } = await hostMeeting(request);
   const page = await openPerson();
@@ -56,6 +72,7 @@ test('files are shared, opened and presented', async ({ request, openPerson }) =
   await Promise.all([signIn(host).then(() => joinToRead(host, code, 'Sam')), joinToRead(guest, code, 'Aiko')]);
   await Promise.all([button(host, 'Files').click(), button(guest, 'Files').click()]);
   const stage = guest.getByTestId('presented-file');
+  const picture = stage.getByTestId('zoomable').locator('> div');
   const page = '<script>localStorage.ran = 1</script>';
 
   await test.step('a failed upload is retried, and the other person sees its name, size and uploader', async () => {
@@ -77,38 +94,60 @@ test('files are shared, opened and presented', async ({ request, openPerson }) =
   });
 
   await test.step('a file keeps its name when saved, and only the presenter can present', async () => {
-    await upload(host, '議事録 été.pdf', 'application/pdf', pdfOf(['売上の報告', '来年の計画']));
-    await upload(host, 'chart.png', 'image/png', redImage());
+    await upload(
+      host,
+      '議事録 été.pdf',
+      'application/pdf',
+      pdfOf(['売上の報告', '価格', '数量', '納期', '来年の計画']),
+    );
     expect((await open(guest, '議事録')).suggestedFilename()).toBe('議事録 été.pdf');
+    await button(guest, 'Close files').click();
+    await upload(host, 'chart.png', 'image/png', redImage(210, 297));
+    await expect(guest.getByTestId('files-badge')).toHaveText('1');
+    await button(guest, 'Files').click();
+    await expect(guest.getByTestId('files-badge')).toBeHidden();
     await expect(host.getByRole('button', { name: /^Present / })).toHaveCount(2);
     await expect(guest.getByRole('button', { name: /^Present / })).toHaveCount(0);
-    await button(guest, 'Close files').click();
   });
 
-  await test.step('an image fills the other person’s stage', async () => {
+  await test.step('someone with Files open is told, and an upright page is as wide as their stage', async () => {
     await button(host, 'Present chart.png').click();
+    await expect(guest.getByText('Sam is presenting')).toBeVisible();
+    await button(guest, 'View').click();
     await expect.poll(() => pixelsOf(stage, [255, 0, 0])).toBeGreaterThan(200_000);
+    expect(await widthOf(picture)).toBeCloseTo(await widthOf(stage), 0);
     expect(viewerRequests).toEqual([]);
   });
 
-  await test.step('a Japanese PDF follows the presenter’s page, until they stop', async () => {
+  await test.step('a pinch enlarges the page and not the app', async () => {
+    const before = await widthOf(picture);
+    await pinch(guest, 2);
+    await expect.poll(async () => (await widthOf(picture)) / before).toBeCloseTo(2, 1);
+    expect(await guest.evaluate('visualViewport.scale')).toBe(1);
+    await button(guest, 'Full screen').click();
+    await expect(guest.getByRole('toolbar')).toBeHidden();
+    await expectAccessible(guest);
+  });
+
+  await test.step('a Japanese PDF follows every quick tap, and full screen ends with it', async () => {
     const canvas = stage.locator('iframe').contentFrame().locator('canvas');
     await button(host, 'Files').click();
     await button(host, 'Present 議事録 été.pdf').click();
     await expect(canvas).toHaveText('売上の報告');
-    await button(host, 'Next page').click();
+    await button(host, 'Next page').click({ clickCount: 4 });
     await expect(canvas).toHaveText('来年の計画');
     expect(await pixelsOf(canvas, [0, 0, 0])).toBeGreaterThan(500);
-    await expect(stage).toContainText('Page 2 of 2');
-    await expect(stage.getByRole('button')).toHaveCount(0);
+    await expect(stage).toContainText('Page 5 of 5');
+    await expect(stage.getByRole('button')).toHaveAccessibleName('Exit full screen');
     await expect(button(host, 'Next page')).toBeDisabled();
     await button(host, 'Stop presenting').click();
     await expect(stage).toBeHidden();
+    await expect(guest.getByRole('toolbar')).toBeVisible();
   });
 
   await test.step('the files can still be saved after the end', async () => {
     await button(host, 'Leave').click();
     await button(host, 'End for all').click();
-    expect(await readFile(await (await open(guest, 'chart.png')).path())).toEqual(redImage());
+    expect(await readFile(await (await open(guest, 'chart.png')).path())).toEqual(redImage(210, 297));
   });
 });

@@ -95,7 +95,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await tap('call:prejoin.join');
   await see('meeting-alone', 'call:invite.alone');
   await button(guest, 'Join now').click();
-  const translated = page.getByTestId('caption-line').filter({ hasText: 'Guest' }).getByTestId('caption-original');
+  const translated = page.getByTestId('caption-strip').filter({ hasText: 'Guest' }).getByTestId('caption-original');
   await expect(translated.first()).toContainText(/ですね|too high/, { timeout: 60_000 });
   await see('meeting', 'call:status.live');
   await tap('call:subtitles.title');
@@ -126,10 +126,15 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await expect(page.getByTestId('presented-file').locator('iframe').contentFrame().locator('canvas')).toHaveText(
     '価格表',
   );
-  await see('presenting', 'files:present.stop');
+  await visit(page, 'presenting');
   await tap('call:people.title');
   await see('participants', 'call:people.makePresenter');
-  await tap('app:common.close');
+  await tap('call:people.title');
+  await tap('controls:more.title');
+  await see('more', 'controls:projector.title');
+  await tap('controls:projector.title');
+  await see('projector', 'controls:projector.scan');
+  await tap('controls:projector.close');
 
   await tap('call:leave.leave');
   await see('leave', 'call:leave.title');

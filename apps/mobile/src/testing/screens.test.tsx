@@ -1,8 +1,11 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { RTCView } from '@livekit/react-native-webrtc';
 import type { ChatMessage, SharedFile } from '@mvm/protocol';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions, Image, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import notifee from 'react-native-notify-kit';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { WebView } from 'react-native-webview';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { Routes } from '@/app/navigation/routes';
@@ -148,6 +151,7 @@ describe('in the call', () => {
 
   test('Sound output', async () => {
     await joinAsGuest();
+    await tap('More');
     await tap('Sound output');
     await tap('Speaker', 'radio');
     expect(phone.soundOutput).toBe(Platform.OS === 'ios' ? 'force_speaker' : 'speaker');
@@ -194,6 +198,47 @@ describe('in the call', () => {
     records.changeMeeting({ presentedFile: { fileId: A_PDF.id, page: 1 } });
     await joinAsGuest();
     expect(screen.UNSAFE_getByType(WebView).props.source.uri).toBe('https://meet.example/pdf-viewer/');
+  });
+
+  test('a presented image is zoomed by a double tap, and has the window until it is taken down', async () => {
+    jest.spyOn(Image, 'getSize').mockImplementation(async (_, done) => done(210, 297));
+    records.files.push({ ...A_PDF, name: 'Prices.png', mimeType: 'image/png' });
+    records.changeMeeting({ presentedFile: { fileId: A_PDF.id, page: 1 } });
+    await joinAsGuest();
+    const room = screen.getByTestId('zoomable');
+    await settle(() => fireEvent(room, 'layout', { nativeEvent: { layout: { width: 360, height: 300 } } }));
+    const shownWidth = () => {
+      const { width, transform } = getAnimatedStyle(screen.getByTestId('zoomed'));
+      return width * transform[2].scale;
+    };
+    expect(shownWidth()).toBe(360);
+    await settle(() => fireGestureHandler(getByGestureTestId('zoom'), [{ x: 180, y: 100 }]));
+    expect(shownWidth()).toBe(900);
+
+    await tap('Full screen');
+    expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
+    await settle(() => socket.emit('meeting.update', records.changeMeeting({ presentedFile: null })));
+    expect(screen.getByRole('button', { name: 'Leave' })).toBeOnTheScreen();
+  });
+
+  test('captions over other apps: in picture-in-picture on iOS, and in a notification on Android', async () => {
+    jest.spyOn(notifee, 'requestPermission').mockResolvedValue({ authorizationStatus: 1 });
+    const notify = jest.spyOn(notifee, 'displayNotification');
+    const cancel = jest.spyOn(notifee, 'cancelNotification');
+    await joinAsGuest();
+    await tap('More');
+    await tap(/^(Float captions|Captions in a notification)/);
+    await settle(() => socket.say(aLine({ translations: { ja: '1<2です' } })), 1500);
+    const floating = () => screen.UNSAFE_queryAllByType(RTCView).filter(({ props }) => props.iosPIP);
+    if (Platform.OS === 'ios') {
+      await settle(() => fireEvent(floating()[0].parent, 'layout', {}));
+      expect(within(floating()[0]).getByText('1<2です', { includeHiddenElements: true })).toBeTruthy();
+    } else expect(notify.mock.lastCall).toMatchObject([{ title: 'Ann', body: '1&lt;2です' }]);
+
+    await tap('More');
+    await tap(/^Stop .*captions/);
+    expect(floating()).toEqual([]);
+    expect(cancel).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   });
 
   test('Meeting ended', async () => {

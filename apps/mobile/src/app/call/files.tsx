@@ -75,7 +75,7 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
         {files.length + uploads.length === 0 &&
           (loaded ? (
             <View className="grow items-center justify-center gap-1">
-              <Text variant="strong" className="text-center">
+              <Text role="heading" variant="strong" className="text-center">
                 {t('files.empty')}
               </Text>
               {mayUpload && (

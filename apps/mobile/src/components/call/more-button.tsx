@@ -5,16 +5,19 @@ import { IconDisc, Sheet, Text, Touchable, type IconName } from '@/components/ui
 import { useHand } from '@/features/call/hooks/use-hand';
 import { useSound } from '@/features/call/hooks/use-sound';
 import { useFloat } from '@/features/float/use-float';
+import { useLargeText } from '@/hooks';
 import { SoundOutputButton } from './sound-output-button';
 import { Badge, ToolbarButton } from './toolbar-button';
 
 function Row({ icon, label, hint, onPress }: { icon: IconName; label: string; hint?: string; onPress: () => void }) {
+  // Large hints would push the last rows out of view.
+  const showsHint = !useLargeText() && hint !== undefined;
   return (
     <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} className="flex-row items-center gap-3">
       <IconDisc name={icon} />
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
-        {hint !== undefined && (
+        {showsHint && (
           <Text variant="note" color="muted">
             {hint}
           </Text>

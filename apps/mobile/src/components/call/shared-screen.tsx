@@ -7,6 +7,7 @@ import { Zoomable } from '@/components/files/zoomable';
 import { Button, Text } from '@/components/ui';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
 import { useFloat } from '@/features/float/use-float';
+import { useLargeText } from '@/hooks';
 import { Video } from './video';
 
 /** Follows a shared window that is resized. A phone has no element to ask. */
@@ -40,13 +41,14 @@ export function OwnScreen() {
   const { t } = useTranslation(['call', 'controls']);
   const { screen } = useCallSession();
   const float = useFloat();
+  const showsHint = !useLargeText() && float?.isOn === false;
   return (
     <ScrollView className="flex-1" contentContainerClassName="grow items-center justify-center gap-3 p-3">
       <View className="gap-1">
         <Text role="status" variant="strong" className="text-center">
           {t('screen.own')}
         </Text>
-        {float && (
+        {showsHint && (
           <Text variant="original" color="muted" className="text-center">
             {t('controls:float.hint')}
           </Text>

@@ -6,18 +6,22 @@ import type { ColorName, Colors } from '@/config/theme';
 import { useReturnFocus, useTheme } from '@/hooks';
 
 const MOST_SHOWN = 99;
+/** Longer than usual, so that a slow tap on the microphone still mutes it. */
+const LONG_PRESS_MS = 1200;
 /** Short words take equal room, and a long one what it needs. */
 const WORD = { minWidth: 42, textAlign: 'center', fontWeight: '600' } as const;
 
 /** A red fill means one thing on the toolbar: nobody can hear you. */
-type Look = 'tab' | 'outline' | 'solid' | 'muted' | 'leave';
+type Look = 'tab' | 'openTab' | 'outline' | 'solid' | 'muted' | 'leave';
 
 function looksOf(colors: Colors): Record<Look, [ink: ColorName, ground: ViewStyle]> {
   const outlined = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface };
+  const filled = { backgroundColor: colors.primaryFill[0] };
   return {
     tab: ['primary', {}],
+    openTab: ['onFill', filled],
     outline: ['primary', outlined],
-    solid: ['onFill', { backgroundColor: colors.primaryFill[0] }],
+    solid: ['onFill', filled],
     muted: ['onFill', { backgroundColor: colors.destructiveFill }],
     leave: ['danger', outlined],
   };
@@ -45,6 +49,7 @@ interface Props {
 export function ToolbarButton(props: Props) {
   const { icon, word, label = word, hint, look = 'outline', open, badge, disabled, minWidth, onPress } = props;
   const [ink, ground] = looksOf(useTheme().colors)[look];
+  const inCapsule = look === 'tab' || look === 'openTab';
   const focusRef = useReturnFocus(open === true);
   return (
     <Touchable
@@ -57,8 +62,9 @@ export function ToolbarButton(props: Props) {
       accessibilityHint={hint}
       disabled={disabled}
       onPress={onPress}
+      delayLongPress={LONG_PRESS_MS}
       onLongPress={() => showToast(hint ?? label)}
-      className="shrink grow items-center justify-center rounded-[22px]"
+      className={`shrink grow items-center justify-center ${inCapsule ? 'rounded-full' : 'rounded-2xl'}`}
       style={[ground, minWidth !== undefined && { flexBasis: minWidth, flexShrink: 0 }]}
     >
       <Icon name={icon} size={20} color={ink} />

@@ -35,7 +35,7 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onProj
   usePresentationNotice(pane !== undefined && pane !== 'files');
 
   const tab = (open: boolean, show: () => void) =>
-    ({ open, look: open ? 'solid' : 'tab', onPress: open ? () => onPane(undefined) : show }) as const;
+    ({ open, look: open ? 'openTab' : 'tab', onPress: open ? () => onPane(undefined) : show }) as const;
   const group = `max-w-[400px] flex-row ${oneRow ? 'shrink grow' : 'w-full'}`;
 
   return (

@@ -1,50 +1,56 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { View } from 'react-native';
 import { afterDoubleTap, edgeWithin, within, zoomsFor } from '@/features/files/zoom';
 import type { ZoomableProps } from './zoomable.types';
 
 /** The picture is laid out this many times the room's width, since a phone decodes it at the size of its view. */
 const DETAIL = 2;
 
+/** Where the picture's top left corner lies in the room. */
+interface Place {
+  zoom?: number;
+  x: number;
+  y: number;
+}
+
 /** The gestures run off the JavaScript thread, which captions keep busy. */
 export function Zoomable({ label, aspect: known, children }: ZoomableProps) {
   const [room, setRoom] = useState({ width: 1, height: 1 });
   const aspect = known ?? room.width / room.height;
   const zooms = zoomsFor(room, aspect);
-  const wanted = useSharedValue<{ zoom?: number; x: number; y: number }>({ x: 0, y: 0 });
+  const wanted = useSharedValue<Place>({ x: 0, y: 0 });
 
-  const placed = () => {
+  const placed = ({ zoom: chosen, x, y }: Place) => {
     'worklet';
-    const { zoom: chosen, x, y } = wanted.get();
     const zoom = within(zooms, chosen ?? zooms.first);
     const width = zoom * room.width;
     return { zoom, x: edgeWithin(room.width, width, x), y: edgeWithin(room.height, width / aspect, y) };
   };
   const zoomTo = (next: number, atX: number, atY: number) => {
     'worklet';
-    const { zoom, x, y } = placed();
+    const { zoom, x, y } = placed(wanted.get());
     wanted.set({ zoom: next, x: atX - ((atX - x) * next) / zoom, y: atY - ((atY - y) * next) / zoom });
   };
 
   const gestures = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
-      zoomTo(within(zooms, placed().zoom * scaleChange), focalX, focalY),
+      zoomTo(within(zooms, placed(wanted.get()).zoom * scaleChange), focalX, focalY),
     ),
     Gesture.Pan()
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
-        const { zoom, x, y } = placed();
+        const { zoom, x, y } = placed(wanted.get());
         wanted.set({ zoom, x: x + changeX, y: y + changeY });
       }),
     Gesture.Tap()
       .withTestId('zoom')
       .numberOfTaps(2)
-      .onStart(({ x, y }) => zoomTo(afterDoubleTap(zooms, placed().zoom), x, y)),
+      .onStart(({ x, y }) => zoomTo(afterDoubleTap(zooms, placed(wanted.get()).zoom), x, y)),
   );
   const moved = useAnimatedStyle(() => {
-    const { zoom, x, y } = placed();
+    const { zoom, x, y } = placed(wanted.get());
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom / DETAIL }] };
   });
 
@@ -59,6 +65,7 @@ export function Zoomable({ label, aspect: known, children }: ZoomableProps) {
           onLayout={({ nativeEvent: { layout } }) => layout.width * layout.height > 0 && setRoom(layout)}
         >
           <Animated.View
+            testID="zoomed"
             style={[
               { position: 'absolute', width: room.width * DETAIL, aspectRatio: aspect },
               { transformOrigin: 'top left', pointerEvents: 'none' },

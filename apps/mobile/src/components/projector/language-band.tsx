@@ -16,7 +16,7 @@ export function LanguageBand({ language, fontSize }: { language: LanguageCode; f
   return (
     <View testID={`projector-${language}`} className="flex-1">
       <RollingCaptions language={language} fontSize={fontSize} />
-      <WallText {...aside} role="heading" className="absolute right-0 top-2">
+      <WallText {...aside} role="heading" className="absolute right-0 top-0.5">
         {LANGUAGES[language].nativeName}
       </WallText>
       {isEmpty && (

@@ -21,7 +21,7 @@ export function ProjectorControls({ languages, shown, onToggle, onClose }: Props
   const [isFull, setIsFull] = useState(false);
   const readsOnly = useCall((state) => state.readsOnly);
   return (
-    <View className="shrink flex-row flex-wrap justify-end gap-1">
+    <View className="flex-row flex-wrap justify-end gap-1">
       {/* The lecturer's own laptop may be the one that is projected. */}
       {!readsOnly && <DeviceToggle kind="microphone" size={44} />}
       {languages.length > 1 && (

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@mvm/protocol';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ConnectionBanner } from '@/components/call/connection-banner';
 import { WaitingPrompt } from '@/components/call/waiting-prompt';
 import { CaptionStatus } from '@/components/captions/caption-status';
@@ -42,18 +42,15 @@ export function Projector({ seat: { meeting }, onClose }: { seat: Seat; onClose:
             <LanguageBand language={language} fontSize={fontSize} />
           </View>
         ))}
-        <View className="absolute top-0 max-w-full gap-2 self-center">
+      </View>
+      <View className={`gap-2 ${isWide ? '' : 'flex-row-reverse'}`} style={isWide && { width: corner }}>
+        <ScrollView className="flex-1" contentContainerClassName="gap-2 p-1">
+          <ProjectorControls languages={meeting.languages} shown={shown} onToggle={toggle} onClose={onClose} />
           <BarText>
             {isCutOff ? <ConnectionBanner /> : <CaptionStatus floats />}
             <WaitingPrompt onView={onClose} />
           </BarText>
-        </View>
-      </View>
-      <View
-        className={`justify-between gap-2 ${isWide ? '' : 'flex-row items-end'}`}
-        style={isWide && { width: corner }}
-      >
-        <ProjectorControls languages={meeting.languages} shown={shown} onToggle={toggle} onClose={onClose} />
+        </ScrollView>
         <ReadingCode meeting={meeting} width={corner} languages={shown} />
       </View>
     </SafeFrame>

@@ -1,7 +1,7 @@
 import type { Size } from '@/features/call/tile-layout';
 
-/** A band is at least this many ems high, for three rows and a name, and wide, for 40 Latin letters. */
-const EMS = { down: 5.3, across: 19 };
+/** A band is at least this many ems high, for three rows and a name, and wide, for 32 Latin letters. */
+const EMS = { down: 5.3, across: 17 };
 const LEAST_FONT_SIZE = 18;
 /** Of the longer side. A QR code is scanned from about ten times its width away. */
 const CORNER_SHARE = 0.17;
