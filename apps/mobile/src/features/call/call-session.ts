@@ -85,8 +85,8 @@ export class CallSession {
   /** Passes Pre-join by for a reader or a projector, and for someone who was waiting before a reload. */
   enterUnaided(): void {
     const { waitingAs, purpose, over } = this.entry;
-    if (purpose && !over) return this.join('reading');
-    if (!waitingAs) return;
+    if (purpose && !over) this.join('reading');
+    if (purpose || !waitingAs) return;
     this.media.silence(waitingAs.readsOnly);
     this.devices.release('off');
     for (const kind of DEVICE_KINDS) if (waitingAs[kind]) this.devices.toggle(kind);

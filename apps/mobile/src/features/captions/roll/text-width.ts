@@ -1,4 +1,4 @@
-/** Inter Semibold's widths in ems, rounded up. Other fonts of the app are no wider. */
+/** Inter Semibold's widths in ems, rounded up. */
 const INTER: [number, string][] = [
   [0.28, ' ijlI'],
   [0.33, ",.:;!'¡’‘"],
@@ -14,11 +14,14 @@ const INTER: [number, string][] = [
 ];
 const WIDTHS = new Map(INTER.flatMap(([width, letters]) => [...letters].map((letter) => [letter, width] as const)));
 const EMOJI = 1.4;
+/** As in WenQuanYi, which Linux falls back on. */
+const KANA = 1.025;
 
 function letterWidth(letter: string): number {
   const known = WIDTHS.get(letter) ?? WIDTHS.get(letter.normalize('NFD').charAt(0));
   if (known !== undefined) return known;
   if (/\p{Mn}/u.test(letter)) return 0;
+  if (/[\u3040-\u30ff]/.test(letter)) return KANA;
   return /\p{Extended_Pictographic}/u.test(letter) ? EMOJI : 1;
 }
 

@@ -49,10 +49,9 @@ export function wordsOf(sentence: Sentence, rowWidth: number): Word[] {
   });
 }
 
+/** A note stays in one piece if a row can hold it. */
 export const wordsOfNote = (note: string, rowWidth: number): Word[] =>
-  splitWords(`(${note})`, rowWidth).map((text, index, all) =>
-    wordOf('note', index < all.length - 1 ? text : `${text} `),
-  );
+  cutToWidth(`(${note}) `, rowWidth / SMALL).map((text) => wordOf('note', text));
 
 /** Fills rows from the start, so that a word's place depends on nothing after it. */
 export function wrap<Piece extends Pick<Word, 'width' | 'inkWidth'>>(words: readonly Piece[], rowWidth: number) {
