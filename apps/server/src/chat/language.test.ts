@@ -22,6 +22,18 @@ test.each([
   ['明天下午三点', 'en ja zh', 'en', 'zh'],
   ['我们明天下午三点开会', 'en ja zh', 'ja', 'zh'],
   ['我們明天下午三點開會', 'en ja zh', 'en', 'zh'],
+  ['田中さん，请把资料发给我。', 'en ja zh', 'ja', 'zh'],
+  ['这个bug我明天fix', 'en ja zh', 'en', 'zh'],
+  ['这个 bug 我明天 fix', 'en ja zh', 'en', 'zh'],
+  ['这个ｂｕｇ我明天ｆｉｘ', 'en zh', 'zh', 'zh'],
+  ['這個feature還沒merge', 'en ja zh', 'ja', 'zh'],
+  ['这个キャンペーン下周开始', 'en ja zh', 'ja', 'zh'],
+  ['谢谢さくらさん', 'en ja zh', 'ja', 'zh'],
+  ['「お疲れ様」是什么意思？', 'en ja zh', 'ja', 'zh'],
+  ['東京都千代田区霞関三丁目 営業本部長 渡辺', 'en ja zh', 'zh', 'ja'],
+  ['张伟さんに確認します', 'en ja zh', 'zh', 'ja'],
+  ['What does 「お疲れ様でした」 mean?', 'en ja zh', 'ja', 'en'],
+  ['pull request 확인 부탁드립니다', 'en ko', 'en', 'ko'],
   ['El precio es muy alto', 'en es fr', 'en', 'es'],
   ['Je suis d’accord', 'en es fr', 'es', 'fr'],
   ['Hört ihr mich?', 'en de ja', 'ja', 'de'],
@@ -53,7 +65,7 @@ test.each([
   expect(await languageOfMessage(text, ['en', 'ja'], 'en')).toBeUndefined(),
 );
 
-test('the detector is loaded only to tell two languages in Latin letters apart', async () => {
+test('the detector is loaded only when the letters leave it open', async () => {
   const load = vi.fn((original) => original());
   vi.doMock('eld/extrasmall', load);
   vi.resetModules();

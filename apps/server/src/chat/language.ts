@@ -1,5 +1,6 @@
 import { LANGUAGE_CODES, type LanguageCode, languagesByScript } from '@mvm/protocol';
 import { withoutVerbatim } from '@mvm/protocol/verbatim';
+import { japaneseLead } from './han.ts';
 import { inMainScript } from './main-script.ts';
 import { hasWords } from './words.ts';
 
@@ -8,17 +9,21 @@ const FEWEST_TELLING_LETTERS = 7;
 /** How far another language's score, out of 1, must pass that of the sender's own. */
 const CLEAR_LEAD = 0.1;
 
-/** Japanese goes without kana only in a phrase such as 資料確認済. */
-const LONGEST_KANJI_PHRASE = 10;
-/** The commonest characters of Chinese talk that Japanese does without. */
-const CHINESE_ONLY = /[们們这這吗嗎呢吧啊你您很没沒请谢说么麼对见问时开]/u;
+/** Japanese and Chinese share words such as 了解 and 東京本社, in which the detector sees only the commoner one. */
+const FEWEST_TELLING_KANJI = 5;
 
-function japaneseOrChinese(words: string, senderReads: LanguageCode): LanguageCode {
-  const isPhrase = (words.match(/\p{sc=Han}/gu)?.length ?? 0) <= LONGEST_KANJI_PHRASE && !CHINESE_ONLY.test(words);
-  return isPhrase && senderReads === 'ja' ? 'ja' : 'zh';
+const isShort = (words: string) =>
+  words.replace(/\P{L}/gu, '').length < (/\p{sc=Han}/u.test(words) ? FEWEST_TELLING_KANJI : FEWEST_TELLING_LETTERS);
+
+/** A phrase that the message is about, as in `What does 「お疲れ様」 mean?` */
+const CITED = /「[^「」]{1,10}」|“[^“”]{1,10}”|"[^"]{1,10}"/gu;
+
+/** The part of a message that tells its language. */
+function wordsOf(text: string, senderReads: LanguageCode): string {
+  const prose = withoutVerbatim(text).normalize('NFKC');
+  const uncited = prose.replace(CITED, ' ');
+  return inMainScript(isShort(uncited) ? prose : uncited, senderReads);
 }
-
-const isShort = (words: string) => words.replace(/\P{L}/gu, '').length < FEWEST_TELLING_LETTERS;
 
 async function scoresOf(words: string): Promise<Record<string, number>> {
   // It takes 90 MB, and few meetings need it. Lighter ones misjudge short lines.
@@ -33,6 +38,12 @@ async function byWords(words: string, candidates: LanguageCode[], senderReads: L
   return candidates.reduce((best, language) => (scoreOf(language) > scoreOf(best) ? language : best));
 }
 
+async function japaneseOrChinese(words: string, senderReads: LanguageCode): Promise<LanguageCode> {
+  const lead = japaneseLead(words);
+  if (Math.abs(lead) > 0.5) return lead > 0 ? 'ja' : 'zh';
+  return byWords(words, lead > 0 ? ['ja', 'zh'] : ['zh', 'ja'], senderReads);
+}
+
 /** Which of the meeting's languages a message is in: by its script, then by its words, then by what its sender reads. */
 export async function languageOfMessage(
   text: string,
@@ -40,11 +51,11 @@ export async function languageOfMessage(
   senderReads: LanguageCode,
 ): Promise<LanguageCode | undefined> {
   if (!hasWords(text)) return undefined;
-  const words = inMainScript(withoutVerbatim(text));
+  const words = wordsOf(text, senderReads);
   const candidates = languagesByScript(words, languages);
-  if (candidates.length < 2) return candidates[0];
-  const isInKanji = candidates.includes('ja') && candidates.includes('zh');
-  return isInKanji ? japaneseOrChinese(words, senderReads) : byWords(words, candidates, senderReads);
+  const mayBeChinese = candidates.includes('ja') && languages.includes('zh') && /\p{sc=Han}/u.test(words);
+  if (mayBeChinese) return japaneseOrChinese(words, senderReads);
+  return candidates.length < 2 ? candidates[0] : byWords(words, candidates, senderReads);
 }
 
 /** Like `languageOfMessage`, for text that may well be in none of the meeting's languages. Undefined if it clearly is. */
@@ -55,7 +66,7 @@ export async function languageIfAmong(
 ): Promise<LanguageCode | undefined> {
   const language = await languageOfMessage(text, languages, senderReads);
   if (!language) return undefined;
-  const words = inMainScript(withoutVerbatim(text));
+  const words = wordsOf(text, senderReads);
   const isInLatinLetters = languagesByScript(words, ['en']).length > 0;
   if (!isInLatinLetters)
     return (await languageOfMessage(text, LANGUAGE_CODES, language)) === language ? language : undefined;

@@ -11,7 +11,7 @@ export const chatMessage = z.object({
   text: z.string(),
   /** Absent when the text has no words in any of the meeting's languages. */
   language: languageCode.optional(),
-  /** Chinese that was typed in Traditional characters, in the script from which each reader's device converts. */
+  /** For programs: Chinese that was typed in Traditional characters, in Simplified ones. People are shown `text`. */
   simplified: z.string().optional(),
   sentAt: instant,
   /** The server knows only `sent`. */

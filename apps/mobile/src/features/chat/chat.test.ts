@@ -162,15 +162,18 @@ it('delivers every message once and in order, and shows the server’s chat, thr
   expect(repeats).toBeGreaterThan(0);
 });
 
-it('shows Chinese in the reader’s script, but one’s own message as typed and untranslated', () => {
+it('shows a message as typed to everyone, and only its translation in the reader’s script', () => {
   const message = { text: '開會', simplified: '开会', language: 'zh', translations: { en: 'Meeting' } };
   const traditional = { language: 'zh', convert: () => '開會' };
   expect(readingOfMessage(message, traditional, false)).toEqual({ original: { text: '開會', language: 'zh-Hant' } });
   expect(readingOfMessage(message, { language: 'en' }, false)).toEqual({
-    original: { text: '开会', language: 'zh-Hans' },
+    original: { text: '開會', language: 'zh-Hant' },
     translation: { text: 'Meeting', language: 'en' },
   });
   expect(readingOfMessage(message, { language: 'en' }, true)).toMatchObject({ original: { text: '開會' } });
+  expect(readingOfMessage({ text: '开会', language: 'zh', translations: {} }, traditional, false)).toEqual({
+    original: { text: '开会', language: 'zh-Hans' },
+  });
   const japanese = { text: '会議', language: 'ja', translations: { zh: '开会' } };
   expect(readingOfMessage(japanese, traditional, false)).toEqual({
     original: { text: '会議', language: 'ja' },

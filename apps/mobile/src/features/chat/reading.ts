@@ -7,12 +7,13 @@ interface MessageReading {
   translation?: Passage;
 }
 
-/** A message as one viewer reads it. Their own stays as they typed it. */
+/** A message as one viewer reads it. What was typed stays as it is: only a translation takes their script. */
 export function readingOfMessage(message: ShownMessage, viewer: Viewer, isOwn: boolean): MessageReading {
-  const { text, simplified = text, language, translations } = message;
+  const { text, simplified, language, translations } = message;
   if (!language) return { original: { text } };
-  const original = passageOf(simplified, language, viewer.convert);
-  if (isOwn) return { original: { ...original, text } };
+  // The tag only chooses a typeface.
+  const original: Passage = simplified ? { text, language: 'zh-Hant' } : passageOf(text, language);
+  if (isOwn) return { original };
   const translated = translations[viewer.language];
   // A name or an "OK" may come back unchanged.
   if (!translated || translated === text) return { original };
