@@ -145,6 +145,16 @@ test('files are shared, opened and presented', async ({ request, openPerson }) =
     await expect(guest.getByRole('toolbar')).toBeVisible();
   });
 
+  await test.step('a file is removed for everyone, by its uploader or the host only', async () => {
+    await Promise.all([button(host, 'Files').click(), button(guest, 'Files').click()]);
+    await expect(guest.getByRole('button', { name: /^Remove / })).toHaveAccessibleName(/👍\.html$/);
+    await button(host, 'Remove 議事録 été.pdf').click();
+    await expectAccessible(host);
+    await button(host, 'Remove').click();
+    await expect(guest.getByTestId('file')).toHaveCount(2);
+    await Promise.all([button(host, 'Close files').click(), button(guest, 'Close files').click()]);
+  });
+
   await test.step('the files can still be saved after the end', async () => {
     await button(host, 'Leave').click();
     await button(host, 'End for all').click();

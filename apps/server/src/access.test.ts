@@ -63,6 +63,8 @@ const RULES = {
   chatHistory: whileKept([...READERS, 'left']),
   listFiles: whileKept([...READERS, 'left']),
   openFile: { ...whileKept([...READERS, 'left']), expired: [] },
+  // The file is the host's.
+  removeFile: { ...always(['host', ...OWNER]), expired: [] },
   getNote: whileKept(READERS),
   uploadFile: { ...untilTheEnd(READERS), limited: ['presenter', 'host', ...OWNER] },
 
@@ -90,7 +92,7 @@ const SPOILERS = [
   ['endMeeting', 'deleteAccount'],
   ['deleteMeeting'],
   ['presenter.set', 'participant.admit', 'participant.leave'],
-  ['participant.remove'],
+  ['removeFile', 'participant.remove'],
 ];
 
 function inputOf(name, { meeting, username, file, line, callers: { attendee, waiting } }, noteVersion) {
@@ -137,6 +139,8 @@ function attempts(mvm, cast, connections) {
     if (name in ROUTES) {
       const call = { token, id: cast.meeting.id, fileId: cast.file.id, body: inputOf(name, cast) };
       const { status, body } = await mvm.call(name, call);
+      // The next caller needs a file too.
+      if (name === 'removeFile' && status < 300) cast.file = cast.spareFile;
       return status < 300 ? 'ok' : body.code;
     }
     const { send, code } = connections[caller];

@@ -6,6 +6,7 @@ export type PresentedFile = z.infer<typeof schemas.presentedFile>;
 
 export interface FileEvents {
   'file.added': (file: SharedFile) => void;
+  'file.removed': (fileId: string) => void;
 }
 
 /** What one meeting may hold, so that no meeting can fill the server's disk. */
@@ -26,14 +27,19 @@ export function presentationOf({ mimeType }: Pick<SharedFile, 'mimeType'>): 'ima
 export const harmlessTypeOf = (file: Pick<SharedFile, 'mimeType'>): string =>
   presentationOf(file) ? file.mimeType : OPAQUE_TYPE;
 
-/**
- * A name as it is shown and saved, without the marks that reorder text or the long gaps that push it out of sight. With
- * U+202E, `report…fdp.exe` would read as `report…exe.pdf`.
- */
+const BLANKS = String.raw`\s\p{Default_Ignorable_Code_Point}\p{Cf}\u2800\ufffc\u{1d159}`;
+const VISIBLE = new RegExp(String.raw`[^${BLANKS}\p{M}]`, 'u');
+/** The tags that spell a flag such as Scotland's are no gap. */
+const LONG_GAP = new RegExp(String.raw`(\u{1f3f4}[\u{e0020}-\u{e007f}]{1,7})|[${BLANKS}]{4,}|[\u2028\u2029]`, 'gu');
+
+export const showsAnything = (name: string): boolean => VISIBLE.test(name);
+
+/** With U+202E, `report…fdp.exe` would read as `report…exe.pdf`. */
+export const withoutReordering = (name: string): string => name.replace(/\p{Bidi_Control}/gu, '');
+
+/** A name as it is shown and saved: in its own order, and without the long gaps that push its ending out of sight. */
 export const honestFileName = (name: string): string =>
-  name
-    .replace(/\p{Bidi_Control}/gu, '')
-    .replace(/[\s\u115f\u1160\u200b\u2060\u2800\u3164\uffa0]{4,}|[\u2028\u2029]/gu, ' ');
+  showsAnything(name) ? withoutReordering(name).replace(LONG_GAP, (_, flag?: string) => flag ?? ' ') : '_';
 
 /** The server's page that draws a PDF. Browsers frame it, phones show it in a web view, and both talk to it in JSON. */
 export const PDF_VIEWER_PATH = '/pdf-viewer/';

@@ -46,6 +46,8 @@ export const ROUTES = {
   uploadFile: { method: 'POST', path: '/meetings/:id/files', caller: 'member' },
   /** Answers with the file's bytes. */
   openFile: { method: 'GET', path: '/meetings/:id/files/:fileId', caller: 'member' },
+  /** For its uploader and the host. */
+  removeFile: { method: 'DELETE', path: '/meetings/:id/files/:fileId', caller: 'member' },
 
   requestLanguage: { method: 'POST', path: '/language-requests', caller: 'account' },
   reportError: { method: 'POST', path: '/errors', caller: 'anyone' },

@@ -45,7 +45,50 @@ async function scene(settings) {
   };
 }
 
+describe('removing', () => {
+  test('its uploader removes a presented file: it leaves the stage, the list and the store', async () => {
+    const { mvm, meeting, upload, stored } = await scene();
+    const [host, guest, other] = [await mvm.enterAsHost(meeting), await mvm.enter(meeting), await mvm.enter(meeting)];
+    const [{ body: wrong }, { body: right }] = [await upload(guest, { type: 'image/png' }), await upload(guest)];
+    const remove = (caller, { id: fileId }) => mvm.call('removeFile', { ...caller, fileId });
+    const presented = async () => (await meeting.asHost('getMeeting')).presentedFile;
+    await host.send('presenter.show', { file: { fileId: wrong.id, page: 1 } });
+
+    expect((await remove(other, wrong)).body.code).toBe('forbidden');
+    expect(await presented()).toMatchObject({ fileId: wrong.id });
+    expect((await remove(guest, wrong)).status).toBe(204);
+    expect(await other.heard('file.removed')).toEqual([wrong.id]);
+    expect(await presented()).toBeNull();
+    expect(await mvm.ok('listFiles', other)).toEqual([right]);
+    expect(await stored()).toEqual([right.id]);
+    expect((await mvm.call('openFile', { ...other, fileId: wrong.id })).body.code).toBe('file_not_found');
+    expect((await remove(guest, wrong)).body.code).toBe('file_not_found');
+  });
+
+  test('the host removes a guest’s file, even after the end', async () => {
+    const { mvm, meeting, account, upload, stored } = await scene();
+    const { body: file } = await upload(await mvm.enter(meeting));
+    await meeting.asHost('endMeeting');
+    await mvm.ok('removeFile', { ...account, fileId: file.id });
+    expect(await stored()).toEqual([]);
+  });
+});
+
 describe('sharing', () => {
+  test('a name that shows nothing is refused, and one stored earlier is made honest', async () => {
+    const { mvm, account, upload } = await scene();
+    for (const name of ['\u200b', '\u3164\u3000', '\u202e', '\u2800', '\ufe0f\u00ad', '\u{e0041}', ' \u0301'])
+      expect((await upload(account, { name })).body.code).toBe('invalid_request');
+    await upload(account);
+    const db = await databaseOf(mvm);
+    await db.updateTable('sharedFiles').set({ name: 'a\u202efdp.exe' }).execute();
+    const [file] = await mvm.ok('listFiles', account);
+    expect(file.name).toBe('afdp.exe');
+    await db.updateTable('sharedFiles').set({ name: '\u200b' }).execute();
+    const { headers } = await mvm.call('openFile', { ...account, fileId: file.id });
+    expect(headers.get('content-disposition')).toMatch(/''_$/);
+  });
+
   test('a file is announced to those in the meeting, listed, and opened after a restart', async () => {
     const { mvm, meeting, upload } = await scene();
     const [host, guest] = [await mvm.enterAsHost(meeting), await mvm.enter(meeting)];
@@ -99,13 +142,15 @@ describe('sharing', () => {
 
   test.each([
     ['report\u202efdp.exe', 'reportfdp.exe'],
+    [`a.pdf${'\u2063\u00a0\u{e0020}'.repeat(30)}.exe`, 'a.pdf .exe'],
     ['\u2067a\u200f.exe\u2069', 'a.exe'],
     [`report.pdf${' \u3164'.repeat(60)}.exe`, 'report.pdf .exe'],
-  ])('a name that disguises its ending is kept, but saved as what it is', async (name, saved) => {
+  ])('a name that disguises its ending is listed in its own order, and saved as what it is', async (name, saved) => {
     const { mvm, account, upload } = await scene();
     const { body: file } = await upload(account, { name });
     const { headers } = await mvm.call('openFile', { ...account, fileId: file.id });
-    expect([file.name, decodeURIComponent(headers.get('content-disposition').split("''")[1])]).toEqual([name, saved]);
+    expect(file.name).toBe(name.replace(/\p{Bidi_Control}/gu, ''));
+    expect(decodeURIComponent(headers.get('content-disposition').split("''")[1])).toBe(saved);
   });
 
   test('an upload that is repeated under its id is stored once, even if the two overlap', async () => {

@@ -7,6 +7,7 @@ import type { Platform } from '../platform/platform.ts';
 import type { Sockets } from '../platform/realtime/sockets.ts';
 import { fileEvents } from './events.ts';
 import { servePdfViewer } from './pdf-viewer.ts';
+import { fileRemoval } from './removal.ts';
 import { fileRoutes } from './routes.ts';
 import { Shelf } from './shelf.ts';
 import { FileRecords } from './store.ts';
@@ -28,6 +29,7 @@ export async function addFiles(platform: Platform, api: Api, parts: Parts): Prom
   const shelf = new Shelf(platform, records, store);
   watchForStrays(platform, store);
   fileRoutes(platform, api, { io, records, shelf, uploaders: new Uploaders(platform, meetings, roster.store) });
+  fileRemoval(platform, api, { io, meetings, records, shelf });
   fileEvents(api, meetings, records);
   await servePdfViewer(app);
 }

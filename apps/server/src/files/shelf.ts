@@ -72,7 +72,8 @@ export class Shelf {
     throw new Refusal('storage_full', `A meeting holds up to ${MEETING_STORAGE.files} files and ${megabytes} MB`);
   }
 
-  private async sweep(meetingId?: string): Promise<void> {
+  /** Deletes the bytes that no record names, in one meeting or in all. */
+  async sweep(meetingId?: string): Promise<void> {
     for (const id of await this.ledger.unwanted(meetingId)) await this.discard(id);
   }
 

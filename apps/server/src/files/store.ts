@@ -1,4 +1,4 @@
-import { type Participant, ROUTES, type SharedFile } from '@mvm/protocol';
+import { type Participant, ROUTES, type SharedFile, withoutReordering } from '@mvm/protocol';
 import type { Database, Tables } from '../platform/database/tables.ts';
 import { Ledger } from './ledger.ts';
 
@@ -17,6 +17,10 @@ export class FileRecords {
       await db.insertInto('sharedFiles').values(row).execute();
     });
     return this.fromRow(row);
+  }
+
+  async remove({ id }: SharedFile): Promise<void> {
+    await this.db.deleteFrom('sharedFiles').where('id', '=', id).execute();
   }
 
   /** Oldest first. `until` leaves out later files. */
@@ -48,6 +52,8 @@ export class FileRecords {
   private fromRow({ uploadId: _, ...row }: Row): SharedFile {
     return {
       ...row,
+      // On the way out, so that it covers what earlier versions stored.
+      name: withoutReordering(row.name),
       url: this.origin() + ROUTES.openFile.path.replace(':id', row.meetingId).replace(':fileId', row.id),
     };
   }

@@ -22,6 +22,7 @@ export async function castIn(mvm, state) {
   const [meeting, other] = await Promise.all([mvm.meeting({ start: false }), mvm.meeting({ start: false })]);
   const { displayName: username } = await meeting.asHost('me');
   const file = await meeting.asHost('uploadFile', fileForm({ type: 'image/png' }));
+  const spareFile = await meeting.asHost('uploadFile', fileForm());
   const expiredSeat = await mvm.join(meeting);
   await mvm.clock.advance(SEAT_TOKEN_MS);
   const started = state !== 'scheduled';
@@ -65,5 +66,5 @@ export async function castIn(mvm, state) {
     host: hostInCall,
     hostAccount: { token: meeting.hostToken },
   };
-  return { meeting, username, file, line, callers };
+  return { meeting, username, file, spareFile, line, callers };
 }

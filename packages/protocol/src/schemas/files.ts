@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { OPAQUE_TYPE } from '../files.ts';
+import { OPAQUE_TYPE, showsAnything } from '../files.ts';
 import { LENGTHS } from '../limits.ts';
 import { id, instant, text } from './fields.ts';
 
@@ -18,10 +18,11 @@ export const sharedFile = z.object({
 /** A download's header holds the name percent-encoded, and proxies allow 4 KB for all of a reply's headers. */
 const MAX_ENCODED_NAME = 2400;
 
-/** What a sender says about a file. The name is kept as it is, or refused. */
+/** What a sender says about a file. The name is stored as it is, or refused. */
 export const uploadedFile = z.object({
   name: text(LENGTHS.fileName, (name) => name)
     .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), { error: 'Must hold no control characters', abort: true })
+    .refine(showsAnything, 'Must hold a visible character')
     .refine((name) => encodeURIComponent(name).length <= MAX_ENCODED_NAME, 'Too long'),
   mimeType: z
     .string()

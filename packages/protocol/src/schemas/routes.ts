@@ -83,6 +83,7 @@ export const ROUTE_SCHEMAS = {
   listFiles: { params, reply: z.array(sharedFile) },
   uploadFile: { params, query: uploadQuery, reply: sharedFile },
   openFile: { params: params.extend({ fileId: id }) },
+  removeFile: { params: params.extend({ fileId: id }) },
 
   requestLanguage: {
     body: z.object({

@@ -1,5 +1,5 @@
 import { clockTime } from '@mvm/protocol/transcript';
-import type { Meeting } from '@mvm/protocol';
+import { mayRemoveFile, type Meeting } from '@mvm/protocol';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +49,7 @@ function TranscriptOptions({ meeting }: { meeting: Meeting }) {
 }
 
 /** Someone who left early can't read the note, which has gone on changing without them. */
-function KeptRecords({ seat: { meeting, token }, withNote }: { seat: Seat; withNote: boolean }) {
+function KeptRecords({ seat: { meeting, self, token }, withNote }: { seat: Seat; withNote: boolean }) {
   const { t } = useTranslation('call');
   const { server } = useCallSession().entry;
   const names = useCall(({ participants }) => namesOf(participants));
@@ -57,7 +57,11 @@ function KeptRecords({ seat: { meeting, token }, withNote }: { seat: Seat; withN
   return (
     <>
       {withNote && <KeptNote access={access} title={meeting.title} />}
-      <KeptFiles access={access} nameOf={(id) => names.get(id) ?? t('people.unknown')} />
+      <KeptFiles
+        access={access}
+        nameOf={(id) => names.get(id) ?? t('people.unknown')}
+        mayRemove={(file) => mayRemoveFile(file, self)}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isPresenter, mayContribute, presentationOf } from '@mvm/protocol';
+import { isPresenter, mayContribute, mayRemoveFile, presentationOf } from '@mvm/protocol';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -67,6 +67,7 @@ export function FilesPane({ seat, onOpenNote, onClose }: Props) {
               access={access}
               file={file}
               uploader={names.get(file.uploaderParticipantId) ?? t('call:people.unknown')}
+              onRemove={mayRemoveFile(file, seat.self) ? () => shared.remove(access, file) : undefined}
             >
               {presents && presentationOf(file) && <PresentButton file={file} onPresented={onClose} />}
             </FileRow>

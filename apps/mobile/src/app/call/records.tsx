@@ -77,7 +77,7 @@ function NoteAndFiles({ meeting, access }: Props) {
       {(nameOf) => (
         <>
           <KeptNote access={access} title={meeting.title} />
-          <KeptFiles access={access} nameOf={nameOf} />
+          <KeptFiles access={access} nameOf={nameOf} mayRemove={() => true} />
         </>
       )}
     </WithNames>

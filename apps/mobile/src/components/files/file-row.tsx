@@ -9,6 +9,7 @@ import type { MemberAccess } from '@/features/meetings/member-access';
 import { useLargeText } from '@/hooks';
 import { FileHeading } from './file-heading';
 import { ProgressBar } from './progress-bar';
+import { RemoveButton } from './remove-button';
 
 const ICONS = { image: 'image-outline', pdf: 'document-text-outline', other: 'document-outline' } as const;
 
@@ -16,11 +17,13 @@ interface Props {
   access: MemberAccess;
   file: SharedFile;
   uploader: string;
+  /** Given if this person may remove it. */
+  onRemove?: () => Promise<unknown>;
   /** What else can be done with it. */
   children?: ReactNode;
 }
 
-export function FileRow({ access, file, uploader, children }: Props) {
+export function FileRow({ access, file, uploader, onRemove, children }: Props) {
   const { t } = useTranslation('files');
   const { open, fraction } = useOpenFile(access, file);
   const { name } = file;
@@ -43,7 +46,10 @@ export function FileRow({ access, file, uploader, children }: Props) {
           )}
         </FileHeading>
       </Touchable>
-      {children}
+      <View className="flex-row items-center justify-end gap-1">
+        {children}
+        {onRemove && <RemoveButton file={file} onRemove={onRemove} />}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { honestFileName, type SharedFile } from '@mvm/protocol';
 import type { MemberAccess } from '@/features/meetings/member-access';
 import { request } from '@/services/api';
+import { failureCode } from '@/services/api/errors';
 import { whileMoving, type TransferOptions } from '@/services/api/transfer';
 import type { PickedFile } from './device/types';
 
@@ -9,6 +10,15 @@ export const withHonestName = (file: SharedFile): SharedFile => ({ ...file, name
 
 export const listFiles = async ({ server, meetingId: id, token }: MemberAccess): Promise<SharedFile[]> =>
   (await request('listFiles', { server, token, params: { id } })).map(withHonestName);
+
+/** A file that has gone already counts as removed. */
+export async function removeFile({ server, meetingId: id, token }: MemberAccess, fileId: string): Promise<void> {
+  try {
+    await request('removeFile', { server, token, params: { id, fileId } });
+  } catch (error) {
+    if (failureCode(error) !== 'file_not_found') throw error;
+  }
+}
 
 export function uploadFile(
   { server, meetingId: id, token }: MemberAccess,

@@ -63,10 +63,32 @@ it('counts as new the files that others add after one’s arrival, each once, ev
 it('merges the list with live events, newest first and each once', async () => {
   const { stream, state } = await scene([200, [record('a', 1), record('b', 2)]]);
   stream.handlers['file.added'](record('b', 2));
+  const catchingUp = stream.catchUp(SEAT);
   stream.handlers['file.added'](record('c', 3));
   expect(state().loaded).toBe(false);
-  await stream.catchUp(SEAT);
+  await catchingUp;
   expect(state()).toMatchObject({ loaded: true, files: [{ id: 'c' }, { id: 'b' }, { id: 'a' }] });
+});
+
+it('drops a file that was removed live or during an outage, and no late list brings one back', async () => {
+  const [a, b, c] = [record('a', 1), record('b', 2), record('c', 3)];
+  const { stream, state } = await scene([200, [a]], [200, [b]]);
+  await stream.catchUp(SEAT);
+  stream.handlers['file.added']({ ...b, uploaderParticipantId: 'other' });
+  const catchingUp = stream.catchUp(SEAT);
+  stream.handlers['file.removed']('b');
+  stream.handlers['file.added']({ ...c, uploaderParticipantId: 'other' });
+  await catchingUp;
+  expect(state()).toMatchObject({ files: [{ id: 'c' }], unseen: 1 });
+});
+
+it('keeps a file whose removal failed, and takes one that has gone already as removed', async () => {
+  const { files, stream, state } = await scene([403, { code: 'forbidden' }], [404, { code: 'file_not_found' }]);
+  stream.handlers['file.added'](record('a', 1));
+  await expect(files.remove(SEAT, record('a', 1))).rejects.toThrow();
+  expect(state().files).toHaveLength(1);
+  await files.remove(SEAT, record('a', 1));
+  expect(state().files).toEqual([]);
 });
 
 it('refuses a file over 25 MB without sending it', async () => {
@@ -114,8 +136,8 @@ it('gives up its uploads, failed or in hand, when the call is over', async () =>
 
 it('shows no name that disguises its ending', async () => {
   const { stream, state } = await scene([200, [record('a\u202efdp.exe', 1)]]);
-  stream.handlers['file.added'](record('b\u202egnp.exe', 2));
   await stream.catchUp(SEAT);
+  stream.handlers['file.added'](record('b\u202egnp.exe', 2));
   expect(state().files.map(({ name }) => name)).toEqual(['bgnp.exe', 'afdp.exe']);
 });
 

@@ -5,7 +5,7 @@ import { seatOf, type CallState } from '@/features/call/state/call-state';
 import type { SeatKey, StreamHost } from '@/features/call/state/ports';
 import { failureCode, type FailureCode } from '@/services/api/errors';
 import type { PickedFile } from './device/types';
-import { listFiles, uploadFile, withHonestName } from './files-api';
+import { listFiles, removeFile, uploadFile, withHonestName } from './files-api';
 
 export type UploadStatus =
   { name: 'sending'; fraction: number } | { name: 'failed'; code: FailureCode; canRetry: boolean };
@@ -43,18 +43,25 @@ export class SharedFiles {
     fullStage: false,
   }));
   private readonly inHand = new Map<string, AbortController>();
+  /** So that a list or an upload's answer that was on its way brings none of them back. */
+  private readonly removedIds = new Set<string>();
+  private unseenIds: string[] = [];
 
   constructor(
     private readonly call: StreamHost & { store: StoreApi<CallState> },
     private readonly server: string,
   ) {
     call.follow({
-      handlers: { 'file.added': (file) => this.add([file], true) },
+      handlers: { 'file.added': (file) => this.add([file], true), 'file.removed': (id) => this.drop([id]) },
       catchUp: async (seat) => {
-        this.add(await listFiles({ ...seat, server }), this.store.getState().loaded);
+        const known = this.store.getState().files.map(({ id }) => id);
+        const listed = await listFiles({ ...seat, server });
+        // Only what was here before asking, since a newer file may be missing from the list too.
+        this.drop(known.filter((id) => !listed.some((file) => file.id === id)));
+        this.add(listed, this.store.getState().loaded);
         this.store.setState({ loaded: true });
       },
-      // Files are only ever added, so a late list does no harm.
+      // A removed file never returns, so a late list does no harm.
       interrupt: () => undefined,
     });
     call.store.subscribe(({ phase }) => {
@@ -98,20 +105,34 @@ export class SharedFiles {
     this.forget(upload);
   }
 
+  async remove(seat: SeatKey, { id }: SharedFile): Promise<void> {
+    await removeFile({ ...seat, server: this.server }, id);
+    this.drop([id]);
+  }
+
   markSeen(): void {
+    this.unseenIds = [];
     this.store.setState({ unseen: 0 });
   }
 
   private add(arrivals: SharedFile[], areNews = false): void {
-    const { files: known, unseen } = this.store.getState();
+    const { files: known } = this.store.getState();
     const selfId = seatOf(this.call.store.getState().phase)?.self.id;
     const byId = new Map(known.map((file) => [file.id, file]));
     const news = areNews ? arrivals.filter((file) => !byId.has(file.id) && file.uploaderParticipantId !== selfId) : [];
     for (const file of arrivals) byId.set(file.id, withHonestName(file));
-    const files = [...byId.values()].sort(
-      (a, b) => b.uploadedAt.localeCompare(a.uploadedAt) || b.id.localeCompare(a.id),
-    );
-    this.store.setState({ files, unseen: unseen + news.length });
+    this.unseenIds.push(...news.map(({ id }) => id));
+    this.show([...byId.values()].sort((a, b) => b.uploadedAt.localeCompare(a.uploadedAt) || b.id.localeCompare(a.id)));
+  }
+
+  private drop(ids: string[]): void {
+    for (const id of ids) this.removedIds.add(id);
+    this.show(this.store.getState().files);
+  }
+
+  private show(files: readonly SharedFile[]): void {
+    const stays = (id: string) => !this.removedIds.has(id);
+    this.store.setState({ files: files.filter(({ id }) => stays(id)), unseen: this.unseenIds.filter(stays).length });
   }
 
   private forget({ id, file }: Upload): void {
