@@ -49,10 +49,11 @@ test('it serves the files that lie outside the web app', async ({ request }) => 
 });
 
 test('it captions recordings', () => {
-  const args = ['caption', 'en.wav', 'en-8k.flac', 'en-stereo-44k.mp3', '--languages', 'en,ja', '--json'];
+  const files = ['en.wav', 'en-8k.flac', 'en-stereo-44k.mp3', 'en.m4a', 'en-live.webm', 'en.ogg'];
+  const args = ['caption', ...files, '--languages', 'en,ja', '--json'];
   const printed = execFileSync(INSTALLED_MVM, args, { cwd: clipPath(''), encoding: 'utf8' });
   const line = { sourceText: expect.stringMatching(/too high/), translations: { ja: expect.stringContaining('高') } };
-  expect(JSON.parse(`[${printed.trim().replaceAll('\n', ',')}]`)).toMatchObject([line, line, line]);
+  expect(JSON.parse(`[${printed.trim().replaceAll('\n', ',')}]`)).toMatchObject(files.map(() => line));
 });
 
 test('it runs a folder of Mozilla’s models, and asks the hub for what that lacks', async () => {

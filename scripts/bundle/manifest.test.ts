@@ -1,12 +1,13 @@
 import { expect, test } from 'vitest';
 import server from '../../apps/server/package.json' with { type: 'json' };
 import lock from '../../package-lock.json' with { type: 'json' };
+import captions from '../../packages/captions/package.json' with { type: 'json' };
 import root from '../../package.json' with { type: 'json' };
 
 const locked = Object.entries(lock.packages).filter(([path, { link }]) => path.includes('node_modules/') && !link);
 
 test('what the package leaves for npm to install is what the server is tested with', () => {
-  expect(server.dependencies).toMatchObject(root.dependencies);
+  expect({ ...captions.dependencies, ...server.dependencies }).toMatchObject(root.dependencies);
 });
 
 test('llama.cpp’s builds are those of the bundled node-llama-cpp, which takes no other', () => {

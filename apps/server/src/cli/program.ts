@@ -35,7 +35,7 @@ export function createProgram(buildWeb?: BuildWeb): Command {
   const captionCommand = program
     .command('caption')
     .description('caption and translate recordings')
-    .argument('<file...>', 'WAV, FLAC or MP3 recordings')
+    .argument('<file...>', 'recordings, of sound or video')
     .requiredOption('--languages <codes>', 'the languages spoken and read, such as en,ja,zh')
     .addOption(new Option('--format <format>', 'print a transcript, as the app saves it').choices(['text', 'vtt']))
     .option('--read <code>', "the transcript's language beside the original (default: the first of --languages)")

@@ -41,3 +41,11 @@ test('the lines before a model’s failure are still given', async () => {
   expect(lines).toMatchObject([{ sourceText: 'We agree.' }]);
   expect(error.message).toContain('down');
 });
+
+test('a recording that gives no line says so', async () => {
+  const { error } = await caption(
+    () => {},
+    () => {},
+  );
+  expect(error.message).toMatch(/^No speech was found in .*en\.wav, which plays for 0:0\d/);
+});

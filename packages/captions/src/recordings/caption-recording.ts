@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { gapLine, type LanguageCode, type Term } from '@mvm/protocol';
+import { clockTime } from '@mvm/protocol/transcript';
 import type { Engine } from '../engine.ts';
 import type { Caption } from '../pipeline/conversation.ts';
 import { messageOf, Problem } from '../problem.ts';
@@ -38,10 +39,12 @@ export async function* captionRecording(
     },
     'recorded',
   );
+  let lines = 0;
   /** The newest line may yet be extended, so it waits for the next or for the end. */
   function* takeFinals(waiting: number) {
     for (const caption of [...finals.values()].slice(0, finals.size - waiting)) {
       finals.delete(caption.id);
+      lines++;
       yield caption;
     }
   }
@@ -61,5 +64,9 @@ export async function* captionRecording(
     throwIfFailed();
   } finally {
     yield* takeFinals(0);
+  }
+  if (lines === 0) {
+    const length = clockTime(millisecondsOf(samples));
+    throw new Problem(`No speech was found in ${path}, which plays for ${length}. Check that it is the right file.`);
   }
 }
