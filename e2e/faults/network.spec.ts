@@ -97,7 +97,7 @@ if (IS_LONG_RUN) {
     });
   }
 
-  test('a guest whose network refuses every try is told "Connection lost", and Retry gives them their seat back', async ({
+  test('a guest whose network refuses every try is told "Connection lost", and gets their seat back unaided', async ({
     lan,
     host,
     guest,
@@ -115,10 +115,9 @@ if (IS_LONG_RUN) {
     sinceCut('counted as gone');
 
     mend();
-    await button(guest, 'Retry').click();
-    const sinceRetry = stopwatch('Retry');
+    const sinceMended = stopwatch('Mended');
     await untilLive(guest);
-    sinceRetry('live again');
+    sinceMended('live again');
     await expectCallToWork(host, guest);
     await expect(host.getByTestId('tile')).toHaveCount(1);
     await expect(host.getByTestId('tile')).not.toContainText('(2)');

@@ -3,6 +3,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { aLine, aMeeting, aParticipant } from '../testing/records';
 import { ScriptedServer } from '../testing/scripted-server';
 import { connectionOf } from './call-state';
+import { QUIET_RETRY_MS } from './link';
 
 let server: ScriptedServer;
 const pass = (ms) => vi.advanceTimersByTimeAsync(ms);
@@ -110,13 +111,13 @@ describe('joining', () => {
 });
 
 describe('reconnecting', () => {
-  it('retries after 1, 2, 4, 8 and 16 s, then gives up until Retry', async () => {
+  it('retries after 1, 2, 4, 8 and 16 s, then says that it is lost, and Retry tries at once', async () => {
     await join();
     const cutAt = Date.now();
     server.cut();
     await pass(30_999);
     expect(connection()).toBe('reconnecting');
-    await pass(600_000);
+    await pass(4000);
     expect(server.handshakeTimes.slice(1).map((at) => at - cutAt)).toEqual([1000, 3000, 7000, 15_000, 31_000]);
     expect(connection()).toBe('lost');
 
@@ -124,6 +125,32 @@ describe('reconnecting', () => {
     server.call.retry();
     await pass(1000);
     expect(connection()).toBe('live');
+  });
+
+  it.each([37_000, 600_000])('comes back unaided after %i ms, and reports none of its quiet tries', async (ms) => {
+    await join();
+    server.cut();
+    await pass(32_000);
+    const shown = new Set();
+    const unsubscribe = server.call.store.subscribe(() => shown.add(connection()));
+    await pass(ms - 32_000);
+    unsubscribe();
+    expect([...shown]).toEqual(['lost']);
+
+    server.online = true;
+    await pass(QUIET_RETRY_MS + 1000);
+    expect(connection()).toBe('live');
+    expect(server.reports.filter(({ code }) => code.startsWith('events.'))).toHaveLength(6);
+  });
+
+  it('stops its quiet tries on leaving', async () => {
+    await join();
+    server.cut();
+    await pass(60_000);
+    server.call.leave();
+    const tries = server.handshakeTimes.length;
+    await pass(60_000);
+    expect(server.handshakeTimes).toHaveLength(tries);
   });
 
   it('reports each failure once the network is back, with nothing personal', async () => {
@@ -192,11 +219,10 @@ describe('reconnecting', () => {
     await join();
     server.mediaWorks = false;
     server.dropMedia('dropped');
-    await pass(60_000);
+    await pass(34_000);
     expect([connection(), server.mediaTokens]).toEqual(['lost', 6]);
     server.mediaWorks = true;
-    server.call.retry();
-    await pass(1000);
+    await pass(QUIET_RETRY_MS);
     expect(connection()).toBe('live');
   });
 

@@ -85,18 +85,20 @@ export class Connections implements StreamHost {
   }
 
   private link(name: LinkName, kind: ErrorReport['kind'], open: (seat: Seat, attempt: Attempt) => () => void): Link {
+    // Without media there are still captions. Without either of the others there is no call.
+    const isOptional = name === 'media';
     return new Link({
       clock: this.ports.clock,
+      isOptional,
       open: (attempt) => {
         const seat = this.owner.seat();
         return seat && open(seat, attempt);
       },
-      // Without media there are still captions. Without either of the others there is no call.
-      onStatus: (status) => this.owner.onStatus(name, status === 'blocked' && name !== 'media' ? 'lost' : status),
-      onFailure: (code) => {
+      onStatus: (status) => this.owner.onStatus(name, status === 'blocked' && !isOptional ? 'lost' : status),
+      onFailure: (code, isQuiet) => {
         const outcome = outcomeOfCode(code);
         if (outcome) this.owner.onRefused(outcome);
-        else this.report(kind, name, code);
+        else if (!isQuiet) this.report(kind, name, code);
       },
     });
   }

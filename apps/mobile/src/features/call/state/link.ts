@@ -4,6 +4,9 @@ import type { Clock } from './ports';
 /** Once the retries are spent, `failing`, which has never been up, is `blocked`, and `retrying`, which has, is `lost`. */
 export type LinkStatus = 'idle' | 'connecting' | 'up' | 'failing' | 'blocked' | 'retrying' | 'lost';
 
+/** Once the retries are spent, the link is still tried this often, while its status stays as it is. */
+export const QUIET_RETRY_MS = 5000;
+
 /** One try at connecting. Once it is over, calls on it are ignored, so a stale close can't touch a newer one. */
 export interface Attempt {
   isCurrent: () => boolean;
@@ -18,7 +21,10 @@ interface LinkOptions {
   /** Starts an attempt, and may return what undoes it. It must not settle the attempt before returning. */
   open(attempt: Attempt): (() => void) | undefined;
   onStatus(status: LinkStatus): void;
-  onFailure(code: string): void;
+  /** `isQuiet` for the tries that follow once the retries are spent. */
+  onFailure(code: string, isQuiet: boolean): void;
+  /** The call can do without it, so one that has never been up isn't tried for ever. */
+  isOptional: boolean;
 }
 
 /** Keeps one connection up, under the retry policy that events, media and caption history share. */
@@ -83,15 +89,20 @@ export class Link {
   }
 
   private fail(code: string): void {
+    const { clock, isOptional } = this.options;
+    // Trying on with one that comes up and doesn't work would make the banner blink.
+    const isWorthTrying = !this.isUp && (this.wasUp || !isOptional);
+    const isQuiet = this.failures > RETRY_DELAYS_MS.length;
     this.release();
     const delay = RETRY_DELAYS_MS[this.failures++];
     if (delay === undefined) {
+      if (isWorthTrying) this.undo = clock.after(QUIET_RETRY_MS, () => this.open());
       this.setStatus(this.wasUp ? 'lost' : 'blocked');
     } else {
-      this.undo = this.options.clock.after(delay, () => this.open());
+      this.undo = clock.after(delay, () => this.open());
       this.setStatus(this.wasUp ? 'retrying' : 'failing');
     }
-    this.options.onFailure(code);
+    this.options.onFailure(code, isQuiet);
   }
 
   private release(): void {
