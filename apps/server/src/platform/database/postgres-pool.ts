@@ -1,10 +1,10 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { SECOND_MS } from '../clock.ts';
+import { type Query, STATEMENT_LIMIT_MS, withLimits } from './postgres-limits.ts';
 
 const CONNECTIONS = 10;
 const CONNECT_LIMIT_MS = 10 * SECOND_MS;
-const STATEMENT_LIMIT_MS = 30 * SECOND_MS;
 
 /** Cursors, counts and sums are all far below 2^53. */
 const types = new pg.TypeOverrides();
@@ -16,10 +16,10 @@ const ignore = () => undefined;
 /** One that went silent, or is about to close, would fail the next query too. */
 const isStillUsable = (error: unknown) => error instanceof pg.DatabaseError && error.severity === 'ERROR';
 
-function droppedIfBroken(client: pg.PoolClient): PostgresPoolClient {
+function droppedIfBroken(client: pg.PoolClient, limited: Query): PostgresPoolClient {
   let isBroken = false;
   const query = (text: string, values: unknown[]) =>
-    client.query(text, values).catch((error: unknown) => {
+    limited(text, values).catch((error: unknown) => {
       isBroken ||= !isStillUsable(error);
       throw error;
     });
@@ -35,12 +35,22 @@ export function createPool(url: string): PostgresPool {
     max: CONNECTIONS,
     idleTimeoutMillis: 60 * SECOND_MS,
     connectionTimeoutMillis: CONNECT_LIMIT_MS,
-    statement_timeout: STATEMENT_LIMIT_MS,
     // For a database that has gone silent.
     query_timeout: STATEMENT_LIMIT_MS + 5 * SECOND_MS,
-    // For a server that has, and holds locks.
-    idle_in_transaction_session_timeout: STATEMENT_LIMIT_MS,
   });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return { connect: async () => droppedIfBroken(await pool.connect()), end: () => pool.end() };
+
+  const queries = new WeakMap<pg.PoolClient, Query>();
+  async function connect() {
+    const client = await pool.connect();
+    try {
+      const query = queries.get(client) ?? (await withLimits(client));
+      queries.set(client, query);
+      return droppedIfBroken(client, query);
+    } catch (error) {
+      client.release(true);
+      throw error;
+    }
+  }
+  return { connect, end: () => pool.end() };
 }

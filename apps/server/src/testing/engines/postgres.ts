@@ -10,7 +10,7 @@ import { programOf } from './programs.ts';
 const NOBODY = 65534;
 
 /** PostgreSQL refuses to run as root, and its programs may lie in root's home. Gives what to put before a command. */
-async function asAnotherUser(folder: string): Promise<[string, ...string[]]> {
+export async function asAnotherUser(folder: string): Promise<[string, ...string[]]> {
   if (process.getuid?.() !== 0) return ['env'];
   const mapping = [`--map-user=${NOBODY}`, `--map-group=${NOBODY}`];
   if (spawnSync('unshare', [...mapping, 'true']).status === 0) return ['unshare', ...mapping];
