@@ -85,7 +85,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   accountRoutes(platform, api, { accounts, meetings });
   reportRoutes(platform, api);
 
-  const lookUpCode = codeLookup(api, meetings.store);
+  const lookUpCode = codeLookup(api, { meetings: meetings.store, accounts, seatTokens });
   meetingRoutes(platform, api, meetings, lookUpCode);
   enforceRetention(platform);
   obeyEndOrders(platform, meetings);

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../platform/clock.ts';
 import { refused } from '../testing/client.ts';
 import { testServers } from '../testing/test-server.ts';
+import { wrongCode } from '../testing/wrong-code.ts';
 import { WRONG_CODES_PER_MINUTE } from './code-lookup.ts';
 
 const start = testServers();
@@ -112,7 +113,7 @@ describe('a code', () => {
     expect(new Set(guests.map(({ participant }) => participant.id)).size).toBe(300);
 
     for (let i = 0; i < WRONG_CODES_PER_MINUTE; i++) {
-      expect(await mvm.tryJoin({ code: 'ABCDEFGHJ' })).toEqual(refused('meeting_not_found'));
+      expect(await mvm.tryJoin({ code: wrongCode(i) })).toEqual(refused('meeting_not_found'));
     }
     expect(await mvm.tryJoin(meeting)).toEqual(refused('rate_limited'));
     expect(await mvm.call('previewMeeting', { body: { code: meeting.code } })).toEqual(refused('rate_limited'));

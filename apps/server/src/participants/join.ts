@@ -66,7 +66,7 @@ export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, 
   }
 
   route('joinMeeting', async ({ body, request }) => {
-    const { id } = await lookUpCode(body.code, request);
+    const { id } = await lookUpCode(body.code, request, body.seatToken);
     const accountToken = bearerToken(request);
     return inTurn(id, async () => {
       const session = accountToken ? await accounts.findSession(accountToken) : undefined;

@@ -11,6 +11,7 @@ import { certifyLocally } from '../platform/tls-authority.ts';
 import { AUTHORITY_PATH } from '../platform/tls.ts';
 import { refused } from '../testing/client.ts';
 import { temporaryFolder, testServers } from '../testing/test-server.ts';
+import { wrongCode } from '../testing/wrong-code.ts';
 
 const start = testServers();
 const property = (page, name) => new RegExp(`"og:${name}" content="([^"]*)"`).exec(page)?.[1];
@@ -53,7 +54,9 @@ test("a meeting with a waiting list, or one that has ended, gets a wrong code's 
 });
 
 async function useUpGuesses(page, headers) {
-  await Promise.all(Array.from({ length: WRONG_CODES_PER_MINUTE + 1 }, () => page('/j/ABCDEFGHJ', headers)));
+  await Promise.all(
+    Array.from({ length: WRONG_CODES_PER_MINUTE + 1 }, (_, at) => page(`/j/${wrongCode(at)}`, headers)),
+  );
 }
 
 test('wrong links count as guesses whatever address they claim, and past the limit the page tells nothing', async () => {

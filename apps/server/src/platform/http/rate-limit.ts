@@ -10,6 +10,8 @@ export interface RateLimit {
   spend(request: FastifyRequest): Promise<void>;
   /** Refuses the request if the allowance is used up, without counting it. */
   check(request: FastifyRequest): Promise<void>;
+  /** Counts the request, and says whether it is within the allowance. */
+  allows(request: FastifyRequest): Promise<boolean>;
   refund(request: FastifyRequest): Promise<void>;
 }
 
@@ -31,13 +33,17 @@ export async function rateLimits(app: FastifyInstance, { client }: Cluster): Pro
       // In Valkey all limits share one space of keys, which should show no address or name.
       keyGenerator: (request) => hashToken(`${limit} ${networkOf(request)} ${subject?.(request) ?? ''}`),
     });
-    async function enforce(request: FastifyRequest, increment: boolean) {
+    async function allows(request: FastifyRequest, increment: boolean) {
       const verdict = await limiter(request, { increment });
-      if (!verdict.isAllowed && verdict.isExceeded) throw new Refusal('rate_limited');
+      return verdict.isAllowed || !verdict.isExceeded;
+    }
+    async function enforce(request: FastifyRequest, increment: boolean) {
+      if (!(await allows(request, increment))) throw new Refusal('rate_limited');
     }
     return {
       spend: (request) => enforce(request, true),
       check: (request) => enforce(request, false),
+      allows: (request) => allows(request, true),
       async refund(request) {
         await limiter(request, { refund: true });
       },
