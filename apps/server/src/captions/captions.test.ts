@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { testServers } from '../testing/test-server.ts';
 import { TRANSLATED_BACK_LINES } from './catch-up.ts';
+import { AMENDED_AT_ONCE } from './delivery.ts';
 import { ROOMS_JOINED_AHEAD } from './jobs.ts';
 import { PAGE_LINES } from './transcript.ts';
 
@@ -156,4 +157,31 @@ test('a language added during the meeting reaches recent lines, and older ones s
   await meeting.asHost('editMeeting', { languages: ['en', 'ja', 'zh'] });
   expect(mvm.captioner.retranslating).toEqual(said.slice(1).reverse());
   expect((await mvm.ok('captionHistory', guest)).lines.at(-1)).toEqual({ ...said[0], untranslated: ['zh'] });
+});
+
+test('marking a long past holds up neither the meeting nor new lines, and a restart takes it up', async () => {
+  const { mvm, meeting, guest, say } = await call();
+  const older = 10 * AMENDED_AT_ONCE;
+  for (let offsetMs = 0; offsetMs < older + TRANSLATED_BACK_LINES; offsetMs++)
+    say('Earlier', { offsetMs, translations: { ja: '前' } });
+  await guest.heard('caption.final');
+  const marked = (lines) => lines.filter(({ untranslated }) => untranslated?.includes('zh'));
+  // Said in the same turn as the marking begins.
+  mvm.captioner.retranslate = () =>
+    queueMicrotask(() => (live ??= say('Now', { translations: { ja: '今', zh: '现在' } })));
+  let live;
+
+  await meeting.asHost('editMeeting', { languages: ['en', 'ja', 'zh'] });
+  const heard = await guest.heard('caption.final');
+  expect(
+    marked(
+      heard.slice(
+        0,
+        heard.findIndex(({ id }) => id === live.id),
+      ),
+    ),
+  ).toHaveLength(AMENDED_AT_ONCE);
+
+  const again = await mvm.restart();
+  await expect.poll(async () => marked((await again.ok('captionHistory', guest)).lines).length).toBe(older);
 });

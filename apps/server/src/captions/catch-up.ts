@@ -12,6 +12,14 @@ interface Parts {
   delivery: Delivery;
 }
 
+function lackedBy(line: CaptionLine, languages: LanguageCode[]): LanguageCode[] {
+  const { sourceLanguage, translations, untranslated } = line;
+  if (line.uncertain || line.withdrawn) return [];
+  return languages.filter(
+    (code) => code !== sourceLanguage && !(code in translations) && !untranslated?.includes(code),
+  );
+}
+
 /** Finishes lines that lack a language, as after a crash or an edit: recent ones are translated, and older ones marked. */
 export async function catchUpHistory(meetingId: string, languages: LanguageCode[], parts: Parts): Promise<void> {
   const { transcript, captioner, delivery } = parts;
@@ -21,14 +29,14 @@ export async function catchUpHistory(meetingId: string, languages: LanguageCode[
     const next = (page = await transcript.page(meetingId, page.cursor, null));
     for (const line of next.lines) lines.set(line.id, line);
   }
-  const lacking = ({ sourceLanguage, translations, untranslated }: CaptionLine) =>
-    languages.filter((code) => code !== sourceLanguage && !(code in translations) && !untranslated?.includes(code));
 
-  [...lines.values()]
-    .filter((line) => !line.uncertain && !line.withdrawn && lacking(line).length > 0)
-    .sort((a, b) => b.offsetMs - a.offsetMs)
-    .forEach((line, age) => {
-      if (age < TRANSLATED_BACK_LINES) captioner.retranslate(line);
-      else delivery.send({ ...line, untranslated: [...(line.untranslated ?? []), ...lacking(line)] });
-    });
+  const unfinished = [...lines.values()]
+    .filter((line) => lackedBy(line, languages).length > 0)
+    .sort((a, b) => b.offsetMs - a.offsetMs);
+  for (const line of unfinished.slice(0, TRANSLATED_BACK_LINES)) captioner.retranslate(line);
+  const olderIds = unfinished.slice(TRANSLATED_BACK_LINES).map(({ id }) => id);
+  delivery.amendGradually(meetingId, olderIds, (line) => {
+    const lacked = lackedBy(line, languages);
+    return lacked.length > 0 ? { ...line, untranslated: [...(line.untranslated ?? []), ...lacked] } : undefined;
+  });
 }

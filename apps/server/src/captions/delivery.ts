@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { Addition } from '@mvm/captions';
 import type { CaptionLine, ServerEvents } from '@mvm/protocol';
 import { SECOND_MS } from '../platform/clock.ts';
@@ -13,6 +13,13 @@ import type { Transcript } from './transcript.ts';
 
 /** A line waits about this many seconds for a database or Valkey that is restarting. */
 const STORE_TRIES = 30;
+
+/** 400 lines a second are about 1 Mbit/s to each viewer, whose pings and new captions must pass among them. */
+export const AMENDED_AT_ONCE = 20;
+const AMENDING_PAUSE_MS = 50;
+
+/** Gives a stored line's next version, or nothing to leave it be. */
+type Amend = (stored: CaptionLine) => CaptionLine | undefined;
 
 export interface Viewers {
   emit<Name extends keyof ServerEvents>(name: Name, ...details: Parameters<ServerEvents[Name]>): unknown;
@@ -67,6 +74,39 @@ export class Delivery {
       }
       if (lines.length > 0) await scrubDeleted(this.core.db);
     });
+  }
+
+  /** Changes any number of stored lines in the background, a few at a time. What is said meanwhile goes in between. */
+  amendGradually(meetingId: string, lineIds: string[], amend: Amend): void {
+    const { chores } = this.core;
+    void chores.run('amend earlier captions', async () => {
+      for (let at = 0; at < lineIds.length && !chores.isStopping; at += AMENDED_AT_ONCE) {
+        if (at > 0) await sleep(AMENDING_PAUSE_MS);
+        const some = lineIds.slice(at, at + AMENDED_AT_ONCE);
+        const isKept = await this.inOrder(meetingId, () =>
+          this.inTurn(meetingId, () => this.amendAll(meetingId, some, amend)),
+        );
+        if (!isKept) return;
+      }
+    });
+  }
+
+  /** False if the meeting has been deleted. */
+  private async amendAll(meetingId: string, lineIds: string[], amend: Amend): Promise<boolean> {
+    const versions: [line: CaptionLine, cursor: number][] = [];
+    for (const id of lineIds) {
+      const found = await this.transcript.lookUp(meetingId, id);
+      if (!found) return false;
+      const line = found.stored && amend(found.stored);
+      if (line) versions.push([line, found.cursor]);
+    }
+    await this.transcript.replaceAll(versions);
+    for (const version of versions) {
+      this.viewersOf(meetingId).emit('caption.final', ...version);
+      // Each goes to every viewer.
+      await nextTurn();
+    }
+    return true;
   }
 
   private enqueue(meetingId: string, task: () => unknown): void {

@@ -45,6 +45,21 @@ export class Transcript {
       .executeTakeFirstOrThrow();
   }
 
+  /** In one write. It brings back no line that was deleted meanwhile, and no earlier version of one. */
+  async replaceAll(versions: [line: CaptionLine, cursor: number][]): Promise<void> {
+    await this.core.db.transaction().execute(async (db) => {
+      for (const [line, cursor] of versions) {
+        await db
+          .updateTable('captionLines')
+          .set({ cursor, line: JSON.stringify(line) })
+          .where('meetingId', '=', line.meetingId)
+          .where('id', '=', line.id)
+          .where('cursor', '<', cursor)
+          .execute();
+      }
+    });
+  }
+
   /** `until` leaves out later lines. */
   async page(meetingId: string, after: number, until: string | null): Promise<CaptionPage> {
     let query = this.core.db

@@ -2,17 +2,10 @@ import { RETENTION_MS } from '@mvm/protocol';
 import { MINUTE_MS, timestamp } from '../platform/clock.ts';
 import { scrubDeleted } from '../platform/database/database.ts';
 import type { Platform } from '../platform/platform.ts';
+import { deleteLongContent } from './long-content.ts';
 
-/** The tables that hold what was said in a meeting, and by whom. The meeting itself stays in its host's list. */
-const CONTENT = [
-  'captionLines',
-  'chatMessages',
-  'noteSteps',
-  'participants',
-  'sharedFiles',
-  'sharedNotes',
-  'termLists',
-] as const;
+/** With the long content, all that was said in a meeting, and by whom. The meeting itself stays in its host's list. */
+const CONTENT = ['noteSteps', 'sharedFiles', 'sharedNotes', 'termLists'] as const;
 
 /** True if there was anything to delete. */
 async function deleteOlderThan({ db }: Platform, time: string): Promise<boolean> {
@@ -22,9 +15,10 @@ async function deleteOlderThan({ db }: Platform, time: string): Promise<boolean>
     // A meeting may never start, and so never end. The names of those who gave up or were declined go all the same.
     db.deleteFrom('participants').where('admittedAt', 'is', null).where('leftAt', '<=', time),
   ];
+  const hadLongContent = await deleteLongContent(db, expired);
   let deletedRows = 0n;
   for (const deletion of deletions) deletedRows += (await deletion.executeTakeFirstOrThrow()).numDeletedRows;
-  return deletedRows > 0n;
+  return hadLongContent || deletedRows > 0n;
 }
 
 export function enforceRetention(platform: Platform): void {

@@ -1,5 +1,6 @@
 import { meetingLink, type LanguageCode, type Meeting, type PresentedFile } from '@mvm/protocol';
 import { flag, type Database, type Tables } from '../platform/database/tables.ts';
+import { deleteLongContent } from './long-content.ts';
 
 type Row = Tables['meetings'];
 
@@ -43,6 +44,7 @@ export class MeetingStore {
   }
 
   async delete(ids: string[]): Promise<void> {
+    await deleteLongContent(this.db, ids);
     await this.db.deleteFrom('meetings').where('id', 'in', ids).execute();
   }
 

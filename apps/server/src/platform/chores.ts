@@ -9,6 +9,8 @@ export const OPERATOR_CHECK_MS = 2 * SECOND_MS;
 export class Chores {
   private readonly running = new Set<Promise<void>>();
   private readonly repeating: { intervalMs: number; task: () => Promise<void> }[] = [];
+  /** Long work that can be taken up at the next start should look at this. */
+  isStopping = false;
   private cancels: (() => void)[] = [];
 
   constructor(
@@ -52,6 +54,7 @@ export class Chores {
   }
 
   async stop(): Promise<void> {
+    this.isStopping = true;
     for (const cancel of this.cancels) cancel();
     while (this.running.size > 0) await Promise.all(this.running);
   }

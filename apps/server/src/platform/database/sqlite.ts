@@ -12,6 +12,8 @@ import {
   SqliteDriver,
   type SqliteStatement,
 } from 'kysely';
+import { drawOnReserve } from '../disk-reserve.ts';
+import { giveWay } from '../give-way.ts';
 import { migrate, refuseNewerSchema } from './migrate.ts';
 import type { Database, Tables } from './tables.ts';
 
@@ -31,24 +33,36 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
   }
 }
 
-/** On a full disk SQLite rolls back by itself. Kysely's rollback would then fail, and hide the cause. */
-class CarefulRollbackDriver extends SqliteDriver {
-  constructor(private readonly database: DatabaseSyncInstance) {
-    super({ database: reusingStatements(database) });
+class Driver extends SqliteDriver {
+  constructor(
+    private readonly database: DatabaseSyncInstance,
+    statements: SqliteDatabase,
+  ) {
+    super({ database: statements });
   }
 
+  /** SQLite answers without letting go of the thread, so any long run of queries would stop every other meeting. */
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    await giveWay();
+    return super.acquireConnection();
+  }
+
+  /** On a full disk SQLite rolls back by itself. Kysely's rollback would then fail, and hide the cause. */
   override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
     if (this.database.isTransaction) await super.rollbackTransaction(connection);
   }
 }
 
 class Dialect extends SqliteDialect {
-  constructor(private readonly database: DatabaseSyncInstance) {
-    super({ database: reusingStatements(database) });
+  constructor(
+    private readonly database: DatabaseSyncInstance,
+    private readonly statements: SqliteDatabase,
+  ) {
+    super({ database: statements });
   }
 
   override createDriver(): SqliteDriver {
-    return new CarefulRollbackDriver(this.database);
+    return new Driver(this.database, this.statements);
   }
 
   override createAdapter(): SqliteAdapter {
@@ -56,12 +70,17 @@ class Dialect extends SqliteDialect {
   }
 }
 
-function compile(database: DatabaseSyncInstance, text: string): SqliteStatement {
+function compile(database: DatabaseSyncInstance, text: string, dataDir: string): SqliteStatement {
   const statement = database.prepare(text);
+  const mayWrite = !/^\s*select\b/i.test(text);
+  function withRoom() {
+    if (mayWrite) drawOnReserve(dataDir);
+    return statement;
+  }
   return {
     reader: statement.columns().length > 0,
-    all: (parameters) => statement.all(...parameters) as unknown[],
-    run: (parameters) => statement.run(...parameters),
+    all: (parameters) => withRoom().all(...parameters) as unknown[],
+    run: (parameters) => withRoom().run(...parameters),
     iterate: (parameters) => statement.iterate(...parameters),
   };
 }
@@ -77,12 +96,12 @@ function close(database: DatabaseSyncInstance): void {
 }
 
 /** Kysely compiles a statement anew for each query, which takes longer than running most of them. */
-function reusingStatements(database: DatabaseSyncInstance): SqliteDatabase {
+function reusingStatements(database: DatabaseSyncInstance, dataDir: string): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   return {
     close: () => close(database),
     prepare(text) {
-      const statement = statements.get(text) ?? compile(database, text);
+      const statement = statements.get(text) ?? compile(database, text, dataDir);
       if (statements.size < MAX_STATEMENTS) statements.set(text, statement);
       return statement;
     },
@@ -107,9 +126,10 @@ export async function openSqlite(dataDir: string): Promise<Database> {
   let db: Database | undefined;
   try {
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+    drawOnReserve(dataDir);
     await (await open(file, 'a', 0o600)).close();
     const database = new DatabaseSync(file, { timeout: LOCK_WAIT_MS });
-    db = new Kysely<Tables>({ dialect: new Dialect(database) });
+    db = new Kysely<Tables>({ dialect: new Dialect(database, reusingStatements(database, dataDir)) });
     await refuseNewerSchema(db, file);
     for (const pragma of PRAGMAS) database.exec(`pragma ${pragma}`);
     await migrate(db);

@@ -1,9 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal, ROUTES } from '@mvm/protocol';
 import type { Caller, RouteBody, RouteName, RouteParams, RouteQuery, RouteReply } from '@mvm/protocol';
 import { errorBody, ROUTE_SCHEMAS } from '@mvm/protocol/schemas';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { z } from 'zod';
 import type { Identify, Member, Seat, Session } from '../callers.ts';
+import { createTurns } from '../turns.ts';
 import { DOWNLOAD_SCHEMA, sendDownload, type Download } from './download.ts';
 import type { Description } from './openapi.ts';
 import { addUploadRoute, UPLOAD_SCHEMA } from './upload.ts';
@@ -60,6 +62,7 @@ async function checkCaller(kind: Caller, request: FastifyRequest, identify: Iden
 
 export function createRouter(app: FastifyInstance, identify: Identify): AddRoute {
   app.decorateRequest('caller');
+  const inLine = createTurns();
 
   return (name, handle) => {
     const { method, path, caller } = ROUTES[name];
@@ -85,6 +88,8 @@ export function createRouter(app: FastifyInstance, identify: Identify): AddRoute
       },
       handler: async (request, reply) => {
         const { params, query, body } = request;
+        // A meeting's content is long, and a crowd asks for it together. One in each turn leaves room for other meetings.
+        if (caller === 'member') await inLine(request.getDecorator<Member>('caller').meetingId, () => nextTurn());
         // The schemas and the hook above have made these what the route's types say.
         const call = { caller: request.getDecorator('caller'), params, query, body, request } as Call<typeof name>;
         const result: unknown = await Promise.resolve(handle(call));
