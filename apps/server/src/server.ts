@@ -3,11 +3,13 @@ import type { Captioner } from './captions/captioner/captioner.ts';
 import { addFeatures, type FeatureOptions } from './features.ts';
 import { Bus } from './platform/bus.ts';
 import { Chores } from './platform/chores.ts';
-import { systemClock, type Clock } from './platform/clock.ts';
+import { SECOND_MS, systemClock, type Clock } from './platform/clock.ts';
 import { type Cluster, LoneCluster } from './platform/cluster/cluster.ts';
 import { meetingTurns } from './platform/cluster/meeting-turns.ts';
+import { lockDataFolder } from './platform/data-folder-lock.ts';
 import { openDatabase, type DatabaseOptions } from './platform/database/database.ts';
 import { watchSize } from './platform/database/size.ts';
+import { diskLevel, fillReserve } from './platform/disk-reserve.ts';
 import { createApp, type AppOptions } from './platform/http/app.ts';
 import { listen } from './platform/http/listen.ts';
 import { serveWebApp } from './platform/http/web-app.ts';
@@ -23,6 +25,8 @@ export interface ServerOptions extends AppOptions, DatabaseOptions, Omit<Feature
   port: number;
   clock?: Clock;
   capacity?: Partial<Capacity>;
+  /** Whether to set room aside for SQLite, against a full disk. True unless given. */
+  reservesDisk?: boolean;
 }
 
 export interface RunningServer {
@@ -33,9 +37,24 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+const REFILL_RESERVE_MS = 10 * SECOND_MS;
+
 /** Resolves once meetings can be held. What the operator can mend is thrown as a `Problem`. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { clock = systemClock, publicUrl, redisUrl, tls } = options;
+  // Servers that are joined by Valkey know of each other.
+  const unlock = options.redisUrl ? undefined : lockDataFolder(options.dataDir);
+  try {
+    const server = await run(options);
+    let stopped: Promise<void> | undefined;
+    return { ...server, close: () => (stopped ??= server.close().finally(unlock)) };
+  } catch (error) {
+    unlock?.();
+    throw error;
+  }
+}
+
+async function run(options: ServerOptions): Promise<RunningServer> {
+  const { clock = systemClock, dataDir, databaseUrl, publicUrl, redisUrl, reservesDisk = true, tls } = options;
   const app = await createApp(options);
   const db = await openDatabase(options);
   const valkey = redisUrl
@@ -45,7 +64,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const bus = new Bus(cluster, app.log);
   const chores = new Chores(clock, cluster, app.log);
   const capacity = { ...CAPACITY, ...options.capacity };
-  const storage = new Storage(watchSize(db, chores), options.dataDir, capacity);
+  const storage = new Storage(
+    watchSize(db, chores),
+    () => (databaseUrl ? 'fine' : diskLevel(dataDir)),
+    dataDir,
+    capacity,
+  );
+  if (reservesDisk && !databaseUrl) chores.every(REFILL_RESERVE_MS, 'fill the reserve', () => fillReserve(dataDir));
 
   let port = options.port;
   const origin = () => new URL(publicUrl ?? `${tls ? 'https' : 'http'}://localhost:${port}`).origin;
@@ -86,6 +111,5 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await chores.start();
   await bus.publish('server.started');
 
-  let stopped: Promise<void> | undefined;
-  return { url: origin(), port, close: () => (stopped ??= stop()) };
+  return { url: origin(), port, close: stop };
 }

@@ -2,6 +2,7 @@ import { mkdir, mkdtemp, rmdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { messageOf, Problem } from '@mvm/captions';
 import { tryPort } from '../media/livekit/ports.ts';
+import { drawOnReserve } from '../platform/disk-reserve.ts';
 import { EVERY_INTERFACE } from '../platform/network.ts';
 import { flagOf, variableOf } from '../platform/settings.ts';
 import type { Reach } from './reach.ts';
@@ -38,10 +39,18 @@ export async function checkPorts({ host, port, media }: Reach): Promise<void> {
   await checkPort('turnPort', 'tcp', turn.host, turn.port);
 }
 
+/** The server takes the lock for good as it starts. */
+export async function checkNoOtherServer(dataDir: string): Promise<void> {
+  const { lockDataFolder } = await import('../platform/data-folder-lock.ts');
+  const unlock = lockDataFolder(dataDir);
+  unlock();
+}
+
 /** Creates the folder if need be, for its owner alone. */
 export async function checkDataFolder(dataDir: string): Promise<void> {
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    drawOnReserve(dataDir);
     await rmdir(await mkdtemp(join(dataDir, '.check-')));
   } catch (error) {
     throw new Problem(

@@ -3,7 +3,7 @@ import { serveMetrics } from '../monitoring/metrics-port.ts';
 import { GIGABYTE, outsideLiveKitOf, type Settings } from '../platform/settings.ts';
 import { announcement } from './announcement.ts';
 import { stopRequest } from './exit.ts';
-import { checkDataFolder, checkPorts } from './preflight.ts';
+import { checkDataFolder, checkNoOtherServer, checkPorts } from './preflight.ts';
 import { planReach } from './reach.ts';
 import { type BuildWeb, prepareWebBuild } from './web-build.ts';
 
@@ -14,6 +14,7 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   // What can be refused at once comes before anything is built, fetched or even loaded.
   const { dataDir, logLevel, redisUrl, liveMeetings, recognizer, translator, threads } = settings;
   await checkDataFolder(dataDir);
+  if (!redisUrl) await checkNoOtherServer(dataDir);
   const reach = await planReach(settings);
   await checkPorts(reach);
   const metrics = await serveMetrics(settings);

@@ -11,10 +11,11 @@ export type Checks = Record<string, () => Promise<unknown>>;
 
 const CHECK_LIMIT_MS = 2 * SECOND_MS;
 
-export function readinessChecks({ db, cluster }: Platform, { url, apiKey, apiSecret }: LiveKitAccess): Checks {
+export function readinessChecks({ db, cluster, storage }: Platform, { url, apiKey, apiSecret }: LiveKitAccess): Checks {
   const rooms = new RoomServiceClient(url, apiKey, apiSecret, { requestTimeout: CHECK_LIMIT_MS / SECOND_MS });
   return {
     database: () => sql`select 1`.execute(db),
+    disk: async () => storage.requireRoomOnDisk(),
     // Unlike LiveKit's own health route, this also tries the keys.
     livekit: () => rooms.listRooms(['readiness']),
     valkey: () => cluster.check(),

@@ -40,6 +40,7 @@ export function testServers() {
       dataDir: join(folder, 'data'),
       webDir: join(folder, 'web'),
       livekit,
+      reservesDisk: false,
       captioner: new ScriptedCaptioner(),
       clock: new ManualClock(),
       logStream: { write: (line) => logs.push(line) },
