@@ -13,6 +13,7 @@ import { ValkeyCluster } from './platform/cluster/valkey.ts';
 import { fileForm, refused, typing } from './testing/client.ts';
 import { databaseOf } from './testing/stores.ts';
 import { testClusters } from './testing/test-cluster.ts';
+import { wrongCode } from './testing/wrong-code.ts';
 
 const start = testClusters();
 const log = pino({ level: 'silent' });
@@ -105,7 +106,7 @@ test('a rate limit counts requests to every server, apart from other limits', as
   const guess = (server) => server.call('signIn', { body: { username: 'nobody', password: 'not the password' } });
   for (let i = 0; i < WRONG_PASSWORDS_PER_MINUTE; i++) expect(await guess(a)).toEqual(refused('wrong_credentials'));
   expect(await guess(b)).toEqual(refused('rate_limited'));
-  for (let i = 0; i < 121; i++) await a.tryJoin({ code: 'AAAAAAAAA' });
+  for (let i = 0; i < 121; i++) await a.tryJoin({ code: wrongCode(i) });
   expect(await b.tryJoin({ code: 'AAAAAAAAA' })).toEqual(refused('rate_limited'));
   expect(await b.signUp()).toHaveProperty('token');
 });
