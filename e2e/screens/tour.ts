@@ -80,7 +80,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
     ['delete-account', 'account/delete', 'app:account.deleteConfirm'],
     ['create-meeting', 'new', 'app:meetingForm.languages'],
     ['request-language', 'request-language', 'app:languageRequest.send'],
-    ['terms', `meetings/${id}/terms`, 'captions:terms.label'],
+    ['terms', `meetings/${id}/terms`, 'terms:terms.label'],
     ['meeting-detail', `meetings/${id}`, 'app:detail.start'],
   ]) {
     await page.goto(`/app/${path}`);

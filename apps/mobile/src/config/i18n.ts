@@ -8,6 +8,7 @@ import type chat from './locales/en/chat.json';
 import type controls from './locales/en/controls.json';
 import type files from './locales/en/files.json';
 import type note from './locales/en/note.json';
+import type terms from './locales/en/terms.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -21,6 +22,7 @@ declare module 'i18next' {
       controls: typeof controls;
       files: typeof files;
       note: typeof note;
+      terms: typeof terms;
     };
   }
 }

@@ -121,6 +121,29 @@ describe('outside the call', () => {
     shows('Meeting code');
   });
 
+  test('Names and terms, where a paste adds to rows that can be edited', async () => {
+    records.terms.push({ text: 'Kintone', translations: {} }, { text: 'Acme', translations: {} });
+    await launch({ link: 'mvm://app/meetings/meeting/terms', signedIn: true });
+    await type('Type or paste from a spreadsheet', '英語\t日本語\nbudget\t予算');
+    await tap('Add to the list');
+    await tap('Remove Acme');
+    await tap('Edit Kintone');
+    await type('日本語', 'キントーン');
+    await tap('Add a row');
+    await type('Name or term', 'budget');
+    await tap('Save');
+    shows('This is in the list twice');
+    await type('Name or term', 'estimate');
+    await tap('Save');
+    expect(server.requests.find(({ route }) => route === 'setTerms')?.body).toEqual({
+      terms: [
+        { text: 'estimate', translations: {} },
+        { text: 'budget', translations: { ja: '予算' } },
+        { text: 'Kintone', translations: { ja: 'キントーン' } },
+      ],
+    });
+  });
+
   test('the records of an ended meeting', async () => {
     records.changeMeeting({ state: 'ended', endedAt: new Date().toISOString() });
     records.lines.push(aLine());

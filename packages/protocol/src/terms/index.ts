@@ -1,3 +1,4 @@
-export { formatTerms } from './format.ts';
-export { parseTerms, type ParsedTerms } from './parse.ts';
-export type { TermsProblem } from './problem.ts';
+export { addTerms } from './add.ts';
+export type { Role } from './headings.ts';
+export { readTable, type Column } from './table.ts';
+export { termsOf, type TermsProblem } from './terms.ts';

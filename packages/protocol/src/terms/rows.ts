@@ -1,70 +1,66 @@
 import Papa from 'papaparse';
+import { type LanguageCode, languagesByScript } from '../languages.ts';
 import { singleLine } from '../text.ts';
-import { isHeader } from './header.ts';
-import { refuse } from './problem.ts';
+import { hasTwoHeadings } from './headings.ts';
 
 export interface Row {
   line: number;
   cells: string[];
+  badQuotes: boolean;
 }
 
-/** Each delimiter with its full-width kin. Of two that stand on as many lines, the earlier wins. */
-const DELIMITERS = { '\t': /\t/, '=': /[=＝]/, ';': /[;；]/, ',': /[,，、]/ };
-type Delimiter = keyof typeof DELIMITERS;
+const BULLET = /^([-*+–] |[•・●■①-⑳]|[(（]?\d{1,3}([)）．]|\.(?![!-~])))/gm;
+/** Excel's note of its delimiter, and Markdown's fences, titles, rules and bold type. */
+const DECORATION = /^("?sep=.?"?|```\w*|#+ [^\t|,;\n]*|[|:-]*-[ |:-]*|\| [ |:-]*)$|\*\*/gm;
+export const EQUALS = /=>|->|[=＝→⇒]/;
+/** These also stand inside terms, as in `Tanaka, Aiko`, so they part only what could be a translation. */
+const MARKS = [/[，;；]|,(?!\d)/, /[:：](?!\/)/, / [-–—] /];
 
-const HEADER_WITHIN_ROWS = 10;
-const QUOTED = /"[^"\n]*"/g;
-
-export const needsQuotes = (cell: string): boolean =>
-  cell.includes('"') || Object.values(DELIMITERS).some((pattern) => pattern.test(cell));
-
-/** Papa Parse's own guess needs rows of one length, which typed lists don't have. */
-function delimiterOf(text: string): Delimiter {
-  const lines = text.replace(QUOTED, '""').split('\n');
-  if (lines.some((line) => /\S *\t *\S/.test(line))) return '\t';
-  if (lines.some((line) => / = /.test(line))) return '=';
-  const uses = (delimiter: Delimiter) => lines.filter((line) => DELIMITERS[delimiter].test(line)).length;
-  return (['=', ';', ','] as const).reduce((best, next) => (uses(next) > uses(best) ? next : best));
+/** A typed line is a term with its translations, or a list of names. */
+function readLine(line: string, languages: readonly LanguageCode[]): string[][] {
+  const split = ({ source }: RegExp) =>
+    line
+      .replace(/^\d+、/, '')
+      .replace(new RegExp(`"[^"]*"|(${source})`, 'g'), (found, mark) => (mark ? '\n' : found))
+      .split('\n')
+      .map((cell) => singleLine(cell.replace(/^\s*"(.*)"\s*$/, '$1').replaceAll('""', '"')));
+  const cells = split(new RegExp(`\\t|${EQUALS.source}`));
+  if (cells.length > 1) return [cells];
+  const pair = MARKS.map(split).find(([term = '', next = '']) => {
+    const own = languagesByScript(term, languages).join();
+    const differs = languagesByScript(next, languages).some((code) => code !== own);
+    return !term.includes('、') && (differs || next === term || hasTwoHeadings([term, next]));
+  });
+  const listed = split(/[、，;；]|,(?!\d)/);
+  return pair ? [pair] : (listed.length > 2 ? listed : split(/、/)).map((name) => [name]);
 }
 
-/** A spreadsheet's header shows its delimiter beyond doubt. */
-function delimiterOfHeader(text: string): Delimiter | undefined {
-  return (['\t', ';', ','] as const).find((delimiter) =>
-    Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: HEADER_WITHIN_ROWS }).data.some(isHeader),
-  );
+/** Papa Parse's own guess needs rows of one length. Undefined for typed lines. */
+function delimiterOf(text: string): string | undefined {
+  const lines = text.replace(/"[^"]*"|\d,\d{3}\b/g, '_').match(/.+/g) ?? [];
+  const most = (pattern: RegExp) => lines.filter((line) => pattern.test(line)).length * 2 >= lines.length;
+  const heads = (delimiter: string) => Papa.parse<string[]>(text, { delimiter, preview: 10 }).data.some(hasTwoHeadings);
+  const ofHeader = ['\t', '|', ';', ','].find(heads);
+  if (ofHeader || lines.some((line) => EQUALS.test(line) && !/[\t|]/.test(line))) return ofHeader;
+  if (/\S *\t/.test(text)) return '\t';
+  return most(/^\|| \| /) ? '|' : [';', ','].find((mark) => most(new RegExp(`${mark}(?! )`)));
 }
 
-/** Makes every form of the delimiter, outside quotes, the plain one with no space around it. */
-function unify(line: string, delimiter: Delimiter, isSheet: boolean): string {
-  // A spreadsheet writes its own delimiter on every row, and leaves a full-width one in a cell unquoted.
-  const form = isSheet && line.includes(delimiter) ? delimiter : DELIMITERS[delimiter].source;
-  const separators = new RegExp(`${QUOTED.source}| ?${form} ?`, 'g');
-  return line.replace(separators, (found) => (found.startsWith('"') ? found : delimiter));
-}
-
-/** The rows that hold anything, and whether they were typed as `term = translation`. */
-export function readRows(input: string): { rows: Row[]; typed: boolean } {
-  const plain = input
-    .replace(/^\ufeff+/, '')
-    .replace(/\r\n?/g, '\n')
-    // Excel's note of its delimiter.
-    .replace(/^"?sep=[,;\t]"?$/m, '')
-    // The fence around a list that was copied from a chat.
-    .replace(/^```\w*$/gm, '')
-    .replace(/[^\S\t\n]+/g, ' ')
-    .replace(/^ | $/gm, '');
-  const ofHeader = delimiterOfHeader(plain);
-  const delimiter = ofHeader ?? delimiterOf(plain);
-  const text = plain.replace(/[^\n]+/g, (line) => unify(line, delimiter, ofHeader !== undefined));
-
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const rows: Row[] = [];
-  let line = 1;
-  for (const [index, raw] of data.entries()) {
-    if (errors[0]?.row === index) refuse('bad_quotes', line, plain.split('\n')[line - 1] ?? '');
-    const cells = raw.map(singleLine);
-    if (cells.some(Boolean)) rows.push({ line, cells });
-    line += raw.join('').split('\n').length;
+export function readRows(input: string, languages: readonly LanguageCode[]): Row[] {
+  const spaced = input.replace(/\r\n?/g, '\n').replace(/[^\S\t\n]+/g, ' ');
+  const text = spaced.replace(/^ | $/gm, '').replace(DECORATION, '').replace(BULLET, '');
+  const delimiter = delimiterOf(text);
+  if (!delimiter) {
+    return text.split('\n').flatMap((typed, i) => {
+      return readLine(typed, languages).map((cells) => ({ line: i + 1, cells, badQuotes: /^"[^"]*$/.test(typed) }));
+    });
   }
-  return { rows, typed: delimiter === '=' };
+  const sheet = text.replaceAll(`${delimiter} "`, `${delimiter}"`);
+  const { data, errors } = Papa.parse<string[]>(sheet, { delimiter, newline: '\n' });
+  let next = 1;
+  return data.map((cells, i) => {
+    const line = next;
+    next += cells.join('').split('\n').length;
+    return { line, cells: cells.map(singleLine), badQuotes: errors[0]?.row === i };
+  });
 }

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { DiscardGuard, Form, SubmitButton, TextField } from '@/components/form';
 import { HostFormError } from '@/components/meetings/host-form-error';
 import { WithMeeting } from '@/components/meetings/with-meeting';
-import { Button, Notice, Screen, showToast, Spinner, Text } from '@/components/ui';
+import { PasteActions } from '@/components/terms/paste-actions';
+import { PastePreview } from '@/components/terms/paste-preview';
+import { TermList } from '@/components/terms/term-list';
+import { Banner, Button, Notice, Screen, showToast, Spinner, Text } from '@/components/ui';
 import { useTerms } from '@/features/terms/terms';
-import { TermsTable } from '@/features/terms/terms-table';
+import { usePaste } from '@/features/terms/use-paste';
 import { useTermsForm } from '@/features/terms/use-terms-form';
 import { useErrorText, useGoBack } from '@/hooks';
 
@@ -38,36 +41,44 @@ function SavedTerms({ meeting }: { meeting: Meeting }) {
 }
 
 function TermsForm({ meeting, saved }: { meeting: Meeting; saved: readonly Term[] }) {
-  const { t } = useTranslation(['captions', 'app']);
+  const { t } = useTranslation(['terms', 'app']);
   const goBack = useGoBack();
-  const { form, understood } = useTermsForm(meeting, saved, () => {
+  const form = useTermsForm(meeting.id, saved, () => {
     showToast(t('terms.saved'));
     goBack();
   });
+  const paste = usePaste(form, meeting.languages);
   return (
     <Form value={form}>
       <Screen
         title={t('app:detail.terms')}
         onBack={goBack}
         footer={
-          <>
-            <HostFormError />
-            <SubmitButton label={t('terms.save')} />
-          </>
+          // Save would drop what is still in the box, so it waits until that is added or cleared.
+          paste ? (
+            <PasteActions paste={paste} />
+          ) : (
+            <>
+              <HostFormError />
+              {form.submitCount > 0 && !form.isValid && <Banner status="error" message={t('terms.mend')} />}
+              <SubmitButton label={t('terms.save')} />
+            </>
+          )
         }
       >
         <Text color="muted">{t('terms.intro')}</Text>
         <TextField
-          name="text"
+          name="pasted"
           label={t('terms.label')}
           hint={t('terms.hint')}
           placeholder={t('terms.example')}
           multiline
-          numberOfLines={7}
+          numberOfLines={4}
           autoCapitalize="none"
           autoCorrect={false}
         />
-        {understood.length > 0 && <TermsTable terms={understood} />}
+        {paste && <PastePreview paste={paste} languages={meeting.languages} />}
+        <TermList languages={meeting.languages} />
       </Screen>
       <DiscardGuard />
     </Form>

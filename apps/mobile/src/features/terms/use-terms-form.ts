@@ -1,43 +1,53 @@
-import { LENGTHS, MAX_TERMS, type Meeting, type Term } from '@mvm/protocol';
-import { formatTerms, parseTerms, type TermsProblem } from '@mvm/protocol/terms';
-import { useMemo, useState } from 'react';
+import { fitsLength, LENGTHS, singleLine, type Term } from '@mvm/protocol';
+import { setIn, type FormikErrors } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '@/components/form';
 import { saveTerms } from './terms';
 
-/** Enough of a faulty cell to find it by. */
-const QUOTED_CHARACTERS = 30;
-
-function excerpt(value: string): string {
-  const characters = Array.from(value);
-  return characters.length > QUOTED_CHARACTERS ? `${characters.slice(0, QUOTED_CHARACTERS).join('')}…` : value;
+export interface TermsValues {
+  terms: Term[];
+  /** What is in the box, and not yet in the list. */
+  pasted: string;
 }
 
-export function useTermsForm({ id, languages }: Meeting, saved: readonly Term[], onSaved: () => void) {
-  const { t } = useTranslation('captions');
-  const [initialValues] = useState(() => ({ text: formatTerms(saved, languages) }));
-  const describe = ({ reason, line, value }: TermsProblem) =>
-    // A key that ends in `_many` would be taken for a plural form.
-    reason === 'too_many'
-      ? t('termsProblem.overLimit', { line, max: MAX_TERMS })
-      : t(`termsProblem.${reason}`, { line, value: excerpt(value), max: LENGTHS.term.max });
+function tidy({ text, translations }: Term): Term {
+  const filled = Object.entries(translations).filter(([, typed]) => singleLine(typed));
+  return {
+    text: singleLine(text),
+    translations: Object.fromEntries(filled.map(([code, typed]) => [code, singleLine(typed)])),
+  };
+}
 
-  const form = useForm({
+export const isBlank = ({ text, translations }: Term) => !singleLine([text, ...Object.values(translations)].join(''));
+
+export function useTermsForm(meetingId: string, saved: readonly Term[], onSaved: () => void) {
+  const { t } = useTranslation(['terms', 'app']);
+  const [initialValues] = useState<TermsValues>({ terms: [...saved], pasted: '' });
+
+  function validate({ terms }: TermsValues) {
+    let errors: FormikErrors<TermsValues> = {};
+    const report = (path: string, message: string) => (errors = setIn(errors, path, message) as typeof errors);
+    const tooLong = t('app:form.tooLong', { count: LENGTHS.term.max });
+    const rows = terms.map(tidy);
+    for (const [index, row] of rows.entries()) {
+      if (isBlank(row)) continue;
+      const path = `terms.${index}`;
+      if (!fitsLength(row.text, LENGTHS.term)) report(`${path}.text`, row.text ? tooLong : t('app:form.required'));
+      else if (rows.some((other) => other !== row && other.text === row.text)) report(`${path}.text`, t('terms.twice'));
+      for (const [code, text] of Object.entries(row.translations)) {
+        if (!fitsLength(text, LENGTHS.term)) report(`${path}.translations.${code}`, tooLong);
+      }
+    }
+    return errors;
+  }
+
+  return useForm({
     initialValues,
-    // A pasted list is judged at once, without waiting for the field to be left.
-    initialTouched: { text: true },
-    validate: ({ text }) => {
-      const parsed = parseTerms(text, languages);
-      return parsed.ok ? {} : { text: describe(parsed) };
-    },
-    onSubmit: async ({ text }) => {
-      const parsed = parseTerms(text, languages);
-      if (!parsed.ok) return;
-      await saveTerms(id, { terms: parsed.terms });
+    validate,
+    onSubmit: async ({ terms }) => {
+      await saveTerms(meetingId, { terms: terms.filter((term) => !isBlank(term)).map(tidy) });
       onSaved();
     },
   });
-  const { text } = form.values;
-  const parsed = useMemo(() => parseTerms(text, languages), [text, languages]);
-  return { form, understood: parsed.ok ? parsed.terms : [] };
 }

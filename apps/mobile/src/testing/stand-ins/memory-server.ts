@@ -58,6 +58,7 @@ export class MemoryServer {
     checkLanguages: () => ({ untranslated: [] }),
     startMeeting: () => this.records.changeMeeting({ state: 'live' }),
     getTerms: () => ({ terms: this.records.terms }),
+    setTerms: ({ body }) => body,
     previewMeeting: ({ body }) => this.meetingOf(body.code),
     joinMeeting: ({ body: { code, displayName, captionLanguage }, token }) => {
       const meeting = this.meetingOf(code);

@@ -49,6 +49,8 @@ test("a terms file may be Excel's Unicode text, and a fault in it is named", asy
     { text: 'Acme', translations: { ja: 'アクメ' } },
   ]);
   await expect(read('Acme\nTanaka = 田中')).rejects.toThrow('line 2: "田中" could be in more than one language');
+  await expect(read('en,ja,Owner\nAcme,アクメ,Ann')).rejects.toThrow('line 2: "Ann" is under the heading "Owner"');
+  await expect(read('Ann\nBob\nen,ja\nAcme,アクメ')).rejects.toThrow('line 2: "Bob" stands above the header row');
   await expect(read(Buffer.from('Café', 'latin1'))).rejects.toThrow('saved as UTF-8');
 });
 

@@ -1,17 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { messageOf, Problem } from '@mvm/captions';
 import { type LanguageCode, LENGTHS, MAX_TERMS, type Term } from '@mvm/protocol';
-import { parseTerms, type TermsProblem } from '@mvm/protocol/terms';
+import { readTable, termsOf, type TermsProblem } from '@mvm/protocol/terms';
 
 const EXPLANATIONS: Record<TermsProblem['reason'], string> = {
-  ambiguous_language:
+  unknown:
     'could be in more than one language, or in none of these. Add a header row such as "en,ja,zh", label it as in "ja: 田中", or put a term that holds a separator in quotes',
-  unknown_column: 'names no language. Rename or remove that column',
   conflict: 'has two translations into one language. Keep one',
   too_long: `is longer than ${LENGTHS.term.max} characters. Shorten it`,
-  too_many: `is one more than the ${MAX_TERMS} terms allowed. Shorten the list`,
+  over_limit: `is one more than the ${MAX_TERMS} terms allowed. Shorten the list`,
   bad_quotes: 'has a quote that is not closed at the end of its cell. Close it',
 };
+const STRAY = 'stands above the header row, where only a title may. Move it below the header, or remove it';
+const unknownHeading = (heading: string) =>
+  `is under the heading "${heading}", which names no language. Rename that column, as to "ja" or "Notes", or remove it`;
 
 /** By their first byte, the marks of Excel's "Unicode text". */
 const UTF_16: Partial<Record<number, string>> = { 0xff: 'utf-16le', 0xfe: 'utf-16be' };
@@ -25,7 +27,17 @@ export async function readTermsFile(path: string, languages: LanguageCode[]): Pr
   } catch (error) {
     throw new Problem(`Can't read ${path} (${messageOf(error)}). Give --terms a text or CSV file, saved as UTF-8.`);
   }
-  const parsed = parseTerms(text, languages);
-  if (parsed.ok) return parsed.terms;
-  throw new Problem(`${path}, line ${parsed.line}: "${parsed.value.slice(0, 80)}" ${EXPLANATIONS[parsed.reason]}.`);
+  const fault = (line: number, value: string, cause: string) =>
+    new Problem(`${path}, line ${line}: "${value.slice(0, 80)}" ${cause}.`);
+
+  const table = readTable(text, languages);
+  // Nobody sees a preview here, so no more than a title may be left out.
+  const [, stray] = table.titles;
+  if (stray) throw fault(stray.line, stray.cells.join(' ').trim(), STRAY);
+  const read = termsOf(table);
+  if (read.ok) return read.terms;
+  const unknown =
+    read.reason === 'unknown' && table.columns.find(({ role, cells }) => !role && cells.includes(read.value));
+  const cause = unknown && unknown.heading ? unknownHeading(unknown.heading) : EXPLANATIONS[read.reason];
+  throw fault(read.line, read.value, cause);
 }

@@ -1,12 +1,13 @@
 import { LANGUAGE_CODES, LANGUAGES, type Term } from '@mvm/protocol';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { useTheme } from '@/hooks';
 
 /** Narrower columns would break most words, so a wider table scrolls sideways. */
 const LEAST_COLUMN = 108;
+const FIRST_ROWS = 8;
 
 function Cell({ role, children }: { role: 'cell' | 'columnheader'; children: ReactNode }) {
   return (
@@ -16,12 +17,13 @@ function Cell({ role, children }: { role: 'cell' | 'columnheader'; children: Rea
   );
 }
 
-/** The list as it was understood, with a column for each language that has a translation. */
+/** What a paste would add, with a column for each language that has a translation. */
 export function TermsTable({ terms }: { terms: readonly Term[] }) {
-  const { t } = useTranslation('captions');
+  const { t } = useTranslation(['terms', 'app']);
+  const [whole, setWhole] = useState(false);
   const { colors } = useTheme();
   const languages = LANGUAGE_CODES.filter((code) => terms.some(({ translations }) => translations[code]));
-  const title = t('terms.understood', { number: terms.length });
+  const title = t('terms.toAdd', { number: terms.length });
   return (
     <View className="gap-1.5">
       <Text variant="label">{title}</Text>
@@ -47,7 +49,7 @@ export function TermsTable({ terms }: { terms: readonly Term[] }) {
                 </Cell>
               ))}
             </View>
-            {terms.map(({ text, translations }, index) => (
+            {(whole ? terms : terms.slice(0, FIRST_ROWS)).map(({ text, translations }, index) => (
               <View key={index} role="row" className="flex-row border-t" style={{ borderColor: colors.border }}>
                 <Cell role="cell">
                   <Text variant="label">{text}</Text>
@@ -64,6 +66,9 @@ export function TermsTable({ terms }: { terms: readonly Term[] }) {
           </View>
         </ScrollView>
       </View>
+      {!whole && terms.length > FIRST_ROWS && (
+        <Button compact variant="plain" label={t('app:common.more')} onPress={() => setWhole(true)} />
+      )}
     </View>
   );
 }
