@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal, REQUEST_TIMEOUT_MS, type ServerEvents } from '@mvm/protocol';
 import { MAX_SAVE_BYTES } from '@mvm/protocol/note';
 import { handshake } from '@mvm/protocol/schemas';
@@ -5,7 +6,9 @@ import type { FastifyInstance } from 'fastify';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { Identify } from '../callers.ts';
 import type { Cluster } from '../cluster/cluster.ts';
+import { giveWay } from '../give-way.ts';
 import { asRefusal } from '../refusals.ts';
+import { createTurns } from '../turns.ts';
 import { limitBacklog } from './backlog.ts';
 
 /** Either side notices a silent link within the sum of these two. */
@@ -86,12 +89,21 @@ export function oweAnswer(socket: SeatSocket, answered: Promise<void>): void {
   dueAnswers.set(socket, dueAnswers.get(socket)?.then(() => answered) ?? answered);
 }
 
+const inLine = createTurns();
+
+/** One after another, since a meeting's end closes a whole crowd's. */
+async function closeWhenAnswered(socket: SeatSocket): Promise<void> {
+  await dueAnswers.get(socket);
+  await nextTurn();
+  await inLine(socket.data.meetingId, () => giveWay().then(() => socket.disconnect(true)));
+}
+
 /** Cuts a connection off at once, and closes it after the acknowledgement that may still be due. */
 export function dismiss(socket: SeatSocket): void {
   socket.data.dismissed = true;
   void socket.leave(seatRoom(socket.data.participantId));
   for (const audience of Object.values(AUDIENCE)) void socket.leave(audience(socket.data.meetingId));
-  void Promise.resolve(dueAnswers.get(socket)).then(() => setImmediate(() => socket.disconnect(true)));
+  void closeWhenAnswered(socket);
 }
 
 /** Closes the link as a network fault would, so that the client tries again. */
