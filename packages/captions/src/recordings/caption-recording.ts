@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { gapLine, type LanguageCode, type Term } from '@mvm/protocol';
-import { clockTime } from '@mvm/protocol/transcript';
 import type { Engine } from '../engine.ts';
 import type { Caption } from '../pipeline/conversation.ts';
 import { messageOf, Problem } from '../problem.ts';
-import { millisecondsOf } from '../voice/audio.ts';
+import { millisecondsOf, SAMPLE_RATE } from '../voice/audio.ts';
 import { readRecording } from './read-recording.ts';
 
 interface RecordingOptions {
@@ -66,7 +65,7 @@ export async function* captionRecording(
     yield* takeFinals(0);
   }
   if (lines === 0) {
-    const length = clockTime(millisecondsOf(samples));
-    throw new Problem(`No speech was found in ${path}, which plays for ${length}. Check that it is the right file.`);
+    const seconds = Math.round(samples / SAMPLE_RATE);
+    throw new Problem(`No speech was found in ${path}, which plays for ${seconds} s. Check that it is the right file.`);
   }
 }

@@ -20,7 +20,7 @@ async function soundTrackOf(input: Input): Promise<InputAudioTrack> {
 }
 
 /** The main sound track of an MP4, QuickTime, WebM or Matroska file, in step with its picture. */
-export async function* decodeContainer(path: string, onRead?: OnRead): AsyncGenerator<AudioData> {
+export async function* decodeContainer(path: string, onRead?: OnRead): AsyncGenerator<AudioData, void> {
   const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM, MATROSKA] });
   try {
     const track = await soundTrackOf(input);
