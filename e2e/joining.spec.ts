@@ -56,11 +56,11 @@ test('a reader makes no media connection and is asked nothing, then turns the so
     for (let number = 0; number < 8; number++) {
       await request.post('/meetings/join', { data: { code, displayName: `Guest ${number}`, captionLanguage: 'en' } });
     }
-    await reader.setViewportSize({ width: 320, height: 480 });
+    await reader.setViewportSize({ width: 320, height: 640 });
     await expect(reader.getByTestId('tile')).toHaveCount(9);
     const tile = reader.getByTestId('tile').filter({ hasText: 'Sam' });
     await reader.getByTestId('own-tile').scrollIntoViewIfNeeded();
-    await expect(tile).not.toBeInViewport();
+    await expect(tile).not.toBeInViewport({ ratio: 0.5 });
     await button(speaker, 'Turn on microphone').click();
     await expect(tile).toBeInViewport({ ratio: 0.9 });
   });

@@ -5,6 +5,8 @@ import { CrowdTile } from './crowd-tile';
 import { Tile } from './tile';
 
 const GAP = 4;
+/** The speaker, the count and oneself. */
+const LEAST_PLACES = 3;
 const FACE = { height: 54, leastWidth: 56, mostWidth: 96 };
 
 interface Props {
@@ -25,7 +27,7 @@ export function FaceRow({ width, self, others, presenterId, spot, except, pinnab
   const people = others.filter((person) => person !== except);
   const own = self === except ? 0 : 1;
   const candidates = isLargeCall(others.length + 1) ? people.filter((one) => isOnStage(one, presenterId)) : people;
-  const places = Math.max(2, Math.floor((width + GAP) / (FACE.leastWidth + GAP))) - own;
+  const places = Math.max(LEAST_PLACES, Math.floor((width + GAP) / (FACE.leastWidth + GAP))) - own;
   const allFit = candidates.length === people.length && people.length <= places;
   const faces = mostWanted(candidates, allFit ? places : places - 1, presenterId, spot);
   const share = (width + GAP) / (faces.length + own + (allFit ? 0 : 1)) - GAP;

@@ -13,9 +13,12 @@ interface Props {
 }
 
 /** One large tile and a line of small ones. A lecturer whom everyone only listens to has the audience large. */
-export function TileSpotlight({ cast: { main, faces, folded }, self, onParticipants }: Props) {
+export function TileSpotlight({ cast, self, onParticipants }: Props) {
   const [room, onLayout] = useSize();
   const layout = room && spotlightLayout(room);
+  const { main } = cast;
+  const faces = layout?.holdsFaces ? cast.faces : [];
+  const folded = cast.folded + cast.faces.length - faces.length;
   const gap = TILE_GAP;
   const line = { gap, flexDirection: layout?.beside ? 'column' : 'row' } as const;
 

@@ -1,5 +1,5 @@
 import type { Participant } from '@mvm/protocol';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -27,6 +27,7 @@ export const Tile = memo(function Tile({ participant, isSelf, pinnable, ...size 
   const name = useName(id);
   const color = usePersonColor(id);
   const pin = usePin(id);
+  const [pressed, setPressed] = useState(false);
   const track = useMedia(({ cameras }) => cameras[id]);
   const speaking = useMedia(({ speakerIds }) => speakerIds.includes(id)) && micOn && !away;
   const small = isSmall(size);
@@ -96,8 +97,10 @@ export const Tile = memo(function Tile({ participant, isSelf, pinnable, ...size 
           aria-label={t(pin.isPinned ? 'stage.unpin' : 'stage.pin', { name })}
           accessibilityHint={description}
           onPress={pin.toggle}
-          className="absolute inset-0 active:bg-black/30"
-          style={{ borderRadius, outlineOffset: -4 }}
+          className="absolute inset-0"
+          onPressIn={() => setPressed(true)}
+          onPressOut={() => setPressed(false)}
+          style={[{ borderRadius, outlineOffset: -4 }, pressed && { backgroundColor: colors.scrim }]}
         >
           {null}
         </Touchable>

@@ -31,10 +31,12 @@ it('keeps 1 to 25 people large enough to make out, and scrolls only when they ca
 it.each([PHONE, DESKTOP, { width: 400, height: 180 }, { width: 326, height: 130 }])(
   'fits a large tile and a line of small ones into %o',
   (room) => {
-    const { beside, large, small } = spotlightLayout(room);
+    const { beside, holdsFaces, large, small } = spotlightLayout(room);
     const [along, across] = beside ? ['width', 'height'] : ['height', 'width'];
     expect(large[along] + TILE_GAP + small[along]).toBeLessThanOrEqual(room[along]);
-    expect(Math.max(large[across], 3 * small[across] + 2 * TILE_GAP)).toBeLessThanOrEqual(room[across]);
+    expect(Math.max(large[across], (holdsFaces ? 3 : 2) * (small[across] + TILE_GAP) - TILE_GAP)).toBeLessThanOrEqual(
+      room[across],
+    );
     expect(small.height).toBeGreaterThanOrEqual(44);
     expect(large.height).toBeGreaterThan(1.5 * small.height);
   },

@@ -46,14 +46,24 @@ export function offsetToShow(index: number, tile: Size, room: Size, offset: numb
 /** The least that a thumb can hit. */
 const TAPPABLE = 44;
 
-/** A large tile, and a line of small ones on the side where they take least from it. `count` is the crowd's tile. */
-export function spotlightLayout(room: Size): { beside: boolean; large: Size; small: Size; count: Size } {
-  const beside = room.width > room.height * ASPECT.widest && room.height >= 3 * (TAPPABLE + TILE_GAP);
+interface SpotlightLayout {
+  beside: boolean;
+  /** False where the line has room only for the count and one's own tile. */
+  holdsFaces: boolean;
+  large: Size;
+  small: Size;
+  count: Size;
+}
+
+/** A large tile, and a line of small ones on the side where they take least from it. */
+export function spotlightLayout(room: Size): SpotlightLayout {
+  const beside = room.width > room.height * ASPECT.widest && room.height >= 2 * TAPPABLE + TILE_GAP;
+  const holdsFaces = !beside || room.height >= 3 * (TAPPABLE + TILE_GAP);
   // On a phone this cuts a tile in half at the end of a line that scrolls, which shows that it does.
   const height = Math.round(Math.max(TAPPABLE, Math.min(104, room.width / 6.2, room.height / (beside ? 3.6 : 4.5))));
   const small = { width: Math.round(height * ASPECT.best), height };
   const rest = beside
     ? { ...room, width: room.width - small.width - TILE_GAP }
     : { ...room, height: room.height - small.height - TILE_GAP };
-  return { beside, large: shaped(rest), small, count: beside ? small : { width: height, height } };
+  return { beside, holdsFaces, large: shaped(rest), small, count: beside ? small : { width: height, height } };
 }
