@@ -39,7 +39,7 @@ test('a guest joins, chats and leaves by keyboard, and hears of what happens out
     await keyboard.type(`${code}\nSam`);
     await expect(shown(page, 'Weekly sync')).toBeVisible();
     await keyboard.press('Enter');
-    await press('Just read');
+    await press('Just listen and read');
     await expect(page.getByTestId('tile')).toContainText('Aiko');
     await expect(page.getByRole('main')).toBeFocused();
   });
@@ -72,7 +72,7 @@ test('a guest joins, chats and leaves by keyboard, and hears of what happens out
 
   await test.step('nothing moves for someone who asks for less motion', async () => {
     await other.evaluate(() => addEventListener('animationstart', () => (document.title = 'moved')));
-    await button(other, 'Participants').click();
+    await button(other, 'More').click();
     await expect(button(other, 'Close')).toBeFocused();
     await expect(other).not.toHaveTitle('moved');
   });

@@ -65,8 +65,8 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await page.getByLabel(word('app:join.name')).fill('Guest');
   await see('join-by-link', 'app:join.captionLanguage');
   await tap('app:join.continue');
-  await see('pre-join', 'call:prejoin.read');
-  await tap('call:prejoin.read');
+  await see('pre-join', 'call:prejoin.listen');
+  await tap('app:join.read');
   await see('waiting', 'call:waiting.start');
   await tap('call:leave.leave');
 

@@ -4,9 +4,10 @@ import type { ChatMessage, SharedFile } from '@mvm/protocol';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions, Image, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import notifee from 'react-native-notify-kit';
+import notifee, { type NotificationSettings } from 'react-native-notify-kit';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { WebView } from 'react-native-webview';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { Routes } from '@/app/navigation/routes';
 import { NoteEditor } from '@/components/note/note-editor';
@@ -209,7 +210,7 @@ describe('in the call', () => {
     await settle(() => fireEvent(room, 'layout', { nativeEvent: { layout: { width: 360, height: 300 } } }));
     const shownWidth = () => {
       const { width, transform } = getAnimatedStyle(screen.getByTestId('zoomed'));
-      return width * transform[2].scale;
+      return Number(width) * (transform?.[2] as { scale: number }).scale;
     };
     expect(shownWidth()).toBe(360);
     await settle(() => fireGestureHandler(getByGestureTestId('zoom'), [{ x: 180, y: 100 }]));
@@ -222,7 +223,7 @@ describe('in the call', () => {
   });
 
   test('captions over other apps: in picture-in-picture on iOS, and in a notification on Android', async () => {
-    jest.spyOn(notifee, 'requestPermission').mockResolvedValue({ authorizationStatus: 1 });
+    jest.spyOn(notifee, 'requestPermission').mockResolvedValue({ authorizationStatus: 1 } as NotificationSettings);
     const notify = jest.spyOn(notifee, 'displayNotification');
     const cancel = jest.spyOn(notifee, 'cancelNotification');
     await joinAsGuest();
@@ -231,8 +232,9 @@ describe('in the call', () => {
     await settle(() => socket.say(aLine({ translations: { ja: '1<2です' } })), 1500);
     const floating = () => screen.UNSAFE_queryAllByType(RTCView).filter(({ props }) => props.iosPIP);
     if (Platform.OS === 'ios') {
-      await settle(() => fireEvent(floating()[0].parent, 'layout', {}));
-      expect(within(floating()[0]).getByText('1<2です', { includeHiddenElements: true })).toBeTruthy();
+      const [source] = floating() as [ReactTestInstance];
+      await settle(() => fireEvent(source, 'layout', {}));
+      expect(within(source).getByText('1<2です', { includeHiddenElements: true })).toBeTruthy();
     } else expect(notify.mock.lastCall).toMatchObject([{ title: 'Ann', body: '1&lt;2です' }]);
 
     await tap('More');

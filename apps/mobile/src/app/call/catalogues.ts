@@ -9,4 +9,5 @@ import note from '@/config/locales/en/note.json';
 // Added from here, so that these words travel with the call's code and stay out of the first page.
 for (const [name, english] of Object.entries({ call, captions, chat, controls, files, note })) {
   i18n.addResourceBundle('en', name, english);
+  void i18n.loadNamespaces(name);
 }

@@ -31,7 +31,7 @@ export function PresentationFrame({ testID, title, detail, controls, children }:
       </View>
       <View className="flex-row items-center gap-1 py-1 pl-4 pr-2">
         <View role="status" className="flex-1">
-          <Text variant="label" numberOfLines={1}>
+          <Text role="heading" variant="label" numberOfLines={1}>
             {title}
           </Text>
           {detail !== undefined && (

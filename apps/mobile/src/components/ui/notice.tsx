@@ -20,7 +20,7 @@ export function Notice({ icon, title, message, children }: Props) {
   return (
     <View {...live} className="grow items-center justify-center gap-3 px-4 py-6">
       <IconDisc name={icon} size={64} />
-      <Text variant="strong" className="max-w-full text-center">
+      <Text role="heading" variant="strong" className="max-w-full text-center">
         {title}
       </Text>
       {message !== undefined && (

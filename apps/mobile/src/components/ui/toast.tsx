@@ -37,8 +37,12 @@ function Toast({ message }: { message: string }) {
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      className="max-w-page rounded-3xl px-5 py-3"
-      style={{ backgroundColor: colors.text, top: clearOf(spans, [top + HEADER_HEIGHT, height]) }}
+      className="max-w-page rounded-3xl border px-5 py-3"
+      style={{
+        backgroundColor: colors.text,
+        borderColor: colors.background,
+        top: clearOf(spans, [top + HEADER_HEIGHT, height]),
+      }}
     >
       <Text variant="label" color="background" className="text-center">
         {message}
