@@ -31,10 +31,22 @@ function watch(pattern: string) {
   const byId = (id: string, within: ParentNode = document) => [...within.querySelectorAll(`[data-testid="${id}"]`)];
   let last = { look: '', place: '', content: null as Element | null };
 
+  const paragraphs = new Map<number, HTMLElement>();
+
+  /** A line may have begun in a paragraph that has just left the page, so the last few of those count too. */
+  function paragraphsUpTo(view: Element): HTMLElement[] {
+    const drawn = byId('caption-paragraph', view) as HTMLElement[];
+    const topOf = ({ style }: HTMLElement) => parseFloat(style.top);
+    for (const paragraph of drawn) paragraphs.set(topOf(paragraph), paragraph);
+    const gone = [...paragraphs.values()].filter((paragraph) => topOf(paragraph) < Math.min(...drawn.map(topOf)));
+    return [...gone.sort((a, b) => topOf(a) - topOf(b)).slice(-6), ...drawn];
+  }
+
   /** A word that is longer than a row goes on in the next, so words are found in whole lines. */
-  function wordsOfLines(view: Element) {
+  function wordsOfLines(within: HTMLElement[]) {
     const texts = new Map<string, string>();
-    for (const { dataset, textContent } of view.querySelectorAll<HTMLElement>('[data-line]')) {
+    const runs = within.flatMap((paragraph) => [...paragraph.querySelectorAll<HTMLElement>('[data-line]')]);
+    for (const { dataset, textContent } of runs) {
       texts.set(dataset.line ?? '', (texts.get(dataset.line ?? '') ?? '') + textContent);
     }
     return [...texts].flatMap(([line, text]) => {
@@ -51,9 +63,10 @@ function watch(pattern: string) {
   }
 
   function wordsIn(view: Element, box: DOMRect, contentTop: number): ShownWord[] {
-    const all = wordsOfLines(view);
+    const within = paragraphsUpTo(view);
+    const all = wordsOfLines(within);
     const passed = new Map<string | undefined, number>();
-    return byId('caption-paragraph', view).flatMap((paragraph) => {
+    return within.flatMap((paragraph) => {
       let before = '';
       return [...paragraph.querySelectorAll<HTMLElement>('span')].flatMap((run) => {
         const [start, upToRun, row] = [
@@ -64,7 +77,7 @@ function watch(pattern: string) {
         const end = start + run.textContent.length;
         passed.set(run.dataset.line, end);
         before += run.textContent;
-        if (!row || row.top < box.top - 1 || row.bottom > box.bottom + 1) return [];
+        if (!row || !run.isConnected || row.top < box.top - 1 || row.bottom > box.bottom + 1) return [];
         const own = all.filter(({ line, index }) => line === run.dataset.line && index >= start && index < end);
         return own.map(({ key, index, text }) => {
           const range = new Range();

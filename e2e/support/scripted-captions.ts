@@ -1,7 +1,6 @@
 import { gapLine, type LanguageCode, LANGUAGES } from '@mvm/protocol';
 import type { APIRequestContext, Page, WebSocketRoute } from '@playwright/test';
 import { openLink } from './call.ts';
-import { expect } from './fixtures.ts';
 import { button, newHost } from './hosting.ts';
 
 const PAGE_SIZE = 500;

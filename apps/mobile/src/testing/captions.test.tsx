@@ -117,6 +117,8 @@ test('a screen reader can make the strip taller', async () => {
   const rows = handle().props['aria-valuenow'];
   await settle(() => fireEvent(handle(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }));
   expect(handle()).toHaveAccessibilityValue({ now: rows + 1 });
+  await settle(() => fireEvent(handle(), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }));
+  expect(handle()).toHaveAccessibilityValue({ now: rows });
 });
 
 test('a speaker corrects their own line', async () => {

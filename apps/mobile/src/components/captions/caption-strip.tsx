@@ -1,12 +1,12 @@
 import { LANGUAGES } from '@mvm/protocol';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { BarText, IconButton, Text } from '@/components/ui';
 import { useCall } from '@/features/call/hooks/use-call';
 import type { Size } from '@/features/call/tile-layout';
 import { useCaptionTrouble } from '@/features/captions/hooks/use-caption-trouble';
-import { useCaptionPreferences } from '@/features/captions/preferences';
+import { rememberForCaptions, useCaptionPreferences } from '@/features/captions/preferences';
 import { rowHeightOf, stripLayout, type StripPlace } from '@/features/captions/strip-layout';
 import { useFontScale, useTheme } from '@/hooks';
 import { CaptionRoll } from './caption-roll';
@@ -32,16 +32,20 @@ function Frame({ style, className, children }: { style?: ViewStyle; className: s
 
 export function CaptionStrip({ area, place, ...actions }: StripActions & { area: Size; place: StripPlace }) {
   const language = useCall(({ captionLanguage }) => captionLanguage);
-  const textSize = useCaptionPreferences((preferences) => preferences.textSize);
-  const [draggedRows, setDraggedRows] = useState<number>();
-  const layout = stripLayout(area, place, { textSize, fontScale: useFontScale(), rows: draggedRows });
+  const { textSize, stripRows } = useCaptionPreferences();
+  const layout = stripLayout(area, place, { textSize, fontScale: useFontScale(), rows: stripRows });
   const { width, height, fontSize, rowWidth, rows, head, hasFoot, mostRows } = layout;
   return (
     <Frame className="items-center justify-between" style={place.beside ? { width } : { height }}>
       <CaptionRoll {...{ language, fontSize, rowWidth, rows, head }} status={<CaptionStatus rows={1} />} />
       {hasFoot && <StripFoot width={rowWidth} {...actions} />}
       {mostRows !== undefined && (
-        <StripHandle rows={rows} mostRows={mostRows} rowHeight={rowHeightOf(fontSize)} onRows={setDraggedRows} />
+        <StripHandle
+          rows={rows}
+          mostRows={mostRows}
+          rowHeight={rowHeightOf(fontSize)}
+          onRows={(wanted) => rememberForCaptions({ stripRows: wanted })}
+        />
       )}
     </Frame>
   );

@@ -30,7 +30,7 @@ export function OriginalRows({ language, fontSize, width, rows, always }: Props)
   const isWanted = useSelfId() === entry?.line.speakerParticipantId || always;
   const reading = entry && readingOf(entry, { language, convert });
   const awaited = reading && awaitedOf(reading);
-  const isLate = useHasLasted(awaited && entry?.line.id, PATIENCE_MS);
+  const isLate = useHasLasted(awaited && entry.line.id, PATIENCE_MS);
   const passage = isWanted ? (reading?.original ?? awaited) : isLate ? awaited : undefined;
 
   const [ems, lineHeight] = [width / fontSize, rowHeightOf(fontSize)];

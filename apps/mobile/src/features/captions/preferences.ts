@@ -9,6 +9,8 @@ import type { TextSize } from './strip-layout';
 export interface CaptionPreferences {
   textSize: TextSize;
   showOriginal: boolean;
+  /** What the strip has been dragged to. */
+  stripRows?: number;
   /** While absent, it follows the device. */
   chineseScript?: ChineseScript;
 }

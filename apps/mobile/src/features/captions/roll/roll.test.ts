@@ -134,7 +134,7 @@ describe('the pace', () => {
     vi.advanceTimersByTime(2000);
     finish('B1', 'That is too late for us, I am afraid.');
     vi.advanceTimersByTime(2000);
-    expect(view()[0]).toMatch(/^A  We can/);
+    expect(view()[0]).toMatch(/^A {2}We can/);
     vi.advanceTimersByTime(1000);
     expect(view().at(-1)).toMatch(/afraid\.$/);
     vi.advanceTimersByTime(5000);

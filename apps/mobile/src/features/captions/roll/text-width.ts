@@ -12,7 +12,9 @@ const INTER: [number, string][] = [
   [0.93, 'wmM'],
   [1.03, 'W%ÆŒ'],
 ];
-const WIDTHS = new Map(INTER.flatMap(([width, letters]) => [...letters].map((letter) => [letter, width] as const)));
+const WIDTHS = new Map(
+  INTER.flatMap(([width, letters]) => Array.from(letters).map((letter) => [letter, width] as const)),
+);
 const EMOJI = 1.4;
 /** As in WenQuanYi, which Linux falls back on. */
 const KANA = 1.025;
@@ -26,7 +28,8 @@ function letterWidth(letter: string): number {
 }
 
 /** At least as many ems as the text takes. A phone can measure text only after drawing it, too late to plan rows. */
-export const textWidth = (text: string): number => [...text].reduce((sum, letter) => sum + letterWidth(letter), 0);
+export const textWidth = (text: string): number =>
+  Array.from(text).reduce((sum, letter) => sum + letterWidth(letter), 0);
 
 /** The text in pieces that each fit the width. */
 export function cutToWidth(text: string, width: number): string[] {
