@@ -201,6 +201,17 @@ describe('in the call', () => {
     expect(screen.UNSAFE_getByType(WebView).props.source.uri).toBe('https://meet.example/pdf-viewer/');
   });
 
+  test('someone in Chat is told when a presentation begins', async () => {
+    records.files.push(A_PDF);
+    await joinAsGuest();
+    await tap(/^Chat/);
+    const presentedFile = { fileId: A_PDF.id, page: 1 };
+    await settle(() =>
+      socket.emit('meeting.update', records.changeMeeting({ presentedFile, presenterParticipantId: 'ann' })),
+    );
+    shows('Ann is presenting');
+  });
+
   test('a presented image is zoomed by a double tap, and has the window until it is taken down', async () => {
     jest.spyOn(Image, 'getSize').mockImplementation(async (_, done) => done(210, 297));
     records.files.push({ ...A_PDF, name: 'Prices.png', mimeType: 'image/png' });
