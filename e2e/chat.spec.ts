@@ -69,7 +69,6 @@ test('two people chat, each reading the other translated, and nothing typed is l
 
     sam.on('dialog', (dialog) => dialog.accept());
     await sam.reload();
-    await button(sam, 'Just read').click();
     await button(sam, 'Chat').click();
     await expect(composer(sam)).toHaveValue('Half a thought');
     await expect(messages(sam)).toHaveCount(3);

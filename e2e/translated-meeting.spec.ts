@@ -3,16 +3,14 @@ import { expect, test } from './support/fixtures.ts';
 import { button, signUp } from './support/hosting.ts';
 import { saying } from './support/speech.ts';
 
-/** The strip, while it shows this translation above this original. */
-const caption = (page, { language, translation, original }) =>
+/** The strip has only the newest line's original, so the two need not be there at the same moment. */
+const caption = (page, { language, translation, original }) => [
   page
-    .getByTestId('caption-strip')
-    .filter({
-      has: page
-        .getByTestId('caption-paragraph')
-        .filter({ has: page.locator(`[lang|=${language}]`), hasText: translation }),
-    })
-    .filter({ has: page.getByTestId('caption-original').filter({ hasText: original }) });
+    .getByTestId('caption-paragraph')
+    .filter({ has: page.locator(`[lang|=${language}]`), hasText: translation })
+    .first(),
+  page.getByTestId('caption-original').filter({ hasText: original }),
+];
 
 test('Check 4: a host and a guest with no account see, hear and read each other, translated', async ({
   openPerson,
@@ -51,7 +49,7 @@ test('Check 4: a host and a guest with no account see, hear and read each other,
       original: /price is a little too high/i,
     });
     const inEnglish = caption(host, { language: 'en', translation: /weather|nice|good/i, original: /天気/ });
-    await Promise.all([inJapanese, inEnglish].map((line) => expect(line).toBeVisible({ timeout: 60_000 })));
+    await Promise.all([...inJapanese, ...inEnglish].map((text) => expect(text).toBeVisible({ timeout: 60_000 })));
   });
 
   await test.step('the lines become final, and stand in the transcript under their speaker’s name', async () => {

@@ -58,6 +58,14 @@ test('Chinese read as Japanese has each language’s glyph shapes, on a phone th
   expect(said).toHaveStyle({ fontFamily: 'Noto Sans SC' });
 });
 
+test('words that await translation stay in view when someone answers in the reader’s language', async () => {
+  await joinAsGuest();
+  await settle(() => socket.emit('caption.partial', { ...GREETING, isFinal: false, translations: {} }));
+  await settle(() => socket.say(aLine({ speakerParticipantId: 'me', sourceLanguage: 'ja', sourceText: 'はい' })));
+  expect(strip().getByTestId('caption-main')).toHaveTextContent('はい');
+  expect(strip().getByTestId('caption-original')).toHaveTextContent('Good morning');
+});
+
 test('a change of caption language applies to what was already said', async () => {
   await joinAsGuest();
   await settle(() => socket.say(GREETING));

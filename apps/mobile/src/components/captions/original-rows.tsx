@@ -1,6 +1,7 @@
 import type { LanguageCode } from '@mvm/protocol';
 import { View } from 'react-native';
 import { useCaptions } from '@/features/call/hooks/use-call';
+import type { CaptionEntry, CaptionState } from '@/features/captions/caption-log';
 import { useHasLasted } from '@/features/captions/hooks/use-has-lasted';
 import { useSelfId, useViewer } from '@/features/captions/hooks/use-viewer';
 import { readingOf } from '@/features/captions/reading';
@@ -13,6 +14,14 @@ import { RowText } from './row-text';
 /** Words that are translated sooner than this would only flash. */
 const PATIENCE_MS = 500;
 
+/** The newest line, unless that needs no translation while someone is still saying one that does. */
+function entryToShow({ live, entries }: CaptionState, language: LanguageCode): CaptionEntry | undefined {
+  const all = live.flatMap(({ id }) => entries.get(id) ?? []);
+  const newest = all.at(-1);
+  if (newest?.line.sourceLanguage !== language) return newest;
+  return all.filter(({ line }) => !line.isFinal && line.sourceLanguage !== language).at(-1) ?? newest;
+}
+
 interface Props {
   language: LanguageCode;
   fontSize: number;
@@ -24,7 +33,7 @@ interface Props {
 
 /** The end of the newest line as it was said. It has rows of its own, so that it never pushes a translation away. */
 export function OriginalRows({ language, fontSize, width, rows, always }: Props) {
-  const entry = useCaptions(({ live, entries }) => entries.get(live.at(-1)?.id ?? ''));
+  const entry = useCaptions((state) => entryToShow(state, language));
   const { convert } = useViewer();
   // Speakers always see their own words, so that they can tell when they were misheard.
   const isWanted = useSelfId() === entry?.line.speakerParticipantId || always;
