@@ -13,6 +13,9 @@ async function inParticipants(host: Page, action: string) {
   await expect(host.getByRole('region', { name: 'Participants' })).toBeHidden();
 }
 
+/** Begun beside what causes it, as it is gone in a few seconds. */
+const expectToast = (page: Page, text: string) => expect(page.getByText(text)).toBeVisible();
+
 async function expectScreenOf(name: string, viewer: Page) {
   const screen = viewer.getByTestId('shared-screen');
   await expect(screen).toContainText(`${name}’s screen`);
@@ -51,10 +54,9 @@ test('Check 7: Make presenter turns the guest’s screen-share button on and the
   });
 
   await test.step('control passes to the guest, and the host’s capture ends', async () => {
-    await inParticipants(host, 'Make presenter: Yuki');
+    await Promise.all([inParticipants(host, 'Make presenter: Yuki'), expectToast(guest, 'You’re the presenter now.')]);
     await expect(button(guest, 'Share screen')).toBeEnabled();
     await expect(button(host, 'Share screen')).toBeDisabled();
-    await expect(guest.getByText('You’re the presenter now.')).toBeVisible();
     await expect(guest.getByTestId('shared-screen')).toBeHidden();
     expect(await liveCaptures(host)).toEqual(['audio', 'video']);
   });
@@ -83,8 +85,7 @@ test('Check 7: Make presenter turns the guest’s screen-share button on and the
   });
 
   await test.step('the host mutes the guest, who is told and can speak again', async () => {
-    await inParticipants(host, 'Mute Yuki');
-    await expect(guest.getByText('The host muted you.')).toBeVisible();
+    await Promise.all([inParticipants(host, 'Mute Yuki'), expectToast(guest, 'The host muted you.')]);
     await expect(host.getByRole('group', { name: 'Yuki, Microphone off' })).toBeVisible();
     await button(guest, 'Turn on microphone').click();
     await expectToSeeAndHear(host);
