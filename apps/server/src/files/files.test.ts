@@ -1,13 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { readdirSync, symlinkSync } from 'node:fs';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { EMPTY_MEETING_MS, MAX_FILE_BYTES, MEETING_STORAGE, PDF_VIEWER_PATH, RETENTION_MS } from '@mvm/protocol';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { LONGEST_REQUEST_MS } from '../platform/http/deadlines.ts';
 import { fileForm, refused } from '../testing/client.ts';
 import { databaseOf, storedKeys } from '../testing/stores.ts';
-import { testServers } from '../testing/test-server.ts';
+import { temporaryFolder, testServers } from '../testing/test-server.ts';
 
 const start = testServers();
 
@@ -373,7 +375,11 @@ describe('bytes go with their records', () => {
     sending.write(`${FILE_HEAD}slow`);
     await expect.poll(stored).toHaveLength(1);
     const { dataDir, databaseUrl, s3Url, clock } = mvm;
-    await start({ dataDir, databaseUrl, s3Url, clock });
+    // A folder takes one server, so the other has its own, with the same stores.
+    const otherDir = temporaryFolder();
+    for (const name of readdirSync(dataDir).filter((each) => !/lock|-wal$|-shm$/.test(each)))
+      symlinkSync(join(dataDir, name), join(otherDir, name));
+    await start({ dataDir: otherDir, databaseUrl, s3Url, clock });
     await clock.advance(LONGEST_REQUEST_MS);
     const { body: file } = await sending.end(FORM_END).answer;
     expect((await mvm.ok('openFile', { ...account, fileId: file.id })).toString()).toBe('slow');
