@@ -1,3 +1,4 @@
+import { previewMeeting } from '@/features/joining/preview';
 import { request } from '@/services/api';
 import { postErrorReport } from '@/services/error-report';
 import type { CallEntry } from '@/state/call-entry';
@@ -8,7 +9,7 @@ import { seatTokenOf } from './seat-tokens';
 export function callApiFor(entry: CallEntry, currentName: () => string): CallApi {
   const { server, accountToken, purpose } = entry;
   const { code } = entry.preview;
-  const seatToken = seatTokenOf(server, purpose === 'projector' ? `${code} ${purpose}` : code);
+  const seatToken = seatTokenOf(server, code, purpose);
   const asHost = { server, token: accountToken };
   return {
     async join(captionLanguage) {
@@ -20,7 +21,7 @@ export function callApiFor(entry: CallEntry, currentName: () => string): CallApi
     start: (id) => request('startMeeting', { ...asHost, params: { id } }),
     end: (id) => request('endMeeting', { ...asHost, params: { id } }),
     edit: (id, body) => request('editMeeting', { ...asHost, params: { id }, body }),
-    languages: async () => (await request('previewMeeting', { server, body: { code } })).languages,
+    languages: async () => (await previewMeeting(server, code)).languages,
     participants: ({ meetingId: id, token }) => request('listParticipants', { server, token, params: { id } }),
     mediaToken: async ({ meetingId: id, token }) =>
       (await request('mediaToken', { server, token, params: { id } })).token,

@@ -1,3 +1,4 @@
+import type { Purpose } from '@/features/joining/reading-link';
 import { secureStorage } from '@/services/storage';
 
 const KEY = 'mvm.seats';
@@ -16,8 +17,8 @@ async function load(): Promise<Seats> {
 }
 
 /** The token of this device's seat in one meeting on one server. Without storage, a return is a new arrival. */
-export function seatTokenOf(server: string, code: string) {
-  const place = `${server} ${code}`;
+export function seatTokenOf(server: string, code: string, purpose?: Purpose) {
+  const place = purpose === 'projector' ? `${server} ${code} ${purpose}` : `${server} ${code}`;
   return {
     read: async () => (await load()).find(([known]) => known === place)?.[1],
     async write(token: string): Promise<void> {
