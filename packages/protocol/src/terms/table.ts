@@ -1,6 +1,6 @@
 import { type LanguageCode, languagesByScript } from '../languages.ts';
 import { hasTwoHeadings, isHeader, isLanguage, meaningOf, type Role } from './headings.ts';
-import { EQUALS, readRows } from './rows.ts';
+import { readRows, type Row } from './rows.ts';
 
 export interface Column {
   heading: string;
@@ -12,6 +12,7 @@ export interface Column {
 export type Table = ReturnType<typeof readTable>;
 type Languages = readonly LanguageCode[];
 const only = (languages: Languages) => (languages.length === 1 ? languages[0] : undefined);
+const isSame = (a = '', b = '') => a.normalize('NFKC') === b.normalize('NFKC');
 
 /** The language of a cell's label, or else those of its script that the rest of its row has left free. */
 function readCell(cell: string, others: string[], languages: Languages): { text: string; fits: Languages } {
@@ -27,7 +28,7 @@ function byLanguage(column: Column, terms: Column, all: Column[], languages: Lan
   const others = all.filter((other) => other !== column && other.role !== 'ignore');
   const beside = (row: number) => others.map(({ cells }) => cells[row] ?? '');
   const cells = column.cells.map((cell, row) => readCell(cell, beside(row), languages));
-  const telling = cells.filter(({ text }, row) => text && text !== terms.cells[row]);
+  const telling = cells.filter(({ text }, row) => text && !isSame(column.cells[row], terms.cells[row]));
   // A sheet's column is in one language, so a cell with kana settles those with only kanji, and those like `KPI`.
   const voters = telling.filter(({ text, fits }) => fits.length > 0 || /[^ -~]/.test(text));
   const shared = languages.filter((code) => voters[0] && voters.every(({ fits }) => fits.includes(code)));
@@ -38,12 +39,23 @@ function byLanguage(column: Column, terms: Column, all: Column[], languages: Lan
   });
 }
 
+const filled = (row?: Row) => row?.cells.filter(Boolean) ?? [];
+
+/** Where a header would be: on the first row, unless one stands below titles, which are narrower than it. */
+function headerPlace(rows: string[][], heads: (cells: string[]) => boolean): number {
+  const place = rows.findIndex((cells) => cells.length > 1 && heads(cells));
+  const width = rows[place]?.length ?? 0;
+  return place > 0 && rows.slice(0, place).every(({ length }) => length < width) ? place : 0;
+}
+
 /** Lays out typed or pasted text, with a role for each column that leaves no doubt. `header` overrules that guess. */
 export function readTable(text: string, languages: Languages, header?: boolean) {
-  const all = readRows(text, languages).filter(({ cells }) => cells.some(Boolean));
-  const wide = all.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
-  const first = hasTwoHeadings(all[wide]?.cells ?? []) ? wide : 0;
-  const hasHeader = header ?? isHeader(all[first]?.cells.filter(Boolean) ?? []);
+  const { rows: read, isTyped } = readRows(text, languages);
+  const all = read.filter(({ cells }) => cells.some(Boolean));
+  // `name = es: nombre` is a term.
+  const heads = (cells: string[]) => (isTyped && cells.length > 1 ? hasTwoHeadings(cells) : isHeader(cells));
+  const first = headerPlace(all.map(filled), heads);
+  const hasHeader = header ?? heads(filled(all[first]));
   const headings = hasHeader ? (all[first]?.cells ?? []) : [];
   const rows = hasHeader ? all.slice(first + 1).filter(({ cells }) => cells.join() !== headings.join()) : all;
 
@@ -54,7 +66,6 @@ export function readTable(text: string, languages: Languages, header?: boolean) 
     return { heading, cells, role: meaning === 'translation' ? undefined : meaning };
   }).filter(({ cells }) => cells.some(Boolean));
 
-  const isTyped = EQUALS.test(text);
   if (!isTyped && found[1] && found[0]?.cells.every((cell) => /^\d*$/.test(cell))) found[0].role ??= 'ignore';
   const terms = found.find(({ role }) => role === 'term') ?? found.find(({ role }) => role !== 'ignore');
   if (terms) terms.role = 'term';

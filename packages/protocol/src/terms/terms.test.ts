@@ -29,6 +29,16 @@ test.each([
   ['Name\nKintone', names('Kintone')],
   ['Word\nExcel', names('Word', 'Excel')],
   ['Kintone、サイボウズ', names('Kintone', 'サイボウズ')],
+  ['Kintone，サイボウズ', names('Kintone', 'サイボウズ')],
+  ['金蝶，用友，Slack\nserver：サーバー', [...names('金蝶', '用友', 'Slack'), ...SERVER]],
+  ['Glossary\nKept by Ann\nEnglish,Japanese\nbudget,予算', BUDGET],
+  ['Glossary\t2027\nEnglish\tJapanese\tNotes\nbudget\t予算\tnew', BUDGET],
+  ['sep=;\nserver;サーバー\nbudget;予算', [...SERVER, ...BUDGET]],
+  ['# Glossary\n# of units = ja: 台数', [term('# of units', { ja: '台数' })]],
+  ['Glossary\nProduct,Japanese\nbudget,予算', BUDGET],
+  ['Re:ゼロ\nserver = サーバー', [term('Re:ゼロ'), ...SERVER]],
+  ['10:30 sync', names('10:30 sync')],
+  ['ＫＰＩ\tKPI', names('ＫＰＩ')],
   ['Kintone, Slack, Zoom', names('Kintone', 'Slack', 'Zoom')],
   ['- Kintone\n• Slack\n・サイボウズ', names('Kintone', 'Slack', 'サイボウズ')],
   ['1. Kintone\n2) Slack\n3.サイボウズ\n2.5D', names('Kintone', 'Slack', 'サイボウズ', '2.5D')],
@@ -81,6 +91,14 @@ test.each([
   [Array.from({ length: 999 }, (_, i) => i).join('\n'), 'over_limit', MAX_TERMS + 1, String(MAX_TERMS)],
 ])('refusal %# names its reason, line and cell', (text, reason, line, value) => {
   expect(parseTerms(text, THREE)).toEqual({ ok: false, reason, line, value });
+});
+
+test.each([
+  ['Tanaka, Aiko\nMission: Impossible', names('Tanaka, Aiko', 'Mission: Impossible')],
+  ['name = es: nombre', [term('name', { es: 'nombre' })]],
+  ['budget = en: budget = es: presupuesto', [term('budget', { en: 'budget', es: 'presupuesto' })]],
+])('%j is read among languages that share a script', (text, terms) => {
+  expect(parseTerms(text, ['en', 'es', 'ja'])).toEqual({ ok: true, terms });
 });
 
 test('the host can overrule the header and the columns', () => {

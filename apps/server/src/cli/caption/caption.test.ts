@@ -50,8 +50,16 @@ test("a terms file may be Excel's Unicode text, and a fault in it is named", asy
   ]);
   await expect(read('Acme\nTanaka = 田中')).rejects.toThrow('line 2: "田中" could be in more than one language');
   await expect(read('en,ja,Owner\nAcme,アクメ,Ann')).rejects.toThrow('line 2: "Ann" is under the heading "Owner"');
-  await expect(read('Ann\nBob\nen,ja\nAcme,アクメ')).rejects.toThrow('line 2: "Bob" stands above the header row');
   await expect(read(Buffer.from('Café', 'latin1'))).rejects.toThrow('saved as UTF-8');
+});
+
+test('what stands above a terms file’s header changes nothing, and is named', async () => {
+  const shown = vi.spyOn(console, 'error').mockImplementation(() => {});
+  onTestFinished(() => shown.mockRestore());
+  const path = join(temporaryFolder(), 'terms.csv');
+  writeFileSync(path, 'Glossary\n\nKept by Ann\nen,ja\nAcme,アクメ');
+  expect(await readTermsFile(path, ['en', 'ja'])).toEqual([{ text: 'Acme', translations: { ja: 'アクメ' } }]);
+  expect(shown.mock.calls.join()).toMatch(/line 1: "Glossary" stands above.*line 3: "Kept by Ann"/);
 });
 
 test('progress is shown only for a file that takes a while, and then seldom', () => {

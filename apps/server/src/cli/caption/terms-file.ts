@@ -11,7 +11,7 @@ const EXPLANATIONS: Record<TermsProblem['reason'], string> = {
   over_limit: `is one more than the ${MAX_TERMS} terms allowed. Shorten the list`,
   bad_quotes: 'has a quote that is not closed at the end of its cell. Close it',
 };
-const STRAY = 'stands above the header row, where only a title may. Move it below the header, or remove it';
+const TITLE = 'stands above the header row, and is left out';
 const unknownHeading = (heading: string) =>
   `is under the heading "${heading}", which names no language. Rename that column, as to "ja" or "Notes", or remove it`;
 
@@ -27,17 +27,16 @@ export async function readTermsFile(path: string, languages: LanguageCode[]): Pr
   } catch (error) {
     throw new Problem(`Can't read ${path} (${messageOf(error)}). Give --terms a text or CSV file, saved as UTF-8.`);
   }
-  const fault = (line: number, value: string, cause: string) =>
-    new Problem(`${path}, line ${line}: "${value.slice(0, 80)}" ${cause}.`);
+  const about = (line: number, value: string, remark: string) =>
+    `${path}, line ${line}: "${value.slice(0, 80)}" ${remark}.`;
 
   const table = readTable(text, languages);
-  // Nobody sees a preview here, so no more than a title may be left out.
-  const [, stray] = table.titles;
-  if (stray) throw fault(stray.line, stray.cells.join(' ').trim(), STRAY);
+  // Nobody sees a preview here.
+  for (const { line, cells } of table.titles) console.error(about(line, cells.join(' ').trim(), TITLE));
   const read = termsOf(table);
   if (read.ok) return read.terms;
   const unknown =
     read.reason === 'unknown' && table.columns.find(({ role, cells }) => !role && cells.includes(read.value));
   const cause = unknown && unknown.heading ? unknownHeading(unknown.heading) : EXPLANATIONS[read.reason];
-  throw fault(read.line, read.value, cause);
+  throw new Problem(about(read.line, read.value, cause));
 }
