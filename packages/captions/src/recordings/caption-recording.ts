@@ -3,13 +3,15 @@ import { gapLine, type LanguageCode, type Term } from '@mvm/protocol';
 import type { Engine } from '../engine.ts';
 import type { Caption } from '../pipeline/conversation.ts';
 import { messageOf, Problem } from '../problem.ts';
-import { millisecondsOf, SAMPLE_RATE } from '../voice/audio.ts';
+import { millisecondsOf } from '../voice/audio.ts';
 import { readRecording } from './read-recording.ts';
 
 interface RecordingOptions {
   terms?: readonly Term[];
   /** `share` is how much of the file has been read, from 0 to 1. */
   onProgress?: (heardMs: number, share: number) => void;
+  /** Told of a recording that was read to its end and gave no line. That is no failure. */
+  onNoSpeech?: (heardMs: number) => void;
 }
 
 /** Sends a recording through the live pipeline as fast as it will go, and yields each line, final and translated. */
@@ -17,7 +19,7 @@ export async function* captionRecording(
   engine: Engine,
   path: string,
   languages: LanguageCode[],
-  { terms = [], onProgress }: RecordingOptions = {},
+  { terms = [], onProgress, onNoSpeech }: RecordingOptions = {},
 ): AsyncGenerator<Caption> {
   await engine.expect(languages);
   const finals = new Map<string, Caption>();
@@ -64,8 +66,5 @@ export async function* captionRecording(
   } finally {
     yield* takeFinals(0);
   }
-  if (lines === 0) {
-    const seconds = Math.round(samples / SAMPLE_RATE);
-    throw new Problem(`No speech was found in ${path}, which plays for ${seconds} s. Check that it is the right file.`);
-  }
+  if (lines === 0) onNoSpeech?.(millisecondsOf(samples));
 }

@@ -1,5 +1,6 @@
 import { type Caption, captionRecording, Engine, type ModelSettings, Problem, readRecording } from '@mvm/captions';
 import type { CaptionLine } from '@mvm/protocol';
+import { clockTime } from '@mvm/protocol/transcript';
 import { BadSetting } from '../../platform/setting-readers.ts';
 import { parseReader } from './languages.ts';
 import { progressOf } from './progress.ts';
@@ -56,7 +57,11 @@ export async function caption(files: string[], flags: CaptionFlags, models: Mode
     await forEachFile(readable, async (file) => {
       if (view === 'all' && files.length > 1) console.log(file);
       if (view === 'text' && file !== readable[0]) console.log();
-      const captions = captionRecording(engine, file, reader.languages, { terms, onProgress: progressOf(file) });
+      const captions = captionRecording(engine, file, reader.languages, {
+        terms,
+        onProgress: progressOf(file),
+        onNoSpeech: (ms) => console.error(`No speech was found in ${file}, which plays for ${clockTime(ms)}.`),
+      });
       for await (const text of VIEWS[view](asLines(captions), file, reader)) process.stdout.write(text);
     });
   } finally {
