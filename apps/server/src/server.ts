@@ -42,7 +42,7 @@ const REFILL_RESERVE_MS = 10 * SECOND_MS;
 /** Resolves once meetings can be held. What the operator can mend is thrown as a `Problem`. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   // Servers that are joined by Valkey know of each other.
-  const unlock = options.redisUrl ? undefined : lockDataFolder(options.dataDir);
+  const unlock = options.redisUrl ? undefined : lockDataFolder(options);
   try {
     const server = await run(options);
     let stopped: Promise<void> | undefined;

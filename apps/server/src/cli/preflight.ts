@@ -2,6 +2,7 @@ import { mkdir, mkdtemp, rmdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { messageOf, Problem } from '@mvm/captions';
 import { tryPort } from '../media/livekit/ports.ts';
+import type { DatabaseOptions } from '../platform/database/database.ts';
 import { drawOnReserve } from '../platform/disk-reserve.ts';
 import { EVERY_INTERFACE } from '../platform/network.ts';
 import { flagOf, variableOf } from '../platform/settings.ts';
@@ -40,9 +41,9 @@ export async function checkPorts({ host, port, media }: Reach): Promise<void> {
 }
 
 /** The server takes the lock for good as it starts. */
-export async function checkNoOtherServer(dataDir: string): Promise<void> {
+export async function checkNoOtherServer(stores: DatabaseOptions): Promise<void> {
   const { lockDataFolder } = await import('../platform/data-folder-lock.ts');
-  const unlock = lockDataFolder(dataDir);
+  const unlock = lockDataFolder(stores);
   unlock();
 }
 

@@ -14,7 +14,7 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   // What can be refused at once comes before anything is built, fetched or even loaded.
   const { dataDir, logLevel, redisUrl, liveMeetings, recognizer, translator, threads } = settings;
   await checkDataFolder(dataDir);
-  if (!redisUrl) await checkNoOtherServer(dataDir);
+  if (!redisUrl) await checkNoOtherServer(settings);
   const reach = await planReach(settings);
   await checkPorts(reach);
   const metrics = await serveMetrics(settings);

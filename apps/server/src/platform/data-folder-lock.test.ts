@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
 import { IN_A_FOLDER } from '../testing/stores.ts';
 import { temporaryFolder, testServers } from '../testing/test-server.ts';
+import { lockDataFolder } from './data-folder-lock.ts';
 import { openDatabase } from './database/database.ts';
 
 const start = testServers();
@@ -18,6 +19,13 @@ test('a second server on a data folder is refused, while the first and the opera
   onTestFinished(() => operators.destroy());
   await operators.insertInto('switches').values({ name: 'signUpClosed' }).execute();
   expect(await guest.send('hand.set', { raised: true })).toEqual({ ok: true });
+});
+
+test('servers may share a folder if their databases differ by more than a password', () => {
+  const dataDir = temporaryFolder();
+  for (const databaseUrl of [undefined, 'postgres://mvm:old@db/one', 'postgres://mvm:old@db/two'])
+    onTestFinished(lockDataFolder({ dataDir, databaseUrl }));
+  expect(() => lockDataFolder({ dataDir, databaseUrl: 'postgres://mvm:new@db/one' })).toThrow('Another server');
 });
 
 test('a server that is killed leaves no lock', { timeout: 120_000 }, async () => {
