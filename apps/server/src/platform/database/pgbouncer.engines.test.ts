@@ -40,6 +40,13 @@ async function expectLimits(db) {
 
 test('a direct connection has the limits', async () => expectLimits(await databaseOf(await emptyStores())));
 
+test('a limit in the URL wins', async () => {
+  const url = new URL((await emptyStores()).databaseUrl);
+  url.searchParams.set('statement_timeout', '7000');
+  const { rows } = await sql`show statement_timeout`.execute(await databaseOf({ databaseUrl: url.href }));
+  expect(rows).toEqual([{ statement_timeout: '7s' }]);
+});
+
 test.runIf(pgbouncer).each(['', 'pool_mode=transaction'])(
   'behind PgBouncer (%s) a meeting is held, within limits that reach no other client',
   async (setting) => {

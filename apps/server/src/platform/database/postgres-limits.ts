@@ -6,8 +6,8 @@ export const STATEMENT_LIMIT_MS = 30 * SECOND_MS;
 /** The second is for a server that has gone silent, and holds locks. */
 const LIMITS = ['statement_timeout', 'idle_in_transaction_session_timeout'];
 
-const setLimits = (scope: 'session' | 'local') =>
-  LIMITS.map((name) => `set ${scope} ${name} = ${STATEMENT_LIMIT_MS}`).join('; ');
+const setLimits = (scope: 'session' | 'local', names = LIMITS) =>
+  names.map((name) => `set ${scope} ${name} = ${STATEMENT_LIMIT_MS}`).join('; ');
 
 export type Query = (text: string, values: unknown[]) => Promise<pg.QueryResult>;
 
@@ -45,6 +45,9 @@ function limitingEachTransaction(client: pg.PoolClient): Query {
 /** Gives the way to query a new connection within the limits. They can't be start-up parameters, which PgBouncer refuses. */
 export async function withLimits(client: pg.PoolClient): Promise<Query> {
   if (await isPooled(client)) return limitingEachTransaction(client);
-  await client.query(setLimits('session'));
+  // One that the operator's URL gives stays as it is.
+  const { rows } = await client.query<{ name: string }>("select name from pg_settings where source = 'client'");
+  const unset = LIMITS.filter((limit) => !rows.some(({ name }) => name === limit));
+  await client.query(setLimits('session', unset));
   return (text, values) => client.query(text, values);
 }
