@@ -67,12 +67,13 @@ describe('removing', () => {
     expect((await remove(guest, wrong)).body.code).toBe('file_not_found');
   });
 
-  test('the host removes a guest’s file, even after the end', async () => {
+  test('the host removes a guest’s file, even after the end, and not even its name stays', async () => {
     const { mvm, meeting, account, upload, stored } = await scene();
-    const { body: file } = await upload(await mvm.enter(meeting));
+    const { body: file } = await upload(await mvm.enter(meeting), { name: 'planted-name.txt' });
     await meeting.asHost('endMeeting');
     await mvm.ok('removeFile', { ...account, fileId: file.id });
     expect(await stored()).toEqual([]);
+    expect((await mvm.readStored()).includes('planted-name')).toBe(false);
   });
 });
 

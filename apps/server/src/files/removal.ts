@@ -1,6 +1,7 @@
 import { mayRemoveFile, Refusal } from '@mvm/protocol';
 import type { Meetings } from '../meetings/meetings.ts';
 import type { Api } from '../platform/api.ts';
+import { scrubDeleted } from '../platform/database/database.ts';
 import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, type Sockets } from '../platform/realtime/sockets.ts';
 import type { Shelf } from './shelf.ts';
@@ -14,7 +15,7 @@ interface Parts {
 }
 
 /** A file can be removed for as long as it can be opened, so also after the meeting's end. */
-export function fileRemoval({ chores, inTurn }: Platform, { route }: Api, parts: Parts): void {
+export function fileRemoval({ chores, db, inTurn }: Platform, { route }: Api, parts: Parts): void {
   const { io, meetings, records, shelf } = parts;
 
   route('removeFile', async ({ caller: { meetingId, participant, until }, params: { fileId } }) => {
@@ -30,5 +31,6 @@ export function fileRemoval({ chores, inTurn }: Platform, { route }: Api, parts:
     });
     // Nobody can open it now. If the store fails, the next sweep deletes the bytes.
     await chores.run('delete a removed file', () => shelf.sweep(meetingId));
+    await scrubDeleted(db);
   });
 }
