@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import manifest from '../../package.json' with { type: 'json' };
 import { ROOT } from '../setup/run.ts';
 
 const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
@@ -13,8 +14,11 @@ function noticeOf(folder: string): string {
   return [['=====', name, version, license].join(' '), ...texts].join('\n\n');
 }
 
-/** The licences of the libraries that these files belong to. */
+const BESIDE = 'What follows is not in this package. npm installs it beside the package, on its own terms.';
+
+/** The licences of the libraries that these files belong to, and then of those that are left for npm to install. */
 export function noticesFor(files: string[]): string {
   const folders = new Set(files.flatMap((file) => PACKAGE_FOLDER.exec(file)?.[0] ?? []));
-  return [...folders].sort().map(noticeOf).join('\n\n');
+  const beside = Object.keys(manifest.dependencies).map((name) => noticeOf(`node_modules/${name}`));
+  return [...[...folders].sort().map(noticeOf), BESIDE, ...beside].join('\n\n');
 }
