@@ -1,4 +1,5 @@
 import type { RouteBody } from '@mvm/protocol';
+import { dropAllDrafts } from '@/features/note/kept-drafts';
 import { ApiError, failureCode, request } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { setCallEntry } from '@/state/call-entry';
@@ -18,18 +19,23 @@ function forgetAccount(): void {
   queryClient.removeQueries({ predicate: ({ meta }) => meta?.persist === true });
 }
 
+/** Someone else may use the device next. A token that merely expires costs no typing. */
+function leaveDevice(): void {
+  if (useSessionStore.getState().session) dropAllDrafts();
+  forgetAccount();
+  setCallEntry(undefined);
+}
+
 /** Takes effect on this device at once, even offline. A token that the server never hears about expires by itself. */
 export function signOut(): void {
   const { session } = useSessionStore.getState();
-  forgetAccount();
-  setCallEntry(undefined);
+  leaveDevice();
   if (session) request('signOut', { token: session.token, server: session.server }).catch(() => undefined);
 }
 
 export async function deleteAccount(body: RouteBody<'deleteAccount'>): Promise<void> {
   await asHost((access) => request('deleteAccount', { ...access, body }));
-  forgetAccount();
-  setCallEntry(undefined);
+  leaveDevice();
 }
 
 export function changeServer(server: string): void {

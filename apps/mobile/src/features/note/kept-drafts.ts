@@ -36,6 +36,7 @@ function change(edit: (drafts: KeptDraft[]) => KeptDraft[]): Promise<unknown> {
 }
 
 export const dropExpiredDrafts = (): void => void change((drafts) => drafts);
+export const dropAllDrafts = (): void => void change(() => []);
 
 /** Keeps one call's unsaved typing on the device, through a reload or the app's end. */
 export class DraftKeeper {

@@ -51,6 +51,7 @@ export class MemoryServer {
       if (body.username !== HOST.providerSubject || body.password !== PASSWORD) throw new Refusal('wrong_credentials');
       return { token: TOKENS.account, user: HOST };
     },
+    signOut: () => undefined,
     me: () => HOST,
     listMeetings: () => [this.records.meeting],
     createMeeting: ({ body }) =>
