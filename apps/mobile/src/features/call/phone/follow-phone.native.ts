@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import type { Devices } from '../media/devices';
 import type { Call } from '../state/call';
 import { followNetwork } from './follow-network';
@@ -7,11 +6,7 @@ import { restCamera } from './rest-camera';
 
 /** Carries a call through the background, the lock screen, a telephone call and a change of network. */
 export function followPhone(call: Call, devices: Devices): () => void {
-  // The retries may have run out while the app was suspended.
-  const returning = AppState.addEventListener('change', (state) => {
-    if (state === 'active') call.retry();
-  });
-  const stops = [() => returning.remove(), keepRunning(call, devices), restCamera(call, devices), followNetwork(call)];
+  const stops = [keepRunning(call, devices), restCamera(call, devices), followNetwork(call)];
   return () => {
     for (const stop of stops) stop();
   };
