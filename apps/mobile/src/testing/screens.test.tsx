@@ -1,8 +1,9 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { RTCView } from '@livekit/react-native-webrtc';
 import type { ChatMessage, SharedFile } from '@mvm/protocol';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Dimensions, Image, Platform } from 'react-native';
+import { AppState, Dimensions, Image, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import notifee, { type NotificationSettings } from 'react-native-notify-kit';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -12,6 +13,7 @@ import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { Routes } from '@/app/navigation/routes';
 import { NoteEditor } from '@/components/note/note-editor';
 import { aLine } from '@/features/call/testing/records';
+import { DRAFTS_KEY } from '@/features/note/kept-drafts';
 import { joinAsGuest, launch, openLink, settle, sharedFile, tap, type } from './app';
 import { SCREEN } from './phone/native-modules';
 import { phone } from './phone/phone';
@@ -77,6 +79,15 @@ describe('outside the call', () => {
     await tap('Dark', 'radio');
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
     shows('Server address');
+  });
+
+  test('signing out takes unsaved typing in a note off the device', async () => {
+    await AsyncStorage.setItem(DRAFTS_KEY, JSON.stringify([{ untilMs: Date.now() + 60_000 }]));
+    await launch({ signedIn: true });
+    await tap('Settings');
+    expect(await AsyncStorage.getItem(DRAFTS_KEY)).not.toBeNull();
+    await tap('Sign out');
+    expect(await AsyncStorage.getItem(DRAFTS_KEY)).toBeNull();
   });
 
   test('a sheet closes when dragged far down or flicked, and not when nudged', async () => {
@@ -171,6 +182,16 @@ describe('in the call', () => {
     await tap('Close');
     await tap('Leave');
     shows('End for all');
+  });
+
+  test('coming back to the app reconnects before any retry is due', async () => {
+    const listen = jest.mocked(AppState.addEventListener);
+    listen.mockClear();
+    await joinAsGuest();
+    await settle(() => socket.drop(), 300);
+    expect(socket.isOpen).toBe(false);
+    await settle(() => listen.mock.calls.forEach(([, listener]) => listener('active')), 300);
+    expect(socket.isOpen).toBe(true);
   });
 
   test('Sound output', async () => {
