@@ -47,8 +47,16 @@ test('Check 7: Make presenter turns the guest’s screen-share button on and the
 
   await test.step('the host presents at first', async () => {
     await expect(button(guest, 'Share screen')).toBeDisabled();
+    await host.evaluate(() => {
+      CaptureController.prototype.setFocusBehavior = function (behavior) {
+        this.behavior = behavior;
+      };
+      const capture = navigator.mediaDevices.getDisplayMedia.bind(navigator.mediaDevices);
+      navigator.mediaDevices.getDisplayMedia = (options) => capture((window.asked = options));
+    });
     await button(host, 'Share screen').click();
     await expectScreenOf('Sam', guest);
+    expect(await host.evaluate('asked.controller.behavior')).toBe('no-focus-change');
     await expect(button(host, 'Float captions')).toBeVisible();
     await expectAccessible(guest);
   });
@@ -72,8 +80,10 @@ test('Check 7: Make presenter turns the guest’s screen-share button on and the
     });
     await button(guest, 'Share screen').click();
     await expect(guest.getByText('Your screen couldn’t be shared.')).toBeVisible();
+    await button(guest, 'Subtitles').click();
     await button(guest, 'Share screen').click();
     await expectScreenOf('Yuki', host);
+    await expect(button(guest, 'Float captions')).toBeVisible();
   });
 
   await test.step('LiveKit ends a former presenter’s share, even if neither app hears of the change', async () => {

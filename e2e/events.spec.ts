@@ -32,7 +32,7 @@ test('a lecture: a reader comes by the QR code, raises a hand, and speaks when t
     await fromMore('Raise hand');
     await expect(host.getByTestId('crowd-tile')).toHaveAccessibleName('+59 in the meeting, Raised hands: 1');
     await audience[40].socket.emitWithAck('hand.set', { raised: true });
-    await button(host, 'Participants').click();
+    await host.getByTestId('crowd-tile').click();
     await expect(host.getByText('In the meeting · 60')).toBeVisible();
     await expect(host.getByTestId('participant')).toContainText([/Reader/, /Guest 41/, /Sam/]);
     await host.getByRole('switch', { name: 'Keep listeners muted' }).click();
@@ -51,6 +51,8 @@ test('a lecture: a reader comes by the QR code, raises a hand, and speaks when t
       await host.getByRole('button', { name: /^Let speak/ }).click();
       await expect(reader.getByText('The host lets you speak.')).toBeVisible();
       await button(reader, 'Turn on microphone').click();
+      const notice = reader.getByRole('dialog', { name: 'Before you speak' });
+      if (turn === 'first') await notice.getByRole('button', { name: 'Turn on microphone' }).click();
       await expect.poll(() => receives(host, 'audio'), turn).toBe(true);
       await expect(reader.getByText('Your sound is off.')).toBeVisible();
       await expect(reader.locator('audio')).toHaveCount(0);

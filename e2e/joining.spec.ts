@@ -46,7 +46,7 @@ test('a reader makes no media connection and is asked nothing, then turns the so
   expect(mediaRequests).toEqual([]);
 
   await button(reader, 'More').click();
-  await button(reader, 'Turn on sound').click();
+  await button(reader, 'Listen and watch').click();
   await button(reader, 'Tap to hear').click();
   await expect(button(reader, 'Tap to hear')).toBeHidden();
   await expectToSeeAndHear(reader);

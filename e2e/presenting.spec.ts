@@ -3,6 +3,7 @@ import { PNG } from 'pngjs';
 import { smallTargets } from './screens/small-targets.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, expectAccessible } from './support/hosting.ts';
+import { setVisibility } from './support/reading.ts';
 import { scriptedMeeting } from './support/scripted-captions.ts';
 
 const DESKTOP = { viewport: { width: 1920, height: 1080 }, deviceScaleFactor: 1, isMobile: false, hasTouch: false };
@@ -23,10 +24,13 @@ test('captions float in a window of their own, and fill a projector', async ({ r
     await underMore(page, 'Float captions');
     const floated = () => page.evaluate('documentPictureInPicture.window?.document.body.textContent');
     await expect.poll(floated).toContain('Captions appear here');
+    await setVisibility(page, 'hidden');
     meeting.say(1, ...PRICE);
     await expect.poll(floated).toContain('The price is the same.');
+    await setVisibility(page, 'visible');
     await underMore(page, 'Stop floating captions');
     await expect.poll(floated).toBeUndefined();
+    await expect(page.getByTestId('caption-strip')).not.toContainText(/missed/i);
   });
 
   await test.step('the projector shows each language large, and a QR code that leads to reading', async () => {
@@ -40,6 +44,11 @@ test('captions float in a window of their own, and fill a projector', async ({ r
     expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toMatch(/\/j\/\w{9}\?for=reading$/);
     await expectAccessible(page);
     expect(await smallTargets(page)).toEqual([]);
+
+    const joinedAt = new Date().toISOString();
+    meeting.emit('participant.update', { id: 'Eve', displayName: 'Eve', status: 'waiting', joinedAt });
+    await expect(page.getByRole('alert')).toContainText('1');
+    await expect(page.getByTestId('projector')).not.toContainText('Eve');
 
     await button(page, 'Languages shown').click();
     for (const name of ['日本語', '中文', 'English']) await page.getByRole('checkbox', { name }).click();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { composer } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, expectAccessible } from './support/hosting.ts';
-import { replay, setTextScale, type StreamEvent } from './support/reading.ts';
+import { replay, setTextScale, setVisibility, type StreamEvent } from './support/reading.ts';
 import { scriptedMeeting } from './support/scripted-captions.ts';
 
 test.use({ settings: { MVM_TRANSLATOR: 'none' } });
@@ -112,17 +112,12 @@ test('on return from another app, the first missed line is marked and can be ope
   const page = await openPerson();
   const { join, sayNumber } = await scriptedMeeting(request, page);
   await join();
-  const turn = (state: string) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, state);
   for (let number = 1; number <= 30; number++) sayNumber(number);
   await expect(page.getByTestId('announcer')).toContainText('Line 30');
-  await turn('hidden');
+  await setVisibility(page, 'hidden');
   for (let number = 31; number <= 70; number++) sayNumber(number);
   await expect(page.getByTestId('announcer')).toContainText('Line 70');
-  await turn('visible');
+  await setVisibility(page, 'visible');
 
   await button(page, 'Read what you missed').click();
   await expect(page.getByTestId('chosen-line')).toContainText(/^Missed from here.*Line 31/);

@@ -22,6 +22,13 @@ export async function setTextScale(page: Page, scale: number): Promise<void> {
   }, 16 * scale);
 }
 
+/** As when another tab or app comes to the front, which a headless browser never notices. */
+export const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+
 /** Sends a stream into a page at its own pace, and scores what the strip made of it. */
 export async function replay(
   page: Page,

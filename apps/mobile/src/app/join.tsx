@@ -5,7 +5,6 @@ import { Form, SubmitButton, TextField } from '@/components/form';
 import { MeetingLookup } from '@/components/joining/meeting-lookup';
 import { OtherApps } from '@/components/joining/other-apps';
 import { PasteButton } from '@/components/joining/paste-button';
-import { TranscriptNotice } from '@/components/joining/transcript-notice';
 import { LanguageButton } from '@/components/settings/language-button';
 import { Button, LanguagePicker, Notice, Screen } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
@@ -98,7 +97,7 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
           autoCorrect={false}
           enterKeyHint="go"
         />
-        {purpose ? <TranscriptNotice /> : languages}
+        {!purpose && languages}
         {preview.isSuccess && !purpose && <OtherApps destination={destination} />}
       </Screen>
     </Form>

@@ -10,7 +10,7 @@ let loaded: Call | undefined;
 export async function loadCall() {
   const [module] = await Promise.all([
     import('@/app/call'),
-    i18n.loadNamespaces(['call', 'captions', 'chat', 'files', 'note', 'terms']),
+    i18n.loadNamespaces(['call', 'captions', 'chat', 'controls', 'files', 'note', 'terms']),
   ]);
   loaded = module.default;
   return module;

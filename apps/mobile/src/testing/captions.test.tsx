@@ -2,10 +2,12 @@ import { expect, jest, test } from '@jest/globals';
 import { type CaptionLine, gapLine } from '@mvm/protocol';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Profiler, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CaptionRoll } from '@/components/captions/caption-roll';
 import { OriginalRows } from '@/components/captions/original-rows';
 import { TranscriptLine } from '@/components/captions/transcript-line';
-import { aLine } from '@/features/call/testing/records';
+import { aLine, aParticipant } from '@/features/call/testing/records';
+import { rememberForCaptions } from '@/features/captions/preferences';
 import { joinAsGuest, settle, sharedFile, tap, type } from './app';
 import { phone } from './phone/phone';
 import { records, socket } from './stand-ins';
@@ -129,6 +131,23 @@ test('a screen reader can make the strip taller', async () => {
   expect(handle()).toHaveAccessibilityValue({ now: rows });
 });
 
+test('the strip takes more of the room with each camera that goes off', async () => {
+  rememberForCaptions({ stripRows: undefined });
+  await joinAsGuest();
+  const layout = { width: 700, height: 1200 };
+  await settle(() => socket.say(GREETING));
+  await settle(() => fireEvent(screen.getByTestId('caption-strip'), 'layout', { nativeEvent: { layout } }));
+  const ann = (camOn: boolean) => socket.emit('participant.update', aParticipant({ id: 'ann', camOn }));
+  const height = () => Number(StyleSheet.flatten(screen.getByTestId('caption-strip').props.style).height);
+  await settle(() => ann(true));
+  const withBoth = height();
+  await settle(() => ann(false));
+  const withOne = height();
+  await tap('Turn off camera');
+  expect(withOne).toBeGreaterThan(withBoth);
+  expect(height()).toBeGreaterThan(withOne);
+});
+
 test('a speaker corrects their own line', async () => {
   await joinAsGuest();
   await settle(() => socket.say(aLine({ speakerParticipantId: 'me', sourceLanguage: 'ja', sourceText: '農期' })));
@@ -139,6 +158,22 @@ test('a speaker corrects their own line', async () => {
     name: 'caption.correct',
     payload: { lineId: 'line', text: '納期', additionsSeen: 0 },
   });
+});
+
+test('a correction by someone who is kept muted changes the transcript, and stays off the strip', async () => {
+  await joinAsGuest();
+  await settle(() => socket.emit('participant.update', aParticipant({ id: 'ben', displayName: 'Ben' })));
+  const correct = (sourceText: string) =>
+    socket.say(aLine({ speakerParticipantId: 'ben', sourceLanguage: 'ja', sourceText, corrected: true }));
+  await settle(() => correct('納期は'));
+  expect(strip().getByText('納期は')).toBeOnTheScreen();
+
+  await settle(() => socket.emit('meeting.update', records.changeMeeting({ listenersMuted: true })));
+  await settle(() => correct('宣伝です'));
+  expect(strip().queryByText('宣伝です')).toBeNull();
+  expect(phone.announcements.join()).not.toContain('宣伝です');
+  await tap('Subtitles');
+  expect(screen.getByTestId('transcript-line')).toHaveTextContent(/宣伝です/);
 });
 
 test('a correction says which words it replaces, though the line grew while it was typed', async () => {

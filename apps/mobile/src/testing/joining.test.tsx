@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { Platform } from 'react-native';
 import { i18n } from '@/config/i18n';
@@ -89,6 +89,23 @@ test.each([LINK, `${LINK}?for=reading`])(
     expect([captures(), phone.mediaServer, phone.holdsSound]).toEqual([[], undefined, false]);
   },
 );
+
+test('a reader who passed Pre-join by is told of the transcript before they first speak', async () => {
+  const notice = () => screen.queryByText(/^What is said here is captioned/);
+  await launch({ link: LINK });
+  await tap('Just read');
+  await tap('Turn on microphone');
+  expect(notice()).toBeOnTheScreen();
+  await tap('Cancel');
+  expect([captures(), phone.permissions]).toEqual([[], {}]);
+
+  await tap('Turn on microphone');
+  await settle(() => fireEvent.press(screen.getByText('Turn on microphone')));
+  expect(captures()).toEqual(['audio']);
+  await tap('Turn off microphone');
+  await tap('Turn on microphone');
+  expect(notice()).toBeNull();
+});
 
 test('a projector’s link takes neither the host’s seat nor their name', async () => {
   await launch({ link: `${LINK}?for=projector`, signedIn: true });

@@ -292,6 +292,9 @@ describe('in the call', () => {
       expect(within(source).getByText('1<2です', { includeHiddenElements: true })).toBeTruthy();
     } else expect(notify.mock.lastCall).toMatchObject([{ title: 'Ann', body: '1&lt;2です' }]);
 
+    await settle(() => socket.say(aLine({ id: 'next', sourceText: 'As said', untranslated: ['ja'] })), 1500);
+    if (Platform.OS === 'android') expect(notify.mock.lastCall).toMatchObject([{ body: '1&lt;2ですAs said' }]);
+
     await tap('More');
     await tap(/^Stop .*captions/);
     expect(floating()).toEqual([]);

@@ -10,5 +10,4 @@ import terms from '@/config/locales/en/terms.json';
 // Added from here, so that these words travel with the call's code and stay out of the first page.
 for (const [name, english] of Object.entries({ call, captions, chat, controls, files, note, terms })) {
   i18n.addResourceBundle('en', name, english);
-  void i18n.loadNamespaces(name);
 }

@@ -20,8 +20,8 @@ const VIEWS: Record<Outcome, { icon: IconName; canReturn: boolean }> = {
   ended: { icon: 'checkmark-done-outline', canReturn: false },
   left: { icon: 'exit-outline', canReturn: true },
   removed: { icon: 'person-remove-outline', canReturn: false },
-  declined: { icon: 'hand-left-outline', canReturn: false },
-  barred: { icon: 'hand-left-outline', canReturn: false },
+  declined: { icon: 'ban-outline', canReturn: false },
+  barred: { icon: 'ban-outline', canReturn: false },
   replaced: { icon: 'swap-horizontal-outline', canReturn: true },
   refused: { icon: 'lock-closed-outline', canReturn: true },
 };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ConnectionBanner } from '@/components/call/connection-banner';
 import { DeviceBanner } from '@/components/call/device-banner';
 import { Stage } from '@/components/call/stage';
@@ -9,21 +9,15 @@ import { CaptionStrip, FoldedStrip } from '@/components/captions/caption-strip';
 import { BarText, SafeFrame } from '@/components/ui';
 import { useCaptions } from '@/features/call/hooks/use-call';
 import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
+import { useSize } from '@/features/call/hooks/use-size';
 import { useStageWish } from '@/features/call/hooks/use-stage-wish';
 import { meetingLayout, type PaneName } from '@/features/call/meeting-layout';
 import type { Seat } from '@/features/call/state/call-state';
-import type { Size } from '@/features/call/tile-layout';
 import { useMissedOffer } from '@/features/captions/hooks/use-missed-offer';
 import { useFullStage, useSetFullStage } from '@/features/files/hooks/use-full-stage';
+import { usePresentationNotice } from '@/features/files/hooks/use-presentation';
 import { useInvite } from '@/features/invitations';
 import { OpenPane } from './open-pane';
-
-function useSize(): [Size, (event: LayoutChangeEvent) => void] {
-  const window = useWindowDimensions();
-  const [size, setSize] = useState<Size>();
-  // A screen that another covers measures nothing.
-  return [size ?? window, ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)];
-}
 
 interface Props {
   seat: Seat;
@@ -38,23 +32,28 @@ interface Props {
 /** The stage, the captions, a pane and the toolbar, each where there is room for it. */
 export function MeetingRoom({ seat, pane, onPane, onProjector, onLeave, ...captionActions }: Props) {
   const { invite } = useInvite(seat.meeting);
-  const [room, measureRoom] = useSize();
-  const [area, measureArea] = useSize();
+  const window = useWindowDimensions();
+  const [room = window, measureRoom] = useSize();
+  const [area = window, measureArea] = useSize();
   const [openAt, setOpenAt] = useState<string>();
   const hasCaptions = useCaptions(({ live }) => live.length > 0);
   const wish = useStageWish();
   const isFullStage = useFullStage();
   const setFullStage = useSetFullStage();
-  const layout = meetingLayout(room, { pane, stage: isFullStage ? 'alone' : wish, hasCaptions });
+  const layout = meetingLayout(room, { pane, stage: isFullStage ? 'fullStage' : wish, hasCaptions });
   const { strip, toolbar } = layout;
+  const hidesStage = layout.pane === 'forStage';
+  // Files says it itself.
+  usePresentationNotice(hidesStage && pane !== 'files');
 
   const open = (name: PaneName | undefined, lineId?: string) => {
     setFullStage(false);
     setOpenAt(lineId);
     onPane(name);
   };
+  const openParticipants = () => open('participants');
   const onMissed = useMissedOffer((lineId) => open('subtitles', lineId));
-  useLeaveGuard(() => (layout.pane === 'forStage' || isFullStage ? open(undefined) : onLeave()));
+  useLeaveGuard(() => (hidesStage || isFullStage ? open(undefined) : onLeave()));
 
   const openPane = pane && (
     <OpenPane pane={pane} seat={seat} openAt={openAt} onMissed={onMissed} onPane={open} {...captionActions} />
@@ -64,18 +63,18 @@ export function MeetingRoom({ seat, pane, onPane, onProjector, onLeave, ...capti
       <BarText>
         <ConnectionBanner />
         <DeviceBanner />
-        <WaitingPrompt onView={() => open('participants')} />
+        <WaitingPrompt onView={openParticipants} />
       </BarText>
       <View className="flex-1 flex-row gap-2">
         <View
           onLayout={measureArea}
           className={`flex-1 gap-2 ${typeof strip === 'object' && strip.beside ? 'flex-row' : ''}`}
         >
-          {layout.pane === 'forStage' ? (
+          {hidesStage ? (
             openPane
           ) : (
             <BarText>
-              <Stage seat={seat} />
+              <Stage seat={seat} onParticipants={openParticipants} />
             </BarText>
           )}
           {strip === 'folded' && <FoldedStrip onOptions={captionActions.onOptions} />}
@@ -90,7 +89,7 @@ export function MeetingRoom({ seat, pane, onPane, onProjector, onLeave, ...capti
           oneRow={toolbar === 'oneRow'}
           pane={pane}
           onPane={open}
-          onParticipants={() => open('participants')}
+          onShare={() => hidesStage && open(undefined)}
           onInvite={invite}
           onProjector={onProjector}
           onLeave={onLeave}

@@ -6,10 +6,10 @@ import { InviteOptions } from '@/components/call/invite-options';
 import { MeetingToggles } from '@/components/call/meeting-toggles';
 import { Pane } from '@/components/call/pane';
 import { ParticipantRow } from '@/components/call/participant-row';
-import { PeopleSearch } from '@/components/call/people-search';
 import { PresentPerson } from '@/components/call/present-person';
 import { ListenersToggle, RoomButtons } from '@/components/call/room-controls';
 import { WaitingActions } from '@/components/call/waiting-actions';
+import { SearchField } from '@/components/captions/search-field';
 import { BarText, Button, FirstRows, IconButton, Text } from '@/components/ui';
 import { useCall } from '@/features/call/hooks/use-call';
 import { useWaitingList } from '@/features/call/hooks/use-waiting-list';
@@ -52,7 +52,11 @@ export function Participants({ seat: { meeting, self }, onClose }: Props) {
         />
       }
     >
-      {typed !== undefined && <PeopleSearch value={typed} onChange={setTyped} />}
+      {typed !== undefined && (
+        <View className="flex-row px-3 pt-3">
+          <SearchField label={t('people.search')} value={typed} onChange={setTyped} />
+        </View>
+      )}
       <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={{ gap: 12, padding: 16 }}>
         {foundWaiting.length > 0 && (
           <Heading text={t('people.waiting', { number: waiting.length })}>

@@ -54,7 +54,7 @@ export function SubtitlesPane({ meeting, openAt, onMissed, onOptions, onCorrect,
             picker
           ) : (
             <View className="flex-row items-center gap-2">
-              <SearchField value={search} onChange={setSearch} />
+              <SearchField label={t('search.open')} hint={t('search.hint')} value={search} onChange={setSearch} />
               <IconButton variant="plain" icon="close" label={t('search.close')} onPress={() => setSearch(undefined)} />
             </View>
           )}

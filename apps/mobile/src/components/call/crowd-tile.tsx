@@ -13,7 +13,7 @@ const NAMED_HANDS = 3;
 
 interface Props extends Size {
   count: number;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** Stands for all who have no tile. */

@@ -19,7 +19,7 @@ interface Props {
   /** Someone whose tile is shown elsewhere. */
   except?: Participant;
   pinnable: boolean;
-  onParticipants?: () => void;
+  onParticipants: () => void;
 }
 
 /** As many small tiles as fit in the stage's bar, and the count of the rest. */

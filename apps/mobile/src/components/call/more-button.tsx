@@ -66,7 +66,7 @@ export function MoreButton({ onProjector }: { onProjector: () => void }) {
         />
         <Row
           icon={sound.isOn ? 'volume-mute-outline' : 'volume-medium-outline'}
-          label={t(sound.isOn ? 'sound.turnOff' : 'sound.turnOn')}
+          label={sound.label}
           hint={t('sound.hint')}
           onPress={closing(sound.toggle)}
         />

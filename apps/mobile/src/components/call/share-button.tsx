@@ -4,11 +4,15 @@ import { useCall, useCallSession, useSharing } from '@/features/call/hooks/use-c
 import { BroadcastPicker } from './broadcast-picker';
 import { ToolbarButton } from './toolbar-button';
 
-export function ShareButton() {
+export function ShareButton({ onStart }: { onStart: () => void }) {
   const { t } = useTranslation(['call', 'controls']);
   const { screen } = useCallSession();
   const presents = useCall(({ phase }) => phase.name === 'meeting' && isPresenter(phase.seat.meeting, phase.seat.self));
   const sharing = useSharing();
+  const start = () => {
+    void screen.start();
+    onStart();
+  };
   return (
     <>
       <ToolbarButton
@@ -18,7 +22,7 @@ export function ShareButton() {
         hint={presents ? undefined : t('controls:hint.presenterOnly')}
         look={sharing ? 'solid' : 'outline'}
         disabled={!presents}
-        onPress={() => (sharing ? screen.stop() : void screen.start())}
+        onPress={() => (sharing ? screen.stop() : start())}
       />
       <BroadcastPicker />
     </>

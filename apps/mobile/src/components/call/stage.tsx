@@ -39,7 +39,7 @@ function usePresentation(seat: Seat) {
 interface Props {
   seat: Seat;
   /** Opens Participants, from the count of those who have no tile. */
-  onParticipants?: () => void;
+  onParticipants: () => void;
 }
 
 /** The call's panel: its state, who is there, and what is presented. */

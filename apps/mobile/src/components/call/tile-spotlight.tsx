@@ -9,7 +9,7 @@ import { Tile } from './tile';
 interface Props {
   cast: Cast;
   self: Participant;
-  onParticipants?: () => void;
+  onParticipants: () => void;
 }
 
 /** One large tile and a line of small ones. A lecturer whom everyone only listens to has the audience large. */

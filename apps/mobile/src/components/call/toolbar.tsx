@@ -7,7 +7,6 @@ import { isWanted } from '@/features/call/media/devices';
 import { TOOLBAR_GAP, TOOLBAR_ROW, type PaneName } from '@/features/call/meeting-layout';
 import { useUnreadCount } from '@/features/chat/use-unread-count';
 import { useFiles } from '@/features/files/hooks/use-files';
-import { usePresentationNotice } from '@/features/files/hooks/use-presentation';
 import { useTheme } from '@/hooks';
 import { CameraButton, MicrophoneButton } from './device-toggle';
 import { MoreButton } from './more-button';
@@ -18,21 +17,20 @@ interface Props {
   oneRow: boolean;
   pane: PaneName | undefined;
   onPane: (pane: PaneName | undefined) => void;
-  onParticipants: () => void;
+  /** Sharing is about to start, and the stage will offer to float the captions. */
+  onShare: () => void;
   onInvite: () => void;
   onProjector: () => void;
   onLeave: () => void;
 }
 
 /** A capsule of what can be opened, and under it, nearest the thumb, what one sends. */
-export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onProjector, onLeave }: Props) {
+export function Toolbar({ oneRow, pane, onPane, onShare, onInvite, onProjector, onLeave }: Props) {
   const { t } = useTranslation(['call', 'controls']);
   const { colors } = useTheme();
   const unread = useUnreadCount();
   const newFiles = useFiles(({ unseen }) => unseen);
   const hands = useRaisedHands();
-  // Files says it itself.
-  usePresentationNotice(pane !== undefined && pane !== 'files');
 
   const tab = (open: boolean, show: () => void) =>
     ({ open, look: open ? 'openTab' : 'tab', onPress: open ? () => onPane(undefined) : show }) as const;
@@ -69,7 +67,7 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onProj
           label={t('people.title')}
           hint={hands > 0 ? t('controls:hint.hands', { number: hands }) : undefined}
           badge={<Badge testID="hands-badge" count={hands} icon="hand-right" />}
-          {...tab(pane === 'participants', onParticipants)}
+          {...tab(pane === 'participants', () => onPane('participants'))}
         />
         <ToolbarButton icon="person-add-outline" word={t('invite.invite')} look="tab" onPress={onInvite} />
       </View>
@@ -77,7 +75,7 @@ export function Toolbar({ oneRow, pane, onPane, onParticipants, onInvite, onProj
         <MicrophoneButton />
         <CameraButton />
         <FlipButton />
-        <ShareButton />
+        <ShareButton onStart={onShare} />
         <MoreButton onProjector={onProjector} />
         <ToolbarButton
           icon="exit-outline"

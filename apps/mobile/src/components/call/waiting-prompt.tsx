@@ -4,13 +4,21 @@ import { Button, Card, Text } from '@/components/ui';
 import { useName } from '@/features/call/hooks/use-call';
 import { useWaitingList } from '@/features/call/hooks/use-waiting-list';
 
-export function WaitingPrompt({ onView }: { onView: () => void }) {
+interface Props {
+  /** On a wall, where a stranger who waits must not get to write. */
+  hidesName?: boolean;
+  onView: () => void;
+}
+
+export function WaitingPrompt({ hidesName, onView }: Props) {
   const { t } = useTranslation('call');
   const { waiting, admitAll } = useWaitingList();
   const name = useName(waiting[0]?.id);
   if (waiting.length === 0) return null;
 
   const one = waiting.length === 1;
+  const number = waiting.length;
+  const who = one ? t('people.oneWaits', { name }) : t('people.manyWait', { number });
   return (
     <Card
       role="alert"
@@ -19,7 +27,7 @@ export function WaitingPrompt({ onView }: { onView: () => void }) {
     >
       <View className="shrink grow basis-24">
         <Text variant="label" numberOfLines={3}>
-          {one ? t('people.oneWaits', { name }) : t('people.manyWait', { number: waiting.length })}
+          {hidesName ? t('people.waiting', { number }) : who}
         </Text>
       </View>
       <Button compact variant="plain" label={t('people.view')} onPress={onView} />

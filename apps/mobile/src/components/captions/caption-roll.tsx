@@ -6,13 +6,17 @@ import { useName } from '@/features/call/hooks/use-call';
 import { usePersonColor } from '@/features/captions/hooks/use-person-color';
 import { useRoll } from '@/features/captions/hooks/use-roll';
 import { endOf, type Block } from '@/features/captions/roll/blocks';
-import { ROLL_MARGIN, rowHeightOf } from '@/features/captions/strip-layout';
+import { marginOf, rowHeightOf } from '@/features/captions/strip-layout';
 import { Glide } from './glide';
 import { RollRow, runsOf } from './roll-row';
+
+/** Of the margin. */
+const BAR_SHARE = 0.3;
 
 function Paragraph({ block: { top, speakerId, rows }, fontSize }: { block: Block; fontSize: number }) {
   const color = usePersonColor(speakerId);
   const rowHeight = rowHeightOf(fontSize);
+  const bar = { width: Math.round(marginOf(fontSize) * BAR_SHARE), backgroundColor: color };
   const filled = rows.filter((row) => row.length > 0);
   if (filled.length === 0) return null;
   return (
@@ -21,7 +25,7 @@ function Paragraph({ block: { top, speakerId, rows }, fontSize }: { block: Block
       className="absolute inset-x-0"
       style={{ top: top * rowHeight, height: filled.length * rowHeight }}
     >
-      <View className="absolute inset-y-1 left-0 w-[3px] rounded-full" style={{ backgroundColor: color }} />
+      <View className="absolute inset-y-1 left-0 rounded-full" style={bar} />
       {filled.map((row, index) => (
         <RollRow key={index} index={index} runs={runsOf(row)} fontSize={fontSize} speakerColor={color} />
       ))}
@@ -51,7 +55,7 @@ interface Props {
 
 /** Each speaker's words as a paragraph, of which only whole rows are in view. */
 export function CaptionRoll({ language, fontSize, rowWidth, rows, head, status }: Props) {
-  const rowEms = (rowWidth - ROLL_MARGIN) / fontSize;
+  const rowEms = (rowWidth - marginOf(fontSize)) / fontSize;
   const { blocks, top, bottom } = useRoll(language, rowEms, rows);
   const rowHeight = rowHeightOf(fontSize);
   const first = blocks.find((block) => endOf(block) > top);
@@ -59,7 +63,7 @@ export function CaptionRoll({ language, fontSize, rowWidth, rows, head, status }
   const unnamedId = firstWord && firstWord.kind !== 'name' ? first.speakerId : '';
   return (
     <View style={{ width: rowWidth }}>
-      <View className="flex-row items-end gap-2" style={{ height: head, paddingLeft: ROLL_MARGIN }}>
+      <View className="flex-row items-end gap-2" style={{ height: head, paddingLeft: marginOf(fontSize) }}>
         <View className="min-w-12 flex-1">
           {unnamedId !== '' && <SpeakerAbove speakerId={unnamedId} height={head} />}
         </View>

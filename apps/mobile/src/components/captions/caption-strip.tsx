@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@mvm/protocol';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { BarText, IconButton, Text } from '@/components/ui';
@@ -7,7 +7,7 @@ import { useCall } from '@/features/call/hooks/use-call';
 import type { Size } from '@/features/call/tile-layout';
 import { useCaptionTrouble } from '@/features/captions/hooks/use-caption-trouble';
 import { rememberForCaptions, useCaptionPreferences } from '@/features/captions/preferences';
-import { rowHeightOf, stripLayout, type StripPlace } from '@/features/captions/strip-layout';
+import { marginOf, rowHeightOf, stripLayout, type StripPlace } from '@/features/captions/strip-layout';
 import { useFontScale, useTheme } from '@/hooks';
 import { CaptionRoll } from './caption-roll';
 import { CaptionStatus } from './caption-status';
@@ -33,18 +33,22 @@ function Frame({ style, className, children }: { style?: ViewStyle; className: s
 export function CaptionStrip({ area, place, ...actions }: StripActions & { area: Size; place: StripPlace }) {
   const language = useCall(({ captionLanguage }) => captionLanguage);
   const { textSize, stripRows } = useCaptionPreferences();
-  const layout = stripLayout(area, place, { textSize, fontScale: useFontScale(), rows: stripRows });
+  // A height that suits faces would hide most of a page.
+  const [rowsUnderPage, setRowsUnderPage] = useState<number>();
+  const isUnderPage = place.neighbour === 'presentation';
+  const wishes = { textSize, fontScale: useFontScale(), rows: isUnderPage ? rowsUnderPage : stripRows };
+  const layout = stripLayout(area, place, wishes);
   const { width, height, fontSize, rowWidth, rows, head, hasFoot, mostRows } = layout;
   return (
     <Frame className="items-center justify-between" style={place.beside ? { width } : { height }}>
       <CaptionRoll {...{ language, fontSize, rowWidth, rows, head }} status={<CaptionStatus rows={1} />} />
-      {hasFoot && <StripFoot width={rowWidth} {...actions} />}
+      {hasFoot && <StripFoot width={rowWidth} margin={marginOf(fontSize)} {...actions} />}
       {mostRows !== undefined && (
         <StripHandle
           rows={rows}
           mostRows={mostRows}
           rowHeight={rowHeightOf(fontSize)}
-          onRows={(wanted) => rememberForCaptions({ stripRows: wanted })}
+          onRows={isUnderPage ? setRowsUnderPage : (wanted) => rememberForCaptions({ stripRows: wanted })}
         />
       )}
     </Frame>

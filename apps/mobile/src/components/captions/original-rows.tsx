@@ -7,7 +7,7 @@ import { useSelfId, useViewer } from '@/features/captions/hooks/use-viewer';
 import { readingOf } from '@/features/captions/reading';
 import { awaitedOf } from '@/features/captions/roll/sentences';
 import { splitWords, wordOf, wrap } from '@/features/captions/roll/words';
-import { rowHeightOf } from '@/features/captions/strip-layout';
+import { originalRowHeightOf } from '@/features/captions/strip-layout';
 import { Glide } from './glide';
 import { RowText } from './row-text';
 
@@ -42,7 +42,7 @@ export function OriginalRows({ language, fontSize, width, rows, always }: Props)
   const isLate = useHasLasted(awaited && entry.line.id, PATIENCE_MS);
   const passage = isWanted ? (reading?.original ?? awaited) : isLate ? awaited : undefined;
 
-  const [ems, lineHeight] = [width / fontSize, rowHeightOf(fontSize)];
+  const [ems, lineHeight] = [width / fontSize, originalRowHeightOf(fontSize)];
   const all = wrap(
     splitWords(passage?.text ?? '', ems).map((text) => wordOf('large', text)),
     ems,

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Platform, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui';
 import { SMALL, type Word } from '@/features/captions/roll/words';
-import { ROLL_MARGIN, rowHeightOf } from '@/features/captions/strip-layout';
+import { marginOf, rowHeightOf } from '@/features/captions/strip-layout';
 import { useTheme } from '@/hooks';
 import { RowText } from './row-text';
 
@@ -47,7 +47,7 @@ function Row({ runs, index, fontSize, speakerColor }: Props) {
     note: { ...small, fontWeight: '400', color: colors.muted },
   } as const;
   // A phone rounds each text's height, which would add up over stacked rows.
-  const place = { position: 'absolute', top: index * lineHeight, left: ROLL_MARGIN, right: 0 } as const;
+  const place = { position: 'absolute', top: index * lineHeight, left: marginOf(fontSize), right: 0 } as const;
   return (
     <RowText testID="caption-row" variant="caption" style={{ fontSize, lineHeight, ...place }}>
       {runs.map(({ kind, text, lineId, language }, key) => (

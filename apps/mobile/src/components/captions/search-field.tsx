@@ -1,18 +1,24 @@
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useInputStyle } from '@/components/form/use-input-style';
 import { useViewerTag } from '@/features/captions/hooks/use-viewer';
 import { useTheme } from '@/hooks';
 
-export function SearchField({ value, onChange }: { value: string; onChange: (typed: string) => void }) {
-  const { t } = useTranslation('captions');
+interface Props {
+  label: string;
+  hint?: string;
+  value: string;
+  onChange: (typed: string) => void;
+}
+
+/** Fills the row that it stands in. */
+export function SearchField({ label, hint = label, value, onChange }: Props) {
   const { colors } = useTheme();
   const box = useInputStyle({ lang: useViewerTag() });
   return (
     <TextInput
       role="searchbox"
-      aria-label={t('search.open')}
-      placeholder={t('search.hint')}
+      aria-label={label}
+      placeholder={hint}
       placeholderTextColor={colors.muted}
       value={value}
       onChangeText={onChange}

@@ -7,12 +7,14 @@ import { useCall, useCaptions } from '@/features/call/hooks/use-call';
 import { isCorrectable } from '@/features/captions/hooks/use-reading';
 import { useSelfId } from '@/features/captions/hooks/use-viewer';
 import { useCaptionPreferences } from '@/features/captions/preferences';
-import { ROLL_MARGIN, rowHeightOf, STRIP_FOOT } from '@/features/captions/strip-layout';
+import { originalRowHeightOf, STRIP_FOOT } from '@/features/captions/strip-layout';
 import { useFontScale } from '@/hooks';
 import { OriginalRows } from './original-rows';
 
 /** The last button reaches this far into the strip's padding, in points. */
 const OVERHANG = 10;
+/** What the original's rows leave free of the foot, in points. */
+const CLEARANCE = 8;
 
 export interface StripActions {
   onOptions: () => void;
@@ -21,8 +23,14 @@ export interface StripActions {
   onMissed?: () => void;
 }
 
+interface Props extends StripActions {
+  width: number;
+  /** The captions' own, with which the words line up. */
+  margin: number;
+}
+
 /** The words as they are said, and the buttons, which never move under a thumb. */
-export function StripFoot({ width, onOptions, onCorrect, onMissed }: StripActions & { width: number }) {
+export function StripFoot({ width, margin, onOptions, onCorrect, onMissed }: Props) {
   const { t } = useTranslation('captions');
   const language = useCall(({ captionLanguage }) => captionLanguage);
   const showOriginal = useCaptionPreferences((preferences) => preferences.showOriginal);
@@ -35,10 +43,10 @@ export function StripFoot({ width, onOptions, onCorrect, onMissed }: StripAction
 
   return (
     <View style={{ width, height: STRIP_FOOT }}>
-      <View className="flex-1 flex-row items-center" style={{ paddingLeft: ROLL_MARGIN, marginRight: -OVERHANG }}>
+      <View className="flex-1 flex-row items-center" style={{ paddingLeft: margin, marginRight: -OVERHANG }}>
         {onMissed ? (
           <Touchable onPress={onMissed} className="flex-1 flex-row items-center gap-1.5">
-            <Icon name="arrow-up" size={18} color="primary" />
+            <Icon name="play-back-outline" size={18} color="primary" />
             <BarText>
               <Text variant="label" color="primary" numberOfLines={1} className="shrink underline">
                 {t('missed.read')}
@@ -49,8 +57,8 @@ export function StripFoot({ width, onOptions, onCorrect, onMissed }: StripAction
           <OriginalRows
             language={language}
             fontSize={fontSize}
-            width={width - ROLL_MARGIN - buttons}
-            rows={Math.floor(STRIP_FOOT / rowHeightOf(fontSize))}
+            width={width - margin - buttons}
+            rows={Math.floor((STRIP_FOOT - CLEARANCE) / originalRowHeightOf(fontSize))}
             always={showOriginal}
           />
         )}

@@ -45,7 +45,7 @@ function Lines({ ids, query, chosen, onMissed, onCorrect, onChoose }: ListProps)
       )}
       {onMissed && following && !query && (
         <View className="absolute top-11 self-center">
-          <Button compact icon="arrow-up" label={t('missed.read')} onPress={onMissed} />
+          <Button compact icon="play-back-outline" label={t('missed.read')} onPress={onMissed} />
         </View>
       )}
     </View>

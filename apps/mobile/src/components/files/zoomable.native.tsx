@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSize } from '@/features/call/hooks/use-size';
 import { afterDoubleTap, edgeWithin, within, zoomsFor } from '@/features/files/zoom';
 import type { ZoomableProps } from './zoomable.types';
 
@@ -17,7 +17,7 @@ interface Place {
 
 /** The gestures run off the JavaScript thread, which captions keep busy. */
 export function Zoomable({ label, aspect: known, children }: ZoomableProps) {
-  const [room, setRoom] = useState({ width: 1, height: 1 });
+  const [room = { width: 1, height: 1 }, onLayout] = useSize();
   const aspect = known ?? room.width / room.height;
   const zooms = zoomsFor(room, aspect);
   const wanted = useSharedValue<Place>({ x: 0, y: 0 });
@@ -62,7 +62,7 @@ export function Zoomable({ label, aspect: known, children }: ZoomableProps) {
           aria-label={label}
           collapsable={false}
           className="flex-1 overflow-hidden"
-          onLayout={({ nativeEvent: { layout } }) => layout.width * layout.height > 0 && setRoom(layout)}
+          onLayout={onLayout}
         >
           <Animated.View
             testID="zoomed"

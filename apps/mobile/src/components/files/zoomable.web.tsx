@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui';
+import { useSize } from '@/features/call/hooks/use-size';
 import { afterDoubleTap, within, zoomsFor } from '@/features/files/zoom';
 import { followZoomGestures, type ZoomBy } from './zoom-gestures';
 import type { ZoomableProps } from './zoomable.types';
@@ -31,7 +32,7 @@ export function Zoomable({ label, aspect, page, children }: ZoomableProps) {
   const { t } = useTranslation('controls');
   const scroller = useRef<HTMLDivElement>(null);
   const picture = useRef<HTMLDivElement>(null);
-  const [room, setRoom] = useState({ width: 1, height: 1 });
+  const [room = { width: 1, height: 1 }, onLayout] = useSize();
   const [chosen, setChosen] = useState<number>();
   const zooms = zoomsFor(room, aspect);
   const zoom = within(zooms, chosen ?? zooms.first);
@@ -59,10 +60,7 @@ export function Zoomable({ label, aspect, page, children }: ZoomableProps) {
   }, [page]);
 
   return (
-    <View
-      className="flex-1"
-      onLayout={({ nativeEvent: { layout } }) => layout.width * layout.height > 0 && setRoom(layout)}
-    >
+    <View className="flex-1" onLayout={onLayout}>
       <div
         ref={scroller}
         role="group"

@@ -51,7 +51,7 @@ export function FloatingWindow({ opener }: { opener: Opener }) {
   useOfferFloat({ isOn: floating !== undefined, setOn: (on) => (on ? open() : Promise.resolve(floating?.close())) });
   useEffect(() => () => floating?.close(), [floating]);
 
-  // Chrome brings a shared tab to the front before the offer can be seen, but then asks whether to float by itself.
+  // For a presenter who passed the offer by: when she turns to another tab, Chrome asks whether to float by itself.
   const openUnasked = useEffectEvent(() => void open().catch(() => undefined));
   useEffect(() => {
     if (!sharing) return;

@@ -48,7 +48,7 @@ export function Projector({ seat: { meeting }, onClose }: { seat: Seat; onClose:
           <ProjectorControls languages={meeting.languages} shown={shown} onToggle={toggle} onClose={onClose} />
           <BarText>
             {isCutOff ? <ConnectionBanner /> : <CaptionStatus floats />}
-            <WaitingPrompt onView={onClose} />
+            <WaitingPrompt hidesName onView={onClose} />
           </BarText>
         </ScrollView>
         <ReadingCode meeting={meeting} width={corner} languages={shown} />

@@ -26,7 +26,7 @@ export function KeptTranscript({ meeting, lines, transcribing, nameOf }: Props) 
   const save = useAction(() => saveAs('txt', { lines, transcribing, language: viewer.language, nameOf }));
 
   if (lines.length === 0 && !transcribing)
-    return <Notice icon="language-outline" title={t('app:records.nothingSaid')} />;
+    return <Notice icon="logo-closed-captioning" title={t('app:records.nothingSaid')} />;
   return (
     <View className="flex-1 gap-2 pb-4 pt-2">
       <BarText>

@@ -8,7 +8,7 @@ import { useOnline } from '@/hooks';
 import { formatStart } from '@/utils/format-time';
 
 const ICONS: Record<RecordKind, IconName> = {
-  transcript: 'language-outline',
+  transcript: 'logo-closed-captioning',
   shared: 'folder-open-outline',
 };
 

@@ -30,11 +30,14 @@ export class CallSession {
   readonly notices: Notices;
   readonly spotlight = createStore<Spotlight>(() => ({}));
   displayName: string;
+  /** That speech is captioned and kept. Whoever passes Pre-join by has yet to be told. */
+  hasSeenNotice: boolean;
   private closed = false;
 
   constructor(readonly entry: CallEntry) {
     this.media = new MediaRoom(entry.server, this.devices, this.screen);
     this.displayName = entry.displayName;
+    this.hasSeenNotice = !entry.purpose;
     const api = callApiFor(entry, () => this.displayName);
     const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock: systemClock };
     this.call = new Call(ports, entry.captionLanguage);
@@ -80,6 +83,10 @@ export class CallSession {
     this.media.silence(false);
     this.media.startSound();
     this.call.turnOnMedia();
+  }
+
+  acceptNotice(): void {
+    this.hasSeenNotice = true;
   }
 
   /** Passes Pre-join by for a reader or a projector, and for someone who was waiting before a reload. */

@@ -7,8 +7,9 @@ const beside = (neighbour) => ({ neighbour, beside: true });
 it.each([
   ['a phone', 344, 624, {}, ['none', below('video'), 'twoRows']],
   ['a phone', 344, 624, { hasCaptions: false }, ['none', 'folded', 'twoRows']],
-  ['a phone', 344, 624, { stage: 'folded' }, ['none', below('foldedStage'), 'twoRows']],
-  ['a phone', 344, 624, { stage: 'alone', pane: 'files' }, ['none', below('fullStage'), 'none']],
+  ['a phone', 344, 624, { stage: 'foldedStage' }, ['none', below('foldedStage'), 'twoRows']],
+  ['a phone', 344, 624, { stage: 'presentation' }, ['none', below('presentation'), 'twoRows']],
+  ['a phone', 344, 624, { stage: 'fullStage', pane: 'files' }, ['none', below('fullStage'), 'none']],
   ['a phone', 344, 624, { pane: 'participants' }, ['forStage', below('pane'), 'twoRows']],
   ['a phone', 344, 624, { pane: 'chat', hasCaptions: false }, ['forStage', 'none', 'twoRows']],
   ['a phone', 344, 624, { pane: 'subtitles' }, ['forStage', 'none', 'twoRows']],
@@ -21,6 +22,6 @@ it.each([
   ['a laptop', 1264, 784, { pane: 'files' }, ['aside', below('video'), 'oneRow']],
   ['a laptop', 1264, 784, { pane: 'subtitles' }, ['forStage', 'none', 'oneRow']],
 ])('%s of %i by %i, showing %j', (_, width, height, showing, [pane, strip, toolbar]) => {
-  const layout = meetingLayout({ width, height }, { pane: undefined, stage: 'full', hasCaptions: true, ...showing });
+  const layout = meetingLayout({ width, height }, { pane: undefined, stage: 'video', hasCaptions: true, ...showing });
   expect(layout).toEqual({ pane, strip, toolbar });
 });

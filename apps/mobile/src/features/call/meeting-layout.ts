@@ -15,10 +15,12 @@ const ON_ITS_SIDE = { height: 460, width: 520 };
 /** A pane's heading, its field and a few lines between them, and the least strip that goes under it. */
 const LEAST = { pane: 260, strip: 110 };
 
+/** What the stage has to show. A `fullStage` is a presentation in full screen. */
+export type StageWish = Exclude<StripPlace['neighbour'], 'pane'>;
+
 interface Showing {
   pane: PaneName | undefined;
-  /** `folded` has nothing to look at, and `alone` is a presentation in full screen. */
-  stage: 'folded' | 'full' | 'alone';
+  stage: StageWish;
   hasCaptions: boolean;
 }
 
@@ -32,16 +34,14 @@ export interface MeetingLayout {
 export function meetingLayout({ width, height }: Size, { pane, stage, hasCaptions }: Showing): MeetingLayout {
   const toolbar = width >= ONE_ROW ? 'oneRow' : 'twoRows';
   const beside = height < ON_ITS_SIDE.height && width >= ON_ITS_SIDE.width;
-  if (stage === 'alone') {
+  if (stage === 'fullStage') {
     const strip = hasCaptions ? ({ neighbour: 'fullStage', beside: false } as const) : 'none';
     return { pane: 'none', strip, toolbar: 'none' };
   }
   if (!pane || (pane !== 'subtitles' && width >= WIDE && !beside)) {
     const common = { pane: pane ? 'aside' : 'none', toolbar } as const;
     if (!hasCaptions) return { ...common, strip: 'folded' };
-    const strip: StripPlace =
-      stage === 'folded' ? { neighbour: 'foldedStage', beside: false } : { neighbour: 'video', beside };
-    return { ...common, strip };
+    return { ...common, strip: { neighbour: stage, beside: beside && stage !== 'foldedStage' } };
   }
   const strip = hasCaptions && pane !== 'subtitles' ? ({ neighbour: 'pane', beside } as const) : 'none';
   const needed = LEAST.pane + (strip !== 'none' && !beside ? LEAST.strip : 0);

@@ -1,8 +1,8 @@
-import { mayUnmute, MUTE_NEWCOMERS_ABOVE } from '@mvm/protocol';
+import { MUTE_NEWCOMERS_ABOVE } from '@mvm/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Devices } from './media/devices';
 import type { Call } from './state/call';
-import { seatOf, type Phase } from './state/call-state';
+import { isKeptMuted, seatOf } from './state/call-state';
 import { withStatus } from './state/roster';
 
 export type Notices = StoreApi<{
@@ -11,11 +11,6 @@ export type Notices = StoreApi<{
   /** It has been settled whether they join muted. Nothing is sent before that. */
   arrived?: boolean;
 }>;
-
-function isKeptMuted(phase: Phase): boolean {
-  const seat = seatOf(phase);
-  return seat !== undefined && !mayUnmute(seat.meeting, seat.self);
-}
 
 /** Follows what the host and the size of the meeting decide for this person. */
 export function followNotices(call: Call, devices: Pick<Devices, 'mute'>): Notices {

@@ -47,7 +47,10 @@ export class CaptionLog {
   /** Kept after the return until live lines flow, since the missed ones may have yet to be fetched. */
   private absence: { had: Set<string>; selfId: string; isOver: boolean } | undefined;
 
-  constructor(private readonly now: () => number) {}
+  constructor(
+    private readonly now: () => number,
+    private readonly isKeptMuted: (speakerId: string) => boolean = () => false,
+  ) {}
 
   partial(line: CaptionLine): void {
     if (this.entries.get(line.id)?.line.isFinal) return;
@@ -61,8 +64,9 @@ export class CaptionLog {
     this.endAbsence();
     const known = this.entries.get(line.id)?.line;
     this.live = withLiveLine(this.live, line, known, this.now());
+    const reordered = this.put(line, cursor);
     const isNews = line.withdrawn === true || this.live.some(({ id }) => id === line.id);
-    this.publish(this.put(line, cursor), isNews ? line.id : undefined);
+    this.publish(reordered, isNews ? line.id : undefined);
   }
 
   drop(lineId: string | null): void {
@@ -134,6 +138,12 @@ export class CaptionLog {
   private put(line: CaptionLine, version: number): boolean {
     const known = this.entries.get(line.id);
     if (known && known.version > version) return false;
+    // Or a muted listener could type onto every strip and the projector, by "correcting" an old line.
+    const isRetyped = line.corrected && !line.withdrawn && known?.line.sourceText !== line.sourceText;
+    if (isRetyped && this.isKeptMuted(line.speakerParticipantId)) {
+      this.takeOffStrip(line.id);
+      this.store.setState({ latestFinalId: undefined });
+    }
     const added = this.takeAddedPartial(line);
     this.entries.set(line.id, { line, drafts: draftsOf(line, known, added), version });
     if (line.isFinal) this.revision++;
@@ -145,8 +155,12 @@ export class CaptionLog {
     const added = this.entries.get(additions?.at(-1)?.id ?? '');
     if (!added || added.line.isFinal) return undefined;
     this.entries.delete(added.line.id);
-    this.live = this.live.filter(({ id }) => id !== added.line.id);
+    this.takeOffStrip(added.line.id);
     return added;
+  }
+
+  private takeOffStrip(lineId: string): void {
+    this.live = this.live.filter(({ id }) => id !== lineId);
   }
 
   private dropPartials(matches: (lineId: string) => boolean): void {

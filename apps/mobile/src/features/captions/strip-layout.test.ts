@@ -9,6 +9,8 @@ const below = (neighbour) => ({ neighbour, beside: false });
 it.each([
   ['video', 1, 6],
   ['video', 2, 5],
+  ['presentation', 1, 5],
+  ['presentation', 2, 3],
   ['foldedStage', 1, 12],
   ['foldedStage', 2, 7],
   ['pane', 1, 2],
@@ -18,6 +20,11 @@ it.each([
     rows,
     fontSize: 20 * fontScale,
   });
+});
+
+it('takes half of a tall phone’s room while few cameras are on', () => {
+  const rowsUnder = (neighbour) => stripLayout({ width: 374, height: 716 }, below(neighbour), USUAL).rows;
+  expect(['video', 'fewCameras'].map(rowsUnder)).toEqual([6, 10]);
 });
 
 it('can be dragged taller, though not over all of the video', () => {
@@ -30,7 +37,7 @@ it('can be dragged taller, though not over all of the video', () => {
 it('always holds two whole rows of a few words, within its area', () => {
   const area = fc.record({ width: fc.integer({ min: 300, max: 2500 }), height: fc.integer({ min: 170, max: 1400 }) });
   const place = fc.record({
-    neighbour: fc.constantFrom('video', 'pane', 'fullStage', 'foldedStage'),
+    neighbour: fc.constantFrom('video', 'fewCameras', 'presentation', 'pane', 'fullStage', 'foldedStage'),
     beside: fc.boolean(),
   });
   const wishes = fc.record({

@@ -16,8 +16,11 @@ export function captionType(part: 'main' | 'original', multiple: number): { font
 const ROW = { ems: 1.1, points: 6 };
 export const rowHeightOf = (fontSize: number): number => Math.floor(fontSize * ROW.ems + ROW.points);
 
-/** A speaker's coloured bar stands in this margin, left of the rows. */
-export const ROLL_MARGIN = 10;
+/** Closer than the captions, so that two rows of it clear the strip's lower edge. */
+export const originalRowHeightOf = (fontSize: number): number => Math.round(fontSize * 1.3);
+
+/** A speaker's coloured bar stands in this margin, left of the rows. It widens with a projector's type. */
+export const marginOf = (fontSize: number): number => Math.max(10, Math.round(fontSize / 4));
 const STRIP_SIDE = 14;
 export const STRIP_FOOT = 44;
 const BORDERS = 2;
@@ -36,7 +39,9 @@ const ROW_EMS = { least: 7.5, most: 44 };
 const DESK = { width: 1000, scale: 1.25 };
 
 /** The most of the height that the strip takes unasked. With nothing to watch, it takes all that is left. */
-const SHARES = { video: 0.66, pane: 0.25, fullStage: 0.2 };
+const SHARES = { video: 0.66, fewCameras: 0.66, presentation: 0.45, pane: 0.25, fullStage: 0.2 };
+/** And the least, while half of the cameras or more are off. */
+const SPARED_SHARE = 0.5;
 
 export interface StripPlace {
   neighbour: keyof typeof SHARES | 'foldedStage';
@@ -90,8 +95,10 @@ export function stripLayout(area: Size, { neighbour, beside }: StripPlace, wishe
   const common = { width, fontSize, rowWidth, head, hasFoot };
   if (fills) return { ...common, rows: rowsIn(room), height: Math.max(room, frame + LEAST_ROWS * rowHeight) };
 
-  const usual = Math.min(rowsIn(room), Math.max(WANTED.rows, Math.ceil((WANTED.ems * fontSize) / rowWidth)));
-  const mostRows = neighbour === 'video' ? Math.max(usual, rowsIn(area.height - LEAST_STAGE - GAP)) : undefined;
+  const spared = neighbour === 'fewCameras' ? rowsIn(area.height * SPARED_SHARE) : 0;
+  const usual = Math.min(rowsIn(room), Math.max(WANTED.rows, spared, Math.ceil((WANTED.ems * fontSize) / rowWidth)));
+  const drags = neighbour !== 'pane' && neighbour !== 'fullStage';
+  const mostRows = drags ? Math.max(usual, rowsIn(area.height - LEAST_STAGE - GAP)) : undefined;
   const rows = mostRows ? Math.min(mostRows, wishes.rows ?? usual) : usual;
   return { ...common, rows, mostRows, height: frame + rows * rowHeight };
 }

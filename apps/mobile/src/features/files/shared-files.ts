@@ -28,8 +28,6 @@ export interface FilesState {
   unseen: number;
   /** This person wants what is presented to fill the window. */
   fullStage: boolean;
-  /** The presentation that this person knows of. */
-  noticedId?: string;
 }
 
 /** Refusals of the file itself. */

@@ -23,6 +23,10 @@ export function useOfferFloat({ kind, isOn, setOn }: Floater): void {
   }, [kind, isOn]);
 }
 
+/** Whether the captions stay in sight over other apps. A notification is read only with the shade pulled down. */
+export const useIsFloating = (): boolean =>
+  useFloater((floater) => floater?.isOn === true && floater.kind !== 'notification');
+
 /** For a button. Undefined on a device that can't float anything. */
 export function useFloat(): { isOn: boolean; label: string; toggle: () => void } | undefined {
   const { t } = useTranslation('controls');

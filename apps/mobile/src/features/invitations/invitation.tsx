@@ -36,9 +36,7 @@ export function Invitation({ meeting }: { meeting: InvitedMeeting }) {
         <Shortcut icon="qr-code-outline" label={t('invitation.qr')} onPress={() => setShowingQr(true)} />
         {addToCalendar && <Shortcut icon="calendar-outline" label={t('invitation.calendar')} onPress={addToCalendar} />}
       </View>
-      {isLoopback(meeting.link) && (
-        <Banner status="muted" icon="desktop-outline" message={t('invitation.localOnly', LAN_COMMANDS)} />
-      )}
+      {isLoopback(meeting.link) && <Banner status="muted" message={t('invitation.localOnly', LAN_COMMANDS)} />}
       <QrSheet meeting={meeting} visible={showingQr} onClose={() => setShowingQr(false)} />
     </Card>
   );

@@ -1,25 +1,31 @@
+import { usePresentationId } from '@/features/files/hooks/use-presentation';
 import { isWanted } from '../media/devices';
+import type { StageWish } from '../meeting-layout';
 import { isLargeCall } from '../stage-cast';
 import { seatOf, type CallState } from '../state/call-state';
 import { withStatus } from '../state/roster';
-import { useCall, useDevices, useMedia, useSharing } from './use-call';
+import { useCall, useDevices, useSharing } from './use-call';
 
-function showsSomething({ phase, participants, readsOnly }: CallState): boolean {
-  const seat = seatOf(phase);
+/** A grid of more has no room to spare. */
+const ROOMY_GRID = 4;
+
+function wishFor({ phase, participants, readsOnly }: CallState, ownCamera: boolean): StageWish {
   const present = withStatus(participants, 'joined');
   // Someone who is alone is shown the invitation.
-  if (seat?.meeting.presentedFile || present.length === 1) return true;
+  if (present.length === 1) return 'video';
   // A reader is sent no pictures.
-  return !readsOnly && present.some(({ id, camOn }) => camOn && id !== seat?.self.id);
+  const others = readsOnly ? 0 : present.filter(({ id, camOn }) => camOn && id !== seatOf(phase)?.self.id).length;
+  // In a large call one's own tile is small, and those without a camera have none.
+  if (isLargeCall(present.length)) return others > 0 ? 'video' : 'foldedStage';
+  const cameras = others + Number(ownCamera);
+  if (cameras === 0) return 'foldedStage';
+  return present.length <= ROOMY_GRID && cameras <= present.length / 2 ? 'fewCameras' : 'video';
 }
 
-/** `folded` when there is nothing to look at, so that the captions can have the stage's room. */
-export function useStageWish(): 'folded' | 'full' {
-  const fromCall = useCall(showsSomething);
+/** How much there is to look at. The captions get the rest of the room. */
+export function useStageWish(): StageWish {
   const ownCamera = useDevices(({ camera }) => isWanted(camera));
-  // In a large call one's own tile is small in any case.
-  const isLarge = useCall(({ participants }) => isLargeCall(withStatus(participants, 'joined').length));
+  const forTiles = useCall((state) => wishFor(state, ownCamera));
   const ownScreen = useSharing();
-  const screen = useMedia(({ screens }) => Object.keys(screens).length > 0);
-  return fromCall || (ownCamera && !isLarge) || ownScreen || screen ? 'full' : 'folded';
+  return usePresentationId() !== undefined ? 'presentation' : ownScreen ? 'video' : forTiles;
 }

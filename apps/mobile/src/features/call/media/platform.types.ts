@@ -16,6 +16,8 @@ export interface MediaPlatform {
   canShareScreen: boolean;
   /** Present where the person starts the capture, outside the app. False if they didn't. */
   broadcastStarted?: (abandoned: () => boolean) => Promise<boolean>;
+  /** For one capture. Keeps the meeting in front, where a browser would switch to what is shared. */
+  captureController?: () => unknown;
   /** Frees what stopping a screen's track leaves behind. */
   releaseScreen?: (track: LocalTrack) => void;
   wouldPrompt(kind: DeviceKind): Promise<boolean>;

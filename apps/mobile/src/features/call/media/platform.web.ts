@@ -4,6 +4,9 @@ import type { DeviceKind, MediaPlatform } from './platform.types';
 
 const INPUT = { microphone: 'audioinput', camera: 'videoinput' } as const;
 
+/** Which TypeScript's library has yet to learn. */
+declare const CaptureController: new () => { setFocusBehavior(behavior: 'no-focus-change'): void };
+
 async function choices(kind: DeviceKind) {
   const devices = canCapture() ? await navigator.mediaDevices.enumerateDevices() : [];
   return devices
@@ -15,6 +18,16 @@ export const platform: MediaPlatform = {
   mayBeDeniedUnasked: isBuiltInBrowser(USER_AGENT),
   // No phone's browser can.
   canShareScreen: canCapture() && 'getDisplayMedia' in navigator.mediaDevices,
+  captureController() {
+    try {
+      const controller = new CaptureController();
+      controller.setFocusBehavior('no-focus-change');
+      return controller;
+    } catch {
+      // The browser lacks it, or takes the choice only once the capture has begun.
+      return undefined;
+    }
+  },
   async wouldPrompt(name) {
     // Devices have labels only once permission is given, which also covers browsers that can't be queried.
     try {

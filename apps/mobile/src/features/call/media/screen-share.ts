@@ -41,6 +41,8 @@ export class ScreenShare {
         // Slides need sharp text more than they need motion.
         resolution: { ...ScreenSharePresets.h1080fps15.resolution },
         selfBrowserSurface: 'exclude',
+        // So that the presenter sees the offer to float the captions.
+        controller: platform.captureController?.(),
       });
       if (!track || superseded()) {
         if (track) end(track);

@@ -1,4 +1,4 @@
-import type { CaptionStatus, LanguageCode, Meeting, Participant } from '@mvm/protocol';
+import { mayUnmute, type CaptionStatus, type LanguageCode, type Meeting, type Participant } from '@mvm/protocol';
 import type { LinkStatus } from './link';
 import type { SeatKey } from './ports';
 
@@ -56,6 +56,12 @@ export const initialCallState = (captionLanguage: LanguageCode): CallState => ({
 });
 
 export const seatOf = (phase: Phase): Seat | undefined => ('seat' in phase ? phase.seat : undefined);
+
+/** Whether the host keeps this person, or else oneself, from using a microphone. */
+export function isKeptMuted(phase: Phase, participant?: Participant): boolean {
+  const seat = seatOf(phase);
+  return seat !== undefined && !mayUnmute(seat.meeting, participant ?? seat.self);
+}
 
 export const keyOf = ({ meeting, token }: Seat): SeatKey => ({ meetingId: meeting.id, token });
 

@@ -4,6 +4,7 @@ import { CaptionLog } from '@/features/captions/caption-log';
 import { captionStream } from '@/features/captions/caption-stream';
 import {
   initialCallState,
+  isKeptMuted,
   keyOf,
   outcomeOfCode,
   phaseOfSeat,
@@ -33,7 +34,10 @@ export class Call implements StreamHost {
     captionLanguage: LanguageCode,
   ) {
     this.store = createStore(() => initialCallState(captionLanguage));
-    this.captions = new CaptionLog(() => ports.clock.now());
+    this.captions = new CaptionLog(
+      () => ports.clock.now(),
+      (speakerId) => this.state.participants.some((one) => one.id === speakerId && isKeptMuted(this.state.phase, one)),
+    );
     this.connections = new Connections(ports, {
       seat: () => this.seat,
       onStatus: (name, status) => this.store.setState(({ links }) => ({ links: { ...links, [name]: status } })),

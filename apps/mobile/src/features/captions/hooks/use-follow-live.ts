@@ -27,9 +27,11 @@ export function useFollowLive<Item>(startIndex?: number) {
     setFollowing(true);
     toEnd();
   };
+  // The list keeps returning to its first place for a moment, which would undo a quick "Back to live".
+  const initialScrollIndex = following ? undefined : startIndex;
   return {
     following,
     backToLive,
-    listProps: { ref: list, initialScrollIndex: startIndex, onScroll, onContentSizeChange: follow, onLayout: follow },
+    listProps: { ref: list, initialScrollIndex, onScroll, onContentSizeChange: follow, onLayout: follow },
   };
 }

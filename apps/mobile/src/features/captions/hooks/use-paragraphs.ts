@@ -8,9 +8,9 @@ import { useSentenceSelector } from './use-sentences';
 export interface Paragraph {
   speakerId: string;
   name: string;
-  /** In the language asked for. */
+  /** In the language asked for, or as it was said if it can't be translated. */
   text: string;
-  /** The last words as they were said, while they have no translation. */
+  /** The last words as they were said, while they await their translation. */
   tail: string;
 }
 
@@ -20,14 +20,14 @@ export function useParagraphs(language: LanguageCode): Paragraph[] {
   const names = useCall(({ participants }) => namesOf(participants));
   const sentences = useCaptions(useShallow(useSentenceSelector(language)));
   const paragraphs: Paragraph[] = [];
-  for (const { speakerId, text, foreign, awaited } of sentences) {
+  for (const { speakerId, text, awaited } of sentences) {
     if (!text && !awaited) continue;
     const before = paragraphs.at(-1)?.speakerId === speakerId ? paragraphs.pop()?.text : undefined;
     paragraphs.push({
       speakerId,
       name: names.get(speakerId) ?? t('captions.unknownSpeaker'),
-      text: [before, !foreign && text].filter(Boolean).join(LANGUAGES[language].spaced ? ' ' : ''),
-      tail: awaited?.text ?? (foreign ? text : ''),
+      text: [before, text].filter(Boolean).join(LANGUAGES[language].spaced ? ' ' : ''),
+      tail: awaited?.text ?? '',
     });
   }
   return paragraphs;

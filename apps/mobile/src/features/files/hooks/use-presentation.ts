@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
-import { useCall, useCallSession, useMedia, useName } from '@/features/call/hooks/use-call';
+import { useCall, useMedia, useName } from '@/features/call/hooks/use-call';
 import { seatOf } from '@/features/call/state/call-state';
 
 const useMeeting = () => useCall(({ phase }) => seatOf(phase)?.meeting);
@@ -22,16 +22,12 @@ export function useOthersPresentation(): string | undefined {
   return usePresentationId() === undefined || isOwn ? undefined : t('presenting.now', { name });
 }
 
-/** Tells of a presentation that begins while something else may have the stage's place. */
+/** Tells of a presentation that begins while something else has the stage's place. */
 export function usePresentationNotice(mayMissIt: boolean): void {
-  const { files } = useCallSession();
   const words = useOthersPresentation();
   const id = usePresentationId();
   const tell = useEffectEvent(() => mayMissIt && words !== undefined && showToast(words));
   useEffect(() => {
-    // Kept by the call, since the keyboard takes the toolbar away and brings it back.
-    if (id === files.store.getState().noticedId) return;
-    files.store.setState({ noticedId: id });
-    tell();
-  }, [files, id]);
+    if (id !== undefined) tell();
+  }, [id]);
 }
