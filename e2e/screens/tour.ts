@@ -65,8 +65,8 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await page.getByLabel(word('app:join.name')).fill('Guest');
   await see('join-by-link', 'app:join.captionLanguage');
   await tap('app:join.continue');
-  await see('pre-join', 'call:prejoin.read');
-  await tap('call:prejoin.read');
+  await see('pre-join', 'call:prejoin.listen');
+  await tap('app:join.read');
   await see('waiting', 'call:waiting.start');
   await tap('call:leave.leave');
 
@@ -80,7 +80,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
     ['delete-account', 'account/delete', 'app:account.deleteConfirm'],
     ['create-meeting', 'new', 'app:meetingForm.languages'],
     ['request-language', 'request-language', 'app:languageRequest.send'],
-    ['terms', `meetings/${id}/terms`, 'captions:terms.label'],
+    ['terms', `meetings/${id}/terms`, 'terms:terms.label'],
     ['meeting-detail', `meetings/${id}`, 'app:detail.start'],
   ]) {
     await page.goto(`/app/${path}`);
@@ -95,7 +95,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await tap('call:prejoin.join');
   await see('meeting-alone', 'call:invite.alone');
   await button(guest, 'Join now').click();
-  const translated = page.getByTestId('caption-line').filter({ hasText: 'Guest' }).getByTestId('caption-original');
+  const translated = page.getByTestId('caption-strip').filter({ hasText: 'Guest' }).getByTestId('caption-original');
   await expect(translated.first()).toContainText(/ですね|too high/, { timeout: 60_000 });
   await see('meeting', 'call:status.live');
   await tap('call:subtitles.title');
@@ -126,10 +126,15 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await expect(page.getByTestId('presented-file').locator('iframe').contentFrame().locator('canvas')).toHaveText(
     '価格表',
   );
-  await see('presenting', 'files:present.stop');
+  await visit(page, 'presenting');
   await tap('call:people.title');
   await see('participants', 'call:people.makePresenter');
-  await tap('app:common.close');
+  await tap('call:people.title');
+  await tap('controls:more.title');
+  await see('more', 'controls:projector.title');
+  await tap('controls:projector.title');
+  await see('projector', 'controls:projector.scan');
+  await tap('controls:projector.close');
 
   await tap('call:leave.leave');
   await see('leave', 'call:leave.title');

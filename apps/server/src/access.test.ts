@@ -63,6 +63,8 @@ const RULES = {
   chatHistory: whileKept([...READERS, 'left']),
   listFiles: whileKept([...READERS, 'left']),
   openFile: { ...whileKept([...READERS, 'left']), expired: [] },
+  // The file is the host's.
+  removeFile: { ...always(['host', ...OWNER]), expired: [] },
   getNote: whileKept(READERS),
   uploadFile: { ...untilTheEnd(READERS), limited: ['presenter', 'host', ...OWNER] },
 
@@ -71,6 +73,10 @@ const RULES = {
   'participant.admit': whileLive(['host']),
   'participant.remove': untilTheEnd(['host']),
   'participant.mute': whileLive(['host']),
+  'hand.set': { ...whileLive(CONNECTED), scheduled: ['host'], elsewhere: OTHER_SEATS },
+  'hand.lower': whileLive(['host']),
+  'listeners.mute': { ...untilTheEnd(['host']), elsewhere: ['otherHost'] },
+  'listeners.allow': whileLive(['host']),
   'presenter.set': whileLive(['host']),
   'presenter.show': whileLive(['presenter']),
   'chat.send': { ...whileLive(CONNECTED), elsewhere: OTHER_SEATS },
@@ -86,7 +92,7 @@ const SPOILERS = [
   ['endMeeting', 'deleteAccount'],
   ['deleteMeeting'],
   ['presenter.set', 'participant.admit', 'participant.leave'],
-  ['participant.remove'],
+  ['removeFile', 'participant.remove'],
 ];
 
 function inputOf(name, { meeting, username, file, line, callers: { attendee, waiting } }, noteVersion) {
@@ -109,6 +115,10 @@ function inputOf(name, { meeting, username, file, line, callers: { attendee, wai
     'participant.admit': atTheDoor,
     'participant.remove': atTheDoor,
     'participant.mute': someone,
+    'hand.set': { raised: true },
+    'hand.lower': someone,
+    'listeners.mute': { muted: false },
+    'listeners.allow': { ...someone, allowed: true },
     'presenter.set': someone,
     'presenter.show': { file: { fileId: file.id, page: 1 } },
     'chat.send': { id: randomUUID(), text: 'Hi' },
@@ -129,6 +139,8 @@ function attempts(mvm, cast, connections) {
     if (name in ROUTES) {
       const call = { token, id: cast.meeting.id, fileId: cast.file.id, body: inputOf(name, cast) };
       const { status, body } = await mvm.call(name, call);
+      // The next caller needs a file too.
+      if (name === 'removeFile' && status < 300) cast.file = cast.spareFile;
       return status < 300 ? 'ok' : body.code;
     }
     const { send, code } = connections[caller];

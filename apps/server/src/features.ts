@@ -85,14 +85,14 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   accountRoutes(platform, api, { accounts, meetings });
   reportRoutes(platform, api);
 
-  const lookUpCode = codeLookup(api, meetings.store);
+  const lookUpCode = codeLookup(api, { meetings: meetings.store, accounts, seatTokens });
   meetingRoutes(platform, api, meetings, lookUpCode);
   enforceRetention(platform);
   obeyEndOrders(platform, meetings);
 
   joinRoute(platform, api, { accounts, meetings, lookUpCode, roster, seatTokens, presence });
   participantRoutes(api, roster.store);
-  participantEvents(api, meetings, roster);
+  participantEvents(platform.clock, api, meetings, roster);
   leaveOnSignOut(platform, { roster, seatTokens, presence });
 
   const rooms = new Rooms(platform, livekit, meetings.store, roster.store, seatTokens);

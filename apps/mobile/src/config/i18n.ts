@@ -5,8 +5,10 @@ import app from './locales/en/app.json';
 import type call from './locales/en/call.json';
 import type captions from './locales/en/captions.json';
 import type chat from './locales/en/chat.json';
+import type controls from './locales/en/controls.json';
 import type files from './locales/en/files.json';
 import type note from './locales/en/note.json';
+import type terms from './locales/en/terms.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,8 +19,10 @@ declare module 'i18next' {
       call: typeof call;
       captions: typeof captions;
       chat: typeof chat;
+      controls: typeof controls;
       files: typeof files;
       note: typeof note;
+      terms: typeof terms;
     };
   }
 }

@@ -1,13 +1,19 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { RTCView } from '@livekit/react-native-webrtc';
 import type { ChatMessage, SharedFile } from '@mvm/protocol';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState, Dimensions, Image, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import notifee, { type NotificationSettings } from 'react-native-notify-kit';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { WebView } from 'react-native-webview';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { Routes } from '@/app/navigation/routes';
 import { NoteEditor } from '@/components/note/note-editor';
 import { aLine } from '@/features/call/testing/records';
+import { DRAFTS_KEY } from '@/features/note/kept-drafts';
 import { joinAsGuest, launch, openLink, settle, sharedFile, tap, type } from './app';
 import { SCREEN } from './phone/native-modules';
 import { phone } from './phone/phone';
@@ -75,6 +81,15 @@ describe('outside the call', () => {
     shows('Server address');
   });
 
+  test('signing out takes unsaved typing in a note off the device', async () => {
+    await AsyncStorage.setItem(DRAFTS_KEY, JSON.stringify([{ untilMs: Date.now() + 60_000 }]));
+    await launch({ signedIn: true });
+    await tap('Settings');
+    expect(await AsyncStorage.getItem(DRAFTS_KEY)).not.toBeNull();
+    await tap('Sign out');
+    expect(await AsyncStorage.getItem(DRAFTS_KEY)).toBeNull();
+  });
+
   test('a sheet closes when dragged far down or flicked, and not when nudged', async () => {
     const drag = (translationY: number, velocityY: number) =>
       settle(() => fireGestureHandler(getByGestureTestId('sheet'), [{ translationY, velocityY }]));
@@ -118,6 +133,29 @@ describe('outside the call', () => {
     shows('Meeting code');
   });
 
+  test('Names and terms, where a paste adds to rows that can be edited', async () => {
+    records.terms.push({ text: 'Kintone', translations: {} }, { text: 'Acme', translations: {} });
+    await launch({ link: 'mvm://app/meetings/meeting/terms', signedIn: true });
+    await type('Type or paste from a spreadsheet', '英語\t日本語\nbudget\t予算');
+    await tap('Add to the list');
+    await tap('Remove Acme');
+    await tap('Edit Kintone');
+    await type('日本語', 'キントーン');
+    await tap('Add a row');
+    await type('Name or term', 'budget');
+    await tap('Save');
+    shows('This is in the list twice');
+    await type('Name or term', 'estimate');
+    await tap('Save');
+    expect(server.requests.find(({ route }) => route === 'setTerms')?.body).toEqual({
+      terms: [
+        { text: 'estimate', translations: {} },
+        { text: 'budget', translations: { ja: '予算' } },
+        { text: 'Kintone', translations: { ja: 'キントーン' } },
+      ],
+    });
+  });
+
   test('the records of an ended meeting', async () => {
     records.changeMeeting({ state: 'ended', endedAt: new Date().toISOString() });
     records.lines.push(aLine());
@@ -146,8 +184,19 @@ describe('in the call', () => {
     shows('End for all');
   });
 
+  test('coming back to the app reconnects before any retry is due', async () => {
+    const listen = jest.mocked(AppState.addEventListener);
+    listen.mockClear();
+    await joinAsGuest();
+    await settle(() => socket.drop(), 300);
+    expect(socket.isOpen).toBe(false);
+    await settle(() => listen.mock.calls.forEach(([, listener]) => listener('active')), 300);
+    expect(socket.isOpen).toBe(true);
+  });
+
   test('Sound output', async () => {
     await joinAsGuest();
+    await tap('More');
     await tap('Sound output');
     await tap('Speaker', 'radio');
     expect(phone.soundOutput).toBe(Platform.OS === 'ios' ? 'force_speaker' : 'speaker');
@@ -194,6 +243,62 @@ describe('in the call', () => {
     records.changeMeeting({ presentedFile: { fileId: A_PDF.id, page: 1 } });
     await joinAsGuest();
     expect(screen.UNSAFE_getByType(WebView).props.source.uri).toBe('https://meet.example/pdf-viewer/');
+  });
+
+  test('someone in Chat is told when a presentation begins', async () => {
+    records.files.push(A_PDF);
+    await joinAsGuest();
+    await tap(/^Chat/);
+    const presentedFile = { fileId: A_PDF.id, page: 1 };
+    await settle(() =>
+      socket.emit('meeting.update', records.changeMeeting({ presentedFile, presenterParticipantId: 'ann' })),
+    );
+    shows('Ann is presenting');
+  });
+
+  test('a presented image is zoomed by a double tap, and has the window until it is taken down', async () => {
+    jest.spyOn(Image, 'getSize').mockImplementation(async (_, done) => done(210, 297));
+    records.files.push({ ...A_PDF, name: 'Prices.png', mimeType: 'image/png' });
+    records.changeMeeting({ presentedFile: { fileId: A_PDF.id, page: 1 } });
+    await joinAsGuest();
+    const room = screen.getByTestId('zoomable');
+    await settle(() => fireEvent(room, 'layout', { nativeEvent: { layout: { width: 360, height: 300 } } }));
+    const shownWidth = () => {
+      const { width, transform } = getAnimatedStyle(screen.getByTestId('zoomed'));
+      return Number(width) * (transform?.[2] as { scale: number }).scale;
+    };
+    expect(shownWidth()).toBe(360);
+    await settle(() => fireGestureHandler(getByGestureTestId('zoom'), [{ x: 180, y: 100 }]));
+    expect(shownWidth()).toBe(900);
+
+    await tap('Full screen');
+    expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
+    await settle(() => socket.emit('meeting.update', records.changeMeeting({ presentedFile: null })));
+    expect(screen.getByRole('button', { name: 'Leave' })).toBeOnTheScreen();
+  });
+
+  test('captions over other apps: in picture-in-picture on iOS, and in a notification on Android', async () => {
+    jest.spyOn(notifee, 'requestPermission').mockResolvedValue({ authorizationStatus: 1 } as NotificationSettings);
+    const notify = jest.spyOn(notifee, 'displayNotification');
+    const cancel = jest.spyOn(notifee, 'cancelNotification');
+    await joinAsGuest();
+    await tap('More');
+    await tap(/^(Float captions|Captions in a notification)/);
+    await settle(() => socket.say(aLine({ translations: { ja: '1<2です' } })), 1500);
+    const floating = () => screen.UNSAFE_queryAllByType(RTCView).filter(({ props }) => props.iosPIP);
+    if (Platform.OS === 'ios') {
+      const [source] = floating() as [ReactTestInstance];
+      await settle(() => fireEvent(source, 'layout', {}));
+      expect(within(source).getByText('1<2です', { includeHiddenElements: true })).toBeTruthy();
+    } else expect(notify.mock.lastCall).toMatchObject([{ title: 'Ann', body: '1&lt;2です' }]);
+
+    await settle(() => socket.say(aLine({ id: 'next', sourceText: 'As said', untranslated: ['ja'] })), 1500);
+    if (Platform.OS === 'android') expect(notify.mock.lastCall).toMatchObject([{ body: '1&lt;2ですAs said' }]);
+
+    await tap('More');
+    await tap(/^Stop .*captions/);
+    expect(floating()).toEqual([]);
+    expect(cancel).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   });
 
   test('Meeting ended', async () => {

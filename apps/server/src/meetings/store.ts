@@ -1,5 +1,6 @@
 import { meetingLink, type LanguageCode, type Meeting, type PresentedFile } from '@mvm/protocol';
 import { flag, type Database, type Tables } from '../platform/database/tables.ts';
+import { deleteLongContent } from './long-content.ts';
 
 type Row = Tables['meetings'];
 
@@ -9,6 +10,7 @@ function toRow({ link, languages, autoAdmit, everyoneContributes, presentedFile,
     languages: JSON.stringify(languages),
     autoAdmit: flag(autoAdmit),
     everyoneContributes: flag(everyoneContributes),
+    listenersMuted: flag(rest.listenersMuted),
     presentedFile: JSON.stringify(presentedFile),
   };
 }
@@ -42,6 +44,7 @@ export class MeetingStore {
   }
 
   async delete(ids: string[]): Promise<void> {
+    await deleteLongContent(this.db, ids);
     await this.db.deleteFrom('meetings').where('id', 'in', ids).execute();
   }
 
@@ -101,8 +104,9 @@ export class MeetingStore {
 
   private async where(column: 'id' | 'code' | 'hostUserId' | 'state', value: string): Promise<Meeting[]> {
     const rows = await this.db.selectFrom('meetings').selectAll().where(column, '=', value).execute();
-    return rows.map((row) => ({
+    return rows.map(({ listenersMuted, ...row }) => ({
       ...row,
+      ...(listenersMuted === 1 && { listenersMuted: true }),
       link: meetingLink(this.origin(), row.code),
       languages: JSON.parse(row.languages) as LanguageCode[],
       autoAdmit: row.autoAdmit === 1,

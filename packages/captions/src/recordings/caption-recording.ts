@@ -10,6 +10,8 @@ interface RecordingOptions {
   terms?: readonly Term[];
   /** `share` is how much of the file has been read, from 0 to 1. */
   onProgress?: (heardMs: number, share: number) => void;
+  /** Told of a recording that was read to its end and gave no line. That is no failure. */
+  onNoSpeech?: (heardMs: number) => void;
 }
 
 /** Sends a recording through the live pipeline as fast as it will go, and yields each line, final and translated. */
@@ -17,7 +19,7 @@ export async function* captionRecording(
   engine: Engine,
   path: string,
   languages: LanguageCode[],
-  { terms = [], onProgress }: RecordingOptions = {},
+  { terms = [], onProgress, onNoSpeech }: RecordingOptions = {},
 ): AsyncGenerator<Caption> {
   await engine.expect(languages);
   const finals = new Map<string, Caption>();
@@ -38,10 +40,12 @@ export async function* captionRecording(
     },
     'recorded',
   );
+  let lines = 0;
   /** The newest line may yet be extended, so it waits for the next or for the end. */
   function* takeFinals(waiting: number) {
     for (const caption of [...finals.values()].slice(0, finals.size - waiting)) {
       finals.delete(caption.id);
+      lines++;
       yield caption;
     }
   }
@@ -62,4 +66,5 @@ export async function* captionRecording(
   } finally {
     yield* takeFinals(0);
   }
+  if (lines === 0) onNoSpeech?.(millisecondsOf(samples));
 }

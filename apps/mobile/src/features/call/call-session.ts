@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { Chat } from '@/features/chat/chat';
 import { SharedFiles } from '@/features/files/shared-files';
 import { Note } from '@/features/note/note';
@@ -11,16 +12,9 @@ import { followNotices, type Notices } from './notices';
 import { governScreenShare } from './presenting';
 import { callApiFor } from './services/call-api';
 import { eventChannelTo } from './services/event-channel';
+import type { Spotlight } from './stage-cast';
 import { Call } from './state/call';
-import type { Clock } from './state/ports';
-
-const clock: Clock = {
-  now: Date.now,
-  after(ms, run) {
-    const timer = setTimeout(run, ms);
-    return () => clearTimeout(timer);
-  },
-};
+import { systemClock } from './state/clock';
 
 export type WayIn = 'with_devices' | 'listening' | 'reading';
 
@@ -34,14 +28,18 @@ export class CallSession {
   readonly files: SharedFiles;
   readonly note: Note;
   readonly notices: Notices;
+  readonly spotlight = createStore<Spotlight>(() => ({}));
   displayName: string;
+  /** That speech is captioned and kept. Whoever passes Pre-join by has yet to be told. */
+  hasSeenNotice: boolean;
   private closed = false;
 
   constructor(readonly entry: CallEntry) {
     this.media = new MediaRoom(entry.server, this.devices, this.screen);
     this.displayName = entry.displayName;
+    this.hasSeenNotice = !entry.purpose;
     const api = callApiFor(entry, () => this.displayName);
-    const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock };
+    const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock: systemClock };
     this.call = new Call(ports, entry.captionLanguage);
     this.chat = new Chat(this.call, entry.server);
     this.files = new SharedFiles(this.call, entry.server);
@@ -71,22 +69,32 @@ export class CallSession {
 
   /** Call this from inside a tap. */
   join(how: WayIn): void {
-    if (how !== 'reading') this.media.startSound();
+    const readsOnly = how === 'reading';
+    // A reader may sit in the room with the speakers, so not even a microphone turned on later brings their sound.
+    this.media.silence(readsOnly);
+    if (!readsOnly) this.media.startSound();
     if (how === 'with_devices') this.devices.ask();
     else this.devices.release('off');
-    void this.call.join({ readsOnly: how === 'reading' });
+    void this.call.join({ readsOnly, projects: this.entry.purpose === 'projector' });
   }
 
-  /** For someone who came only to read. Call this from inside a tap. */
+  /** For someone who came only to read, or turned the sound off. Call this from inside a tap. */
   startListening(): void {
+    this.media.silence(false);
     this.media.startSound();
     this.call.turnOnMedia();
   }
 
-  /** Takes up waiting again after a reload, with the devices as they were. */
-  resumeWaiting(): void {
-    const { waitingAs } = this.entry;
-    if (!waitingAs) return;
+  acceptNotice(): void {
+    this.hasSeenNotice = true;
+  }
+
+  /** Passes Pre-join by for a reader or a projector, and for someone who was waiting before a reload. */
+  enterUnaided(): void {
+    const { waitingAs, purpose, over } = this.entry;
+    if (purpose && !over) this.join('reading');
+    if (purpose || !waitingAs) return;
+    this.media.silence(waitingAs.readsOnly);
     this.devices.release('off');
     for (const kind of DEVICE_KINDS) if (waitingAs[kind]) this.devices.toggle(kind);
     void this.call.join({ readsOnly: waitingAs.readsOnly });

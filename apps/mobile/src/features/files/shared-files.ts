@@ -1,11 +1,11 @@
 import { MAX_FILE_BYTES, type SharedFile } from '@mvm/protocol';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CallState } from '@/features/call/state/call-state';
+import { seatOf, type CallState } from '@/features/call/state/call-state';
 import type { SeatKey, StreamHost } from '@/features/call/state/ports';
 import { failureCode, type FailureCode } from '@/services/api/errors';
 import type { PickedFile } from './device/types';
-import { listFiles, uploadFile, withHonestName } from './files-api';
+import { listFiles, removeFile, uploadFile, withHonestName } from './files-api';
 
 export type UploadStatus =
   { name: 'sending'; fraction: number } | { name: 'failed'; code: FailureCode; canRetry: boolean };
@@ -24,6 +24,10 @@ export interface FilesState {
   loaded: boolean;
   /** This person's own, newest first, until each is in `files` or dismissed. */
   uploads: readonly Upload[];
+  /** How many files have come from others since this person arrived, or last looked. */
+  unseen: number;
+  /** This person wants what is presented to fill the window. */
+  fullStage: boolean;
 }
 
 /** Refusals of the file itself. */
@@ -31,20 +35,33 @@ const FINAL: FailureCode[] = ['file_too_large', 'invalid_request'];
 
 /** A meeting's files, and the uploads that go on while their pane is closed. */
 export class SharedFiles {
-  readonly store = createStore<FilesState>(() => ({ files: [], loaded: false, uploads: [] }));
+  readonly store = createStore<FilesState>(() => ({
+    files: [],
+    loaded: false,
+    uploads: [],
+    unseen: 0,
+    fullStage: false,
+  }));
   private readonly inHand = new Map<string, AbortController>();
+  /** So that a list or an upload's answer that was on its way brings none of them back. */
+  private readonly removedIds = new Set<string>();
+  private unseenIds: string[] = [];
 
   constructor(
     private readonly call: StreamHost & { store: StoreApi<CallState> },
     private readonly server: string,
   ) {
     call.follow({
-      handlers: { 'file.added': (file) => this.add([file]) },
+      handlers: { 'file.added': (file) => this.add([file], true), 'file.removed': (id) => this.drop([id]) },
       catchUp: async (seat) => {
-        this.add(await listFiles({ ...seat, server }));
+        const known = this.store.getState().files.map(({ id }) => id);
+        const listed = await listFiles({ ...seat, server });
+        // Only what was here before asking, since a newer file may be missing from the list too.
+        this.drop(known.filter((id) => !listed.some((file) => file.id === id)));
+        this.add(listed, this.store.getState().loaded);
         this.store.setState({ loaded: true });
       },
-      // Files are only ever added, so a late list does no harm.
+      // A removed file never returns, so a late list does no harm.
       interrupt: () => undefined,
     });
     call.store.subscribe(({ phase }) => {
@@ -88,14 +105,34 @@ export class SharedFiles {
     this.forget(upload);
   }
 
-  private add(arrivals: SharedFile[]): void {
-    const byId = new Map(
-      [...this.store.getState().files, ...arrivals.map(withHonestName)].map((file) => [file.id, file]),
-    );
-    const files = [...byId.values()].sort(
-      (a, b) => b.uploadedAt.localeCompare(a.uploadedAt) || b.id.localeCompare(a.id),
-    );
-    this.store.setState({ files });
+  async remove(seat: SeatKey, { id }: SharedFile): Promise<void> {
+    await removeFile({ ...seat, server: this.server }, id);
+    this.drop([id]);
+  }
+
+  markSeen(): void {
+    this.unseenIds = [];
+    this.store.setState({ unseen: 0 });
+  }
+
+  private add(arrivals: SharedFile[], areNews = false): void {
+    const { files: known } = this.store.getState();
+    const selfId = seatOf(this.call.store.getState().phase)?.self.id;
+    const byId = new Map(known.map((file) => [file.id, file]));
+    const news = areNews ? arrivals.filter((file) => !byId.has(file.id) && file.uploaderParticipantId !== selfId) : [];
+    for (const file of arrivals) byId.set(file.id, withHonestName(file));
+    this.unseenIds.push(...news.map(({ id }) => id));
+    this.show([...byId.values()].sort((a, b) => b.uploadedAt.localeCompare(a.uploadedAt) || b.id.localeCompare(a.id)));
+  }
+
+  private drop(ids: string[]): void {
+    for (const id of ids) this.removedIds.add(id);
+    this.show(this.store.getState().files);
+  }
+
+  private show(files: readonly SharedFile[]): void {
+    const stays = (id: string) => !this.removedIds.has(id);
+    this.store.setState({ files: files.filter(({ id }) => stays(id)), unseen: this.unseenIds.filter(stays).length });
   }
 
   private forget({ id, file }: Upload): void {

@@ -51,6 +51,7 @@ export class MemoryServer {
       if (body.username !== HOST.providerSubject || body.password !== PASSWORD) throw new Refusal('wrong_credentials');
       return { token: TOKENS.account, user: HOST };
     },
+    signOut: () => undefined,
     me: () => HOST,
     listMeetings: () => [this.records.meeting],
     createMeeting: ({ body }) =>
@@ -58,6 +59,7 @@ export class MemoryServer {
     checkLanguages: () => ({ untranslated: [] }),
     startMeeting: () => this.records.changeMeeting({ state: 'live' }),
     getTerms: () => ({ terms: this.records.terms }),
+    setTerms: ({ body }) => body,
     previewMeeting: ({ body }) => this.meetingOf(body.code),
     joinMeeting: ({ body: { code, displayName, captionLanguage }, token }) => {
       const meeting = this.meetingOf(code);

@@ -1,4 +1,4 @@
-import type { CaptionStatus, LanguageCode, Meeting, Participant } from '@mvm/protocol';
+import { mayUnmute, type CaptionStatus, type LanguageCode, type Meeting, type Participant } from '@mvm/protocol';
 import type { LinkStatus } from './link';
 import type { SeatKey } from './ports';
 
@@ -6,6 +6,10 @@ export interface Seat {
   token: string;
   meeting: Meeting;
   self: Participant;
+  /** They came for the captions alone, whatever they have turned on since. */
+  justReads?: boolean;
+  /** This screen came to show the projector page. */
+  projects?: boolean;
 }
 
 /** `declined` is being turned away while waiting, and `barred` is trying again after that or after a removal. */
@@ -33,6 +37,8 @@ export interface CallState {
   participants: readonly Participant[];
   captionStatus: CaptionStatus;
   captionLanguage: LanguageCode;
+  /** Further languages that this screen shows at the same time. */
+  alsoReads?: LanguageCode[];
   /** The meeting's languages, once there is later word of them than the preview's. */
   languages?: readonly LanguageCode[];
   /** This person chose captions alone, so no media connection is made. */
@@ -50,6 +56,12 @@ export const initialCallState = (captionLanguage: LanguageCode): CallState => ({
 });
 
 export const seatOf = (phase: Phase): Seat | undefined => ('seat' in phase ? phase.seat : undefined);
+
+/** Whether the host keeps this person, or else oneself, from using a microphone. */
+export function isKeptMuted(phase: Phase, participant?: Participant): boolean {
+  const seat = seatOf(phase);
+  return seat !== undefined && !mayUnmute(seat.meeting, participant ?? seat.self);
+}
 
 export const keyOf = ({ meeting, token }: Seat): SeatKey => ({ meetingId: meeting.id, token });
 
