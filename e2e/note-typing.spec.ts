@@ -1,7 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
-import { joinToRead } from './support/call.ts';
+import { closeSubtitles, joinToRead } from './support/call.ts';
 import { expect, test } from './support/fixtures.ts';
-import { button, newHost } from './support/hosting.ts';
+import { newHost } from './support/hosting.ts';
 import { editor, inputMethod, lines, openNote, paste } from './support/note.ts';
 
 const MS_PER_KEY = 120;
@@ -92,7 +92,7 @@ test('each person’s text reaches the note whole and in order', async ({ reques
     await ben.reload().catch(() => undefined);
     await ben.context().setOffline(false);
     await ben.reload();
-    await button(ben, 'Just read').click();
+    await closeSubtitles(ben);
     await openNote(ben);
     await expectBoth('1. Online and offline');
     await expect.poll(() => ben.evaluate(() => JSON.stringify(localStorage))).not.toContain('offline');

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion, useTheme } from '@/hooks';
 import { TextScaleLimit } from './bar-text';
+import { newTitles, Titles } from './titles';
 import { ToastHost } from './toast';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 export function Overlay({ visible, label, onClose, children }: Props) {
   const { colors } = useTheme();
   const still = useReducedMotion();
+  const [titles] = useState(newTitles);
   return (
     <Modal
       visible={visible}
@@ -31,11 +33,13 @@ export function Overlay({ visible, label, onClose, children }: Props) {
         onResponderRelease={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.content} onAccessibilityEscape={onClose}>
-        {/* It may have been opened from a bar. */}
-        <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
-      </KeyboardAvoidingView>
-      <ToastHost />
+      <Titles value={titles}>
+        <KeyboardAvoidingView behavior="padding" style={styles.content} onAccessibilityEscape={onClose}>
+          {/* It may have been opened from a bar. */}
+          <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </Titles>
     </Modal>
   );
 }

@@ -1,18 +1,23 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { createContext, useContext, useEffect, useRef, type RefObject } from 'react';
 import type { Text } from 'react-native';
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 
-/** The headings that are mounted, which a toast keeps clear of. */
-export const useTitles = create<readonly Text[]>(() => []);
+export const newTitles = () => createStore<readonly Text[]>(() => []);
+
+/** The mounted headings of the screens, or of one sheet or dialog. A toast keeps clear of those that it is drawn among. */
+export const Titles = createContext(newTitles());
+
+export const useTitles = (): readonly Text[] => useStore(useContext(Titles));
 
 export function useTitleRef(isTitle: boolean): RefObject<Text | null> {
   const ref = useRef<Text>(null);
+  const store = useContext(Titles);
   useEffect(() => {
     const title = ref.current;
     if (!isTitle || !title) return;
-    useTitles.setState((titles) => [...titles, title], true);
-    return () => useTitles.setState((titles) => titles.filter((other) => other !== title), true);
-  }, [isTitle]);
+    store.setState((titles) => [...titles, title], true);
+    return () => store.setState((titles) => titles.filter((other) => other !== title), true);
+  }, [isTitle, store]);
   return ref;
 }
 
