@@ -4,7 +4,8 @@ import { babble, converse } from './testing/scripted-talk.ts';
 const translationsOf = (talk) => talk.lines().map(({ translations, untranslated }) => ({ translations, untranslated }));
 
 test('while a pair’s model is being fetched, originals go on, and their translations follow when it comes', async () => {
-  let load, arrive;
+  let load = undefined;
+  let arrive;
   const arrived = new Promise((resolve) => (arrive = resolve));
   const talk = converse({ translator: { loadOf: () => load, prepare: () => arrived } });
   await talk.say('One two three four.');
