@@ -18,5 +18,5 @@ export { loadVoiceDetectors } from './voice/detector.ts';
 export { matchesChecksum } from './downloads/checksum.ts';
 export { faultOf } from './translation/guards/fault.ts';
 export { openTranslator, prepareTranslator } from './translation/open.ts';
-export { isPair, type Pair, type TranslationRequest, type Translator } from './translation/translator.ts';
+export { holdsPair, type Pair, type TranslationRequest, type Translator } from './translation/translator.ts';
 export { toSimplified, toTraditional } from './chinese-script.ts';

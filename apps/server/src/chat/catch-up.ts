@@ -1,5 +1,5 @@
+import { holdsPair } from '@mvm/captions';
 import type { ChatMessage, Meeting } from '@mvm/protocol';
-import { holdsPair } from '../captions/captioner/pairs.ts';
 import { SECOND_MS } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import { type Lanes, MAX_BACKLOG } from './lanes.ts';

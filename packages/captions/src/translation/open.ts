@@ -11,7 +11,7 @@ import { CPU_DEFAULT, GPU_DEFAULT, type HubRow } from './rows.ts';
 import { selfCheck, USUAL_PAIRS } from './self-check.ts';
 import { openServerEngine } from './server-engine.ts';
 import { MARIAN_NAME, readSource, REMEDY, type Source } from './source.ts';
-import { isPair, type Pair, type Translator } from './translator.ts';
+import { holdsPair, type Pair, type Translator } from './translator.ts';
 
 const inOneLine = (error: unknown) => messageOf(error).replace(/\s+/g, ' ').trim();
 
@@ -50,7 +50,7 @@ function firstDirections(folder?: string): Pair[] {
   const usual = USUAL_PAIRS.filter(({ from, to }) => from === 'en' || to === 'en');
   if (!folder) return usual;
   const held = marianPairsIn(folder);
-  const usualHeld = held.filter((pair) => usual.some((other) => isPair(pair, other)));
+  const usualHeld = held.filter((pair) => holdsPair(usual, pair));
   return usualHeld.length > 0 ? usualHeld : held.slice(0, 1);
 }
 

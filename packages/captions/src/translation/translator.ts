@@ -10,6 +10,7 @@ export interface Pair {
 }
 
 export const isPair = (a: Pair, b: Pair): boolean => a.from === b.from && a.to === b.to;
+export const holdsPair = (pairs: readonly Pair[], pair: Pair): boolean => pairs.some((other) => isPair(pair, other));
 export const inWords = ({ from, to }: Pair): string => `${LANGUAGES[from].englishName} to ${LANGUAGES[to].englishName}`;
 
 export const pairsAmong = (languages: readonly LanguageCode[]): Pair[] =>

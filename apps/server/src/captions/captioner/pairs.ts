@@ -1,7 +1,5 @@
-import { isPair, type Pair } from '@mvm/captions';
+import { holdsPair, type Pair } from '@mvm/captions';
 import type { LanguageCode } from '@mvm/protocol';
-
-export const holdsPair = (pairs: readonly Pair[], pair: Pair): boolean => pairs.some((other) => isPair(pair, other));
 
 /** Those of `pairs` that lie between `languages`: each once, and in the languages' order. */
 export const pairsWithin = (languages: readonly LanguageCode[], pairs: readonly Pair[]): Pair[] =>

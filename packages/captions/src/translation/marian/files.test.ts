@@ -6,7 +6,9 @@ import { LANGUAGE_CODES } from '@mvm/protocol';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { serveHub, tempFolder } from '../../downloads/testing/loopback.ts';
 import { Problem } from '../../problem.ts';
-import { fetchMarian, isPublished, marianIn, marianPairsIn } from './files.ts';
+import { holdsPair } from '../translator.ts';
+import { CATALOGUE } from './catalogue.ts';
+import { fetchMarian, marianIn, marianPairsIn } from './files.ts';
 import { PINS } from './pins.ts';
 
 const [EN_JA, JA_EN] = [
@@ -29,7 +31,7 @@ describe('the published models', () => {
   const withEnglish = pairs.filter(({ from, to }) => (from === 'en') !== (to === 'en'));
 
   test('go between English and each other language', async () => {
-    expect(pairs.filter(isPublished)).toEqual(withEnglish);
+    expect(pairs.filter((pair) => holdsPair(CATALOGUE, pair))).toEqual(withEnglish);
     await expect(fetchMarian({ from: 'ja', to: 'zh' })).rejects.toThrow('no model for Japanese to Chinese');
   });
 

@@ -41,8 +41,6 @@ async function assemble(
   };
 }
 
-export const isPublished = (pair: Pair): boolean => CATALOGUE.some(isFor(pair));
-
 /** Mozilla's model for a direction, fetched on first use. */
 export async function fetchMarian(pair: Pair): Promise<MarianFiles> {
   const files = CATALOGUE.filter(isFor(pair));
