@@ -67,7 +67,8 @@ test.runIf(canMount)(
 
     const participantId = guest.participant.id;
     const steps = [
-      () => tell({ say: [host.participant, 'Still written down'] }),
+      // A line is sent once it is stored. Filling the disk any sooner could take the room that was freed for it.
+      () => Promise.all([once(host.socket, 'caption.final'), tell({ say: [host.participant, 'Still written down'] })]),
       async () => expect(await host.send('participant.mute', { participantId })).toEqual({ ok: true }),
       async () => expect(await host.send('participant.remove', { participantId })).toEqual({ ok: true }),
       () => mvm.ok('signOut', leaving),
