@@ -7,7 +7,9 @@ import type captions from './locales/en/captions.json';
 import type chat from './locales/en/chat.json';
 import type controls from './locales/en/controls.json';
 import type files from './locales/en/files.json';
+import type languages from './locales/en/languages.json';
 import type note from './locales/en/note.json';
+import type records from './locales/en/records.json';
 import type terms from './locales/en/terms.json';
 
 declare module 'i18next' {
@@ -21,7 +23,9 @@ declare module 'i18next' {
       chat: typeof chat;
       controls: typeof controls;
       files: typeof files;
+      languages: typeof languages;
       note: typeof note;
+      records: typeof records;
       terms: typeof terms;
     };
   }
