@@ -5,12 +5,15 @@ export interface Language {
   script: RegExp;
   /** Whether spaces stand between words. */
   spaced: boolean;
+  rightToLeft?: true;
+  /** Whisper small gets over 30% of it wrong, as docs/languages.md shows. */
+  heardPoorly?: true;
 }
 
-const LATIN = /[A-Za-z\u00c0-\u024f]/;
+const LATIN = /[A-Za-z\u00c0-\u024f\u1e00-\u1eff]/;
 
 /** Every caption language, by its BCP-47 code. Adding a language is adding a row. */
-export const LANGUAGES = {
+const ROWS = {
   en: { englishName: 'English', nativeName: 'English', script: LATIN, spaced: true },
   ja: { englishName: 'Japanese', nativeName: '日本語', script: /[\u3040-\u30ff\u3400-\u9fff]/, spaced: false },
   zh: { englishName: 'Chinese', nativeName: '中文', script: /[\u3400-\u9fff]/, spaced: false },
@@ -18,9 +21,29 @@ export const LANGUAGES = {
   es: { englishName: 'Spanish', nativeName: 'Español', script: LATIN, spaced: true },
   fr: { englishName: 'French', nativeName: 'Français', script: LATIN, spaced: true },
   de: { englishName: 'German', nativeName: 'Deutsch', script: LATIN, spaced: true },
+  pt: { englishName: 'Portuguese', nativeName: 'Português', script: LATIN, spaced: true },
+  it: { englishName: 'Italian', nativeName: 'Italiano', script: LATIN, spaced: true },
+  ru: { englishName: 'Russian', nativeName: 'Русский', script: /[\u0400-\u04ff]/, spaced: true },
+  id: { englishName: 'Indonesian', nativeName: 'Bahasa Indonesia', script: LATIN, spaced: true },
+  vi: { englishName: 'Vietnamese', nativeName: 'Tiếng Việt', script: LATIN, spaced: true },
+  th: { englishName: 'Thai', nativeName: 'ไทย', script: /[\u0e01-\u0e4e]/, spaced: false },
+  tr: { englishName: 'Turkish', nativeName: 'Türkçe', script: LATIN, spaced: true },
+  ar: {
+    englishName: 'Arabic',
+    nativeName: 'العربية',
+    script: /[\u0621-\u06d3]/,
+    spaced: true,
+    rightToLeft: true,
+    heardPoorly: true,
+  },
+  hi: { englishName: 'Hindi', nativeName: 'हिन्दी', script: /[\u0900-\u0963]/, spaced: true, heardPoorly: true },
+  nl: { englishName: 'Dutch', nativeName: 'Nederlands', script: LATIN, spaced: true },
+  pl: { englishName: 'Polish', nativeName: 'Polski', script: LATIN, spaced: true },
+  sv: { englishName: 'Swedish', nativeName: 'Svenska', script: LATIN, spaced: true },
 } as const satisfies Record<string, Language>;
 
-export type LanguageCode = keyof typeof LANGUAGES;
+export type LanguageCode = keyof typeof ROWS;
+export const LANGUAGES: Record<LanguageCode, Language> = ROWS;
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as [LanguageCode, ...LanguageCode[]];
 
 /** BCP-47's "undetermined": the language of a line marked "?". */

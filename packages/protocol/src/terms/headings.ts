@@ -21,7 +21,7 @@ const stem = (name: string) => name.replace(/[語语文訳]$/, '語');
 export function meaningOf(heading: string): Role | 'translation' | undefined {
   const name = heading.normalize('NFKC').toLowerCase();
   const bare = stem(name.replace(/\(.*\)|[简簡繁][体體]字?/g, '').trim());
-  const language = LANGUAGE_CODES.find((code) => LANGUAGE_NAMES[code].split(' ').map(stem).includes(bare));
+  const language = LANGUAGE_CODES.find((code) => LANGUAGE_NAMES[code].split('|').map(stem).includes(bare));
   const word = (['term', 'translation', 'ja', 'zh', 'ignore'] as const).find((kind) => WORDS[kind].test(name));
   return word ?? language ?? languageNamed(name);
 }

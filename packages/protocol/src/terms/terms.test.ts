@@ -112,7 +112,7 @@ test('the host can overrule the header and the columns', () => {
 
 test.each(LANGUAGE_CODES)('the names of %s are those of Intl', (code) => {
   const inEach = [...LANGUAGE_CODES, 'zh-Hant'].map((tag) => new Intl.DisplayNames(tag, { type: 'language' }).of(code));
-  expect(LANGUAGE_NAMES[code]).toBe([...new Set(inEach.map((name) => name.toLowerCase()))].join(' '));
+  expect(LANGUAGE_NAMES[code]).toBe([...new Set(inEach.map((name) => name.toLowerCase()))].join('|'));
 });
 
 describe('for any list', () => {
