@@ -83,3 +83,6 @@ function NoteAndFiles({ meeting, access }: Props) {
     </WithNames>
   );
 }
+
+export { RecordsCard as HostRecord } from '@/components/records/records-card';
+export { AttendedList } from '@/components/records/attended-list';

@@ -1,0 +1,30 @@
+import type { Call } from '@/features/call/state/call';
+import type { Seat } from '@/features/call/state/call-state';
+import { secureStorage } from '@/services/storage';
+import { forgetAttended, tokenKeyOf, useAttended } from './attended';
+
+async function remember(server: string, { token, meeting: { id, code, title }, self: { joinedAt } }: Seat) {
+  await secureStorage.setItem(tokenKeyOf(id), token);
+  // Another tab may have added one.
+  await useAttended.persist.rehydrate();
+  useAttended.setState(({ meetings }) => ({
+    meetings: [{ id, server, code, title, joinedAt }, ...meetings.filter((other) => other.id !== id)],
+  }));
+}
+
+/**
+ * Notes a guest's meeting as soon as they are let in, since a page may be closed without warning. A host has it in their
+ * own list, and a projector is nobody's device.
+ */
+export function rememberAttendance({ store }: Call, server: string): void {
+  let noted: Seat | undefined;
+  store.subscribe(({ phase }) => {
+    if (phase.name === 'over' && phase.outcome === 'removed' && noted) forgetAttended(noted.meeting.id);
+    if (phase.name !== 'meeting') return;
+    const { seat } = phase;
+    if (seat.token === noted?.token || seat.projects || seat.self.role === 'host') return;
+    noted = seat;
+    // The meeting matters more than remembering it.
+    remember(server, seat).catch(() => undefined);
+  });
+}
