@@ -4,6 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Over } from '@/features/call/state/call-state';
 import type { Purpose } from '@/features/joining/reading-link';
 import { tabStorage } from '@/services/storage';
+import { accountTokenFor } from './session';
 
 /** All that the call needs to take a seat. */
 export interface CallEntry {
@@ -45,3 +46,10 @@ export function setCallEntry(entry: CallEntry | undefined): void {
 
 export const changeCallEntry = (changes: Partial<CallEntry>): void =>
   void useCallEntry.setState(({ entry }) => ({ entry: entry && { ...entry, ...changes } }));
+
+/** The account's token goes along only to its own server, where it makes the host the host. */
+export function lendAccountToCall(): void {
+  const { entry } = useCallEntry.getState();
+  // A projector is often a second window of the host's own browser, and must not take their seat.
+  if (entry && entry.purpose !== 'projector') changeCallEntry({ accountToken: accountTokenFor(entry.server) });
+}

@@ -6,8 +6,13 @@ import { deviceStorage } from '@/services/storage';
 
 /** Kept on this device only. What is absent follows the device, or the build. */
 export interface Preferences {
+  /** As a guest. */
   displayName?: string;
+  /** By the account's id. */
+  accountNames?: Record<string, string | undefined>;
+  /** The last one picked, and the languages that it was picked from. */
   captionLanguage?: LanguageCode;
+  pickedAmong?: LanguageCode[];
   interfaceLanguage?: LanguageCode;
   theme?: Scheme;
   server?: string;

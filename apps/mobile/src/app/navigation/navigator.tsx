@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { TapWatcher } from '@/components/ui';
 import { useTheme } from '@/hooks';
 import { CallRoute } from '../call-route';
 import { ChangePasswordScreen } from '../change-password';
@@ -27,22 +28,24 @@ export function Navigator() {
       theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
       documentTitle={{ formatter: () => t('app.name') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="CreateMeeting" component={CreateMeetingScreen} />
-        <Stack.Screen name="EditMeeting" component={EditMeetingScreen} />
-        <Stack.Screen name="MeetingDetail" component={MeetingDetailScreen} />
-        <Stack.Screen name="Terms" component={TermsRoute} />
-        <Stack.Screen name="Records" component={RecordsRoute} />
-        <Stack.Screen name="RequestLanguage" component={RequestLanguageScreen} />
-        <Stack.Screen name="Join" component={JoinScreen} />
-        <Stack.Screen name="JoinLink" component={JoinLinkScreen} />
-        {/* A stray swipe must not hang up. */}
-        <Stack.Screen name="Call" component={CallRoute} options={{ gestureEnabled: false }} />
-      </Stack.Navigator>
+      <TapWatcher>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="CreateMeeting" component={CreateMeetingScreen} />
+          <Stack.Screen name="EditMeeting" component={EditMeetingScreen} />
+          <Stack.Screen name="MeetingDetail" component={MeetingDetailScreen} />
+          <Stack.Screen name="Terms" component={TermsRoute} />
+          <Stack.Screen name="Records" component={RecordsRoute} />
+          <Stack.Screen name="RequestLanguage" component={RequestLanguageScreen} />
+          <Stack.Screen name="Join" component={JoinScreen} />
+          <Stack.Screen name="JoinLink" component={JoinLinkScreen} />
+          {/* A stray swipe must not hang up. */}
+          <Stack.Screen name="Call" component={CallRoute} options={{ gestureEnabled: false }} />
+        </Stack.Navigator>
+      </TapWatcher>
     </NavigationContainer>
   );
 }

@@ -4,7 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, LinkRow, Text } from '@/components/ui';
 import { signOut } from '@/features/accounts';
+import { useAskSignIn } from '@/features/accounts/use-ask-sign-in';
 import { useFewWords } from '@/hooks';
+
+export function SignInCard({ onLeave }: { onLeave: () => void }) {
+  const { t } = useTranslation();
+  const signIn = useAskSignIn(onLeave);
+  return (
+    <Card className="gap-3">
+      <Text variant="original" color="muted">
+        {t('account.why')}
+      </Text>
+      <Button compact variant="outline" {...signIn} />
+    </Card>
+  );
+}
 
 /** `onLeave` closes whatever holds the card, before each of its actions. */
 export function AccountCard({ user, onLeave }: { user: User; onLeave: () => void }) {

@@ -4,7 +4,7 @@ import { Choice, Sheet, Text } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
 import { remember, usePreferences } from '@/state/preferences';
 import { useSession } from '@/state/session';
-import { AccountCard } from './account-card';
+import { AccountCard, SignInCard } from './account-card';
 import { InterfaceLanguagePicker } from './interface-language-picker';
 import { ServerForm } from './server-form';
 
@@ -32,7 +32,7 @@ export function SettingsSheet({ visible, onClose }: { visible: boolean; onClose:
         </View>
       </View>
       {CAN_CHANGE_SERVER && <ServerForm />}
-      {session && <AccountCard user={session.user} onLeave={onClose} />}
+      {session ? <AccountCard user={session.user} onLeave={onClose} /> : <SignInCard onLeave={onClose} />}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useReducedMotion, useTheme } from '@/hooks';
 import { TextScaleLimit } from './bar-text';
 import { newTitles, Titles } from './titles';
 import { ToastHost } from './toast';
+import { useTapGuard } from './use-tap-guard';
 
 interface Props {
   visible: boolean;
@@ -17,6 +18,7 @@ export function Overlay({ visible, label, onClose, children }: Props) {
   const { colors } = useTheme();
   const still = useReducedMotion();
   const [titles] = useState(newTitles);
+  useTapGuard(visible);
   return (
     <Modal
       visible={visible}

@@ -2,19 +2,23 @@ import type { RouteBody } from '@mvm/protocol';
 import { dropAllDrafts } from '@/features/note/kept-drafts';
 import { ApiError, failureCode, request } from '@/services/api';
 import { queryClient } from '@/services/query-client';
-import { setCallEntry } from '@/state/call-entry';
+import { lendAccountToCall, setCallEntry } from '@/state/call-entry';
 import { remember } from '@/state/preferences';
 import { currentServer } from '@/state/server';
 import { useSessionStore } from '@/state/session';
+import { rememberName, settleNames } from './display-name';
 
 export async function signIn(route: 'signIn' | 'signUp', body: RouteBody<'signIn'>): Promise<void> {
   const server = currentServer();
   if (!server) throw new ApiError('no_server');
   const { token, user } = await request(route, { body, server });
+  settleNames();
   useSessionStore.setState({ session: { server, token, user } });
+  lendAccountToCall();
 }
 
 function forgetAccount(): void {
+  settleNames();
   useSessionStore.setState({ session: undefined });
   queryClient.removeQueries({ predicate: ({ meta }) => meta?.persist === true });
 }
@@ -35,6 +39,7 @@ export function signOut(): void {
 
 export async function deleteAccount(body: RouteBody<'deleteAccount'>): Promise<void> {
   await asHost((access) => request('deleteAccount', { ...access, body }));
+  rememberName(undefined);
   leaveDevice();
 }
 

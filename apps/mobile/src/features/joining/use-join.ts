@@ -6,11 +6,10 @@ import { Linking } from 'react-native';
 import { object, string } from 'yup';
 import { textRule, useForm } from '@/components/form';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
+import { rememberName, usualName } from '@/features/accounts/display-name';
 import { queryClient } from '@/services/query-client';
-import { remember, usePreferences } from '@/state/preferences';
 import { useServer } from '@/state/server';
-import { useSession } from '@/state/session';
-import { suggestCaptionLanguage } from './caption-language';
+import { rememberCaptionLanguage, suggestCaptionLanguage } from './caption-language';
 import { destinationOf } from './destination';
 import { previewQuery } from './preview';
 import { purposeOf, type Purpose } from './reading-link';
@@ -21,7 +20,6 @@ export function useJoin(link: string) {
   const { t } = useTranslation();
   const ownServer = useServer();
   const enterCall = useEnterCall();
-  const accountName = useSession()?.user.displayName;
   const [agreedServer, setAgreedServer] = useState<string>();
   const [picked, pickCaptionLanguage] = useState<LanguageCode>();
 
@@ -33,7 +31,7 @@ export function useJoin(link: string) {
   const [number] = useState(() => 100 + Math.floor(Math.random() * 900));
   const givenNames = { reading: t('join.readerName', { number }), projector: t('join.projectorName') };
   const linkedPurpose = purposeOf(link);
-  const ownName = linkedPurpose === 'projector' ? undefined : (usePreferences.getState().displayName ?? accountName);
+  const ownName = linkedPurpose === 'projector' ? undefined : usualName();
   const [initialName] = useState(ownName ?? (linkedPurpose ? givenNames[linkedPurpose] : ''));
 
   async function enter(values: { code: string; displayName: string }, purpose: Purpose | undefined) {
@@ -44,9 +42,11 @@ export function useJoin(link: string) {
 
     const displayName = singleLine(values.displayName);
     const isGiven = purpose && [givenNames.reading, !ownName && initialName].includes(displayName);
-    if (purpose !== 'projector')
-      remember({ ...(!isGiven && { displayName }), ...(picked && { captionLanguage: picked }) });
     const captionLanguage = captionLanguageAmong(preview.languages);
+    if (purpose !== 'projector') {
+      if (!isGiven) rememberName(displayName);
+      if (picked === captionLanguage) rememberCaptionLanguage(picked, preview.languages);
+    }
     enterCall({ server: to.server, preview, displayName, captionLanguage, purpose });
   }
 

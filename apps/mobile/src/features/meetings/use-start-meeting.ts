@@ -1,9 +1,9 @@
 import type { Meeting } from '@mvm/protocol';
 import { useMutation } from '@tanstack/react-query';
+import { usualName } from '@/features/accounts/display-name';
 import { useEnterCall } from '@/features/joining/use-enter-call';
 import { suggestCaptionLanguage } from '@/features/joining/caption-language';
 import { ApiError } from '@/services/api';
-import { usePreferences } from '@/state/preferences';
 import { useSession } from '@/state/session';
 import { startMeeting } from './meetings';
 
@@ -18,7 +18,7 @@ export function useStartMeeting(meeting: Meeting) {
       enterCall({
         server: session.server,
         preview: live,
-        displayName: usePreferences.getState().displayName ?? session.user.displayName,
+        displayName: usualName() ?? session.user.displayName,
         asksName: true,
         captionLanguage: suggestCaptionLanguage(live.languages),
       });
