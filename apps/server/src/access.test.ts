@@ -41,6 +41,7 @@ const RULES = {
   deleteAccount: always(ACCOUNTS),
   requestLanguage: always(ACCOUNTS),
   reportError: always(ANYONE),
+  listLanguages: always(ANYONE),
 
   listMeetings: always(ACCOUNTS),
   createMeeting: always(ACCOUNTS),
@@ -50,6 +51,7 @@ const RULES = {
   deleteMeeting: during(['scheduled', 'ended', 'expired'], OWNER),
   startMeeting: untilTheEnd(OWNER),
   endMeeting: during(['live', 'limited', 'ended', 'expired'], OWNER),
+  meetAgain: during(['ended', 'expired'], OWNER),
   getTerms: always(OWNER),
   setTerms: untilTheEnd(OWNER),
   previewMeeting: untilTheEnd(ANYONE),
@@ -90,7 +92,7 @@ const RULES = {
 const SPOILERS = [
   ['joinMeeting', 'changePassword', 'startMeeting', 'signOut'],
   ['endMeeting', 'deleteAccount'],
-  ['deleteMeeting'],
+  ['meetAgain', 'deleteMeeting'],
   ['presenter.set', 'participant.admit', 'participant.leave'],
   ['removeFile', 'participant.remove'],
 ];

@@ -14,9 +14,11 @@ import { mediaRoutes } from './media/routes.ts';
 import { codeLookup } from './meetings/code-lookup.ts';
 import { obeyEndOrders } from './meetings/end-orders.ts';
 import { Meetings } from './meetings/meetings.ts';
+import { dismissRehearsals } from './meetings/rehearsals.ts';
 import { enforceRetention } from './meetings/retention.ts';
 import { meetingRoutes } from './meetings/routes.ts';
 import { requireNotEnded } from './meetings/rules.ts';
+import { keepTime } from './meetings/timers.ts';
 import { healthRoutes, readinessChecks } from './monitoring/health.ts';
 import type { Metrics } from './monitoring/metrics.ts';
 import { addNotes } from './notes/notes.ts';
@@ -59,6 +61,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
 
   const accounts = new Accounts(platform);
   const meetings = new Meetings(platform);
+  keepTime(platform, meetings);
   const roster = new Roster(platform);
   const seatTokens = new SeatTokens(platform, roster.store);
   const presence = new Presence(platform, meetings.store, roster, seatTokens);
@@ -71,6 +74,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   // First to hear of a connection, so that it is welcomed before its events are handled. It also comes before the
   // rooms, so that people learn why their call ends before it does.
   sendUpdates(platform, io, { meetings, roster, presence, captionStatus: (id) => captioner.statusOf(id) });
+  dismissRehearsals(platform, io, presence);
 
   const api: Api = {
     route: createRouter(app, {

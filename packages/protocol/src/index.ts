@@ -11,4 +11,5 @@ export * from './note.ts';
 export * from './permissions.ts';
 export type * from './records.ts';
 export * from './routes.ts';
+export * from './schedule.ts';
 export * from './text.ts';

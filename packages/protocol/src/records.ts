@@ -3,6 +3,7 @@ import type * as schemas from './schemas/records.ts';
 
 export type User = z.infer<typeof schemas.user>;
 export type Meeting = z.infer<typeof schemas.meeting>;
+export type Repeats = z.infer<typeof schemas.repeats>;
 export type MeetingPreview = z.infer<typeof schemas.meetingPreview>;
 export type Participant = z.infer<typeof schemas.participant>;
 export type Term = z.infer<typeof schemas.term>;

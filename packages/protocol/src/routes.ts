@@ -19,6 +19,7 @@ export const ROUTES = {
   deleteAccount: { method: 'DELETE', path: '/me', caller: 'account' },
 
   listMeetings: { method: 'GET', path: '/meetings', caller: 'account' },
+  /** With the `requestId` of an earlier call, it answers with that call's meeting. */
   createMeeting: { method: 'POST', path: '/meetings', caller: 'account' },
   /** Which directions between these languages go untranslated for now. It also has their models fetched ahead. */
   checkLanguages: { method: 'POST', path: '/meetings/check-languages', caller: 'account' },
@@ -27,10 +28,14 @@ export const ROUTES = {
   deleteMeeting: { method: 'DELETE', path: '/meetings/:id', caller: 'account' },
   startMeeting: { method: 'POST', path: '/meetings/:id/start', caller: 'account' },
   endMeeting: { method: 'POST', path: '/meetings/:id/end', caller: 'account' },
+  /** Schedules an ended meeting's link anew. If the link has a meeting to come already, it answers with that. */
+  meetAgain: { method: 'POST', path: '/meetings/:id/again', caller: 'account' },
   getTerms: { method: 'GET', path: '/meetings/:id/terms', caller: 'account' },
   /** Replaces the whole list. A live meeting's captions use it at once. */
   setTerms: { method: 'PUT', path: '/meetings/:id/terms', caller: 'account' },
 
+  /** The caption languages that this server's translators declare. */
+  listLanguages: { method: 'GET', path: '/languages', caller: 'anyone' },
   previewMeeting: { method: 'POST', path: '/meetings/preview', caller: 'anyone' },
   /** With the host's account token, the seat is the host's. Any other bearer token is ignored. */
   joinMeeting: { method: 'POST', path: '/meetings/join', caller: 'anyone' },

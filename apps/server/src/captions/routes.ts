@@ -1,3 +1,4 @@
+import { LANGUAGE_CODES } from '@mvm/protocol';
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireNotEnded } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
@@ -29,6 +30,8 @@ export function captionRoutes({ inTurn }: Platform, { route }: Api, parts: Parts
     // Someone who has left is shown no later lines.
     return isTranscribing && !until ? { ...page, transcribing: true as const } : page;
   });
+
+  route('listLanguages', () => ({ languages: LANGUAGE_CODES }));
 
   route('checkLanguages', ({ body: { languages } }) => {
     // Whether a language's models can be had shows only once they are asked for.

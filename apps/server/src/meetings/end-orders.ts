@@ -15,7 +15,7 @@ export function obeyEndOrders({ chores, db, inTurn }: Platform, meetings: Meetin
   const end = ({ id }: { id: string }) =>
     inTurn(id, async () => {
       const meeting = await meetings.store.find(id);
-      if (meeting) await meetings.end(meeting);
+      if (meeting) await meetings.endForGood(meeting);
       await db.deleteFrom('endOrders').where('meetingId', '=', id).execute();
     });
 

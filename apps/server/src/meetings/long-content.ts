@@ -1,14 +1,15 @@
 import type { Expression } from 'kysely';
 import type { Database } from '../platform/database/tables.ts';
 
+export const WORDS = ['captionLines', 'chatMessages'] as const;
 /** The tables in which one meeting may have many thousands of rows. */
-const LONG = ['captionLines', 'chatMessages', 'participants'] as const;
+const LONG = [...WORDS, 'participants'] as const;
 
 /** One statement holds SQLite's thread until it is done, and needs room on the disk for each page that it changes. */
 export const DELETED_AT_ONCE = 200;
 
 /** Deletes the bulk of these meetings' content a little at a time. True if there was any. */
-export async function deleteLongContent(db: Database, meetingIds: string[] | Expression<{ id: string }>) {
+export async function deleteLongContent(db: Database, meetingIds: string[] | Expression<{ id: string }>, tables: readonly (typeof tables)[number][] = LONG) {
   let hadAny = false;
   for (const table of LONG) {
     const some = db

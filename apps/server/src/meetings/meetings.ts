@@ -1,20 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import {
-  EMPTY_MEETING_MS,
-  meetingLink,
-  Refusal,
-  type Meeting,
-  type PresentedFile,
-  type RouteBody,
-} from '@mvm/protocol';
-import { SECOND_MS, timestamp } from '../platform/clock.ts';
+import { isBeforeStart, meetingLink, Refusal, SKIPPED_AFTER_MS, type Meeting, type PresentedFile, type RouteBody } from '@mvm/protocol';
+import { timestamp } from '../platform/clock.ts';
 import { scrubDeleted } from '../platform/database/database.ts';
+import type { Write } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
+import { deleteLongContent, WORDS } from './long-content.ts';
+import { castOf, strikeRehearsal } from './rehearsals.ts';
 import { newCode, requireLive, requireNotEnded } from './rules.ts';
+import { isSameSchedule, nextStart, rescheduled, UNSCHEDULED } from './schedule.ts';
 import { MeetingStore } from './store.ts';
 
-const EMPTY_CHECK_MS = 5 * SECOND_MS;
+const NOT_BEGUN = {
+  state: 'scheduled',
+  presenterParticipantId: null,
+  presentedFile: null,
+  startedAt: null,
+  endedAt: null,
+} as const satisfies Partial<Meeting>;
+
+/** The link's next meeting, and the write that stores it. */
+interface Sequel {
+  meeting: Meeting;
+  write: Write;
+}
+
 /** Each write waits for the disk, which for one meeting takes far longer than the deleting. */
 export const ERASED_AT_ONCE = 50;
 
@@ -24,7 +34,6 @@ export class Meetings {
 
   constructor(private readonly platform: Platform) {
     this.store = new MeetingStore(platform.db, platform.origin);
-    platform.chores.everyOnOneServer(EMPTY_CHECK_MS, 'end empty meetings', () => this.endEmpty());
   }
 
   async get(id: string): Promise<Meeting> {
@@ -40,38 +49,94 @@ export class Meetings {
     return meeting;
   }
 
-  /** One at a time for each host, or several could pass the count together. */
-  create(hostUserId: string, settings: RouteBody<'createMeeting'>): Promise<Meeting> {
-    return this.platform.inTurn(hostUserId, () => this.add(hostUserId, settings));
+  async create(hostUserId: string, { requestId, ...settings }: RouteBody<'createMeeting'>): Promise<Meeting> {
+    const { inTurn } = this.platform;
+    // One at a time for each host, or several could pass the count together, and a retry overtake its first try.
+    const made = await inTurn(
+      hostUserId,
+      async () =>
+        (requestId && (await this.store.createdBy(hostUserId, requestId))) ?? this.add(hostUserId, settings, requestId),
+    );
+    if (typeof made !== 'string') return made;
+    // The host saw the first try fail, and may have changed the form since.
+    return inTurn(made, async () => {
+      const meeting = await this.get(made);
+      return meeting.state === 'scheduled' ? this.edit(meeting, { startAt: null, repeats: null, ...settings }) : meeting;
+    });
   }
 
-  private async add(hostUserId: string, settings: RouteBody<'createMeeting'>): Promise<Meeting> {
+  private async add(hostUserId: string, settings: RouteBody<'createMeeting'>, requestId?: string): Promise<Meeting> {
+    const { clock, origin } = this.platform;
+    const schedule = rescheduled(UNSCHEDULED, settings, clock.now());
+    await this.requireRoom(hostUserId);
+    const code = newCode();
+    const { title, languages, autoAdmit, everyoneContributes = true } = settings;
+    const meeting: Meeting = {
+      ...{ title, languages, autoAdmit, everyoneContributes },
+      ...schedule,
+      ...NOT_BEGUN,
+      id: randomUUID(),
+      code,
+      link: meetingLink(origin(), code),
+      hostUserId,
+      createdAt: timestamp(clock),
+    };
+    return (await this.store.add(meeting, requestId)) ? meeting : this.add(hostUserId, settings, requestId);
+  }
+
+  private async requireRoom(hostUserId: string): Promise<void> {
     const { capacity, storage } = this.platform;
     if ((await this.store.count('hostUserId', hostUserId)) >= capacity.meetingsPerHost)
       throw new Refusal('too_many_meetings');
     await storage.requireRoomForRecord();
-    const code = newCode();
-    const meeting: Meeting = {
-      ...settings,
-      id: randomUUID(),
-      code,
-      link: meetingLink(this.platform.origin(), code),
-      hostUserId,
-      startAt: settings.startAt ?? null,
-      everyoneContributes: settings.everyoneContributes ?? true,
-      state: 'scheduled',
-      presenterParticipantId: null,
-      presentedFile: null,
-      createdAt: timestamp(this.platform.clock),
-      startedAt: null,
-      endedAt: null,
-    };
-    return (await this.store.add(meeting)) ? meeting : this.add(hostUserId, settings);
   }
 
-  edit(meeting: Meeting, settings: RouteBody<'editMeeting'>): Promise<Meeting> {
+  edit(meeting: Meeting, { startAt, repeats, ...settings }: RouteBody<'editMeeting'>): Promise<Meeting> {
     requireNotEnded(meeting);
-    return this.change(meeting, settings);
+    const schedule = rescheduled(meeting, { startAt, repeats }, this.platform.clock.now());
+    const firstStartAt = isSameSchedule(meeting, schedule) ? undefined : schedule.startAt;
+    return this.change(meeting, { ...settings, ...schedule }, this.store.revision(meeting.id, firstStartAt));
+  }
+
+  /** Goes on from the link's latest meeting, whose turn it takes itself. */
+  async meetAgain(ended: Meeting, startAt?: string | null): Promise<Meeting> {
+    if (ended.state !== 'ended') throw new Refusal('meeting_not_ended');
+    const found = await this.store.findByCode(ended.code);
+    if (found?.hostUserId !== ended.hostUserId) throw new Refusal('meeting_not_found');
+    const next = await this.platform.inTurn(found.id, async () => {
+      const latest = await this.store.findByCode(ended.code);
+      if (latest?.id !== found.id) return undefined;
+      if (latest.state === 'scheduled' && startAt) return this.edit(latest, { startAt });
+      if (latest.state !== 'ended') return latest;
+      await this.requireRoom(latest.hostUserId);
+      const { meeting, write } = await this.sequelOf(latest, startAt);
+      await this.platform.db.transaction().execute(write);
+      return meeting;
+    });
+    return next ?? this.meetAgain(ended, startAt);
+  }
+
+  /** At the given time. Without one, at the series' next, or at no set time. */
+  private async sequelOf(ended: Meeting, startAt?: string | null): Promise<Sequel> {
+    const { clock } = this.platform;
+    const due = startAt ? undefined : await this.nextInSeries(ended, clock.now());
+    const schedule = rescheduled({ ...ended, startAt: null }, { startAt: startAt ?? due?.startAt }, clock.now());
+    const meeting = { ...ended, ...schedule, ...NOT_BEGUN, id: randomUUID(), createdAt: timestamp(clock) };
+    return { meeting, write: this.store.succession(ended.id, meeting, due?.firstStartAt ?? schedule.startAt) };
+  }
+
+  /** Always later than this one's time, since a meeting that was held early is not held again. */
+  private async nextInSeries({ id, startAt, repeats }: Meeting, afterMs: number) {
+    if (!repeats || !startAt) return undefined;
+    const firstStartAt = (await this.store.seriesOf(id))?.firstStartAt ?? startAt;
+    return { firstStartAt, startAt: nextStart(repeats, firstStartAt, Math.max(afterMs, Date.parse(startAt))) };
+  }
+
+  /** Moves a repeating meeting that was not held to its next time, with its prepared files and whoever waits. */
+  async skip(meeting: Meeting): Promise<Meeting> {
+    // After a long stop, the server may come back while one is due.
+    const due = await this.nextInSeries(meeting, this.platform.clock.now() - SKIPPED_AFTER_MS);
+    return due ? this.change(meeting, { startAt: due.startAt }, this.store.revision(meeting.id)) : meeting;
   }
 
   muteListeners(meeting: Meeting, muted: boolean): Promise<Meeting> {
@@ -97,11 +162,54 @@ export class Meetings {
     return this.change(meeting, { state: 'live', startedAt: timestamp(this.platform.clock) });
   }
 
+  /** A repeating meeting's next is stored in the same write, so its link never says that it has ended. */
   async end(meeting: Meeting): Promise<Meeting> {
+    return this.finish(meeting, {}, meeting.repeats && (await this.sequelOf(meeting)).write);
+  }
+
+  /** Not even a repeating meeting is followed by another. */
+  endForGood(meeting: Meeting, endedAs?: 'deleted'): Promise<Meeting> {
+    return this.finish(meeting, { endedAs });
+  }
+
+  /** If the start time has come while the host chose, this may be the real meeting, and its record is kept. */
+  async endKeepingLink(meeting: Meeting): Promise<Meeting> {
+    // A client that missed the reply.
+    if (meeting.state === 'scheduled') return meeting;
+    if (meeting.state === 'live' && isBeforeStart(meeting, this.platform.clock.now())) return this.endRehearsal(meeting);
+    return this.finish(meeting, {}, (await this.sequelOf(meeting)).write);
+  }
+
+  private async finish(meeting: Meeting, changes: Partial<Meeting>, alongside?: Write): Promise<Meeting> {
     if (meeting.state === 'ended') return meeting;
     requireLive(meeting);
     await this.platform.bus.publish('meeting.ending', meeting);
-    return this.change(meeting, { state: 'ended', endedAt: timestamp(this.platform.clock) });
+    return this.change(meeting, { ...changes, state: 'ended', endedAt: timestamp(this.platform.clock) }, alongside);
+  }
+
+  /** For a live meeting that nobody has entered. */
+  async takeBackStart(meeting: Meeting): Promise<Meeting> {
+    await this.platform.bus.publish('meeting.ending', meeting);
+    return this.change(meeting, { state: 'scheduled', startedAt: null });
+  }
+
+  /** Schedules a live meeting again, with what its host prepared and nothing of what was said. */
+  async endRehearsal(before: Meeting): Promise<Meeting> {
+    const { bus, clock, db } = this.platform;
+    const meeting = { ...before, ...NOT_BEGUN };
+    await bus.publish('meeting.ending', before);
+    const castIds = (await castOf(db, before.id).execute()).map(({ id }) => id);
+    // First, so that no crash leaves them for the real meeting's guests to read.
+    await deleteLongContent(db, [before.id], WORDS);
+    await this.store.save(meeting, (db) => strikeRehearsal(db, before));
+    // A last line may have been stored in between.
+    await deleteLongContent(db, [before.id], WORDS);
+    const ended: Meeting = { ...before, state: 'ended', endedAt: timestamp(clock), endedAs: 'rehearsal' };
+    await bus.publish('meeting.rehearsed', ended, castIds);
+    await bus.publish('meeting.changed', meeting, before);
+    await bus.publish('content.expired');
+    await scrubDeleted(db);
+    return meeting;
   }
 
   async delete(meeting: Meeting): Promise<void> {
@@ -132,31 +240,20 @@ export class Meetings {
     if (!id) return this.erase(held);
     return this.platform.inTurn(id, async () => {
       const found = await this.store.find(id);
-      const meeting = found?.state === 'live' ? await this.end(found) : found;
+      const meeting = found?.state === 'live' ? await this.endForGood(found, 'deleted') : found;
       await this.endAndErase(later, meeting ? [...held, meeting] : held);
     });
   }
 
   private async erase(meetings: Meeting[]): Promise<void> {
     if (meetings.length > 0) await this.store.delete(meetings.map(({ id }) => id));
-    for (const meeting of meetings) await this.platform.bus.publish('meeting.deleted', meeting);
+    for (const meeting of meetings) await this.platform.bus.publish('meeting.deleted', { ...meeting, endedAs: 'deleted' });
   }
 
-  private async change(before: Meeting, changes: Partial<Meeting>): Promise<Meeting> {
+  private async change(before: Meeting, changes: Partial<Meeting>, alongside?: Write): Promise<Meeting> {
     const meeting = { ...before, ...changes };
-    await this.store.save(meeting);
+    await this.store.save(meeting, alongside);
     await this.platform.bus.publish('meeting.changed', meeting, before);
     return meeting;
-  }
-
-  /** The wait is read from stored times, so it carries on across a restart. */
-  private async endEmpty(): Promise<void> {
-    const empty = () => this.store.emptySince(timestamp(this.platform.clock, -EMPTY_MEETING_MS));
-    for (const id of await empty()) {
-      await this.platform.inTurn(id, async () => {
-        // Someone may have joined while this waited for its turn.
-        if ((await empty()).includes(id)) await this.end(await this.get(id));
-      });
-    }
   }
 }

@@ -2,10 +2,11 @@ import { RETENTION_MS } from '@mvm/protocol';
 import { MINUTE_MS, timestamp } from '../platform/clock.ts';
 import { scrubDeleted } from '../platform/database/database.ts';
 import type { Platform } from '../platform/platform.ts';
+import { outlivedBy } from './links.ts';
 import { deleteLongContent } from './long-content.ts';
 
-/** With the long content, all that was said in a meeting, and by whom. The meeting itself stays in its host's list. */
-const CONTENT = ['noteSteps', 'sharedFiles', 'sharedNotes', 'termLists'] as const;
+/** With the long content, all that was said in a meeting, and by whom. The meeting and its terms are the host's, and stay. */
+const CONTENT = ['noteSteps', 'sharedFiles', 'sharedNotes'] as const;
 
 /** True if there was anything to delete. */
 async function deleteOlderThan({ db }: Platform, time: string): Promise<boolean> {
@@ -14,6 +15,7 @@ async function deleteOlderThan({ db }: Platform, time: string): Promise<boolean>
     ...CONTENT.map((table) => db.deleteFrom(table).where('meetingId', 'in', expired)),
     // A meeting may never start, and so never end. The names of those who gave up or were declined go all the same.
     db.deleteFrom('participants').where('admittedAt', 'is', null).where('leftAt', '<=', time),
+    db.deleteFrom('meetings').where('id', 'in', outlivedBy(db, time)),
   ];
   const hadLongContent = await deleteLongContent(db, expired);
   let deletedRows = 0n;

@@ -30,7 +30,10 @@ export function meetingRoutes(
   route('editMeeting', (call) => change(call, (meeting) => meetings.edit(meeting, call.body)));
   route('deleteMeeting', (call) => change(call, (meeting) => meetings.delete(meeting)));
   route('startMeeting', (call) => change(call, (meeting) => meetings.start(meeting)));
-  route('endMeeting', (call) => change(call, (meeting) => meetings.end(meeting)));
+  route('endMeeting', (call) =>
+    change(call, (meeting) => (call.body?.keepLink ? meetings.endKeepingLink(meeting) : meetings.end(meeting))),
+  );
+  route('meetAgain', async (call) => meetings.meetAgain(await own(call), call.body?.startAt));
 
   route('previewMeeting', async ({ body, request }) => {
     const meeting = await lookUpCode(body.code, request);

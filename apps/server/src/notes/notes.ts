@@ -26,6 +26,7 @@ export function addNotes({ bus, db, clock, storage }: Platform, { route, event }
     store.forget(meetingId);
   }
   bus.onEveryServer('meeting.changed', ({ id, state }) => state === 'ended' && clear(id));
+  bus.onEveryServer('meeting.rehearsed', ({ id }) => clear(id));
   bus.onEveryServer('meeting.deleted', ({ id }) => clear(id));
   bus.onEveryServer('note.saveTried', (meetingId, id, outcome) => desks.get(meetingId)?.queue[outcome](id));
 

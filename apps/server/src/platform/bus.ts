@@ -10,8 +10,10 @@ export interface BusEvents {
   'meeting.changed': [meeting: Meeting, before: Meeting];
   /** The meeting is still live, and ends once every listener is done. */
   'meeting.ending': [meeting: Meeting];
+  /** A rehearsal's words and seats have been deleted. The `meeting.changed` that schedules it again follows. */
+  'meeting.rehearsed': [ended: Meeting, castIds: string[]];
   'meeting.deleted': [meeting: Meeting];
-  /** The records of one or more meetings have been deleted for their age. */
+  /** The records of one or more meetings have been deleted for their age, or as a rehearsal's. */
   'content.expired': [];
   'participant.changed': [participant: Participant, before: Participant | undefined, wasEverAdmitted: boolean];
   /** Someone who waited may now see the meeting. It follows their `participant.changed`. */

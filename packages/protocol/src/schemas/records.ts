@@ -12,6 +12,9 @@ export const user = z.object({
   createdAt: instant,
 });
 
+/** The meeting keeps its time on the clocks of this zone. */
+export const repeats = z.object({ every: z.enum(['day', 'week']), timeZone: z.string() });
+
 export const meeting = z.object({
   id,
   code: z.string(),
@@ -19,6 +22,8 @@ export const meeting = z.object({
   title: z.string(),
   hostUserId: id,
   startAt: instant.nullable(),
+  /** Absent for a single meeting. */
+  repeats: repeats.optional(),
   languages: z.array(languageCode),
   autoAdmit: z.boolean(),
   /** When false, only the host and the presenter upload files and edit the note. */
@@ -31,6 +36,12 @@ export const meeting = z.object({
   createdAt: instant,
   startedAt: instant.nullable(),
   endedAt: instant.nullable(),
+  /**
+   * Only in a connection's last `meeting.update`, when no record is kept.
+   * - `deleted`: the host deleted the meeting or their account. Without a `startedAt`, it never began.
+   * - `rehearsal`: it is scheduled again under the same link.
+   */
+  endedAs: z.enum(['deleted', 'rehearsal']).optional(),
 });
 
 /** What anyone who holds the code may know before joining. */
@@ -38,6 +49,7 @@ export const meetingPreview = meeting.pick({
   code: true,
   title: true,
   startAt: true,
+  repeats: true,
   languages: true,
   autoAdmit: true,
   state: true,
@@ -77,6 +89,8 @@ export const captionLine = z.object({
   isFinal: z.boolean(),
   /** When the speech began, counted from the start of the meeting or recording. */
   offsetMs: z.number(),
+  /** How long the speech lasted. Only final lines have it, and none from an earlier version of the server. */
+  durationMs: z.number().optional(),
   /** The "?" mark: no language of the meeting matched. Such a line is `und` and has no translations. */
   uncertain: z.boolean(),
   /** Languages whose translation will not come. Absent when there are none. */

@@ -3,7 +3,7 @@ import { ERRORS, type ErrorCode } from '../errors.ts';
 import { LENGTHS, MAX_MEETING_LANGUAGES, MAX_TERMS } from '../limits.ts';
 import type { RouteName } from '../routes.ts';
 import { chatPage } from './chat.ts';
-import { id, instant, languageCode, languageTag, text } from './fields.ts';
+import { id, instant, languageCode, languageTag, text, timeZone } from './fields.ts';
 import { sharedFile, uploadQuery } from './files.ts';
 import { noteQuery, noteReply } from './note.ts';
 import * as records from './records.ts';
@@ -30,6 +30,8 @@ const meetingSettings = z.object({
   autoAdmit: z.boolean(),
   everyoneContributes: z.boolean().optional(),
   startAt: instant.nullish(),
+  /** Needs a start time. Null stops the repeating. */
+  repeats: records.repeats.extend({ timeZone }).nullish(),
 });
 
 const termList = z.object({ terms: z.array(records.term) });
@@ -50,7 +52,7 @@ export const ROUTE_SCHEMAS = {
   deleteAccount: { body: z.object({ password: knownPassword }) },
 
   listMeetings: { reply: z.array(records.meeting) },
-  createMeeting: { body: meetingSettings, reply: records.meeting },
+  createMeeting: { body: meetingSettings.extend({ requestId: id.optional() }), reply: records.meeting },
   checkLanguages: {
     body: meetingSettings.pick({ languages: true }),
     reply: z.object({ untranslated: z.array(z.object({ from: languageCode, to: languageCode })) }),
@@ -59,10 +61,12 @@ export const ROUTE_SCHEMAS = {
   editMeeting: { params, body: meetingSettings.partial(), reply: records.meeting },
   deleteMeeting: { params },
   startMeeting: { params, reply: records.meeting },
-  endMeeting: { params, reply: records.meeting },
+  endMeeting: { params, body: z.object({ keepLink: z.boolean().optional() }).nullish(), reply: records.meeting },
+  meetAgain: { params, body: meetingSettings.pick({ startAt: true }).nullish(), reply: records.meeting },
   getTerms: { params, reply: termList },
   setTerms: { params, body: z.object({ terms: z.array(newTerm).max(MAX_TERMS) }), reply: termList },
 
+  listLanguages: { reply: z.object({ languages: z.array(languageCode) }) },
   previewMeeting: { body: z.object({ code: pastedCode }), reply: records.meetingPreview },
   joinMeeting: {
     body: z.object({

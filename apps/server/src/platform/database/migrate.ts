@@ -2,12 +2,14 @@ import { Problem } from '@mvm/captions';
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import * as firstSchema from './migrations/001-first-schema.ts';
 import * as handsAndListeners from './migrations/002-hands-and-listeners.ts';
+import * as lastingLinks from './migrations/003-lasting-links.ts';
 import type { Database } from './tables.ts';
 
 /** Run in the order of their names. One that has been released is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-first-schema': firstSchema,
   '002-hands-and-listeners': handsAndListeners,
+  '003-lasting-links': lastingLinks,
 };
 
 export async function hasSchema(db: Database): Promise<boolean> {

@@ -10,7 +10,7 @@ export interface Tables {
   sessions: { tokenHash: string; userId: string; expiresAt: string };
   meetings: Omit<
     Meeting,
-    'link' | 'languages' | 'autoAdmit' | 'everyoneContributes' | 'listenersMuted' | 'presentedFile'
+    'link' | 'languages' | 'autoAdmit' | 'everyoneContributes' | 'listenersMuted' | 'presentedFile' | 'repeats' | 'endedAs'
   > & {
     /** A JSON array. */
     languages: string;
@@ -19,6 +19,16 @@ export interface Tables {
     listenersMuted: Flag;
     /** JSON, which may be `null`. */
     presentedFile: string;
+    /** Set once a later meeting has taken over the link. `code`, which is unique, then holds the id. */
+    formerCode: string | null;
+    /** JSON, or null for a single meeting. */
+    repeats: string | null;
+    /** The start time as the host last set it, from which repeats are counted. */
+    firstStartAt: string | null;
+    /** Rises with each edit, and from each of a link's meetings to the next. */
+    revision: number;
+    /** The host's own id for the request that created it, if it gave one. */
+    requestId: string | null;
   };
   participants: Omit<Participant, 'micOn' | 'camOn' | 'handRaisedAt' | 'allowedToSpeak' | 'alsoReads' | 'away'> & {
     micOn: Flag;
