@@ -41,6 +41,7 @@ const RULES = {
   deleteAccount: always(ACCOUNTS),
   requestLanguage: always(ACCOUNTS),
   reportError: always(ANYONE),
+  checkSeats: always(ANYONE),
   listLanguages: always(ANYONE),
 
   listMeetings: always(ACCOUNTS),
@@ -61,6 +62,8 @@ const RULES = {
   mediaGate: { ...whileLive(IN_CALL), elsewhere: OTHER_SEATS },
   // Someone who left reads only what came before, which the note does not keep apart.
   listParticipants: whileKept([...READERS, 'left']),
+  getRecord: whileKept([...READERS, 'left']),
+  createDownload: whileKept([...READERS, 'left']),
   captionHistory: whileKept([...READERS, 'left']),
   chatHistory: whileKept([...READERS, 'left']),
   listFiles: whileKept([...READERS, 'left']),
@@ -74,11 +77,15 @@ const RULES = {
   'participant.leave': { ...untilTheEnd(SEATED), elsewhere: OTHER_SEATS },
   'participant.admit': whileLive(['host']),
   'participant.remove': untilTheEnd(['host']),
+  'participant.restore': untilTheEnd(['host']),
   'participant.mute': whileLive(['host']),
   'hand.set': { ...whileLive(CONNECTED), scheduled: ['host'], elsewhere: OTHER_SEATS },
   'hand.lower': whileLive(['host']),
   'listeners.mute': { ...untilTheEnd(['host']), elsewhere: ['otherHost'] },
   'listeners.allow': whileLive(['host']),
+  'language.ask': { ...whileLive(CONNECTED), scheduled: ['host'], elsewhere: OTHER_SEATS },
+  'language.add': { ...untilTheEnd(['host']), elsewhere: ['otherHost'] },
+  'language.decline': { ...untilTheEnd(['host']), elsewhere: ['otherHost'] },
   'presenter.set': whileLive(['host']),
   'presenter.show': whileLive(['presenter']),
   'chat.send': { ...whileLive(CONNECTED), elsewhere: OTHER_SEATS },
@@ -94,10 +101,10 @@ const SPOILERS = [
   ['endMeeting', 'deleteAccount'],
   ['meetAgain', 'deleteMeeting'],
   ['presenter.set', 'participant.admit', 'participant.leave'],
-  ['removeFile', 'participant.remove'],
+  ['removeFile', 'participant.remove', 'participant.restore'],
 ];
 
-function inputOf(name, { meeting, username, file, line, callers: { attendee, waiting } }, noteVersion) {
+function inputOf(name, { meeting, username, file, line, callers: { attendee, waiting, declined } }, noteVersion) {
   const [someone, atTheDoor] = [attendee ?? waiting, waiting].map((seat) => ({ participantId: seat.participant.id }));
   return {
     signUp: { username: randomUUID().slice(0, 18), password: PASSWORD },
@@ -110,13 +117,19 @@ function inputOf(name, { meeting, username, file, line, callers: { attendee, wai
     setTerms: { terms: [{ text: 'Term', translations: {} }] },
     previewMeeting: { code: meeting.code },
     joinMeeting: { code: meeting.code, displayName: 'Ben', captionLanguage: 'en' },
+    checkSeats: { seatTokens: [] },
+    createDownload: { kind: 'txt', language: 'en' },
     uploadFile: fileForm(),
     requestLanguage: { language: 'Tagalog' },
     reportError: { id: 'a', kind: 'network', code: 'lost', message: '', at: meeting.createdAt, appVersion: '1' },
     'participant.update': { micOn: true },
     'participant.admit': atTheDoor,
     'participant.remove': atTheDoor,
+    'participant.restore': { participantId: declined.participant.id },
     'participant.mute': someone,
+    'language.ask': { language: null },
+    'language.add': { language: 'en' },
+    'language.decline': { language: 'ko' },
     'hand.set': { raised: true },
     'hand.lower': someone,
     'listeners.mute': { muted: false },

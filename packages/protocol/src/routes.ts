@@ -39,10 +39,16 @@ export const ROUTES = {
   previewMeeting: { method: 'POST', path: '/meetings/preview', caller: 'anyone' },
   /** With the host's account token, the seat is the host's. Any other bearer token is ignored. */
   joinMeeting: { method: 'POST', path: '/meetings/join', caller: 'anyone' },
+  /** Whether the host still keeps the holder of these seats out. `gone`: the meeting is over, or the seats are unknown. */
+  checkSeats: { method: 'POST', path: '/meetings/check-seats', caller: 'anyone' },
   mediaToken: { method: 'POST', path: '/meetings/:id/media-token', caller: 'seat' },
 
   /** Everyone who was let in. */
   listParticipants: { method: 'GET', path: '/meetings/:id/participants', caller: 'member' },
+  /** What a member needs to know of a meeting to read and save its record. */
+  getRecord: { method: 'GET', path: '/meetings/:id/record', caller: 'member' },
+  /** Gives a short-lived address for one file or export, which needs no token. */
+  createDownload: { method: 'POST', path: '/meetings/:id/downloads', caller: 'member' },
   captionHistory: { method: 'GET', path: '/meetings/:id/captions', caller: 'member' },
   chatHistory: { method: 'GET', path: '/meetings/:id/chat', caller: 'member' },
   getNote: { method: 'GET', path: '/meetings/:id/note', caller: 'member' },

@@ -1,4 +1,5 @@
 export * from './schemas/chat.ts';
+export * from './schemas/downloads.ts';
 export * from './schemas/events.ts';
 export * from './schemas/files.ts';
 export * from './schemas/note.ts';

@@ -75,8 +75,11 @@ export class Accounts {
     await scrubDeleted(this.platform.db);
   }
 
-  async findSession(token: string): Promise<Session | undefined> {
-    const tokenHash = hashToken(token);
+  findSession(token: string): Promise<Session | undefined> {
+    return this.findSessionByHash(hashToken(token));
+  }
+
+  async findSessionByHash(tokenHash: string): Promise<Session | undefined> {
     const user = await this.store.findSessionUser(tokenHash, timestamp(this.platform.clock));
     return user && { user, tokenHash };
   }

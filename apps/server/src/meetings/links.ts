@@ -35,7 +35,11 @@ export const outlivedBy = (db: Database, time: string) =>
         selectFrom('meetings as later')
           .select('later.id')
           .where((eb) =>
-            eb('later.code', '=', eb.ref('earlier.formerCode')).or('later.formerCode', '=', eb.ref('earlier.formerCode')),
+            eb('later.code', '=', eb.ref('earlier.formerCode')).or(
+              'later.formerCode',
+              '=',
+              eb.ref('earlier.formerCode'),
+            ),
           )
           .whereRef('later.revision', '>', 'earlier.revision')
           .where('later.endedAt', '<=', time),

@@ -9,7 +9,11 @@ const LONG = [...WORDS, 'participants'] as const;
 export const DELETED_AT_ONCE = 200;
 
 /** Deletes the bulk of these meetings' content a little at a time. True if there was any. */
-export async function deleteLongContent(db: Database, meetingIds: string[] | Expression<{ id: string }>, tables: readonly (typeof tables)[number][] = LONG) {
+export async function deleteLongContent(
+  db: Database,
+  meetingIds: string[] | Expression<{ id: string }>,
+  tables: readonly (typeof tables)[number][] = LONG,
+) {
   let hadAny = false;
   for (const table of LONG) {
     const some = db

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { isBeforeStart, meetingLink, Refusal, SKIPPED_AFTER_MS, type Meeting, type PresentedFile, type RouteBody } from '@mvm/protocol';
+import {
+  isBeforeStart,
+  meetingLink,
+  Refusal,
+  SKIPPED_AFTER_MS,
+  type Meeting,
+  type PresentedFile,
+  type RouteBody,
+} from '@mvm/protocol';
 import { timestamp } from '../platform/clock.ts';
 import { scrubDeleted } from '../platform/database/database.ts';
 import type { Write } from '../platform/database/tables.ts';
@@ -61,7 +69,9 @@ export class Meetings {
     // The host saw the first try fail, and may have changed the form since.
     return inTurn(made, async () => {
       const meeting = await this.get(made);
-      return meeting.state === 'scheduled' ? this.edit(meeting, { startAt: null, repeats: null, ...settings }) : meeting;
+      return meeting.state === 'scheduled'
+        ? this.edit(meeting, { startAt: null, repeats: null, ...settings })
+        : meeting;
     });
   }
 
@@ -176,7 +186,8 @@ export class Meetings {
   async endKeepingLink(meeting: Meeting): Promise<Meeting> {
     // A client that missed the reply.
     if (meeting.state === 'scheduled') return meeting;
-    if (meeting.state === 'live' && isBeforeStart(meeting, this.platform.clock.now())) return this.endRehearsal(meeting);
+    if (meeting.state === 'live' && isBeforeStart(meeting, this.platform.clock.now()))
+      return this.endRehearsal(meeting);
     return this.finish(meeting, {}, (await this.sequelOf(meeting)).write);
   }
 
@@ -247,7 +258,8 @@ export class Meetings {
 
   private async erase(meetings: Meeting[]): Promise<void> {
     if (meetings.length > 0) await this.store.delete(meetings.map(({ id }) => id));
-    for (const meeting of meetings) await this.platform.bus.publish('meeting.deleted', { ...meeting, endedAs: 'deleted' });
+    for (const meeting of meetings)
+      await this.platform.bus.publish('meeting.deleted', { ...meeting, endedAs: 'deleted' });
   }
 
   private async change(before: Meeting, changes: Partial<Meeting>, alongside?: Write): Promise<Meeting> {

@@ -45,7 +45,11 @@ export class MeetingStore {
         .values({ ...toRow(next), firstStartAt, revision: revision + 1 })
         .execute();
       const list = await db.selectFrom('termLists').selectAll().where('meetingId', '=', endedId).executeTakeFirst();
-      if (list) await db.insertInto('termLists').values({ ...list, meetingId: next.id }).execute();
+      if (list)
+        await db
+          .insertInto('termLists')
+          .values({ ...list, meetingId: next.id })
+          .execute();
     };
   }
 

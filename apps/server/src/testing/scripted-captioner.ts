@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { LANGUAGE_CODES } from '@mvm/protocol';
 import { pairsWithin } from '../captions/captioner/pairs.ts';
 
 /** A captioner that hears nothing, and says what a test tells it to. */
@@ -8,6 +9,7 @@ export class ScriptedCaptioner extends EventEmitter {
   readonly jobs = new Map();
   readonly retranslating = [];
   readonly expected = [];
+  declared = LANGUAGE_CODES;
   /** The directions that it can't translate. */
   lacks = [];
   /** Runs while a meeting is being released. */
@@ -15,6 +17,10 @@ export class ScriptedCaptioner extends EventEmitter {
 
   /** Answers for typed text. */
   translate = () => Promise.reject(new Error('No translator'));
+
+  languages() {
+    return this.declared;
+  }
 
   untranslated(languages) {
     return pairsWithin(languages, this.lacks);

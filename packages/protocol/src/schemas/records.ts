@@ -74,6 +74,12 @@ export const participant = z.object({
   alsoReads: z.array(languageCode).optional(),
   /** They lost their connection as the presenter, and are not back yet. */
   away: z.literal(true).optional(),
+  /** They wait, but were in the meeting before. */
+  returning: z.literal(true).optional(),
+  /** A caption language that they have asked the host to add. */
+  asksFor: languageCode.optional(),
+  /** On the host's record: the languages that they were asked for and won't add. */
+  declinedLanguages: z.array(languageCode).optional(),
 });
 
 /** A name or term that the host expects in the meeting, with its wording in other languages where that matters. */

@@ -3,6 +3,7 @@ import { ERRORS, type ErrorCode } from '../errors.ts';
 import { LENGTHS, MAX_MEETING_LANGUAGES, MAX_TERMS } from '../limits.ts';
 import type { RouteName } from '../routes.ts';
 import { chatPage } from './chat.ts';
+import { downloadRequest, downloadTicket, meetingRecord } from './downloads.ts';
 import { id, instant, languageCode, languageTag, text, timeZone } from './fields.ts';
 import { sharedFile, uploadQuery } from './files.ts';
 import { noteQuery, noteReply } from './note.ts';
@@ -14,6 +15,7 @@ const session = z.object({ token: z.string(), user: records.user });
 const password = (typed: string) => typed.normalize('NFKC');
 /** No lower limit here: what is too short is simply wrong. */
 const knownPassword = text({ ...LENGTHS.password, min: 1 }, password);
+const seatTokens = z.array(z.string().max(128)).max(4);
 const pastedCode = text(LENGTHS.pastedCode, (pasted) => pasted.trim());
 
 /** A failed check that carries `params.refusal` is answered with that code, not `invalid_request`. */
@@ -74,13 +76,18 @@ export const ROUTE_SCHEMAS = {
       displayName: text(LENGTHS.displayName),
       captionLanguage: languageTag,
       /** The token of an earlier join to this meeting, to take the same seat again. */
-      seatToken: z.string().max(128).optional(),
+      seatToken: seatTokens.element.optional(),
+      /** The device's other seats in this meeting, such as a projector's. A removal reaches them all. */
+      otherSeatTokens: seatTokens.optional(),
     }),
     reply: z.object({ token: z.string(), participant: records.participant, meeting: records.meeting }),
   },
+  checkSeats: { body: z.object({ seatTokens }), reply: z.object({ standing: z.enum(['removed', 'allowed', 'gone']) }) },
   mediaToken: { params, reply: z.object({ token: z.string() }) },
 
   listParticipants: { params, reply: z.array(records.participant) },
+  getRecord: { params, reply: meetingRecord },
+  createDownload: { params, body: downloadRequest, reply: downloadTicket },
   captionHistory: { params, query: afterCursor, reply: records.captionPage },
   chatHistory: { params, query: afterCursor, reply: chatPage },
   getNote: { params, query: noteQuery, reply: noteReply },

@@ -10,7 +10,14 @@ export interface Tables {
   sessions: { tokenHash: string; userId: string; expiresAt: string };
   meetings: Omit<
     Meeting,
-    'link' | 'languages' | 'autoAdmit' | 'everyoneContributes' | 'listenersMuted' | 'presentedFile' | 'repeats' | 'endedAs'
+    | 'link'
+    | 'languages'
+    | 'autoAdmit'
+    | 'everyoneContributes'
+    | 'listenersMuted'
+    | 'presentedFile'
+    | 'repeats'
+    | 'endedAs'
   > & {
     /** A JSON array. */
     languages: string;
@@ -90,6 +97,16 @@ export interface Tables {
     version: number;
     /** JSON. */
     step: string;
+  };
+  /** Short-lived addresses for downloads. */
+  downloadTickets: {
+    ticketHash: string;
+    /** Of the seat or the sign-in that asked for it. */
+    tokenHash: string;
+    meetingId: string;
+    /** JSON. */
+    request: string;
+    expiresAt: string;
   };
   errorReports: ErrorReport & { receivedAt: string };
   languageRequests: LanguageRequest;
