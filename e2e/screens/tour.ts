@@ -133,7 +133,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await tap('controls:more.title');
   await see('more', 'controls:projector.title');
   await tap('controls:projector.title');
-  await see('projector', 'controls:projector.scan');
+  await see('projector', 'controls:projector.close');
   await tap('controls:projector.close');
 
   await tap('call:leave.leave');

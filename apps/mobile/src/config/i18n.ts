@@ -1,6 +1,7 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import { createInstance, type BackendModule, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { isolated } from '@/utils/direction';
 import app from './locales/en/app.json';
 import type call from './locales/en/call.json';
 import type captions from './locales/en/captions.json';
@@ -70,7 +71,7 @@ void i18n.init({
   initAsync: false,
   keySeparator: false,
   showSupportNotice: false,
-  // React never reads a string as markup.
-  interpolation: { escapeValue: false },
+  // React never reads a string as markup, but an Arabic name would reorder the words around it.
+  interpolation: { escape: isolated },
   react: { useSuspense: false },
 });

@@ -2,7 +2,7 @@ import type { LanguageCode } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { LanguagePicker } from '@/components/ui';
 import { useCall, useCallSession } from '@/features/call/hooks/use-call';
-import { remember } from '@/state/preferences';
+import { rememberCaptionLanguage } from '@/features/joining/caption-language';
 
 interface Props {
   languages: readonly LanguageCode[];
@@ -16,7 +16,7 @@ export function CaptionLanguagePicker({ label, ...props }: Props) {
   const value = useCall(({ captionLanguage }) => captionLanguage);
   const pick = (captionLanguage: LanguageCode) => {
     call.setCaptionLanguage(captionLanguage);
-    remember({ captionLanguage });
+    rememberCaptionLanguage(captionLanguage, props.languages);
   };
   return <LanguagePicker {...props} label={label ?? t('captions.myLanguage')} value={value} onPick={pick} />;
 }

@@ -5,6 +5,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
 import { usePersonColor } from '@/features/captions/hooks/use-person-color';
 import type { ShownMessage } from '@/features/chat/chat';
+import { dateLocale } from '@/utils/date-locale';
 import { Bubble } from './bubble';
 
 /** Making a format takes far longer than drawing a row. */
@@ -45,7 +46,7 @@ export const MessageRow = memo(function MessageRow({ message, isOwn }: { message
         </Text>
         {status !== 'failed' && (
           <Text variant="note" color="muted" className="shrink-0">
-            {sentAt ? timeOfDay(sentAt, i18n.language) : t('message.pending')}
+            {sentAt ? timeOfDay(sentAt, dateLocale(i18n.language)) : t('message.pending')}
           </Text>
         )}
       </View>

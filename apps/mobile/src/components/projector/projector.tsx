@@ -21,7 +21,7 @@ export function Projector({ seat: { meeting }, onClose }: { seat: Seat; onClose:
   const chosen = meeting.languages.filter((language) => !hidden.includes(language));
   // The host may take away the only language that was shown.
   const shown = chosen.length > 0 ? chosen : meeting.languages;
-  const { isWide, margin, corner, fontSize } = projectorLayout(useWindowDimensions(), shown.length);
+  const { isWide, margin, corner, fontSize } = projectorLayout(useWindowDimensions(), shown);
   const isCutOff = useCall((state) => ['reconnecting', 'lost'].includes(connectionOf(state)));
   useAlsoRead(shown);
 

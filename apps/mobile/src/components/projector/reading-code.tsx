@@ -4,22 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QrPicture } from '@/features/invitations/qr-picture';
 import { readingLink } from '@/features/joining/reading-link';
+import { WALL_WORDS } from '@/features/projector/wall-words';
 import { useTheme } from '@/hooks';
 import { WallText } from './wall-text';
 
 /** The sizes of type, as shares of the QR code's width. Eleven wide letters of the code fit on a row. */
 const CODE_SHARE = 1 / 8.6;
 const NOTE_SHARE = 1 / 14;
-
-/** In the room's language, which needn't be that of the computer's owner. */
-function Invitation({ language, size }: { language: LanguageCode; size: number }) {
-  const { t } = useTranslation('controls', { lng: language });
-  return (
-    <WallText lang={language} size={size} className="text-center">
-      {t('projector.scan')}
-    </WallText>
-  );
-}
 
 /** The QR code that leads to Subtitles, and under it the code and address for someone who sits too far to scan. */
 export function ReadingCode({
@@ -46,7 +37,9 @@ export function ReadingCode({
     <View style={{ width, gap: width / 40 }}>
       <View>
         {languages.map((language) => (
-          <Invitation key={language} language={language} size={width * NOTE_SHARE} />
+          <WallText key={language} lang={language} size={width * NOTE_SHARE} style={{ textAlign: 'center' }}>
+            {WALL_WORDS[language].scan}
+          </WallText>
         ))}
       </View>
       <View

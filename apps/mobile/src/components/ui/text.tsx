@@ -1,39 +1,65 @@
-import { use } from 'react';
+import { use, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useFont } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
+import { DIRECTION_MARKS, directionOf, marked, type Direction } from '@/utils/direction';
+import { leadingOf } from '@/utils/leading';
 import { TextScaleLimit } from './bar-text';
 import { useTitleRef } from './titles';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   color?: ColorName;
-  /** A BCP-47 tag, for text that is not in the interface's language. It picks glyph shapes and a screen reader's voice. */
+  /** A BCP-47 tag, for text that is not in the interface's language. It picks glyph shapes, direction and a voice. */
   lang?: string;
+  /** Where `lang` doesn't tell. A piece within another text inherits, or it would be ordered and joined by itself. */
+  dir?: Direction | 'inherit';
 }
+
+const WEB = Platform.OS === 'web';
+const RIGHT_TO_LEFT: TextStyle = WEB ? {} : { textAlign: 'right', writingDirection: 'rtl' };
+const INHERITING = (WEB ? { unicodeBidi: 'normal' } : {}) as TextStyle;
 
 /** What a phone does by itself, and react-native-web doesn't. */
 function enlarged({ fontSize = 0, lineHeight = 0 }: TextStyle, scale: number): TextStyle {
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
-export function Text({ variant = 'body', color = 'text', lang, style, ...rest }: Props) {
+function heightened({ fontSize = 0, lineHeight = 0 }: TextStyle, leading: number): TextStyle {
+  return { lineHeight: Math.max(lineHeight, Math.round(fontSize * leading)) };
+}
+
+/** Android has no setting for a text's direction. */
+function withMark(children: ReactNode, direction: Direction): ReactNode {
+  if (typeof children === 'string') return marked(children, direction);
+  return (
+    <>
+      {direction === 'rtl' && DIRECTION_MARKS.rtl}
+      {children}
+    </>
+  );
+}
+
+export function Text({ variant = 'body', color = 'text', lang, dir, style, children, ...rest }: Props) {
   const { colors } = useTheme();
   const font = useFont(lang);
   const ref = useTitleRef(rest.role === 'heading');
   const limit = use(TextScaleLimit);
   const scale = Math.min(useFontScale(), limit ?? Infinity);
-  const scales = Platform.OS === 'web' && scale !== 1 && rest.allowFontScaling !== false;
-  const styles = [TYPE[variant], font, { color: colors[color] }, style];
-  const language = Platform.OS === 'web' ? { lang } : { accessibilityLanguage: lang };
+  const isPiece = dir === 'inherit';
+  const words = typeof children === 'string' && !isPiece ? children : '';
+  const direction = isPiece ? undefined : (dir ?? (lang === undefined ? undefined : directionOf(words, lang)));
+  const leading = leadingOf(words);
+
+  const flow = isPiece ? INHERITING : direction === 'rtl' && RIGHT_TO_LEFT;
+  const styles = [TYPE[variant], font, { color: colors[color] }, flow, style];
+  if (leading > 0) styles.push(heightened(StyleSheet.flatten(styles), leading));
+  if (WEB && scale !== 1 && rest.allowFontScaling !== false) styles.push(enlarged(StyleSheet.flatten(styles), scale));
+  const language = WEB ? { lang, dir: direction } : { accessibilityLanguage: lang };
   return (
-    <NativeText
-      ref={ref}
-      {...language}
-      maxFontSizeMultiplier={limit}
-      {...rest}
-      style={scales ? [...styles, enlarged(StyleSheet.flatten(styles), scale)] : styles}
-    />
+    <NativeText ref={ref} {...language} maxFontSizeMultiplier={limit} {...rest} style={styles}>
+      {direction && !WEB ? withMark(children, direction) : children}
+    </NativeText>
   );
 }

@@ -1,21 +1,9 @@
-import { findCode, formatCode, type LanguageCode, type Meeting } from '@mvm/protocol';
+import { findCode, formatCode, type Meeting } from '@mvm/protocol';
+import { DIRECTION_MARKS, directionOf, directionOfLanguage, type Direction } from '@/utils/direction';
 import { formatStart } from '@/utils/format-time';
+import { WORDING } from './wording';
 
 export type InvitedMeeting = Pick<Meeting, 'title' | 'startAt' | 'languages' | 'code' | 'link'>;
-
-/**
- * Not in the catalogues, which load on demand: an invitation needs up to three languages at once, and a browser opens
- * its share sheet only straight from the tap.
- */
-const WORDING: Record<LanguageCode, { join: string; code: string }> = {
-  en: { join: 'Join the video meeting with the link below. No account needed.', code: 'Code: ' },
-  ja: { join: '下のリンクからビデオ会議にご参加ください。アカウントは不要です。', code: 'コード：' },
-  zh: { join: '请通过下方链接加入视频会议，无需注册账号。', code: '会议码：' },
-  ko: { join: '아래 링크로 화상 회의에 참여하세요. 계정은 필요 없습니다.', code: '코드: ' },
-  es: { join: 'Únete a la videollamada con el enlace de abajo. No necesitas cuenta.', code: 'Código: ' },
-  fr: { join: 'Rejoignez la visioconférence avec le lien ci-dessous. Aucun compte requis.', code: 'Code : ' },
-  de: { join: 'Nehmen Sie über den Link unten am Videomeeting teil. Kein Konto nötig.', code: 'Code: ' },
-};
 
 /** A meeting link in the title would be tapped, previewed or found in a paste in place of the real one. */
 function withoutMeetingLinks(title: string, link: string): string {
@@ -25,12 +13,17 @@ function withoutMeetingLinks(title: string, link: string): string {
 
 /** The link stands alone on the last line, so that no messenger takes a neighbouring character for part of it. */
 export function invitationText({ title, startAt, languages, code, link }: InvitedMeeting, timeZone?: string): string {
-  const paragraphs = languages.map((language) =>
-    [
-      WORDING[language].join,
-      ...(startAt ? [formatStart(startAt, language, timeZone)] : []),
-      WORDING[language].code + formatCode(code),
-    ].join('\n'),
-  );
+  // Some messengers give a whole message one direction. Marks then keep each line's ends, and the code's groups, in order.
+  const isMixed = [directionOf(title), ...languages.map(directionOfLanguage)].includes('rtl');
+  const fenced = (text: string, direction: Direction) =>
+    isMixed ? DIRECTION_MARKS[direction] + text + DIRECTION_MARKS[direction] : text;
+
+  const paragraphs = languages.map((language) => {
+    const [join, codeLabel] = WORDING[language];
+    const start = startAt ? [formatStart(startAt, language, timeZone)] : [];
+    return [join, ...start, codeLabel + fenced(formatCode(code), 'ltr')]
+      .map((line) => fenced(line, directionOfLanguage(language)))
+      .join('\n');
+  });
   return [withoutMeetingLinks(title, link), ...paragraphs, link].join('\n\n');
 }
