@@ -24,8 +24,16 @@ let shownPage = 0;
 /** @param {string} path */
 const beside = (path) => new URL(path, import.meta.url).href;
 
-/** @param {unknown} error pdf.js names its own errors `…Exception`. A failed fetch or import has another name. */
-const isAboutFile = (error) => error instanceof Error && error.name.endsWith('Exception');
+/**
+ * pdf.js names its own errors `…Exception`. A failed fetch or import has another name.
+ * @param {unknown} error
+ * @param {boolean} hasOpened
+ */
+function reasonFor(error, hasOpened) {
+  // Safari before 16.4 can't parse pdf.js.
+  if (error instanceof SyntaxError || error instanceof ReferenceError) return 'unsupported';
+  return hasOpened || (error instanceof Error && error.name.endsWith('Exception')) ? 'unreadable' : 'unreachable';
+}
 
 /** @param {PdfViewerReport} message */
 function report(message) {
@@ -57,6 +65,20 @@ async function open({ url, token }) {
 }
 
 /**
+ * Not by `getTextContent`, which loops over a stream with `for await`, as most Safaris can't.
+ * @param {PdfJs.PDFPageProxy} page
+ */
+async function textOf(page) {
+  /** @type {ReadableStream<Awaited<ReturnType<typeof page.getTextContent>>>} */
+  const stream = page.streamTextContent();
+  const reader = stream.getReader();
+  let text = '';
+  for (let part = await reader.read(); !part.done; part = await reader.read())
+    for (const item of part.value.items) if ('str' in item) text += item.str + (item.hasEOL ? '\n' : '');
+  return text;
+}
+
+/**
  * Draws on a new canvas, so that the page before stays until this one is whole.
  * @param {PdfJs.PDFPageProxy} page
  */
@@ -72,8 +94,7 @@ async function paint(page) {
   rendering = page.render({ canvas, viewport });
   await rendering.promise;
   // A screen reader reads what a canvas holds.
-  const { items } = await page.getTextContent().catch(() => ({ items: [] }));
-  canvas.textContent = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+  canvas.textContent = await textOf(page).catch(() => '');
   page.cleanup();
   return canvas;
 }
@@ -98,7 +119,7 @@ async function draw() {
   } catch (error) {
     if (drawing !== latest) return;
     document.body.replaceChildren();
-    report({ status: 'failed', reason: pages || isAboutFile(error) ? 'unreadable' : 'unreachable', pages });
+    report({ status: 'failed', reason: reasonFor(error, pages !== undefined), pages });
   }
 }
 

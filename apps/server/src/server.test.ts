@@ -108,7 +108,7 @@ describe('the web app', () => {
       const page = await get(path);
       expect(await page.text()).toBe('<p>page');
       expect(page.headers.get('cache-control')).toBe('no-cache');
-      expect(page.headers.get('content-security-policy')).toMatch("script-src 'self';");
+      expect(page.headers.get('content-security-policy')).toMatch(/script-src 'self'( 'sha256-[^']+')?;/);
       expect(page.headers.get('content-security-policy')).not.toMatch(/upgrade-insecure|https:/);
     }
   });

@@ -54,5 +54,8 @@ export interface PdfViewerOrder {
 export type PdfViewerReport =
   | { status: 'ready' }
   | { status: 'drawn'; pages: number }
-  /** `unreadable` is a damaged or locked file, which no retry would mend. If only one page is, `pages` is known. */
-  | { status: 'failed'; reason: 'unreachable' | 'unreadable'; pages?: number };
+  /**
+   * No retry would mend `unreadable`, a damaged or locked file, nor `unsupported`, a browser too old for pdf.js. If only
+   * one page fails, `pages` is known.
+   */
+  | { status: 'failed'; reason: 'unreachable' | 'unreadable' | 'unsupported'; pages?: number };

@@ -36,6 +36,34 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* What index.html shows when the app can't start. */
+.plain {
+  box-sizing: border-box;
+  max-width: 30rem;
+  max-height: 100vh;
+  margin: auto;
+  padding: 1.5rem;
+  overflow-y: auto;
+  font-family: system-ui, sans-serif;
+  line-height: 1.5;
+  word-wrap: break-word;
+}
+
+.plain h1,
+.plain h2 {
+  margin: 0;
+  font-size: 1.75em;
+  font-weight: bold;
+}
+
+.plain p {
+  margin: 1em 0 0;
+}
+
+.plain a {
+  text-decoration: underline;
+}
+
 :focus-visible {
   outline: 2px solid var(--focus);
   outline-offset: 1px;
