@@ -2,11 +2,13 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Form, SubmitButton, TextField } from '@/components/form';
+import { DeadEndNotice } from '@/components/joining/dead-end-notice';
 import { MeetingLookup } from '@/components/joining/meeting-lookup';
+import { MissingLanguage } from '@/components/joining/missing-language';
 import { OtherApps } from '@/components/joining/other-apps';
 import { PasteButton } from '@/components/joining/paste-button';
 import { LanguageButton } from '@/components/settings/language-button';
-import { Button, LanguagePicker, Notice, Screen } from '@/components/ui';
+import { Button, LanguagePicker, Screen } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
 import { isDeadEnd } from '@/features/joining/dead-end';
 import { useJoin } from '@/features/joining/use-join';
@@ -14,6 +16,7 @@ import { useGoBack } from '@/hooks';
 import { failureCode } from '@/services/api';
 import { usePreloadCall } from './lazy-call';
 import type { ScreenProps } from './navigation/routes';
+import { AttendedMeetings } from './record-slots';
 
 export function JoinScreen() {
   return <Join />;
@@ -34,16 +37,13 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
   const top = { title: t('join.title'), onBack: goBack, actions: <LanguageButton /> };
   usePreloadCall(!preview.isLoading);
 
+  const attended = destination.kind === 'meeting' && <AttendedMeetings at={destination} />;
   const failure = destination.kind === 'none' ? 'meeting_not_found' : failureCode(preview.error);
   if (link && isDeadEnd(failure)) {
-    const ended = failure === 'meeting_ended';
     return (
       <Screen {...top} footer={<Button label={t('join.anotherCode')} onPress={link.onAnotherCode} />}>
-        <Notice
-          icon={ended ? 'flag-outline' : 'search-outline'}
-          title={t(`error.${failure}`)}
-          message={t(ended ? 'join.endedHint' : 'join.notFoundHint')}
-        />
+        <DeadEndNotice reason={failure} destination={destination} />
+        {attended}
       </Screen>
     );
   }
@@ -57,12 +57,15 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
     </View>
   );
   const languages = preview.isSuccess && (
-    <LanguagePicker
-      label={t('join.captionLanguage')}
-      languages={preview.data.languages}
-      value={captionLanguage}
-      onPick={pickCaptionLanguage}
-    />
+    <>
+      <LanguagePicker
+        label={t('join.captionLanguage')}
+        languages={preview.data.languages}
+        value={captionLanguage}
+        onPick={pickCaptionLanguage}
+      />
+      {purpose !== 'projector' && <MissingLanguage offered={preview.data.languages} />}
+    </>
   );
 
   return (
@@ -98,6 +101,7 @@ function Join({ link }: { link?: { text: string; onAnotherCode: () => void } }) 
           enterKeyHint="go"
         />
         {!purpose && languages}
+        {attended}
         {preview.isSuccess && !purpose && <OtherApps destination={destination} />}
       </Screen>
     </Form>

@@ -1,17 +1,20 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/error-boundary';
 import { Screen, Spinner } from '@/components/ui';
 import { useGoBack } from '@/hooks';
-import { loadCall } from './lazy-call';
-import type { ScreenProps } from './navigation/routes';
+import { loadCall, loadedScreens, type LazyScreens } from './lazy-call';
+import type { Routes, ScreenProps } from './navigation/routes';
 
-type Draw = (screens: Awaited<ReturnType<typeof loadCall>>) => ReactNode;
+type Draw = (screens: LazyScreens) => ReactNode;
 
-const lazyScreen = () =>
-  lazy(async () => {
-    const screens = await loadCall();
-    return { default: ({ draw }: { draw: Draw }) => draw(screens) };
-  });
+function lazyScreen(): ComponentType<{ draw: Draw }> {
+  const drawing =
+    (screens: LazyScreens) =>
+    ({ draw }: { draw: Draw }) =>
+      draw(screens);
+  const loaded = loadedScreens();
+  return loaded ? drawing(loaded) : lazy(async () => ({ default: drawing(await loadCall()) }));
+}
 
 /** For a screen that travels with the call's code: Metro would move whatever the two shared into the first page. */
 function WithCallCode({ children }: { children: Draw }) {
@@ -31,12 +34,27 @@ function WithCallCode({ children }: { children: Draw }) {
   );
 }
 
-export function TermsRoute({ route: { params } }: ScreenProps<'Terms'>) {
-  return <WithCallCode>{({ TermsScreen }) => <TermsScreen meetingId={params.id} />}</WithCallCode>;
+function lazyRoute<Name extends keyof Routes>(draw: (screens: LazyScreens, props: ScreenProps<Name>) => ReactNode) {
+  return function LazyRoute(props: ScreenProps<Name>) {
+    return <WithCallCode>{(screens) => draw(screens, props)}</WithCallCode>;
+  };
 }
 
-export function RecordsRoute({ route: { params } }: ScreenProps<'Records'>) {
-  return (
-    <WithCallCode>{({ RecordsScreen }) => <RecordsScreen meetingId={params.id} kind={params.kind} />}</WithCallCode>
-  );
-}
+export const ChangePasswordRoute = lazyRoute<'ChangePassword'>(({ ChangePasswordScreen }) => <ChangePasswordScreen />);
+export const DeleteAccountRoute = lazyRoute<'DeleteAccount'>(({ DeleteAccountScreen }) => <DeleteAccountScreen />);
+export const CreateMeetingRoute = lazyRoute<'CreateMeeting'>(({ CreateMeetingScreen }, props) => (
+  <CreateMeetingScreen {...props} />
+));
+export const EditMeetingRoute = lazyRoute<'EditMeeting'>(({ EditMeetingScreen }, props) => (
+  <EditMeetingScreen {...props} />
+));
+export const MeetAgainRoute = lazyRoute<'MeetAgain'>(({ MeetAgainScreen }, props) => <MeetAgainScreen {...props} />);
+export const RequestLanguageRoute = lazyRoute<'RequestLanguage'>(({ RequestLanguageScreen }) => (
+  <RequestLanguageScreen />
+));
+export const TermsRoute = lazyRoute<'Terms'>(({ TermsScreen }, { route }) => (
+  <TermsScreen meetingId={route.params.id} />
+));
+export const RecordsRoute = lazyRoute<'Records'>(({ RecordsScreen }, { route: { params } }) => (
+  <RecordsScreen meetingId={params.id} kind={params.kind} />
+));

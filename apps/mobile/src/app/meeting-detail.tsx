@@ -3,23 +3,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteDialog } from '@/components/meetings/delete-dialog';
+import { FailureBanner } from '@/components/meetings/failure-banner';
 import { MeetingSummary } from '@/components/meetings/meeting-summary';
+import { NextMeeting } from '@/components/meetings/next-meeting';
 import { TermsLink } from '@/components/meetings/terms-link';
 import { WithMeeting } from '@/components/meetings/with-meeting';
-import { RecordsCard } from '@/components/records/records-card';
 import { Banner, BarText, Button, IconButton, Screen } from '@/components/ui';
 import { Invitation } from '@/features/invitations';
 import { useStartMeeting } from '@/features/meetings/use-start-meeting';
-import { useErrorText, useGoBack, useOnline } from '@/hooks';
+import { useGoBack, useOnline } from '@/hooks';
 import { usePreloadCall } from './lazy-call';
 import type { ScreenProps } from './navigation/routes';
+import { RecordsCard } from './record-slots';
 
 export function MeetingDetailScreen({ route }: ScreenProps<'MeetingDetail'>) {
   const { t } = useTranslation();
   usePreloadCall();
   return (
     <WithMeeting id={route.params.id} title={t('detail.title')}>
-      {(meeting) => <MeetingDetail meeting={meeting} />}
+      {(meeting) => <MeetingDetail key={meeting.id} meeting={meeting} />}
     </WithMeeting>
   );
 }
@@ -28,7 +30,6 @@ function MeetingDetail({ meeting }: { meeting: Meeting }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const errorText = useErrorText();
   const offline = !useOnline();
   const start = useStartMeeting(meeting);
   const [deleting, setDeleting] = useState(false);
@@ -54,18 +55,21 @@ function MeetingDetail({ meeting }: { meeting: Meeting }) {
       )}
     </>
   );
-  const footer = state !== 'ended' && (
-    <>
-      {start.error && <Banner status="error" message={errorText(start.error)} />}
-      <Button
-        icon="videocam-outline"
-        label={t(state === 'live' ? 'detail.rejoin' : 'detail.start')}
-        disabled={offline}
-        busy={start.isPending}
-        onPress={() => start.mutate()}
-      />
-    </>
-  );
+  const footer =
+    state === 'ended' ? (
+      <NextMeeting after={meeting} />
+    ) : (
+      <>
+        <FailureBanner error={start.error} onSignIn={start.reset} />
+        <Button
+          icon="videocam-outline"
+          label={t(state === 'live' ? 'detail.rejoin' : 'detail.start')}
+          disabled={offline}
+          busy={start.isPending}
+          onPress={() => start.mutate()}
+        />
+      </>
+    );
 
   return (
     <Screen title={t('detail.title')} onBack={goBack} actions={actions} footer={footer}>

@@ -4,11 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard, Form, SubmitButton, TextField } from '@/components/form';
 import { HostFormError } from '@/components/meetings/host-form-error';
+import { RepeatsField } from '@/components/meetings/repeats-field';
 import { SpokenLanguagesField } from '@/components/meetings/spoken-languages-field';
 import { StartTimeField } from '@/components/meetings/start-time-field';
 import { WithMeeting } from '@/components/meetings/with-meeting';
 import { Banner, Screen, Toggle } from '@/components/ui';
-import { useMeetingForm } from '@/features/meetings/use-meeting-form';
+import { timeZoneOf, useMeetingForm } from '@/features/meetings/use-meeting-form';
 import { useGoBack } from '@/hooks';
 import type { ScreenProps } from './navigation/routes';
 
@@ -57,6 +58,7 @@ function MeetingForm({ meeting, onSaved }: { meeting?: Meeting; onSaved: (saved:
       >
         <TextField name="title" label={t('meetingForm.title')} autoComplete="off" enterKeyHint="done" />
         <StartTimeField />
+        <RepeatsField timeZone={timeZoneOf(meeting)} />
         <SpokenLanguagesField onLimit={setOverLimit} />
         <Toggle
           label={t('meetingForm.autoAdmit')}

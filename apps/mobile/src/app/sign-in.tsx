@@ -8,6 +8,7 @@ import { Button, Screen, Text } from '@/components/ui';
 import { useSignInForm } from '@/features/accounts/use-sign-in-form';
 import { useGoBack } from '@/hooks';
 import { useServer } from '@/state/server';
+import { usePreloadCall } from './lazy-call';
 import type { ScreenProps } from './navigation/routes';
 
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
@@ -18,6 +19,7 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
   const [isNew, setIsNew] = useState(false);
   const mode = isNew ? 'signUp' : 'signIn';
   const form = useSignInForm(mode, () => (route.params?.next ? navigation.replace('CreateMeeting') : goBack()));
+  usePreloadCall();
 
   function switchMode() {
     setIsNew(!isNew);

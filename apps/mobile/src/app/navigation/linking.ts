@@ -20,6 +20,7 @@ export const linking: LinkingOptions<Routes> = {
       CreateMeeting: 'app/new',
       MeetingDetail: 'app/meetings/:id',
       EditMeeting: 'app/meetings/:id/edit',
+      MeetAgain: 'app/meetings/:id/again',
       Terms: 'app/meetings/:id/terms',
       Records: `app/meetings/:id/:kind(${RECORD_KINDS.join('|')})`,
       RequestLanguage: 'app/request-language',

@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { TapWatcher } from '@/components/ui';
 import { useTheme } from '@/hooks';
 import { CallRoute } from '../call-route';
-import { ChangePasswordScreen } from '../change-password';
-import { DeleteAccountScreen } from '../delete-account';
 import { HomeScreen } from '../home';
 import { JoinLinkScreen, JoinScreen } from '../join';
-import { RecordsRoute, TermsRoute } from '../lazy-routes';
+import {
+  ChangePasswordRoute,
+  CreateMeetingRoute,
+  DeleteAccountRoute,
+  EditMeetingRoute,
+  MeetAgainRoute,
+  RecordsRoute,
+  RequestLanguageRoute,
+  TermsRoute,
+} from '../lazy-routes';
 import { MeetingDetailScreen } from '../meeting-detail';
-import { CreateMeetingScreen, EditMeetingScreen } from '../meeting-form';
-import { RequestLanguageScreen } from '../request-language';
 import { SignInScreen } from '../sign-in';
 import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
@@ -32,14 +37,15 @@ export function Navigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-          <Stack.Screen name="CreateMeeting" component={CreateMeetingScreen} />
-          <Stack.Screen name="EditMeeting" component={EditMeetingScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordRoute} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountRoute} />
+          <Stack.Screen name="CreateMeeting" component={CreateMeetingRoute} />
+          <Stack.Screen name="EditMeeting" component={EditMeetingRoute} />
+          <Stack.Screen name="MeetAgain" component={MeetAgainRoute} />
           <Stack.Screen name="MeetingDetail" component={MeetingDetailScreen} />
           <Stack.Screen name="Terms" component={TermsRoute} />
           <Stack.Screen name="Records" component={RecordsRoute} />
-          <Stack.Screen name="RequestLanguage" component={RequestLanguageScreen} />
+          <Stack.Screen name="RequestLanguage" component={RequestLanguageRoute} />
           <Stack.Screen name="Join" component={JoinScreen} />
           <Stack.Screen name="JoinLink" component={JoinLinkScreen} />
           {/* A stray swipe must not hang up. */}

@@ -9,6 +9,7 @@ export type Routes = {
   DeleteAccount: undefined;
   CreateMeeting: undefined;
   EditMeeting: { id: string };
+  MeetAgain: { id: string };
   MeetingDetail: { id: string };
   Terms: { id: string };
   Records: { id: string; kind: RecordKind };

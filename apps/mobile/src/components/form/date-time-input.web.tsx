@@ -27,10 +27,13 @@ export function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {
   }, [value]);
 
   const report = () => {
+    const shown = value && value !== INCOMPLETE ? wallClock(value) : undefined;
     const inputs = [day.current, time.current];
     const parts = inputs.map((input) => input?.value).filter(Boolean);
     if (parts.length === 1 || !inputs.every((input) => input?.validity.valid)) onChange(INCOMPLETE);
-    else onChange(parts.length === 0 ? '' : new Date(parts.join('T')).toISOString());
+    else if (parts.length === 0) onChange('');
+    // Passing through must not round off a saved time's seconds.
+    else if (parts.join('T') !== shown) onChange(new Date(parts.join('T')).toISOString());
   };
   const style = { ...box, flexGrow: 1, minWidth: 0, appearance: 'none' } as const;
   const both = { onChange: report, onBlur: report, style };

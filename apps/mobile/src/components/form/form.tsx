@@ -6,24 +6,32 @@ import { failureCode, type FailureCode } from '@/services/api';
 
 export { FormikProvider as Form } from 'formik';
 
-type Config<Values> = Omit<FormikConfig<Values>, 'onSubmit'> & { onSubmit: (values: Values) => void | Promise<void> };
+type Config<Values> = Omit<FormikConfig<Values>, 'onSubmit'> & {
+  onSubmit: (values: Values) => void | Promise<void>;
+  /** Refusals that belong beside a field. */
+  fieldOfFailure?: Partial<Record<FailureCode, string>>;
+};
 
 /** Formik, where a submit that throws keeps what was typed and leaves its reason for `FormError`. */
-export function useForm<Values extends FormikValues>({ onSubmit, ...config }: Config<Values>) {
+export function useForm<Values extends FormikValues>({ onSubmit, fieldOfFailure, ...config }: Config<Values>) {
+  const { t, i18n } = useTranslation();
   const form = useFormik<Values>({
     ...config,
-    onSubmit: async (values, { setStatus }) => {
+    onSubmit: async (values, { setStatus, setFieldError }) => {
       setStatus(undefined);
       try {
         await onSubmit(values);
       } catch (error) {
-        setStatus(failureCode(error));
+        const code = failureCode(error);
+        const field = fieldOfFailure?.[code];
+        if (field) setFieldError(field, t(`error.${code}`));
+        else setStatus(code);
       }
     },
   });
 
   // The errors on show are already translated.
-  const { language } = useTranslation().i18n;
+  const { language } = i18n;
   const { validateForm } = form;
   useEffect(() => void validateForm(), [language, validateForm]);
 

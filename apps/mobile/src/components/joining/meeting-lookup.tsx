@@ -4,6 +4,7 @@ import { Banner, Card, Spinner } from '@/components/ui';
 import { isDeadEnd } from '@/features/joining/dead-end';
 import type { useJoin } from '@/features/joining/use-join';
 import { failureCode } from '@/services/api';
+import { DeadEndNotice } from './dead-end-notice';
 
 type Props = Pick<ReturnType<typeof useJoin>, 'destination' | 'preview' | 'agreeToServer'>;
 
@@ -22,8 +23,9 @@ export function MeetingLookup({ destination, preview, agreeToServer }: Props) {
   }
   if (preview.error) {
     const code = failureCode(preview.error);
+    if (isDeadEnd(code)) return <DeadEndNotice inForm reason={code} destination={destination} />;
     const retry = { label: t('common.retry'), onPress: () => void preview.refetch() };
-    return <Banner status="error" message={t(`error.${code}`)} action={isDeadEnd(code) ? undefined : retry} />;
+    return <Banner status="error" message={t(`error.${code}`)} action={retry} />;
   }
   if (preview.data) {
     return (

@@ -1,9 +1,10 @@
 import type { Meeting } from '@mvm/protocol';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Dialog, showToast } from '@/components/ui';
-import { deleteMeeting } from '@/features/meetings/meetings';
-import { useErrorText } from '@/hooks';
+import { Button, Dialog, showToast } from '@/components/ui';
+import { deleteMeeting, useMeetings } from '@/features/meetings/meetings';
+import { meetingAt } from '@/features/meetings/order';
+import { FailureBanner } from './failure-banner';
 
 interface Props {
   meeting: Meeting;
@@ -13,7 +14,11 @@ interface Props {
 
 export function DeleteDialog({ meeting, onClose, onDeleted }: Props) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
+  const { data = [] } = useMeetings();
+  const ifOpen = meeting.repeats ? 'detail.deleteSeriesMessage' : 'detail.deleteMessage';
+  const ifEnded =
+    meetingAt(data, meeting.code)?.id === meeting.id ? 'detail.deleteEndedMessage' : 'detail.deleteEarlierMessage';
+  const consequence = meeting.state === 'ended' ? ifEnded : ifOpen;
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => deleteMeeting(meeting.id),
     onSuccess: () => {
@@ -27,9 +32,7 @@ export function DeleteDialog({ meeting, onClose, onDeleted }: Props) {
       visible
       icon="trash-outline"
       title={t('detail.deleteTitle')}
-      message={t(meeting.state === 'ended' ? 'detail.deleteEndedMessage' : 'detail.deleteMessage', {
-        title: meeting.title,
-      })}
+      message={t(consequence, { title: meeting.title })}
       onClose={onClose}
       actions={
         <>
@@ -38,7 +41,7 @@ export function DeleteDialog({ meeting, onClose, onDeleted }: Props) {
         </>
       }
     >
-      {error && <Banner status="error" message={errorText(error)} />}
+      <FailureBanner error={error} onSignIn={onClose} />
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { LANGUAGES, type MeetingPreview } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, Icon, Text } from '@/components/ui';
+import { Chip, Icon, Text, type IconName } from '@/components/ui';
 import { useLargeText } from '@/hooks';
 import { formatStart } from '@/utils/format-time';
 
@@ -13,10 +13,22 @@ interface Props {
   inList?: boolean;
 }
 
+function Fact({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon inText name={icon} size={16} color="muted" />
+      <Text variant="original" color="muted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** A meeting's title, state, time and languages. */
-export function MeetingSummary({ meeting: { title, state, startAt, languages }, inList }: Props) {
+export function MeetingSummary({ meeting: { title, state, startAt, repeats, languages }, inList }: Props) {
   const { t, i18n } = useTranslation();
   const stacked = useLargeText();
+  const time = startAt && formatStart(startAt, i18n.language);
   return (
     <View className="gap-2">
       <View className={`items-start ${stacked ? 'gap-1' : 'flex-row gap-3'}`}>
@@ -33,14 +45,10 @@ export function MeetingSummary({ meeting: { title, state, startAt, languages }, 
         </View>
         <Chip status={STATUS[state]} label={t(`meeting.state.${state}`)} />
       </View>
-      {startAt && (
-        <View className="flex-row items-center gap-2">
-          <Icon inText name="time-outline" size={16} color="muted" />
-          <Text variant="original" color="muted" className="flex-1">
-            {formatStart(startAt, i18n.language)}
-          </Text>
-        </View>
+      {time && (
+        <Fact icon="time-outline" text={repeats && state === 'scheduled' ? t('meeting.next', { time }) : time} />
       )}
+      {repeats && state !== 'ended' && <Fact icon="repeat" text={t(`meeting.repeats.${repeats.every}`)} />}
       <View className="flex-row items-center gap-2">
         <Icon inText name="language-outline" size={16} color="muted" />
         <View className="flex-1 flex-row flex-wrap gap-x-2">

@@ -1,8 +1,9 @@
 import type { Meeting } from '@mvm/protocol';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, Spinner } from '@/components/ui';
+import { useAskSignIn } from '@/features/accounts/use-ask-sign-in';
 import { useMeetings } from '@/features/meetings/meetings';
 import { useErrorText, useGoBack } from '@/hooks';
 import { useSession } from '@/state/session';
@@ -20,6 +21,7 @@ export function WithMeeting({ id, title, children }: Props) {
   const goBack = useGoBack();
   const errorText = useErrorText();
   const session = useSession();
+  const signIn = useAskSignIn();
   const focused = useIsFocused();
   const { data, error, isFetching, refetch } = useMeetings();
 
@@ -37,7 +39,7 @@ export function WithMeeting({ id, title, children }: Props) {
     if (!session) {
       return (
         <Notice icon="lock-closed-outline" title={t('detail.signInFirst')}>
-          <Button compact label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />
+          <Button compact {...signIn} />
         </Notice>
       );
     }
@@ -49,8 +51,12 @@ export function WithMeeting({ id, title, children }: Props) {
       );
     }
     return (
-      <Notice icon="search-outline" title={t('error.meeting_not_found')}>
-        <Button compact label={t('common.backToHome')} onPress={goBack} />
+      <Notice icon="search-outline" title={t('error.meeting_not_found')} message={t('detail.notFoundHint')}>
+        <Button
+          compact
+          label={t('common.backToHome')}
+          onPress={() => navigation.dispatch(StackActions.popTo('Home'))}
+        />
       </Notice>
     );
   }

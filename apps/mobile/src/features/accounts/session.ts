@@ -1,5 +1,6 @@
 import type { RouteBody } from '@mvm/protocol';
 import { dropAllDrafts } from '@/features/note/kept-drafts';
+import { forgetAttended } from '@/features/records/attended';
 import { ApiError, failureCode, request } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { lendAccountToCall, setCallEntry } from '@/state/call-entry';
@@ -25,7 +26,10 @@ function forgetAccount(): void {
 
 /** Someone else may use the device next. A token that merely expires costs no typing. */
 function leaveDevice(): void {
-  if (useSessionStore.getState().session) dropAllDrafts();
+  if (useSessionStore.getState().session) {
+    dropAllDrafts();
+    forgetAttended();
+  }
   forgetAccount();
   setCallEntry(undefined);
 }

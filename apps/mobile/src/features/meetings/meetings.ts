@@ -35,6 +35,8 @@ async function replaceInList(id: string, replacement: Meeting[]): Promise<void> 
     ...list.filter((meeting) => meeting.id !== id),
     ...replacement,
   ]);
+  // What Join last heard of the link is older too.
+  queryClient.removeQueries({ queryKey: ['preview'], type: 'inactive' });
 }
 
 async function keep(meeting: Meeting): Promise<Meeting> {
@@ -47,6 +49,15 @@ export const createMeeting = (body: RouteBody<'createMeeting'>) =>
 
 export const editMeeting = (id: string, body: RouteBody<'editMeeting'>) =>
   asHost((access) => request('editMeeting', { ...access, params: { id }, body })).then(keep);
+
+export async function meetAgain(id: string, startAt: string | undefined): Promise<Meeting> {
+  const next = await asHost((access) => request('meetAgain', { ...access, params: { id }, body: { startAt } })).then(
+    keep,
+  );
+  // A try whose answer was lost has made it already, perhaps for another time.
+  const hasOtherTime = startAt && next.state === 'scheduled' && Date.parse(next.startAt ?? '') !== Date.parse(startAt);
+  return hasOtherTime ? editMeeting(next.id, { startAt }) : next;
+}
 
 export const startMeeting = (id: string) =>
   asHost((access) => request('startMeeting', { ...access, params: { id } })).then(keep);

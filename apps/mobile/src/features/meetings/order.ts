@@ -22,3 +22,12 @@ export function orderMeetings(meetings: Meeting[], now: number): { upcoming: Mee
   const ended = meetings.filter(({ state }) => state === 'ended').sort((a, b) => time(b.endedAt) - time(a.endedAt));
   return { upcoming, ended };
 }
+
+/** Meetings that follow one another share a code. This is the one that it leads to: the open one, or the last. */
+export function meetingAt(meetings: Meeting[], code: string): Meeting | undefined {
+  const { upcoming, ended } = orderMeetings(
+    meetings.filter((meeting) => meeting.code === code),
+    0,
+  );
+  return upcoming[0] ?? ended[0];
+}

@@ -7,14 +7,14 @@ import { ApiError } from '@/services/api';
 import { useSession } from '@/state/session';
 import { startMeeting } from './meetings';
 
-/** Starts the meeting unless it is already live, and takes the host to Pre-join. */
+/** Starts the meeting, even one that seems live, as it may have gone back to scheduled. Then takes the host to Pre-join. */
 export function useStartMeeting(meeting: Meeting) {
   const session = useSession();
   const enterCall = useEnterCall();
   return useMutation({
     mutationFn: async () => {
       if (!session) throw new ApiError('unauthorized');
-      const live = meeting.state === 'live' ? meeting : await startMeeting(meeting.id);
+      const live = await startMeeting(meeting.id);
       enterCall({
         server: session.server,
         preview: live,

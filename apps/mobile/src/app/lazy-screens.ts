@@ -1,0 +1,8 @@
+// All that a guest's first page can do without.
+export * from './call';
+export { default } from './call';
+export { ChangePasswordScreen } from './change-password';
+export { DeleteAccountScreen } from './delete-account';
+export { MeetAgainScreen } from './meet-again';
+export { CreateMeetingScreen, EditMeetingScreen } from './meeting-form';
+export { RequestLanguageScreen } from './request-language';
