@@ -1,6 +1,7 @@
 // All that a guest's first page can do without.
 export * from './call';
 export { default } from './call';
+export { AttendedList, HostRecord } from './call/records';
 export { ChangePasswordScreen } from './change-password';
 export { DeleteAccountScreen } from './delete-account';
 export { MeetAgainScreen } from './meet-again';

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
+import { dateLocale } from '@/utils/date-locale';
 import { formatStart } from '@/utils/format-time';
 import type { DateTimeInputProps } from './date-time-props';
 import { useInputStyle } from './use-input-style';
@@ -23,7 +24,7 @@ export function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {
         <DateTimePicker
           accessibilityLabel={label}
           mode="datetime"
-          locale={i18n.language}
+          locale={dateLocale(i18n.language)}
           value={new Date(value)}
           onValueChange={report}
         />
@@ -44,7 +45,7 @@ export function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {
       onValueChange: (_, day) => DateTimePickerAndroid.open({ mode: 'time', value: day, onValueChange: report }),
     });
   };
-  const shown = value ? formatStart(value, i18n.language) : t('meetingForm.pickStart');
+  const shown = value ? formatStart(value, dateLocale(i18n.language)) : t('meetingForm.pickStart');
 
   return (
     <Touchable aria-label={label} aria-valuetext={shown} onPress={pick} className="flex-1 justify-center" style={box}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Icon, Text, type IconName } from '@/components/ui';
 import { useLargeText } from '@/hooks';
+import { dateLocale } from '@/utils/date-locale';
 import { formatStart } from '@/utils/format-time';
 
 const STATUS = { scheduled: 'idle', live: 'live', ended: undefined } as const;
@@ -28,7 +29,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 export function MeetingSummary({ meeting: { title, state, startAt, repeats, languages }, inList }: Props) {
   const { t, i18n } = useTranslation();
   const stacked = useLargeText();
-  const time = startAt && formatStart(startAt, i18n.language);
+  const time = startAt && formatStart(startAt, dateLocale(i18n.language));
   return (
     <View className="gap-2">
       <View className={`items-start ${stacked ? 'gap-1' : 'flex-row gap-3'}`}>

@@ -5,6 +5,7 @@ import { Button, Text } from '@/components/ui';
 import { useMeetings } from '@/features/meetings/meetings';
 import { meetingAt } from '@/features/meetings/order';
 import { useOnline } from '@/hooks';
+import { dateLocale } from '@/utils/date-locale';
 import { formatStart } from '@/utils/format-time';
 
 /** An ended meeting's main action: Meet again, or the way to the meeting that has its link already. */
@@ -22,7 +23,7 @@ export function NextMeeting({ after: { id, code } }: { after: Meeting }) {
     <>
       {next.startAt && (
         <Text variant="note" color="muted" className="text-center">
-          {t('meeting.next', { time: formatStart(next.startAt, i18n.language) })}
+          {t('meeting.next', { time: formatStart(next.startAt, dateLocale(i18n.language)) })}
         </Text>
       )}
       <Button label={t('again.openNext')} onPress={() => navigation.navigate('MeetingDetail', { id: next.id })} />

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '@/hooks';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -19,9 +21,11 @@ interface Props {
   fills?: boolean;
   /** Has a heavier border in place of the tick, for which there is no room. */
   tight?: boolean;
+  /** Lines under the label. */
+  children?: ReactNode;
 }
 
-export function Choice({ label, chosen, onPress, role = 'radio', lang, fills, tight }: Props) {
+export function Choice({ label, chosen, onPress, role = 'radio', lang, fills, tight, children }: Props) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -39,9 +43,12 @@ export function Choice({ label, chosen, onPress, role = 'radio', lang, fills, ti
       {!tight && (
         <Icon inText name={TICKS[role][chosen ? 'on' : 'off']} size={18} color={chosen ? 'primary' : 'muted'} />
       )}
-      <Text variant="label" color={chosen ? 'primary' : 'text'} lang={lang} className="shrink">
-        {label}
-      </Text>
+      <View className="shrink">
+        <Text variant="label" color={chosen ? 'primary' : 'text'} lang={lang} style={{ textAlign: 'left' }}>
+          {label}
+        </Text>
+        {children}
+      </View>
     </Touchable>
   );
 }
