@@ -23,17 +23,23 @@ export interface Transcript {
 
 export interface Entry {
   offsetMs: number;
+  /** Lines stored by the first release have none. */
+  durationMs?: number;
+  speakerId?: string;
   name: string;
   /** Such as `(corrected)`, or empty. */
   marks: string;
-  /** What was said, then its translation. Each is one line of text. */
+  /** What was said, then its translation. Each is one line of text. A gap has none. */
   passages: { language: CaptionLine['sourceLanguage']; text: string }[];
-  /** Only for a gap, which has no passages. */
-  gapMs?: number;
 }
 
-/** The lines as every format shows them, in the order in which they were spoken. */
-export function entriesOf({ lines, language, nameOf, marks, unfinishedNote, convertChinese }: Transcript): Entry[] {
+/** The lines that belong in a record, in the order in which they were spoken. */
+export const asSpoken = (lines: Iterable<CaptionLine>): CaptionLine[] =>
+  [...lines].filter(({ isFinal, withdrawn }) => isFinal && !withdrawn).sort((a, b) => a.offsetMs - b.offsetMs);
+
+/** The lines as text and WebVTT show them. */
+export function* entriesOf(transcript: Transcript): Generator<Entry> {
+  const { lines, language, nameOf, marks, unfinishedNote, convertChinese } = transcript;
   const passage = (code: CaptionLine['sourceLanguage'], text: string) => ({
     language: code,
     text: singleLine(code === 'zh' && convertChinese ? convertChinese(text) : text),
@@ -43,8 +49,8 @@ export function entriesOf({ lines, language, nameOf, marks, unfinishedNote, conv
     const offsetMs = Math.max(0, Math.round(line.offsetMs));
     const name = line.gap?.everyone ? '' : singleLine(nameOf(line.speakerParticipantId));
     if (line.gap) {
-      const gapMs = Math.round(line.gap.durationMs);
-      return { offsetMs, name, marks: `(${marks.gap(gapLength(gapMs))})`, passages: [], gapMs };
+      const { durationMs } = line.gap;
+      return { offsetMs, durationMs, name, marks: `(${marks.gap(gapLength(durationMs))})`, passages: [] };
     }
     const isForeign = !line.uncertain && line.sourceLanguage !== language;
     const translation = isForeign ? line.translations[language] : undefined;
@@ -55,6 +61,8 @@ export function entriesOf({ lines, language, nameOf, marks, unfinishedNote, conv
     ];
     return {
       offsetMs,
+      durationMs: line.durationMs,
+      speakerId: line.speakerParticipantId,
       name,
       marks: applying.flatMap((mark) => (mark ? [`(${mark})`] : [])).join(' '),
       passages: [
@@ -64,11 +72,11 @@ export function entriesOf({ lines, language, nameOf, marks, unfinishedNote, conv
     };
   }
 
-  const entries = lines
-    .filter(({ isFinal, withdrawn }) => isFinal && !withdrawn)
-    .map(entryOf)
-    .sort((a, b) => a.offsetMs - b.offsetMs);
-  if (!unfinishedNote) return entries;
-  const offsetMs = entries.at(-1)?.offsetMs ?? 0;
-  return [...entries, { offsetMs, name: '', marks: `(${singleLine(unfinishedNote)})`, passages: [] }];
+  let offsetMs = 0;
+  for (const line of asSpoken(lines)) {
+    const entry = entryOf(line);
+    ({ offsetMs } = entry);
+    yield entry;
+  }
+  if (unfinishedNote) yield { offsetMs, name: '', marks: `(${singleLine(unfinishedNote)})`, passages: [] };
 }

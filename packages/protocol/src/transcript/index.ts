@@ -1,5 +1,9 @@
 export { clockTime, gapLength } from './clock-time.ts';
+export { keptInOrder, runsRightToLeft } from './direction.ts';
+export { asSpoken, type Transcript } from './entries.ts';
 export { transcriptFileName } from './file-name.ts';
+export * from './note-lines.ts';
+export * from './saved-file.ts';
 export { transcriptText } from './text.ts';
-export type { Transcript } from './entries.ts';
 export { transcriptVtt } from './vtt.ts';
+export { marksOf, WORD_NAMES, type Words } from './words.ts';

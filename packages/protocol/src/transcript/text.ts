@@ -1,12 +1,20 @@
 import { singleLine } from '../text.ts';
 import { clockTime } from './clock-time.ts';
+import { directedRow, isolated, runsRightToLeft } from './direction.ts';
 import { entriesOf, type Transcript } from './entries.ts';
 
-/** Each line under its time and speaker: what was said, then its translation. */
-export function transcriptText(transcript: Transcript): string {
-  const blocks = entriesOf(transcript).map(({ offsetMs, name, marks, passages }) => {
-    const label = [`[${clockTime(offsetMs)}]`, name, marks].filter(Boolean).join(' ');
-    return [label, ...passages.map(({ text }) => text)].join('\n');
-  });
-  return `${[transcript.heading.map(singleLine).join('\n'), ...blocks].filter(Boolean).join('\n\n')}\n`;
+/** Each line under its time and speaker: what was said, then its translation. In parts, so that a server can pause. */
+export function* textParts(transcript: Transcript): Generator<string> {
+  const heading = transcript.heading.map(singleLine).join('\n');
+  let gap = heading ? '\n\n' : '';
+  yield heading;
+  for (const { offsetMs, name, marks, passages } of entriesOf(transcript)) {
+    const label = [`[${clockTime(offsetMs)}]`, isolated(name), marks].filter(Boolean).join(' ');
+    const rows = passages.map(({ text, language }) => directedRow(text, runsRightToLeft(text, language)));
+    yield gap + [label, ...rows].join('\n');
+    gap = '\n\n';
+  }
+  yield '\n';
 }
+
+export const transcriptText = (transcript: Transcript): string => [...textParts(transcript)].join('');

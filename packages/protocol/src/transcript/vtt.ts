@@ -1,10 +1,20 @@
-import { LANGUAGES, UNDETERMINED } from '../languages.ts';
-import { characterCount, singleLine } from '../text.ts';
+import { UNDETERMINED } from '../languages.ts';
+import { singleLine } from '../text.ts';
+import { directedRow, runsRightToLeft } from './direction.ts';
 import { entriesOf, type Entry, type Transcript } from './entries.ts';
+import { widthOf, wrappable } from './rows.ts';
 
-/** A line records only when it began, so its cue lasts as long as unhurried speech of its length would. */
-const MS_PER_CHARACTER = { spaced: 80, unspaced: 220 };
-const CUE_MS = { min: 2000, max: 30_000 };
+const ROWS_PER_CUE = 2;
+/** Less can't be read, however short the speech was. */
+const SHORTEST_LINE_MS = 1000;
+const SHORTEST_CUE_MS = 200;
+/** A line that doesn't know its length lasts as long as unhurried speech would. */
+const ESTIMATE = { msPerWidth: 80, minMs: 2000, maxMs: 30_000 };
+
+interface Cue {
+  startMs: number;
+  text: string;
+}
 
 const escaped = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 
@@ -13,36 +23,73 @@ function timestamp(ms: number): string {
   return `${hours}:${new Date(ms).toISOString().slice(14, 23)}`;
 }
 
-function durationMs({ passages, gapMs }: Entry): number {
-  if (gapMs !== undefined) return Math.max(CUE_MS.min, gapMs);
-  const needs = passages.map(({ language, text }) => {
-    const spaced = language === UNDETERMINED || LANGUAGES[language].spaced;
-    return characterCount(text) * MS_PER_CHARACTER[spaced ? 'spaced' : 'unspaced'];
+function lengthMs({ durationMs, passages: [said] }: Entry): number {
+  if (durationMs !== undefined) return Math.max(SHORTEST_LINE_MS, durationMs);
+  return Math.min(ESTIMATE.maxMs, Math.max(ESTIMATE.minMs, widthOf(said?.text ?? '') * ESTIMATE.msPerWidth));
+}
+
+/** What each of a line's cues shows: two rows of it, or one row of it over one of its translation. */
+function screensOf({ passages, marks }: Entry): { rows: string[]; weight: number }[] {
+  const shown = passages.length > 0 ? passages : [{ language: UNDETERMINED, text: '' } as const];
+  const parts = shown.map(({ language, text }, index) => ({
+    language,
+    rightToLeft: runsRightToLeft(text, language),
+    ...wrappable(index === shown.length - 1 ? `${text} ${marks}` : text),
+  }));
+  const rowCount = Math.max(...parts.map(({ fewestRows }) => fewestRows));
+  const rowsOfEach = ROWS_PER_CUE / parts.length;
+  const screens = Array.from({ length: Math.ceil(rowCount / rowsOfEach) }, () => ({ rows: [] as string[], weight: 0 }));
+  for (const part of parts) {
+    part.rows(rowCount).forEach((row, index) => {
+      const screen = screens[Math.floor(index / rowsOfEach)]!;
+      const text = escaped(directedRow(row, part.rightToLeft));
+      screen.rows.push(passages.length > 0 ? `<lang ${part.language}>${text}</lang>` : text);
+      screen.weight += widthOf(row) + 1;
+    });
+  }
+  return screens;
+}
+
+/** A line's cues share its time by their length, and give way to the speaker's next line. */
+function cuesOf(entry: Entry, nextMs = Infinity): Cue[] {
+  const { offsetMs, name } = entry;
+  const screens = screensOf(entry);
+  const wholeMs = Math.min(lengthMs(entry), nextMs > offsetMs ? nextMs - offsetMs : Infinity);
+  const total = screens.reduce((sum, { weight }) => sum + weight, 0);
+  let [endMs, passed] = [offsetMs, 0];
+  return screens.map(({ rows, weight }) => {
+    const startMs = endMs;
+    passed += weight;
+    endMs = Math.max(startMs + SHORTEST_CUE_MS, Math.round(offsetMs + (wholeMs * passed) / total));
+    const said = name ? `<v ${escaped(name)}>${rows.join('\n')}</v>` : rows.join('\n');
+    return { startMs, text: `\n${timestamp(startMs)} --> ${timestamp(endMs)}\n${said}\n` };
   });
-  return Math.min(CUE_MS.max, Math.max(CUE_MS.min, ...needs));
 }
 
-function cueOf(entry: Entry, endMs: number): string {
-  const { offsetMs, name, marks, passages } = entry;
-  const said = passages.map(({ language, text }) => `<lang ${language}>${escaped(text)}</lang>`).join('\n');
-  const text = [said, escaped(marks)].filter(Boolean).join(' ');
-  return `${timestamp(offsetMs)} --> ${timestamp(endMs)}\n${name ? `<v ${escaped(name)}>${text}</v>` : text}`;
-}
-
-/** WebVTT. A cue gives way to its speaker's next one, and overlaps those of people who spoke at the same time. */
-export function transcriptVtt(transcript: Transcript): string {
-  const nextStartMs = new Map<string, number>();
-  const cues = entriesOf(transcript)
-    .reverse()
-    .map((entry) => {
-      const { name, offsetMs } = entry;
-      const endMs = Math.min(offsetMs + durationMs(entry), nextStartMs.get(name) ?? Infinity);
-      nextStartMs.set(name, offsetMs);
-      return cueOf(entry, endMs > offsetMs ? endMs : offsetMs + CUE_MS.min);
-    })
-    .reverse();
+/** WebVTT, in parts, so that a server can pause. The cues of people who spoke at the same time overlap. */
+export function* vttParts(transcript: Transcript): Generator<string> {
   // A comment knows no escapes, and only an arrow or a blank line would end it.
   const heading = transcript.heading.map((line) => singleLine(line).replaceAll('-->', '→')).filter(Boolean);
-  const note = heading.length > 0 ? [['NOTE', ...heading].join('\n')] : [];
-  return `${['WEBVTT', ...note, ...cues].join('\n\n')}\n`;
+  yield heading.length > 0 ? `WEBVTT\n\nNOTE\n${heading.join('\n')}\n` : 'WEBVTT\n';
+
+  const entries: Entry[] = [];
+  const latestOf = new Map<string, Entry>();
+  const nextMs = new Map<Entry | undefined, number>();
+  for (const entry of entriesOf(transcript)) {
+    entries.push(entry);
+    if (entry.speakerId !== undefined) {
+      nextMs.set(latestOf.get(entry.speakerId), entry.offsetMs);
+      latestOf.set(entry.speakerId, entry);
+    }
+    yield '';
+  }
+
+  const cues: Cue[] = [];
+  for (const entry of entries) {
+    cues.push(...cuesOf(entry, nextMs.get(entry)));
+    yield '';
+  }
+  for (const { text } of cues.sort((a, b) => a.startMs - b.startMs)) yield text;
 }
+
+export const transcriptVtt = (transcript: Transcript): string => [...vttParts(transcript)].join('');

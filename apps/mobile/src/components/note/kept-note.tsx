@@ -6,7 +6,7 @@ import { Fetched } from '@/components/records/fetched';
 import { Button, Card, Text } from '@/components/ui';
 import type { MemberAccess } from '@/features/meetings/member-access';
 import { useSaveNote } from '@/features/note/hooks/use-save-note';
-import { type Line, noteLines } from '@/features/note/lines';
+import { type NoteLine as Line, noteLines } from '@mvm/protocol/transcript';
 import { failureCode, request } from '@/services/api';
 import { NoteLine } from './note-line';
 

@@ -1,6 +1,6 @@
 import { Text as NativeText, View } from 'react-native';
 import { Text } from '@/components/ui';
-import type { Line } from '@/features/note/lines';
+import type { NoteLine as Line } from '@mvm/protocol/transcript';
 
 const INDENT = 24;
 

@@ -3,7 +3,7 @@ import { Banner } from '@/components/ui';
 import { useCallSession } from '@/features/call/hooks/use-call';
 import { useNote } from '@/features/note/hooks/use-note';
 import { useSaveNote } from '@/features/note/hooks/use-save-note';
-import { noteLines } from '@/features/note/lines';
+import { noteLines } from '@mvm/protocol/transcript';
 
 function Offer({ contentJson }: { contentJson: string }) {
   const { t } = useTranslation('note');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { baseKeymap } from 'prosemirror-commands';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { noteLines, noteText } from './lines';
+import { noteLines, noteText } from '@mvm/protocol/transcript';
 import { meet } from './testing/people';
 
 vi.mock('@/services/api', async () => ({ ...(await import('@/services/api/errors')), request: vi.fn() }));

@@ -6,7 +6,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { deviceStorage } from '@/services/storage';
 import { ACTIONS, KEYS } from './editor/commands';
 import { DRAFTS_KEY, dropExpiredDrafts } from './kept-drafts';
-import { noteLines, noteText } from './lines';
+import { noteLines, noteText } from '@mvm/protocol/transcript';
 import { NoteServer } from './testing/network';
 import { meet, Person } from './testing/people';
 

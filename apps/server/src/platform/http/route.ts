@@ -38,7 +38,15 @@ type Answer<Name extends RouteName> = Name extends typeof DOWNLOAD
     : Promise<RouteReply<Name>> | RouteReply<Name>;
 
 /** Serves one of the protocol's routes. The handler runs only for the stated caller, with checked input. */
-export type AddRoute = <Name extends RouteName>(name: Name, handle: (call: Call<Name>) => Answer<Name>) => void;
+export interface AddRoute {
+  <Name extends RouteName>(name: Name, handle: (call: Call<Name>) => Answer<Name>): void;
+  /** What a route would answer a member, so that what is built from it follows the route's own rules. */
+  read<Name extends Reading>(name: Name, call: Omit<Call<Name>, 'body' | 'request'>): Promise<Awaited<Answer<Name>>>;
+}
+
+type Reading = {
+  [Name in RouteName]: (typeof ROUTES)[Name] extends { method: 'GET'; caller: 'member' } ? Name : never;
+}[RouteName];
 
 type Schemas = Partial<Record<'params' | 'query' | 'body' | 'reply', z.ZodType>>;
 
@@ -64,7 +72,10 @@ export function createRouter(app: FastifyInstance, identify: Identify): AddRoute
   app.decorateRequest('caller');
   const inLine = createTurns();
 
-  return (name, handle) => {
+  const handlers = new Map<RouteName, (call: never) => unknown>();
+
+  function add<Name extends RouteName>(name: Name, handle: (call: Call<Name>) => Answer<Name>): void {
+    handlers.set(name, handle);
     const { method, path, caller } = ROUTES[name];
     const { params, query, body, reply: answer }: Schemas = ROUTE_SCHEMAS[name];
     const success = name === DOWNLOAD ? {} : answer ? { 200: answer } : { 204: z.undefined() };
@@ -100,5 +111,8 @@ export function createRouter(app: FastifyInstance, identify: Identify): AddRoute
     };
     if (name === UPLOAD) addUploadRoute(app, route);
     else app.route(route);
-  };
+  }
+
+  const read = async (name: Reading, call: object) => await handlers.get(name)?.(call as never);
+  return Object.assign(add, { read: read as AddRoute['read'] });
 }

@@ -1,8 +1,8 @@
-import { transcriptFileName } from '@mvm/protocol/transcript';
+import { type NoteLine as Line, noteText, transcriptFileName } from '@mvm/protocol/transcript';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/features/call/hooks/use-action';
 import { saveFile } from '@/utils/save-file';
-import { type Line, noteText } from '../lines';
+
 
 /** Saves a note to the device. `editedAt` is by default the time of saving. */
 export function useSaveNote(title: string, lines: () => Line[], editedAt?: Date) {

@@ -1,13 +1,13 @@
-import type { NoteNode } from '@mvm/protocol/note';
+import type { NoteNode } from '../note/schema.ts';
 
-export interface Span {
+interface Span {
   text: string;
   bold: boolean;
   italic: boolean;
 }
 
 /** A paragraph or heading of a note. */
-export interface Line {
+export interface NoteLine {
   isHeading: boolean;
   /** How many lists it is in. */
   depth: number;
@@ -21,7 +21,7 @@ function spanOf({ text = '\n', marks = [] }: NoteNode): Span {
   return { text, bold: names.includes('bold'), italic: names.includes('italic') };
 }
 
-function linesIn({ type, content = [] }: NoteNode, depth: number): Line[] {
+function linesIn({ type, content = [] }: NoteNode, depth: number): NoteLine[] {
   if (type === 'paragraph' || type === 'heading') {
     return [{ isHeading: type === 'heading', depth, spans: content.map(spanOf) }];
   }
@@ -33,13 +33,13 @@ function linesIn({ type, content = [] }: NoteNode, depth: number): Line[] {
 }
 
 /** A note to read, without the editor's code. A note with nothing but blank lines has none. */
-export function noteLines(contentJson: string): Line[] {
+export function noteLines(contentJson: string): NoteLine[] {
   const lines = linesIn(JSON.parse(contentJson) as NoteNode, 0);
   return lines.some(({ spans }) => spans.some(({ text }) => text.trim())) ? lines : [];
 }
 
 /** Plain text, which every device opens and in which nothing that people typed can act as markup. */
-export const noteText = (lines: Line[]): string =>
+export const noteText = (lines: NoteLine[]): string =>
   lines
     .map(({ depth, marker, spans }) => {
       const start = '  '.repeat(marker ? depth - 1 : depth) + (marker ? `${marker} ` : '');
