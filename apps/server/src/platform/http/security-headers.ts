@@ -1,4 +1,5 @@
 import type { FastifyHelmetOptions } from '@fastify/helmet';
+import { PLAIN_PAGE_SCRIPT } from './plain-page.ts';
 
 export function securityHeaders(publicUrl: string | undefined): FastifyHelmetOptions {
   const site = publicUrl ? new URL(publicUrl) : undefined;
@@ -8,7 +9,7 @@ export function securityHeaders(publicUrl: string | undefined): FastifyHelmetOpt
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        scriptSrc: ["'self'"],
+        scriptSrc: ["'self'", PLAIN_PAGE_SCRIPT],
         // React Native for Web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
