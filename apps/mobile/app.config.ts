@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join, parse } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import english from './assets/locales/en.json';
 import { version } from './package.json';
@@ -13,7 +15,9 @@ const server = process.env.MVM_APP_SERVER ? new URL(process.env.MVM_APP_SERVER) 
 const linkHost = server?.protocol === 'https:' && /\.[a-z]/.test(server.hostname) ? server.hostname : undefined;
 
 /** The interface languages, under the names that the systems know them by. */
-const LOCALES = ['en', 'ja', 'zh-Hans', 'zh-Hant', 'ko', 'es', 'fr', 'de'];
+const LOCALES = readdirSync(join(__dirname, 'assets/locales'))
+  .filter((name) => name.endsWith('.json'))
+  .map((name) => parse(name).name);
 
 const ios: ExpoConfig['ios'] = {
   bundleIdentifier: APP_ID,
@@ -23,6 +27,7 @@ const ios: ExpoConfig['ios'] = {
   associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
   entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
   infoPlist: {
+    // Among them is one for Photos, without which the share sheet's Save Image crashes the app.
     ...english.ios,
     // Not `voip`, which App Review allows only with CallKit and push.
     UIBackgroundModes: ['audio'],
@@ -94,6 +99,15 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/mark.png' },
   plugins: [
     [
+      'expo-build-properties',
+      {
+        // Built with the iOS 27 SDK, an app without scenes is ended at launch.
+        ios: { enableSceneSupport: true },
+        // WebRTC 144.2.0's own rule misses this package, so a minified build would crash at launch.
+        android: { extraProguardRules: '-keep class livekit.org.jni_zero.** { *; }' },
+      },
+    ],
+    [
       'expo-splash-screen',
       {
         image: './assets/splash.png',
@@ -117,7 +131,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    'expo-localization',
+    // No interface language runs right to left, and Android would mirror the English one on a phone set to Arabic.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     './plugins/with-encrypted-transport.ts',
     './plugins/with-fonts.ts',

@@ -1,8 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
-import { LANGUAGE_CODES } from '@mvm/protocol';
 import { create as readFont } from 'fontkitten';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ROOT } from '../setup/run.ts';
@@ -10,7 +8,7 @@ import { linkedPackages, prebuild } from './prebuild.ts';
 
 const APP_ID = 'org.example.check';
 const GROUPS = { 'com.apple.security.application-groups': [`group.${APP_ID}`] };
-const LOCALES = LANGUAGE_CODES.flatMap((code) => (code === 'zh' ? ['zh-Hans', 'zh-Hant'] : [code]));
+const LOCALES = readdirSync(join(ROOT, 'apps/mobile/assets/locales')).map((name) => basename(name, '.json'));
 const WEBRTC = join(ROOT, 'node_modules/@livekit/react-native-webrtc');
 
 // The readers that Expo itself uses for these files.
@@ -28,6 +26,27 @@ afterAll(() => built && rmSync(built, { recursive: true }));
 const text = (path, root = built) => readFileSync(join(root, path), 'utf8');
 const kotlin = (name) => text(`android/app/src/main/java/${APP_ID.replaceAll('.', '/')}/${name}.kt`);
 const attributes = (elements = []) => elements.map(({ $ }) => $);
+
+it('has the system’s prompts in every language of the interface', () => {
+  const catalogues = readdirSync(join(ROOT, 'apps/mobile/src/config/locales'));
+  const wanted = catalogues.flatMap((code) => (code === 'zh' ? ['zh-Hans', 'zh-Hant'] : [code]));
+  expect(LOCALES).toEqual(expect.arrayContaining(wanted));
+});
+
+it('has a WebRTC that trusts the system’s authorities for TURN, as it does from 144.7559.13', () => {
+  const builds = ['android/build.gradle', 'livekit-react-native-webrtc.podspec'].map(
+    (path) => /\d{3}\.\d{4}\.\d+/.exec(text(path, WEBRTC))[0],
+  );
+  expect(builds.filter((build) => build.localeCompare('144.7559.13', 'en', { numeric: true }) < 0)).toEqual([]);
+});
+
+it('has one copy of each LiveKit library, though the Expo plugin asks for an older one', () => {
+  const paths = Object.keys(JSON.parse(text('package-lock.json', ROOT)).packages);
+  expect(paths.filter((path) => /@livekit\/react-native(-webrtc)?$/.test(path))).toEqual([
+    'node_modules/@livekit/react-native',
+    'node_modules/@livekit/react-native-webrtc',
+  ]);
+});
 
 describe('the Android project', () => {
   const MANIFEST = 'src/main/AndroidManifest.xml';
@@ -133,6 +152,16 @@ describe('the Android project', () => {
     });
   });
 
+  it('isn’t mirrored on a phone that is set to Arabic', () => {
+    expect(text('android/app/src/main/res/values/strings.xml')).toMatch(/ExpoLocalization_supportsRTL"[^>]*>false</);
+  });
+
+  it('keeps WebRTC’s JNI classes when minified, for as long as WebRTC’s own rules don’t', () => {
+    const rule = '-keep class livekit.org.jni_zero.** { *; }';
+    expect(text('android/consumer-rules.pro', WEBRTC)).not.toContain(rule);
+    expect(text('android/app/proguard-rules.pro')).toContain(rule);
+  });
+
   it('backs nothing up, and leaves out Google’s barcode scanner', () => {
     expect(application.$['android:allowBackup']).toBe('false');
     expect(text('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
@@ -151,8 +180,8 @@ describe('the iOS project', () => {
   });
   const setting = (target, name) => unquoted(project.getBuildProperty(name, 'Release', target));
 
-  it('says why it wants the camera, the microphone and the local network in every language, and wants no more', () => {
-    const keys = ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription', 'NSMicrophoneUsageDescription'];
+  it('says why it wants the camera, the microphone, the local network and Photos in every language, and wants no more', () => {
+    const keys = ['Camera', 'LocalNetwork', 'Microphone', 'PhotoLibraryAdd'].map((name) => `NS${name}UsageDescription`);
     expect(Object.keys(info).filter((key) => key.endsWith('UsageDescription'))).toEqual(keys);
     const wordings = LOCALES.flatMap((locale) => {
       const strings = text(`ios/${APP}/Supporting/${locale}.lproj/InfoPlist.strings`);
@@ -186,18 +215,35 @@ describe('the iOS project', () => {
   });
 
   it('allows plain HTTP only on the local network, and only in a Debug build', () => {
-    expect(info.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
+    const plistOf = (build) => readPlist(join('ios', unquoted(project.getBuildProperty('INFOPLIST_FILE', build, APP))));
+    expect(info.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false });
+    expect(plistOf('Release')).toEqual(info);
+    expect(plistOf('Debug')).toEqual({
+      ...info,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    });
+  });
+
+  it('has no script that waits for the built Info.plist, which with an extension is a cycle to Xcode', () => {
     const phases = Object.values(project.hash.project.objects.PBXShellScriptBuildPhase);
-    const script = JSON.parse(phases.find(({ name }) => name?.includes('HTTPS')).shellScript);
-    const edit = (CONFIGURATION) =>
-      execFileSync('/bin/sh', ['-c', script.replace('/usr/libexec/PlistBuddy', 'printf "%s\\n"')], {
-        env: { CONFIGURATION, TARGET_BUILD_DIR: 'my build', INFOPLIST_PATH: 'Info.plist' },
-        encoding: 'utf8',
-      });
-    expect(edit('Debug')).toBe('');
-    expect(edit('Release')).toBe(
-      '-c\nSet :NSAppTransportSecurity:NSAllowsLocalNetworking false\nmy build/Info.plist\n',
-    );
+    const inputs = phases.flatMap(({ inputPaths = [] }) => inputPaths);
+    expect(inputs).not.toEqual([]);
+    expect(inputs.filter((path) => /INFOPLIST|Info\.plist|TARGET_BUILD_DIR/.test(path))).toEqual([]);
+  });
+
+  it('starts in a scene, whose delegate hands links to React Native whether the app was running or not', () => {
+    const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } = info.UIApplicationSceneManifest;
+    expect(UIApplicationSupportsMultipleScenes).toBe(false);
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const scene = text('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift', ROOT);
+    expect(scene).toContain(`@objc(${UISceneDelegateClassName})`);
+    for (const way of ['launchOptions: Self.launchOptions(', 'openURLContexts', 'continue userActivity']) {
+      expect(scene).toContain(way);
+    }
+
+    const app = text(`ios/${APP}/AppDelegate.swift`);
+    expect(app).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+    expect(app).not.toMatch(/startReactNative|UIWindow\(/);
   });
 
   it('has the fonts that Android has, and finds them under the same names', () => {
@@ -224,8 +270,9 @@ describe('the iOS project', () => {
     const extension = project.pbxTargetByName('Broadcast');
     expect(unquoted(extension.productType)).toBe('com.apple.product-type.app-extension');
     expect(extension.fileSystemSynchronizedGroups).toMatchObject([{ comment: 'broadcast' }]);
-    // A script that edits Info.plist after the embedding makes a cycle in Xcode.
-    expect(project.pbxTargetByName(APP).buildPhases.at(-1).comment).toBe('Embed Foundation Extensions');
+    expect(project.pbxTargetByName(APP).buildPhases.map(({ comment }) => comment)).toContain(
+      'Embed Foundation Extensions',
+    );
 
     expect(info.RTCScreenSharingExtension).toBe(`${APP_ID}.broadcast`);
     expect(info.RTCAppGroupIdentifier).toBe(`group.${APP_ID}`);

@@ -1,9 +1,11 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
+  withFinalizedMod,
+  withInfoPlist,
   withPlugins,
   withXcodeProject,
   type ConfigPlugin,
@@ -46,29 +48,47 @@ const withAndroidPolicy: ConfigPlugin = (config) =>
 
 /** The part of the `xcode` package that is used here. It has no types. */
 interface XcodeProject {
-  getFirstTarget(): { uuid: string; firstTarget: { buildPhases: { comment?: string }[] } };
-  addBuildPhase(files: [], type: string, name: string, target: string, options: object): void;
+  pbxXCBuildConfigurationSection(): Record<string, { name?: string; buildSettings?: Record<string, string> }>;
 }
 
-const PHASE = 'Allow only HTTPS in a release';
-const BUILT_PLIST = '${TARGET_BUILD_DIR}/${INFOPLIST_PATH}';
+/** Paths within `ios/`. CocoaPods adds React Native's keys to every file of this name. */
+const plistsOf = (app = '') => ({ release: `${app}/Info.plist`, debug: `${app}/Debug/Info.plist` });
 
-/** Every configuration shares one Info.plist, so Metro's exception is taken out of the built copy. */
 const withIosPolicy: ConfigPlugin = (config) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.NSAppTransportSecurity = { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false };
+    return mod;
+  });
+
+/** Metro's exception gets a file of its own. A script that edits the built one makes a cycle with the extension. */
+const withDebugPlistFile: ConfigPlugin = (config) =>
+  withFinalizedMod(config, [
+    'ios',
+    async (mod) => {
+      const { platformProjectRoot: root, projectName } = mod.modRequest;
+      const { release, debug } = plistsOf(projectName);
+      const plist = await readFile(join(root, release), 'utf8');
+      await mkdir(dirname(join(root, debug)), { recursive: true });
+      await writeFile(
+        join(root, debug),
+        plist.replace(/(?<=<key>NSAllowsLocalNetworking<\/key>\s*)<false\/>/, '<true/>'),
+      );
+      return mod;
+    },
+  ]);
+
+const withDebugPlist: ConfigPlugin = (config) =>
   withXcodeProject(config, (mod) => {
-    const project = mod.modResults as XcodeProject;
-    const { uuid, firstTarget } = project.getFirstTarget();
-    if (firstTarget.buildPhases.some(({ comment }) => comment === PHASE)) return mod;
-    project.addBuildPhase([], 'PBXShellScriptBuildPhase', PHASE, uuid, {
-      shellPath: '/bin/sh',
-      inputPaths: ['"$(TARGET_BUILD_DIR)/$(INFOPLIST_PATH)"'],
-      shellScript: `[ "$CONFIGURATION" = Debug ] || /usr/libexec/PlistBuddy -c "Set :NSAppTransportSecurity:NSAllowsLocalNetworking false" "${BUILT_PLIST}"`,
-    });
+    const { release, debug } = plistsOf(mod.modRequest.projectName);
+    const configurations = (mod.modResults as XcodeProject).pbxXCBuildConfigurationSection();
+    for (const { name, buildSettings } of Object.values(configurations)) {
+      if (name === 'Debug' && buildSettings?.INFOPLIST_FILE === release) buildSettings.INFOPLIST_FILE = debug;
+    }
     return mod;
   });
 
 /** A release speaks only HTTPS and WSS. One prebuild serves it and a development build alike. */
 const withEncryptedTransport: ConfigPlugin = (config) =>
-  withPlugins(config, [withAndroidPolicyFiles, withAndroidPolicy, withIosPolicy]);
+  withPlugins(config, [withAndroidPolicyFiles, withAndroidPolicy, withIosPolicy, withDebugPlistFile, withDebugPlist]);
 
 export default withEncryptedTransport;

@@ -9,7 +9,10 @@ const IMPORTS = [
 
 const METHODS = `
   override fun onActivityResult(requestCode: Int, resultCode: Int, data: Intent?) {
-    if (resultCode == RESULT_OK && data?.hasExtra("android.media.projection.extra.EXTRA_MEDIA_PROJECTION") == true) {
+    // MediaProjectionManager.getMediaProjection reads this extra, so every consent that can work has it.
+    // Another app's result may hold extras that can't be unpacked here.
+    val consent = runCatching { data?.hasExtra("android.media.projection.extra.EXTRA_MEDIA_PROJECTION") }
+    if (resultCode == RESULT_OK && consent.getOrNull() == true) {
       MediaProjectionService.launch(this)
       awaitProjectionService(100) { super.onActivityResult(requestCode, resultCode, data) }
     } else {
