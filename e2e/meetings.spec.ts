@@ -81,7 +81,7 @@ test('an edit that fails keeps the form, and one that succeeds shows at once', a
   await host.open(page, `/app/meetings/${id}`);
   await button(page, 'Edit').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('<b>Q3</b> 価格');
-  await page.getByLabel('Date', { exact: true }).fill('2030-05-01');
+  await page.getByLabel('Date', { exact: true }).fill('2130-05-01');
   await button(page, 'Save').click();
   await expect(shown(page, 'Enter the whole date and time, or clear it')).toBeVisible();
   await page.getByLabel('Time', { exact: true }).fill('09:30');
@@ -120,7 +120,7 @@ test('an edit that fails keeps the form, and one that succeeds shows at once', a
   await expect(page.getByRole('heading', { name: '<b>Q3</b> 価格' })).toBeVisible();
   const saved = await host.send('GET', `/meetings/${id}`);
   expect(saved).toMatchObject({ autoAdmit: false, everyoneContributes: false });
-  expect(Date.parse(saved.startAt)).toBe(Date.parse('2030-05-01T00:30Z'));
+  expect(Date.parse(saved.startAt)).toBe(Date.parse('2130-05-01T00:30Z'));
 });
 
 test('Home keeps its list offline, read-only, until the host signs out', async ({ openPerson, request }) => {
@@ -191,4 +191,66 @@ test('a long list starts with the next meetings, and shows the rest when asked',
   await button(page, 'Show more').click();
   await expect(shown(page, /review$/)).toHaveText(titles);
   await expect(button(page, 'Show more')).toHaveCount(0);
+});
+
+test('Create refuses a past time, makes one meeting however often it is tried, and passes no tap on', async ({
+  openPerson,
+  request,
+}) => {
+  const host = await newHost(request);
+  const page = await openPerson({ timezoneId: 'Europe/Berlin' });
+  await host.open(page, '/app/new');
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await title.fill('First try');
+  await page.getByLabel('Date', { exact: true }).fill('2001-05-01');
+  await page.getByLabel('Time', { exact: true }).fill('09:30');
+  await button(page, 'Create').click();
+  await expect(shown(page, 'That start time has passed')).toBeVisible();
+
+  await page.getByLabel('Date', { exact: true }).fill('2130-05-01');
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  const loseAnswer = async (route) => {
+    await host.send('POST', '/meetings', route.request().postDataJSON());
+    await route.abort();
+  };
+  await page.route('/meetings', loseAnswer, { times: 1 });
+  await button(page, 'Create').click();
+  await expect(shown(page, 'Can’t reach the server')).toBeVisible();
+
+  await title.fill('Second try');
+  // What a second tap would hit, at the very moment when Start takes Create's place.
+  await page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      const start = document.querySelector('[aria-label=Start]');
+      if (!start) return;
+      observer.disconnect();
+      const { x, y, width, height } = start.getBoundingClientRect();
+      document.body.dataset.hitsStart = String(
+        start.contains(document.elementFromPoint(x + width / 2, y + height / 2)),
+      );
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await button(page, 'Create').tap();
+  await expect(page.locator('body')).toHaveAttribute('data-hits-start', 'false');
+  expect(await host.send('GET', '/meetings')).toMatchObject([
+    { title: 'Second try', repeats: { every: 'week', timeZone: 'Europe/Berlin' } },
+  ]);
+});
+
+test('a host at their own ended link meets again, and the link works once more', async ({ openPerson, request }) => {
+  const host = await newHost(request);
+  const { id, code } = await host.create();
+  for (const step of ['start', 'end']) await host.send('POST', `/meetings/${id}/${step}`);
+  const page = await openPerson();
+  await host.open(page, `/j/${code}`);
+  await button(page, 'Open your meeting').click();
+  await button(page, 'Meet again').click();
+  await button(page, 'Schedule').click();
+  await expect(button(page, 'Start')).toBeVisible();
+  expect(await host.send('POST', '/meetings/preview', { code })).toMatchObject({ state: 'scheduled' });
+
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: /Weekly sync.*Ended/ }).click();
+  await button(page, 'Open the next meeting').click();
+  await expect(button(page, 'Start')).toBeVisible();
 });

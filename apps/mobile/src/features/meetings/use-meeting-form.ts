@@ -48,11 +48,11 @@ export function useMeetingForm(meeting: Meeting | undefined, onSaved: (saved: Me
       repeats: values.repeats === 'never' ? null : { every: values.repeats, timeZone: timeZoneOf(meeting) },
     };
     if (!meeting) return createMeeting({ ...settings, requestId });
-    sent.current = [...sent.current, ...changedFields(values, saved)];
+    sent.current = [...sent.current, ...changedFields(values, form.initialValues)];
     return sent.current.length > 0 ? editMeeting(meeting.id, only(settings, sent.current)) : meeting;
   }
 
-  const form = useForm({
+  const form = useForm<Values>({
     initialValues: saved,
     validationSchema: object({
       title: textRule(t, LENGTHS.title),

@@ -1,4 +1,5 @@
 import {
+  LANGUAGE_CODES,
   Refusal,
   ROUTES,
   type LanguageCode,
@@ -24,6 +25,9 @@ interface Request<Name extends RouteName> {
 
 type Handlers = { [Name in RouteName]?: (request: Request<Name>) => RouteReply<Name> };
 type Schemas = Partial<Record<'params' | 'body' | 'query' | 'reply', { parse(value: unknown): unknown }>>;
+
+const settingsIn = ({ repeats, ...rest }: RouteBody<'editMeeting'>) =>
+  ({ ...rest, ...(repeats !== undefined && { repeats: repeats ?? undefined }) }) as Partial<Meeting>;
 
 /** The REST API, with one host and fixed tokens. What goes in and out must pass the protocol's own schemas. */
 export class MemoryServer {
@@ -54,8 +58,9 @@ export class MemoryServer {
     signOut: () => undefined,
     me: () => HOST,
     listMeetings: () => [this.records.meeting],
-    createMeeting: ({ body }) =>
-      this.records.changeMeeting({ ...body, languages: body.languages as LanguageCode[], state: 'scheduled' }),
+    createMeeting: ({ body }) => this.records.changeMeeting({ ...settingsIn(body), state: 'scheduled' }),
+    editMeeting: ({ body }) => this.records.changeMeeting(settingsIn(body)),
+    listLanguages: () => ({ languages: [...LANGUAGE_CODES] }),
     checkLanguages: () => ({ untranslated: [] }),
     startMeeting: () => this.records.changeMeeting({ state: 'live' }),
     getTerms: () => ({ terms: this.records.terms }),
