@@ -39,14 +39,14 @@ function Presentation({ seat, ...presented }: Presented & { seat: Seat }) {
         <View className="absolute inset-0 justify-center px-2" style={{ backgroundColor: colors.surface }}>
           {!outcome ? (
             <Spinner />
-          ) : unreachable ? (
+          ) : outcome.reason === 'unreachable' ? (
             <Banner
               status="error"
               message={t('app:error.unreachable')}
               action={{ label: t('app:common.retry'), onPress: () => setOutcome(undefined) }}
             />
           ) : (
-            <Banner status="muted" message={t('present.unreadable')} />
+            <Banner status="muted" message={t(`present.${outcome.reason}`)} />
           )}
         </View>
       )}
