@@ -16,3 +16,10 @@ export function leadingOfLanguage(tag: string | undefined): number {
   const code = tag && languageOfTag(tag);
   return code ? leadingOf(LANGUAGES[code].nativeName.toUpperCase()) : 0;
 }
+
+export function withRoomFor(
+  text: string,
+  { fontSize = 0, lineHeight = 0 }: { fontSize?: number; lineHeight?: number },
+) {
+  return { fontSize, lineHeight: Math.max(lineHeight, Math.round(fontSize * leadingOf(text))) };
+}

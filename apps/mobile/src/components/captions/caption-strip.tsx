@@ -36,7 +36,7 @@ export function CaptionStrip({ area, place, ...actions }: StripActions & { area:
   // A height that suits faces would hide most of a page.
   const [rowsUnderPage, setRowsUnderPage] = useState<number>();
   const isUnderPage = place.neighbour === 'presentation';
-  const wishes = { textSize, fontScale: useFontScale(), rows: isUnderPage ? rowsUnderPage : stripRows };
+  const wishes = { language, textSize, fontScale: useFontScale(), rows: isUnderPage ? rowsUnderPage : stripRows };
   const layout = stripLayout(area, place, wishes);
   const { width, height, fontSize, rowWidth, rows, head, hasFoot, mostRows } = layout;
   return (
@@ -47,7 +47,7 @@ export function CaptionStrip({ area, place, ...actions }: StripActions & { area:
         <StripHandle
           rows={rows}
           mostRows={mostRows}
-          rowHeight={rowHeightOf(fontSize)}
+          rowHeight={rowHeightOf(fontSize, language)}
           onRows={isUnderPage ? setRowsUnderPage : (wanted) => rememberForCaptions({ stripRows: wanted })}
         />
       )}

@@ -6,8 +6,10 @@ import { useHasLasted } from '@/features/captions/hooks/use-has-lasted';
 import { useSelfId, useViewer } from '@/features/captions/hooks/use-viewer';
 import { readingOf } from '@/features/captions/reading';
 import { awaitedOf } from '@/features/captions/roll/sentences';
-import { splitWords, wordOf, wrap } from '@/features/captions/roll/words';
-import { originalRowHeightOf } from '@/features/captions/strip-layout';
+import { rowsOf } from '@/features/captions/roll/words';
+import { ORIGINAL_LEADING } from '@/features/captions/strip-layout';
+import { directionOf } from '@/utils/direction';
+import { leadingOf, leadingOfLanguage } from '@/utils/leading';
 import { Glide } from './glide';
 import { RowText } from './row-text';
 
@@ -26,13 +28,14 @@ interface Props {
   language: LanguageCode;
   fontSize: number;
   width: number;
-  rows: number;
+  /** It takes as many whole rows as fit. */
+  height: number;
   /** Otherwise only while there is no translation. */
   always: boolean;
 }
 
 /** The end of the newest line as it was said. It has rows of its own, so that it never pushes a translation away. */
-export function OriginalRows({ language, fontSize, width, rows, always }: Props) {
+export function OriginalRows({ language, fontSize: wanted, width, height, always }: Props) {
   const entry = useCaptions((state) => entryToShow(state, language));
   const { convert } = useViewer();
   // Speakers always see their own words, so that they can tell when they were misheard.
@@ -42,11 +45,13 @@ export function OriginalRows({ language, fontSize, width, rows, always }: Props)
   const isLate = useHasLasted(awaited && entry.line.id, PATIENCE_MS);
   const passage = isWanted ? (reading?.original ?? awaited) : isLate ? awaited : undefined;
 
-  const [ems, lineHeight] = [width / fontSize, originalRowHeightOf(fontSize)];
-  const all = wrap(
-    splitWords(passage?.text ?? '', ems).map((text) => wordOf('large', text)),
-    ems,
-  );
+  const text = passage?.text ?? '';
+  const leading = Math.max(ORIGINAL_LEADING, leadingOfLanguage(passage?.language), leadingOf(text));
+  const lineHeight = Math.min(height, Math.round(wanted * leading));
+  const fontSize = Math.min(wanted, height / leading);
+  const rows = Math.floor(height / lineHeight);
+  const all = rowsOf(text, width / fontSize);
+  const direction = directionOf(text, passage?.language);
   return (
     <View className="overflow-hidden" style={{ width, height: rows * lineHeight }}>
       {passage && (
@@ -58,9 +63,10 @@ export function OriginalRows({ language, fontSize, width, rows, always }: Props)
                 variant="original"
                 color="muted"
                 lang={passage.language}
+                dir={direction}
                 style={{ fontSize, lineHeight }}
               >
-                {row.map(({ text }) => text).join('')}
+                {row}
               </RowText>
             ))}
           </View>

@@ -1,27 +1,12 @@
 import { memo } from 'react';
 import { Platform, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui';
-import { SMALL, type Word } from '@/features/captions/roll/words';
-import { marginOf, rowHeightOf } from '@/features/captions/strip-layout';
+import { mixesDirections, type Run } from '@/features/captions/roll/runs';
+import { SMALL } from '@/features/captions/roll/words';
+import { marginOf } from '@/features/captions/strip-layout';
 import { useTheme } from '@/hooks';
+import { DIRECTION_MARKS, isolate, type Direction } from '@/utils/direction';
 import { RowText } from './row-text';
-
-interface Run {
-  kind: Word['kind'];
-  text: string;
-  lineId?: string;
-  language?: string;
-}
-
-export function runsOf(row: readonly Word[]): Run[] {
-  const runs: Run[] = [];
-  for (const { kind, text, said } of row) {
-    const last = runs.at(-1);
-    if (last?.kind === kind && last.lineId === said?.sentence.lineId) last.text += text;
-    else runs.push({ kind, text, lineId: said?.sentence.lineId, language: said?.sentence.language });
-  }
-  return runs;
-}
 
 const TEST_IDS = { large: 'caption-main', foreign: 'caption-foreign', name: 'speaker', note: 'caption-note' };
 const WEB = Platform.OS === 'web';
@@ -31,12 +16,14 @@ interface Props {
   /** In its paragraph. */
   index: number;
   fontSize: number;
+  lineHeight: number;
+  /** The reader's language's. */
+  direction: Direction;
   speakerColor: string;
 }
 
-function Row({ runs, index, fontSize, speakerColor }: Props) {
+function Row({ runs, index, fontSize, lineHeight, direction, speakerColor }: Props) {
   const { colors } = useTheme();
-  const lineHeight = rowHeightOf(fontSize);
   // In a browser, smaller words with a height of their own would shift the row's baseline.
   const large: TextStyle = { fontSize, lineHeight: WEB ? 0 : lineHeight, ...(WEB && { whiteSpace: 'pre' }) };
   const small = { ...large, fontSize: fontSize * SMALL };
@@ -47,10 +34,19 @@ function Row({ runs, index, fontSize, speakerColor }: Props) {
     note: { ...small, fontWeight: '400', color: colors.muted },
   } as const;
   // A phone rounds each text's height, which would add up over stacked rows.
-  const place = { position: 'absolute', top: index * lineHeight, left: marginOf(fontSize), right: 0 } as const;
+  const place = { position: 'absolute', top: index * lineHeight } as const;
+  const sides = direction === 'rtl' ? { left: 0, right: marginOf(fontSize) } : { left: marginOf(fontSize), right: 0 };
+  const isMixed = mixesDirections(runs, direction);
   return (
-    <RowText testID="caption-row" variant="caption" style={{ fontSize, lineHeight, ...place }}>
-      {runs.map(({ kind, text, lineId, language }, key) => (
+    <RowText
+      testID="caption-row"
+      variant="caption"
+      dir={direction}
+      style={{ fontSize, lineHeight, ...place, ...sides }}
+    >
+      {/* An older Android looks into an isolate for the row's first letter. */}
+      {isMixed && DIRECTION_MARKS[direction]}
+      {runs.map(({ kind, text, lineId, language, direction: own }, key) => (
         <Text
           key={key}
           testID={TEST_IDS[kind]}
@@ -58,9 +54,10 @@ function Row({ runs, index, fontSize, speakerColor }: Props) {
           variant="caption"
           allowFontScaling={false}
           lang={language}
+          dir="inherit"
           style={styles[kind]}
         >
-          {text}
+          {isMixed ? isolate(text, own) : text}
         </Text>
       ))}
     </RowText>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSize } from '@/features/call/hooks/use-size';
 import type { Size } from '@/features/call/tile-layout';
 import { SMALL } from '@/features/captions/roll/words';
-import { LEAST_ROWS, marginOf, originalRowHeightOf, rowHeightOf } from '@/features/captions/strip-layout';
+import { LEAST_ROWS, marginOf, ORIGINAL_LEADING, rowHeightOf } from '@/features/captions/strip-layout';
 import { CaptionRoll } from './caption-roll';
 import { OriginalRows } from './original-rows';
 
@@ -19,18 +19,24 @@ export function RollingCaptions({ language, fontSize, size }: Props) {
   const [measured, onLayout] = useSize();
   const { width = 0, height = 0 } = size ?? measured ?? {};
   const small = Math.round(fontSize * SMALL);
-  const [head, foot, rowHeight] = [fontSize, originalRowHeightOf(small), rowHeightOf(fontSize)];
+  const [head, foot, rowHeight] = [fontSize, Math.round(small * ORIGINAL_LEADING), rowHeightOf(fontSize, language)];
   const margin = marginOf(fontSize);
   const hasFoot = height >= head + foot + (LEAST_ROWS + 1) * rowHeight;
   const rows = Math.max(1, Math.floor((height - head - (hasFoot ? foot : 0)) / rowHeight));
   return (
     <View className="flex-1 overflow-hidden" onLayout={onLayout}>
-      {width > margin && (
+      {width > 2 * margin && (
         <View className="absolute">
           <CaptionRoll language={language} fontSize={fontSize} rowWidth={width} rows={rows} head={head} />
           {hasFoot && (
-            <View style={{ paddingLeft: margin }}>
-              <OriginalRows language={language} fontSize={small} width={width - margin} rows={1} always={false} />
+            <View style={{ paddingHorizontal: margin }}>
+              <OriginalRows
+                language={language}
+                fontSize={small}
+                width={width - 2 * margin}
+                height={foot}
+                always={false}
+              />
             </View>
           )}
         </View>

@@ -7,7 +7,7 @@ import { useCall, useCaptions } from '@/features/call/hooks/use-call';
 import { isCorrectable } from '@/features/captions/hooks/use-reading';
 import { useSelfId } from '@/features/captions/hooks/use-viewer';
 import { useCaptionPreferences } from '@/features/captions/preferences';
-import { originalRowHeightOf, STRIP_FOOT } from '@/features/captions/strip-layout';
+import { STRIP_FOOT } from '@/features/captions/strip-layout';
 import { useFontScale } from '@/hooks';
 import { OriginalRows } from './original-rows';
 
@@ -58,7 +58,7 @@ export function StripFoot({ width, margin, onOptions, onCorrect, onMissed }: Pro
             language={language}
             fontSize={fontSize}
             width={width - margin - buttons}
-            rows={Math.floor((STRIP_FOOT - CLEARANCE) / originalRowHeightOf(fontSize))}
+            height={STRIP_FOOT - CLEARANCE}
             always={showOriginal}
           />
         )}

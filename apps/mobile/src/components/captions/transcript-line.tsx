@@ -14,6 +14,8 @@ import type { Passage } from '@/features/captions/reading';
 import { splitAtMatches } from '@/features/captions/search';
 import { captionType, TEXT_SIZES } from '@/features/captions/strip-layout';
 import { useTheme, useWindowShape } from '@/hooks';
+import { directionOf, marked } from '@/utils/direction';
+import { withRoomFor } from '@/utils/leading';
 import { GapLine } from './gap-line';
 import { LineHeading, WithdrawnNote } from './line-heading';
 
@@ -23,19 +25,23 @@ const ROOMY_SCALE = 1.6;
 
 function Words({ passage, query, part }: { passage: Passage; query: string; part: 'main' | 'original' }) {
   const multiple = TEXT_SIZES[useCaptionPreferences(({ textSize }) => textSize)];
-  const type = captionType(part, multiple * (useWindowShape() === 'roomy' ? ROOMY_SCALE : 1));
+  const type = withRoomFor(
+    passage.text,
+    captionType(part, multiple * (useWindowShape() === 'roomy' ? ROOMY_SCALE : 1)),
+  );
   const common = {
     selectable: true,
     variant: part === 'main' ? 'caption' : 'original',
     lang: passage.language,
   } as const;
+  const direction = directionOf(passage.text, passage.language);
   return (
-    <Text {...common} color={part === 'main' ? 'text' : 'muted'} style={type}>
-      {splitAtMatches(passage.text, query).map((piece, index) =>
+    <Text {...common} dir={direction} color={part === 'main' ? 'text' : 'muted'} style={type}>
+      {splitAtMatches(marked(passage.text, direction), query).map((piece, index) =>
         index % 2 === 0 ? (
           piece
         ) : (
-          <Text key={index} testID="match" {...common} style={[type, MATCH]}>
+          <Text key={index} testID="match" {...common} dir="inherit" style={[type, MATCH]}>
             {piece}
           </Text>
         ),

@@ -10,6 +10,7 @@ import { useCallSession } from '@/features/call/hooks/use-call';
 import { useViewerTag } from '@/features/captions/hooks/use-viewer';
 import { useChat } from '@/features/chat/use-chat';
 import { useTheme } from '@/hooks';
+import { directionOf } from '@/utils/direction';
 import { typingProps } from './typing';
 
 /** A pill that grows to four lines, and then scrolls. */
@@ -35,7 +36,10 @@ export function Composer({ onSent }: { onSent: () => void }) {
   const problem = text === '' || sendable ? undefined : t('app:form.tooLong', { count: LENGTHS.chatMessage.max });
   const lang = useViewerTag();
   const box = useInputStyle({ invalid: problem !== undefined, lang });
-  const described = { lang, 'aria-invalid': problem !== undefined, 'aria-describedby': problem && errorId };
+  // By the words, since a reader of Arabic may write in English too.
+  const dir = directionOf(draft);
+  const flow = { writingDirection: dir, textAlign: dir === 'rtl' ? 'right' : 'left' } as const;
+  const described = { lang, dir, 'aria-invalid': problem !== undefined, 'aria-describedby': problem && errorId };
 
   function send() {
     if (!sendable) return;
@@ -58,7 +62,7 @@ export function Composer({ onSent }: { onSent: () => void }) {
           placeholderTextColor={colors.muted}
           value={draft}
           onChangeText={(typed) => chat.setDraft(typed)}
-          style={[box, FIELD, style]}
+          style={[box, FIELD, flow, style]}
         />
         <IconButton
           variant="solid"

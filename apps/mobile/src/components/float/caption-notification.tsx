@@ -8,10 +8,15 @@ import { useFloatNotice } from '@/features/float/use-float-notice';
 
 function Notifier(): null {
   const { t } = useTranslation('call');
-  const paragraphs = useParagraphs(useCall(({ captionLanguage }) => captionLanguage));
+  const language = useCall(({ captionLanguage }) => captionLanguage);
+  const paragraphs = useParagraphs(language);
   const notice = useFloatNotice();
   const last = paragraphs.filter(({ text }) => text).at(-1);
-  const read = useEffectEvent(() => ({ name: last?.name, text: notice ?? last?.text ?? '' }));
+  const read = useEffectEvent(() => ({
+    name: last?.name,
+    text: notice ?? last?.text ?? '',
+    language: notice ? undefined : language,
+  }));
   const channelName = t('subtitles.title');
   useEffect(() => notifyOfCaptions(channelName, () => read()), [channelName]);
   return null;

@@ -1,6 +1,8 @@
 import { COLORS } from '@/config/theme';
-import { cutToWidth } from '@/features/captions/roll/text-width';
-import { SMALL, type Word } from '@/features/captions/roll/words';
+import { captionFont } from '@/features/captions/roll/caption-font';
+import { runsOf, type Run } from '@/features/captions/roll/runs';
+import { rowsOf, SMALL, type Word } from '@/features/captions/roll/words';
+import { directionOf, type Direction } from '@/utils/direction';
 
 const FONT_SIZE = 54;
 const ROW_HEIGHT = 72;
@@ -13,7 +15,7 @@ export const ROW_EMS = (CANVAS.width - 2 * MARGIN) / FONT_SIZE;
 
 /** In either theme, since browsers shade a floating video to show their own buttons on it. */
 const { background, text: ink, primary, muted } = COLORS.dark;
-const font = (weight: number, scale: number) => `${weight} ${FONT_SIZE * scale}px Inter, system-ui, sans-serif`;
+const font = (weight: number, scale: number) => captionFont(weight, FONT_SIZE * scale);
 const PENS = {
   large: { font: font(600, 1), fillStyle: ink },
   name: { font: font(600, SMALL), fillStyle: primary },
@@ -22,6 +24,8 @@ const PENS = {
 };
 
 interface Picture {
+  /** The reader's language's. */
+  direction: Direction;
   /** Whose words the first row goes on with. */
   speaker: string;
   rows: (readonly Word[])[];
@@ -29,24 +33,26 @@ interface Picture {
   foot: string;
 }
 
-export function drawCaptions(canvas: HTMLCanvasElement, { speaker, rows, foot }: Picture): void {
+/** Writes a row from its start, each run in its own direction. */
+function write(pen: CanvasRenderingContext2D, runs: readonly Run[], direction: Direction, baseline: number) {
+  const room = CANVAS.width - 2 * MARGIN;
+  let used = 0;
+  for (const { kind, text, direction: own } of runs) {
+    Object.assign(pen, PENS[kind], { direction: own, textAlign: direction === 'rtl' ? 'right' : 'left' });
+    pen.fillText(text.trimEnd(), MARGIN + (direction === 'rtl' ? room - used : used), baseline, room - used);
+    used += pen.measureText(text).width;
+  }
+}
+
+export function drawCaptions(canvas: HTMLCanvasElement, { direction, speaker, rows, foot }: Picture): void {
   const pen = canvas.getContext('2d');
   if (!pen) return;
-  const write = (words: readonly Pick<Word, 'kind' | 'text'>[], baseline: number) => {
-    let left = MARGIN;
-    for (const { kind, text } of words) {
-      Object.assign(pen, PENS[kind]);
-      pen.fillText(text, left, baseline, CANVAS.width - MARGIN - left);
-      left += pen.measureText(text).width;
-    }
-  };
-
   pen.fillStyle = background;
   pen.fillRect(0, 0, CANVAS.width, CANVAS.height);
-  write([{ kind: 'name', text: speaker }], SMALL_ROW_HEIGHT);
-  rows.forEach((row, index) => write(row, SMALL_ROW_HEIGHT + (index + 0.9) * ROW_HEIGHT));
-  write([{ kind: 'note', text: foot }], CANVAS.height - MARGIN);
+  write(pen, [{ kind: 'name', text: speaker, direction: directionOf(speaker) }], direction, SMALL_ROW_HEIGHT);
+  rows.forEach((row, index) => write(pen, runsOf(row), direction, SMALL_ROW_HEIGHT + (index + 0.9) * ROW_HEIGHT));
+  write(pen, [{ kind: 'note', text: foot, direction: directionOf(foot) }], directionOf(foot), CANVAS.height - MARGIN);
 }
 
 /** As much of the end of some words as the foot holds. */
-export const endOfWords = (words: string): string => cutToWidth(words, ROW_EMS / SMALL).at(-1) ?? '';
+export const endOfWords = (words: string): string => rowsOf(words, ROW_EMS / SMALL).at(-1) ?? '';

@@ -5,6 +5,7 @@ import { useRoll } from '@/features/captions/hooks/use-roll';
 import { useViewerTag } from '@/features/captions/hooks/use-viewer';
 import { useOfferFloat } from '@/features/float/use-float';
 import { useFloatNotice } from '@/features/float/use-float-notice';
+import { directionOfLanguage } from '@/utils/direction';
 import { CANVAS, drawCaptions, endOfWords, ROW_EMS, ROWS } from './draw-captions';
 
 /** Safari floats no video that isn't laid out. */
@@ -22,7 +23,12 @@ function Painter({ canvas }: { canvas: RefObject<HTMLCanvasElement | null> }): n
   const isUnnamed = first?.speakerId && first.words[0]?.kind !== 'name';
   const awaited = useParagraphs(language).at(-1)?.tail ?? '';
   const foot = useFloatNotice() ?? endOfWords(awaited);
-  const picture = { speaker: isUnnamed ? name : '', rows: shown.map(({ words }) => words), foot };
+  const picture = {
+    direction: directionOfLanguage(language),
+    speaker: isUnnamed ? name : '',
+    rows: shown.map(({ words }) => words),
+    foot,
+  };
   useEffect(() => {
     if (canvas.current) drawCaptions(canvas.current, picture);
   });

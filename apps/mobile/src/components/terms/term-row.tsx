@@ -38,12 +38,18 @@ export const TermRow = memo(function TermRow({
         className="flex-1 flex-row items-center gap-2 py-2 pl-3 pr-2"
       >
         <View className="flex-1">
-          <Text variant="strong">{text}</Text>
+          <Text variant="strong" className="text-left">
+            {text}
+          </Text>
           {languages.map((code) => (
-            <Text key={code} variant="original" lang={code}>
-              <Text variant="note" color="muted" lang={code}>{`${LANGUAGES[code].nativeName}  `}</Text>
-              {translations[code]}
-            </Text>
+            <View key={code} className="flex-row items-baseline gap-2">
+              <Text variant="note" color="muted" lang={code}>
+                {LANGUAGES[code].nativeName}
+              </Text>
+              <Text variant="original" lang={code} className="shrink">
+                {translations[code]}
+              </Text>
+            </View>
           ))}
           {problem !== undefined && <FieldError message={problem} />}
         </View>

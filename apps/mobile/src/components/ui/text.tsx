@@ -4,7 +4,7 @@ import { useFont } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
 import { DIRECTION_MARKS, directionOf, marked, type Direction } from '@/utils/direction';
-import { leadingOf } from '@/utils/leading';
+import { leadingOf, withRoomFor } from '@/utils/leading';
 import { TextScaleLimit } from './bar-text';
 import { useTitleRef } from './titles';
 
@@ -24,10 +24,6 @@ const INHERITING = (WEB ? { unicodeBidi: 'normal' } : {}) as TextStyle;
 /** What a phone does by itself, and react-native-web doesn't. */
 function enlarged({ fontSize = 0, lineHeight = 0 }: TextStyle, scale: number): TextStyle {
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
-}
-
-function heightened({ fontSize = 0, lineHeight = 0 }: TextStyle, leading: number): TextStyle {
-  return { lineHeight: Math.max(lineHeight, Math.round(fontSize * leading)) };
 }
 
 /** Android has no setting for a text's direction. */
@@ -50,11 +46,10 @@ export function Text({ variant = 'body', color = 'text', lang, dir, style, child
   const isPiece = dir === 'inherit';
   const words = typeof children === 'string' && !isPiece ? children : '';
   const direction = isPiece ? undefined : (dir ?? (lang === undefined ? undefined : directionOf(words, lang)));
-  const leading = leadingOf(words);
 
   const flow = isPiece ? INHERITING : direction === 'rtl' && RIGHT_TO_LEFT;
   const styles = [TYPE[variant], font, { color: colors[color] }, flow, style];
-  if (leading > 0) styles.push(heightened(StyleSheet.flatten(styles), leading));
+  if (leadingOf(words) > 0) styles.push(withRoomFor(words, StyleSheet.flatten(styles)));
   if (WEB && scale !== 1 && rest.allowFontScaling !== false) styles.push(enlarged(StyleSheet.flatten(styles), scale));
   const language = WEB ? { lang, dir: direction } : { accessibilityLanguage: lang };
   return (

@@ -1,5 +1,7 @@
+import type { LanguageCode } from '@mvm/protocol';
 import { TYPE } from '@/config/theme';
 import type { Size } from '@/features/call/tile-layout';
+import { leadingOfLanguage } from '@/utils/leading';
 
 /** Each is a multiple of the theme's caption type. */
 export const TEXT_SIZES = { small: 0.85, medium: 1, large: 1.25, huge: 1.55 } as const;
@@ -12,14 +14,15 @@ export function captionType(part: 'main' | 'original', multiple: number): { font
   return { fontSize: Math.round(fontSize * scale), lineHeight: Math.round(lineHeight * scale) };
 }
 
-/** Large type needs less leading: 20 on 28, and 40 on 50. */
+/** Large type needs less leading: 20 on 28, and 40 on 50. A language with tall marks needs more. */
 const ROW = { ems: 1.1, points: 6 };
-export const rowHeightOf = (fontSize: number): number => Math.floor(fontSize * ROW.ems + ROW.points);
+export const rowHeightOf = (fontSize: number, language?: LanguageCode): number =>
+  Math.floor(Math.max(fontSize * ROW.ems + ROW.points, fontSize * leadingOfLanguage(language)));
 
 /** Closer than the captions, so that two rows of it clear the strip's lower edge. */
-export const originalRowHeightOf = (fontSize: number): number => Math.round(fontSize * 1.3);
+export const ORIGINAL_LEADING = 1.3;
 
-/** A speaker's coloured bar stands in this margin, left of the rows. It widens with a projector's type. */
+/** A speaker's coloured bar stands in this margin, where the rows begin. It widens with a projector's type. */
 export const marginOf = (fontSize: number): number => Math.max(10, Math.round(fontSize / 4));
 const STRIP_SIDE = 14;
 export const STRIP_FOOT = 44;
@@ -61,6 +64,7 @@ export interface StripLayout extends Size {
 }
 
 interface Wishes {
+  language?: LanguageCode;
   textSize: TextSize;
   fontScale: number;
   /** What it has been dragged to. */
@@ -76,11 +80,12 @@ export function stripLayout(area: Size, { neighbour, beside }: StripPlace, wishe
   const head = wishes.fontScale > 1 ? 32 : 26;
   const bare = head + BOTTOM + BORDERS;
   const wished = TYPE.caption.fontSize * TEXT_SIZES[wishes.textSize] * wishes.fontScale;
-  const tallest = (((beside ? area.height : area.height / 2) - bare) / LEAST_ROWS - ROW.points) / ROW.ems;
+  const highestRow = ((beside ? area.height : area.height / 2) - bare) / LEAST_ROWS;
+  const tallest = Math.min((highestRow - ROW.points) / ROW.ems, highestRow / (leadingOfLanguage(wishes.language) || 1));
   const fitting = Math.min(wished * (width >= DESK.width ? DESK.scale : 1), inner / ROW_EMS.least, tallest);
   const fontSize = Math.max(TYPE.original.fontSize, Math.floor(fitting));
   const rowWidth = Math.min(inner, fontSize * ROW_EMS.most);
-  const rowHeight = rowHeightOf(fontSize);
+  const rowHeight = rowHeightOf(fontSize, wishes.language);
 
   const fills = beside || neighbour === 'foldedStage';
   const room = beside

@@ -1,5 +1,7 @@
 import notifee, { AndroidImportance, AndroidStyle, AuthorizationStatus } from 'react-native-notify-kit';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { oneAtATime } from '@/services/native/in-turn';
+import { directionOf, marked } from '@/utils/direction';
 
 const ID = 'captions';
 /** Android drops updates that come faster than a few a second. */
@@ -18,14 +20,21 @@ export async function permitNotifications(): Promise<void> {
   if (authorizationStatus === AuthorizationStatus.DENIED) throw new Error('Notifications are not allowed');
 }
 
+interface Words {
+  name?: string;
+  text: string;
+  language?: string;
+}
+
 /** Keeps a notification in step with `read`, and returns what removes it. */
-export function notifyOfCaptions(channelName: string, read: () => { name?: string; text: string }): () => void {
+export function notifyOfCaptions(channelName: string, read: () => Words): () => void {
   let shown: string | undefined;
   function update() {
-    const { name = channelName, text } = read();
+    const { name = channelName, text, language } = read();
     if (name + text === shown) return;
     shown = name + text;
-    const body = escaped(Array.from(text).slice(-MOST_CHARACTERS).join('')) || '…';
+    const end = Array.from(splitGraphemes(text)).slice(-MOST_CHARACTERS).join('');
+    const body = escaped(marked(end, directionOf(text, language))) || '…';
     inTurn(async () => {
       const channelId = await notifee.createChannel({ id: ID, name: channelName, importance: AndroidImportance.LOW });
       const style = { type: AndroidStyle.BIGTEXT, text: body } as const;

@@ -1,3 +1,5 @@
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import { thaiWordStarts } from './script-engine';
 import type { Sentence } from './sentences';
 import { cutToWidth, textWidth } from './text-width';
 
@@ -18,16 +20,33 @@ export interface Word {
 const UNSPACED = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}`;
 const OPENS = String.raw`\p{Ps}\p{Pi}`;
 const NEVER_FIRST = String.raw`\p{Pe}\p{Pf}\p{Po}\p{M}ー々ぁぃぅぇぉっゃゅょァィゥェォッャュョ`;
-/** French sets a space inside guillemets and before some marks. */
+/** French sets a space inside guillemets and before some marks, as Thai and Hindi may. */
 const WORD = new RegExp(
-  String.raw`(?:«\s)?[${OPENS}]*(?:-?[^\s${UNSPACED}\p{Ps}、。，-]+-*|\S)[${NEVER_FIRST}]*(?:\s[?!:;»][.,]?)*\s?`,
+  String.raw`(?:«\s)?[${OPENS}]*(?:-?[^\s${UNSPACED}\p{Ps}、。，-]+-*|\S)[${NEVER_FIRST}]*(?:\s[?!:;»ๆ।][.,]?)*\s?`,
   'gu',
 );
 const ENDS_UNSPACED = new RegExp(String.raw`[${UNSPACED}\u3000-\u303f\uff00-\uffefー]$`, 'u');
 
-/** Chinese and Japanese break between letters, and so does a word that is longer than a row. */
+const THAI = /[\u0e01-\u0e4e]/;
+/** A letter or digit on each side. The marks for repeating and shortening stay with their word. */
+const BETWEEN_WORDS = /^[\p{L}\p{M}\p{N}](?![ๆฯ])[\p{L}\p{N}]/u;
+
+function thaiBreaks(text: string): number[] {
+  if (!THAI.test(text)) return [];
+  return thaiWordStarts(text).filter((at) => {
+    const around = text.slice(Math.max(0, at - 1), at + 1);
+    return THAI.test(around) && BETWEEN_WORDS.test(around);
+  });
+}
+
+/** Thai breaks between words. Chinese and Japanese break between letters, and so does a word that is longer than a row. */
 export function splitWords(text: string, rowWidth: number): string[] {
-  const words = text.trim().replace(/\s+/g, ' ').match(WORD) ?? [];
+  const spaced = text.trim().replace(/\s+/g, ' ');
+  const breaks = new Set([...Array.from(spaced.matchAll(WORD), ({ index }) => index), ...thaiBreaks(spaced)]);
+  const words: string[] = [];
+  for (const { segment, index } of graphemeSegments(spaced)) {
+    words.push(breaks.has(index) ? segment : (words.pop() ?? '') + segment);
+  }
   return words.flatMap((word) => (textWidth(word) > rowWidth ? cutToWidth(word, rowWidth) : word));
 }
 
@@ -66,4 +85,10 @@ export function wrap<Piece extends Pick<Word, 'width' | 'inkWidth'>>(words: read
     used += word.width;
   }
   return rows;
+}
+
+/** One passage by itself, as the text of each row. */
+export function rowsOf(text: string, rowWidth: number): string[] {
+  const words = splitWords(text, rowWidth).map((word) => wordOf('large', word));
+  return wrap(words, rowWidth).map((row) => row.map((word) => word.text).join(''));
 }
