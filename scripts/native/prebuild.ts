@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, symlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { cp, symlink } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { ROOT, tool } from '../setup/run.ts';
 
@@ -12,11 +11,12 @@ const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 
 const run = promisify(execFile);
 
-/** Generates `android/` and `ios/` in a temporary copy of the app, and returns its folder. Nothing is compiled. */
-export async function prebuild(variables: Record<string, string>): Promise<string> {
-  const folder = await mkdtemp(join(tmpdir(), 'mvm-prebuild-'));
-  for (const path of INPUTS) await cp(join(APP, path), join(folder, path), { recursive: true });
-  await symlink(join(ROOT, 'node_modules'), join(folder, 'node_modules'));
+/** Generates `android/` and `ios/` in a copy of the app within `root`, and returns its folder. Nothing is compiled. */
+export async function prebuild(root: string, variables: Record<string, string>): Promise<string> {
+  const folder = join(root, 'apps', 'mobile');
+  const options = { recursive: true, filter: (path: string) => !basename(path).startsWith('.') };
+  for (const path of INPUTS) await cp(join(APP, path), join(folder, path), options);
+  for (const name of ['node_modules', 'scripts']) await symlink(join(ROOT, name), join(root, name));
   await run(tool('expo'), ['prebuild', '--no-install'], {
     cwd: folder,
     env: { ...process.env, ...OFFLINE, ...variables },

@@ -1,5 +1,6 @@
-import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { create as readFont } from 'fontkitten';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -17,13 +18,14 @@ const { AndroidConfig, XML } = fromExpo('@expo/config-plugins');
 const plist = fromExpo('@expo/plist').default;
 const xcode = fromExpo('xcode');
 
+const root = mkdtempSync(join(tmpdir(), 'mvm-prebuild-'));
 let built;
 beforeAll(async () => {
-  built = await prebuild({ MVM_APP_ID: APP_ID, MVM_APP_SERVER: 'https://meet.example.org', MVM_APP_BUILD: '7' });
-}, 180_000);
-afterAll(() => built && rmSync(built, { recursive: true }));
+  built = await prebuild(root, { MVM_APP_ID: APP_ID, MVM_APP_SERVER: 'https://meet.example.org', MVM_APP_BUILD: '7' });
+}, 300_000);
+afterAll(() => rmSync(root, { recursive: true }));
 
-const text = (path, root = built) => readFileSync(join(root, path), 'utf8');
+const text = (path, folder = built) => readFileSync(join(folder, path), 'utf8');
 const kotlin = (name) => text(`android/app/src/main/java/${APP_ID.replaceAll('.', '/')}/${name}.kt`);
 const attributes = (elements = []) => elements.map(({ $ }) => $);
 

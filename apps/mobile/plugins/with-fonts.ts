@@ -1,5 +1,8 @@
-import { withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import { execFileSync } from 'node:child_process';
+import { withDangerousMod, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
+/** Not in git. Its dot keeps it from counting as a change to the web build. */
+const CUT = './assets/fonts/.cut';
 const STYLES = { 400: '400Regular', 600: '600SemiBold', 700: '700Bold' };
 
 const family = (fontFamily: string, weights: (keyof typeof STYLES)[], pathOf: (style: string) => string) => ({
@@ -11,14 +14,29 @@ const family = (fontFamily: string, weights: (keyof typeof STYLES)[], pathOf: (s
 const FAMILIES = [
   family('Inter', [400, 600, 700], (style) => `@expo-google-fonts/inter/${style}/Inter_${style}.ttf`),
   ...['JP', 'SC', 'TC'].map((region) =>
-    family(`Noto Sans ${region}`, [400, 600], (style) => `./assets/fonts/NotoSans${region}_${style}.ttf`),
+    family(`Noto Sans ${region}`, [400, 600], (style) => `${CUT}/NotoSans${region}_${style}.ttf`),
   ),
 ];
 
 const files = FAMILIES.flatMap(({ fontDefinitions }) => fontDefinitions.map(({ path }) => path));
 
-/** Builds the fonts into the app, so that nothing waits for one to load. */
+/** Only a prebuild runs this, so nothing else waits for the fonts. */
+const withCutFonts: ConfigPlugin<'android' | 'ios'> = (config, platform) =>
+  withDangerousMod(config, [
+    platform,
+    (mod) => {
+      const args = ['--import', 'tsx', '../../scripts/native/place-fonts.ts', CUT];
+      execFileSync(process.execPath, args, { cwd: mod.modRequest.projectRoot, stdio: 'inherit' });
+      return mod;
+    },
+  ]);
+
+/** Builds the fonts into the app, so that nothing waits for one to load. Expo runs the last of these steps first. */
 const withFonts: ConfigPlugin = (config) =>
-  withPlugins(config, [['expo-font', { ios: { fonts: files }, android: { fonts: FAMILIES } }]]);
+  withPlugins(config, [
+    ['expo-font', { ios: { fonts: files }, android: { fonts: FAMILIES } }],
+    [withCutFonts, 'android'],
+    [withCutFonts, 'ios'],
+  ]);
 
 export default withFonts;
