@@ -225,3 +225,45 @@ test.each(STATES)(
     }
   },
 );
+
+test('a link’s meetings are closed to each other’s people', { timeout: 300_000 }, async () => {
+  const mvm = await start();
+  const rowsOf = await rowReader(mvm);
+  const old = await castIn(mvm, 'ended');
+  const token = old.meeting.hostToken;
+  const next = await old.meeting.asHost('meetAgain');
+  await mvm.ok('editMeeting', { token, id: next.id, body: { autoAdmit: true } });
+  await mvm.ok('startMeeting', { token, id: next.id });
+  const [newHost, newGuest] = [await mvm.join(next, { token }), await mvm.join(next)];
+  const newFile = await mvm.ok('uploadFile', { ...newHost, body: fileForm() });
+  const seatRoutes = Object.keys(ROUTES).filter((name) => ['seat', 'member'].includes(ROUTES[name].caller));
+
+  async function expectClosed(meeting, file, seats) {
+    const before = await rowsOf(meeting);
+    for (const [caller, seat] of Object.entries(seats)) {
+      for (const name of seatRoutes) {
+        const call = { token: seat.token, id: meeting.id, fileId: file.id, body: inputOf(name, old) };
+        expect.soft((await mvm.call(name, call)).body?.code, `${name} as ${caller}`).toMatch(ACCESS_REFUSAL);
+      }
+    }
+    expect(await rowsOf(meeting)).toEqual(before);
+  }
+  const { hostAccount, ...oldSeats } = old.callers;
+  await expectClosed(next, newFile, oldSeats);
+  await expectClosed(old.meeting, old.file, { newHost, newGuest });
+
+  expect(await mvm.ok('listFiles', newGuest)).toEqual([newFile]);
+  expect((await mvm.ok('captionHistory', newGuest)).lines).toEqual([]);
+  expect(await mvm.ok('listParticipants', newGuest)).toHaveLength(2);
+  expect((await mvm.call('openFile', { ...newGuest, fileId: old.file.id })).body.code).toBe('file_not_found');
+
+  // An old seat still reads its own meeting, and is a stranger at the new one's door.
+  const { attendee, host } = old.callers;
+  expect((await mvm.ok('captionHistory', attendee)).lines).toMatchObject([{ sourceText: 'Hello' }]);
+  await expect(mvm.connect(attendee)).rejects.toMatchObject({ code: 'meeting_ended' });
+  await mvm.ok('editMeeting', { token, id: next.id, body: { autoAdmit: false } });
+  for (const seat of [attendee, host]) {
+    const { participant } = await mvm.join(next, { seatToken: seat.token });
+    expect(participant).toMatchObject({ meetingId: next.id, role: 'attendee', status: 'waiting' });
+  }
+});

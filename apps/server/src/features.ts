@@ -42,6 +42,7 @@ import type { Tls } from './platform/tls.ts';
 import { reportRoutes } from './reports/routes.ts';
 import { type AppLinkOptions, appLinks } from './sharing/app-links.ts';
 import { authorityDownload } from './sharing/authority.ts';
+import { calendarDownload } from './sharing/calendar.ts';
 import { linkPage } from './sharing/link-page.ts';
 
 export interface FeatureOptions extends AppLinkOptions, FileStoreOptions {
@@ -113,6 +114,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   await addFiles(platform, api, { app, io, meetings, roster, store: await openFileStore(options) });
 
   await linkPage(app, platform, options.webDir, lookUpCode);
+  calendarDownload(app, platform, meetings.store, lookUpCode);
   appLinks(app, options);
   authorityDownload(app, options.tls);
 

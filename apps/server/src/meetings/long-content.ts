@@ -12,10 +12,10 @@ export const DELETED_AT_ONCE = 200;
 export async function deleteLongContent(
   db: Database,
   meetingIds: string[] | Expression<{ id: string }>,
-  tables: readonly (typeof tables)[number][] = LONG,
+  tables: readonly (typeof LONG)[number][] = LONG,
 ) {
   let hadAny = false;
-  for (const table of LONG) {
+  for (const table of tables) {
     const some = db
       .selectFrom(table)
       .select(['meetingId', 'id'])

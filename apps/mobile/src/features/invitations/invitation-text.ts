@@ -1,7 +1,7 @@
 import { findCode, formatCode, type Meeting } from '@mvm/protocol';
+import { WORDING } from '@mvm/protocol/invitation-wording';
 import { DIRECTION_MARKS, directionOf, directionOfLanguage, type Direction } from '@/utils/direction';
 import { formatStart } from '@/utils/format-time';
-import { WORDING } from './wording';
 
 export type InvitedMeeting = Pick<Meeting, 'title' | 'startAt' | 'languages' | 'code' | 'link'>;
 

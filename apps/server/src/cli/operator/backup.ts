@@ -38,8 +38,8 @@ export async function backUp(target: string, options: OperatorOptions): Promise<
   );
   print({ folder, ...counts }, options, ({ accounts, meetings }) => [
     `Backed up to ${folder} (accounts: ${accounts}, meetings: ${meetings}).`,
-    'Left out, since they must go after 24 hours: transcripts, chat, notes, files, terms and participants.',
-    'Also left out: sessions, error reports and certificates. Live meetings are recorded as ended.',
+    'Left out, since they must go after 24 hours: transcripts, chat, notes, files and participants.',
+    'Also left out: sessions, error reports and certificates. Live meetings are recorded as ended, unless they repeat or are still to come.',
     '"mvm restore" puts it into an empty database.',
   ]);
 }

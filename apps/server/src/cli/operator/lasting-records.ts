@@ -1,4 +1,5 @@
 import { Problem } from '@mvm/captions';
+import { isBeforeStart } from '@mvm/protocol';
 import { sql } from 'kysely';
 import { systemClock, timestamp } from '../../platform/clock.ts';
 import type { Database } from '../../platform/database/tables.ts';
@@ -8,6 +9,7 @@ const LASTING = [
   ['installation', 'id'],
   ['users', 'id'],
   ['meetings', 'id'],
+  ['termLists', 'meetingId'],
   ['languageRequests', 'id'],
   ['switches', 'name'],
 ] as const;
@@ -42,6 +44,25 @@ async function copyTable(source: Database, target: Database, [table, key]: (type
   }
 }
 
+/** Those that repeat, or whose time has yet to come, keep their links open. */
+async function closeLiveMeetings(db: Database): Promise<void> {
+  const live = await db
+    .selectFrom('meetings')
+    .select(['id', 'startAt', 'repeats'])
+    .where('state', '=', 'live')
+    .execute();
+  const scheduled = { state: 'scheduled', startedAt: null } as const;
+  const ended = { state: 'ended', endedAt: timestamp(systemClock) } as const;
+  for (const meeting of live) {
+    const isToCome = meeting.repeats !== null || isBeforeStart(meeting, systemClock.now());
+    await db
+      .updateTable('meetings')
+      .set(isToCome ? scheduled : ended)
+      .where('id', '=', meeting.id)
+      .execute();
+  }
+}
+
 async function copyTables(source: Database, target: Database): Promise<Counts> {
   if (await target.selectFrom('users').select('id').limit(1).executeTakeFirst())
     throw new Problem('The database has accounts already. Set MVM_DATABASE_URL or MVM_DATA_DIR to an empty one.');
@@ -50,8 +71,7 @@ async function copyTables(source: Database, target: Database): Promise<Counts> {
   for (const each of LASTING) rows[each[0]] = await copyTable(source, target, each);
 
   await target.updateTable('meetings').set({ presenterParticipantId: null, presentedFile: 'null' }).execute();
-  const ended = { state: 'ended', endedAt: timestamp(systemClock) } as const;
-  await target.updateTable('meetings').set(ended).where('state', '=', 'live').execute();
+  await closeLiveMeetings(target);
   return { accounts: rows.users ?? 0, meetings: rows.meetings ?? 0 };
 }
 

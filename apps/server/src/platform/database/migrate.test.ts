@@ -49,5 +49,8 @@ test('a data folder in the first schema opens with all that it held, and its mee
   await mvm.ok('uploadFile', { ...guest, body: fileForm() });
   await mvm.enterAsHost(await mvm.meeting());
   await mvm.ok('endMeeting', host);
+  const next = await mvm.ok('meetAgain', host);
+  expect(next).toMatchObject({ code: 'JR92MRY1Y', state: 'scheduled' });
+  expect((await mvm.ok('getTerms', { ...host, id: next.id })).terms).toMatchObject([{ text: 'first-term-' }]);
   expect(mvm.logs).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import type { LanguageCode } from '@mvm/protocol';
+import type { LanguageCode } from './languages.ts';
 
 /**
  * Model-written. Not in the catalogues, which load on demand and lack some caption languages: an invitation needs up to
