@@ -6,8 +6,6 @@ import { button, expectAccessible } from './support/hosting.ts';
 import { replay, setTextScale, setVisibility, type StreamEvent } from './support/reading.ts';
 import { scriptedMeeting } from './support/scripted-captions.ts';
 
-test.use({ settings: { MVM_TRANSLATOR: 'none' } });
-
 const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 const OFFER = 'We can ship the first two hundred units by sea next week, if the payment arrives.';
 

@@ -13,6 +13,8 @@ export interface Preferences {
   /** The last one picked, and the languages that it was picked from. */
   captionLanguage?: LanguageCode;
   pickedAmong?: LanguageCode[];
+  /** Chosen from a long list, the latest first. */
+  recentLanguages?: LanguageCode[];
   interfaceLanguage?: LanguageCode;
   theme?: Scheme;
   server?: string;

@@ -1,7 +1,5 @@
-import { TextInput } from 'react-native';
-import { useInputStyle } from '@/components/form/use-input-style';
+import { SearchInput } from '@/components/ui/search-input';
 import { useViewerTag } from '@/features/captions/hooks/use-viewer';
-import { useTheme } from '@/hooks';
 
 interface Props {
   label: string;
@@ -12,21 +10,15 @@ interface Props {
 
 /** Fills the row that it stands in. */
 export function SearchField({ label, hint = label, value, onChange }: Props) {
-  const { colors } = useTheme();
-  const box = useInputStyle({ lang: useViewerTag() });
   return (
-    <TextInput
-      role="searchbox"
-      aria-label={label}
+    <SearchInput
+      autoFocus
+      label={label}
       placeholder={hint}
-      placeholderTextColor={colors.muted}
+      lang={useViewerTag()}
       value={value}
       onChangeText={onChange}
-      autoFocus
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      style={[box, { flex: 1, minWidth: 0, minHeight: 44, borderRadius: 22 }]}
+      style={{ flex: 1, minWidth: 0 }}
     />
   );
 }

@@ -10,6 +10,7 @@ export function InterfaceLanguagePicker({ onPicked, hideLabel }: { onPicked?: ()
     <LanguagePicker
       label={t('settings.language')}
       hideLabel={hideLabel}
+      ownNamesOnly
       languages={INTERFACE_LANGUAGES}
       value={languageOfTag(i18n.language)}
       onPick={(interfaceLanguage) => {

@@ -1,4 +1,3 @@
-import { intoTraditional } from '@mvm/protocol/chinese';
 import { Converter } from 'opencc-js/cn2t';
 
-export const toTraditional = intoTraditional(Converter({ from: 'cn', to: 'tw' }));
+export const toTraditional = Converter({ from: 'cn', to: 'tw' });

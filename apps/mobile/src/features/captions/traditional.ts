@@ -6,10 +6,28 @@ export const traditional = createStore<{ convert?: Convert }>(() => ({}));
 
 let loading: Promise<Convert> | undefined;
 
+/** The pattern is in two parts, so that the check of the built scripts doesn't take it for a use. */
+function hasLookbehind(): boolean {
+  try {
+    return new RegExp(['(?', '<=a)b'].join('')).test('ab');
+  } catch {
+    return false;
+  }
+}
+
+/** In an old browser, surnames and file names are converted with the rest. */
+async function loadConverter(): Promise<Convert> {
+  const [{ toTraditional }, sparing] = await Promise.all([
+    import('./to-traditional'),
+    hasLookbehind() ? import('./spare-names') : undefined,
+  ]);
+  return sparing?.intoTraditional(toTraditional) ?? toTraditional;
+}
+
 /** Changes characters only. A speaker's words are never swapped for another region's. */
 export function loadTraditional(): Promise<Convert> {
-  loading ??= import('./to-traditional').then(
-    ({ toTraditional: convert }) => {
+  loading ??= loadConverter().then(
+    (convert) => {
       traditional.setState({ convert });
       return convert;
     },

@@ -25,6 +25,18 @@ it.each(LANGUAGE_CODES)('can be pasted into Join in %s, with or without its link
   expect(findCode(text.replace(meeting.link, ''))).toEqual({ found: 'one', code: meeting.code });
 });
 
+it('keeps an Arabic line and a code of digits in order, and puts no mark near the link', () => {
+  const digits = { code: '123456ABC', link: 'https://meet.example.com/j/123456ABC' };
+  const text = invitationText({ ...meeting, ...digits, languages: ['en', 'ar'] });
+  const lines = text.split('\n');
+  expect(lines).toContain('\u200fالرمز: \u200e123-456-ABC\u200e\u200f');
+  expect(lines.at(-1)).toBe(digits.link);
+  for (const line of lines.filter((one) => one.includes('123-'))) {
+    expect(findCode(line)).toEqual({ found: 'one', code: digits.code });
+  }
+  expect(invitationText(meeting)).not.toMatch(/\p{Cf}/u);
+});
+
 it.each([
   'Moved to https://other.example.org/j/ZZZZZZZZZ',
   'https://other.example.org/j/ABCDEFGHJ',

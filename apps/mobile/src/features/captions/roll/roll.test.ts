@@ -204,6 +204,10 @@ describe('rows', () => {
     ['Il dit « oui », non ?', ['Il ', 'dit ', '« oui », ', 'non ?']],
     ['오늘  회의\n시작', ['오늘 ', '회의 ', '시작']],
     ['Long-term: -5', ['Long-', 'term: ', '-5']],
+    ['เมื่อไหร่จะถึงบ้าน', ['เมื่อ', 'ไหร่', 'จะ', 'ถึง', 'บ้าน']],
+    ['ใช้ Zoom กับเด็ก ๆ (ของฉัน)', ['ใช้ ', 'Zoom ', 'กับ', 'เด็ก ๆ ', '(ของ', 'ฉัน)']],
+    ['نعم، 200 وحدة؟', ['نعم، ', '200 ', 'وحدة؟']],
+    ['क्षेत्र ठीक है ।', ['क्षेत्र ', 'ठीक ', 'है ।']],
     ['Donaudampfschifffahrt', ['Donaudampfs', 'chifffahrt']],
   ])('may break “%s” only so', (text, words) => expect(splitWords(text, 7.5)).toEqual(words));
 
@@ -212,12 +216,42 @@ describe('rows', () => {
     fc.assert(fc.property(fc.string({ unit: 'grapheme' }), keeps), { seed: 14 });
   });
 
+  it('part no letter from its marks, however narrow they are', () => {
+    const graphemes = (text) => Array.from(new Intl.Segmenter().segment(text), ({ segment }) => segment);
+    const unit = fc.constantFrom(
+      'น้ำ',
+      'ที่',
+      'เ',
+      'ก',
+      'क्षि',
+      'स्त्री',
+      'र',
+      'مُ',
+      'حَّ',
+      'e\u0302\u0301',
+      'й',
+      '字',
+      '👩‍👩‍👧',
+      '🇹🇭',
+      '.',
+    );
+    const property = fc.property(fc.string({ unit, size: 'medium' }), fc.integer({ min: 1, max: 9 }), (text, width) => {
+      const words = splitWords(text, width);
+      expect(words.flatMap(graphemes)).toEqual(graphemes(text));
+      expect(words.filter((word) => textWidth(word) > width && graphemes(word).length > 1)).toEqual([]);
+    });
+    fc.assert(property, { seed: 18 });
+  });
+
   it('are planned with letters no narrower than the font’s', () => {
     const file = createRequire(import.meta.url).resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
     const font = create(readFileSync(file));
     const ascii = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
     const widthOf = (letter) => font.glyphForCodePoint(letter.codePointAt(0)).advanceWidth / font.unitsPerEm;
-    const letters = [...ascii, ...'áàâäçéèêëíîïñóôöúùûüßœÄÉÖÜ¿¡«»’“”…–—€'];
+    const from = (first, length) => Array.from({ length }, (_, index) => String.fromCharCode(first + index));
+    const [russian, vietnamese] = [from(0x410, 64), from(0x1ea0, 90)];
+    const others = 'áàâäãåçéèêëíîïñóôöõúùûüßœÄÉÖÜÅ¿¡«»’“”…–—€ёЁ№đĐơƠưƯăąćęłńśźżŁŻğışİĞŞ';
+    const letters = [...ascii, ...russian, ...vietnamese, ...others];
     expect(letters.filter((letter) => textWidth(letter) < widthOf(letter))).toEqual([]);
   });
 });
