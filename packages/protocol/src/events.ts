@@ -29,6 +29,8 @@ export interface MeetingSnapshot {
    * Empty for someone who is waiting.
    */
   participants: Participant[];
+  /** For the host: those who were turned away without ever being let in. Absent if there are none. */
+  declined?: Participant[];
   captionStatus: CaptionStatus;
 }
 

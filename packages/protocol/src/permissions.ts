@@ -1,4 +1,6 @@
 import type { SharedFile } from './files.ts';
+import type { LanguageCode } from './languages.ts';
+import { MAX_MEETING_LANGUAGES } from './limits.ts';
 import type { Meeting, Participant } from './records.ts';
 
 export const isPresenter = (meeting: Meeting, { id }: Participant): boolean => meeting.presenterParticipantId === id;
@@ -16,3 +18,14 @@ export const mayRemoveFile = (file: SharedFile, { id, role }: Participant): bool
 
 export const mayUnmute = (meeting: Meeting, participant: Participant): boolean =>
   !meeting.listenersMuted || participant.allowedToSpeak === true || leads(meeting, participant);
+
+/** What would come of asking the host for a caption language. */
+export function languageProspect(
+  language: LanguageCode,
+  languages: readonly LanguageCode[],
+  host: Participant | undefined,
+): 'offered' | 'declined' | 'no_room' | 'possible' {
+  if (languages.includes(language)) return 'offered';
+  if (host?.declinedLanguages?.includes(language)) return 'declined';
+  return languages.length < MAX_MEETING_LANGUAGES ? 'possible' : 'no_room';
+}

@@ -21,6 +21,7 @@ export async function strikeRehearsal(db: Database, { id, createdAt }: Meeting):
     db
       .updateTable('participants')
       .set({ status: 'left', leftAt: createdAt, micOn: 0, camOn: 0, handRaisedAt: null, alsoReads: null, away: 0 })
+      .set({ asksFor: null, declinedLanguages: null })
       .where('id', 'in', cast),
   ];
   for (const statement of statements) await statement.execute();

@@ -3,6 +3,7 @@ import { requireLanguage } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
 import type { Clock } from '../platform/clock.ts';
 import { giveTheFloor } from './floor.ts';
+import { askForLanguages } from './language-requests.ts';
 import { passControl } from './presenter.ts';
 import type { Roster } from './roster.ts';
 
@@ -27,6 +28,10 @@ export function participantEvents(clock: Clock, api: Api, meetings: Meetings, ro
     if (meeting.autoAdmit) await meetings.edit(meeting, { autoAdmit: false });
   });
 
+  event('participant.restore', 'host', ({ meetingId }, { participantId }) =>
+    roster.allowBack(meetingId, participantId),
+  );
+
   event('participant.mute', 'host', async ({ id: hostId, meetingId }, { participantId }) => {
     const chosen = participantId
       ? [await roster.getJoined(meetingId, participantId)]
@@ -35,5 +40,6 @@ export function participantEvents(clock: Clock, api: Api, meetings: Meetings, ro
   });
 
   giveTheFloor(clock, api, meetings, roster);
+  askForLanguages(api, meetings, roster);
   passControl(api, meetings, roster);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Meeting, Participant, RouteBody, RouteReply } from '@mvm/protocol';
+import { Refusal, type Meeting, type Participant, type RouteBody, type RouteReply } from '@mvm/protocol';
 import type { Accounts } from '../accounts/accounts.ts';
 import type { LookUpCode } from '../meetings/code-lookup.ts';
 import type { Meetings } from '../meetings/meetings.ts';
@@ -9,6 +9,7 @@ import type { Session } from '../platform/callers.ts';
 import { timestamp } from '../platform/clock.ts';
 import { bearerToken } from '../platform/http/route.ts';
 import type { Platform } from '../platform/platform.ts';
+import { hashToken } from '../platform/tokens.ts';
 import type { Presence } from './presence.ts';
 import type { Roster } from './roster.ts';
 import type { SeatTokens } from './seat-tokens.ts';
@@ -22,6 +23,8 @@ interface Parts {
   presence: Presence;
 }
 
+const isRemoved = ({ status }: Participant) => status === 'removed';
+
 export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, parts: Parts): void {
   const { accounts, meetings, lookUpCode, roster, seatTokens, presence } = parts;
 
@@ -29,6 +32,21 @@ export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, 
     if (host) return { participant: await roster.store.findHost(meeting.id), sessionHash: host.tokenHash };
     const seat = seatToken ? await seatTokens.find(seatToken) : undefined;
     return seat?.participant.meetingId === meeting.id ? seat : undefined;
+  }
+
+  /** The guests' seats that these tokens were drawn for, expired ones included. */
+  async function guestsOf(tokens: string[]): Promise<Participant[]> {
+    const seats = await Promise.all(tokens.map((token) => seatTokens.trace(hashToken(token))));
+    return seats.flatMap((seat) => (seat && seat.participant.role !== 'host' ? seat.participant : []));
+  }
+
+  /** Another seat that a guest's device holds in this meeting. Its tokens are all that tells a device, and they go with the meeting. */
+  async function otherSeatOf(person: Omit<Participant, 'status'>, form: RouteBody<'joinMeeting'>) {
+    if (person.role === 'host') return undefined;
+    const held = await guestsOf([form.seatToken ?? [], form.otherSeatTokens ?? []].flat());
+    const others = held.filter(({ id, meetingId }) => meetingId === person.meetingId && id !== person.id);
+    if (others.some(isRemoved)) throw new Refusal('removed');
+    return others[0];
   }
 
   async function join(
@@ -55,7 +73,11 @@ export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, 
       alsoReads: undefined,
     };
     const { token, write } = seatTokens.draw(person.id, earlier?.sessionHash ?? null);
-    const participant = await roster.enter(meeting, person, write);
+    const other = await otherSeatOf(person, form);
+    const participant = await roster.enter(meeting, person, async (db) => {
+      await write(db);
+      if (other) await roster.store.linkSeats(db, person.id, other.id);
+    });
     await presence.expect(participant);
     const presents = isHost && !meeting.presenterParticipantId;
     return {
@@ -72,5 +94,14 @@ export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, 
       const session = accountToken ? await accounts.findSession(accountToken) : undefined;
       return join(await meetings.get(id), session, body);
     });
+  });
+
+  route('checkSeats', async ({ body }) => {
+    const seats: Participant[] = [];
+    for (const guest of await guestsOf(body.seatTokens)) {
+      if ((await meetings.store.find(guest.meetingId))?.endedAt === null) seats.push(guest);
+    }
+    if (seats.length === 0) return { standing: 'gone' };
+    return { standing: seats.some(isRemoved) ? 'removed' : 'allowed' };
   });
 }

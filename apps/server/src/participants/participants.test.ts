@@ -186,12 +186,13 @@ describe('a seat', () => {
     expect(await back.heard('participant.update')).toMatchObject([{ id: guest.participant.id, status: 'left' }]);
   });
 
-  test('has a token that lasts only while its connection does', async () => {
+  test('has a token that lets its holder in only while its connection lasts', async () => {
     const { mvm, meeting, guest } = await call();
     const absent = await mvm.join(meeting);
     for (let ms = 0; ms < 2 * SEAT_TOKEN_MS; ms += 20 * MINUTE_MS) await mvm.clock.advance(20 * MINUTE_MS);
     expect((await mvm.call('captionHistory', guest)).status).toBe(200);
-    expect(await mvm.call('captionHistory', absent)).toEqual(refused('unauthorized'));
+    await expect(mvm.connect(absent)).rejects.toMatchObject({ code: 'unauthorized' });
+    expect((await mvm.join(meeting, { seatToken: absent.token })).participant.id).not.toBe(absent.participant.id);
   });
 });
 

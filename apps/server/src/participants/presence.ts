@@ -1,6 +1,6 @@
 import { isPresenter, RETRY_DELAYS_MS, type Participant } from '@mvm/protocol';
 import type { MeetingStore } from '../meetings/store.ts';
-import { MINUTE_MS, SECOND_MS } from '../platform/clock.ts';
+import { MINUTE_MS, SECOND_MS, timestamp } from '../platform/clock.ts';
 import type { Platform } from '../platform/platform.ts';
 import { dismiss, drop, seatRoom, type SeatSocket } from '../platform/realtime/sockets.ts';
 import type { Roster } from './roster.ts';
@@ -134,7 +134,8 @@ export class Presence {
           return;
         }
         // Those who were there at the end stay so, even if this server missed the end.
-        if (participant && meeting?.state !== 'ended') await this.roster.leave(participant);
+        if (participant && meeting?.state !== 'ended')
+          await this.roster.giveUpOn(participant, timestamp(clock, absence.sinceMs - clock.now()));
         this.absences.delete(id);
       });
     }

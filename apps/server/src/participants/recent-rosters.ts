@@ -8,10 +8,11 @@ export class RecentRosters {
   private readonly rosters = new Map<string, Map<string, Participant>>();
 
   constructor(
-    { chores, cluster }: Platform,
+    { bus, chores, cluster }: Platform,
     private readonly store: ParticipantStore,
   ) {
     cluster.on('abandoned', (meetingId) => this.rosters.delete(meetingId)).on('gap', () => this.rosters.clear());
+    bus.onEveryServer('meeting.rehearsed', ({ id }) => this.rosters.delete(id));
     chores.every(MINUTE_MS, 'forget rosters', () => {
       this.rosters.clear();
       return Promise.resolve();

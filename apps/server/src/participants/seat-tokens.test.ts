@@ -13,13 +13,13 @@ test('a token lasts through a meeting of twelve hours, and expires after it', as
   const [guest, absent] = [await mvm.enter(meeting), await mvm.join(meeting)];
   for (let minutes = 0; minutes < 12 * 60; minutes += 20) await mvm.clock.advance(20 * MINUTE_MS);
   expect((await mvm.connect(guest)).snapshot.self).toMatchObject({ id: guest.participant.id, status: 'joined' });
-  expect(await mvm.call('captionHistory', absent)).toEqual(refused('unauthorized'));
+  await expect(mvm.connect(absent)).rejects.toMatchObject({ code: 'unauthorized' });
 
   await meeting.asHost('endMeeting');
   await mvm.clock.advance(RETENTION_MS - 1);
-  expect((await mvm.call('captionHistory', guest)).status).toBe(200);
+  for (const seat of [guest, absent]) expect((await mvm.call('captionHistory', seat)).status).toBe(200);
   await mvm.clock.advance(1);
-  expect(await mvm.call('captionHistory', guest)).toEqual(refused('unauthorized'));
+  for (const seat of [guest, absent]) expect(await mvm.call('captionHistory', seat)).toEqual(refused('unauthorized'));
 });
 
 test("signing out ends that device's hold on the host's seat, and no other's", async () => {

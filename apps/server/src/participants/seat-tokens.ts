@@ -21,6 +21,9 @@ export class SeatTokens {
     platform.bus.on('meeting.changed', async (meeting) => {
       if (meeting.state === 'ended') await this.keepForReading(meeting.id);
     });
+    platform.bus.on('participant.changed', async ({ id, status }, before) => {
+      if (before?.status === 'removed' && status !== 'removed') await this.revive(id);
+    });
   }
 
   /** The token is good once `write` has run. */
@@ -37,13 +40,17 @@ export class SeatTokens {
   }
 
   async findByHash(tokenHash: string): Promise<Seat | undefined> {
+    const seat = await this.trace(tokenHash);
+    return seat?.expired && seat.participant.status !== 'removed' ? undefined : seat;
+  }
+
+  /** The seat that a token was drawn for, whether or not it still opens it. */
+  async trace(tokenHash: string): Promise<(Seat & { expired: boolean }) | undefined> {
     const row = await this.row(tokenHash);
     const participant = row && (await this.participants.find(row.participantId));
     if (!participant) return undefined;
     const expired = row.expiresAt <= timestamp(this.platform.clock);
-    return expired && participant.status !== 'removed'
-      ? undefined
-      : { participant, tokenHash, sessionHash: row.sessionHash };
+    return { participant, tokenHash, sessionHash: row.sessionHash, expired };
   }
 
   async identify(token: string): Promise<Seat> {
@@ -91,6 +98,13 @@ export class SeatTokens {
 
   private row(tokenHash: string) {
     return this.platform.db.selectFrom('seatTokens').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
+  }
+
+  /** Someone who is allowed back may have been out for longer than a token lasts. */
+  private async revive(participantId: string): Promise<void> {
+    const { db, clock } = this.platform;
+    const expiresAt = timestamp(clock, SEAT_TOKEN_MS);
+    await db.updateTable('seatTokens').set({ expiresAt }).where('participantId', '=', participantId).execute();
   }
 
   /** Those present at the end may read the transcript for as long as it is kept. */

@@ -3,12 +3,12 @@ import { flag, type Database, type Tables, type Write } from '../platform/databa
 
 type Row = Tables['participants'];
 
-/** When someone was first let in, and when they last left. Null if never, and while they are back. */
-export type Attendance = Pick<Row, 'admittedAt' | 'leftAt'>;
+/** When someone was first let in, and when they last left: null if never, and once they are back in. */
+export type Attendance = Pick<Row, 'admittedAt' | 'leftAt' | 'admission'>;
 
 const PRESENT = ['waiting', 'joined'] as const;
 
-const toRow = (participant: Participant) => ({
+const toRow = ({ returning, ...participant }: Participant) => ({
   ...participant,
   micOn: flag(participant.micOn),
   camOn: flag(participant.camOn),
@@ -16,26 +16,34 @@ const toRow = (participant: Participant) => ({
   allowedToSpeak: flag(participant.allowedToSpeak),
   alsoReads: participant.alsoReads ? JSON.stringify(participant.alsoReads) : null,
   away: flag(participant.away),
+  asksFor: participant.asksFor ?? null,
+  declinedLanguages: participant.declinedLanguages ? JSON.stringify(participant.declinedLanguages) : null,
 });
 
 const languagesIn = (json: string | null) => JSON.parse(json ?? '[]') as LanguageCode[];
 
 /** What few people have is left out for the rest, since every snapshot lists everyone. */
-const fromRow = ({ admittedAt, leftAt, handRaisedAt, allowedToSpeak, alsoReads, away, ...row }: Row): Participant => ({
-  ...row,
-  micOn: row.micOn === 1,
-  camOn: row.camOn === 1,
-  ...(handRaisedAt !== null && { handRaisedAt }),
-  ...(allowedToSpeak === 1 && { allowedToSpeak: true }),
-  ...(alsoReads !== null && { alsoReads: languagesIn(alsoReads) }),
-  ...(away === 1 && { away: true }),
-});
+function fromRow({ admittedAt, leftAt, admission, firstSeatId, ...stored }: Row): Participant {
+  const { handRaisedAt, allowedToSpeak, alsoReads, away, asksFor, declinedLanguages, ...row } = stored;
+  return {
+    ...row,
+    micOn: row.micOn === 1,
+    camOn: row.camOn === 1,
+    ...(handRaisedAt !== null && { handRaisedAt }),
+    ...(allowedToSpeak === 1 && { allowedToSpeak: true }),
+    ...(alsoReads !== null && { alsoReads: languagesIn(alsoReads) }),
+    ...(away === 1 && { away: true }),
+    ...(row.status === 'waiting' && admittedAt !== null && { returning: true }),
+    ...(asksFor !== null && { asksFor }),
+    ...(declinedLanguages !== null && { declinedLanguages: languagesIn(declinedLanguages) }),
+  };
+}
 
 export class ParticipantStore {
   constructor(private readonly db: Database) {}
 
-  /** A removal is final, even against a server that was paused for longer than its turn lasts. */
-  async save(participant: Participant, attendance: Attendance, alongside?: Write): Promise<void> {
+  /** Only `allowBack` undoes a removal, which so holds even against a server that was paused for longer than its turn lasts. */
+  async save(participant: Participant, attendance: Partial<Attendance>, alongside?: Write): Promise<void> {
     const { id, ...row } = { ...toRow(participant), ...attendance };
     await this.db.transaction().execute(async (db) => {
       await db
@@ -61,10 +69,58 @@ export class ParticipantStore {
   async attendance(id: string): Promise<Attendance> {
     const row = await this.db
       .selectFrom('participants')
-      .select(['admittedAt', 'leftAt'])
+      .select(['admittedAt', 'leftAt', 'admission'])
       .where('id', '=', id)
       .executeTakeFirst();
-    return row ?? { admittedAt: null, leftAt: null };
+    return row ?? { admittedAt: null, leftAt: null, admission: null };
+  }
+
+  /** Records that one device holds both seats. */
+  async linkSeats(db: Database, id: string, earlierId: string): Promise<void> {
+    await db
+      .updateTable('participants')
+      .set({ firstSeatId: this.firstSeatOf(earlierId) })
+      .where('id', '=', id)
+      .execute();
+  }
+
+  /** This seat, and any other that its device is known to have taken in the meeting. */
+  async seatsOfDevice({ id, meetingId }: Participant): Promise<Participant[]> {
+    const rows = await this.all()
+      .where('meetingId', '=', meetingId)
+      .where((eb) => eb(eb.fn.coalesce('firstSeatId', 'id'), '=', this.firstSeatOf(id)))
+      .execute();
+    return rows.map(fromRow);
+  }
+
+  /** The guests who have left, or just this one, must wait on their return. */
+  async withdrawAdmissions(meetingId: string, id?: string): Promise<void> {
+    const left = this.db
+      .updateTable('participants')
+      .set({ admission: 'withdrawn' })
+      .where('meetingId', '=', meetingId)
+      .where('status', '=', 'left')
+      .where('admission', 'is', null);
+    await (id ? left.where('id', '=', id) : left).execute();
+  }
+
+  /** Whether someone who had been let in was removed at or after this time. */
+  async anyRemovedSince(meetingId: string, time: string): Promise<boolean> {
+    const removed = this.removed(meetingId).where('admittedAt', 'is not', null).where('leftAt', '>=', time);
+    return (await removed.limit(1).executeTakeFirst()) !== undefined;
+  }
+
+  async allowBack(id: string): Promise<void> {
+    await this.db
+      .updateTable('participants')
+      .set({ status: 'left', admission: 'granted' })
+      .where('id', '=', id)
+      .execute();
+  }
+
+  /** Those who were turned away without ever being let in. */
+  async declined(meetingId: string): Promise<Participant[]> {
+    return (await this.removed(meetingId).where('admittedAt', 'is', null).execute()).map(fromRow);
   }
 
   /** Everyone who was ever let in, and those who wait now. */
@@ -127,6 +183,17 @@ export class ParticipantStore {
       .limit(1)
       .executeTakeFirst();
     return row?.id;
+  }
+
+  private firstSeatOf(id: string) {
+    return this.db
+      .selectFrom('participants as seat')
+      .select(({ fn }) => fn.coalesce('seat.firstSeatId', 'seat.id').as('id'))
+      .where('seat.id', '=', id);
+  }
+
+  private removed(meetingId: string) {
+    return this.all().where('meetingId', '=', meetingId).where('status', '=', 'removed');
   }
 
   private all() {

@@ -5,7 +5,7 @@ import type { Platform } from '../platform/platform.ts';
 import { AUDIENCE, drop, seatRoom, type SeatSocket, type Sockets } from '../platform/realtime/sockets.ts';
 import type { Presence } from './presence.ts';
 import { RecentRosters } from './recent-rosters.ts';
-import { isAdmission, isPresent, type Roster } from './roster.ts';
+import { isAdmission, isPresent, withoutWaiting, type Roster } from './roster.ts';
 
 interface Parts {
   meetings: Meetings;
@@ -25,11 +25,13 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
   async function visibleTo({ meetingId, role, status }: Participant): Promise<Participant[]> {
     if (status !== 'joined') return [];
     const everyone = await rosters.of(meetingId);
-    return role === 'host' ? everyone : everyone.filter((other) => other.status !== 'waiting');
+    return role === 'host' ? everyone : withoutWaiting(everyone);
   }
 
   async function snapshotFor(meeting: Meeting, self: Participant) {
-    return { meeting, self, participants: await visibleTo(self), captionStatus: captionStatus(meeting.id) };
+    const declined = self.role === 'host' ? await roster.store.declined(meeting.id) : [];
+    const people = { self, participants: await visibleTo(self), ...(declined.length > 0 && { declined }) };
+    return { meeting, ...people, captionStatus: captionStatus(meeting.id) };
   }
 
   async function showMeeting(socket: SeatSocket, meeting: Meeting, self: Participant): Promise<void> {
@@ -71,7 +73,7 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
 
   bus.on('participant.changed', (participant, before, wasEverAdmitted) => {
     const { id, meetingId } = participant;
-    const audience = wasEverAdmitted ? AUDIENCE.joined : AUDIENCE.host;
+    const audience = wasEverAdmitted && participant.status !== 'waiting' ? AUDIENCE.joined : AUDIENCE.host;
     const own = isAdmission(participant, before) ? [] : [seatRoom(id)];
     io.to([audience(meetingId), ...own]).emit('participant.update', participant);
   });
@@ -91,6 +93,7 @@ export function sendUpdates(platform: Platform, io: Sockets, parts: Parts): void
     presence.socketOf(id)?.emit('caption.status', captionStatus(meetingId));
   });
 
+  bus.onEveryServer('meeting.rehearsed', ({ id }) => unansweredMutes.delete(id));
   bus.onEveryServer('mute.answered', (meetingId, id) => unansweredMutes.get(meetingId)?.delete(id));
   bus.onEveryServer('participant.muted', ({ id, meetingId, micOn }) => {
     if (!micOn) return;

@@ -24,6 +24,8 @@ export const EVENT_SCHEMAS = {
   'participant.admit': z.object({ participantId: id }),
   /** Host only. It also declines someone who is waiting. */
   'participant.remove': z.object({ participantId: id }),
+  /** Host only. Allows someone who was declined or removed back. They then join without waiting. */
+  'participant.restore': z.object({ participantId: id }),
   /** Host only. Without an id, everyone else is muted. */
   'participant.mute': z.object({ participantId: id.optional() }),
   /** One's own. Raising it again keeps its place in the queue. */
@@ -34,6 +36,12 @@ export const EVENT_SCHEMAS = {
   'listeners.mute': z.object({ muted: z.boolean() }),
   /** Host only. Makes an exception to that for one person and lowers their hand, or takes it back. */
   'listeners.allow': z.object({ participantId: id, allowed: z.boolean() }),
+  /** Asks the host for a caption language that the meeting lacks, in place of any asked before. Null takes it back. */
+  'language.ask': z.object({ language: languageTag.nullable() }),
+  /** Host only. Those who asked for it are moved to it. */
+  'language.add': z.object({ language: languageTag }),
+  /** Host only. Nobody can ask for it again in this meeting, though the host may still add it. */
+  'language.decline': z.object({ language: languageTag }),
   /** Host only. */
   'presenter.set': z.object({ participantId: id }),
   /** Presenter only. Puts a shared file on everyone's stage, or takes it off. */

@@ -1,4 +1,13 @@
-import type { ErrorReport, LanguageRequest, Meeting, Participant, SharedFile, SharedNote, User } from '@mvm/protocol';
+import type {
+  ErrorReport,
+  LanguageCode,
+  LanguageRequest,
+  Meeting,
+  Participant,
+  SharedFile,
+  SharedNote,
+  User,
+} from '@mvm/protocol';
 import type { Kysely } from 'kysely';
 
 /** SQLite has no booleans. PostgreSQL takes the same integers. */
@@ -37,7 +46,18 @@ export interface Tables {
     /** The host's own id for the request that created it, if it gave one. */
     requestId: string | null;
   };
-  participants: Omit<Participant, 'micOn' | 'camOn' | 'handRaisedAt' | 'allowedToSpeak' | 'alsoReads' | 'away'> & {
+  participants: Omit<
+    Participant,
+    | 'micOn'
+    | 'camOn'
+    | 'handRaisedAt'
+    | 'allowedToSpeak'
+    | 'alsoReads'
+    | 'away'
+    | 'returning'
+    | 'asksFor'
+    | 'declinedLanguages'
+  > & {
     micOn: Flag;
     camOn: Flag;
     handRaisedAt: string | null;
@@ -45,6 +65,13 @@ export interface Tables {
     /** A JSON array, or null for none. */
     alsoReads: string | null;
     away: Flag;
+    asksFor: LanguageCode | null;
+    /** A JSON array, or null for none. */
+    declinedLanguages: string | null;
+    /** The word on their next return, where it differs from the rule that whoever was let in once never waits. */
+    admission: 'granted' | 'withdrawn' | null;
+    /** The first seat that the same device took in this meeting. */
+    firstSeatId: string | null;
     /** Null for someone who was never let in. */
     admittedAt: string | null;
     leftAt: string | null;

@@ -17,6 +17,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     meetings.addColumn('requestId', text),
     schema.createIndex('meetings_formerCode').on('meetings').column('formerCode'),
 
+    ...['admission', 'firstSeatId', 'asksFor', 'declinedLanguages'].map((name) =>
+      schema.alterTable('participants').addColumn(name, text),
+    ),
+
     schema
       .createTable('downloadTickets')
       .addColumn('ticketHash', text, (column) => column.primaryKey().notNull())
