@@ -19,9 +19,9 @@ function write(path, content) {
 const lock = (packages) => write('package-lock.json', JSON.stringify({ packages }));
 const npmCalls = () => readFileSync(join(clone, 'npm-calls'), 'utf8').trim().split('\n');
 
-function bootstrap(...nodeArgs) {
+function bootstrap(entry = 'entry.js', ...nodeArgs) {
   const env = { ...process.env, PATH: `${join(clone, 'bin')}${delimiter}${process.env.PATH}` };
-  const args = [...nodeArgs, 'scripts/bootstrap.js', 'entry.js', '--flag', 'two words'];
+  const args = [...nodeArgs, 'scripts/bootstrap.js', entry, '--flag', 'two words'];
   return spawnSync(process.execPath, args, { cwd: clone, env, encoding: 'utf8' });
 }
 
@@ -52,6 +52,20 @@ test("installs again when the lockfile changes, but not for another system's bin
   expect(npmCalls()[1]).toMatch(/^install --no-save/);
 });
 
+test('the server starts on its own part, and the rest is added without what an interrupted install left', () => {
+  write('scripts/launch.js', '');
+  lock({ 'node_modules/tsx': { version: '1.0.0' }, 'node_modules/expo': { version: '1.0.0' } });
+  bootstrap('scripts/launch.js');
+  write('node_modules/.package-lock.json', JSON.stringify({ packages: { 'node_modules/tsx': { version: '1.0.0' } } }));
+  write('node_modules/expo/package.json', '{}');
+  expect(bootstrap('scripts/launch.js').status).toBe(0);
+  expect(npmCalls()).toEqual([expect.stringMatching(/^ci --workspace=apps\/server /)]);
+
+  bootstrap();
+  expect(npmCalls()[1]).toMatch(/^install --no-save --include/);
+  expect(['tsx', 'expo'].map((name) => existsSync(join(clone, 'node_modules', name)))).toEqual([true, false]);
+});
+
 test('stops when the install fails', () => {
   write('bin/npm', '#!/bin/sh\nexit 1');
   expect(bootstrap()).toMatchObject({ stdout: '', stderr: expect.stringContaining("weren't installed"), status: 1 });
@@ -59,7 +73,7 @@ test('stops when the install fails', () => {
 
 test('refuses too old a Node before installing', () => {
   write('old.cjs', "Object.defineProperty(process.versions, 'node', { value: '20.9.0' })");
-  const { stderr, status } = bootstrap('--require', './old.cjs');
+  const { stderr, status } = bootstrap('entry.js', '--require', './old.cjs');
   expect({ stderr, status }).toEqual({ stderr: expect.stringMatching(/^This needs Node.js 20.19.*\n$/), status: 1 });
   expect(existsSync(join(clone, 'npm-calls'))).toBe(false);
 });

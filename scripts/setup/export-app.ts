@@ -1,5 +1,6 @@
+import { existsSync } from 'node:fs';
 import { readdir, readFile, rename, rm, symlink, writeFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { dirname, join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { cached, Problem } from '@mvm/captions';
@@ -19,19 +20,23 @@ export const EXPO_OFFLINE = {
   MVM_APP_APPLE_TEAM: 'none',
 };
 
+/** Expo prints a line for each file that it writes, so only its progress is passed on, unless it fails. */
 async function runExpo(platform: Platform, folder: string): Promise<void> {
-  console.error(`Building the app for ${platform}.`);
   const args = ['export', '--platform', platform, '--output-dir', folder];
   // Hermes' compiler is not published for Linux on Arm.
   if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
-  if (
-    !(await succeeds(tool('expo'), args, {
-      cwd: APP,
-      env: { ...process.env, ...EXPO_OFFLINE, NODE_ENV: 'production', CI: '1' },
-    }))
-  ) {
-    throw new Problem(`The app didn't build for ${platform}. Mend what Expo reports above, then try again.`);
+  const env = { ...process.env, ...EXPO_OFFLINE, NODE_ENV: 'production', CI: '1' };
+  const printed: string[] = [];
+  let quarters = 0;
+  function onLine(line: string) {
+    printed.push(line);
+    const reached = Math.floor(Number(/([\d.]+)% +\(/.exec(line)?.[1]) / 25);
+    if (reached > quarters) console.error(`Building the app for ${platform}: ${(quarters = reached) * 25}%`);
   }
+  console.error(`Building the app for ${platform}.`);
+  if (await succeeds(tool('expo'), args, { cwd: APP, env, onLine })) return;
+  console.error(printed.join('\n'));
+  throw new Problem(`The app didn't build for ${platform}. Mend what Expo reports above, then try again.`);
 }
 
 /** Has Chromium compile the first script in the background as it arrives, and not piece by piece as it runs. */
@@ -60,16 +65,20 @@ async function pointAt(build: string, link: string): Promise<void> {
   await rename(next, link).catch(() => rm(link, { recursive: true }).then(() => rename(next, link)));
 }
 
+const currentBuild = (platform: Platform) => join(DIST, 'builds', platform, hashAppInputs());
+
+export const isExported = (platform: Platform): boolean => existsSync(currentBuild(platform));
+
 /** Gives a whole, current build, to which `apps/mobile/dist/PLATFORM` then leads. Unchanged inputs build nothing. */
 export async function exportApp(platform: Platform): Promise<string> {
-  const builds = join(DIST, 'builds', platform);
-  const build = await cached(join(builds, hashAppInputs()), async (folder) => {
+  const path = currentBuild(platform);
+  const build = await cached(path, async (folder) => {
     await runExpo(platform, folder);
     if (platform === 'web') {
       await hintEagerCompiling(folder);
       await precompress(folder);
     }
-    await dropOldBuilds(builds);
+    await dropOldBuilds(dirname(path));
   });
   await markUsed(build);
   await pointAt(build, join(DIST, platform));

@@ -19,7 +19,7 @@ export async function serve(settings: Settings, buildWeb?: BuildWeb): Promise<vo
   await checkPorts(reach);
   const metrics = await serveMetrics(settings);
 
-  const webDir = await prepareWebBuild(buildWeb);
+  const webDir = await prepareWebBuild(buildWeb, settings);
   const [{ startLiveKit }, { useOutsideLiveKit }, { startCaptioner }] = await Promise.all([
     import('../media/livekit/start.ts'),
     import('../media/livekit/outside.ts'),
