@@ -217,7 +217,7 @@ test('a viewer in Taiwan reads all Chinese in one script, and Japanese as it is'
   await expect(lineOf(page, '头发和发展')).toHaveAttribute('lang', 'zh-Hans');
 });
 
-test('a speaker corrects and withdraws a real line, and is not captioned while muted', async ({
+test('a speaker corrects and withdraws a real line, and is not captioned while muted @models', async ({
   request,
   openPerson,
 }) => {

@@ -10,7 +10,7 @@ async function liveMeeting(request) {
   return meeting;
 }
 
-test('two people chat, each reading the other translated, and nothing typed is lost', async ({
+test('two people chat, each reading the other translated, and nothing typed is lost @models', async ({
   request,
   openPerson,
 }) => {

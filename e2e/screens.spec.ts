@@ -26,7 +26,7 @@ if (folder) {
   const wanted = Object.entries(SIZES).filter(([name]) => names.includes(name));
 
   for (const language of languages.split(',')) {
-    test(`screenshots in ${language}`, async ({ request, openPerson }) => {
+    test(`screenshots in ${language} @models`, async ({ request, openPerson }) => {
       test.setTimeout(900_000);
       async function visit(page, screen) {
         for (const [size, { fontSize = 16, ...viewport }] of wanted) {
@@ -45,7 +45,7 @@ if (folder) {
     });
   }
 } else {
-  test('axe finds no violation on any screen, light or dark, and none scrolls sideways or has a small target', async ({
+  test('axe finds no violation on any screen, light or dark, and none scrolls sideways or has a small target @models', async ({
     request,
     openPerson,
   }) => {

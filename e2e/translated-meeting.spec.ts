@@ -12,7 +12,7 @@ const caption = (page, { language, translation, original }) => [
   page.getByTestId('caption-original').filter({ hasText: original }),
 ];
 
-test('Check 4: a host and a guest with no account see, hear and read each other, translated', async ({
+test('Check 4: a host and a guest with no account see, hear and read each other, translated @models', async ({
   openPerson,
 }) => {
   test.slow();

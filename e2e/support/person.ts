@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { type BrowserContextOptions, chromium, type Page } from '@playwright/test';
+import { type Browser, type BrowserContextOptions, chromium, type Page } from '@playwright/test';
 import { obtainBrowser } from '../../scripts/setup/browser.ts';
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, isMobile: true, hasTouch: true };
@@ -35,20 +35,29 @@ export interface Person {
   close(): Promise<void>;
 }
 
-/** Someone with a phone. Each has their own Chromium, because its fake microphone plays one file for all pages. */
-export async function openPerson(serverUrl: string, options: PersonOptions = {}): Promise<Person> {
-  const { speech, repeatSpeech = false, picture, devices = 'allow', executablePath, ...contextOptions } = options;
-  const server = new URL(serverUrl);
+type BrowserOptions = Pick<PersonOptions, 'speech' | 'repeatSpeech' | 'picture' | 'devices' | 'executablePath'>;
+
+export async function launchBrowser(serverUrl: string, options: BrowserOptions = {}, flags: string[] = []) {
+  const { speech, repeatSpeech = false, picture, devices, executablePath } = options;
   const args = [
     ...FLAGS,
     `--use-fake-ui-for-media-stream${devices === 'refuse' ? '=deny' : ''}`,
-    // A request to another host is reported below, and never leaves the machine.
-    `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${server.hostname}, EXCLUDE 127.0.0.1`,
+    // A request to another host is reported as a fault, and never leaves the machine.
+    `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${new URL(serverUrl).hostname}, EXCLUDE 127.0.0.1`,
+    ...flags,
   ];
   if (speech) args.push(`--use-file-for-fake-audio-capture=${resolve(speech)}${repeatSpeech ? '' : '%noloop'}`);
   if (picture) args.push(`--use-file-for-fake-video-capture=${resolve(picture)}`);
+  return chromium.launch({ executablePath: executablePath ?? (await obtainBrowser()), args });
+}
 
-  const browser = await chromium.launch({ executablePath: executablePath ?? (await obtainBrowser()), args });
+/** Someone with a phone. A Chromium's fake devices are the same for all its pages, so only those with the usual ones share. */
+export async function openPerson(serverUrl: string, options: PersonOptions = {}, shared?: Browser): Promise<Person> {
+  const { speech, repeatSpeech, picture, devices = 'allow', executablePath, ...contextOptions } = options;
+  const server = new URL(serverUrl);
+  const isUsual = devices === 'allow' && !(speech ?? picture ?? executablePath);
+  const browser =
+    (isUsual && shared) || (await launchBrowser(serverUrl, { speech, repeatSpeech, picture, devices, executablePath }));
   const context = await browser.newContext({
     ...PHONE,
     baseURL: serverUrl,
@@ -69,7 +78,7 @@ export async function openPerson(serverUrl: string, options: PersonOptions = {})
 
   async function close() {
     await context.close();
-    await browser.close();
+    if (browser !== shared) await browser.close();
   }
   return { page: await context.newPage(), faults, close };
 }

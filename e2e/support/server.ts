@@ -11,6 +11,7 @@ const INHERITED = /^(?!MVM_)|^MVM_(RECOGNIZER|TRANSLATOR|THREADS|FROM_SOURCE|APP
 
 const { INSTALLED_MVM } = process.env;
 const MVM = INSTALLED_MVM ? [INSTALLED_MVM] : [process.execPath, 'scripts/launch.js'];
+export const WITHOUT_MODELS = [process.execPath, '--import', 'tsx', 'e2e/support/serve-without-models.ts'];
 
 export interface Server {
   /** `http://localhost:PORT`, unless the settings open it up. */
