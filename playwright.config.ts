@@ -4,7 +4,7 @@ import { defineConfig } from '@playwright/test';
 /** In the title of a test that needs real speech or translation. */
 const NEEDS_MODELS = /@models/;
 /** These run many processes or networks, or break them. */
-const SYSTEM = ['faults/*.spec.ts', '{lan,live-captions,many-machines,metrics}.spec.ts'];
+const SYSTEM = ['faults/*.spec.ts', '{chat-offline,lan,live-captions,many-machines,metrics}.spec.ts'];
 
 export default defineConfig<object, { hasModels: boolean }>({
   testDir: 'e2e',

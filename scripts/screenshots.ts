@@ -1,11 +1,9 @@
 // Takes a picture of every screen of the running product, at four sizes and with text at 200%, light and dark.
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { Problem } from '@mvm/captions';
 import { runToExit } from '../apps/server/src/cli/exit.ts';
 import { prepareTests } from './setup/prepare-tests.ts';
-import { inOwnNetwork } from './setup/own-network.ts';
-import { succeeds, tool } from './setup/run.ts';
+import { runTests } from './setup/run-tests.ts';
 
 await runToExit(async () => {
   const { values } = parseArgs({
@@ -22,7 +20,6 @@ await runToExit(async () => {
     SCREENSHOT_LANGUAGES: values.languages,
     SCREENSHOT_SIZES: values.sizes,
   };
-  const playwright = inOwnNetwork(tool('playwright'), ['test', 'e2e/screens.spec.ts']);
-  if (!(await succeeds(...playwright, { stdio: 'inherit', env }))) throw new Problem('The tour failed: see above.');
+  await runTests('playwright', ['test', 'e2e/screens.spec.ts'], env);
   console.log(folder);
 });

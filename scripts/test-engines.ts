@@ -3,6 +3,6 @@ import { obtainEngines } from './setup/engines.ts';
 import { obtainNetworkTools } from './setup/network-tools.ts';
 
 await runToExit(async () => {
-  await obtainEngines({ required: true });
+  await obtainEngines();
   await obtainNetworkTools({ required: true });
 });

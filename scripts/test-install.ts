@@ -2,12 +2,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Problem } from '@mvm/captions';
 import { runToExit } from '../apps/server/src/cli/exit.ts';
 import { installFromGit, installGlobally, pack } from './install/ways.ts';
-import { inOwnNetwork } from './setup/own-network.ts';
 import { prepareTests } from './setup/prepare-tests.ts';
-import { succeeds, tool } from './setup/run.ts';
+import { runTests } from './setup/run-tests.ts';
 
 await runToExit(async () => {
   const env = await prepareTests();
@@ -24,10 +22,6 @@ await runToExit(async () => {
     console.error(`Installing: ${name}`);
     const INSTALLED_IN = join(scratch, name);
     const INSTALLED_MVM = await install(INSTALLED_IN);
-    const passed = await succeeds(...inOwnNetwork(tool('playwright'), ['test']), {
-      stdio: 'inherit',
-      env: { ...env, INSTALLED_IN, INSTALLED_MVM },
-    });
-    if (!passed) throw new Problem(`The installed mvm (${name}) failed its tests: see above.`);
+    await runTests('playwright', ['test'], { ...env, INSTALLED_IN, INSTALLED_MVM });
   }
 });

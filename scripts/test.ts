@@ -1,23 +1,26 @@
+// The logic, the phone's screens, the pages and a real translated call.
 import { join } from 'node:path';
-import { Problem } from '@mvm/captions';
 import { runToExit } from '../apps/server/src/cli/exit.ts';
-import { hasEngines } from '../apps/server/src/testing/engines/programs.ts';
 import { exportApp } from './setup/export-app.ts';
-import { inOwnNetwork } from './setup/own-network.ts';
 import { prepareTests } from './setup/prepare-tests.ts';
-import { ROOT, succeeds, tool } from './setup/run.ts';
+import { ROOT } from './setup/run.ts';
+import { runTests } from './setup/run-tests.ts';
 
-await runToExit(async () => {
-  const env = await prepareTests();
-  async function runTests(runner: string, args: string[], cwd = ROOT) {
-    const passed = await succeeds(...inOwnNetwork(tool(runner), args), { stdio: 'inherit', env, cwd });
-    if (!passed) throw new Problem(`Tests failed in ${runner}: see above.`);
-  }
-
-  await runTests('vitest', ['run', ...(hasEngines() ? [] : ['--project', '!engines'])]);
-  await runTests('jest', [], join(ROOT, 'apps', 'mobile'));
+async function testPhones(env: NodeJS.ProcessEnv) {
+  await runTests('jest', [], env, join(ROOT, 'apps', 'mobile'));
   // These catch imports that only the web accepts.
   await exportApp('ios');
   await exportApp('android');
-  await runTests('playwright', ['test']);
+}
+
+await runToExit(async () => {
+  const env = await prepareTests();
+  const together = [runTests('vitest', ['run', '--project', 'logic'], env), testPhones(env)];
+  // Each ends its own servers and prints its own failures first.
+  await Promise.allSettled(together);
+  await Promise.all(together);
+  await runTests('playwright', ['test', '--project', 'pages'], env);
+  // The models have the cores to themselves.
+  await runTests('vitest', ['run', '--project', 'models'], env);
+  await runTests('playwright', ['test', '--project', 'models'], env);
 });

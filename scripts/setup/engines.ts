@@ -3,8 +3,8 @@ import which from 'which';
 import { installFolder, missingEngines } from '../../apps/server/src/testing/engines/programs.ts';
 import { succeeds } from './run.ts';
 
-/** Installs what the tests of many machines run on. Unless they are `required`, missing engines are only reported. */
-export async function obtainEngines({ required }: { required: boolean }): Promise<void> {
+/** Installs what the tests of many machines run on. */
+export async function obtainEngines(): Promise<void> {
   const installer = ['micromamba', 'mamba', 'conda'].find((name) => which.sync(name, { nothrow: true }));
   if (installer) {
     for (const engine of missingEngines()) {
@@ -15,7 +15,5 @@ export async function obtainEngines({ required }: { required: boolean }): Promis
   }
   const missing = missingEngines().join(', ');
   if (!missing) return;
-  const remedy = `Put these on PATH, or install micromamba, which fetches them: ${missing}.`;
-  if (required) throw new Problem(`Engines for the tests are missing. ${remedy}`);
-  console.error(`The tests on PostgreSQL, Valkey and S3 are left out. ${remedy}`);
+  throw new Problem(`Engines for the tests are missing. Put these on PATH, or install micromamba: ${missing}.`);
 }
