@@ -1,5 +1,5 @@
 import { use, type ReactNode } from 'react';
-import { Platform, StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 import { useFont } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
@@ -48,7 +48,7 @@ export function Text({ variant = 'body', color = 'text', lang, dir, style, child
   const direction = isPiece ? undefined : (dir ?? (lang === undefined ? undefined : directionOf(words, lang)));
 
   const flow = isPiece ? INHERITING : direction === 'rtl' && RIGHT_TO_LEFT;
-  const styles = [TYPE[variant], font, { color: colors[color] }, flow, style];
+  const styles: StyleProp<TextStyle>[] = [TYPE[variant], font, { color: colors[color] }, flow, style];
   if (leadingOf(words) > 0) styles.push(withRoomFor(words, StyleSheet.flatten(styles)));
   if (WEB && scale !== 1 && rest.allowFontScaling !== false) styles.push(enlarged(StyleSheet.flatten(styles), scale));
   const language = WEB ? { lang, dir: direction } : { accessibilityLanguage: lang };

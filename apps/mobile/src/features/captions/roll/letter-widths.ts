@@ -13,8 +13,8 @@ const INTER: Widths = [
   [0.68, '369«»#8Pß$0BRSZ&4T+<=>~€ưБВЗРТУЬЯдцъ'],
   [0.78, 'KXYADVCUGHNOQĐƠƯØАИКЛНОПСХЦЧЭф'],
   [0.93, 'wmMДМФЪЫжмшщыю'],
-  [1.03, 'W%ÆŒЖШЩЮ'],
-  [1.11, '№'],
+  [1.03, 'W%ÆŒШЩ'],
+  [1.11, '№ЖЮ'],
 ];
 
 /** The wider of Noto's two bold faces for each script, which are Android's. Devanagari's conjuncts are narrower. */
