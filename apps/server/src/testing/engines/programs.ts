@@ -15,7 +15,7 @@ export type EngineName = keyof typeof PROGRAMS;
 /** Debian keeps PostgreSQL's programs off PATH, in a folder for each version. */
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
-export const installFolder = (engine: EngineName): string => cachePath('test-engines', engine);
+export const installFolder = (name: string): string => cachePath('test-engines', name);
 
 function findProgram(engine: EngineName): string | undefined {
   const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];
