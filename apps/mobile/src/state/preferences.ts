@@ -4,6 +4,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Scheme } from '@/config/theme';
 import { deviceStorage } from '@/services/storage';
 
+export interface CallChoices {
+  off: ('microphone' | 'camera')[];
+  /** What the host has been asked to add. */
+  wantedLanguage?: LanguageCode;
+}
+
 /** Kept on this device only. What is absent follows the device, or the build. */
 export interface Preferences {
   /** As a guest. */
@@ -18,6 +24,8 @@ export interface Preferences {
   interfaceLanguage?: LanguageCode;
   theme?: Scheme;
   server?: string;
+  /** In the last few meetings, the latest first. */
+  calls?: [place: string, choices: CallChoices][];
 }
 
 export const usePreferences = create<Preferences>()(

@@ -31,7 +31,8 @@ export const memberOfHash =
     const { admittedAt, leftAt } = await participants.attendance(participant.id);
     const until = participant.role === 'host' ? null : leftAt;
     // A guest who has left can no longer enter on an expired token, but keeps what they were there for.
-    if (seat.expired && !(admittedAt && until)) throw new Refusal('unauthorized');
+    const outlasts = async () => admittedAt && until && (await seatTokens.isRecordKept(participant.meetingId));
+    if (seat.expired && !(await outlasts())) throw new Refusal('unauthorized');
     if (participant.meetingId !== meetingId || !admittedAt) throw new Refusal('forbidden');
     return { meetingId, participant, until };
   };

@@ -60,6 +60,13 @@ export class SeatTokens {
     return seat;
   }
 
+  /** To the moment, whereas the records are deleted within the next minute. */
+  async isRecordKept(meetingId: string): Promise<boolean> {
+    const { db, clock } = this.platform;
+    const meeting = await db.selectFrom('meetings').select('endedAt').where('id', '=', meetingId).executeTakeFirst();
+    return !meeting?.endedAt || meeting.endedAt > timestamp(clock, -RETENTION_MS);
+  }
+
   /** An expired token is not revoked: its holder may be in the call by a newer one. */
   async isRevoked(tokenHash: string): Promise<boolean> {
     return !(await this.row(tokenHash));

@@ -24,6 +24,9 @@ const VIEWS: Record<Outcome, { icon: IconName; canReturn: boolean }> = {
   barred: { icon: 'ban-outline', canReturn: false },
   replaced: { icon: 'swap-horizontal-outline', canReturn: true },
   refused: { icon: 'lock-closed-outline', canReturn: true },
+  deleted: { icon: 'trash-outline', canReturn: false },
+  cancelled: { icon: 'close-circle-outline', canReturn: false },
+  rehearsal: { icon: 'calendar-outline', canReturn: false },
 };
 
 function SaveTranscript({ meeting }: { meeting: Meeting }) {

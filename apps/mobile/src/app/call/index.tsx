@@ -4,14 +4,16 @@ import { CallSession } from '@/features/call/call-session';
 import { CallContext } from '@/features/call/hooks/use-call';
 import { useRetryWhenOnline } from '@/features/call/hooks/use-retry-when-online';
 import { followPhone } from '@/features/call/phone/follow-phone';
+import { isKeptOut } from '@/features/call/state/call-state';
 import type { CallEntry } from '@/state/call-entry';
 import './catalogues';
 import { EndedScreen } from './ended';
+import { KeptOutScreen } from './kept-out';
 import { MeetingScreen } from './meeting';
 import { PrejoinScreen } from './prejoin';
 import { WaitingScreen } from './waiting';
 
-export { RecordsScreen } from './records';
+export { AttendedList, HostRecord, RecordsScreen } from './records';
 export { TermsScreen } from './terms';
 
 interface Props {
@@ -28,6 +30,7 @@ export default function CallScreens({ entry, onExit, onBack }: Props) {
   const phase = useStore(session.call.store, (state) => state.phase);
   useRetryWhenOnline(session.call);
   useEffect(() => followPhone(session.call, session.devices), [session]);
+  useEffect(() => session.followSignIn(), [session]);
   useEffect(() => {
     session.enterUnaided();
     return () => session.close();
@@ -38,7 +41,8 @@ export default function CallScreens({ entry, onExit, onBack }: Props) {
       {(phase.name === 'prejoin' || phase.name === 'joining') && <PrejoinScreen phase={phase} onBack={onBack} />}
       {phase.name === 'waiting' && <WaitingScreen seat={phase.seat} awaiting={phase.awaiting} />}
       {phase.name === 'meeting' && <MeetingScreen seat={phase.seat} />}
-      {phase.name === 'over' && <EndedScreen phase={phase} onExit={onExit} />}
+      {phase.name === 'over' && isKeptOut(phase) && <KeptOutScreen phase={phase} onExit={onExit} />}
+      {phase.name === 'over' && !isKeptOut(phase) && <EndedScreen phase={phase} onExit={onExit} />}
     </CallContext>
   );
 }

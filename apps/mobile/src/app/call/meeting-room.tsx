@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ConnectionBanner } from '@/components/call/connection-banner';
 import { DeviceBanner } from '@/components/call/device-banner';
+import { LanguagePrompt } from '@/components/call/language-prompt';
 import { Stage } from '@/components/call/stage';
 import { Toolbar } from '@/components/call/toolbar';
 import { WaitingPrompt } from '@/components/call/waiting-prompt';
@@ -64,6 +65,7 @@ export function MeetingRoom({ seat, pane, onPane, onProjector, onLeave, ...capti
         <ConnectionBanner />
         <DeviceBanner />
         <WaitingPrompt onView={openParticipants} />
+        <LanguagePrompt seat={seat} />
       </BarText>
       <View className="flex-1 flex-row gap-2">
         <View

@@ -1,6 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { CaptionAnnouncer } from '@/components/captions/caption-announcer';
+import { HostLeaveDialog } from '@/components/call/host-leave-dialog';
 import { LeaveDialog } from '@/components/call/leave-dialog';
 import { CaptionOptions } from '@/components/captions/caption-options';
 import { CorrectionSheet } from '@/components/captions/correction-sheet';
@@ -15,6 +15,7 @@ import type { Seat } from '@/features/call/state/call-state';
 import { useAbsence } from '@/features/captions/hooks/use-absence';
 import { usePrepareScript } from '@/features/captions/hooks/use-viewer';
 import { useUploadFailures } from '@/features/files/hooks/use-upload-failures';
+import { useScreenOn } from '@/hooks/use-screen-on';
 import { MeetingRoom } from './meeting-room';
 
 function ProjectorPage({ seat, onClose }: { seat: Seat; onClose: () => void }) {
@@ -34,7 +35,7 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
   useNotices();
   useAbsence(seat.self.id);
   useUploadFailures(pane === 'files');
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenOn();
   useEffect(() => devices.enterCall(), [devices]);
 
   return (
@@ -57,7 +58,11 @@ export function MeetingScreen({ seat }: { seat: Seat }) {
       <FloatingCaptions />
       <CaptionOptions visible={overlay === 'captions'} seat={seat} onClose={close} />
       {correcting !== undefined && <CorrectionSheet lineId={correcting} onClose={() => setCorrecting(undefined)} />}
-      <LeaveDialog visible={overlay === 'leave'} isHost={seat.self.role === 'host'} onClose={close} />
+      {seat.self.role === 'host' ? (
+        <HostLeaveDialog seat={seat} visible={overlay === 'leave'} onClose={close} />
+      ) : (
+        <LeaveDialog visible={overlay === 'leave'} onClose={close} />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { InviteOptions } from '@/components/call/invite-options';
+import { KeptOutList } from '@/components/call/kept-out-list';
 import { MeetingToggles } from '@/components/call/meeting-toggles';
 import { Pane } from '@/components/call/pane';
 import { ParticipantRow } from '@/components/call/participant-row';
@@ -34,6 +35,8 @@ export function Participants({ seat: { meeting, self }, onClose }: Props) {
   const matches = matchesName(typed ?? '');
   const isSought = ({ id }: Participant) => matches(namesOf(roster).get(id) ?? '');
   const [foundWaiting, found] = [waiting.filter(isSought), inListOrder(present.filter(isSought), self.id)];
+  const keptOut = isHost ? withStatus(roster, 'removed') : [];
+  const foundKeptOut = keptOut.filter(isSought);
   const large = isLargeCall(present.length);
   // What acts on everyone would seem to act on those found.
   const governs = isHost && !searching;
@@ -94,7 +97,9 @@ export function Participants({ seat: { meeting, self }, onClose }: Props) {
             />
           )}
         </FirstRows>
-        {found.length + foundWaiting.length === 0 && (
+        {foundKeptOut.length > 0 && <Heading text={t('people.keptOut', { number: keptOut.length })} />}
+        <KeptOutList people={foundKeptOut} />
+        {found.length + foundWaiting.length + foundKeptOut.length === 0 && (
           <Text role="status" color="muted" className="py-6 text-center">
             {t('people.noMatch')}
           </Text>
@@ -107,7 +112,7 @@ export function Participants({ seat: { meeting, self }, onClose }: Props) {
   );
 }
 
-function Heading({ text, children }: { text: string; children: ReactNode }) {
+function Heading({ text, children }: { text: string; children?: ReactNode }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <BarText>

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LackedLanguage } from '@/components/call/ask-for-language';
 import { DeviceCheck } from '@/components/call/device-check';
 import { CaptionLanguagePicker } from '@/components/captions/caption-language-picker';
 import { ChineseScriptChoice } from '@/components/captions/chinese-script-choice';
 import { Form, TextField } from '@/components/form';
 import { TranscriptNotice } from '@/components/joining/transcript-notice';
-import { Banner, Button, Screen } from '@/components/ui';
-import { useCall, useCallSession } from '@/features/call/hooks/use-call';
+import { FailureBanner } from '@/components/meetings/failure-banner';
+import { Button, Screen } from '@/components/ui';
+import { useCallSession } from '@/features/call/hooks/use-call';
+import { useMeetingLanguages } from '@/features/call/hooks/use-language-wish';
 import { usePrejoin } from '@/features/call/hooks/use-prejoin';
 import type { Phase } from '@/features/call/state/call-state';
-import { useErrorText, useLargeText } from '@/hooks';
+import { useLargeText } from '@/hooks';
 
 const LABELS = { with_devices: 'prejoin.join', listening: 'prejoin.listen', reading: 'app:join.read' } as const;
 
@@ -20,9 +23,8 @@ interface Props {
 
 export function PrejoinScreen({ phase, onBack }: Props) {
   const { t } = useTranslation(['call', 'app']);
-  const errorText = useErrorText();
   const { preview, asksName, purpose } = useCallSession().entry;
-  const languages = useCall((state) => state.languages) ?? preview.languages;
+  const languages = useMeetingLanguages();
   const { form, ways, join } = usePrejoin();
   const [fullest, ...lesser] = ways;
   const stacked = useLargeText();
@@ -34,7 +36,7 @@ export function PrejoinScreen({ phase, onBack }: Props) {
       onBack={onBack}
       footer={
         <>
-          {'failure' in phase && <Banner status="error" message={errorText(phase.failure)} />}
+          {'failure' in phase && <FailureBanner error={phase.failure} />}
           <Button label={t(LABELS[fullest])} busy={joining} onPress={() => join(fullest)} />
           <View className={stacked ? '' : 'flex-row justify-center'}>
             {lesser.map((way) => (
@@ -68,6 +70,7 @@ export function PrejoinScreen({ phase, onBack }: Props) {
         </Form>
       )}
       <CaptionLanguagePicker languages={languages} />
+      <LackedLanguage />
       <ChineseScriptChoice />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { WithMeeting } from '@/components/meetings/with-meeting';
 import { PasteActions } from '@/components/terms/paste-actions';
 import { PastePreview } from '@/components/terms/paste-preview';
 import { TermList } from '@/components/terms/term-list';
-import { Banner, Button, Notice, Screen, showToast, Spinner, Text } from '@/components/ui';
+import { Banner, Button, Notice, Screen, showToast, Spinner, Text, useTapGuard } from '@/components/ui';
 import { useTerms } from '@/features/terms/terms';
 import { usePaste } from '@/features/terms/use-paste';
 import { useTermsForm } from '@/features/terms/use-terms-form';
@@ -48,6 +48,7 @@ function TermsForm({ meeting, saved }: { meeting: Meeting; saved: readonly Term[
     goBack();
   });
   const paste = usePaste(form, meeting.languages);
+  useTapGuard(Boolean(paste));
   return (
     <Form value={form}>
       <Screen

@@ -1,9 +1,10 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { isBeforeStart, type Meeting } from '@mvm/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/call/connection-banner';
 import { DeviceToggle } from '@/components/call/device-toggle';
+import { HostSignIn } from '@/components/call/host-sign-in';
 import { LeaveDialog } from '@/components/call/leave-dialog';
 import { Button, Notice, Screen, Text } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
@@ -11,23 +12,49 @@ import { useCallSession } from '@/features/call/hooks/use-call';
 import { useCannotCapture } from '@/features/call/hooks/use-cannot-capture';
 import { useLeaveGuard } from '@/features/call/hooks/use-leave-guard';
 import type { Seat } from '@/features/call/state/call-state';
+import { useInvite } from '@/features/invitations';
+import { useScreenOn } from '@/hooks/use-screen-on';
+import { dateLocale } from '@/utils/date-locale';
 import { formatStart } from '@/utils/format-time';
 
-export function WaitingScreen({
-  seat: { meeting, self, justReads, projects },
-  awaiting,
-}: {
-  seat: Seat;
-  awaiting: 'start' | 'admission';
-}) {
-  const { t, i18n } = useTranslation('call');
+function StartTime({ meeting, startAt }: { meeting: Meeting; startAt: string }) {
+  const { t, i18n } = useTranslation(['call', 'app']);
+  const { addToCalendar } = useInvite(meeting);
+  const [isEarly] = useState(() => isBeforeStart(meeting, Date.now()));
+  const time = formatStart(startAt, dateLocale(i18n.language));
+  return (
+    <View className="items-center gap-1">
+      <Text variant="label" className="text-center">
+        {meeting.repeats ? t('waiting.next', { time }) : time}
+      </Text>
+      {meeting.repeats && (
+        <Text variant="note" color="muted" className="text-center">
+          {t(`waiting.every_${meeting.repeats.every}`)}
+        </Text>
+      )}
+      {isEarly && (
+        <Button
+          compact
+          variant="plain"
+          icon="calendar-outline"
+          label={t('app:invitation.calendar')}
+          onPress={addToCalendar}
+        />
+      )}
+    </View>
+  );
+}
+
+export function WaitingScreen({ seat, awaiting }: { seat: Seat; awaiting: 'start' | 'admission' }) {
+  const { meeting, self, justReads, projects } = seat;
+  const { t } = useTranslation('call');
   const { call } = useCallSession();
   const [leaving, setLeaving] = useState(false);
   const start = useAction(() => call.startMeeting());
   const canStart = self.role === 'host' && awaiting === 'start';
   const cannotCapture = useCannotCapture();
   // With no sound to keep it running, iOS would suspend the app as the screen locked, and the guest would miss the start.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenOn();
   useLeaveGuard(() => setLeaving(true));
 
   return (
@@ -46,11 +73,7 @@ export function WaitingScreen({
         title={t(`waiting.${awaiting}`)}
         message={t(canStart ? 'waiting.hostHint' : `waiting.${awaiting}Hint`)}
       >
-        {awaiting === 'start' && meeting.startAt && (
-          <Text variant="label" className="text-center">
-            {formatStart(meeting.startAt, i18n.language)}
-          </Text>
-        )}
+        {awaiting === 'start' && meeting.startAt && <StartTime meeting={meeting} startAt={meeting.startAt} />}
         {!cannotCapture && !justReads && !projects && (
           <View className="flex-row gap-3 pt-3">
             <DeviceToggle kind="microphone" size={52} />
@@ -58,7 +81,8 @@ export function WaitingScreen({
           </View>
         )}
       </Notice>
-      <LeaveDialog visible={leaving} isHost={false} onClose={() => setLeaving(false)} />
+      <HostSignIn seat={seat} />
+      <LeaveDialog visible={leaving} onClose={() => setLeaving(false)} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BarText, IconButton, Text } from '@/components/ui';
+import { BarText, IconButton, Text, useTapGuard } from '@/components/ui';
 import { usePaneFocus, useTheme } from '@/hooks';
 
 interface Props {
@@ -16,6 +16,7 @@ interface Props {
 export function Pane({ title, closeLabel, onClose, actions, children }: Props) {
   const { colors } = useTheme();
   const pane = usePaneFocus(onClose);
+  useTapGuard();
   return (
     <View
       ref={pane}

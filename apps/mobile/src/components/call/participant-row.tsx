@@ -18,13 +18,14 @@ interface Props {
 }
 
 export function ParticipantRow({ participant, isSelf, presents, canMute, children }: Props) {
-  const { id, role, status, captionLanguage, micOn, handRaisedAt, allowedToSpeak, away } = participant;
+  const { id, role, status, captionLanguage, micOn, handRaisedAt, allowedToSpeak, away, returning } = participant;
   const { t } = useTranslation('call');
   const name = useName(id);
-  const waiting = status === 'waiting';
+  const isIn = status === 'joined';
   const standing = [
     away && t('people.away'),
-    !waiting && t(`role.${role}`),
+    returning && t('people.returning'),
+    isIn && t(`role.${role}`),
     presents && role === 'host' && t('role.presenter'),
     allowedToSpeak && t('listeners.allowed'),
   ].filter(Boolean);
@@ -50,7 +51,7 @@ export function ParticipantRow({ participant, isSelf, presents, canMute, childre
           </Text>
         </Text>
       </View>
-      {!waiting && (micOn && canMute ? <MuteButton participantId={id} /> : <MicState on={micOn} />)}
+      {isIn && (micOn && canMute ? <MuteButton participantId={id} /> : <MicState on={micOn} />)}
       {children}
     </View>
   );

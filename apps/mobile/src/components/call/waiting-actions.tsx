@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BarText, Button, IconButton } from '@/components/ui';
+import { BarText, Button, IconButton, useTapGuard } from '@/components/ui';
 import { useAction } from '@/features/call/hooks/use-action';
 import { useCallSession, useName } from '@/features/call/hooks/use-call';
 
@@ -9,6 +9,8 @@ export function WaitingActions({ participantId }: { participantId: string }) {
   const name = useName(participantId);
   const admit = useAction(() => call.ask('participant.admit', { participantId }));
   const decline = useAction(() => call.ask('participant.remove', { participantId }));
+  // The next person's buttons take these ones' place.
+  useTapGuard();
   return (
     <>
       <IconButton icon="close" label={t('people.declineName', { name })} onPress={decline.run} />

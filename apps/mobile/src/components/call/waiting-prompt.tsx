@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, Text } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useName } from '@/features/call/hooks/use-call';
 import { useWaitingList } from '@/features/call/hooks/use-waiting-list';
+import { Prompt } from './prompt';
 
 interface Props {
   /** On a wall, where a stranger who waits must not get to write. */
@@ -20,18 +20,9 @@ export function WaitingPrompt({ hidesName, onView }: Props) {
   const number = waiting.length;
   const who = one ? t('people.oneWaits', { name }) : t('people.manyWait', { number });
   return (
-    <Card
-      role="alert"
-      className="flex-row flex-wrap items-center justify-end gap-x-1"
-      style={{ padding: 8, paddingLeft: 16 }}
-    >
-      <View className="shrink grow basis-24">
-        <Text variant="label" numberOfLines={3}>
-          {hidesName ? t('people.waiting', { number }) : who}
-        </Text>
-      </View>
+    <Prompt text={hidesName ? t('people.waiting', { number }) : who}>
       <Button compact variant="plain" label={t('people.view')} onPress={onView} />
       <Button compact label={t(one ? 'people.admit' : 'people.admitAll')} busy={admitAll.busy} onPress={admitAll.run} />
-    </Card>
+    </Prompt>
   );
 }

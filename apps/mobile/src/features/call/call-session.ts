@@ -1,17 +1,23 @@
 import { createStore } from 'zustand/vanilla';
+import { rememberName } from '@/features/accounts/display-name';
 import { Chat } from '@/features/chat/chat';
 import { SharedFiles } from '@/features/files/shared-files';
 import { Note } from '@/features/note/note';
-import { changeCallEntry, type CallEntry } from '@/state/call-entry';
-import { remember } from '@/state/preferences';
+import { rememberAttendance } from '@/features/records/remember-attendance';
+import { changeCallEntry, useCallEntry, type CallEntry } from '@/state/call-entry';
+import { useSessionStore } from '@/state/session';
+import { followLanguageWish, type LanguageWish } from './language-wish';
 // Before the devices, so that a phone's globals are in place when livekit-client loads.
 import { MediaRoom } from './media/media-room';
-import { DEVICE_KINDS, Devices, isWanted } from './media/devices';
+import { DEVICE_KINDS, Devices, isWanted, type DevicesState } from './media/devices';
+import type { DeviceKind } from './media/platform.types';
 import { ScreenShare } from './media/screen-share';
 import { followNotices, type Notices } from './notices';
 import { governScreenShare } from './presenting';
 import { callApiFor } from './services/call-api';
+import { CallMemory } from './services/call-memory';
 import { eventChannelTo } from './services/event-channel';
+import { placeOf } from './services/seat-tokens';
 import type { Spotlight } from './stage-cast';
 import { Call } from './state/call';
 import { systemClock } from './state/clock';
@@ -28,17 +34,22 @@ export class CallSession {
   readonly files: SharedFiles;
   readonly note: Note;
   readonly notices: Notices;
+  readonly languageWish: LanguageWish;
   readonly spotlight = createStore<Spotlight>(() => ({}));
   displayName: string;
+  accountToken: string | undefined;
   /** That speech is captioned and kept. Whoever passes Pre-join by has yet to be told. */
   hasSeenNotice: boolean;
+  private readonly memory: CallMemory;
   private closed = false;
 
   constructor(readonly entry: CallEntry) {
     this.media = new MediaRoom(entry.server, this.devices, this.screen);
     this.displayName = entry.displayName;
+    this.accountToken = entry.accountToken;
+    this.memory = new CallMemory(placeOf(entry.server, entry.preview.code, entry.purpose));
     this.hasSeenNotice = !entry.purpose;
-    const api = callApiFor(entry, () => this.displayName);
+    const api = callApiFor(entry, this);
     const ports = { api, openChannel: eventChannelTo(entry.server), media: this.media, clock: systemClock };
     this.call = new Call(ports, entry.captionLanguage);
     this.chat = new Chat(this.call, entry.server);
@@ -46,13 +57,17 @@ export class CallSession {
     this.note = new Note(this.call, entry.server);
     this.notices = followNotices(this.call, this.devices);
     this.notices.subscribe(({ arrived = false }) => this.media.allowSending(arrived));
+    this.languageWish = followLanguageWish(this.call, this.notices, this.memory.choices.wantedLanguage);
     governScreenShare(this.call, this.screen);
+    rememberAttendance(this.call, entry.server);
+    this.recallDevices();
     // Before the first render, so that Pre-join never starts the camera.
     if (entry.over) this.call.resumeOver(entry.over);
 
     this.devices.store.subscribe((state, before) => {
       this.call.setDevices({ micOn: state.microphone.status === 'on', camOn: state.camera.status === 'on' });
       this.keepForReload();
+      this.keepDevices(state);
       for (const kind of DEVICE_KINDS) {
         const device = state[kind];
         // A refusal or a missing camera is no fault.
@@ -63,8 +78,9 @@ export class CallSession {
     });
     this.call.store.subscribe(({ phase, captionLanguage }, before) => {
       if (phase.name !== before.phase.name || captionLanguage !== before.captionLanguage) this.keepForReload();
-      if (phase.name === 'over' && before.phase.name !== 'over') this.devices.release('unasked');
+      if (phase.name === 'over' && before.phase.name !== 'over') this.releaseDevices();
     });
+    this.languageWish.subscribe(({ language }) => this.memory.keep({ wantedLanguage: language }));
   }
 
   /** Call this from inside a tap. */
@@ -102,15 +118,41 @@ export class CallSession {
 
   rename(displayName: string): void {
     this.displayName = displayName;
-    remember({ displayName });
+    rememberName(displayName);
     changeCallEntry({ displayName });
+  }
+
+  /** Takes up a sign-in made during the call, until the returned function is called. */
+  followSignIn(): () => void {
+    return useCallEntry.subscribe(({ entry }) => {
+      if (!entry?.accountToken || entry.accountToken === this.accountToken) return;
+      this.accountToken = entry.accountToken;
+      const user = useSessionStore.getState().session?.user;
+      if (user && user.id === this.call.seat?.meeting.hostUserId) void this.call.joinAsHost();
+    });
   }
 
   /** Lets go of the seat and the devices, when the call's screens are taken away. */
   close(): void {
     this.closed = true;
-    if (this.call.store.getState().phase.name === 'prejoin') this.devices.release('unasked');
+    if (this.call.store.getState().phase.name === 'prejoin') this.releaseDevices();
     else this.call.leave();
+  }
+
+  private releaseDevices(): void {
+    this.devices.release('unasked');
+    this.recallDevices();
+  }
+
+  /** What was off is off on the next Pre-join too, whoever turned it off, so that nobody goes in live by surprise. */
+  private recallDevices(): void {
+    for (const kind of this.memory.choices.off) this.devices.toggle(kind);
+  }
+
+  private keepDevices(state: DevicesState): void {
+    const isOff = (kind: DeviceKind) =>
+      state[kind].status === 'unasked' ? this.memory.choices.off.includes(kind) : state[kind].status === 'off';
+    this.memory.keep({ off: DEVICE_KINDS.filter(isOff) });
   }
 
   private keepForReload(): void {

@@ -7,7 +7,8 @@ import { withStatus } from './state/roster';
 
 export type Notices = StoreApi<{
   /** What was done to this person, which they have yet to be told. */
-  notice?: 'mutedByHost' | 'joinedMuted' | 'presenter' | 'keptMuted' | 'maySpeak';
+  notice?:
+    'mutedByHost' | 'joinedMuted' | 'presenter' | 'keptMuted' | 'maySpeak' | 'languageAdded' | 'languageDeclined';
   /** It has been settled whether they join muted. Nothing is sent before that. */
   arrived?: boolean;
 }>;

@@ -76,6 +76,7 @@ export class MemoryServer {
       });
       return { token: isHost ? TOKENS.host : TOKENS.guest, participant, meeting };
     },
+    checkSeats: () => ({ standing: this.records.participant('me')?.status === 'removed' ? 'removed' : 'allowed' }),
     mediaToken: () => ({ token: 'media-token' }),
     listParticipants: () => this.records.participants,
     captionHistory: ({ query }) => {

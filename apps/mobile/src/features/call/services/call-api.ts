@@ -3,24 +3,32 @@ import { request } from '@/services/api';
 import { postErrorReport } from '@/services/error-report';
 import type { CallEntry } from '@/state/call-entry';
 import type { CallApi } from '../state/ports';
-import { seatTokenOf } from './seat-tokens';
+import { seatTokenOf, seatTokensOf } from './seat-tokens';
 
-/** `currentName` is asked at each join, since the name can still change on Pre-join. */
-export function callApiFor(entry: CallEntry, currentName: () => string): CallApi {
-  const { server, accountToken, purpose } = entry;
+/** `person` is read at each request, since the name can still change on Pre-join, and a host may sign in while waiting. */
+export function callApiFor(entry: CallEntry, person: Pick<CallEntry, 'displayName' | 'accountToken'>): CallApi {
+  const { server, purpose } = entry;
   const { code } = entry.preview;
   const seatToken = seatTokenOf(server, code, purpose);
-  const asHost = { server, token: accountToken };
+  const asHost = () => ({ server, token: person.accountToken });
   return {
     async join(captionLanguage) {
-      const body = { code, displayName: currentName(), captionLanguage, seatToken: await seatToken.read() };
-      const joined = await request('joinMeeting', { ...asHost, body });
+      const own = await seatToken.read();
+      const others = (await seatTokensOf(server, code)).filter((token) => token !== own);
+      const body = {
+        code,
+        displayName: person.displayName,
+        captionLanguage,
+        seatToken: own,
+        ...(others.length > 0 && { otherSeatTokens: others }),
+      };
+      const joined = await request('joinMeeting', { ...asHost(), body });
       await seatToken.write(joined.token);
       return joined;
     },
-    start: (id) => request('startMeeting', { ...asHost, params: { id } }),
-    end: (id) => request('endMeeting', { ...asHost, params: { id } }),
-    edit: (id, body) => request('editMeeting', { ...asHost, params: { id }, body }),
+    start: (id) => request('startMeeting', { ...asHost(), params: { id } }),
+    end: (id, body) => request('endMeeting', { ...asHost(), params: { id }, body }),
+    edit: (id, body) => request('editMeeting', { ...asHost(), params: { id }, body }),
     languages: async () => (await previewMeeting(server, code)).languages,
     participants: ({ meetingId: id, token }) => request('listParticipants', { server, token, params: { id } }),
     mediaToken: async ({ meetingId: id, token }) =>

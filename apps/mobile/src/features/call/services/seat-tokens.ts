@@ -16,9 +16,19 @@ async function load(): Promise<Seats> {
   }
 }
 
+/** Names a seat on this device. A projector has one of its own. */
+export const placeOf = (server: string, code: string, purpose?: Purpose): string =>
+  purpose === 'projector' ? `${server} ${code} ${purpose}` : `${server} ${code}`;
+
+/** The tokens of all this device's seats under one link. */
+export async function seatTokensOf(server: string, code: string): Promise<string[]> {
+  const places = [placeOf(server, code), placeOf(server, code, 'projector')];
+  return (await load()).filter(([place]) => places.includes(place)).map(([, token]) => token);
+}
+
 /** The token of this device's seat in one meeting on one server. Without storage, a return is a new arrival. */
 export function seatTokenOf(server: string, code: string, purpose?: Purpose) {
-  const place = purpose === 'projector' ? `${server} ${code} ${purpose}` : `${server} ${code}`;
+  const place = placeOf(server, code, purpose);
   return {
     read: async () => (await load()).find(([known]) => known === place)?.[1],
     async write(token: string): Promise<void> {

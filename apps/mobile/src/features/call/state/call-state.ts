@@ -12,8 +12,14 @@ export interface Seat {
   projects?: boolean;
 }
 
-/** `declined` is being turned away while waiting, and `barred` is trying again after that or after a removal. */
-export type Outcome = 'ended' | 'left' | 'removed' | 'declined' | 'barred' | 'replaced' | 'refused';
+/**
+ * `declined` is being turned away while waiting, and `barred` is trying again after that or after a removal. The last
+ * three leave no record: the meeting was `deleted`, or `cancelled` before it began, or was a `rehearsal` and is still to come.
+ */
+export type Outcome =
+  'ended' | 'left' | 'removed' | 'declined' | 'barred' | 'replaced' | 'refused' | 'deleted' | 'cancelled' | 'rehearsal';
+
+export const isKeptOut = ({ outcome }: Over): boolean => ['removed', 'declined', 'barred'].includes(outcome);
 
 export interface Over {
   name: 'over';

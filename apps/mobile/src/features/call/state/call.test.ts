@@ -21,6 +21,34 @@ beforeEach(() => {
 });
 afterEach(() => vi.useRealTimers());
 
+describe('a link that outlives its meeting', () => {
+  it.each([
+    [{ endedAs: 'rehearsal' }, 'rehearsal'],
+    [{ endedAs: 'deleted' }, 'deleted'],
+    [{ endedAs: 'deleted', startedAt: null }, 'cancelled'],
+  ])('offers no record after an end with %o', async (how, outcome) => {
+    await join();
+    server.change({ state: 'ended', ...how });
+    expect(state().phase).toEqual({ name: 'over', outcome, attended: undefined });
+  });
+
+  it('ends the call of a host who keeps the link, even if the socket’s word is lost', async () => {
+    await join();
+    server.ports.api.end = async () => aMeeting({ state: 'scheduled', startedAt: null });
+    await server.call.endForAll({ keepLink: true });
+    expect(state().phase).toMatchObject({ name: 'over', outcome: 'rehearsal' });
+  });
+
+  it('does not carry one meeting’s words into the next by Join again', async () => {
+    await join();
+    server.call.leave();
+    server.meeting = aMeeting({ id: 'next week', state: 'scheduled', startedAt: null });
+    server.call.comeBack();
+    await join();
+    expect(state().phase).toMatchObject({ name: 'over', outcome: 'ended' });
+  });
+});
+
 describe('joining', () => {
   it('takes one seat however often Join is tapped, and says how its devices stand', async () => {
     server.call.setDevices({ micOn: true, camOn: false });

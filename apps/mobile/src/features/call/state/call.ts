@@ -1,4 +1,11 @@
-import type { ClientEventName, ClientEventPayload, ErrorReport, LanguageCode, ServerEvents } from '@mvm/protocol';
+import type {
+  ClientEventName,
+  ClientEventPayload,
+  ErrorReport,
+  LanguageCode,
+  Meeting,
+  ServerEvents,
+} from '@mvm/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { CaptionLog } from '@/features/captions/caption-log';
 import { captionStream } from '@/features/captions/caption-stream';
@@ -16,7 +23,7 @@ import {
   type Seat,
 } from './call-state';
 import { Connections } from './connections';
-import { endingOf } from './ending';
+import { endingOf, isSameSitting, outcomeOfEnd } from './ending';
 import { codeOf, type CallPorts, type CallSettings, type Stream, type StreamHost } from './ports';
 import { withParticipant } from './roster';
 
@@ -28,6 +35,8 @@ export class Call implements StreamHost {
   readonly captions: CaptionLog;
   private readonly connections: Connections;
   private devices = { micOn: false, camOn: false };
+  /** The meeting whose captions, chat, files and note this call holds. */
+  private held: Meeting | undefined;
 
   constructor(
     private readonly ports: CallPorts,
@@ -44,8 +53,8 @@ export class Call implements StreamHost {
       onRefused: (outcome) => this.finish(outcome),
     });
     this.listen({
-      'meeting.snapshot': ({ meeting, self, participants, captionStatus }) => {
-        this.store.setState({ participants, captionStatus });
+      'meeting.snapshot': ({ meeting, self, participants, declined = [], captionStatus }) => {
+        this.store.setState({ participants: [...participants, ...declined], captionStatus });
         this.updateSeat({ meeting, self });
         this.announce();
       },
@@ -112,6 +121,8 @@ export class Call implements StreamHost {
     try {
       const { token, meeting, participant } = await api.join(this.state.captionLanguage);
       if (abandoned()) return;
+      // The one that they meant to go back to is over, and the link has passed to the next.
+      if (this.held && !isSameSitting(this.held, meeting)) return this.finish('ended');
       const purpose = projects ? { projects } : readsOnly && { justReads: true };
       this.store.setState({ phase: phaseOfSeat({ token, meeting, self: participant, ...purpose }) });
       // Side by side with the socket, as hearing the others needs nothing from it.
@@ -132,6 +143,16 @@ export class Call implements StreamHost {
     }
   }
 
+  /** Gives up a place on the waiting list and joins afresh, for a host who has signed in meanwhile. */
+  async joinAsHost(): Promise<void> {
+    const { phase, readsOnly } = this.state;
+    if (phase.name !== 'waiting' || phase.seat.self.role === 'host') return;
+    this.connections.sayGoodbye();
+    this.connections.stop();
+    this.store.setState({ phase: { name: 'prejoin' } });
+    await this.join({ readsOnly });
+  }
+
   /** Goes back to Pre-join after leaving, or after losing the seat. */
   comeBack(): void {
     if (this.state.phase.name === 'over') this.store.setState({ phase: { name: 'prejoin' } });
@@ -139,6 +160,7 @@ export class Call implements StreamHost {
 
   /** Shows Meeting ended again after a reload. */
   resumeOver(phase: Over): void {
+    this.held = phase.attended?.seat.meeting;
     this.store.setState({ phase });
     this.recallNames().catch(ignore);
   }
@@ -152,8 +174,11 @@ export class Call implements StreamHost {
     if (this.seat) await this.ports.api.start(this.seat.meeting.id);
   }
 
-  async endForAll(): Promise<void> {
-    if (this.seat) this.updateSeat({ meeting: await this.ports.api.end(this.seat.meeting.id) });
+  async endForAll(how: { keepLink?: boolean } = {}): Promise<void> {
+    if (!this.seat) return;
+    const meeting = await this.ports.api.end(this.seat.meeting.id, how);
+    if (meeting.state === 'scheduled') this.finish('rehearsal');
+    else this.updateSeat({ meeting });
   }
 
   async changeSettings(settings: CallSettings): Promise<void> {
@@ -206,12 +231,13 @@ export class Call implements StreamHost {
     if (!this.seat) return;
     const seat = { ...this.seat, ...change };
     if (seat.self.status === 'removed') this.finish('removed');
-    else if (seat.meeting.state === 'ended') this.finish('ended', seat);
+    else if (seat.meeting.state === 'ended') this.finish(outcomeOfEnd(seat.meeting), seat);
     else this.occupy(seat);
   }
 
   private occupy(seat: Seat): void {
     this.store.setState({ phase: phaseOfSeat(seat), ...withLanguages(this.state, seat.meeting.languages) });
+    if (this.isAdmitted) this.held = seat.meeting;
     this.startMedia();
     // A gap is closed only by history that was fetched while live events were flowing.
     const { events, history } = this.connections.links;

@@ -29,7 +29,7 @@ export type CallSettings = Partial<Pick<Meeting, 'autoAdmit' | 'everyoneContribu
 export interface CallApi {
   join(captionLanguage: LanguageCode): Promise<RouteReply<'joinMeeting'>>;
   start(meetingId: string): Promise<Meeting>;
-  end(meetingId: string): Promise<Meeting>;
+  end(meetingId: string, how: { keepLink?: boolean }): Promise<Meeting>;
   edit(meetingId: string, settings: CallSettings): Promise<Meeting>;
   languages(): Promise<LanguageCode[]>;
   participants(seat: SeatKey): Promise<Participant[]>;

@@ -66,7 +66,7 @@ export class Phone {
       const start = async () => void (open || ((open = true), onOpen()));
       const stop = async () => void (open && ((open = false), onClose()));
       void start();
-      return Object.assign(new EventEmitter(), { mute: stop, unmute: start, stop });
+      return Object.assign(new EventEmitter(), { mute: stop, unmute: start, stop, mediaStreamTrack: { release() {} } });
     };
     return {
       createLocalAudioTrack: async () => track(),
