@@ -49,13 +49,15 @@ test('two people see and hear each other, a reload keeps the seat, and the host 
     await expect.poll(() => liveCaptures(guest)).toEqual(['audio']);
   });
 
-  await test.step('a reload keeps the seat', async () => {
+  await test.step('a reload keeps the seat, and the camera off', async () => {
     await guest.reload();
     await expect(guest.getByRole('meter', { name: 'Microphone level' })).toBeVisible();
     await button(guest, 'Join now').click();
     await expect(guest.getByTestId('own-tile')).toContainText('Sam (2) (you)');
     await expectToSeeAndHear(guest);
     await expect(host.getByTestId('tile')).toHaveCount(1);
+    expect(await liveCaptures(guest)).toEqual(['audio']);
+    await button(guest, 'Turn on camera').click();
   });
 
   await test.step('Back asks before leaving', async () => {

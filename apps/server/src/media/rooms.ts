@@ -129,7 +129,7 @@ export class Rooms {
 
     for (const name of names) {
       const meeting = await this.meetings.find(name);
-      await (meeting?.state === 'ended' ? this.close(name) : this.align(name));
+      await (meeting && meeting.state !== 'live' ? this.close(name) : this.align(name));
     }
   }
 }

@@ -63,6 +63,12 @@ export class MemoryServer {
     listLanguages: () => ({ languages: [...LANGUAGE_CODES] }),
     checkLanguages: () => ({ untranslated: [] }),
     startMeeting: () => this.records.changeMeeting({ state: 'live' }),
+    endMeeting: ({ body }) =>
+      this.records.changeMeeting(
+        body?.keepLink
+          ? { state: 'scheduled', startedAt: null }
+          : { state: 'ended', endedAt: new Date().toISOString() },
+      ),
     getTerms: () => ({ terms: this.records.terms }),
     setTerms: ({ body }) => body,
     previewMeeting: ({ body }) => this.meetingOf(body.code),
