@@ -38,7 +38,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   const word = wordsIn(language);
   const other = language === 'ja' ? 'en' : 'ja';
   const person = async (figure: number, options: PersonOptions) =>
-    openPerson({ ...options, ...(forShow ? await drawnCamera(figure) : { deviceScaleFactor: 1 }) });
+    openPerson({ ...options, ...(forShow && { deviceScaleFactor: 2, ...(await drawnCamera(figure)) }) });
   const [guest, page] = await Promise.all([
     person(0, await saying(`${other}.wav`, forShow ? 3 : 1)),
     person(1, { locale: language, ...(await saying(other === 'ja' ? 'en.wav' : 'ja.wav', 600)) }),

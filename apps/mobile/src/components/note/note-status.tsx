@@ -5,6 +5,7 @@ import { useCall, useName } from '@/features/call/hooks/use-call';
 import { useIsRecent } from '@/features/note/hooks/use-is-recent';
 import { useNote } from '@/features/note/hooks/use-note';
 import { useTheme } from '@/hooks';
+import { dateLocale } from '@/utils/date-locale';
 
 const JUST_NOW_MS = 60_000;
 const NOTICE_MS = 6000;
@@ -32,7 +33,7 @@ export function NoteStatus() {
     if (isJustNow) return t('note.editedJustNow', { name });
     return t('note.editedAt', {
       name,
-      time: new Date(edited.atMs).toLocaleTimeString(i18n.language, { timeStyle: 'short' }),
+      time: new Date(edited.atMs).toLocaleTimeString(dateLocale(i18n.language), { timeStyle: 'short' }),
     });
   }
 
