@@ -30,7 +30,9 @@ test('a host changes their password, then deletes their account with it', async 
     await current.fill('a better password');
     await button(page, 'Delete my account').click();
     await expect(shown(page, 'No meetings yet — create one.')).toBeVisible();
-    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Weekly sync|token/);
+    await expect
+      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+      .not.toMatch(new RegExp(`Weekly sync|${host.token}`));
     expect(await signIn('a better password')).toBe(401);
     expect((await request.post('/meetings/preview', { data: { code } })).status()).toBe(404);
   });

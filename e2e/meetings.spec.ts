@@ -144,7 +144,7 @@ test('Home keeps its list offline, read-only, until the host signs out', async (
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
   await expect(shown(page, 'No meetings yet — create one.')).toBeVisible();
-  await expect.poll(stored).not.toMatch(/Weekly sync|token/);
+  await expect.poll(stored).not.toMatch(new RegExp(`Weekly sync|${host.token}`));
 });
 
 test('an expired session asks for sign-in only on New meeting', async ({ openPerson, request }) => {

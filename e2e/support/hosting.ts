@@ -28,6 +28,7 @@ export async function newHost(request: APIRequestContext) {
 
   return {
     ...credentials,
+    token: session.token as string,
     send,
     create: (settings = {}) =>
       send('POST', '/meetings', { title: 'Weekly sync', languages: ['en', 'ja'], autoAdmit: true, ...settings }),
