@@ -204,8 +204,9 @@ test('Create refuses a past time, makes one meeting however often it is tried, a
   await title.fill('First try');
   await page.getByLabel('Date', { exact: true }).fill('2001-05-01');
   await page.getByLabel('Time', { exact: true }).fill('09:30');
+  await page.getByRole('switch').last().click();
   await button(page, 'Create').click();
-  await expect(shown(page, 'That start time has passed')).toBeVisible();
+  await expect(shown(page, 'That start time has passed')).toBeInViewport();
 
   await page.getByLabel('Date', { exact: true }).fill('2130-05-01');
   await page.getByRole('radio', { name: 'Weekly' }).click();

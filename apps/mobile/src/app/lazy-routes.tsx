@@ -48,6 +48,9 @@ export const CreateMeetingRoute = lazyRoute<'CreateMeeting'>(({ CreateMeetingScr
 export const EditMeetingRoute = lazyRoute<'EditMeeting'>(({ EditMeetingScreen }, props) => (
   <EditMeetingScreen {...props} />
 ));
+export const MeetingDetailRoute = lazyRoute<'MeetingDetail'>(({ MeetingDetailScreen }, props) => (
+  <MeetingDetailScreen {...props} />
+));
 export const MeetAgainRoute = lazyRoute<'MeetAgain'>(({ MeetAgainScreen }, props) => <MeetAgainScreen {...props} />);
 export const RequestLanguageRoute = lazyRoute<'RequestLanguage'>(({ RequestLanguageScreen }) => (
   <RequestLanguageScreen />

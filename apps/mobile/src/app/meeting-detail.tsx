@@ -8,17 +8,15 @@ import { MeetingSummary } from '@/components/meetings/meeting-summary';
 import { NextMeeting } from '@/components/meetings/next-meeting';
 import { TermsLink } from '@/components/meetings/terms-link';
 import { WithMeeting } from '@/components/meetings/with-meeting';
+import { RecordsCard } from '@/components/records/records-card';
 import { Banner, BarText, Button, IconButton, Screen } from '@/components/ui';
 import { Invitation } from '@/features/invitations';
 import { useStartMeeting } from '@/features/meetings/use-start-meeting';
 import { useGoBack, useOnline } from '@/hooks';
-import { usePreloadCall } from './lazy-call';
 import type { ScreenProps } from './navigation/routes';
-import { RecordsCard } from './record-slots';
 
 export function MeetingDetailScreen({ route }: ScreenProps<'MeetingDetail'>) {
   const { t } = useTranslation();
-  usePreloadCall();
   return (
     <WithMeeting id={route.params.id} title={t('detail.title')}>
       {(meeting) => <MeetingDetail key={meeting.id} meeting={meeting} />}

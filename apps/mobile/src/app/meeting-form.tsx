@@ -1,7 +1,8 @@
 import type { Meeting } from '@mvm/protocol';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { DiscardGuard, Form, SubmitButton, TextField } from '@/components/form';
 import { HostFormError } from '@/components/meetings/host-form-error';
 import { RepeatsField } from '@/components/meetings/repeats-field';
@@ -34,11 +35,20 @@ function MeetingForm({ meeting, onSaved }: { meeting?: Meeting; onSaved: (saved:
   const [overLimit, setOverLimit] = useState(false);
   const { autoAdmit, everyoneContributes } = form.values;
 
+  // The button stays in view on this long form, while the first fields and their errors may have scrolled away.
+  const page = useRef<ScrollView>(null);
+  const isRefusedAtTop =
+    form.submitCount > 0 && !form.isSubmitting && Boolean(form.errors.title ?? form.errors.startAt);
+  useEffect(() => {
+    if (isRefusedAtTop) page.current?.scrollTo({ y: 0, animated: false });
+  }, [isRefusedAtTop, form.submitCount]);
+
   return (
     <Form value={form}>
       <Screen
         title={t(meeting ? 'meetingForm.editTitle' : 'meetingForm.createTitle')}
         onBack={goBack}
+        scrollRef={page}
         footer={
           <>
             {overLimit && (

@@ -11,11 +11,11 @@ import {
   DeleteAccountRoute,
   EditMeetingRoute,
   MeetAgainRoute,
+  MeetingDetailRoute,
   RecordsRoute,
   RequestLanguageRoute,
   TermsRoute,
 } from '../lazy-routes';
-import { MeetingDetailScreen } from '../meeting-detail';
 import { SignInScreen } from '../sign-in';
 import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
@@ -42,7 +42,7 @@ export function Navigator() {
           <Stack.Screen name="CreateMeeting" component={CreateMeetingRoute} />
           <Stack.Screen name="EditMeeting" component={EditMeetingRoute} />
           <Stack.Screen name="MeetAgain" component={MeetAgainRoute} />
-          <Stack.Screen name="MeetingDetail" component={MeetingDetailScreen} />
+          <Stack.Screen name="MeetingDetail" component={MeetingDetailRoute} />
           <Stack.Screen name="Terms" component={TermsRoute} />
           <Stack.Screen name="Records" component={RecordsRoute} />
           <Stack.Screen name="RequestLanguage" component={RequestLanguageRoute} />

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { usePreloadCall } from '@/app/lazy-call';
 import { Banner, Card, FirstRows, Icon, Notice, Spinner, Text, Touchable } from '@/components/ui';
 import { useMeetings } from '@/features/meetings/meetings';
 import { orderMeetings } from '@/features/meetings/order';
@@ -20,6 +21,8 @@ export function MeetingList() {
   const { upcoming, ended } = useMemo(() => orderMeetings(data ?? [], dataUpdatedAt), [data, dataUpdatedAt]);
   // Only a retry that was asked for shows its progress.
   const retry = useMutation({ mutationFn: () => refetch() });
+  // A host's screens come with the call's code, and a listed meeting must open even after the network has gone.
+  usePreloadCall(data !== undefined);
 
   if (isLoading) return <Spinner />;
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useTheme, useWindowShape } from '@/hooks';
@@ -18,6 +18,7 @@ interface Props {
   footer?: ReactNode;
   /** Off for a page that holds its own list. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -25,7 +26,7 @@ const END_PADDING = 16;
 const COLUMN = 'w-full max-w-page self-center px-4';
 
 /** A page: one centred column, clear of the system's bars and the keyboard. */
-export function Screen({ title, onBack, actions, header, footer, scroll = true, children }: Props) {
+export function Screen({ title, onBack, actions, header, footer, scroll = true, scrollRef, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const shape = useWindowShape();
@@ -58,6 +59,7 @@ export function Screen({ title, onBack, actions, header, footer, scroll = true, 
       <View className={`flex-1 ${beside ? 'w-full max-w-[860px] flex-row self-center' : ''}`}>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             style={beside ? { flex: 1 } : { flexGrow: shape === 'roomy' && footer ? 0 : 1 }}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1, paddingBottom: END_PADDING }}
