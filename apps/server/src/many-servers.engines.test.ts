@@ -101,6 +101,24 @@ test('signing out and ending reach connections on the other server', async () =>
   expect((await guest.heard('meeting.update')).filter(({ state }) => state === 'ended')).toHaveLength(1);
 });
 
+test('a rehearsal ends on both servers, and meeting again on both makes one meeting', async () => {
+  const { a, b, meeting, guest } = await call({ startAt: '2130-01-01T09:00:00Z' });
+  const host = { token: meeting.hostToken, id: meeting.id };
+  await guest.send('note.save', { version: 0, clientId: 'a', steps: [typing('Trial')] });
+  await a.ok('endMeeting', { ...host, body: { keepLink: true } });
+  await guest.closed;
+  expect((await guest.heard('meeting.update')).at(-1)).toMatchObject({ state: 'ended', endedAs: 'rehearsal' });
+
+  await b.ok('startMeeting', host);
+  const real = await b.enter(meeting, { displayName: 'Ben' });
+  expect(statuses(real.snapshot)).toEqual({ Host: 'left', Ben: 'joined' });
+  expect(await real.send('note.save', { version: 0, clientId: 'b', steps: [typing('Real')] })).toEqual({ ok: true });
+
+  await a.ok('endMeeting', host);
+  const [first, second] = await Promise.all([a, b].map((server) => server.ok('meetAgain', host)));
+  expect(second).toEqual(first);
+});
+
 test('a rate limit counts requests to every server, apart from other limits', async () => {
   const { a, b } = await start();
   const guess = (server) => server.call('signIn', { body: { username: 'nobody', password: 'not the password' } });

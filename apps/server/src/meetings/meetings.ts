@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import {
   isBeforeStart,
-  meetingLink,
   Refusal,
   SKIPPED_AFTER_MS,
   type Meeting,
@@ -15,23 +13,10 @@ import type { Write } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
 import { deleteLongContent, WORDS } from './long-content.ts';
 import { castOf, strikeRehearsal } from './rehearsals.ts';
-import { newCode, requireLive, requireNotEnded } from './rules.ts';
-import { isSameSchedule, nextStart, rescheduled, UNSCHEDULED } from './schedule.ts';
+import { NOT_BEGUN, requireLive, requireNotEnded } from './rules.ts';
+import { isSameSchedule, rescheduled } from './schedule.ts';
+import { Sequels } from './sequels.ts';
 import { MeetingStore } from './store.ts';
-
-const NOT_BEGUN = {
-  state: 'scheduled',
-  presenterParticipantId: null,
-  presentedFile: null,
-  startedAt: null,
-  endedAt: null,
-} as const satisfies Partial<Meeting>;
-
-/** The link's next meeting, and the write that stores it. */
-interface Sequel {
-  meeting: Meeting;
-  write: Write;
-}
 
 /** Each write waits for the disk, which for one meeting takes far longer than the deleting. */
 export const ERASED_AT_ONCE = 50;
@@ -39,9 +24,11 @@ export const ERASED_AT_ONCE = 50;
 /** A meeting's life: scheduled, live, ended. Methods that take a meeting are called in its turn. */
 export class Meetings {
   readonly store: MeetingStore;
+  readonly sequels: Sequels;
 
   constructor(private readonly platform: Platform) {
     this.store = new MeetingStore(platform.db, platform.origin);
+    this.sequels = new Sequels(platform.clock, this.store);
   }
 
   async get(id: string): Promise<Meeting> {
@@ -57,50 +44,6 @@ export class Meetings {
     return meeting;
   }
 
-  async create(hostUserId: string, { requestId, ...settings }: RouteBody<'createMeeting'>): Promise<Meeting> {
-    const { inTurn } = this.platform;
-    // One at a time for each host, or several could pass the count together, and a retry overtake its first try.
-    const made = await inTurn(
-      hostUserId,
-      async () =>
-        (requestId && (await this.store.createdBy(hostUserId, requestId))) ?? this.add(hostUserId, settings, requestId),
-    );
-    if (typeof made !== 'string') return made;
-    // The host saw the first try fail, and may have changed the form since.
-    return inTurn(made, async () => {
-      const meeting = await this.get(made);
-      return meeting.state === 'scheduled'
-        ? this.edit(meeting, { startAt: null, repeats: null, ...settings })
-        : meeting;
-    });
-  }
-
-  private async add(hostUserId: string, settings: RouteBody<'createMeeting'>, requestId?: string): Promise<Meeting> {
-    const { clock, origin } = this.platform;
-    const schedule = rescheduled(UNSCHEDULED, settings, clock.now());
-    await this.requireRoom(hostUserId);
-    const code = newCode();
-    const { title, languages, autoAdmit, everyoneContributes = true } = settings;
-    const meeting: Meeting = {
-      ...{ title, languages, autoAdmit, everyoneContributes },
-      ...schedule,
-      ...NOT_BEGUN,
-      id: randomUUID(),
-      code,
-      link: meetingLink(origin(), code),
-      hostUserId,
-      createdAt: timestamp(clock),
-    };
-    return (await this.store.add(meeting, requestId)) ? meeting : this.add(hostUserId, settings, requestId);
-  }
-
-  private async requireRoom(hostUserId: string): Promise<void> {
-    const { capacity, storage } = this.platform;
-    if ((await this.store.count('hostUserId', hostUserId)) >= capacity.meetingsPerHost)
-      throw new Refusal('too_many_meetings');
-    await storage.requireRoomForRecord();
-  }
-
   edit(meeting: Meeting, { startAt, repeats, ...settings }: RouteBody<'editMeeting'>): Promise<Meeting> {
     requireNotEnded(meeting);
     const schedule = rescheduled(meeting, { startAt, repeats }, this.platform.clock.now());
@@ -108,44 +51,10 @@ export class Meetings {
     return this.change(meeting, { ...settings, ...schedule }, this.store.revision(meeting.id, firstStartAt));
   }
 
-  /** Goes on from the link's latest meeting, whose turn it takes itself. */
-  async meetAgain(ended: Meeting, startAt?: string | null): Promise<Meeting> {
-    if (ended.state !== 'ended') throw new Refusal('meeting_not_ended');
-    const found = await this.store.findByCode(ended.code);
-    if (found?.hostUserId !== ended.hostUserId) throw new Refusal('meeting_not_found');
-    const next = await this.platform.inTurn(found.id, async () => {
-      const latest = await this.store.findByCode(ended.code);
-      if (latest?.id !== found.id) return undefined;
-      if (latest.state === 'scheduled' && startAt) return this.edit(latest, { startAt });
-      if (latest.state !== 'ended') return latest;
-      await this.requireRoom(latest.hostUserId);
-      const { meeting, write } = await this.sequelOf(latest, startAt);
-      await this.platform.db.transaction().execute(write);
-      return meeting;
-    });
-    return next ?? this.meetAgain(ended, startAt);
-  }
-
-  /** At the given time. Without one, at the series' next, or at no set time. */
-  private async sequelOf(ended: Meeting, startAt?: string | null): Promise<Sequel> {
-    const { clock } = this.platform;
-    const due = startAt ? undefined : await this.nextInSeries(ended, clock.now());
-    const schedule = rescheduled({ ...ended, startAt: null }, { startAt: startAt ?? due?.startAt }, clock.now());
-    const meeting = { ...ended, ...schedule, ...NOT_BEGUN, id: randomUUID(), createdAt: timestamp(clock) };
-    return { meeting, write: this.store.succession(ended.id, meeting, due?.firstStartAt ?? schedule.startAt) };
-  }
-
-  /** Always later than this one's time, since a meeting that was held early is not held again. */
-  private async nextInSeries({ id, startAt, repeats }: Meeting, afterMs: number) {
-    if (!repeats || !startAt) return undefined;
-    const firstStartAt = (await this.store.seriesOf(id))?.firstStartAt ?? startAt;
-    return { firstStartAt, startAt: nextStart(repeats, firstStartAt, Math.max(afterMs, Date.parse(startAt))) };
-  }
-
   /** Moves a repeating meeting that was not held to its next time, with its prepared files and whoever waits. */
   async skip(meeting: Meeting): Promise<Meeting> {
     // After a long stop, the server may come back while one is due.
-    const due = await this.nextInSeries(meeting, this.platform.clock.now() - SKIPPED_AFTER_MS);
+    const due = await this.sequels.nextInSeries(meeting, this.platform.clock.now() - SKIPPED_AFTER_MS);
     return due ? this.change(meeting, { startAt: due.startAt }, this.store.revision(meeting.id)) : meeting;
   }
 
@@ -174,7 +83,7 @@ export class Meetings {
 
   /** A repeating meeting's next is stored in the same write, so its link never says that it has ended. */
   async end(meeting: Meeting): Promise<Meeting> {
-    return this.finish(meeting, {}, meeting.repeats && (await this.sequelOf(meeting)).write);
+    return this.finish(meeting, {}, meeting.repeats && (await this.sequels.of(meeting)).write);
   }
 
   /** Not even a repeating meeting is followed by another. */
@@ -188,7 +97,7 @@ export class Meetings {
     if (meeting.state === 'scheduled') return meeting;
     if (meeting.state === 'live' && isBeforeStart(meeting, this.platform.clock.now()))
       return this.endRehearsal(meeting);
-    return this.finish(meeting, {}, (await this.sequelOf(meeting)).write);
+    return this.finish(meeting, {}, (await this.sequels.of(meeting)).write);
   }
 
   private async finish(meeting: Meeting, changes: Partial<Meeting>, alongside?: Write): Promise<Meeting> {

@@ -36,7 +36,8 @@ test.each([
 
   await meeting.asHost('startMeeting');
   const real = await mvm.enter(meeting, { displayName: 'Ben' });
-  expect(real.snapshot.participants).toMatchObject([{ role: 'host', status: 'left' }, { displayName: 'Ben' }]);
+  const listed = real.snapshot.participants.map(({ displayName, status }) => `${displayName} ${status}`);
+  expect(listed.sort()).toEqual(['Ben joined', 'Host left']);
   expect(await mvm.ok('listFiles', real)).toEqual([slides]);
   expect(String(await mvm.ok('openFile', { ...real, fileId: slides.id }))).toBe('Slides');
   expect(await real.send('note.save', { version: 0, clientId: 'b', steps: [typing('Real')] })).toEqual({ ok: true });

@@ -1,6 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH, Refusal, type LanguageCode, type Meeting } from '@mvm/protocol';
 
+export const NOT_BEGUN = {
+  state: 'scheduled',
+  presenterParticipantId: null,
+  presentedFile: null,
+  startedAt: null,
+  endedAt: null,
+} as const satisfies Partial<Meeting>;
+
 export const newCode = (): string =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))).join('');
 

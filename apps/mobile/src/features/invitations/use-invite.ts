@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import { showToast } from '@/components/ui';
 import { i18n } from '@/config/i18n';
-import { saveFile } from '@/utils/save-file';
+import { isBuiltInBrowser } from '@/features/joining/other-apps';
+import { USER_AGENT } from '@/utils/browser';
 import { invitationText, type InvitedMeeting } from './invitation-text';
+import { openCalendar } from './open-calendar';
 
 async function copy(text: string, confirmation: string) {
   const copied = await setStringAsync(text).catch(() => false);
@@ -29,23 +31,22 @@ export function useInvite(meeting: InvitedMeeting) {
     }
   }
 
-  async function addToCalendar(startAt: string) {
+  async function addToCalendar() {
     try {
-      const { calendarFile } = await import('./calendar-file');
-      const text = calendarFile({ ...meeting, startAt, description: invitationText(meeting) });
-      await saveFile({ name: `meeting-${meeting.code}.ics`, mimeType: 'text/calendar', text });
+      const url = await openCalendar(meeting);
+      // No page can tell whether a messenger's browser took the file.
+      if (isBuiltInBrowser(USER_AGENT)) await copy(url, t('invitation.calendarCopied'));
     } catch {
       showToast(t('invitation.calendarFailed'));
     }
   }
 
-  const { startAt } = meeting;
   return {
     /** Opens the share sheet, or copies the invitation where there is none. */
     invite: () => void share(),
     copyLink: () => copyLink(meeting.link),
     copyCode: () => void copy(formatCode(meeting.code), t('invitation.codeCopied')),
     /** Absent for a meeting with no start time. */
-    addToCalendar: startAt ? () => void addToCalendar(startAt) : undefined,
+    addToCalendar: meeting.startAt ? () => void addToCalendar() : undefined,
   };
 }
