@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AskForLanguage } from '@/components/call/ask-for-language';
 import { TermsLink } from '@/components/meetings/terms-link';
 import { Sheet, Text, Toggle, Touchable } from '@/components/ui';
 import type { Seat } from '@/features/call/state/call-state';
@@ -56,6 +57,7 @@ export function CaptionOptions({ visible, seat, onClose }: { visible: boolean; s
   return (
     <Sheet visible={visible} title={t('options.title')} onClose={onClose}>
       <CaptionLanguagePicker languages={seat.meeting.languages} />
+      <AskForLanguage />
       <ChineseScriptChoice forOriginals />
       <TextSizeChoice />
       <Toggle

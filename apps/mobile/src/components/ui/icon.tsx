@@ -1,8 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import type { ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
 import { IN_BARS } from './bar-text';
+import { Glyph } from './glyph';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -22,7 +23,7 @@ export function Icon({ name, size: usualSize = 20, color = 'text', tint, inText 
   const { colors } = useTheme();
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={tint ?? colors[color]} />
+      <Glyph name={name} size={size} color={tint ?? colors[color]} />
     </View>
   );
 }
