@@ -14,6 +14,7 @@ const lenient = (methods: Record<string, unknown> = {}) =>
 function capture(kind: 'audio' | 'video') {
   const id = randomUUID();
   phone.captures.set(id, kind);
+  phone.unreleasedTracks.add(id);
   return { id, kind, enabled: true, remote: false, readyState: 'live', settings: { deviceId: kind } };
 }
 
@@ -46,6 +47,7 @@ const MODULES = {
     mediaStreamTrackSetEnabled(_: number, id: string, enabled: boolean) {
       if (!enabled) phone.captures.delete(id);
     },
+    mediaStreamTrackRelease: (id: string) => void phone.unreleasedTracks.delete(id),
   }),
   LivekitReactNativeModule: lenient({
     startAudioSession: async () => void (phone.holdsSound = true),
@@ -91,6 +93,9 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// Metro leaves this out of BudouX, by a `browser` field that Jest doesn't read.
+jest.mock('linkedom', () => ({}));
 
 // Nothing is laid out here, so a list is told that it has the screen, and that each row is 100 points high.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

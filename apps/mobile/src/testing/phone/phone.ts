@@ -19,6 +19,8 @@ class Phone {
   readonly keptAwakeBy = new Set<string>();
   /** What WebRTC is capturing, by track id. */
   readonly captures = new Map<string, 'audio' | 'video'>();
+  /** The tracks whose threads and graphics contexts WebRTC holds, stopped or not. */
+  readonly unreleasedTracks = new Set<string>();
   readonly sharedMessages: { message: string; subject: string }[] = [];
   readonly sharedFiles: { uri: string; mimeType: string }[] = [];
   readonly announcements: string[] = [];
