@@ -137,6 +137,11 @@ export class Engine {
       : this.translator?.problem;
   }
 
+  /** Those to offer. With no translator that is all of them, and `untranslated` tells the rest. */
+  get languages(): readonly LanguageCode[] {
+    return this.#models.translator?.languages ?? LANGUAGE_CODES;
+  }
+
   /** The directions that are known to go without translation for now. The recogniser stands in for those into English. */
   get untranslated(): Pair[] {
     const { translator } = this.#models;

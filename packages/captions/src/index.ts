@@ -19,4 +19,5 @@ export { matchesChecksum } from './downloads/checksum.ts';
 export { faultOf } from './translation/guards/fault.ts';
 export { openTranslator, prepareTranslator } from './translation/open.ts';
 export { holdsPair, type Pair, type TranslationRequest, type Translator } from './translation/translator.ts';
+export { RULES } from './languages/rules.ts';
 export { toSimplified, toTraditional } from './chinese-script.ts';

@@ -9,7 +9,7 @@ const HOST = String.raw`(?<![\w.-])(?:(?:[\w-]{1,63}\.){1,8}[A-Za-z]{2,12}|local
 const NUMERIC_HOST = String.raw`(?<![\w.])(?:(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)(?:\.|(?!\d))){4}(?<=\d\.\d+\.\d+\.\d+)(?:(?=[:/]\w)${TAIL})?`;
 const PATH = /(?<![\w/.:])(?:[A-Z]:\\|~\/|\.{1,2}\/|\/(?=[A-Za-z][\w.-]*\/\w))[\w./\\-]*\w/;
 
-const NAME_LETTER = String.raw`[\w\u00c0-\u024f]`;
+const NAME_LETTER = String.raw`[\w\u00c0-\u024f\u1e00-\u1eff\u0400-\u04ff\u0621-\u0669\u0900-\u0963]`;
 /** Those with no vowel need no list. */
 const KNOWN_ENDINGS =
   'com org net edu gov int info biz io ai co app dev xyz top shop site tech cloud online store asia vip eu uk de es ca au ru us ae ie id se fi za ua ' +

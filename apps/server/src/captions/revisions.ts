@@ -1,6 +1,8 @@
 import { toSimplified } from '@mvm/captions';
-import { type CaptionLine, type LanguageCode, languagesByScript, UNDETERMINED } from '@mvm/protocol';
+import { type CaptionLine, type LanguageCode, UNDETERMINED } from '@mvm/protocol';
+import { languagesByScript } from '@mvm/protocol/writing';
 import { languageIfAmong } from '../chat/language.ts';
+import { inMainScript } from '../chat/main-script.ts';
 
 /** Retyping a line in another script says that its language was misheard too. A "?" line is judged as typed text is. */
 export async function languageOfCorrection(
@@ -10,7 +12,8 @@ export async function languageOfCorrection(
   speakerReads: LanguageCode,
 ): Promise<CaptionLine['sourceLanguage']> {
   if (sourceLanguage === UNDETERMINED) return (await languageIfAmong(text, languages, speakerReads)) ?? UNDETERMINED;
-  const [fitting, ...others] = languagesByScript(text, [...new Set([sourceLanguage, ...languages])]);
+  const words = inMainScript(text.normalize('NFKC'), sourceLanguage);
+  const [fitting, ...others] = languagesByScript(words, [...new Set([sourceLanguage, ...languages])]);
   return fitting && others.length === 0 ? fitting : sourceLanguage;
 }
 

@@ -1,5 +1,7 @@
-import { LANGUAGE_CODES, type LanguageCode, languagesByScript } from '@mvm/protocol';
+import { RULES } from '@mvm/captions';
+import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import { withoutVerbatim } from '@mvm/protocol/verbatim';
+import { languagesByScript } from '@mvm/protocol/writing';
 import { japaneseLead } from './han.ts';
 import { inMainScript } from './main-script.ts';
 import { hasWords } from './words.ts';
@@ -13,10 +15,11 @@ const CLEAR_LEAD = 0.1;
 const FEWEST_TELLING_KANJI = 5;
 
 const isShort = (words: string) =>
-  words.replace(/\P{L}/gu, '').length < (/\p{sc=Han}/u.test(words) ? FEWEST_TELLING_KANJI : FEWEST_TELLING_LETTERS);
+  words.replace(/\P{Alphabetic}/gu, '').length <
+  (/\p{sc=Han}/u.test(words) ? FEWEST_TELLING_KANJI : FEWEST_TELLING_LETTERS);
 
 /** A phrase that the message is about, as in `What does 「お疲れ様」 mean?` */
-const CITED = /「[^「」]{1,10}」|“[^“”]{1,10}”|"[^"]{1,10}"/gu;
+const CITED = /「[^「」]{1,10}」|“[^“”]{1,10}”|«[^«»]{1,10}»|"[^"]{1,10}"/gu;
 
 /** The part of a message that tells its language. */
 function wordsOf(text: string, senderReads: LanguageCode): string {
@@ -31,10 +34,17 @@ async function scoresOf(words: string): Promise<Record<string, number>> {
   return eld.detect(words).getScores();
 }
 
+/** The detector knows Indonesian only as Malay. */
+const scoreIn = (scores: Record<string, number>, language: LanguageCode) =>
+  Math.max(...[language, ...(RULES[language].kin ?? [])].map((code) => scores[code] ?? 0));
+
+/** Even a short message tells its language with one, as `Cảm ơn` does. A name's accent tells nothing. */
+const ACCENTED_WORD = /(?<!\p{L})[a-z]*(?![a-z])(?=\p{sc=Latin})\p{Ll}/u;
+
 async function byWords(words: string, candidates: LanguageCode[], senderReads: LanguageCode): Promise<LanguageCode> {
-  if (isShort(words) && candidates.includes(senderReads)) return senderReads;
+  if (isShort(words) && !ACCENTED_WORD.test(words) && candidates.includes(senderReads)) return senderReads;
   const scores = await scoresOf(words);
-  const scoreOf = (language: LanguageCode) => (scores[language] ?? 0) + (language === senderReads ? CLEAR_LEAD : 0);
+  const scoreOf = (language: LanguageCode) => scoreIn(scores, language) + (language === senderReads ? CLEAR_LEAD : 0);
   return candidates.reduce((best, language) => (scoreOf(language) > scoreOf(best) ? language : best));
 }
 
@@ -72,5 +82,5 @@ export async function languageIfAmong(
     return (await languageOfMessage(text, LANGUAGE_CODES, language)) === language ? language : undefined;
   if (isShort(words)) return language;
   const scores = await scoresOf(words);
-  return Math.max(0, ...Object.values(scores)) > (scores[language] ?? 0) + CLEAR_LEAD ? undefined : language;
+  return Math.max(0, ...Object.values(scores)) > scoreIn(scores, language) + CLEAR_LEAD ? undefined : language;
 }

@@ -1,5 +1,6 @@
 // Where a line ends: at a pause, or inside speech.
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { RULES } from '../languages/rules.ts';
 import { lettersOf, textOf, type Word } from '../recognition/recognizer.ts';
 import { boundaryAfter, endsClause, isComplete } from './sentence-end.ts';
 
@@ -16,8 +17,8 @@ const LEAST_CLOSURE = { spaced: 0.8, unspaced: 0.6 };
 
 /** From this length a clause's end will do. */
 const LONG_LINE_MS = 6000;
-/** Chinese runs whole sentences together with commas. */
-const LONG_CHINESE_LINE_MS = 3000;
+/** For a language that runs whole sentences together. */
+const LONG_RUN_ON_LINE_MS = 3000;
 /** From this length a shorter clause will do, and failing that the longest word, which holds a breath. */
 export const LONGEST_LINE_MS = 16_000;
 const SHORTEST_CLAUSE_MS = 2500;
@@ -36,7 +37,7 @@ const lengthOf = (words: readonly Word[], count = words.length) =>
   (words[count - 1]?.endMs ?? 0) - (words[0]?.startMs ?? 0);
 
 const isLong = (words: readonly Word[], language?: LanguageCode) =>
-  lengthOf(words) >= (language === 'zh' ? LONG_CHINESE_LINE_MS : LONG_LINE_MS);
+  lengthOf(words) >= (language && RULES[language].runsOn ? LONG_RUN_ON_LINE_MS : LONG_LINE_MS);
 
 /** Half a sentence translates badly, so one that isn't known to be whole waits longer. */
 export function pauseThatEnds({ language, words, confidence, closure }: Heard): number {

@@ -18,7 +18,7 @@ const UNWRITTEN_MS = { afterStale: 256, afterSentence: 640, otherwise: 900 };
 const SHORTFALL_MS = 600;
 /** Noise seldom passes for words that last this long. */
 const NOISE_MS = 1500;
-const OPENING_MARK = /^[.,?!、。，]+(?!\d)/u;
+const OPENING_MARK = /^[.,?!、。，،؟।]+(?!\d)/u;
 /** More than a recogniser takes as context. */
 const EARLIER_WORDS = 40;
 
@@ -148,7 +148,7 @@ export class Passage {
     const startsSentence = !endsClause(textOf(this.#earlier.words));
     const textFrom = (first: number) => {
       const text = textOf(words.slice(first, count));
-      return first === 0 && startsSentence ? capitalised(text) : text;
+      return first === 0 && startsSentence ? capitalised(text, language) : text;
     };
     const { pcm } = this.utterance.clip(this.#lineFromMs, nextMs);
     return {
@@ -250,7 +250,7 @@ export class Passage {
     if (!first || !mark) return;
     first.text = first.text.slice(mark.length);
     if (!first.text) this.#open.shift();
-    if (last && /[\p{L}\p{N}]$/u.test(last.text)) this.#settled.splice(-1, 1, { ...last, text: last.text + mark });
+    if (last && /[\p{L}\p{M}\p{N}]$/u.test(last.text)) this.#settled.splice(-1, 1, { ...last, text: last.text + mark });
   }
 
   /** After how many words the line could end. */

@@ -1,18 +1,15 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { RULES } from '../languages/rules.ts';
 import { lettersOf } from '../recognition/recognizer.ts';
 
 /** After this many readings that contradict what is shown and each other, the newest is shown regardless. */
 const MAX_HOLDS = 2;
-/** About one word, in a language without spaces. */
-const UNSETTLED_CHARACTERS = 2;
-/** Their verbs come last, so a translation from or into one of them ends in a guess until the sentence is over. */
-const VERB_LAST: readonly LanguageCode[] = ['ja', 'ko'];
-/** The words held back of such a translation. */
+/** The words held back of a translation where only one of the languages puts its verb last. */
 const REORDERED_WORDS = 2;
 
 /** Words, or characters in a script without spaces, each with the punctuation and space that follow it. */
 const unitsOf = (text: string, language: LanguageCode): string[] =>
-  text.match(LANGUAGES[language].spaced ? /\S+\s*/gu : /([\p{sc=Latin}\d]+|.)[\p{P}\s]*/gu) ?? [];
+  text.match(LANGUAGES[language].spaced ? /\S+\s*/gu : /([\p{sc=Latin}\d]+|.\p{M}*)[\p{P}\s]*/gu) ?? [];
 
 function sharedStart(a: string[], b: string[]): string[] {
   const end = a.findIndex((unit, i) => b[i] === undefined || lettersOf(unit) !== lettersOf(b[i]));
@@ -38,8 +35,8 @@ export class SteadyText {
     private readonly language: LanguageCode,
     source = language,
   ) {
-    const words = VERB_LAST.includes(language) === VERB_LAST.includes(source) ? 1 : REORDERED_WORDS;
-    this.#tail = words * (LANGUAGES[language].spaced ? 1 : UNSETTLED_CHARACTERS);
+    const words = RULES[language].verbLast === RULES[source].verbLast ? 1 : REORDERED_WORDS;
+    this.#tail = words * (RULES[language].charactersPerWord ?? 1);
     this.#isTranslation = source !== language;
   }
 
@@ -59,7 +56,7 @@ export class SteadyText {
 
   /** Without a closing full stop, which the models put after any fragment. */
   get text(): string {
-    return this.#shown.join('').replace(/[\s.。…-]+$/u, '');
+    return this.#shown.join('').replace(/[\s.。।…-]+$/u, '');
   }
 
   #settledLength(all: number, agreed: number, isWhole: boolean): number {

@@ -1,3 +1,4 @@
+import type { LanguageCode } from '@mvm/protocol';
 import type { ChildState } from '../child/child.ts';
 import type { Load, Pair } from './translator.ts';
 
@@ -33,6 +34,8 @@ export interface PairModel {
 /** Models, wherever they run. Their answers are not yet guarded. */
 export interface Engine {
   readonly name: string;
+  /** Those that its makers declare, if we know them. */
+  readonly languages?: readonly LanguageCode[];
   /** Undefined for a pair that no loaded model takes in one step. */
   modelFor(pair: Pair): PairModel | undefined;
   /** As in `Translator`, for an engine that loads its models pair by pair. */

@@ -1,10 +1,11 @@
-import { LANGUAGES } from '@mvm/protocol';
+import { isInLatinLetters } from '@mvm/protocol/writing';
+import { fullStopOf } from '../languages/rules.ts';
 import type { Engine, Job } from './engine.ts';
 import { passed } from './guards/fault.ts';
 import { Memory } from './memory.ts';
 
 /** Unlike a question mark, these leave a sentence's meaning as it was. */
-const PLAIN_CLOSING = /[.。,，、]$/u;
+const PLAIN_CLOSING = /[.。।,，、،]$/u;
 
 /** Meetings share the memory, and their terms differ. */
 const keyOf = ({ from, to, text, vary = false, wordings = [] }: Job) =>
@@ -12,11 +13,11 @@ const keyOf = ({ from, to, text, vary = false, wordings = [] }: Job) =>
 
 /** A speaker of Chinese, say, may put a whole clause in English. */
 const isAlreadyEnglish = ({ text, from, to, wordings }: Job) =>
-  to === 'en' && !wordings && !LANGUAGES[from].script.test('a') && !/(?![a-z])\p{L}/iu.test(text);
+  to === 'en' && !wordings && !isInLatinLetters(from) && !/(?![a-z])\p{L}/iu.test(text);
 
 function closedLike({ text, to }: Job, answer: string): string {
-  if (!/[.。]$/u.test(text) || /\p{Sentence_Terminal}\p{P}*$/u.test(answer)) return answer;
-  return answer.replace(PLAIN_CLOSING, '') + (LANGUAGES[to].spaced ? '.' : '。');
+  if (!/[.。।]$/u.test(text) || /\p{Sentence_Terminal}\p{P}*$/u.test(answer)) return answer;
+  return answer.replace(PLAIN_CLOSING, '') + fullStopOf(to);
 }
 
 /** Asks an engine nothing twice, and gives only the answers that pass the guards. */

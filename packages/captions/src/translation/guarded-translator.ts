@@ -91,7 +91,7 @@ export class GuardedTranslator {
   async #retry(job: Job, halvings: number, way: Way): Promise<Parts> {
     const answer = await this.#throughEnglish(job, way);
     if (answer !== undefined) return [answer];
-    const clauses = halvings > 0 ? clausesOf(job.text) : undefined;
+    const clauses = halvings > 0 ? clausesOf(job.text, job.from) : undefined;
     // A clause on its own gets no sampling, which then mostly gives nonsense that the guards can't see.
     if (!clauses && halvings < MAX_HALVINGS) return [undefined];
     if (!clauses) return [await this.#throughEnglish({ ...job, shown: undefined, vary: true }, way)];

@@ -4,10 +4,10 @@ import { type Edit, rewritten, writtenIn } from './amounts/write.ts';
 import type { Job } from './engine.ts';
 import { apart, spansOf } from './occurrences.ts';
 import {
+  figuresFor,
   GARBLED_STAND_IN,
   LIKE_STAND_IN,
   STAND_IN,
-  STAND_IN_FIGURES,
   standIn,
   withoutQuotes,
   withPlainStandIns,
@@ -42,14 +42,12 @@ const textOf = ({ text }: Edit) => text;
 
 /**
  * The job with a stand-in for each part whose translation is already known. Which stand-in a part gets depends on the
- * text alone, and not on the target, so that all who need a sentence in English ask the same question.
+ * text and the target alone, so that all who need a sentence in English ask the same question.
  */
 export function masked(job: Job, hiding: Hiding): Masked {
   const { text, from, to, wordings = [] } = job;
   const quantities = quantitiesIn(text, from);
-  const unused = STAND_IN_FIGURES.filter(
-    (it) => !quantities.some(({ value, parts }) => [value, ...parts].includes(it)),
-  );
+  const unused = figuresFor(to).filter((it) => !quantities.some(({ value, parts }) => [value, ...parts].includes(it)));
   const letters = new Map<string, string>();
   const figures = new Map<number, number>();
   const given: (string | number)[] = [];
@@ -73,7 +71,7 @@ export function masked(job: Job, hiding: Hiding): Masked {
 
   const edits = apart<Span & { edit: () => Edit | Edit[] }>([
     ...verbatimIn(text).map((span) => ({ ...span, edit: () => lettered(span) })),
-    ...placed(text, wordings).map((it) => ({
+    ...placed(text, wordings, from).map((it) => ({
       ...it,
       edit: () => (hiding.terms ? lettered(it, it.wording.wanted) : []),
     })),

@@ -1,19 +1,8 @@
 import type { LanguageCode } from '@mvm/protocol';
+import { RULES } from '../languages/rules.ts';
 import type { Job } from './engine.ts';
 
-/** Rough on purpose: a false find only means that a sentence is translated afresh. */
-const NEGATION: Partial<Record<LanguageCode, RegExp>> = {
-  en: /\b(no|not|cannot|never|nothing|nobody|none|neither|without)\b|n['’]t\b/gi,
-  ja: /ません|な(い|かっ|く)|ずに?[、。]/g,
-  zh: /[不没]|无法|未能/g,
-  ko: /[않없못]|아니|안 /g,
-  es: /\b(no|nunca|nada|nadie|sin|tampoco)\b/gi,
-  fr: /\b(pas|jamais|rien|aucune?|sans)\b/gi,
-  de: /\b(nicht|nichts|nie|niemand|kein\w*|ohne)\b/gi,
-};
-
-const negationsIn = (text: string, language: LanguageCode) =>
-  NEGATION[language] ? (text.match(NEGATION[language])?.length ?? 0) : 0;
+const negationsIn = (text: string, language: LanguageCode) => text.match(RULES[language].negation)?.length ?? 0;
 
 /**
  * Whether an earlier translation still has as many negations as the source. One that comes late, as in Japanese, turns

@@ -1,9 +1,17 @@
+import type { LanguageCode } from '@mvm/protocol';
 import type { Span } from '@mvm/protocol/verbatim';
+import { folded } from '@mvm/protocol/writing';
+import { BY_DICTIONARY, WORD_LETTER, wordStartsIn } from '../languages/letters.ts';
+import type { Row } from '../languages/row.ts';
+import { RULES } from '../languages/rules.ts';
 
 const CHARACTERS = new Intl.Segmenter('en', { granularity: 'grapheme' });
-/** A letter or digit of writing that parts its words. Korean parts them too, but joins its particles to their ends. */
-const SPACED = /(?![\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}])[\p{L}\p{N}]/u;
+const SPACED = new RegExp(`${WORD_LETTER}|\\d`, 'u');
 const HANGUL = /\p{sc=Hangul}/u;
+/** In letters. A shorter stem with an ending or a prefix is too often another word. */
+const SHORTEST_STEM = { withEnding: 4, withPrefix: 3 };
+/** In letters and marks. A Thai dictionary cuts names at random, so it is only asked about terms short enough to turn up by chance. */
+const LONGEST_BY_CHANCE = 5;
 
 export const spansOf = (pattern: RegExp, text: string): Span[] =>
   Array.from(text.matchAll(pattern), ({ 0: found, index }) => ({ start: index, end: index + found.length }));
@@ -17,14 +25,23 @@ export function apart<S extends Span>(spans: readonly S[]): S[] {
   return taken.sort((a, b) => a.start - b.start);
 }
 
-/** Without the differences of case, width and apostrophe. */
-export const folded = (text: string): string =>
-  text.normalize('NFKC').toLowerCase().replaceAll('’', "'").replace(/\s/g, ' ');
-
 const areBoth = (kind: RegExp, a = '', b = '') => kind.test(a) && kind.test(b);
+const escaped = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-/** Gives a search of `text`, which finds a wording in any case or width, and never inside a longer word. */
-export function searchIn(text: string): (wording: string) => Span[] {
+/** What every form of a word starts with, and a pattern for them all. */
+function formsOf(word: string, endings?: string): { stem: string; pattern: string } {
+  const stem = endings ? word.replace(new RegExp(`(?:${endings})$`, 'u'), '') : '';
+  return endings && stem.length >= SHORTEST_STEM.withEnding
+    ? { stem, pattern: `${escaped(stem)}(?:${endings}|)(?!\\p{L})` }
+    : { stem: word, pattern: escaped(word) };
+}
+
+/**
+ * Gives a search of `text`, which finds a wording in any case or width, and never inside a longer word. Given the text's
+ * language, it also finds one that is declined or has a prefix.
+ */
+export function searchIn(text: string, language?: LanguageCode): (wording: string) => Span[] {
+  const { endings, prefixes }: Partial<Row> = language ? RULES[language] : {};
   let plain = '';
   /** For each place between characters in `plain`, the same place in `text`. */
   const places = new Map([[0, 0]]);
@@ -32,16 +49,29 @@ export function searchIn(text: string): (wording: string) => Span[] {
     plain += folded(segment);
     places.set(plain.length, index + segment.length);
   }
+  const starts = new Set(BY_DICTIONARY.test(text) ? wordStartsIn(text) : []);
   const joins = (kind: RegExp, at: number) => areBoth(kind, plain[at - 1], plain[at]);
+  const cutsListedWord = (at: number) => joins(BY_DICTIONARY, at) && !starts.has(places.get(at) ?? -1);
+  const followsPrefix = (at: number) =>
+    !!prefixes && new RegExp(`(?<!\\p{L})${prefixes}$(?<=\\p{L})`, 'u').test(plain.slice(0, at));
+
+  function isInWord(from: number, to: number): boolean {
+    const isPrefixed = () => to - from >= SHORTEST_STEM.withPrefix && followsPrefix(from);
+    if ((joins(SPACED, from) && !isPrefixed()) || joins(HANGUL, from) || joins(SPACED, to)) return true;
+    return to - from <= LONGEST_BY_CHANCE && (cutsListedWord(from) || cutsListedWord(to));
+  }
 
   return (wording) => {
-    const wanted = folded(wording);
-    const spans: Span[] = [];
-    for (let at = wanted ? plain.indexOf(wanted) : -1; at >= 0; at = plain.indexOf(wanted, at + 1)) {
-      const [start, end] = [places.get(at), places.get(at + wanted.length)];
-      const isInWord = joins(SPACED, at) || joins(HANGUL, at) || joins(SPACED, at + wanted.length);
-      if (start !== undefined && end !== undefined && !isInWord) spans.push({ start, end });
-    }
-    return spans;
+    const words = folded(wording)
+      .split(' ')
+      .map((word) => formsOf(word, endings));
+    if (!wording || !words.every(({ stem }) => plain.includes(stem))) return [];
+    const forms = new RegExp(`(?=(${words.map(({ pattern }) => pattern).join(' ')}))`, 'gu');
+    return Array.from(plain.matchAll(forms)).flatMap(({ 1: found = '', index }) => {
+      const [start, end] = [places.get(index), places.get(index + found.length)];
+      return !found || start === undefined || end === undefined || isInWord(index, index + found.length)
+        ? []
+        : { start, end };
+    });
   };
 }

@@ -59,6 +59,8 @@ async function openMarian(folder: string | undefined, threads: number): Promise<
     direction: (pair) => openDirection(pair, folder),
     reserve: async () => openFile(await fetchRow(CPU_DEFAULT), threads),
     isReserveAtHand: isOnDisk(CPU_DEFAULT.repo, CPU_DEFAULT.file),
+    // The reserve declares every language that Mozilla has, and takes the directions that Mozilla lacks.
+    languages: CPU_DEFAULT.languages,
   });
   const first = firstDirections(folder);
   await Promise.all(first.map((pair) => router.prepare(pair)));

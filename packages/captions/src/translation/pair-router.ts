@@ -9,6 +9,7 @@ export interface Openers {
   reserve: () => Promise<Engine>;
   /** The reserve needs no download, so it stands in for a direction that is slow to come. */
   isReserveAtHand?: boolean;
+  languages?: Engine['languages'];
 }
 
 /** Several times what a load takes on a busy machine. */
@@ -28,6 +29,10 @@ export class PairRouter implements Engine {
   get name(): string {
     const names = this.#all.flatMap(({ engine }) => engine?.name ?? []);
     return (this.#lastName = [...new Set(names)].join(' and ') || this.#lastName);
+  }
+
+  get languages(): Engine['languages'] {
+    return this.open.languages;
   }
 
   problem(): string | undefined {

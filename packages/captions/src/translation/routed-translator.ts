@@ -1,3 +1,4 @@
+import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import type { ChildState } from '../child/child.ts';
 import type { Engine } from './engine.ts';
 import { GuardedTranslator } from './guarded-translator.ts';
@@ -24,6 +25,10 @@ export class RoutedTranslator implements Translator {
     return this.engine.name;
   }
 
+  get languages(): readonly LanguageCode[] {
+    return this.engine.languages ?? LANGUAGE_CODES;
+  }
+
   get state(): ChildState | undefined {
     return this.engine.state?.();
   }
@@ -33,10 +38,11 @@ export class RoutedTranslator implements Translator {
   }
 
   lacks(pair: Pair): boolean {
-    return this.engine.lacks?.(pair) ?? false;
+    return !this.#declares(pair) || (this.engine.lacks?.(pair) ?? false);
   }
 
   loadOf(pair: Pair): Load | undefined {
+    if (!this.#declares(pair)) return undefined;
     const legs = this.engine.modelFor(pair) ? [pair] : legsThroughEnglish(pair);
     const loads = legs.map((leg) => this.engine.modelFor(leg)?.load);
     return loads.includes(undefined) ? undefined : HEAVIEST_FIRST.find((load) => loads.includes(load));
@@ -55,5 +61,9 @@ export class RoutedTranslator implements Translator {
 
   close(): Promise<void> {
     return this.engine.close();
+  }
+
+  #declares({ from, to }: Pair): boolean {
+    return this.languages.includes(from) && this.languages.includes(to);
   }
 }

@@ -1,7 +1,7 @@
-import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import type { Pin } from '../downloads/hub-file.ts';
+import { englishNameOf as nameOf, RULES } from '../languages/rules.ts';
 import type { Job } from './engine.ts';
-import { EXAMPLES } from './examples.ts';
 import type { Pair } from './translator.ts';
 import { prefilled } from './wordings.ts';
 
@@ -11,6 +11,8 @@ export interface Row {
   /** What the model's chat template is given beside the prompt. A row without it has its prompt continued as text. */
   chat?: Record<string, unknown>;
   /** As in `Engine`. */
+  languages?: readonly LanguageCode[];
+  /** One of these is in every pair that it takes in one step. */
   hubs?: readonly LanguageCode[];
   /** Replaces the end token that the file declares. */
   endToken?: number;
@@ -25,7 +27,7 @@ export interface HubRow extends Row {
   pattern: RegExp;
 }
 
-const nameOf = (language: LanguageCode) => LANGUAGES[language].englishName;
+const declared = (codes: string) => LANGUAGE_CODES.filter((code) => codes.split(' ').includes(code));
 const labelled = (job: Job) => `${nameOf(job.from)}: ${prefilled(job)}\n${nameOf(job.to)}:`;
 
 /** From the README and src/inference.py of NiuTrans/LMT. */
@@ -41,6 +43,8 @@ export const CPU_DEFAULT: HubRow = {
   pattern: /\bLMT.?60/i,
   prompt: (job) => `Translate the following text from ${nameOf(job.from)} into ${nameOf(job.to)}:\n${labelled(job)}`,
   chat: {},
+  // Its high and medium tiers.
+  languages: declared('ar en es de fr it ja nl pl pt ru tr zh bg bn cs da el fa fi hi hu id ko no ro sk sv th uk vi'),
   hubs: ['en', 'zh'],
 };
 
@@ -64,6 +68,9 @@ export const GPU_DEFAULT: HubRow = {
     return `Reference the following translations:\n${references}\n${instruction('must ONLY')}`;
   },
   chat: {},
+  languages: declared(
+    'zh en fr pt es ja tr ru ar ko th it de vi ms id tl hi pl cs nl km my fa gu ur te mr he bn ta uk',
+  ),
   // Its users report that the file declares "$" as the end.
   endToken: 120020,
 };
@@ -81,10 +88,10 @@ export const INSTRUCTED: Row = {
 /** Any model without one, such as the Gemma 3 270M of the tests. */
 export const BASE: Row = {
   prompt: (job) => {
-    const examples = (EXAMPLES[job.from] ?? []).flatMap((text, index) => {
-      const answer = EXAMPLES[job.to]?.[index];
-      return answer ? [`${labelled({ text, from: job.from, to: job.to })} ${answer}`] : [];
-    });
+    const { from, to } = job;
+    const examples = RULES[from].examples.map(
+      (text, index) => `${labelled({ text, from, to })} ${RULES[to].examples[index] ?? ''}`,
+    );
     return [...examples, labelled(job)].join('\n\n');
   },
 };

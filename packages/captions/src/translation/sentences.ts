@@ -1,5 +1,7 @@
-import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { type LanguageCode, sentenceGap } from '@mvm/protocol';
 import { replaced, verbatimIn } from '@mvm/protocol/verbatim';
+import { wordStartsIn } from '../languages/letters.ts';
+import { RULES } from '../languages/rules.ts';
 import { quantitiesIn } from './amounts/read.ts';
 import { weightOf } from './guards/length.ts';
 import { apart, spansOf } from './occurrences.ts';
@@ -8,18 +10,18 @@ import { apart, spansOf } from './occurrences.ts';
 export const LONGEST_SENTENCE = 320;
 
 const SENTENCES = new Intl.Segmenter('en', { granularity: 'sentence' });
-const WORDS = new Intl.Segmenter('en', { granularity: 'word' });
+/** Every language's, since any text may quote another's names. */
+const ABBREVIATIONS = Object.values(RULES).flatMap(({ abbreviations }) => abbreviations ?? []);
 /** Unicode's rules end a sentence after a title, an initial, a German ordinal, and a question mark in a quotation. */
-const FALSE_END =
-  /(^|[\s.(])(\p{Lu}|Mrs?|Ms|Dra?|Prof|St|Sra?|Mme|Nr|Jr|Gov|Sen|Rep|Gen|Mt|vs|bzw|ca|Tsd|Mio|Mrd|\p{Ll}|\d\d?)\.\s*$|[?!？！。][」』]$/u;
+const FALSE_END = new RegExp(
+  String.raw`(^|[\s.(])(\p{Lu}|\p{Ll}|\d\d?|${ABBREVIATIONS.join('|')})\.\s*$|[?!？！。][」』]$`,
+  'u',
+);
 
 /** They also leave the next sentence's opening bracket with this one, where no space parts them. */
 const OPENING = /[「『（“《]+$/;
 
-const AFTER_COMMA = /(?<=[,;:]\s|[、，；])/gu;
-/** Where a clause starts in talk that was written down without commas. */
-const AT_CONJUNCTION =
-  /(?<= )(?=(and|but|so|because|which|where|when|whether|while|if|although) )|(?<=けど|ので(?![すしはも])|[でま]すが)|(?=但是|所以|因为|然后|而且)/gu;
+const AFTER_COMMA = /(?<=[,;:،؛]\s|[、，；])/gu;
 /** In `weightOf`'s letters. A shorter part says too little for the guards to judge its translation. */
 const SHORTEST_CLAUSE = 8;
 
@@ -44,8 +46,8 @@ const nearMiddle = (text: string, cuts: number[]) =>
     cuts.filter((cut) => fromMiddle(text, cut) < text.length * 0.3),
   );
 
-function cutBetweenClauses(text: string): string[] {
-  const [commas = [], conjunctions = []] = [AFTER_COMMA, AT_CONJUNCTION].map((pattern) =>
+function cutBetweenClauses(text: string, language: LanguageCode): string[] {
+  const [commas = [], conjunctions = []] = [AFTER_COMMA, RULES[language].clauseStart ?? AFTER_COMMA].map((pattern) =>
     placesOf(pattern, text).filter((cut) => cutAt(text, cut).every((part) => weightOf(part) >= SHORTEST_CLAUSE)),
   );
   const cut = nearMiddle(text, commas) ?? middlemost(text, [...commas, ...conjunctions]);
@@ -53,8 +55,8 @@ function cutBetweenClauses(text: string): string[] {
 }
 
 /** Cuts in two between clauses, never inside one, which could part a verb from its negation. */
-export function clausesOf(text: string): string[] | undefined {
-  const clauses = keepingWhole(text, cutBetweenClauses);
+export function clausesOf(text: string, language: LanguageCode): string[] | undefined {
+  const clauses = keepingWhole(text, (held) => cutBetweenClauses(held, language));
   return clauses.length > 0 ? clauses : undefined;
 }
 
@@ -64,7 +66,7 @@ function halves(text: string): [string, string] {
   const cut =
     nearest(placesOf(AFTER_COMMA, text)) ??
     nearest(placesOf(/\s/g, text)) ??
-    nearest([...WORDS.segment(text)].map(({ index }) => index)) ??
+    nearest(wordStartsIn(text)) ??
     Array.from(text)
       .slice(0, Array.from(text).length / 2)
       .join('').length;
@@ -87,5 +89,4 @@ function cutIntoSentences(line: string): string[] {
 /** The sentences of one line. Small models drop the last of several, so each is translated by itself. */
 export const sentencesOf = (line: string): string[] => keepingWhole(line, cutIntoSentences);
 
-export const joinedIn = (language: LanguageCode, sentences: string[]): string =>
-  sentences.join(LANGUAGES[language].spaced ? ' ' : '');
+export const joinedIn = (language: LanguageCode, sentences: string[]): string => sentences.join(sentenceGap(language));

@@ -74,6 +74,7 @@ export async function openServerEngine(address: URL, env = process.env): Promise
 
   return {
     name: `${model} at ${address.host}`,
+    languages: row.languages,
     modelFor: (pair) => (takesDirectly(row, pair) ? { load: 'none', isPrompted: true } : undefined),
     async answer(job, signal) {
       const [choice] = (await complete(job, signal)).choices;

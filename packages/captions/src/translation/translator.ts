@@ -1,5 +1,6 @@
-import { type LanguageCode, LANGUAGES, type Term } from '@mvm/protocol';
+import type { LanguageCode, Term } from '@mvm/protocol';
 import type { ChildState } from '../child/child.ts';
+import { englishNameOf } from '../languages/rules.ts';
 
 /** Stands for the part of a spoken line that has no trustworthy translation. */
 export const GAP = '[…]';
@@ -11,7 +12,7 @@ export interface Pair {
 
 export const isPair = (a: Pair, b: Pair): boolean => a.from === b.from && a.to === b.to;
 export const holdsPair = (pairs: readonly Pair[], pair: Pair): boolean => pairs.some((other) => isPair(pair, other));
-export const inWords = ({ from, to }: Pair): string => `${LANGUAGES[from].englishName} to ${LANGUAGES[to].englishName}`;
+export const inWords = ({ from, to }: Pair): string => `${englishNameOf(from)} to ${englishNameOf(to)}`;
 
 export const pairsAmong = (languages: readonly LanguageCode[]): Pair[] =>
   languages.flatMap((from) => languages.flatMap((to) => (from === to ? [] : { from, to })));
@@ -42,11 +43,13 @@ export interface TranslationRequest extends Pair {
 export interface Translator {
   /** For messages and benchmark figures. */
   readonly name: string;
+  /** Those that its makers declare, or all for a model that we don't know. */
+  readonly languages: readonly LanguageCode[];
   /** Of its process, if that is ours. */
   readonly state?: ChildState;
   /** Why some pairs don't get their own models. */
   readonly problem?: string;
-  /** Whether the pair has been tried, and has no model for now. */
+  /** Whether the pair is not declared, or has been tried and has no model for now. */
   lacks(pair: Pair): boolean;
   /** Undefined unless the pair's models are loaded. */
   loadOf(pair: Pair): Load | undefined;

@@ -1,7 +1,8 @@
 import type { Term } from '../records.ts';
+import { folded } from '../writing/fold.ts';
 
 /** Terms are found in any case or width. */
-const keyOf = ({ text }: Term) => text.normalize('NFKC').toLowerCase().trim();
+const keyOf = ({ text }: Term) => folded(text).trim();
 
 /** Puts the new terms first. One that is listed already stays as it is. */
 export function addTerms(listed: readonly Term[], pasted: readonly Term[]) {

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
-import { type LanguageCode, languagesByScript } from '../languages.ts';
+import type { LanguageCode } from '../languages.ts';
 import { singleLine } from '../text.ts';
+import { languagesByScript } from '../writing/scripts.ts';
 import { hasTwoHeadings } from './headings.ts';
 
 export interface Row {
@@ -13,7 +14,7 @@ const BULLET = /^([-*+–] |[•・●■①-⑳]|[(（]?\d{1,3}([)）．]|\.(?!
 /** Excel's note of its delimiter, and Markdown's fences, titles, rules and bold type. */
 const DECORATION = /^("?sep=.?"?|```\w*|#+ [^\t|,;=＝\n]*|[|:-]*-[ |:-]*|\| [ |:-]*)$|\*\*/gm;
 const EQUALS = /=>|->|[=＝→⇒]/;
-const BETWEEN_NAMES = /[、，]/;
+const BETWEEN_NAMES = /[、，،]/;
 
 const isLatin = (text: string) => languagesByScript(text, ['en']).length > 0;
 
@@ -42,7 +43,7 @@ function readLine(line: string, languages: readonly LanguageCode[], marks: RegEx
     const couldTranslate = differs && /\p{L}/u.test(term) && !(isLatin(term) && isLatin(next));
     return !BETWEEN_NAMES.test(term) && (couldTranslate || next === term || hasTwoHeadings([term, next]));
   });
-  const listed = split(/[、，;；]|,(?!\d)/);
+  const listed = split(/[、，،;；؛]|,(?!\d)/);
   return pair ? [pair] : (listed.length > 2 ? listed : split(BETWEEN_NAMES)).map((name) => [name]);
 }
 

@@ -1,5 +1,6 @@
-import { type LanguageCode, languagesByScript } from '../languages.ts';
-import { hasTwoHeadings, isHeader, isLanguage, meaningOf, type Role } from './headings.ts';
+import type { LanguageCode } from '../languages.ts';
+import { languagesByScript } from '../writing/scripts.ts';
+import { hasTwoHeadings, isHeader, isLanguage, meaningAlone, meaningOf, type Role } from './headings.ts';
 import { readRows, type Row } from './rows.ts';
 
 export interface Column {
@@ -17,7 +18,7 @@ const isSame = (a = '', b = '') => a.normalize('NFKC') === b.normalize('NFKC');
 /** The language of a cell's label, or else those of its script that the rest of its row has left free. */
 function readCell(cell: string, others: string[], languages: Languages): { text: string; fits: Languages } {
   const [, label = '', text = ''] = /^([^:：]{1,24})[:：] ?(.+)$/.exec(cell) ?? [];
-  const labelled = meaningOf(label);
+  const labelled = meaningAlone(label, languages);
   if (isLanguage(labelled)) return { text, fits: [labelled] };
   const taken = others.map((other) => only(readCell(other, [], languages).fits));
   return { text: cell, fits: languagesByScript(cell, languages).filter((code) => !taken.includes(code)) };
@@ -53,7 +54,7 @@ export function readTable(text: string, languages: Languages, header?: boolean) 
   const { rows: read, isTyped } = readRows(text, languages);
   const all = read.filter(({ cells }) => cells.some(Boolean));
   // `name = es: nombre` is a term.
-  const heads = (cells: string[]) => (isTyped && cells.length > 1 ? hasTwoHeadings(cells) : isHeader(cells));
+  const heads = (cells: string[]) => (isTyped && cells.length > 1 ? hasTwoHeadings(cells) : isHeader(cells, languages));
   const first = headerPlace(all.map(filled), heads);
   const hasHeader = header ?? heads(filled(all[first]));
   const headings = hasHeader ? (all[first]?.cells ?? []) : [];
@@ -61,12 +62,13 @@ export function readTable(text: string, languages: Languages, header?: boolean) 
 
   const length = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
   const found = Array.from({ length }, (_, i): Column => {
-    const [heading = '', meaning] = [headings[i], meaningOf(headings[i] ?? '')];
+    const [heading = '', meaning] = [headings[i], meaningOf(headings[i] ?? '', languages)];
     const cells = rows.map((row) => row.cells[i] ?? '');
     return { heading, cells, role: meaning === 'translation' ? undefined : meaning };
   }).filter(({ cells }) => cells.some(Boolean));
 
-  if (!isTyped && found[1] && found[0]?.cells.every((cell) => /^\d*$/.test(cell))) found[0].role ??= 'ignore';
+  if (!isTyped && found[1] && found[0]?.cells.every((cell) => /^\d*$/.test(cell)))
+    found[0].role = found[0].role === 'id' ? 'ignore' : (found[0].role ?? 'ignore');
   const terms = found.find(({ role }) => role === 'term') ?? found.find(({ role }) => role !== 'ignore');
   if (terms) terms.role = 'term';
   const isOpen = ({ role, heading }: Column) => !role && (!heading || meaningOf(heading));

@@ -5,7 +5,7 @@ import { LANGUAGE_CODES, LANGUAGES } from '../languages.ts';
 import { LENGTHS, MAX_TERMS } from '../limits.ts';
 import { singleLine } from '../text.ts';
 import { addTerms, readTable, termsOf } from './index.ts';
-import { LANGUAGE_NAMES } from './language-names.ts';
+import { LANGUAGE_NAMES } from '../writing/names.ts';
 
 const THREE = ['en', 'ja', 'zh'];
 const SEEDED = { seed: 7, numRuns: 500 };
@@ -111,8 +111,12 @@ test('the host can overrule the header and the columns', () => {
 });
 
 test.each(LANGUAGE_CODES)('the names of %s are those of Intl', (code) => {
-  const inEach = [...LANGUAGE_CODES, 'zh-Hant'].map((tag) => new Intl.DisplayNames(tag, { type: 'language' }).of(code));
-  expect(LANGUAGE_NAMES[code]).toBe([...new Set(inEach.map((name) => name.toLowerCase()))].join('|'));
+  const inEach = [...LANGUAGE_CODES, 'zh-Hant'].map((tag) =>
+    `${tag === 'id' ? 'bahasa ' : ''}${new Intl.DisplayNames(tag, { type: 'language' }).of(code)}`.toLocaleLowerCase(
+      tag,
+    ),
+  );
+  expect(LANGUAGE_NAMES[code]).toBe([...new Set(inEach)].join('|'));
 });
 
 describe('for any list', () => {

@@ -1,14 +1,15 @@
+import { folded as foldedWord } from '@mvm/protocol/writing';
 import type { CaptionEntry } from './caption-log';
 import { readingOf, type Viewer } from './reading';
 
-/** Case, width and Latin accents make no difference. Japanese voicing marks do, since they make other words. */
+/** Case, width and Latin accents make no difference. Japanese voicing marks and Thai tones do, since they make other words. */
 export const fold = (text: string): string =>
-  text
-    .normalize('NFKD')
+  foldedWord(text)
+    .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC')
-    .toLowerCase()
-    .replaceAll('’', "'");
+    .replaceAll('đ', 'd')
+    .replaceAll('ł', 'l');
 
 /** Finds lines by what this viewer sees of them. Each line is folded once, so that a keystroke only compares. */
 export function searchFor(viewer: Viewer): (entry: CaptionEntry, folded: string) => boolean {
@@ -30,7 +31,7 @@ export function searchFor(viewer: Viewer): (entry: CaptionEntry, folded: string)
 export function splitAtMatches(text: string, folded: string): string[] {
   if (!folded) return [text];
   // Folding changes lengths, so each folded unit remembers where its letter began and ended.
-  const letters = [...text.matchAll(/[^][\u0300-\u036f\u3099\u309a\uff9e\uff9f]*/gu)];
+  const letters = [...text.matchAll(/[^][\p{M}\u0e33\uff9e\uff9f]*/gu)];
   const units = letters.flatMap(({ 0: letter, index }) =>
     fold(letter)
       .split('')

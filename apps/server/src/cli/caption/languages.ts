@@ -1,5 +1,6 @@
 import { toTraditional } from '@mvm/captions';
-import { LANGUAGE_CODES, type LanguageCode, languageNamed, MAX_MEETING_LANGUAGES } from '@mvm/protocol';
+import { LANGUAGE_CODES, type LanguageCode, MAX_MEETING_LANGUAGES } from '@mvm/protocol';
+import { languageNamed } from '@mvm/protocol/writing';
 import { BadSetting } from '../../platform/setting-readers.ts';
 
 export interface Reader {
@@ -18,10 +19,14 @@ function languageOf(name: string): LanguageCode {
 function converterFor(name = ''): Reader['convertChinese'] {
   if (/[-_]hans/i.test(name)) return undefined;
   if (/[-_](hk|mo)\b/i.test(name)) return toTraditional('hk');
-  return /[-_](tw|hant)|繁/i.test(name) ? toTraditional('tw') : undefined;
+  return /[-_](tw|hant)|繁|traditional/i.test(name) ? toTraditional('tw') : undefined;
 }
 
-const namesIn = (list: string) => list.normalize('NFKC').match(/[^\s,;、+/]+/g) ?? [];
+/** A space parts two names, unless it is inside one such as Tiếng Việt. */
+const namesIn = (list: string) =>
+  (list.normalize('NFKC').match(/[^,;、،+/]+/g) ?? []).flatMap((part) =>
+    languageNamed(part) ? part.trim() : (part.match(/\S+/g) ?? []),
+  );
 
 export function parseLanguages(list: string): [LanguageCode, ...LanguageCode[]] {
   const [first, ...others] = new Set(namesIn(list).map(languageOf));
@@ -39,7 +44,7 @@ export function parseReader(list: string, read?: string): Reader {
     throw new BadSetting(`--read must be one of --languages: ${languages.join(', ')}.`);
   // A bare "zh" names no script, and leaves the choice to the other flag.
   const withScript = [read ?? '', ...namesIn(list)].find(
-    (name) => languageNamed(name) === 'zh' && /[-_体體]/.test(name),
+    (name) => languageNamed(name) === 'zh' && /[-_体體]|traditional|simplified/i.test(name),
   );
   return { languages, language, convertChinese: converterFor(withScript) };
 }

@@ -1,11 +1,12 @@
-import type { Term } from '@mvm/protocol';
+import { languageOfTag, type Term } from '@mvm/protocol';
+import { RULES } from '../../languages/rules.ts';
 import { type Brief, Hypothesis } from './hypothesis.ts';
 import type { Pass } from './network.ts';
 import { logProbability, softmax } from './softmax.ts';
 import { bonusFor, TermBias, type TermTries } from './term-bias.ts';
 import type { Vocabulary } from './vocabulary.ts';
 
-/** Twice the fastest speech, so that only a loop reaches it. */
+/** Twice the fastest speech, so that only a loop reaches it. A language's row may ask for more. */
 const MAX_TOKENS_PER_SECOND = 15;
 /** Half of the decoder's positions, as in Whisper's own decoding. */
 const MAX_TOKENS = 224;
@@ -28,7 +29,8 @@ export class ClipDecoder {
   /** It is written by the passes that follow. */
   begin(brief: Omit<Brief, 'limit' | 'bias'>): Hypothesis {
     const { vocabulary, tries, terms, audioMs } = this.parts;
-    const limit = Math.min(MAX_TOKENS, 10 + (MAX_TOKENS_PER_SECOND * audioMs) / 1000);
+    const rate = RULES[languageOfTag(brief.language) ?? 'en'].maxTokensPerSecond ?? MAX_TOKENS_PER_SECOND;
+    const limit = Math.min(MAX_TOKENS, 10 + (rate * audioMs) / 1000);
     const bias = new TermBias(tries.of(terms, brief.language), bonusFor(brief.language));
     const hypothesis = new Hypothesis({ ...brief, limit, bias }, vocabulary);
     this.#running.push(hypothesis);

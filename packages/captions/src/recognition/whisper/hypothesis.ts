@@ -1,3 +1,5 @@
+import { languageOfTag } from '@mvm/protocol';
+import { RULES } from '../../languages/rules.ts';
 import { millisecondsOf } from '../../voice/audio.ts';
 import { startFrames } from './alignment.ts';
 import type { Branch, Feed } from './branches.ts';
@@ -41,6 +43,7 @@ export class Hypothesis {
   /** The attention for each token of the overlap. */
   readonly #overlapAttention: Float32Array[] = [];
   readonly #branch: Branch = [];
+  readonly #stops: number[];
   #guesses: number[];
 
   constructor(
@@ -48,6 +51,9 @@ export class Hypothesis {
     private readonly vocabulary: Vocabulary,
   ) {
     this.#guesses = [...brief.draft];
+    const { closesWith } = RULES[languageOfTag(brief.language) ?? 'en'];
+    const { stops, marks, end } = vocabulary;
+    this.#stops = closesWith === 'comma' ? marks : closesWith === 'end' ? [...stops, end] : stops;
   }
 
   get tokens(): number[] {
@@ -122,9 +128,7 @@ export class Hypothesis {
     const mark = vocabulary.marks.reduce((a, b) => ((logits[b] ?? 0) > (logits[a] ?? 0) ? b : a));
     const isMarked = (logits[mark] ?? 0) + this.#markBonus > (logits[best] ?? 0);
     const token = brief.bias.choose(logits, isMarked ? mark : best);
-    // Chinese often ends a sentence with a comma.
-    const stops = brief.language === 'zh' ? vocabulary.marks : vocabulary.stops;
-    const stopProbability = stops.reduce((sum, id) => sum + Math.exp(logProbability(logits, id, logSum)), 0);
+    const stopProbability = this.#stops.reduce((sum, id) => sum + Math.exp(logProbability(logits, id, logSum)), 0);
     return { token, logProbability: logProbability(logits, token, logSum), stopProbability, attention };
   }
 }

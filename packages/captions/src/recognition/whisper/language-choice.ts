@@ -1,6 +1,7 @@
 // Whisper takes an accent for a language, and then translates into it. So where its guess leaves room for doubt, the
 // speech is written in each likely language, and the words decide. Scores are log probabilities.
 import { type LanguageCode, LANGUAGES, languageOfTag } from '@mvm/protocol';
+import { RULES } from '../../languages/rules.ts';
 import { lettersOf, type RecognitionRequest } from '../recognizer.ts';
 
 const MEETING_BONUS = 1;
@@ -34,9 +35,20 @@ export interface Entry extends Candidate {
   score: number;
 }
 
+/** Whisper often names Urdu for Hindi. In a meeting with Hindi, both guesses are for that. */
+function withKinPooled(logProbabilities: ReadonlyMap<string, number>, languages: readonly LanguageCode[]) {
+  const pooled = new Map(logProbabilities);
+  const shareOf = (spoken: string) => Math.exp(pooled.get(spoken) ?? -Infinity);
+  for (const language of languages) {
+    for (const kin of RULES[language].kin ?? [])
+      pooled.set(language, Math.log(shareOf(language) + shareOf(kin))).delete(kin);
+  }
+  return pooled;
+}
+
 /** The languages worth writing in, the likeliest first. */
 export function candidatesFor(logProbabilities: ReadonlyMap<string, number>, context: Context, audioMs: number) {
-  const all = [...logProbabilities].map(([spoken, heard]) => {
+  const all = [...withKinPooled(logProbabilities, context.languages)].map(([spoken, heard]) => {
     const match = context.languages.find((code) => code === spoken);
     const habit = HABIT_BONUS * ((match && context.habits?.[match]) ?? 0);
     return { spoken, match, heard, habit, prior: heard + habit + (match ? MEETING_BONUS : 0) };

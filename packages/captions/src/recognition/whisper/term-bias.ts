@@ -1,4 +1,5 @@
 import { LANGUAGES, languageOfTag, type Term } from '@mvm/protocol';
+import { isInLatinLetters } from '@mvm/protocol/writing';
 import { toSimplified } from '../../chinese-script.ts';
 
 /** Added to the logit of a token that starts a term, or goes on with one. */
@@ -12,7 +13,7 @@ const BONUSES = { latin: { start: 4, further: 6 }, other: { start: 1, further: 3
 
 export function bonusFor(spoken: string): Bonus {
   const language = languageOfTag(spoken);
-  return language && LANGUAGES[language].script.test('a') ? BONUSES.latin : BONUSES.other;
+  return language && isInLatinLetters(language) ? BONUSES.latin : BONUSES.other;
 }
 
 /** Three languages for each of several meetings. */
@@ -30,10 +31,11 @@ export function spellingsOf(terms: readonly Term[], spoken: string): string[] {
   if (!language) return [];
   const { script, spaced } = LANGUAGES[language];
   const spellings = terms.flatMap(({ text, translations }) => {
-    const form = (translations[language] ?? text).normalize('NFKC');
+    // That form takes Thai's ำ apart, which Whisper writes whole.
+    const form = (translations[language] ?? text).normalize('NFKC').replaceAll('\u0e4d\u0e32', '\u0e33');
     // Names keep their Latin letters in any language, but no other script is borrowed.
     if (!script.test(form) && !LANGUAGES.en.script.test(form)) return [];
-    if (spaced) return [` ${form}`, ` ${form.charAt(0).toUpperCase()}${form.slice(1)}`];
+    if (spaced) return [` ${form}`, ` ${form.charAt(0).toLocaleUpperCase(language)}${form.slice(1)}`];
     return [form, ` ${form}`, ...(language === 'zh' ? [toSimplified(form)] : [])];
   });
   return [...new Set(spellings)];

@@ -44,7 +44,7 @@ export async function loadVocabulary({ paths, generation }: WhisperModel): Promi
     noSpeech: special('notimestamps') - 1,
     languages: new Map(Object.entries(generation.lang_to_id).map(([token, id]) => [token.slice(2, -2), id])),
     suppressed: (isFirst) => (isFirst ? neverFirst : generation.suppress_tokens),
-    stops: ['.', '?', '!', '。'].flatMap(tokens),
+    stops: ['.', '?', '!', '。', '؟'].flatMap(tokens),
     marks: ['.', '?', '!', '。', ',', '、'].flatMap(tokens),
     start: special('startoftranscript'),
     prompt: (language, task, earlier = []) => [

@@ -1,4 +1,6 @@
 import type { LanguageCode } from '@mvm/protocol';
+import { WORD_LETTER } from '../../languages/letters.ts';
+import { RULES } from '../../languages/rules.ts';
 import { type Token, tokensIn } from './tokens.ts';
 
 /** The tokens of one number, such as 1億2000万 or "two and a half million". */
@@ -9,7 +11,7 @@ export interface Compound {
   value: number;
 }
 
-const LATIN = /\p{sc=Latin}/u;
+const IN_WORD = new RegExp(WORD_LETTER, 'u');
 const KOREAN_WORD = /^(?![원명개대톤달엔위유])[가-힣]/;
 /** "Two hundred and fifty-three million, four hundred and…" stays within this. */
 const MOST_TOKENS = 16;
@@ -22,9 +24,10 @@ function adds(before: Token, { value, kind }: Token, language: LanguageCode): bo
   if (kind !== 'word') return false;
   if (value < 1) return true;
   if (before.kind !== 'word') return false;
-  if (language === 'de') return before.value < 10 && value >= 20;
+  const { spelling } = RULES[language].numerals;
+  if (spelling?.onesFirst) return before.value < 10 && value >= 20;
   if (before.value >= 100) return value < 100;
-  return before.value % 10 === 0 && value < (language === 'fr' ? 20 : 10);
+  return before.value % 10 === 0 && value < (spelling?.teensAfterTens ? 20 : 10);
 }
 
 function mayFollow(before: Token, token: Token, language: LanguageCode): boolean {
@@ -38,11 +41,12 @@ function mayFollow(before: Token, token: Token, language: LanguageCode): boolean
     if (before.kind === 'letter' || value >= before.value) return false;
     return kind === 'word'
       ? before.kind === 'word'
-      : (kind === 'figure' || kind === before.kind) && /^[ 零]?$/.test(gap);
+      : (kind === 'figure' || kind === before.kind) &&
+          (/^[ 零]?$/.test(gap) || (gap !== '-' && !!RULES[language].numerals.andJoinsFigures));
   }
-  if (/[a-z零]/i.test(gap)) return gap === '零' && value === 10;
-  // After a figure, French "cents" are money. Spelled Korean and Chinese have no space before a unit.
-  if (before.kind === 'figure') return kind !== 'word' || value > 100 || language === 'en';
+  if (/(?![多余餘])\p{L}/u.test(gap)) return gap === '零' && value === 10;
+  // Spelled Korean and Chinese have no space before a unit.
+  if (before.kind === 'figure') return true;
   return kind === 'word' ? before.kind === 'word' : before.kind !== 'word' && gap !== ' ';
 }
 
@@ -70,13 +74,13 @@ function valueOf(tokens: Token[], language: LanguageCode): number | undefined {
 /** Whether a number may end with `last`, rather than `last` being part of a word or the start of what follows. */
 function mayEnd(text: string, tokens: Token[], last: Token, next: Token | undefined, language: LanguageCode): boolean {
   const after = text.slice(last.end, last.end + 2);
-  if (last.kind === 'word' && LATIN.test(after[0] ?? '')) return false;
+  if (last.kind === 'word' && IN_WORD.test(after[0] ?? '')) return false;
   const before = tokens.at(-2);
   // As in 3 천안역, where the unit starts a word of its own.
   if (before && last.kind === 'hangul' && last.isUnit && last.gap === ' ' && KOREAN_WORD.test(after)) return false;
   const lastUnit = tokens.findLastIndex(({ isUnit }) => isUnit);
   if (last.isUnit || !before || lastUnit < 0) return true;
-  if (next?.isUnit && next.gap !== undefined && !LATIN.test(text[next.end] ?? '')) return false;
+  if (next?.isUnit && next.gap !== undefined && !IN_WORD.test(text[next.end] ?? '')) return false;
   if (tokens[lastUnit + 1]?.gap === ', ') return false;
   if (!before.isUnit) return true;
   // As in "twenty million two years ago", "a hundred a day" and "a thousand five-star reviews".
@@ -101,7 +105,7 @@ function mayEnd(text: string, tokens: Token[], last: Token, next: Token | undefi
 function longestAt(text: string, tokens: Token[], language: LanguageCode): Compound | undefined {
   const [first] = tokens;
   if (!first || first.kind === 'letter') return undefined;
-  if (first.kind === 'word' && LATIN.test(text[first.start - 1] ?? '')) return undefined;
+  if (first.kind === 'word' && IN_WORD.test(text[first.start - 1] ?? '')) return undefined;
   const stop = tokens.findIndex((token, index) => index > 0 && !mayFollow(tokens[index - 1] ?? first, token, language));
   for (let length = stop < 0 ? tokens.length : stop; length > 0; length--) {
     const taken = tokens.slice(0, length);

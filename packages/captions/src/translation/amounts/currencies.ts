@@ -1,11 +1,13 @@
-import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
+import type { LanguageCode } from '@mvm/protocol';
 import type { Span } from '@mvm/protocol/verbatim';
+import { WORD_LETTER } from '../../languages/letters.ts';
+import { RULES } from '../../languages/rules.ts';
 
 /** A Korean word ends at a space or a particle. */
 export const KOREAN_END = '(?:(?![가-힣])|(?=[이입을은의에으과도만씩정짜어쯤밖부까였대당요선치]|인[데가]))';
 
-/** Signs, which may also stand before a number, and everyday words. Intl adds the formal names. */
-const WRITINGS = {
+/** Signs, which may also stand before a number, and everyday words. Rows add their own words, and Intl the formal names. */
+const WRITINGS: Record<string, { signs: string; words: string }> = {
   HKD: { signs: 'HK\\$|港[币幣]', words: '港元|HK dollars?' },
   TWD: { signs: 'NT\\$|NTD|新?[台臺][币幣]', words: '台湾ドル|台湾元|(?:NT|Taiwan(?:ese)?) dollars?' },
   USD: {
@@ -21,14 +23,27 @@ const WRITINGS = {
   },
   KRW: { signs: '₩', words: `Korean won|wones|ウォン|[韩韓][元币幣圜]|원화?${KOREAN_END}` },
 };
-type Code = keyof typeof WRITINGS;
-const CODES = Object.keys(WRITINGS) as Code[];
+/** As in ISO 4217. */
+type Code = string;
 
-/** These are also weights, pieces and a verb. */
-const DOUBTFUL: Partial<Record<Code, string>> = {
-  GBP: 'pounds?|libras?|livres?|Pfund|ポンド|파운드|[镑鎊]',
-  CNY: '[块塊]',
-  KRW: 'wons?',
+/** A translation may not change these, but need not be seen to name them. */
+const DOUBTFUL: Record<Code, { signs?: string; words: string }> = {
+  // Also weights, pieces and a verb.
+  GBP: { words: 'pounds?|libras?|livres?|Pfund|ポンド|파운드|[镑鎊]' },
+  CNY: { words: '[块塊]' },
+  KRW: { words: 'wons?' },
+  // Their everyday names are known only in English and at home.
+  BRL: { signs: 'R\\$', words: 'reais' },
+  RUB: { signs: '₽', words: 'ro?ubles?' },
+  IDR: { signs: '\\bRp\\.?', words: 'rupiahs?' },
+  VND: { signs: '₫', words: 'dong' },
+  THB: { signs: '฿', words: 'baht' },
+  TRY: { signs: '₺', words: 'liras?' },
+  SAR: { words: 'riyals?' },
+  AED: { words: 'dirhams?' },
+  INR: { signs: '₹|\\bRs\\.?', words: 'rupees?' },
+  PLN: { words: 'zlot(?:ys?|ies)' },
+  SEK: { words: 'kron(?:a|or)' },
 };
 
 /** With the spans of its sign and its word, each of which takes in the space towards the number. */
@@ -49,54 +64,63 @@ function formalNameOf(currency: Code, language: LanguageCode, value: number): st
   return format.formatToParts(value).find(({ type }) => type === 'currency')?.value ?? currency;
 }
 
-/** Intl's "US dollars" and "Chinese yuan" would say more than a speaker's ドル or 元 did. */
-const PLAIN_NAMES: Partial<Record<Code, Partial<Record<LanguageCode, string>>>> = {
-  USD: { en: 'dollars', ja: 'ドル', ko: '달러', es: 'dólares', fr: 'dollars', de: 'Dollar' },
-  JPY: { en: 'yen', ko: '엔', es: 'yenes', fr: 'yens', de: 'Yen' },
-  CNY: { en: 'yuan', ja: '元', zh: '元', ko: '위안', es: 'yuanes', fr: 'yuans', de: 'Yuan' },
-  KRW: { ko: '원' },
-};
-
 export const nameOf = (currency: Code, language: LanguageCode, value: number): string =>
-  (value === 1 ? undefined : PLAIN_NAMES[currency]?.[language]) ?? formalNameOf(currency, language, value);
+  (value === 1 ? undefined : RULES[language].plainCurrencies?.[currency]) ?? formalNameOf(currency, language, value);
 
-function compile() {
-  const rowOf = (codes: Code[], signs: string, words: string, isDoubtful = false) => ({
-    codes,
-    isDoubtful,
-    before: new RegExp(`(?<!\\d ?)(?:${signs}) ?$`, 'i'),
-    after: new RegExp(
-      `^[ -]?(?:[多余] ?)?[块塊]?(?:de |d['’])?(?:${words}|(?:${signs})(?!\\d))(?!(?<=[a-z])[a-z])`,
-      'i',
-    ),
-    anywhere: new RegExp(`(?!(?<=[a-z])[a-z])(?:${words}|${signs})(?!(?<=[a-z])[a-z])`, 'i'),
-  });
-  const namesOf = (code: Code) =>
-    LANGUAGE_CODES.flatMap((language) => [2, 1].map((n) => formalNameOf(code, language, n)));
+const NEVER = '(?!)';
+const NOT_IN_WORD = `(?!(?<=${WORD_LETTER})${WORD_LETTER})`;
+
+/** A text may keep the names that these languages have for a currency. */
+const LENDERS: LanguageCode[] = ['en', 'ja', 'zh', 'ko'];
+
+function compile(language: LanguageCode) {
+  const { currencies = {}, doubtfulCurrencies = {}, numerals } = RULES[language];
+  const rowOf = (codes: Code[], signs: string, names: (string | undefined)[], isDoubtful = false) => {
+    const words = names.filter(Boolean).join('|') || NEVER;
+    const link = `(?:${numerals.of?.word ?? 'de'} |d['’])?`;
+    return {
+      codes,
+      isDoubtful,
+      before: new RegExp(`(?<!\\d ?)(?:${signs}) ?$`, 'i'),
+      after: new RegExp(`^[ -]?(?:[多余] ?)?[块塊]?${link}(?:${words}|(?:${signs})(?!\\d))${NOT_IN_WORD}`, 'iu'),
+      anywhere: new RegExp(`${NOT_IN_WORD}(?:${words}|${signs})${NOT_IN_WORD}`, 'iu'),
+    };
+  };
+  const namesOf = (code: Code) => [
+    ...new Set([language, ...LENDERS].flatMap((each) => [5, 2, 1].map((count) => formalNameOf(code, each, count)))),
+  ];
   return [
-    ...CODES.map((code) =>
-      rowOf([code], `${WRITINGS[code].signs}|${code}`, [...new Set(namesOf(code)), WRITINGS[code].words].join('|')),
+    ...Object.entries(WRITINGS).map(([code, { signs, words }]) =>
+      rowOf([code], `${signs}|(?<![a-z])${code}`, [...namesOf(code), currencies[code], words]),
     ),
-    rowOf(['JPY', 'CNY'], '¥', '(?!)'),
-    ...CODES.flatMap((code) => (DOUBTFUL[code] ? [rowOf([code], '(?!)', DOUBTFUL[code], true)] : [])),
+    rowOf(['JPY', 'CNY'], '¥', []),
+    ...Object.keys({ ...DOUBTFUL, ...currencies, ...doubtfulCurrencies }).map((code) => {
+      const own = code in WRITINGS ? [doubtfulCurrencies[code]] : [...namesOf(code), currencies[code]];
+      return rowOf([code], DOUBTFUL[code]?.signs ?? NEVER, [...own, DOUBTFUL[code]?.words], true);
+    }),
   ];
 }
-let compiled: ReturnType<typeof compile> | undefined;
-const rows = () => (compiled ??= compile());
+const compiled = new Map<LanguageCode, ReturnType<typeof compile>>();
+
+function rowsOf(language: LanguageCode) {
+  const rows = compiled.get(language) ?? compile(language);
+  compiled.set(language, rows);
+  return rows;
+}
 
 /** Pesos are written with the dollar's sign. */
 const PESOS = /^ ?(de )?(pesos?|MXN|ARS|CLP|COP)\b/i;
-const OWN: Partial<Record<LanguageCode, Code>> = { ja: 'JPY', zh: 'CNY' };
 /** In characters. No currency's name is longer. */
 const REACH = 40;
 
 export function currencyAt(text: string, { start, end }: Span, language: LanguageCode): Currency | undefined {
   const [before, after] = [text.slice(Math.max(0, start - REACH), start), text.slice(end, end + REACH)];
-  const [sign, word] = [rows().find((row) => row.before.test(before)), rows().find((row) => row.after.test(after))];
+  const rows = rowsOf(language);
+  const [sign, word] = [rows.find((row) => row.before.test(before)), rows.find((row) => row.after.test(after))];
   // A bare 元 only repeats the sign, as in 港币300元, and a word tells which dollar a sign means.
   const row = sign && word?.codes[0] === 'CNY' && sign.codes.length === 1 ? sign : (word ?? sign);
   if (!row || PESOS.test(after)) return undefined;
-  const own = row.codes.filter((code) => code === OWN[language]);
+  const own = row.codes.filter((code) => code === RULES[language].yenSign);
   const spans = [
     { start: start - (sign?.before.exec(before)?.[0].length ?? 0), end: start },
     { start: end, end: end + (word?.after.exec(after)?.[0].length ?? 0) },
@@ -108,5 +132,5 @@ export const agree = (a: Pick<Currency, 'codes'>, b: Pick<Currency, 'codes'>): b
   a.codes.some((code) => b.codes.includes(code));
 
 /** Whether the text names this currency anywhere, or without one, any currency. */
-export const mentions = (text: string, currency?: Currency): boolean =>
-  rows().some((row) => (!currency || agree(row, currency)) && row.anywhere.test(text));
+export const mentions = (text: string, language: LanguageCode, currency?: Currency): boolean =>
+  rowsOf(language).some((row) => (!currency || agree(row, currency)) && row.anywhere.test(text));

@@ -44,7 +44,7 @@ export function mended(job: Job, answer: string): string {
       if (meant.currency && (changesCurrency(meant, quantity) ? !isTaken : isVague)) {
         return [{ ...whole, text: withCurrency(number, meant.value, meant.currency, job.to) }];
       }
-      const isInvented = matters(meant) && !currency.isDoubtful && !mentions(narrowed(job.text));
+      const isInvented = matters(meant) && !currency.isDoubtful && !mentions(narrowed(job.text), job.from);
       if (isInvented) return [{ ...whole, text: number }];
     }
     return isWrong ? [rewritten(answer, quantity, number, job.to)] : [];

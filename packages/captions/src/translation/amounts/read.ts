@@ -1,7 +1,10 @@
 import type { LanguageCode } from '@mvm/protocol';
 import type { Span } from '@mvm/protocol/verbatim';
+import { withPlainDigits } from '@mvm/protocol/writing';
+import { RULES } from '../../languages/rules.ts';
 import { type Compound, compoundsIn, exact } from './compounds.ts';
 import { type Currency, currencyAt, KOREAN_END } from './currencies.ts';
+import { decimalMarkOf } from './numerals.ts';
 
 export interface Quantity extends Span {
   value: number;
@@ -21,14 +24,11 @@ export interface Quantity extends Span {
 const LARGE = 1000;
 const MYRIAD = 10_000;
 /** A rough number, an ordinal, a weekday, a fraction or a saying. */
-const LOOSE_BEFORE =
-  /([数數几幾何上第周週]|星期|礼拜|[수몇제] ?|\b(thanks|of|few|several|couple|quelques|plusieurs|vari[oa]s|unos cuantos|paar|mehrere|einige|pour|por) )$/i;
+const LOOSE_BEFORE = /([数數几幾何上第周週]|星期|礼拜|[수몇제] ?)$/;
 /** What follows is the end of a fraction or a decimal that can't be read whole, as in "1/2 million". */
-const IN_FRACTION = /(\d\/|\b(point|komma|virgule|coma) |[\d일이삼사오육칠팔구십] ?점 ?)$/i;
+const IN_FRACTION = /(\d\/|\b(point|komm?a|v[ií]rg[uo]l[ea]|coma) |[\d일이삼사오육칠팔구십] ?점 ?)$/i;
 /** What follows names something, however it is grouped. */
 const LABEL = /([a-z]-|#|\b(versi[oó]n|n[or°º]\.?|rooms?|raum|sizes|chapter|kapitel|section|art\.) )$/i;
-/** The others part thousands with a space too seldom to tell them from two numbers, unless they are round. */
-const GROUPS_WITH_SPACES: LanguageCode[] = ['fr', 'es', 'de'];
 const ROUGH_RANGE = /^[一二两三四五六七八九]{2}[十百千万萬亿億]/;
 const LOOSE_HAN =
   /[一二两三四五六七八九]{2}[十百千万萬亿億]|[十百千][几幾数]|千万[不别別要记得小注]|十万(火急|八千里)|八百万の神/;
@@ -40,11 +40,21 @@ const PLURAL = /^ (people|\p{L}{2,}[^s]s)\b/u;
 /** A screen, a company and a pension plan. */
 const NAMED = /^([248]k|3m|401k)$/i;
 
+/** Arabic's separators, and the Turkish capital that no pattern takes for an i. */
+const PLAIN_FORMS: Record<string, string> = { '٫': '.', '٬': ',', '،': ',', İ: 'i' };
+
 /** The same length, with digits, signs and spaces in their plain forms. A wide comma may also end a clause. */
 export const narrowed = (text: string): string =>
-  text.replace(/(?<=[０-９])，(?=[０-９]{3})|(?<=\d)，(?=000)|(?!，)[！-～￡￥￦\u00a0\u2009\u202f\u3000]/g, (wide) =>
-    wide.normalize('NFKC'),
-  );
+  withPlainDigits(
+    text.replace(/(?<=[０-９])，(?=[０-９]{3})|(?<=\d)，(?=000)|(?!，)[！-～￡￥￦\u00a0\u2009\u202f\u3000]/g, (wide) =>
+      wide.normalize('NFKC'),
+    ),
+  ).replace(/[٫٬İ]|(?<=\d)،(?=\d{3})/g, (mark) => PLAIN_FORMS[mark] ?? mark);
+
+function followsVagueWord(before: string, language: LanguageCode): boolean {
+  const { vague } = RULES[language].numerals;
+  return !!vague && new RegExp(`(?<![a-z])(?:${vague}) $`, 'i').test(before);
+}
 
 export const isYear = ({ value, currency }: Pick<Quantity, 'value' | 'currency'>): boolean =>
   !currency && Number.isInteger(value) && value >= 1900 && value < 2100;
@@ -60,18 +70,23 @@ function isSure(text: string, { tokens, first, last }: Compound, language: Langu
   // A thousandth of an inch.
   if (language === 'en' && !isMoney && /mil$/i.test(written)) return false;
   if (first.kind === 'figure') {
-    if (isMoney) return true;
+    if (isMoney || currency?.spans.some(({ start }) => start < first.start)) return true;
     // Part of a code, a version or a phone number.
     if (/([a-z]|\d[.,:])$/i.test(before) || /^0\d|\d \d+(?<!00)$/.test(written)) return false;
     if (tokens.length === 1 && LABEL.test(before)) return false;
-    const isSpaced = /\d \d{3}$/.test(written) && !GROUPS_WITH_SPACES.includes(language);
+    // Languages with a decimal point part thousands with a space too seldom to tell them from two numbers, unless they are round.
+    const isSpaced = /\d \d{3}$/.test(written) && decimalMarkOf(language) === '.';
     if (isSpaced && (!written.endsWith('000') || /^ \d/.test(after))) return false;
     if (last.kind === 'letter')
       return !NAMED.test(written) && (/k$/.test(written) || (/[KM]$/.test(written) && PLURAL.test(after)));
     // Alone, these are also an article of a contract and a megabyte.
     return !/^[\d ]+(조|兆)$/.test(written) || language === 'ja';
   }
-  if (LOOSE_BEFORE.test(before) && (first.isUnit || first.kind !== 'word' || /^a /i.test(written))) return false;
+  if (
+    (LOOSE_BEFORE.test(before) || followsVagueWord(before, language)) &&
+    (first.isUnit || first.kind !== 'word' || /^a /i.test(written))
+  )
+    return false;
   if (first.kind === 'hangul') return !/[가-힣]$/.test(before) && last.isUnit && (isMoney || KOREAN_PEOPLE.test(after));
   if (first.kind === 'han') {
     if (LOOSE_HAN.test(written + after.slice(0, 3))) return false;
@@ -100,14 +115,24 @@ function quantityOf(text: string, compound: Compound, language: LanguageCode): Q
   return { ...span, atMost, value, readings: [value, ...others], parts, isSure: sure, isLarge, currency };
 }
 
-const TO = /^ ?([~〜–—、-]|to|or|bis|oder|à|ou|a|o|から|[到至或]|에서) ?[$€£¥₩]?$/i;
-const AND = /^ (and|und|et|y) [$€£¥₩]?$/i;
-const BETWEEN = /(between|zwischen|entre) [$€£¥₩]?$/i;
+const TO = /^ ?([~〜–—、-]|から|[到至或]|에서) ?[$€£¥₩]?$/i;
+const AND = /^ (and|und|et|y|e|en|och|dan|và|и|i|ile) [$€£¥₩]?$/i;
+const BETWEEN = /(between|zwischen|entre|tra|fra|tussen|mellan|antara|giữa|между|między) [$€£¥₩]?$/i;
 
 /** In "3 to 5 million yen", the first number has the second's currency and units, if these bring it just under it. */
-function asRangeStart(text: string, low: Quantity, high: Quantity, { tokens }: Compound): Quantity {
+function asRangeStart(
+  text: string,
+  low: Quantity,
+  high: Quantity,
+  { tokens }: Compound,
+  language: LanguageCode,
+): Quantity {
   const link = text.slice(low.end, high.start);
-  const isRange = TO.test(link) || (AND.test(link) && BETWEEN.test(text.slice(0, low.start)));
+  const { to = '(?!)' } = RULES[language].numerals;
+  const isRange =
+    TO.test(link) ||
+    new RegExp(`^ ?(?:${to}) ?[$€£¥₩]?$`, 'i').test(link) ||
+    (AND.test(link) && BETWEEN.test(text.slice(0, low.start)));
   if (!isRange || !high.isSure || (isYear(low) && link.includes('、'))) return low;
   const currency = low.currency ?? (high.currency && { ...high.currency, spans: [] });
   let { value } = low;
@@ -120,6 +145,28 @@ function asRangeStart(text: string, low: Quantity, high: Quantity, { tokens }: C
   return low.value < high.value && !isYear(low) ? { ...low, currency } : low;
 }
 
+type Found = Quantity & { compound: Compound };
+
+/** Up to two words, which may be the unread part of a number. */
+const UNREAD_WORDS = /^ ?([\p{L}\p{M}]{1,12} ?){0,2}$/u;
+
+/**
+ * Where a language's spelled numbers aren't read, whether this is one, or may be part of one. It is in "два миллиона
+ * 500 тысяч", in "साढ़े 3 लाख", and in "2 triệu 5", whose last unit is left out.
+ */
+function isHalfRead(text: string, found: Found[], index: number, language: LanguageCode): boolean {
+  const [before, own, next] = [found[index - 1], found[index], found[index + 1]];
+  if (!own || RULES[language].numerals.spelling) return false;
+  const isSpelled = ({ compound }: Found) => compound.first.kind === 'word';
+  const areOne = (a?: Found, b?: Found) => {
+    if (!a?.compound.last.isUnit || !b || b.compound.last.value >= a.compound.last.value) return false;
+    const link = text.slice(a.end, b.start);
+    return isSpelled(b) ? !a.currency && UNREAD_WORDS.test(link) : /^ ?و?$/.test(link);
+  };
+  const lead = text.slice(Math.max(0, own.start - 16), own.start);
+  return isSpelled(own) || followsVagueWord(lead, language) || areOne(before, own) || areOne(own, next);
+}
+
 /** Every number in a text, in order, whether in digits, numerals or words. */
 export function quantitiesIn(wide: string, language: LanguageCode): Quantity[] {
   const text = narrowed(wide);
@@ -128,13 +175,14 @@ export function quantitiesIn(wide: string, language: LanguageCode): Quantity[] {
     // Korean's numerals are among its commonest syllables.
     .filter(({ compound: { first, tokens }, isSure }) => isSure || first.kind !== 'hangul' || tokens.length > 1);
   return found.map(({ compound, ...quantity }, index) => {
+    if (isHalfRead(text, found, index, language)) return { ...quantity, isSure: false, isLarge: false, parts: [] };
     const [before, next] = [found[index - 1], found[index + 1]];
     // In "two fifty dollars" and "tres con cincuenta euros", the last word is not the price.
     const isTail =
       before?.compound.last.kind === 'word' && !before.compound.last.isUnit && compound.first.kind === 'word';
     if (isTail && quantity.value < 100 && /^([ -]| con )$/.test(text.slice(before.end, quantity.start)))
       quantity.isSure = false;
-    return next ? asRangeStart(text, quantity, next, next.compound) : quantity;
+    return next ? asRangeStart(text, quantity, next, next.compound, language) : quantity;
   });
 }
 

@@ -1,6 +1,7 @@
 import type { LanguageCode } from '@mvm/protocol';
 import type { Span } from '@mvm/protocol/verbatim';
-import { HAN_DIGITS, LETTER_UNITS, type Numeral, numeralsOf } from './numerals.ts';
+import { RULES } from '../../languages/rules.ts';
+import { decimalMarkOf, HAN_DIGITS, LETTER_UNITS, type Numeral, numeralsOf } from './numerals.ts';
 
 /** One figure, numeral or word of a number. */
 export interface Token extends Span, Numeral {
@@ -21,22 +22,25 @@ const HAN_FIGURE = `${HAN_DECIMAL}|${HAN_LAST_DIGIT}|[${HAN_DIGITS}两兩]+`;
 /** Words that start with a unit's character, among them kilometres and kilograms. */
 const NO_UNIT = '千[葉克米瓦卡焦帕赫伏代]|百[貨货分科]|万[博歳全能圣]|만[큼나들약]';
 const LETTER = String.raw`(?<=\d)[kwmb](?![a-z\d])|(?<=\d )[km](?=[€$£])`;
+const NEVER = '(?!)';
 
 function compile(language: LanguageCode) {
-  const { words, and, point, zero, joins } = numeralsOf(language);
+  const words = numeralsOf(language);
+  const { and = NEVER, notUnits = NEVER, spelling } = RULES[language].numerals;
+  const { point = NEVER, zero = NEVER, joins } = spelling ?? {};
   const listed = [...words.keys()].sort((a, b) => b.length - a.length).join('|');
   const digits = [...words].flatMap(([word, { value }]) => (/^[1-9]$/.test(String(value)) && word[1] ? word : []));
   // Only after a number, or "at this point one million" would hold a decimal.
   const whole = String.raw`(?<![a-z])(?:${zero}) |(?<=(?:\d|${joins ? '' : '\\b'}(?:${listed})) )`;
   const decimals = String.raw`(?:${whole})(?:${point})(?<decimals>(?: (?:${digits.join('|')}|${zero}|\d+)(?![\w-]))+)`;
   // A full stop that ends the sentence is no part of "Mio.".
-  const word = `(?!${NO_UNIT})(?:${listed.replaceAll('.', '\\.(?= .)')})${joins ? '' : '(?!(?<=[a-z])[a-z])'}`;
+  const word = `(?!${NO_UNIT}|${notUnits})(?:${listed.replaceAll('.', '\\.(?= .)')})${joins ? '' : '(?!(?<=[a-z])[a-z])'}`;
   const pattern = `(?<han>${HAN_FIGURE})|(?<figure>${FIGURE})|${decimals}|${word}|(?<letter>${LETTER})`;
   return {
     words,
     pattern: new RegExp(pattern, 'gi'),
     gap: new RegExp(`^(?:[ 零-]?|[ -]?${and}[ -]?|, | ?[多余餘个個])$`, 'i'),
-    decimalMark: (0.5).toLocaleString(language)[1],
+    decimalMark: decimalMarkOf(language),
   };
 }
 const compiled = new Map<LanguageCode, ReturnType<typeof compile>>();

@@ -27,7 +27,7 @@ export function faultOf(whole: Job, wholeAnswer: string): Fault | undefined {
   const [said, written] = withoutTerms(job, answer);
   const isOnlyTerms = written !== answer && !/\p{L}/u.test(written);
   if (isOutOfProportion(text, answer)) return 'length';
-  if (!isOnlyTerms && isInWrongScript(withoutBorrowed(said, written), job.to)) return 'script';
+  if (!isOnlyTerms && isInWrongScript(withoutBorrowed(said, written, job.from), job.to)) return 'script';
   if (isEcho(said, written)) return 'echo';
   if (isLooping(text, answer)) return 'loop';
   if (changesNumbers({ ...job, text }, answer)) return 'numbers';

@@ -8,11 +8,14 @@ const WEIGHTS: [RegExp, number][] = [
 const MAX_RATIO = 2.2;
 const SLACK = { longer: 24, shorter: 8 };
 
+/** With the vowel signs of Hindi and Thai. */
+const LETTERS = /[\p{Alphabetic}\p{N}]/gu;
+
 export const count = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
 
 /** A text's length in Latin letters, whatever its script. */
 export const weightOf = (text: string): number =>
-  WEIGHTS.reduce((sum, [script, weight]) => sum + count(text, script) * (weight - 1), count(text, /[\p{L}\p{N}]/gu));
+  WEIGHTS.reduce((sum, [script, weight]) => sum + count(text, script) * (weight - 1), count(text, LETTERS));
 
 export const isTooLong = (source: string, answer: string): boolean =>
   weightOf(answer) > weightOf(source) * MAX_RATIO + SLACK.longer;

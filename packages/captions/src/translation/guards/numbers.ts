@@ -17,6 +17,8 @@ export function changesNumbers(job: Job, answer: string): boolean {
   if (missesRange && gained.some(({ isLarge }) => isLarge)) return true;
   return said.some((money) => {
     const alike = written.filter(({ value }) => value === money.value);
-    return alike.length > 0 && (alike.every((it) => changesCurrency(money, it)) || losesCurrency(money, answer));
+    return (
+      alike.length > 0 && (alike.every((it) => changesCurrency(money, it)) || losesCurrency(money, answer, job.to))
+    );
   });
 }

@@ -1,4 +1,5 @@
 import { type LanguageCode, LANGUAGES } from '@mvm/protocol';
+import { isInLatinLetters } from '@mvm/protocol/writing';
 import { count, weightOf } from './length.ts';
 
 /** Names, brands and acronyms keep their Latin letters in any language. */
@@ -11,6 +12,7 @@ const LONGEST_SHARED = 16;
 /** In Latin letters: a dozen Chinese characters. */
 const LONGEST_COPIED = 34;
 const LATIN_WORD = /\p{sc=Latin}+/gu;
+const OTHER_WORD = /(?:(?!\p{sc=Latin})\p{L}\p{M}*)+/gu;
 
 const plain = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
@@ -18,7 +20,7 @@ export function isInWrongScript(answer: string, to: LanguageCode): boolean {
   const words = answer.normalize('NFKC');
   if (!/[\p{L}\p{N}]/u.test(words) || words.includes('\ufffd')) return true;
   const { script } = LANGUAGES[to];
-  const letters = (script.test('a') ? words : words.replace(NAME, '')).match(/\p{L}/gu) ?? [];
+  const letters = (isInLatinLetters(to) ? words : words.replace(NAME, '')).match(/\p{L}/gu) ?? [];
   const foreign = letters.filter((letter) => !script.test(letter)).join('');
   if (weightOf(foreign) > weightOf(letters.join('')) * MAX_FOREIGN_SHARE) return true;
   const kana = count(words, /[\p{sc=Hiragana}\p{sc=Katakana}]/gu);
@@ -27,11 +29,15 @@ export function isInWrongScript(answer: string, to: LanguageCode): boolean {
   return to === 'ja' && kana === 0 && letters.length > LONGEST_WITHOUT_KANA;
 }
 
-/** Without the Latin words that a speaker of Chinese, say, used among their own. A translation may keep those. */
-export function withoutBorrowed(source: string, answer: string): string {
+/** Without the words in another script that a speaker used among their own, such as Zoom or Иван. A translation may keep those. */
+export function withoutBorrowed(source: string, answer: string, from: LanguageCode): string {
+  const names = source.match(OTHER_WORD);
+  if (!names) return answer;
   const borrowed = new Set(source.toLowerCase().match(LATIN_WORD));
-  if (!/(?!\p{sc=Latin})\p{L}/u.test(source)) return answer;
-  const rest = answer.replace(LATIN_WORD, (word) => (borrowed.has(word.toLowerCase()) ? ' ' : word));
+  const rest = names
+    .filter((name) => !LANGUAGES[from].script.test(name))
+    .reduce((text, name) => text.replaceAll(name, ' '), answer)
+    .replace(LATIN_WORD, (word) => (borrowed.has(word.toLowerCase()) ? ' ' : word));
   return /\p{L}/u.test(rest) ? rest : answer;
 }
 

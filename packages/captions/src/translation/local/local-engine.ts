@@ -9,7 +9,7 @@ export interface ModelSetup {
 }
 
 export interface ModelApi {
-  describe(nothing: undefined): { name: string; load: Load } & Pick<Row, 'hubs'>;
+  describe(nothing: undefined): { name: string; load: Load } & Pick<Row, 'hubs' | 'languages'>;
   answer(job: Job, signal: AbortSignal): Promise<string | undefined>;
 }
 
@@ -23,9 +23,10 @@ export async function openLocalEngine(setup: ModelSetup): Promise<Engine> {
     callLimitMs: CALL_LIMIT_MS,
   });
   await child.start();
-  const { name, load, hubs } = await child.call('describe', undefined);
+  const { name, load, hubs, languages } = await child.call('describe', undefined);
   return {
     name,
+    languages,
     modelFor: (pair) => (takesDirectly({ hubs }, pair) ? { load, isPrompted: true } : undefined),
     answer: (job, signal) => child.call('answer', job, signal),
     state: () => child.state,

@@ -15,6 +15,7 @@ serveParent(async ({ path, threads }: ModelSetup): Promise<ModelApi> => {
       name,
       load: model.gpuLayers < model.fileInsights.totalLayers ? 'heavy' : 'none',
       hubs: row.hubs,
+      languages: row.languages,
     }),
     answer: oneAtATime((job, signal) => decoder.answer(job, signal)),
   };

@@ -1,0 +1,3 @@
+export { folded, withPlainDigits } from './fold.ts';
+export { languageNamed } from './names.ts';
+export { isInLatinLetters, languagesByScript } from './scripts.ts';
