@@ -1,4 +1,3 @@
-import { LANGUAGE_CODES } from '@mvm/protocol';
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireNotEnded } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
@@ -31,7 +30,7 @@ export function captionRoutes({ inTurn }: Platform, { route }: Api, parts: Parts
     return isTranscribing && !until ? { ...page, transcribing: true as const } : page;
   });
 
-  route('listLanguages', () => ({ languages: LANGUAGE_CODES }));
+  route('listLanguages', () => ({ languages: [...captioner.languages()] }));
 
   route('checkLanguages', ({ body: { languages } }) => {
     // Whether a language's models can be had shows only once they are asked for.

@@ -13,7 +13,7 @@ export class Transcript {
   constructor(private readonly core: Core) {}
 
   /**
-   * A line as it is stored, and the cursor for its next version. Undefined if the meeting has been deleted.
+   * A line as it is stored, and the cursor for its next version. Undefined if the meeting has been deleted, or was a rehearsal.
    * Cursors keep pace with the clock, so one that was sent but never stored is not given out again.
    */
   async lookUp(meetingId: string, id: string): Promise<{ stored?: CaptionLine; cursor: number } | undefined> {
@@ -26,6 +26,7 @@ export class Transcript {
         lines.select('cursor').orderBy('cursor', 'desc').limit(1).as('highest'),
       ])
       .where('id', '=', meetingId)
+      .where('state', '!=', 'scheduled')
       .executeTakeFirst();
     if (!row) return undefined;
     this.lastCursor = Math.max(this.lastCursor + 1, (row.highest ?? 0) + 1, clock.now());

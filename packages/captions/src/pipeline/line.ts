@@ -83,9 +83,11 @@ export class Line {
     const { conversation } = this;
     const { language } = said;
     const earlier = this.#extended;
+    const offsetMs = (earlier && earlier.#final?.offsetMs) ?? this.offsetMs;
     const final: Caption = (this.#final = {
       id: (earlier && earlier.#final?.id) ?? this.#id,
-      offsetMs: (earlier && earlier.#final?.offsetMs) ?? this.offsetMs,
+      offsetMs,
+      durationMs: Math.max(0, Math.round(said.endMs) - offsetMs),
       sourceLanguage: language ?? UNDETERMINED,
       sourceText: said.text,
       translations: {},

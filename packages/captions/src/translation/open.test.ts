@@ -3,10 +3,11 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { serve, serveHub, tempFolder } from '../downloads/testing/loopback.ts';
+import { RULES } from '../languages/rules.ts';
 import { Problem } from '../problem.ts';
 import { openTranslator, prepareTranslator } from './open.ts';
 import { CPU_DEFAULT, GPU_DEFAULT, knownRow } from './rows.ts';
-import { KNOWN_SENTENCES, USUAL_PAIRS } from './self-check.ts';
+import { USUAL_PAIRS } from './self-check.ts';
 
 const open = (source?) => openTranslator({ source, threads: 1 });
 afterEach(() => vi.unstubAllEnvs());
@@ -28,7 +29,7 @@ const FREE = [
   "I'm a cat person!",
   '友人は医師なんだ。',
 ];
-const ASKED = USUAL_PAIRS.map(({ from }, turn) => KNOWN_SENTENCES[from][turn % 3].text);
+const ASKED = USUAL_PAIRS.map(({ from }, turn) => RULES[from].known[turn % 3].text);
 const byList = (answers) => (text) => answers[ASKED.indexOf(text)] ?? '';
 
 /** A stand-in for an OpenAI-compatible server. `refusal` may give a status for a request's body. */

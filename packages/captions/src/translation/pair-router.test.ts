@@ -1,14 +1,15 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { RULES } from '../languages/rules.ts';
 import { IDLE_LIMIT_MS } from './on-demand.ts';
 import { PairRouter, PATIENCE_MS } from './pair-router.ts';
 import { RoutedTranslator } from './routed-translator.ts';
-import { KNOWN_SENTENCES, Mistranslation } from './self-check.ts';
+import { Mistranslation } from './self-check.ts';
 
 vi.mock('../child/retry-pause.ts', () => ({ retryPause: () => new Promise((resolve) => setTimeout(resolve, 1000)) }));
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const said = (language) => KNOWN_SENTENCES[language][0].text;
+const said = (language) => RULES[language].known[0].text;
 
 /** `broken` maps a model, such as `jaen` or `reserve`, to the error that opening it ends in. */
 function routed(broken = {}, { isReserveAtHand = false, arrival = undefined } = {}) {

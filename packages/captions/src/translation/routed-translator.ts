@@ -49,7 +49,7 @@ export class RoutedTranslator implements Translator {
   }
 
   async prepare(pair: Pair): Promise<void> {
-    await this.engine.prepare?.(pair);
+    if (this.#declares(pair)) await this.engine.prepare?.(pair);
   }
 
   async translate(request: TranslationRequest, signal?: AbortSignal): Promise<string | undefined> {

@@ -24,13 +24,13 @@ test('any text is cut into pieces that fit, with nothing lost', () => {
 });
 
 test.each([
-  ['Well, we looked at the plan but nobody liked it', ['Well, we looked at the plan', 'but nobody liked it']],
-  ['雨が降っているので私は家にいます', ['雨が降っているので', '私は家にいます']],
-  ['我们看了计划但是没有人喜欢', ['我们看了计划', '但是没有人喜欢']],
-  ['私は読書を全くしていませんでした', undefined],
-  ['The price is two hundred and fifty thousand yen', undefined],
-  ['Now we call `send(first, second)` twice', undefined],
-  ['We sold 12,345 of the new remote controls', undefined],
-])('parts %s only between clauses', (text, clauses) => {
-  expect(clausesOf(text)).toEqual(clauses);
+  ['en', 'Well, we looked at the plan but nobody liked it', ['Well, we looked at the plan', 'but nobody liked it']],
+  ['ja', '雨が降っているので私は家にいます', ['雨が降っているので', '私は家にいます']],
+  ['zh', '我们看了计划但是没有人喜欢', ['我们看了计划', '但是没有人喜欢']],
+  ['ja', '私は読書を全くしていませんでした', undefined],
+  ['en', 'The price is two hundred and fifty thousand yen', undefined],
+  ['en', 'Now we call `send(first, second)` twice', undefined],
+  ['en', 'We sold 12,345 of the new remote controls', undefined],
+])('in %s, parts %s only between clauses', (language, text, clauses) => {
+  expect(clausesOf(text, language)).toEqual(clauses);
 });

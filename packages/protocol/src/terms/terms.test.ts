@@ -161,11 +161,11 @@ describe('for any list', () => {
       quotes: fc.boolean(),
       bom: fc.constantFrom('', '\ufeff'),
       above: fc.constantFrom([], [['Glossary'], []], [['', '', '']]),
-      naming: fc.constantFrom('englishName', 'nativeName', 'code'),
+      naming: fc.constantFrom((code) => new Intl.DisplayNames('en', { type: 'language' }).of(code), (code) => LANGUAGES[code].nativeName, (code) => code),
     });
     const sheet = languages.chain((codes) => fc.tuple(fc.constant(codes), listIn(codes)));
     const property = fc.property(sheet, saving, ([codes, terms], { bom, above, naming, ...options }) => {
-      const header = ['Term', ...codes.map((code) => (LANGUAGES[code][naming] ?? code).toUpperCase())];
+      const header = ['Term', ...codes.map((code) => naming(code).toUpperCase())];
       const rows = terms.map(({ text, translations }) => [text, ...codes.map((code) => translations[code] ?? '')]);
       expect(parseTerms(bom + Papa.unparse([...above, header, ...rows], options), codes)).toEqual({ ok: true, terms });
     });

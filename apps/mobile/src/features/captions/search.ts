@@ -1,15 +1,6 @@
-import { folded as foldedWord } from '@mvm/protocol/writing';
 import type { CaptionEntry } from './caption-log';
+import { fold } from './fold';
 import { readingOf, type Viewer } from './reading';
-
-/** Case, width and Latin accents make no difference. Japanese voicing marks and Thai tones do, since they make other words. */
-export const fold = (text: string): string =>
-  foldedWord(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .replaceAll('đ', 'd')
-    .replaceAll('ł', 'l');
 
 /** Finds lines by what this viewer sees of them. Each line is folded once, so that a keystroke only compares. */
 export function searchFor(viewer: Viewer): (entry: CaptionEntry, folded: string) => boolean {

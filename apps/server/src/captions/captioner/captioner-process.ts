@@ -41,7 +41,7 @@ export type CaptionerNotice =
   | { type: 'drop'; meetingId: string; lineId: string }
   /** `general` is what a meeting that is not among `meetings` can expect. */
   | { type: 'status'; general: CaptionStatus; meetings: Map<string, CaptionStatus> }
-  | { type: 'untranslated'; pairs: Pair[] }
+  | { type: 'translates'; languages: readonly LanguageCode[]; untranslated: Pair[] }
   | { type: 'problem'; message: string };
 
 const STATUS_EVERY_MS = 500;
@@ -64,7 +64,7 @@ serveParent<CaptionerApi>(async ({ livekit, models }: CaptionerSetup, notify: (n
       listener.reportHearing();
       void engine.expect(listener.languages);
     }
-    notify({ type: 'untranslated', pairs: engine.untranslated });
+    notify({ type: 'translates', languages: engine.languages, untranslated: engine.untranslated });
     notify({ type: 'status', general: engine.status, meetings });
     notify({ type: 'measure', measure: { type: 'queue', depths: engine.queueDepths } });
   }

@@ -51,6 +51,8 @@ export interface Captioner extends EventEmitter<CaptionerEvents> {
    * when no translator answered, and then asking again may help.
    */
   translate(request: TranslationRequest, meetingId: string): Promise<string | undefined>;
+  /** Those that its translators declare. It is all of them until they have loaded. */
+  languages(): readonly LanguageCode[];
   /** The directions between these languages that are known not to be translated for now. */
   untranslated(languages: readonly LanguageCode[]): Pair[];
   /** Has these languages' models fetched and loaded ahead of a meeting. */

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { type Addition, Child, type Pair, type TranslationRequest } from '@mvm/captions';
-import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
+import { type CaptionLine, type CaptionStatus, LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import type { CaptionerApi, CaptionerNotice, CaptionerSetup, CaptionMeasure } from './captioner-process.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from './captioner.ts';
 import { pairsWithin } from './pairs.ts';
@@ -26,7 +26,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   readonly #onMeasure: CaptionerOptions['onMeasure'];
   #general: CaptionStatus = 'starting';
   #statuses = new Map<string, CaptionStatus>();
-  #untranslated: Pair[] = [];
+  #translates: { languages: readonly LanguageCode[]; untranslated: Pair[] } = { languages: LANGUAGE_CODES, untranslated: [] };
   #isUp = false;
   #closed = false;
 
@@ -70,8 +70,12 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     return this.#child.call('translate', { request, meetingId });
   }
 
+  languages(): readonly LanguageCode[] {
+    return this.#translates.languages;
+  }
+
   untranslated(languages: readonly LanguageCode[]): Pair[] {
-    return pairsWithin(languages, this.#untranslated);
+    return pairsWithin(languages, this.#translates.untranslated);
   }
 
   expect(languages: readonly LanguageCode[]): void {
@@ -116,7 +120,7 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
     else if (notice.type === 'hearing') this.emit('hearing', notice.meetingId, notice.hearing);
     else if (notice.type === 'drop') this.#drop(notice.meetingId, notice.lineId);
     else if (notice.type === 'status') this.#setStatus(notice.general, notice.meetings);
-    else if (notice.type === 'untranslated') this.#untranslated = notice.pairs;
+    else if (notice.type === 'translates') this.#translates = notice;
     else if (notice.type === 'measure') this.#onMeasure?.(notice.measure);
     else this.#onProblem(notice.message);
   }

@@ -26,8 +26,9 @@ export class PendingGaps {
   async put(line: CaptionLine): Promise<void> {
     const { db, clock, log } = this.core;
     const { meetingId } = line;
-    // Its host may have deleted it while its last words were being written.
-    if (!(await db.selectFrom('meetings').select('id').where('id', '=', meetingId).executeTakeFirst())) return;
+    // Its host may have deleted it, or ended a rehearsal, while its last words were being written.
+    const held = db.selectFrom('meetings').select('id').where('id', '=', meetingId).where('state', '!=', 'scheduled');
+    if (!(await held.executeTakeFirst())) return;
     const content = { line: JSON.stringify(line), firstSentAt: timestamp(clock) };
     await db
       .insertInto('captionLines')

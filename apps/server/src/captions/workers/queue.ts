@@ -17,6 +17,8 @@ export const ordersChannel = (meetingId: string): string => `orders:${meetingId}
 
 /** Where each worker tells all servers, as often as its statuses, which directions it can't translate. */
 export const UNTRANSLATED_CHANNEL = 'untranslated';
+/** Where it tells them, as often, which languages its translators declare. */
+export const DECLARED_CHANNEL = 'declared';
 /** Where a server tells all workers of languages that a meeting is about to need. */
 export const EXPECTED_CHANNEL = 'expected';
 

@@ -3,7 +3,7 @@ import { Worker } from 'bullmq';
 import { SECOND_MS } from '../../platform/clock.ts';
 import type { Captioner } from '../captioner/captioner.ts';
 import { Assignment, type WorkerParts } from './assignment.ts';
-import { EXPECTED_CHANNEL, QUEUE, STATUS_EVERY_MS, UNTRANSLATED_CHANNEL } from './queue.ts';
+import { DECLARED_CHANNEL, EXPECTED_CHANNEL, QUEUE, STATUS_EVERY_MS, UNTRANSLATED_CHANNEL } from './queue.ts';
 
 /** A dead worker's job is free after its lock has run out and one or two checks have passed: within 6 s. */
 const LEASE = { lockDuration: 4 * SECOND_MS, lockRenewTime: SECOND_MS, stalledInterval: SECOND_MS };
@@ -70,7 +70,9 @@ export async function takeMeetings(parts: WorkerParts, places: number): Promise<
   });
   await cluster.listen(EXPECTED_CHANNEL, (languages) => captioner.expect(languages as LanguageCode[]));
   const stopReporting = clock.repeat(STATUS_EVERY_MS, async () => {
-    if (canCaption(captioner)) await cluster.tell(UNTRANSLATED_CHANNEL, captioner.untranslated(LANGUAGE_CODES));
+    if (!canCaption(captioner)) return;
+    await cluster.tell(UNTRANSLATED_CHANNEL, captioner.untranslated(LANGUAGE_CODES));
+    await cluster.tell(DECLARED_CHANNEL, captioner.languages());
   });
   await worker.waitUntilReady();
 

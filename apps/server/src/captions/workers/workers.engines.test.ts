@@ -67,9 +67,17 @@ test('hosts learn what any idle worker can’t translate, and every worker hears
   await soon(untranslated).toEqual([...workers[0].lacks, ...workers[1].lacks]);
   for (const worker of workers) await soon(() => worker.expected).toContainEqual(languages);
 
+  const offered = async () => {
+    await clock.advance(1000);
+    return (await a.ok('listLanguages', {})).languages;
+  };
+  workers[1].declared = ['en', 'ja'];
+  await soon(offered).toEqual(['en', 'ja']);
+
   workers[0].lacks = [];
   await workers[1].close();
   await soon(untranslated).toEqual([]);
+  await soon(offered).toContain('sv');
 });
 
 test('a worker extends lines, and keeps apart what is added to a corrected one', async () => {

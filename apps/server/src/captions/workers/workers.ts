@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Pair, TranslationRequest } from '@mvm/captions';
-import type { CaptionLine, CaptionStatus, LanguageCode } from '@mvm/protocol';
+import { type CaptionLine, type CaptionStatus, LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import { Queue } from 'bullmq';
 import { MINUTE_MS, SECOND_MS } from '../../platform/clock.ts';
 import type { ValkeyCluster } from '../../platform/cluster/valkey.ts';
@@ -9,6 +9,7 @@ import type { Platform } from '../../platform/platform.ts';
 import type { Captioner, CaptionerEvents, CaptionJob } from '../captioner/captioner.ts';
 import { pairsWithin } from '../captioner/pairs.ts';
 import {
+  DECLARED_CHANNEL,
   EXPECTED_CHANNEL,
   type Order,
   ordersChannel,
@@ -39,6 +40,8 @@ export class Workers extends EventEmitter<CaptionerEvents> implements Captioner 
   private standings = new Map<string, Standing>();
   /** What the workers have lately said they can't translate. */
   private lacks: { pairs: Pair[]; untilMs: number }[] = [];
+  /** Until when each language counts as one that some worker doesn't declare. */
+  private readonly undeclared = new Map<LanguageCode, number>();
 
   constructor(
     private readonly platform: Platform,
@@ -56,6 +59,12 @@ export class Workers extends EventEmitter<CaptionerEvents> implements Captioner 
           ...this.currentLacks(),
           { pairs: pairs as Pair[], untilMs: platform.clock.now() + STATUS_LASTS_MS },
         ];
+      }),
+    );
+    void platform.chores.run('hear the workers', () =>
+      valkey.listen(DECLARED_CHANNEL, (declared) => {
+        const others = LANGUAGE_CODES.filter((code) => !(declared as LanguageCode[]).includes(code));
+        for (const code of others) this.undeclared.set(code, platform.clock.now() + STATUS_LASTS_MS);
       }),
     );
   }
@@ -79,6 +88,11 @@ export class Workers extends EventEmitter<CaptionerEvents> implements Captioner 
     const { translation, isRefused } = await this.ask(meetingId, { kind: 'translate', request });
     if (translation === undefined && !isRefused) throw new Error('No worker translated the text');
     return translation;
+  }
+
+  /** Those that every worker declares. */
+  languages(): readonly LanguageCode[] {
+    return LANGUAGE_CODES.filter((code) => (this.undeclared.get(code) ?? 0) <= this.platform.clock.now());
   }
 
   /** Those that any worker lacks, since any may get the meeting. */

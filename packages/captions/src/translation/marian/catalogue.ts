@@ -1,6 +1,6 @@
 import { hubFile } from '../../downloads/hub-file.ts';
 import { namedFiles, type NamedFile } from './file-names.ts';
-import { PINS } from './pins.ts';
+import { PINS, tierOf } from './pins.ts';
 
 /** A copy of Mozilla's public model storage. */
 const REPO = 'TiberiuCristianLeon/Bergamot';
@@ -12,5 +12,5 @@ export const CATALOGUE: readonly NamedFile[] = namedFiles(Object.keys(PINS));
 /** The path of a published file, unpacked in the cache. */
 export function fetchPublished({ path, from, to }: NamedFile): Promise<string> {
   const [size, sha256 = ''] = PINS[path] ?? [];
-  return hubFile(REPO, `base-memory/${from}${to}/${path}`, { size, sha256, revision: REVISION, packed: true });
+  return hubFile(REPO, `${tierOf(path)}/${from}${to}/${path}`, { size, sha256, revision: REVISION, packed: true });
 }

@@ -28,9 +28,9 @@ const JA_EN_FILES = { model: MODEL, sourceVocabulary: VOCABULARY, targetVocabula
 
 describe('the published models', () => {
   const pairs = LANGUAGE_CODES.flatMap((from) => LANGUAGE_CODES.map((to) => ({ from, to })));
-  const withEnglish = pairs.filter(({ from, to }) => (from === 'en') !== (to === 'en'));
+  const withEnglish = pairs.filter(({ from, to }) => (from === 'en') !== (to === 'en') && from !== 'th' && to !== 'th' && to !== 'vi');
 
-  test('go between English and each other language', async () => {
+  test('go between English and each other language, but for Thai and into Vietnamese', async () => {
     expect(pairs.filter((pair) => holdsPair(CATALOGUE, pair))).toEqual(withEnglish);
     await expect(fetchMarian({ from: 'ja', to: 'zh' })).rejects.toThrow('no model for Japanese to Chinese');
   });
@@ -48,6 +48,7 @@ describe('the published models', () => {
     expect(urls).toContainEqual(
       expect.stringMatching(/\/resolve\/[\da-f]{40}\/base-memory\/jaen\/vocab\.jaen\.spm\.gz$/),
     );
+    expect(urls).toContainEqual(expect.stringMatching(/\/tiny\/ensv\/vocab\.ensv\.spm\.gz$/));
     hub.stop();
     expect(await contents(await fetchMarian(JA_EN))).toEqual(JA_EN_FILES);
     expect(await contents(await fetchMarian(EN_JA))).toMatchObject({

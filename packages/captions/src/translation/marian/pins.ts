@@ -1,8 +1,8 @@
-/**
- * The size in bytes and the SHA-256 of each unpacked file of Mozilla's `base-memory` models, from Firefox's list of
- * models. The shortlist for English to Chinese is the one beside that model in Mozilla's storage, which is smaller.
- */
-export const PINS: Record<string, readonly [size: number, sha256: string]> = {
+// The size in bytes and the SHA-256 of each unpacked file of Mozilla's models, from Firefox's list of models.
+type Pins = Record<string, readonly [size: number, sha256: string]>;
+
+/** The shortlist for English to Chinese is the one beside that model in Mozilla's storage, which is smaller. */
+const BASE_MEMORY: Pins = {
   'lex.50.50.jaen.s2t.bin': [9348172, '525f412f0d210536c2933c78ae395fa0bf2b5ee6cc5dda61ebc2e79410ebaee4'],
   'model.jaen.intgemm.alphas.bin': [43977787, '3a603e20bfe1be86071913f9e23ab5129075bc0a8490151020ac4821e4f17302'],
   'vocab.jaen.spm': [1443222, '5cb217758bae05877bb3f0c2f612e4e7c1e4cb03c10db11f4a47098d7ae62919'],
@@ -42,4 +42,76 @@ export const PINS: Record<string, readonly [size: number, sha256: string]> = {
   'lex.50.50.ende.s2t.bin': [4347672, '7ed39f1cffbd68a27ddf05bbfe068de2060f1d7e69f1a20e27ae923551dd7393'],
   'model.ende.intgemm.alphas.bin': [31561787, '8df29d9494d19f47fd5d97c6a73474c6f657e9f81c1a607c431d02befdf3810f'],
   'vocab.ende.spm': [810073, '69f730becafa48e3bb2c244eab66456877c08959a02f2bd5519b5a3088b62f9c'],
+  'lex.50.50.pten.s2t.bin': [4634492, '2685d8b6530be92a4db4cc61f15a097eb114552be15cb6c1699e9d2d99d24470'],
+  'model.pten.intgemm.alphas.bin': [31561787, '7b854f1ec5a485dd33efd7c1bc01dd7d5a57f566957c5e47722af333f0ce9157'],
+  'vocab.pten.spm': [816726, 'd9f46182823d5bbc84201252b2dfcac28f63e561f0ec827ed858f241864c9def'],
+  'lex.50.50.enpt.s2t.bin': [3970340, 'ccb4c31c9e1899d77a200e71a86958e6ef6c8649627d0bbf3f873b57d9f236bd'],
+  'model.enpt.intgemm.alphas.bin': [31561787, '07892fd2544ee79dcb643615d8f2debb9793fae16842e87c328e27a3dd26a770'],
+  'vocab.enpt.spm': [816726, 'd9f46182823d5bbc84201252b2dfcac28f63e561f0ec827ed858f241864c9def'],
+  'lex.50.50.iten.s2t.bin': [4713616, '0700d6d70b30490e68ff9deca0b45b80310745b491855bde3a13e1692d0cbce1'],
+  'model.iten.intgemm.alphas.bin': [31561787, '21b70978ce2f3b4da7a06b5de86a09abe3acd30b9eee1b2ebb3582b9bad790bf'],
+  'vocab.iten.spm': [812724, '3ef0211d4ae6db21440892f180f2019fe2bfc110a330ffa9d2eca9665e4f2bc5'],
+  'lex.50.50.enit.s2t.bin': [4133192, '8b21914804625b2777dae7fdb636eb78f02a3eb8b7bceaa50f29ac740961da93'],
+  'model.enit.intgemm.alphas.bin': [31561787, '248f47568788ecc351da7e5e07064d4153b4f71e011364ae2c931ffeec4d1cc2'],
+  'vocab.enit.spm': [812724, '3ef0211d4ae6db21440892f180f2019fe2bfc110a330ffa9d2eca9665e4f2bc5'],
+  'lex.50.50.enru.s2t.bin': [2774540, '4d91839726b960e70b6d05c53d0cffd16262832b1c0e1ea99d66f412dcc6a239'],
+  'model.enru.intgemm.alphas.bin': [31561787, '184cb5cda528eeefc0f75f5d0035d787b71d74af135e3c5608d01ae02ecfb920'],
+  'vocab.enru.spm': [904455, '56ee63e14e8cb926c394242adc3ed7cc602644c3d33058cff2ce2959d52a6258'],
+  'lex.50.50.aren.s2t.bin': [4627200, '4b45f14dbea40d368093a13563fc1ca48457ee70c1291c82b206f3baff210081'],
+  'model.aren.intgemm.alphas.bin': [31561787, '7b7af0282dc5f4d8805b9a298c2fa828967e3f09ca10f1942ebeea0b2cfc12fa'],
+  'vocab.aren.spm': [860035, '51b4ee3f828d10015464523d0b4f5a6c086b0b2a9bde716a581001cf6c260366'],
+  'lex.50.50.enar.s2t.bin': [3139692, '2b7194817c5dd9225ca90c0d908cc92e1d6d1f45625781a5feb037ac568d6a61'],
+  'model.enar.intgemm.alphas.bin': [31561787, 'ae659d7045fc2e5d6ba50583586a5d94ee4358d92c019847e37b57a0e627faa8'],
+  'vocab.enar.spm': [863591, '8d93c54aa5e2044c416ec680b5ff9af0227bd698521666e8b1a1ea1b041fbae8'],
+  'lex.50.50.nlen.s2t.bin': [4862412, '811ac8f9dcbd12706e2d73a7057a7bbe6b9f0607d15170ffe9439977e8229b41'],
+  'model.nlen.intgemm.alphas.bin': [31561787, 'ff987741ff15a5d94fff16cbef28f2b0a85a6e9547d982fad60ac09d16d11270'],
+  'vocab.nlen.spm': [807708, 'c09588ca5662b230ed65bd39a07f58d9f7dd21c3a19e4aeb1bff39bf3b297c56'],
+  'lex.50.50.ennl.s2t.bin': [4030624, 'bb4922718f8ca6d746ad090c0a88110a664dc050ee3f311bce33698b4e1679e9'],
+  'model.ennl.intgemm.alphas.bin': [31561787, '7e8402da61972dc2fdcf7147c7f1e12f7916a6d9349514ee7a731288357575a9'],
+  'vocab.ennl.spm': [807708, 'c09588ca5662b230ed65bd39a07f58d9f7dd21c3a19e4aeb1bff39bf3b297c56'],
+  'lex.50.50.plen.s2t.bin': [4964208, 'b295dfefa7022a62e105276e8c39fdfd67bffe588f4fd78583edd4e04ee0cb3b'],
+  'model.plen.intgemm.alphas.bin': [31561787, '06dbab3baa3bbceab746bc6a3bba807878f38536382c03acddf59d3edf3b5d94'],
+  'vocab.plen.spm': [821612, '2000f182efa8ce5f69bc3f9e574666b5bc2c0af684eedd32f69d15aa9021ea85'],
+  'lex.50.50.enpl.s2t.bin': [3540052, 'd7d7b364673f633763c9f8f2e8ee9c7a184e92f4086e8b84abe870a2a8dbe5d5'],
+  'model.enpl.intgemm.alphas.bin': [31561787, 'b0b59716bcc8f46b8dc6ab5c32a2732acaad42a5a6d9ae9b472526a1bb0d71d4'],
+  'vocab.enpl.spm': [821612, '2000f182efa8ce5f69bc3f9e574666b5bc2c0af684eedd32f69d15aa9021ea85'],
 };
+
+/** For directions that have no larger model. */
+const TINY: Pins = {
+  'lex.50.50.ruen.s2t.bin': [4483844, 'f654693577505fd38b1f3d220cdd4ffffbb45afb900a60cf751f0724eadc74e0'],
+  'model.ruen.intgemm.alphas.bin': [17141051, 'b1d85c13cfbb05e1d326dd6f0fb5ef270a2011b547450260f96567a93f446c94'],
+  'vocab.ruen.spm': [905257, '93bdc941b16e523695c319f74778bca9fd8b75a25ad75020cdc98aef74cdc0fc'],
+  'lex.50.50.iden.s2t.bin': [4050348, '7a543087d4e9c1fe2f6b6f735b5e31aeadab80235e734c0388278722042ee3a2'],
+  'model.iden.intgemm.alphas.bin': [17141051, 'eeed3d8c2c78ec7011b31b2419e1d2dfdf2a7cc0ee0dbb1fcd164c934cb5d328'],
+  'vocab.iden.spm': [772941, 'a2dd1462abd17cccbbf3fefc562131f06b293f8ff6a5efad73ebb0176810d835'],
+  'lex.50.50.enid.s2t.bin': [3515428, 'd37f72bcab6e7bc52fd223350f95521b5810bb2486a97275f86077988fced3f4'],
+  'model.enid.intgemm.alphas.bin': [17141051, 'f81f13eef703a4e0650ffc3138a0f4bab7b6c8bfd173ef1b7bda68d16b8bc7e8'],
+  'vocab.enid.spm': [773211, '61bc7db24d3b6de638a02a280580a273fe0c942ecbe8a8204b2f81978211db22'],
+  'lex.50.50.vien.s2t.bin': [3910184, '3a071ed3d982f6eb6ee116b84067bf70041e4229e43ea65ecb6d7c2796e8851b'],
+  'model.vien.intgemm.alphas.bin': [17141051, 'de4bf2b9ffb4d910e32720ec3a43655fb6f4062ce5219332f824fc1bdca7a5f4'],
+  'vocab.vien.spm': [757250, 'cb152765d1e71ea3cf96fdb339c764b7201be7b9ab32e20cfebcf16a20fc0939'],
+  'lex.50.50.tren.s2t.bin': [4662492, 'd3374ab5267a73ee1aa1d926a298bd349426835f40856991ee959bc5cd4f9fce'],
+  'model.tren.intgemm.alphas.bin': [17140836, 'bd18594ac5a7f1d9997e7ea5bd80272082219cf8b1ce604766e4f207eb86abbf'],
+  'vocab.tren.spm': [811353, 'ed328e589a3ccd70fd3ce7773fc3c01d8b7b18c687464cacf17fd40a8c0daadd'],
+  'lex.50.50.entr.s2t.bin': [3261300, '3aba0be842bd4c192659c781e6fdce8eb9b2b1fff29a40d22f75da369d59f46f'],
+  'model.entr.intgemm.alphas.bin': [17141051, 'ea3cd4ee09de190df265c78d84260e277a9a8a3ddff05eb55d72afe7fc0fdbf4'],
+  'vocab.entr.spm': [798793, 'a220363d60391f7ce3df8ec9785424dbc00c24d5786d1a4308cf8ca3ed3385c2'],
+  'lex.50.50.hien.s2t.bin': [4605984, 'e789be33dfdb639e98f5cf9eb01aa945ec3c882f68f3c8860389cf846f0112d8'],
+  'model.hien.intgemm.alphas.bin': [17141051, 'c82fd6ed3794b79fb9dde0718a22324502a408a9eca73497b5d0a4b8024ec6de'],
+  'vocab.hien.spm': [925436, '9cbc02094ac2ebd75211b3bb6789a9d6fa112ce3c08e897f1645f18b21fbab00'],
+  'lex.50.50.enhi.s2t.bin': [3504820, 'b473f6fe41cdb7c1dbeeb714fc50314feab77b0af2b2da6f7830ee14492dd847'],
+  'model.enhi.intgemm.alphas.bin': [17141051, '18682fa6aa1c1b2f78a6fcbcb354755094d623e65436ef7821720c5213e11a49'],
+  'vocab.enhi.spm': [925360, '8017cbf812bae400794c424699b89de90db06ac7a4ca67a420013a9f68b270c1'],
+  'lex.50.50.sven.s2t.bin': [4645680, '1c4640765e806d905cdc4f51158f6f869c78709b9e8a43070877965fa13c160e'],
+  'model.sven.intgemm.alphas.bin': [17141051, '92d79e2725718b84aed486473bdfcbe6bba3e7094922d4bead8a121cfa346372'],
+  'vocab.sven.spm': [793049, '93427195fac4125722ed778707478ef78cb77b3fdf1ed5b93bee9fd36e30a8ec'],
+  'lex.50.50.ensv.s2t.bin': [3948180, '5761c39887a0e0cd3dd38d22cadc31cecd2a43b0514c4bba96b426736e7fd72d'],
+  'model.ensv.intgemm.alphas.bin': [17141051, '65ea0db8e658435846f297384face62dbf1804cfc92de8388b0e368e6ecc25a7'],
+  'vocab.ensv.spm': [793868, 'ff7e366ff4228107e58d76ca348e7dea2eb325452363d68e0047e97fb483e40e'],
+};
+
+export const PINS: Pins = { ...BASE_MEMORY, ...TINY };
+
+/** Mozilla's name for the size of a file's model. */
+export const tierOf = (name: string): string => (name in TINY ? 'tiny' : 'base-memory');
