@@ -1,4 +1,4 @@
-import { fold } from '@/features/captions/search';
+import { fold } from '@/features/captions/fold';
 
 /** Katakana stands this far above the same hiragana. */
 const KATAKANA_OFFSET = 0x60;

@@ -3,7 +3,8 @@ import { aLine } from '@/features/call/testing/records';
 import { CaptionLog } from './caption-log';
 import { scriptOfTags } from './chinese-script';
 import { readingOf } from './reading';
-import { fold, searchFor, splitAtMatches } from './search';
+import { fold } from './fold';
+import { searchFor, splitAtMatches } from './search';
 import { loadTraditional } from './traditional';
 import { unheardPart } from './unheard';
 

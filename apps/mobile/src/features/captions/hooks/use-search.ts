@@ -1,7 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useCall, useCallSession, useCaptions } from '@/features/call/hooks/use-call';
 import { namesOf } from '@/features/call/state/roster';
-import { fold, searchFor } from '../search';
+import { fold } from '../fold';
+import { searchFor } from '../search';
 import { useViewer } from './use-viewer';
 
 /** The lines whose words or speaker match what was typed, or all of them while nothing is. */
