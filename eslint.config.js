@@ -93,14 +93,14 @@ export default defineConfig(
   },
 
   mayImport('packages/protocol'),
-  mayImport('packages/captions', 'protocol', 'protocol/(chinese|schemas|verbatim)'),
+  mayImport('packages/captions', 'protocol', 'protocol/(chinese|schemas|verbatim|writing)'),
   mayImport(
     'apps/server',
     'protocol',
-    'protocol/(note|schemas|terms|transcript|verbatim)',
+    'protocol/(note|schemas|terms|transcript|verbatim|writing)',
     'captions',
     'captions/testing',
   ),
-  mayImport('apps/mobile', 'protocol', 'protocol/(chinese|note|terms|transcript)'),
+  mayImport('apps/mobile', 'protocol', 'protocol/(chinese|fold|note|terms|transcript)'),
   mayImport('apps/mobile/src/testing', 'protocol', 'protocol/(note|schemas)'),
 );

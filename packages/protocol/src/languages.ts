@@ -24,7 +24,7 @@ const ROWS = {
   it: { nativeName: 'Italiano', script: LATIN, spaced: true },
   ru: { nativeName: 'Русский', script: /[\u0400-\u04ff]/, spaced: true },
   id: { nativeName: 'Bahasa Indonesia', script: LATIN, spaced: true },
-  vi: { nativeName: 'Tiếng Việt', script: LATIN, spaced: true },
+  vi: { nativeName: 'Tiếng Việt', script: LATIN, spaced: true, heardPoorly: true },
   th: { nativeName: 'ไทย', script: /[\u0e01-\u0e4e]/, spaced: false },
   tr: { nativeName: 'Türkçe', script: LATIN, spaced: true },
   ar: { nativeName: 'العربية', script: /[\u0621-\u06d3]/, spaced: true, rightToLeft: true, heardPoorly: true },

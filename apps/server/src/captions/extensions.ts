@@ -5,8 +5,12 @@ import { distance } from 'fastest-levenshtein';
 /** An addition as a line of its own, not yet translated. */
 export function standingAlone(line: CaptionLine, addition: Addition): CaptionLine {
   const { meetingId, speakerParticipantId, sourceLanguage, uncertain, offsetMs, durationMs, additions } = line;
-  const endMs = additions?.find((later) => later.offsetMs > addition.offsetMs)?.offsetMs ?? offsetMs + (durationMs ?? 0);
-  const timed = { ...addition, ...(durationMs !== undefined && { durationMs: Math.max(0, endMs - addition.offsetMs) }) };
+  const endMs =
+    additions?.find((later) => later.offsetMs > addition.offsetMs)?.offsetMs ?? offsetMs + (durationMs ?? 0);
+  const timed = {
+    ...addition,
+    ...(durationMs !== undefined && { durationMs: Math.max(0, endMs - addition.offsetMs) }),
+  };
   return { ...timed, meetingId, speakerParticipantId, sourceLanguage, translations: {}, isFinal: true, uncertain };
 }
 

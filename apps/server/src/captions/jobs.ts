@@ -72,7 +72,10 @@ export class CaptionJobs {
       this.watches.delete(meetingId);
     });
     // After a rehearsal, its host may have started it again by now.
-    bus.on('captions.finished', (id) => void chores.run('follow a restarted meeting', () => inTurn(id, () => refresh(id))));
+    bus.on(
+      'captions.finished',
+      (id) => void chores.run('follow a restarted meeting', () => inTurn(id, () => refresh(id))),
+    );
     cluster.on('gap', () => this.jobs.forEach((_, meetingId) => this.jobs.set(meetingId, undefined)));
   }
 

@@ -23,3 +23,9 @@ test('a host learns which directions between their languages go untranslated, an
     ['en', 'ja', 'ko'],
   ]);
 });
+
+test('anyone may ask which languages the translators declare', async () => {
+  const mvm = await start();
+  mvm.captioner.declared = ['en', 'vi'];
+  expect(await mvm.ok('listLanguages', {})).toEqual({ languages: ['en', 'vi'] });
+});

@@ -9,6 +9,7 @@ describe('someone who does not pause', () => {
     await talk.say('We sent it to Dr. Sato on Friday. Did it come? It was a big box with blue tape');
     expect(finals(talk).map((line) => line.sourceText)).toEqual(['We sent it to Dr. Sato on Friday.', 'Did it come?']);
     expect(talk.lines().map((line) => line.offsetMs)).toEqual([0, 8 * 256, 11 * 256]);
+    expect(finals(talk).map((line) => line.durationMs)).toEqual([8 * 256, 3 * 256]);
   });
 
   test('is not cut at a full stop that only one reading had', async () => {

@@ -77,3 +77,12 @@ test('a sentence starts with a capital, unless its first word has its own spelli
     'h264 is',
   ]);
 });
+
+test('in Thai a space ends a clause, and after a polite particle a sentence', () => {
+  const words = wordsOf('ได้|เลย| เรา|ตกลง|ครับ| ต่อไป');
+  expect([1, 2, 5].map((count) => boundaryAfter(words, count, 'th'))).toEqual([undefined, 'clause', 'sentence']);
+});
+
+test('a Turkish sentence starts with a dotted capital', () => {
+  expect(capitalised('iyi günler.', 'tr')).toBe('İyi günler.');
+});

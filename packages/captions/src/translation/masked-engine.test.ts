@@ -145,6 +145,18 @@ const SENTENCES = {
   es: (a, b, file) => `Hoy pagamos ${a} por ${b} piezas en ${file} aquí.`,
   fr: (a, b, file) => `Nous payons ${a} pour ${b} pièces dans ${file} ici.`,
   de: (a, b, file) => `Wir zahlen heute ${a} für ${b} Teile in ${file} hier.`,
+  pt: (a, b, file) => `Hoje pagamos ${a} por ${b} peças em ${file} aqui.`,
+  it: (a, b, file) => `Oggi paghiamo ${a} per ${b} pezzi in ${file} qui.`,
+  ru: (a, b, file) => `Сегодня мы платим ${a} за ${b} деталей из ${file} здесь.`,
+  id: (a, b, file) => `Kami membayar ${a} untuk ${b} komponen di ${file} ini.`,
+  vi: (a, b, file) => `Chúng tôi trả ${a} cho ${b} linh kiện trong ${file} này.`,
+  th: (a, b, file) => `วันนี้เราจ่าย ${a} สำหรับอะไหล่ ${b} ชิ้นใน ${file} นี้`,
+  tr: (a, b, file) => `Bugün ${file} içindeki ${b} parça için ${a} ödüyoruz.`,
+  ar: (a, b, file) => `ندفع اليوم ${a} مقابل ${b} قطعة في ${file} هنا.`,
+  hi: (a, b, file) => `आज हम ${file} के ${b} पुर्ज़ों के लिए ${a} देंगे।`,
+  nl: (a, b, file) => `We betalen vandaag ${a} voor ${b} stuks in ${file} hier.`,
+  pl: (a, b, file) => `Dziś płacimy ${a} za ${b} części z ${file} tutaj.`,
+  sv: (a, b, file) => `Vi betalar ${a} för ${b} delar i ${file} idag.`,
 };
 const NUMBER_FAULTS = [
   (value) => value * 10,
@@ -191,6 +203,6 @@ test('however a model garbles, what is shown has the amounts, the currency and t
     expect(new Map(read)).toEqual(new Map([[a, 'EUR']]).set(b, undefined));
     expect(shown.match(/a_1\.pdf|QX?[AB]/g)).toEqual(['a_1.pdf']);
   });
-  await fc.assert(property, { seed: 1, numRuns: 120 });
+  await fc.assert(property, { seed: 1, numRuns: 300 });
   expect(outcomes.mended).toBeGreaterThan(outcomes.withheld);
 });

@@ -84,6 +84,17 @@ describe('a server', () => {
     expect(requests.at(-1).messages[0].content).toMatch(/Say <.\|im_end\|> now$/);
   });
 
+  test('offers only the languages that its model declares', async () => {
+    const { url } = await chatServer(byList(PLAIN));
+    expect((await open(url)).languages).toContain('sv');
+    vi.stubEnv('MVM_TRANSLATOR_MODEL', 'Hy-MT2-1.8B');
+    const translator = await open(url);
+    expect(translator.languages).toContain('th');
+    expect(translator.languages).not.toContain('sv');
+    const pair = { from: 'en', to: 'sv' };
+    expect([translator.lacks(pair), translator.loadOf(pair)]).toEqual([true, undefined]);
+  });
+
   test('that is loading its model is waited for', async () => {
     let asked = 0;
     const { url, requests } = await chatServer(byList(PLAIN), () => ++asked <= 4 && 503);

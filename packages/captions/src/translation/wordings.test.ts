@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { faultOf } from './guards/fault.ts';
+import { searchIn } from './occurrences.ts';
 import { BASE, CPU_DEFAULT, GPU_DEFAULT, INSTRUCTED } from './rows.ts';
 import { prefilled, wordingsFor } from './wordings.ts';
 
@@ -44,4 +45,17 @@ test('the guards let a kept name through in any script, and nothing else with it
   expect(faultOf(jobFor('ja', 'en', '田中です。'), 'I am 田中.')).toBeUndefined();
   expect(faultOf(jobFor('ja', 'en', '田中。'), '田中.')).toBeUndefined();
   expect(faultOf(jobFor('ja', 'en', '田中です。'), '田中です。')).toBe('script');
+});
+
+test.each([
+  ['ru', 'Северная верфь', 'Мы были на Северной верфи.', ['Северной верфи']],
+  ['ru', 'Иван', 'Иванов написал Ивану.', ['Ивану']],
+  ['pl', 'Jan', 'Jana i Janina', []],
+  ['ar', 'العقد', 'والعقد والعقدة', ['العقد']],
+  ['hi', 'राम', 'विराम के बाद राम और रामू', ['राम']],
+  ['th', 'ตา', 'ตามที่ตาพูด', ['ตา']],
+  ['th', 'Zoom', 'ใช้Zoomได้', ['Zoom']],
+  ['en', 'C++', 'C++ or C', ['C++']],
+])('in %s, %s is found in %s as %j', (language, term, text, forms) => {
+  expect(searchIn(text, language)(term).map(({ start, end }) => text.slice(start, end))).toEqual(forms);
 });

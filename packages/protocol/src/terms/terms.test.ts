@@ -110,6 +110,13 @@ test('the host can overrule the header and the columns', () => {
   expect(termsOf(readTable('Name\nKintone', THREE, false)).terms).toEqual(names('Name', 'Kintone'));
 });
 
+test('a language’s code or country is a term, unless the meeting or the other headings say otherwise', () => {
+  expect(parseTerms('IT\tInformatik', ['en', 'de'])).toMatchObject({ ok: false, reason: 'unknown' });
+  expect(parseTerms('Vietnam\nIndonesia', THREE).terms).toEqual(names('Vietnam', 'Indonesia'));
+  expect(parseTerms('en,id\nbudget,anggaran', ['en', 'id']).terms).toEqual([term('budget', { id: 'anggaran' })]);
+  expect(parseTerms('ID,en,ja\nA1,budget,予算', THREE).terms).toEqual(BUDGET);
+});
+
 test.each(LANGUAGE_CODES)('the names of %s are those of Intl', (code) => {
   const inEach = [...LANGUAGE_CODES, 'zh-Hant'].map((tag) =>
     `${tag === 'id' ? 'bahasa ' : ''}${new Intl.DisplayNames(tag, { type: 'language' }).of(code)}`.toLocaleLowerCase(
@@ -161,7 +168,11 @@ describe('for any list', () => {
       quotes: fc.boolean(),
       bom: fc.constantFrom('', '\ufeff'),
       above: fc.constantFrom([], [['Glossary'], []], [['', '', '']]),
-      naming: fc.constantFrom((code) => new Intl.DisplayNames('en', { type: 'language' }).of(code), (code) => LANGUAGES[code].nativeName, (code) => code),
+      naming: fc.constantFrom(
+        (code) => new Intl.DisplayNames('en', { type: 'language' }).of(code),
+        (code) => LANGUAGES[code].nativeName,
+        (code) => code,
+      ),
     });
     const sheet = languages.chain((codes) => fc.tuple(fc.constant(codes), listIn(codes)));
     const property = fc.property(sheet, saving, ([codes, terms], { bom, above, naming, ...options }) => {

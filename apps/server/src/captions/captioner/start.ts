@@ -26,7 +26,10 @@ class ChildCaptioner extends EventEmitter<CaptionerEvents> implements Captioner 
   readonly #onMeasure: CaptionerOptions['onMeasure'];
   #general: CaptionStatus = 'starting';
   #statuses = new Map<string, CaptionStatus>();
-  #translates: { languages: readonly LanguageCode[]; untranslated: Pair[] } = { languages: LANGUAGE_CODES, untranslated: [] };
+  #translates: { languages: readonly LanguageCode[]; untranslated: Pair[] } = {
+    languages: LANGUAGE_CODES,
+    untranslated: [],
+  };
   #isUp = false;
   #closed = false;
 

@@ -2,7 +2,7 @@ import { anyOf, beforeWords, counted, lastWord, wholeWords } from '../patterns.t
 import type { Row } from '../row.ts';
 
 export const id: Row = {
-  seed: 'Ya, itu benar. Baik, mari kita lanjutkan.',
+  seed: 'Baik, itu benar. Sekarang, mari kita lanjutkan.',
   kin: ['ms'],
   goesOn: lastWord('dan tetapi tapi atau karena jika kalau yang di ke dari dengan untuk'),
   clauseStart: beforeWords('tetapi tapi karena sehingga'),

@@ -56,3 +56,13 @@ test('an English sentence under another language’s name is found out, and a bo
     false,
   );
 });
+
+test('Urdu counts as Hindi in a meeting that has Hindi', () => {
+  const heard = new Map([
+    ['ur', Math.log(0.95)],
+    ['hi', Math.log(0.04)],
+    ['en', Math.log(0.01)],
+  ]);
+  const triedIn = (languages) => candidatesFor(heard, { languages }, 3000).map(({ spoken }) => spoken);
+  expect([triedIn(['en', 'hi']), triedIn(['en', 'ja'])]).toEqual([['hi'], ['ur']]);
+});

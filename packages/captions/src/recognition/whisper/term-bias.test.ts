@@ -39,5 +39,5 @@ test('each language listens for its own form of a term, and for Latin names', ()
   const terms = [{ text: 'budget', translations: { ja: '予算' } }, name('田中'), name('Ito')];
   expect(spellingsOf(terms, 'en')).toEqual([' budget', ' Budget', ' Ito']);
   expect(spellingsOf(terms, 'ja')).toEqual(['予算', ' 予算', '田中', ' 田中', 'Ito', ' Ito']);
-  expect(spellingsOf(terms, 'ru')).toEqual([]);
+  expect(spellingsOf(terms, 'fi')).toEqual([]);
 });

@@ -19,6 +19,11 @@ test('tokens join into words, whose time leaves out the pause that their punctua
   ]);
 });
 
+test('Thai is cut into words, and a vowel sign stays with its letter', () => {
+  expect(texts('ฉ', 'ัน', 'ช', 'อบ', 'แม', 'ว', ' มาก')).toEqual(['ฉัน', 'ชอบ', 'แมว', ' มาก']);
+  expect(words(' ह', 'ै', '।')).toEqual([{ text: ' है।', startMs: 0, endMs: 200 }]);
+});
+
 test('without spaces, a character that spans tokens stays whole, and so does a Latin word', () => {
   const bytes = [...Buffer.from('権')];
   expect(texts('版', bytes.slice(0, 2), bytes.slice(2), ',', 'copy', 'right', '。', '好')).toEqual([

@@ -53,8 +53,12 @@ function mayFollow(before: Token, token: Token, language: LanguageCode): boolean
 /** Undefined if the tokens are no one number, as in "3 million 5 million". */
 function valueOf(tokens: Token[], language: LanguageCode): number | undefined {
   const terms: { value: number; unit: number }[] = [];
+  /** After a comma, only smaller units go on with the number. */
+  let ceiling = Infinity;
   for (const [index, { value, isUnit, kind, gap }] of tokens.entries()) {
     const unit = terms.at(-1)?.unit ?? 1;
+    if (index > 0 && gap === ', ') ceiling = unit;
+    if (isUnit && value >= ceiling) return undefined;
     if (isUnit) {
       const smaller = terms.splice(terms.findLastIndex((term) => term.unit >= value) + 1);
       const product = (smaller.length > 0 ? smaller.reduce((sum, term) => sum + term.value, 0) : 1) * value;

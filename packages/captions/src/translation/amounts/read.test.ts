@@ -46,6 +46,27 @@ test.each([
   ['de', 'zweihundertfünfundzwanzigtausend oder zweieinhalb Millionen', '225000 2500000'],
   ['fr', "1,5 milliard d'euros, quatre-vingt-dix mille, 3 M€", '1500000000EUR 90000 3000000EUR'],
   ['es', '3 mil millones de dólares, mil euros, un millón y medio', '3000000000USD 1000EUR 1500000'],
+  ['pt', 'dois milhões e quinhentos mil dólares, 2 milhões e 500 mil, 3 bilhões', '2500000USD 2500000 3000000000'],
+  ['pt', 'R$ 1.500,50 ou um milhão e meio de euros', '1500.5BRL 1500000EUR'],
+  ['it', 'duecentomila euro, un milione e mezzo di dollari, 30 mila', '200000EUR 1500000USD 30000'],
+  [
+    'nl',
+    'tweehonderdvijfentwintigduizend euro, anderhalf miljoen, tweeëneenhalf miljard',
+    '225000EUR 1500000 2500000000',
+  ],
+  ['sv', 'två och en halv miljon kronor, tjugofemtusen, 3 miljarder', '2500000SEK 25000 3000000000'],
+  ['id', 'dua ratus lima puluh ribu rupiah, dua belas juta, Rp5.000.000', '250000IDR 12000000 5000000IDR'],
+  [
+    'ru',
+    'с 3 миллионами рублей, 1 миллион 200 тысяч, от 3 до 5 млрд евро',
+    '3000000RUB 1200000 3000000000EUR 5000000000EUR',
+  ],
+  ['pl', '40 tysięcy złotych, 2 i pół miliona, 1,5 mld euro', '40000PLN 2500000 1500000000EUR'],
+  ['vi', '3 nghìn tỷ đồng, 2 triệu rưỡi, 5 trăm ngàn', '3000000000000VND 2500000 500000'],
+  ['th', 'ราคา 2 ล้าน 5 แสนบาท และ๓หมื่นล้าน กับ 1 ล้านครึ่ง', '2500000THB 30000000000 1500000'],
+  ['tr', '3 milyon dolara, 250 bin TL, 2 buçuk milyara', '3000000USD 250000TRY 2500000000'],
+  ['ar', '٣ ملايين و٥٠٠ ألف دولار، 15 مليونًا', '3500000USD 15000000'],
+  ['hi', '₹२ लाख ५० हज़ार, 3 करोड़ डॉलर, 2 लाख करोड़', '250000INR 30000000USD 2000000000000'],
 ])('in %s, %s is %s', (language, text, amounts) => {
   expect(amountsIn(text, language)).toBe(amounts);
 });
@@ -67,6 +88,14 @@ test.each([
   ['de', 'Millionen Euro am 12.03.2024'],
   ['fr', "Des millions d'euros, trente pour cent, au 06 12 34 56 78"],
   ['es', 'Cientos de euros, al 612 345 678'],
+  ['ru', 'Двадцать пять тысяч долларов, два миллиона 500 тысяч, 5 европейских стран'],
+  ['ru', '2 миллиона пятьсот тысяч'],
+  ['vi', 'Có 3 triệu chứng, 30 phần trăm, giá 2 triệu 5'],
+  ['th', 'ปี 2567 ร้อยละ 5 มี 3 พันธุ์'],
+  ['hi', 'साढ़े 3 लाख, दो लाख पच्चीस हज़ार'],
+  ['tr', '5 yeni ürün, 3 bina, iki yüz elli bin'],
+  ['id', 'Selamat sore semua, beberapa juta orang, ribuan dolar'],
+  ['pt', 'Trinta por cento, milhões de euros'],
 ])('in %s, there is no amount in %s', (language, text) => {
   expect(amountsIn(text, language)).toBe('');
 });

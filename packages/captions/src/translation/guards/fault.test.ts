@@ -1,6 +1,9 @@
+import { languagesByScript } from '@mvm/protocol/writing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { faultOf, isHopeless } from './fault.ts';
+
+const languageOf = (text) => languagesByScript(text, ['en', 'zh', 'ja', 'ru', 'th'])[0];
 
 // All sentences here are model-written.
 test.each([
@@ -18,8 +21,15 @@ test.each([
   ['３月５日です。', 'en', 'It is March 5.'],
   ['50人来ました。', 'en', 'Fifty people came.'],
   ['It is 200 miles away.', 'es', 'Está a 320 km.'],
+  ['It is 200 miles away.', 'ru', 'Это в 320 км отсюда.'],
+  ['Very good.', 'vi', 'Rất tốt.'],
+  ['It opened in 2024.', 'th', 'เปิดเมื่อปี 2567'],
+  ['It is five hundred dollars.', 'pl', 'To pięćset dolarów.'],
+  ['It is five hundred dollars.', 'pt', 'São quinhentos dólares.'],
+  ['Это два миллиона 500 тысяч.', 'en', 'It is 2.5 million.'],
+  ['ราคา 500 บาท', 'ja', '500バーツです。'],
 ])('%s passes in %s as %s', (text, to, answer) => {
-  expect(faultOf({ text, to }, answer)).toBeUndefined();
+  expect(faultOf({ text, from: languageOf(text), to }, answer)).toBeUndefined();
 });
 
 test.each([
@@ -36,11 +46,13 @@ test.each([
   ['loop', 'We have to make a profit of fifty million.', 'zh', '利润是50000000000000000'],
   ['script', '这个叫做 teach to learn。', 'ja', 'This is called teach to learn です。'],
   ['script', 'We call it teach to learn.', 'ja', 'これは teach to learn です。'],
+  ['numbers', 'ราคา 500 บาท', 'en', 'It is 500 dollars.'],
+  ['numbers', 'It is 500 dollars.', 'ru', 'Это 500 рублей.'],
   ['numbers', 'We need 3 rooms.', 'ja', '5部屋必要です。'],
   ['numbers', 'It costs 50 dollars.', 'ja', '500ドルです。'],
   ['numbers', 'We sold 12,345 units.', 'zh', '我们卖了很多台。'],
 ])('%s: %s in %s is not %s', (fault, text, to, answer) => {
-  expect(faultOf({ text, to }, answer)).toBe(fault);
+  expect(faultOf({ text, from: languageOf(text), to }, answer)).toBe(fault);
 });
 
 test.each([
@@ -56,9 +68,14 @@ test.each([
   expect(faultOf({ from, to, text }, wrong)).toBe('numbers');
 });
 
+test('a name in a third script may be copied', () => {
+  expect(faultOf({ text: 'Hello, Иван.', from: 'en', to: 'es' }, 'Hola, Иван.')).toBeUndefined();
+  expect(faultOf({ text: 'Привет, Иван.', from: 'ru', to: 'es' }, 'Hola, Иван.')).toBe('script');
+});
+
 test('a number passes in any grouping, and fails with another first digit', () => {
   const property = fc.property(fc.integer({ min: 25, max: 799_999_999 }), (number) => {
-    const job = { text: `We counted ${number.toLocaleString('en')} boxes.`, to: 'de' };
+    const job = { text: `We counted ${number.toLocaleString('en')} boxes.`, from: 'en', to: 'de' };
     const answer = `Wir zählten ${number.toLocaleString('de')} Kisten.`;
     expect(faultOf(job, answer)).toBeUndefined();
     expect(

@@ -28,7 +28,9 @@ const JA_EN_FILES = { model: MODEL, sourceVocabulary: VOCABULARY, targetVocabula
 
 describe('the published models', () => {
   const pairs = LANGUAGE_CODES.flatMap((from) => LANGUAGE_CODES.map((to) => ({ from, to })));
-  const withEnglish = pairs.filter(({ from, to }) => (from === 'en') !== (to === 'en') && from !== 'th' && to !== 'th' && to !== 'vi');
+  const withEnglish = pairs.filter(
+    ({ from, to }) => (from === 'en') !== (to === 'en') && from !== 'th' && to !== 'th' && to !== 'vi',
+  );
 
   test('go between English and each other language, but for Thai and into Vietnamese', async () => {
     expect(pairs.filter((pair) => holdsPair(CATALOGUE, pair))).toEqual(withEnglish);
@@ -107,7 +109,7 @@ describe('a folder', () => {
   });
 
   test("with only other files, or that doesn't exist, holds no direction", async () => {
-    const others = ['model.gguf', `._${MODEL}`, 'model.enzh_hant.intgemm.alphas.bin', 'model.enru.intgemm.alphas.bin'];
+    const others = ['model.gguf', `._${MODEL}`, 'model.enzh_hant.intgemm.alphas.bin', 'model.enfi.intgemm.alphas.bin'];
     const folder = await folderOf([...others, 'qualityModel.enes.bin', `${MODEL}.gz.part`, VOCABULARY]);
     expect([folder, join(folder, 'model.gguf'), join(folder, 'missing')].flatMap(marianPairsIn)).toEqual([]);
   });
