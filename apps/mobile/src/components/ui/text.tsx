@@ -3,7 +3,7 @@ import { Platform, StyleSheet, Text as NativeText, type StyleProp, type TextProp
 import { useFont } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
-import { DIRECTION_MARKS, directionOf, marked, type Direction } from '@/utils/direction';
+import { DIRECTION_MARKS, directionOf, hasRightToLeft, marked, type Direction } from '@/utils/direction';
 import { leadingOf, withRoomFor } from '@/utils/leading';
 import { TextScaleLimit } from './bar-text';
 import { useTitleRef } from './titles';
@@ -19,6 +19,7 @@ interface Props extends TextProps {
 
 const WEB = Platform.OS === 'web';
 const RIGHT_TO_LEFT: TextStyle = WEB ? {} : { textAlign: 'right', writingDirection: 'rtl' };
+const AT_THE_LEFT: TextStyle = { textAlign: 'left' };
 const INHERITING = (WEB ? { unicodeBidi: 'normal' } : {}) as TextStyle;
 
 /** What a phone does by itself, and react-native-web doesn't. */
@@ -47,7 +48,10 @@ export function Text({ variant = 'body', color = 'text', lang, dir, style, child
   const words = typeof children === 'string' && !isPiece ? children : '';
   const direction = isPiece ? undefined : (dir ?? (lang === undefined ? undefined : directionOf(words, lang)));
 
-  const flow = isPiece ? INHERITING : direction === 'rtl' && RIGHT_TO_LEFT;
+  // An Arabic name in a list stands where the others do.
+  const isListed = rest.numberOfLines !== undefined && !rest.className?.includes('text-center');
+  const unknown = !direction && isListed && hasRightToLeft(words) && AT_THE_LEFT;
+  const flow = isPiece ? INHERITING : direction === 'rtl' ? RIGHT_TO_LEFT : unknown;
   const styles: StyleProp<TextStyle>[] = [TYPE[variant], font, { color: colors[color] }, flow, style];
   if (leadingOf(words) > 0) styles.push(withRoomFor(words, StyleSheet.flatten(styles)));
   if (WEB && scale !== 1 && rest.allowFontScaling !== false) styles.push(enlarged(StyleSheet.flatten(styles), scale));
