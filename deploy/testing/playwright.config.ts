@@ -1,4 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import base from '../../playwright.config.ts';
 
-export default defineConfig({ ...base, testDir: '.', outputDir: '../../test-results/deploy', timeout: 360_000 });
+export default defineConfig({
+  ...base,
+  projects: undefined,
+  workers: 1,
+  testDir: '.',
+  outputDir: '../../test-results/deploy',
+  timeout: 360_000,
+});
