@@ -5,5 +5,14 @@ import type { VideoProps } from './video.types';
 
 /** Fills its parent. */
 export function Video({ track, fit = 'cover', mirrored }: VideoProps) {
-  return <VideoView videoTrack={track} mirror={mirrored} objectFit={fit} style={StyleSheet.absoluteFill} />;
+  // Given another track, Android's view can go on drawing the earlier one too.
+  return (
+    <VideoView
+      key={track.mediaStreamID}
+      videoTrack={track}
+      mirror={mirrored}
+      objectFit={fit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -159,7 +159,10 @@ export class Devices {
 
     const { tracks, chosen, facing } = this.state;
     if (tracks[kind]) {
+      const before = tracks[kind].mediaStreamTrack;
       await tracks[kind].unmute();
+      // LiveKit stops a muted camera, and opens it anew.
+      if (tracks[kind].mediaStreamTrack !== before) platform.release?.(before);
       return { status: 'on' };
     }
     const deviceId = chosen[kind];
@@ -187,8 +190,10 @@ export class Devices {
   }
 
   private discard(kind: DeviceKind): void {
-    this.state.tracks[kind]?.stop();
+    const track = this.state.tracks[kind];
+    track?.stop();
     this.store.setState(({ tracks }) => ({ tracks: { ...tracks, [kind]: undefined } }));
+    if (track) platform.release?.(track.mediaStreamTrack);
   }
 
   private enqueue(kind: DeviceKind, step: () => unknown): void {

@@ -34,8 +34,8 @@ export const platform: MediaPlatform = {
   mayBeDeniedUnasked: false,
   canShareScreen: true,
   broadcastStarted: Platform.OS === 'ios' ? broadcastStarted : undefined,
-  // Android's projection service and its notification last until the track is released.
-  releaseScreen: (track) => (track.mediaStreamTrack as unknown as MediaStreamTrack).release(),
+  // On Android a stopped screen keeps its service, and a stopped camera a graphics context, of which there are few.
+  release: (stopped) => (stopped as unknown as MediaStreamTrack).release(),
   wouldPrompt,
   permit: (kind) => inTurn(() => isPermitted(kind)).catch(() => false),
   choices: () => Promise.resolve([]),

@@ -1,4 +1,4 @@
-import type { LocalTrack, RemoteTrack } from 'livekit-client';
+import type { RemoteTrack } from 'livekit-client';
 
 export type DeviceKind = 'microphone' | 'camera';
 
@@ -18,8 +18,8 @@ export interface MediaPlatform {
   broadcastStarted?: (abandoned: () => boolean) => Promise<boolean>;
   /** For one capture. Keeps the meeting in front, where a browser would switch to what is shared. */
   captureController?: () => unknown;
-  /** Frees what stopping a screen's track leaves behind. */
-  releaseScreen?: (track: LocalTrack) => void;
+  /** Frees what stopping a track leaves behind. */
+  release?: (stopped: MediaStreamTrack) => void;
   wouldPrompt(kind: DeviceKind): Promise<boolean>;
   /** False if refused. A browser asks only when the device is opened. */
   permit(kind: DeviceKind): Promise<boolean>;

@@ -16,7 +16,7 @@ function wasCancelled(error: unknown): boolean {
 
 function end(track: LocalTrack): void {
   track.stop();
-  platform.releaseScreen?.(track);
+  platform.release?.(track.mediaStreamTrack);
 }
 
 /** One's own screen. Like a camera's, its track outlives reconnecting. */
