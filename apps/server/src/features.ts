@@ -75,7 +75,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   // First to hear of a connection, so that it is welcomed before its events are handled. It also comes before the
   // rooms, so that people learn why their call ends before it does.
   sendUpdates(platform, io, { meetings, roster, presence, captionStatus: (id) => captioner.statusOf(id) });
-  dismissRehearsals(platform, io, presence);
+  dismissRehearsals(platform, presence);
 
   const api: Api = {
     route: createRouter(app, {

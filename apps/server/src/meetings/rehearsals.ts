@@ -2,7 +2,6 @@ import type { Meeting } from '@mvm/protocol';
 import type { Presence } from '../participants/presence.ts';
 import type { Database } from '../platform/database/tables.ts';
 import type { Platform } from '../platform/platform.ts';
-import { AUDIENCE, type Sockets } from '../platform/realtime/sockets.ts';
 
 /** Everyone who was let in, the host too. Those who still wait are waiting for the real meeting. */
 export const castOf = (db: Database, meetingId: string) =>
@@ -28,7 +27,11 @@ export async function strikeRehearsal(db: Database, { id, createdAt }: Meeting):
 }
 
 /** To those who were in it, a rehearsal is a meeting that has ended. */
-export function dismissRehearsals({ bus }: Platform, io: Sockets, presence: Presence): void {
-  bus.on('meeting.rehearsed', (ended) => io.to(AUDIENCE.joined(ended.id)).emit('meeting.update', ended));
-  bus.onEveryServer('meeting.rehearsed', (_ended, castIds) => castIds.forEach((id) => presence.close(id)));
+export function dismissRehearsals({ bus }: Platform, presence: Presence): void {
+  bus.onEveryServer('meeting.rehearsed', (ended, castIds) => {
+    for (const id of castIds) {
+      presence.socketOf(id)?.emit('meeting.update', ended);
+      presence.close(id);
+    }
+  });
 }
