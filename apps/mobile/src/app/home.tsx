@@ -6,6 +6,7 @@ import { Banner, Button, Gradient, Screen, Text } from '@/components/ui';
 import { useNewMeeting } from '@/features/meetings/use-new-meeting';
 import { useOnline, useTheme } from '@/hooks';
 import type { ScreenProps } from './navigation/routes';
+import { AttendedMeetings } from './record-slots';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onPress={() => newMeeting.mutate()}
         />
       </View>
+      <AttendedMeetings />
       <MeetingList />
     </Screen>
   );

@@ -2,11 +2,11 @@ import type { Meeting } from '@mvm/protocol';
 import { useEffect, useState } from 'react';
 import { useAttended } from '@/features/records/attended';
 import { useOnline } from '@/hooks';
-import { loadCall } from './lazy-call';
+import { loadCall, loadedScreens } from './lazy-call';
 
 /** A record's parts travel with the call's code, which is fetched only for someone who has a record. */
 function useRecordParts(isWanted: boolean) {
-  const [parts, setParts] = useState<Awaited<ReturnType<typeof loadCall>>>();
+  const [parts, setParts] = useState(loadedScreens);
   const online = useOnline();
   useEffect(() => {
     if (isWanted) loadCall().then(setParts, () => undefined);
@@ -18,7 +18,7 @@ function useRecordParts(isWanted: boolean) {
 export function AttendedMeetings({ at }: { at?: { server?: string; code: string } }) {
   const meetings = useAttended().meetings.filter(({ server, code }) => !at || (at.server === server && at.code === code));
   const parts = useRecordParts(meetings.length > 0);
-  return parts && <parts.AttendedList meetings={meetings} />;
+  return parts && meetings.length > 0 && <parts.AttendedList meetings={meetings} />;
 }
 
 /** What is left of a host's ended meeting. */

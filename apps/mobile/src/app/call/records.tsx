@@ -1,88 +1,125 @@
-import type { Meeting } from '@mvm/protocol';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { KeptFiles } from '@/components/files/kept-files';
-import { WithMeeting } from '@/components/meetings/with-meeting';
 import { KeptNote } from '@/components/note/kept-note';
 import { Fetched } from '@/components/records/fetched';
+import { ForgetButton } from '@/components/records/forget-button';
 import { KeptTranscript } from '@/components/records/kept-transcript';
-import { RecordsGone } from '@/components/records/records-card';
-import { Notice, Screen } from '@/components/ui';
+import { RecordsCard } from '@/components/records/records-card';
+import { Banner, Button, Notice, Screen, Spinner, Text } from '@/components/ui';
+import { CAN_CHANGE_SERVER } from '@/config/default-server';
 import { namesOf } from '@/features/call/state/roster';
 import type { MemberAccess } from '@/features/meetings/member-access';
+import { useAttended } from '@/features/records/attended';
 import type { RecordKind } from '@/features/records/kinds';
 import { useKeptLines, useKeptParticipants } from '@/features/records/records';
-import { useKeptUntil } from '@/features/records/use-kept-until';
+import { useRecord, type RecordState } from '@/features/records/use-record';
 import { useGoBack } from '@/hooks';
 import { useSession } from '@/state/session';
+import { dateLocale } from '@/utils/date-locale';
+import { formatStart } from '@/utils/format-time';
 
-interface Props {
-  meeting: Meeting;
-  access: MemberAccess;
-}
+export { AttendedList } from '@/components/records/attended-list';
+export { HostRecord } from '@/components/records/records-card';
 
-/** The transcript, or the note and files, of one of the host's ended meetings. */
+type Kept = Extract<RecordState, { name: 'kept' }>;
+
+const PAGES = { record: FrontPage, transcript: Transcript, shared: NoteAndFiles };
+
+/** One page of a meeting's record, for its host or for a guest who attended on this device. */
 export function RecordsScreen({ meetingId, kind }: { meetingId: string; kind: RecordKind }) {
-  const { t } = useTranslation();
-  const goBack = useGoBack();
-  const session = useSession();
-  const title = t(`records.kind.${kind}`);
-  const View = kind === 'transcript' ? Transcript : NoteAndFiles;
+  const { t } = useTranslation('records');
+  const navigation = useNavigation();
+  const record = useRecord(meetingId);
+  const attended = useAttended(({ meetings }) => meetings.find(({ id }) => id === meetingId));
+  const guest = kind === 'record' && attended;
+  const Page = PAGES[kind];
+  const rejoin = guest && record.name === 'kept' && record.meeting.state === 'live' && (
+    <Button
+      label={t('record.rejoin')}
+      onPress={() => navigation.navigate('JoinLink', { code: guest.code, server: CAN_CHANGE_SERVER ? guest.server : undefined })}
+    />
+  );
 
   return (
-    // The key takes what was on show away with the session.
-    <WithMeeting key={session?.token} id={meetingId} title={title}>
-      {(meeting) => (
-        <Screen title={title} onBack={goBack} scroll={kind === 'shared'}>
-          <WhileKept meeting={meeting}>
-            {session && <View meeting={meeting} access={{ server: session.server, token: session.token, meetingId }} />}
-          </WhileKept>
-        </Screen>
-      )}
-    </WithMeeting>
+    <Screen
+      title={t(`kind.${kind}`)}
+      onBack={useGoBack()}
+      actions={guest && <ForgetButton id={meetingId} />}
+      footer={rejoin}
+      scroll={kind !== 'transcript'}
+    >
+      {record.name === 'gone' && <Gone />}
+      {record.name === 'asking' && <Fetched query={record.query}>{() => <Spinner />}</Fetched>}
+      {record.name === 'kept' && <Page {...record} />}
+    </Screen>
   );
 }
 
-function WhileKept({ meeting, children }: { meeting: Meeting; children: ReactNode }) {
-  const { t } = useTranslation();
-  const keptUntil = useKeptUntil(meeting);
-  if (meeting.state !== 'ended') return <Notice icon="time-outline" title={t('records.notEnded')} />;
-  return keptUntil ? children : <RecordsGone />;
+function Gone() {
+  const { t } = useTranslation(['records', 'app']);
+  const navigation = useNavigation();
+  const signedIn = useSession() !== undefined;
+  return (
+    <Notice icon="time-outline" title={t('gone.title')} message={t('gone.hint')}>
+      {!signedIn && (
+        <Button compact variant="plain" label={t('gone.signIn')} onPress={() => navigation.navigate('SignIn')} />
+      )}
+    </Notice>
+  );
 }
 
-function WithNames({ id, children }: { id: string; children: (nameOf: (id: string) => string) => ReactNode }) {
+function FrontPage({ access, meeting, keptUntil }: Kept) {
+  const { t, i18n } = useTranslation('records');
+  const { title, startedAt, createdAt, until } = meeting;
+  return (
+    <>
+      <View className="gap-1">
+        <Text role="heading" aria-level={2} variant="subtitle">
+          {title}
+        </Text>
+        <Text variant="original" color="muted">
+          {formatStart(startedAt ?? createdAt, dateLocale(i18n.language))}
+        </Text>
+      </View>
+      {until && <Banner message={t('saved.untilLeaving')} />}
+      <RecordsCard access={access} meeting={meeting} keptUntil={keptUntil} />
+    </>
+  );
+}
+
+function WithNames(props: { access: MemberAccess; children: (nameOf: (id: string) => string) => ReactNode }) {
   const { t } = useTranslation('captions');
   return (
-    <Fetched query={useKeptParticipants(id)}>
-      {(roster) => children((participantId) => namesOf(roster).get(participantId) ?? t('captions.unknownSpeaker'))}
+    <Fetched query={useKeptParticipants(props.access)}>
+      {(roster) => props.children((id) => namesOf(roster).get(id) ?? t('captions.unknownSpeaker'))}
     </Fetched>
   );
 }
 
-function Transcript({ meeting }: Props) {
+function Transcript({ access, meeting }: Kept) {
   return (
-    <Fetched query={useKeptLines(meeting.id)}>
+    <Fetched query={useKeptLines(access)}>
       {(kept) => (
-        <WithNames id={meeting.id}>
-          {(nameOf) => <KeptTranscript meeting={meeting} {...kept} nameOf={nameOf} />}
+        <WithNames access={access}>
+          {(nameOf) => <KeptTranscript access={access} meeting={meeting} {...kept} nameOf={nameOf} />}
         </WithNames>
       )}
     </Fetched>
   );
 }
 
-function NoteAndFiles({ meeting, access }: Props) {
+function NoteAndFiles({ access, meeting }: Kept) {
   return (
-    <WithNames id={meeting.id}>
+    <WithNames access={access}>
       {(nameOf) => (
         <>
-          <KeptNote access={access} title={meeting.title} />
-          <KeptFiles access={access} nameOf={nameOf} mayRemove={() => true} />
+          {!meeting.until && <KeptNote access={access} />}
+          <KeptFiles access={access} nameOf={nameOf} mayRemove={({ id }) => meeting.removable.includes(id)} />
         </>
       )}
     </WithNames>
   );
 }
-
-export { RecordsCard as HostRecord } from '@/components/records/records-card';
-export { AttendedList } from '@/components/records/attended-list';

@@ -1,17 +1,21 @@
-import type { Meeting } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text } from '@/components/ui';
-import { useSaveTranscript } from '@/features/captions/hooks/use-save-transcript';
+import { SaveChoices } from '@/components/records/save-choices';
+import { Sheet, Text } from '@/components/ui';
+import { useCall } from '@/features/call/hooks/use-call';
+import { seatOf, type Seat } from '@/features/call/state/call-state';
+import { useCallRecord } from '@/features/records/use-call-record';
 
-export function SaveSheet({ visible, meeting, onClose }: { visible: boolean; meeting: Meeting; onClose: () => void }) {
+function Choices({ seat, onSaved }: { seat: Seat; onSaved: () => void }) {
+  return <SaveChoices {...useCallRecord(seat)} onSaved={onSaved} />;
+}
+
+export function SaveSheet({ visible, onClose }: { visible: boolean; meeting?: unknown; onClose: () => void }) {
   const { t } = useTranslation('captions');
-  const text = useSaveTranscript(meeting, 'txt', onClose);
-  const vtt = useSaveTranscript(meeting, 'vtt', onClose);
+  const seat = useCall(({ phase }) => seatOf(phase));
   return (
     <Sheet visible={visible} title={t('ended.save')} onClose={onClose}>
       <Text color="muted">{t('save.hint')}</Text>
-      <Button icon="document-text-outline" label={t('save.text')} busy={text.busy} onPress={text.run} />
-      <Button variant="outline" icon="film-outline" label={t('save.vtt')} busy={vtt.busy} onPress={vtt.run} />
+      {seat && <Choices seat={seat} onSaved={onClose} />}
     </Sheet>
   );
 }

@@ -2,10 +2,11 @@ import { presentationOf, type SharedFile } from '@mvm/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DownloadHelp } from '@/components/records/download-help';
 import { Text, Touchable } from '@/components/ui';
-import { useOpenFile } from '@/features/files/hooks/use-open-file';
 import { useSizeText } from '@/features/files/hooks/use-size-text';
 import type { MemberAccess } from '@/features/meetings/member-access';
+import { useDownload } from '@/features/records/use-download';
 import { useLargeText } from '@/hooks';
 import { FileHeading } from './file-heading';
 import { ProgressBar } from './progress-bar';
@@ -25,15 +26,16 @@ interface Props {
 
 export function FileRow({ access, file, uploader, onRemove, children }: Props) {
   const { t } = useTranslation('files');
-  const { open, fraction } = useOpenFile(access, file);
+  const { save, fraction, handed } = useDownload(access);
   const { name } = file;
   const stacked = useLargeText();
   const details = `${useSizeText(file.sizeBytes)} · ${uploader}`;
   return (
+<>
     <View testID="file" className={stacked ? 'pb-2' : 'flex-row items-center gap-2'}>
       <Touchable
         aria-label={t('files.open', { name, details })}
-        onPress={open}
+        onPress={() => save({ kind: 'file', fileId: file.id })}
         className={`flex-row py-2 ${stacked ? '' : 'flex-1'}`}
       >
         <FileHeading icon={ICONS[presentationOf(file) ?? 'other']} name={name}>
@@ -51,5 +53,7 @@ export function FileRow({ access, file, uploader, onRemove, children }: Props) {
         {onRemove && <RemoveButton file={file} onRemove={onRemove} />}
       </View>
     </View>
+<DownloadHelp handed={handed} />
+</>
   );
 }

@@ -1,22 +1,25 @@
+import { type NoteLine as Line, noteLines } from '@mvm/protocol/transcript';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DownloadHelp } from '@/components/records/download-help';
 import { Fetched } from '@/components/records/fetched';
 import { Button, Card, Text } from '@/components/ui';
 import type { MemberAccess } from '@/features/meetings/member-access';
-import { useSaveNote } from '@/features/note/hooks/use-save-note';
-import { type NoteLine as Line, noteLines } from '@mvm/protocol/transcript';
+import { useDownload } from '@/features/records/use-download';
+import { useWording } from '@/features/records/use-wording';
 import { failureCode, request } from '@/services/api';
 import { NoteLine } from './note-line';
 
 /** Enough to know the note by, without pushing what follows it off the page. */
 const PREVIEW_LINES = 8;
 
-function Contents({ lines, editedAt, title }: { lines: Line[]; editedAt: Date; title: string }) {
+function Contents({ lines, access }: { lines: Line[]; access: MemberAccess }) {
   const { t } = useTranslation('note');
   const [showsAll, setShowsAll] = useState(false);
-  const save = useSaveNote(title, () => lines, editedAt);
+  const { save, busyWith, handed } = useDownload(access);
+  const wording = useWording();
 
   if (lines.length === 0) return <Text color="muted">{t('kept.empty')}</Text>;
   return (
@@ -29,19 +32,21 @@ function Contents({ lines, editedAt, title }: { lines: Line[]; editedAt: Date; t
       {!showsAll && lines.length > PREVIEW_LINES && (
         <Button compact variant="plain" label={t('kept.showAll')} onPress={() => setShowsAll(true)} />
       )}
-      <Button variant="outline" icon="download-outline" label={t('kept.save')} busy={save.busy} onPress={save.run} />
+      <Button variant="outline" icon="download-outline" label={t('kept.save')} busy={busyWith !== undefined} onPress={() => save({ kind: 'note', ...wording })} />
+<DownloadHelp handed={handed} />
     </>
   );
 }
 
 /** An ended meeting's note, to read and save. Needs no call. */
-export function KeptNote({ access: { server, meetingId, token }, title }: { access: MemberAccess; title: string }) {
+export function KeptNote({ access }: { access: MemberAccess }) {
+  const { server, meetingId, token } = access;
   const { t } = useTranslation('note');
   const query = useQuery({
     queryKey: ['note', server, meetingId],
     queryFn: async ({ signal }) => {
       const note = await request('getNote', { server, token, signal, params: { id: meetingId }, query: {} });
-      return { lines: noteLines(note.contentJson), editedAt: new Date(note.updatedAt ?? Date.now()) };
+      return noteLines(note.contentJson);
     },
     // Nothing of a meeting stays on the device once its page is closed.
     gcTime: 0,
@@ -54,7 +59,7 @@ export function KeptNote({ access: { server, meetingId, token }, title }: { acce
       <Text role="heading" variant="strong">
         {t('note.title')}
       </Text>
-      <Fetched query={query}>{(data) => <Contents {...data} title={title} />}</Fetched>
+      <Fetched query={query}>{(lines) => <Contents lines={lines} access={access} />}</Fetched>
     </Card>
   );
 }

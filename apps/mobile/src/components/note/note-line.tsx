@@ -1,6 +1,6 @@
+import type { NoteLine as Line } from '@mvm/protocol/transcript';
 import { Text as NativeText, View } from 'react-native';
 import { Text } from '@/components/ui';
-import type { NoteLine as Line } from '@mvm/protocol/transcript';
 
 const INDENT = 24;
 

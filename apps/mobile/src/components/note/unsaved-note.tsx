@@ -3,11 +3,10 @@ import { Banner } from '@/components/ui';
 import { useCallSession } from '@/features/call/hooks/use-call';
 import { useNote } from '@/features/note/hooks/use-note';
 import { useSaveNote } from '@/features/note/hooks/use-save-note';
-import { noteLines } from '@mvm/protocol/transcript';
 
 function Offer({ contentJson }: { contentJson: string }) {
   const { t } = useTranslation('note');
-  const save = useSaveNote(useCallSession().entry.preview.title, () => noteLines(contentJson));
+  const save = useSaveNote(useCallSession().entry.preview.title, contentJson);
   return (
     <Banner status="muted" message={t('kept.unsaved')} action={{ label: t('kept.saveUnsaved'), onPress: save.run }} />
   );

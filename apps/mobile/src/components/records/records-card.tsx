@@ -1,44 +1,68 @@
 import type { Meeting } from '@mvm/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, LinkRow, Notice, type IconName } from '@/components/ui';
-import { RECORD_KINDS, type RecordKind } from '@/features/records/kinds';
+import { Banner, Card, LanguagePicker, LinkRow, Notice } from '@/components/ui';
+import type { MemberAccess } from '@/features/meetings/member-access';
 import { useKeptUntil } from '@/features/records/use-kept-until';
+import { useKeptViewer } from '@/features/records/use-kept-viewer';
 import { useOnline } from '@/hooks';
+import { useSession } from '@/state/session';
+import { dateLocale } from '@/utils/date-locale';
 import { formatStart } from '@/utils/format-time';
+import { SaveChoices } from './save-choices';
 
-const ICONS: Record<RecordKind, IconName> = {
-  transcript: 'logo-closed-captioning',
-  shared: 'folder-open-outline',
-};
+const ICONS = { transcript: 'logo-closed-captioning', shared: 'folder-open-outline' } as const;
 
-export function RecordsGone() {
-  const { t } = useTranslation();
-  return <Notice icon="flag-outline" title={t('error.meeting_ended')} message={t('records.gone')} />;
+export function RecordLink({ id, kind }: { id: string; kind: keyof typeof ICONS }) {
+  const { t } = useTranslation('records');
+  const navigation = useNavigation();
+  return (
+    <LinkRow
+      icon={ICONS[kind]}
+      label={t(`kind.${kind}`)}
+      disabled={!useOnline()}
+      onPress={() => navigation.navigate('Records', { id, kind })}
+    />
+  );
 }
 
-/** What is left of an ended meeting, and for how long. */
-export function RecordsCard({ meeting }: { meeting: Meeting }) {
-  const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
-  const online = useOnline();
-  const keptUntil = useKeptUntil(meeting);
-  if (!keptUntil) return <RecordsGone />;
+interface Props {
+  access: MemberAccess;
+  meeting: Pick<Meeting, 'languages'>;
+  /** Absent while the meeting goes on. */
+  keptUntil: string | undefined;
+}
 
+/** What is left of a meeting, for how long, and the ways to save it. */
+export function RecordsCard({ access, meeting, keptUntil }: Props) {
+  const { t, i18n } = useTranslation(['records', 'captions']);
+  const [{ language }, setLanguage] = useKeptViewer(meeting);
+  const { languages } = meeting;
+  const time = keptUntil && formatStart(keptUntil, dateLocale(i18n.language));
   return (
     <>
-      <Banner icon="time-outline" message={t('records.keptUntil', { time: formatStart(keptUntil, i18n.language) })} />
+      {time && <Banner icon="time-outline" message={t('record.keptUntil', { time })} />}
       <Card className="pb-1 pt-1">
-        {RECORD_KINDS.map((kind) => (
-          <LinkRow
-            key={kind}
-            icon={ICONS[kind]}
-            label={t(`records.kind.${kind}`)}
-            disabled={!online}
-            onPress={() => navigation.navigate('Records', { id: meeting.id, kind })}
-          />
-        ))}
+        <RecordLink id={access.meetingId} kind="transcript" />
+        <RecordLink id={access.meetingId} kind="shared" />
+      </Card>
+      <Card className="gap-4 pb-2">
+        {languages.length > 1 && (
+          <LanguagePicker label={t('captions:save.language')} languages={languages} value={language} onPick={setLanguage} />
+        )}
+        <SaveChoices access={access} language={language} />
       </Card>
     </>
   );
+}
+
+/** The record on an ended meeting's detail. */
+export function HostRecord({ meeting }: { meeting: Meeting }) {
+  const { t } = useTranslation(['records', 'app']);
+  const session = useSession();
+  const keptUntil = useKeptUntil(meeting);
+  if (!keptUntil) return <Notice icon="flag-outline" title={t('app:error.meeting_ended')} message={t('gone.expired')} />;
+  if (!session) return null;
+  const access = { meetingId: meeting.id, server: session.server, token: session.token };
+  return <RecordsCard access={access} meeting={meeting} keptUntil={keptUntil} />;
 }

@@ -8,6 +8,7 @@ export interface Attended {
   server: string;
   code: string;
   title: string;
+  /** The latest time, if there were several. */
   joinedAt: string;
   endedAt?: string | null;
 }
@@ -27,6 +28,7 @@ export const tokenKeyOf = (id: string): string => `mvm.attended.${id}`;
 export function forgetAttended(id?: string): void {
   const { meetings } = useAttended.getState();
   const gone = meetings.filter((meeting) => !id || meeting.id === id);
+  if (gone.length === 0) return;
   useAttended.setState({ meetings: meetings.filter((meeting) => !gone.includes(meeting)) });
   void Promise.allSettled(gone.map(async (meeting) => secureStorage.removeItem(tokenKeyOf(meeting.id))));
 }

@@ -1,9 +1,12 @@
 import type { Call } from '@/features/call/state/call';
-import type { Seat } from '@/features/call/state/call-state';
+import type { Outcome, Seat } from '@/features/call/state/call-state';
 import { secureStorage } from '@/services/storage';
 import { forgetAttended, tokenKeyOf, useAttended } from './attended';
 
-async function remember(server: string, { token, meeting: { id, code, title }, self: { joinedAt } }: Seat) {
+const LEAVES_NO_RECORD: Outcome[] = ['removed', 'deleted', 'rehearsal'];
+
+async function remember(server: string, { token, meeting: { id, code, title } }: Seat) {
+  const joinedAt = new Date().toISOString();
   await secureStorage.setItem(tokenKeyOf(id), token);
   // Another tab may have added one.
   await useAttended.persist.rehydrate();
@@ -19,7 +22,7 @@ async function remember(server: string, { token, meeting: { id, code, title }, s
 export function rememberAttendance({ store }: Call, server: string): void {
   let noted: Seat | undefined;
   store.subscribe(({ phase }) => {
-    if (phase.name === 'over' && phase.outcome === 'removed' && noted) forgetAttended(noted.meeting.id);
+    if (phase.name === 'over' && LEAVES_NO_RECORD.includes(phase.outcome) && noted) forgetAttended(noted.meeting.id);
     if (phase.name !== 'meeting') return;
     const { seat } = phase;
     if (seat.token === noted?.token || seat.projects || seat.self.role === 'host') return;

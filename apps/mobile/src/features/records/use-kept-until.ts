@@ -1,17 +1,20 @@
 import { RETENTION_MS, type Meeting } from '@mvm/protocol';
 import { useEffect, useState } from 'react';
 
-/** When an ended meeting's records are deleted. Absent before its end, and from that moment on. */
-export function useKeptUntil({ endedAt }: Meeting): string | undefined {
-  const deletionMs = endedAt ? Date.parse(endedAt) + RETENTION_MS : 0;
+/** Whether a moment is still ahead. It draws its screen again when the moment comes. */
+export function useIsAhead(momentMs: number): boolean {
   const [nowMs, setNowMs] = useState(() => Date.now());
-  const kept = deletionMs > nowMs;
-
+  const isAhead = momentMs > nowMs;
   useEffect(() => {
-    if (!kept) return;
-    const timer = setTimeout(() => setNowMs(deletionMs), Math.min(deletionMs - Date.now(), RETENTION_MS));
+    if (!isAhead) return;
+    const timer = setTimeout(() => setNowMs(momentMs), Math.min(momentMs - Date.now(), RETENTION_MS));
     return () => clearTimeout(timer);
-  }, [kept, deletionMs]);
+  }, [isAhead, momentMs]);
+  return isAhead;
+}
 
-  return kept ? new Date(deletionMs).toISOString() : undefined;
+/** When an ended meeting's records are deleted. Absent before its end, and from that moment on. */
+export function useKeptUntil({ endedAt }: Pick<Meeting, 'endedAt'>): string | undefined {
+  const deletionMs = endedAt ? Date.parse(endedAt) + RETENTION_MS : 0;
+  return useIsAhead(deletionMs) ? new Date(deletionMs).toISOString() : undefined;
 }

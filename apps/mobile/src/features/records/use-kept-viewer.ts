@@ -7,7 +7,7 @@ import { loadTraditional, traditional } from '@/features/captions/traditional';
 import { suggestCaptionLanguage } from '@/features/joining/caption-language';
 
 /** The language and script in which an ended meeting is read, and the way to choose another language. */
-export function useKeptViewer({ languages }: Meeting): [Viewer, (language: LanguageCode) => void] {
+export function useKeptViewer({ languages }: Pick<Meeting, 'languages'>): [Viewer, (language: LanguageCode) => void] {
   const [language, setLanguage] = useState(() => suggestCaptionLanguage(languages));
   const needsTraditional = useChineseScript() === 'zh-Hant' && languages.includes('zh');
   const convert = useStore(traditional, (loaded) => (needsTraditional ? loaded.convert : undefined));

@@ -4,16 +4,35 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ApiError, type FailureCode } from '@/services/api';
 import { pathOf } from '@/services/api/client';
+import { whileMoving, type TransferOptions } from '@/services/api/transfer';
 import { newCacheFolder, remove } from '@/services/native/cache-folders';
 import { fileIn } from '@/services/native/file-in';
+import { KEEP_COPY_MS } from '@/utils/keep-copy';
 import { nameOnDisk } from '../name-on-disk';
-import type { FileDevice } from './types';
+import type { FileDevice, LocalCopy } from './types';
 
 const BY_STATUS: Partial<Record<string, FailureCode>> = {
   401: 'unauthorized',
   403: 'forbidden',
   404: 'file_not_found',
 };
+
+/** Straight to the disk: through axios, the bytes would be decoded on the thread that keeps the call alive. */
+async function toDisk(url: string, name: string, watched: Required<TransferOptions>, token?: string): Promise<LocalCopy> {
+  const folder = newCacheFolder();
+  try {
+    const { uri } = await File.downloadFileAsync(url, fileIn(folder, nameOnDisk(name)), {
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      signal: watched.signal,
+      onProgress: ({ bytesWritten, totalBytes }) => watched.onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+    });
+    return { uri, release: () => remove(folder) };
+  } catch (error) {
+    remove(folder);
+    // Expo gives a refusal's status only in its message.
+    throw new ApiError(BY_STATUS[/status:? (\d+)/.exec(String(error))?.[1] ?? ''] ?? 'unreachable');
+  }
+}
 
 export const device: FileDevice = {
   async pick() {
@@ -25,26 +44,13 @@ export const device: FileDevice = {
     return { name, sizeBytes: copy.size, content, release: () => remove(copy) };
   },
 
-  // Straight to the disk: through axios, the bytes would be decoded on the thread that keeps the call alive.
-  async download({ server, meetingId: id, token }, file, { signal, onProgress }) {
-    const folder = newCacheFolder();
-    try {
-      const { uri } = await File.downloadFileAsync(
-        server + pathOf('openFile', { id, fileId: file.id }),
-        fileIn(folder, nameOnDisk(file.name)),
-        {
-          headers: { Authorization: `Bearer ${token}` },
-          signal,
-          onProgress: ({ bytesWritten }) => onProgress(bytesWritten / (file.sizeBytes || 1)),
-        },
-      );
-      return { uri, release: () => remove(folder) };
-    } catch (error) {
-      remove(folder);
-      // Expo gives a refusal's status only in its message.
-      throw new ApiError(BY_STATUS[/status:? (\d+)/.exec(String(error))?.[1] ?? ''] ?? 'unreachable');
-    }
-  },
+  download: ({ server, meetingId: id, token }, file, options) =>
+    toDisk(server + pathOf('openFile', { id, fileId: file.id }), file.name, options, token),
 
-  handOver: ({ uri }, { name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
+  async save(url, { name, mimeType }, onProgress) {
+    const copy = await whileMoving({ onProgress }, (watched) => toDisk(url, name, watched));
+    await shareAsync(copy.uri, { mimeType, dialogTitle: name }).finally(() => {
+      setTimeout(() => copy.release(), KEEP_COPY_MS);
+    });
+  },
 };

@@ -34,8 +34,9 @@ export const device: FileDevice = {
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
 
-  handOver({ uri }, { name }) {
-    Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  // Messengers' browsers drop a `blob:` link. Without `download`, the page would start to unload, and leave the call.
+  save(href, { name }) {
+    Object.assign(document.createElement('a'), { href, download: name }).click();
     return Promise.resolve();
   },
 };

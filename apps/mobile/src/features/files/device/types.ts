@@ -1,4 +1,5 @@
 import type { SharedFile } from '@mvm/protocol';
+import type { DownloadTicket } from '@mvm/protocol/transcript';
 import type { MemberAccess } from '@/features/meetings/member-access';
 import type { TransferOptions } from '@/services/api/transfer';
 
@@ -21,6 +22,6 @@ export interface FileDevice {
   /** Resolves to nothing if the person cancels. */
   pick(): Promise<PickedFile | undefined>;
   download(access: MemberAccess, file: SharedFile, options: Required<TransferOptions>): Promise<LocalCopy>;
-  /** Gives the copy to the browser's downloads, or to the system's sheet for saving it or opening it in another app. */
-  handOver(copy: LocalCopy, file: SharedFile): Promise<void>;
+  /** Gives what a ticket stands for to the browser's downloads, or to the system's sheet for saving or opening it. */
+  save(url: string, ticket: DownloadTicket, onProgress?: TransferOptions['onProgress']): Promise<void>;
 }
