@@ -5,6 +5,7 @@ import type { Captioner } from './captions/captioner/captioner.ts';
 import { addCaptions } from './captions/captions.ts';
 import { Terms } from './captions/terms.ts';
 import { addChat } from './chat/chat.ts';
+import { addDownloads } from './downloads/downloads.ts';
 import { addFiles } from './files/files.ts';
 import { MediaAccess } from './media/access.ts';
 import { signallingGate } from './media/gate.ts';
@@ -24,7 +25,7 @@ import type { Metrics } from './monitoring/metrics.ts';
 import { addNotes } from './notes/notes.ts';
 import { participantEvents } from './participants/events.ts';
 import { joinRoute } from './participants/join.ts';
-import { identifyMember } from './participants/members.ts';
+import { identifyMember, memberOfHash } from './participants/members.ts';
 import { Presence } from './participants/presence.ts';
 import { Roster } from './participants/roster.ts';
 import { participantRoutes } from './participants/routes.ts';
@@ -77,11 +78,12 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   sendUpdates(platform, io, { meetings, roster, presence, captionStatus: (id) => captioner.statusOf(id) });
   dismissRehearsals(platform, presence);
 
+  const members = { accounts, meetings, participants: roster.store, seatTokens };
   const api: Api = {
     route: createRouter(app, {
       account: (token) => accounts.identify(token),
       seat: (token) => seatTokens.identify(token),
-      member: identifyMember({ accounts, meetings, participants: roster.store, seatTokens }),
+      member: identifyMember(members),
     }),
     event: createEventRouter(platform, io, (id) => roster.store.find(id)),
     rateLimit: await rateLimits(app, platform.cluster),
@@ -112,6 +114,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   addChat(platform, api, { io, meetings, participants: roster.store, captioner, terms });
   addNotes(platform, api, { io, meetings });
   await addFiles(platform, api, { app, io, meetings, roster, store: await openFileStore(options) });
+  addDownloads(platform, api, { app, meetings, memberOf: memberOfHash(members) });
 
   await linkPage(app, platform, options.webDir, lookUpCode);
   calendarDownload(app, platform, meetings.store, lookUpCode);

@@ -3,6 +3,7 @@ import { describeExport, type DownloadRequest } from '@mvm/protocol/transcript';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Meetings } from '../meetings/meetings.ts';
 import { requireLanguage } from '../meetings/rules.ts';
+import type { MemberOf } from '../participants/members.ts';
 import type { Api } from '../platform/api.ts';
 import type { Member } from '../platform/callers.ts';
 import { sendDownload } from '../platform/http/download.ts';
@@ -24,7 +25,7 @@ const NO_LONGER = 'This download link no longer works. Go back to the meeting, a
 interface Parts {
   app: FastifyInstance;
   meetings: Meetings;
-  memberOf: (tokenHash: string, meetingId: string) => Promise<Member>;
+  memberOf: MemberOf;
 }
 
 const secretOf = ({ query }: FastifyRequest) => String((query as { ticket?: unknown }).ticket);
@@ -40,7 +41,7 @@ export function addDownloads(platform: Platform, { route, rateLimit }: Api, { ap
   // A crowd saves together at the end. One at a time in each meeting keeps few whole records in memory.
   const inLine = createTurns();
 
-  route('getRecord', async ({ caller: { meetingId, until } }) => ({ ...(await meetings.get(meetingId)), until }));
+  route('getRecord', async ({ caller: { meetingId, until, participant } }) => ({ ...(await meetings.get(meetingId)), until, self: participant }));
 
   /** Refuses now what the download would refuse, while the app can still say why. */
   async function describe(caller: Member, request: DownloadRequest) {

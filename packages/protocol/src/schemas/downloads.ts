@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { WORD_NAMES } from '../transcript/words.ts';
 import { id, instant, languageTag, text } from './fields.ts';
-import { meeting } from './records.ts';
+import { meeting, participant } from './records.ts';
 
 /** What a member needs to know of a meeting to read and save its record. */
 export const meetingRecord = meeting
@@ -9,6 +9,8 @@ export const meetingRecord = meeting
   .extend({
     /** When the caller left, if before the end. Their record stops there, and has no note. */
     until: instant.nullable(),
+    /** Absent for a host who never joined. */
+    self: participant.optional(),
   });
 
 const knownToIntl = (what: string, tryOut: (value: string) => unknown) =>

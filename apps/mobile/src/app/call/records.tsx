@@ -1,3 +1,4 @@
+import { mayRemoveFile } from '@mvm/protocol';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -111,13 +112,13 @@ function Transcript({ access, meeting }: Kept) {
   );
 }
 
-function NoteAndFiles({ access, meeting }: Kept) {
+function NoteAndFiles({ access, meeting: { until, self } }: Kept) {
   return (
     <WithNames access={access}>
       {(nameOf) => (
         <>
-          {!meeting.until && <KeptNote access={access} />}
-          <KeptFiles access={access} nameOf={nameOf} mayRemove={({ id }) => meeting.removable.includes(id)} />
+          {!until && <KeptNote access={access} />}
+          <KeptFiles access={access} nameOf={nameOf} mayRemove={(file) => !self || mayRemoveFile(file, self)} />
         </>
       )}
     </WithNames>

@@ -2,7 +2,7 @@ import { TICKET_MINUTES } from '@mvm/protocol/transcript';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button } from '@/components/ui';
-import { copyLink } from '@/features/invitations/use-invite';
+import { copyLink } from '@/features/invitations';
 import { outsideLink } from '@/features/joining/other-apps';
 import type { Handed } from '@/features/records/use-download';
 import { useIsAhead } from '@/features/records/use-kept-until';
