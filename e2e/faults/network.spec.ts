@@ -31,8 +31,9 @@ async function expectCallToWork(host: Page, guest: Page) {
   for (const line of [lineBy(host, 'Yuki'), lineBy(guest, 'host-')]) await expect(line.first()).toBeVisible(CLOSELY);
 }
 
-/** What the page holds. While connected, saving fetches nothing. */
+/** What the page holds, which is what it saves when the server can't. */
 async function transcriptOf(page: Page) {
+  await page.route('**/downloads', (route) => route.abort(), { times: 1 });
   await button(page, 'Save transcript').click();
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Save as text').click()]);
   return readFile(await file.path(), 'utf8');

@@ -1,5 +1,6 @@
 import { gapLine, type LanguageCode, LANGUAGES } from '@mvm/protocol';
 import type { APIRequestContext, Page, WebSocketRoute } from '@playwright/test';
+import { openDatabase } from '../../apps/server/src/platform/database/database.ts';
 import { openLink } from './call.ts';
 import { button, newHost } from './hosting.ts';
 
@@ -13,6 +14,20 @@ interface Joining {
   speakers?: string[];
 }
 
+/** Puts final lines where the server keeps them, in this order. */
+export async function storeLines(dataDir: string, lines: { id: string; meetingId: string }[]) {
+  const db = await openDatabase({ dataDir });
+  const firstSentAt = new Date(0).toISOString();
+  const rows = lines.map((line, index) => {
+    return { meetingId: line.meetingId, id: line.id, cursor: index + 1, firstSentAt, line: JSON.stringify(line) };
+  });
+  while (rows.length > 0) {
+    const insertion = db.insertInto('captionLines').values(rows.splice(0, PAGE_SIZE));
+    await insertion.onConflict((conflict) => conflict.doNothing()).execute();
+  }
+  await db.destroy();
+}
+
 /**
  * A real meeting whose captions are slipped into the page's socket and history, so that the screens meet lines that
  * speech can't give on demand. `say` before `join`, or after `cut`, reaches the history only.
@@ -24,7 +39,7 @@ export async function scriptedMeeting(request: APIRequestContext, page: Page, la
 
   let socket: WebSocketRoute | undefined;
   let transcribing: true | undefined;
-  const changes: object[] = [];
+  const changes: { id: string; meetingId: string }[] = [];
   const emit = (...event: unknown[]) => socket?.send(`42${JSON.stringify(event)}`);
   await page.routeWebSocket(/socket\.io/, (route) => {
     route.connectToServer();
@@ -64,6 +79,8 @@ export async function scriptedMeeting(request: APIRequestContext, page: Page, la
         '',
         gapLine({ id: `line-${number}`, meetingId: id, speakerParticipantId: 'Aiko', offsetMs: number * 1000 }, gap),
       ),
+    /** Saved files are written by the server, which has yet to hear of these lines. */
+    store: ({ dataDir }: { dataDir: string }) => storeLines(dataDir, changes),
     setTranscribing: (isSo: boolean) => (transcribing = isSo || undefined),
     /** With a `full` stage the reader is alone and sees the invitation. With a `folded` one, only the speakers' names. */
     async join({ reads = 'en', stage = 'full', speakers = NAMES }: Joining = {}) {

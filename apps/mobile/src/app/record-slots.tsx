@@ -16,7 +16,9 @@ function useRecordParts(isWanted: boolean) {
 
 /** The meetings attended on this device whose records last. With `at`, only those that had that link. */
 export function AttendedMeetings({ at }: { at?: { server?: string; code: string } }) {
-  const meetings = useAttended().meetings.filter(({ server, code }) => !at || (at.server === server && at.code === code));
+  const meetings = useAttended().meetings.filter(
+    ({ server, code }) => !at || (at.server === server && at.code === code),
+  );
   const parts = useRecordParts(meetings.length > 0);
   return parts && meetings.length > 0 && <parts.AttendedList meetings={meetings} />;
 }

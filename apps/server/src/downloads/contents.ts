@@ -43,14 +43,20 @@ export class Contents {
   async captions(): Promise<{ lines: CaptionLine[]; transcribing: boolean }> {
     const pages = await allPages((after) => this.captionsAfter(after));
     return {
-      lines: latestOfEach(pages.flatMap(({ lines }) => lines), ({ id }) => id),
+      lines: latestOfEach(
+        pages.flatMap(({ lines }) => lines),
+        ({ id }) => id,
+      ),
       transcribing: pages.at(-1)?.transcribing ?? false,
     };
   }
 
   async chat(): Promise<ChatMessage[]> {
     const pages = await allPages((after) => this.route.read('chatHistory', { ...this.call, query: { after } }));
-    const messages = latestOfEach(pages.flatMap(({ messages }) => messages), ({ position }) => position);
+    const messages = latestOfEach(
+      pages.flatMap(({ messages }) => messages),
+      ({ position }) => position,
+    );
     return messages.sort((a, b) => a.position - b.position);
   }
 

@@ -134,3 +134,15 @@ test('a long transcript is saved whole, in the reader’s words, script and time
   expect(text).toContain('[0:00] Aiko (未翻譯)\nHello\n\n[0:01] Aiko\nLine 1\n會議\n');
   expect(text.match(/^Line \d+$/gm)).toEqual(Array.from({ length: 600 }, (_, index) => `Line ${index + 1}`));
 });
+
+test('a file saved while speech is still being written down says so', async () => {
+  const { mvm, guest } = await talk();
+  mvm.captioner.status = 'behind';
+  const ticket = await ticketFor(mvm, guest, TEXT);
+  expect([ticket.transcribing, (await fetched(mvm, ticket)).text]).toEqual([
+    true,
+    expect.stringMatching(/Still transcribing/),
+  ]);
+  mvm.captioner.status = 'ready';
+  expect(await saved(mvm, guest, PAGE)).not.toContain('Still transcribing');
+});

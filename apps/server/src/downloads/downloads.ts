@@ -31,7 +31,8 @@ interface Parts {
 const secretOf = ({ query }: FastifyRequest) => String((query as { ticket?: unknown }).ticket);
 
 /** A web view that can't read a header's file name takes the address's. Proxies log that, so it has only the ending. */
-const pathOf = (name: string, secret: string) => `/downloads/meeting${/\.\w{1,8}$/.exec(name)?.[0] ?? ''}?ticket=${secret}`;
+const pathOf = (name: string, secret: string) =>
+  `/downloads/meeting${/\.\w{1,8}$/.exec(name)?.[0] ?? ''}?ticket=${secret}`;
 
 /** A meeting's record, and its files and exports at addresses that any browser can fetch. */
 export function addDownloads(platform: Platform, { route, rateLimit }: Api, { app, meetings, memberOf }: Parts): void {
@@ -41,7 +42,11 @@ export function addDownloads(platform: Platform, { route, rateLimit }: Api, { ap
   // A crowd saves together at the end. One at a time in each meeting keeps few whole records in memory.
   const inLine = createTurns();
 
-  route('getRecord', async ({ caller: { meetingId, until, participant } }) => ({ ...(await meetings.get(meetingId)), until, self: participant }));
+  route('getRecord', async ({ caller: { meetingId, until, participant } }) => ({
+    ...(await meetings.get(meetingId)),
+    until,
+    self: participant,
+  }));
 
   /** Refuses now what the download would refuse, while the app can still say why. */
   async function describe(caller: Member, request: DownloadRequest) {
@@ -72,7 +77,9 @@ export function addDownloads(platform: Platform, { route, rateLimit }: Api, { ap
     await used.spend(httpRequest);
     const { meetingId, tokenHash, request } = ticket;
     const contents = new Contents(route, await memberOf(tokenHash, meetingId));
-    return request.kind === 'file' ? contents.file(request.fileId) : inLine(meetingId, () => writeExport(contents, request));
+    return request.kind === 'file'
+      ? contents.file(request.fileId)
+      : inLine(meetingId, () => writeExport(contents, request));
   }
 
   app.get('/downloads/:name', async (request, reply) => {

@@ -26,15 +26,22 @@ function wordsOf(run: string): string[] {
 const holdsTogether = (before: string, after: string) =>
   NEVER_FIRST.test(after) || NEVER_LAST.test(before) || (/[!-~]$/.test(before) && /^[!-~]/.test(after));
 
+function joined(parts: Iterable<string>, belongsTo: (before: string, after: string) => boolean): string[] {
+  const pieces: string[] = [];
+  for (const part of parts) {
+    const before = pieces.at(-1);
+    if (before !== undefined && belongsTo(before, part)) pieces[pieces.length - 1] = before + part;
+    else pieces.push(part);
+  }
+  return pieces;
+}
+
 /** The pieces between which a row may end, each with its following space. None is wider than a row. */
 function piecesOf(text: string): string[] {
-  const pieces: string[] = [];
-  for (const word of (text.match(/\S+ ?/g) ?? []).flatMap((run) => (UNSPACED.test(run) ? wordsOf(run) : run))) {
-    const before = pieces.at(-1);
-    if (before !== undefined && holdsTogether(before, word)) pieces[pieces.length - 1] = before + word;
-    else pieces.push(word);
-  }
-  return pieces.flatMap((piece) => (widthOf(piece.trimEnd()) > ROW_WIDTH ? [...splitGraphemes(piece)] : piece));
+  const words = (text.match(/\S+ ?/g) ?? []).flatMap((run) => (UNSPACED.test(run) ? wordsOf(run) : run));
+  return joined(words, holdsTogether).flatMap((piece) =>
+    widthOf(piece.trimEnd()) > ROW_WIDTH ? joined(splitGraphemes(piece), (_, after) => after === ' ') : piece,
+  );
 }
 
 function costOfBreak(before = '', after = ''): number {

@@ -46,7 +46,8 @@ export const startText = (meeting: Subject, { locale, timeZone }: Export): strin
   });
 
 export function describeExport(meeting: Subject, request: Export): { name: string; mimeType: string } {
-  const nameOf = (title: string, ending: string) => transcriptFileName(title, startOf(meeting), ending, request.timeZone);
+  const nameOf = (title: string, ending: string) =>
+    transcriptFileName(title, startOf(meeting), ending, request.timeZone);
   const mimeType = MIME_TYPES[request.kind];
   // In front, since a long title is cut short.
   if (request.kind === 'note') return { name: nameOf(`${wordsOf(request).note} - ${meeting.title}`, 'txt'), mimeType };

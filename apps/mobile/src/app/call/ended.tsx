@@ -30,9 +30,6 @@ const VIEWS: Record<Outcome, { icon: IconName; canReturn: boolean }> = {
   barred: { icon: 'ban-outline', canReturn: false },
   replaced: { icon: 'swap-horizontal-outline', canReturn: true },
   refused: { icon: 'lock-closed-outline', canReturn: true },
-  deleted: { icon: 'trash-outline', canReturn: false },
-  cancelled: { icon: 'close-circle-outline', canReturn: false },
-  rehearsal: { icon: 'calendar-outline', canReturn: false },
 };
 
 function SaveTranscript({ seat }: { seat: Seat }) {
@@ -105,7 +102,11 @@ export function EndedScreen({ phase: { outcome, attended }, onExit }: Props) {
         </>
       }
     >
-      <Notice icon={icon} title={t(`outcome.${view}`)} message={gone ? t('records:gone.since') : t(`outcome.${hint}Hint`)}>
+      <Notice
+        icon={icon}
+        title={t(`outcome.${view}`)}
+        message={gone ? t('records:gone.since') : t(`outcome.${hint}Hint`)}
+      >
         {attended && (
           <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
             <Text variant="note" color="muted">

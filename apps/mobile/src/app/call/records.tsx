@@ -40,7 +40,9 @@ export function RecordsScreen({ meetingId, kind }: { meetingId: string; kind: Re
   const rejoin = guest && record.name === 'kept' && record.meeting.state === 'live' && (
     <Button
       label={t('record.rejoin')}
-      onPress={() => navigation.navigate('JoinLink', { code: guest.code, server: CAN_CHANGE_SERVER ? guest.server : undefined })}
+      onPress={() =>
+        navigation.navigate('JoinLink', { code: guest.code, server: CAN_CHANGE_SERVER ? guest.server : undefined })
+      }
     />
   );
 

@@ -31,29 +31,29 @@ export function FileRow({ access, file, uploader, onRemove, children }: Props) {
   const stacked = useLargeText();
   const details = `${useSizeText(file.sizeBytes)} · ${uploader}`;
   return (
-<>
-    <View testID="file" className={stacked ? 'pb-2' : 'flex-row items-center gap-2'}>
-      <Touchable
-        aria-label={t('files.open', { name, details })}
-        onPress={() => save({ kind: 'file', fileId: file.id })}
-        className={`flex-row py-2 ${stacked ? '' : 'flex-1'}`}
-      >
-        <FileHeading icon={ICONS[presentationOf(file) ?? 'other']} name={name}>
-          {fraction === undefined ? (
-            <Text variant="note" color="muted" numberOfLines={2}>
-              {details}
-            </Text>
-          ) : (
-            <ProgressBar label={t('download.progress', { name })} fraction={fraction} />
-          )}
-        </FileHeading>
-      </Touchable>
-      <View className="flex-row items-center justify-end gap-1">
-        {children}
-        {onRemove && <RemoveButton file={file} onRemove={onRemove} />}
+    <>
+      <View testID="file" className={stacked ? 'pb-2' : 'flex-row items-center gap-2'}>
+        <Touchable
+          aria-label={t('files.open', { name, details })}
+          onPress={() => save({ kind: 'file', fileId: file.id })}
+          className={`flex-row py-2 ${stacked ? '' : 'flex-1'}`}
+        >
+          <FileHeading icon={ICONS[presentationOf(file) ?? 'other']} name={name}>
+            {fraction === undefined ? (
+              <Text variant="note" color="muted" numberOfLines={2}>
+                {details}
+              </Text>
+            ) : (
+              <ProgressBar label={t('download.progress', { name })} fraction={fraction} />
+            )}
+          </FileHeading>
+        </Touchable>
+        <View className="flex-row items-center justify-end gap-1">
+          {children}
+          {onRemove && <RemoveButton file={file} onRemove={onRemove} />}
+        </View>
       </View>
-    </View>
-<DownloadHelp handed={handed} />
-</>
+      <DownloadHelp handed={handed} />
+    </>
   );
 }

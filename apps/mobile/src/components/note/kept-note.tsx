@@ -32,8 +32,14 @@ function Contents({ lines, access }: { lines: Line[]; access: MemberAccess }) {
       {!showsAll && lines.length > PREVIEW_LINES && (
         <Button compact variant="plain" label={t('kept.showAll')} onPress={() => setShowsAll(true)} />
       )}
-      <Button variant="outline" icon="download-outline" label={t('kept.save')} busy={busyWith !== undefined} onPress={() => save({ kind: 'note', ...wording })} />
-<DownloadHelp handed={handed} />
+      <Button
+        variant="outline"
+        icon="download-outline"
+        label={t('kept.save')}
+        busy={busyWith !== undefined}
+        onPress={() => save({ kind: 'note', ...wording })}
+      />
+      <DownloadHelp handed={handed} />
     </>
   );
 }

@@ -18,7 +18,13 @@ export function DownloadHelp({ handed }: { handed: Handed | undefined }) {
     <View className="gap-1">
       <Banner message={t('help.nothingSaved', { minutes: TICKET_MINUTES })} />
       <View className="flex-row flex-wrap justify-end">
-        <Button compact variant="plain" icon="copy-outline" label={t('help.copy')} onPress={() => copyLink(handed.url)} />
+        <Button
+          compact
+          variant="plain"
+          icon="copy-outline"
+          label={t('help.copy')}
+          onPress={() => copyLink(handed.url)}
+        />
         {href && <Button compact variant="plain" icon="open-outline" label={t('app:join.openInBrowser')} href={href} />}
       </View>
     </View>

@@ -48,7 +48,12 @@ export function RecordsCard({ access, meeting, keptUntil }: Props) {
       </Card>
       <Card className="gap-4 pb-2">
         {languages.length > 1 && (
-          <LanguagePicker label={t('captions:save.language')} languages={languages} value={language} onPick={setLanguage} />
+          <LanguagePicker
+            label={t('captions:save.language')}
+            languages={languages}
+            value={language}
+            onPick={setLanguage}
+          />
         )}
         <SaveChoices access={access} language={language} />
       </Card>
@@ -61,7 +66,8 @@ export function HostRecord({ meeting }: { meeting: Meeting }) {
   const { t } = useTranslation(['records', 'app']);
   const session = useSession();
   const keptUntil = useKeptUntil(meeting);
-  if (!keptUntil) return <Notice icon="flag-outline" title={t('app:error.meeting_ended')} message={t('gone.expired')} />;
+  if (!keptUntil)
+    return <Notice icon="flag-outline" title={t('app:error.meeting_ended')} message={t('gone.expired')} />;
   if (!session) return null;
   const access = { meetingId: meeting.id, server: session.server, token: session.token };
   return <RecordsCard access={access} meeting={meeting} keptUntil={keptUntil} />;

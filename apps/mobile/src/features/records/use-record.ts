@@ -28,7 +28,9 @@ function useRecordAccess(meetingId: string): MemberAccess | null | undefined {
 function noteEnd({ id, endedAt }: MeetingRecord): void {
   const { meetings } = useAttended.getState();
   if (!meetings.some((meeting) => meeting.id === id && meeting.endedAt !== endedAt)) return;
-  useAttended.setState({ meetings: meetings.map((meeting) => (meeting.id === id ? { ...meeting, endedAt } : meeting)) });
+  useAttended.setState({
+    meetings: meetings.map((meeting) => (meeting.id === id ? { ...meeting, endedAt } : meeting)),
+  });
 }
 
 export type RecordState =

@@ -67,7 +67,17 @@ test('whatever people write, the page has the same tags and attributes', () => {
       files: [{ name: text, sizeBytes: 0, uploaderParticipantId: 'ann' }],
     }).match(/<[^>]*>/g);
   }
-  const piece = fc.constantFrom('<script>', '</title>', '</p>', '<a href="https://a.test">', '"', "'", '&lt;', '<!--', '$&');
+  const piece = fc.constantFrom(
+    '<script>',
+    '</title>',
+    '</p>',
+    '<a href="https://a.test">',
+    '"',
+    "'",
+    '&lt;',
+    '<!--',
+    '$&',
+  );
   const plain = tagsWith('a');
   const property = fc.property(fc.array(piece, { minLength: 1 }), (pieces) => {
     expect(tagsWith(pieces.join(''))).toEqual(plain);

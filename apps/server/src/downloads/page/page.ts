@@ -1,6 +1,15 @@
 import { honestFileName, singleLine, UNDETERMINED, type ChatMessage, type SharedFile } from '@mvm/protocol';
 import type { NoteNode } from '@mvm/protocol/note';
-import { clockTime, columnsOf, gapLength, marksOf, noteLines, startText, tagOf, wordsOf } from '@mvm/protocol/transcript';
+import {
+  clockTime,
+  columnsOf,
+  gapLength,
+  marksOf,
+  noteLines,
+  startText,
+  tagOf,
+  wordsOf,
+} from '@mvm/protocol/transcript';
 import type { MeetingRecord, Spoken, TranscriptExport } from '@mvm/protocol/transcript';
 import { markup, type Markup } from './markup.ts';
 import { noteMarkup } from './note.ts';
@@ -19,7 +28,11 @@ const UNITS = ['byte', 'kilobyte', 'megabyte'] as const;
 
 function sizeText(bytes: number, locale: string): string {
   const power = UNITS.findLastIndex((_, index) => index === 0 || bytes >= 1024 ** index);
-  return (bytes / 1024 ** power).toLocaleString(locale, { style: 'unit', unit: UNITS[power], maximumFractionDigits: 1 });
+  return (bytes / 1024 ** power).toLocaleString(locale, {
+    style: 'unit',
+    unit: UNITS[power],
+    maximumFractionDigits: 1,
+  });
 }
 
 const aside = (text: string) => markup`<p class="aside">${text}</p>\n`;
@@ -95,7 +108,11 @@ function* sections(meeting: MeetingRecord, request: TranscriptExport, everything
 }
 
 /** The whole record as one page, in parts. It fetches and runs nothing, and its policy holds it to that. */
-export function* pageParts(meeting: MeetingRecord, request: TranscriptExport, everything: Everything): Generator<string> {
+export function* pageParts(
+  meeting: MeetingRecord,
+  request: TranscriptExport,
+  everything: Everything,
+): Generator<string> {
   yield markup`<!doctype html>
 <html lang="${request.locale}">
 <head>

@@ -43,14 +43,27 @@ function cell(texts: (string | undefined)[], language: Language, layout: Layout,
 function rowsOf({ language, sentences }: Turn, layout: Layout): Content {
   if (sentences.length === 0) return undefined;
   const { columns, inScript } = layout;
-  const original = (span?: number) => cell(sentences.map(({ text }) => text), language, layout, 'original', span);
+  const original = (span?: number) =>
+    cell(
+      sentences.map(({ text }) => text),
+      language,
+      layout,
+      'original',
+      span,
+    );
   const translated = (column: LanguageCode) => {
     const texts = sentences.map(({ translations }) => translations[column]);
-    return cell(texts.map((text) => text && inScript(text, column)), column, layout, 'translation');
+    return cell(
+      texts.map((text) => text && inScript(text, column)),
+      column,
+      layout,
+      'translation',
+    );
   };
   // A price has no language, and the host may have dropped the one that was spoken.
   const across = !columns.some((column) => column === language) && markup`<tr>${original(columns.length)}</tr>`;
-  const sideBySide = language !== UNDETERMINED && columns.map((column) => (column === language ? original() : translated(column)));
+  const sideBySide =
+    language !== UNDETERMINED && columns.map((column) => (column === language ? original() : translated(column)));
   return [across, sideBySide && markup`<tr>${sideBySide}</tr>`];
 }
 

@@ -18,7 +18,12 @@ const BY_STATUS: Partial<Record<string, FailureCode>> = {
 };
 
 /** Straight to the disk: through axios, the bytes would be decoded on the thread that keeps the call alive. */
-async function toDisk(url: string, name: string, watched: Required<TransferOptions>, token?: string): Promise<LocalCopy> {
+async function toDisk(
+  url: string,
+  name: string,
+  watched: Required<TransferOptions>,
+  token?: string,
+): Promise<LocalCopy> {
   const folder = newCacheFolder();
   try {
     const { uri } = await File.downloadFileAsync(url, fileIn(folder, nameOnDisk(name)), {
