@@ -6,6 +6,7 @@ import { File } from 'expo-file-system';
 import type { ComponentType, ReactNode } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 import { Root } from '@/app/root';
+import { useAttended } from '@/features/records/attended';
 import { queryClient } from '@/services/query-client';
 import { useCallEntry } from '@/state/call-entry';
 import { usePreferences } from '@/state/preferences';
@@ -78,6 +79,7 @@ afterEach(async () => {
   usePreferences.setState({}, true);
   useSessionStore.setState({}, true);
   useCallEntry.setState({}, true);
+  useAttended.setState({ meetings: [] });
   queryClient.clear();
   await settle();
   await AsyncStorage.clear();

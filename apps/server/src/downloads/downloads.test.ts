@@ -136,8 +136,17 @@ test('a long transcript is saved whole, in the reader’s words, script and time
 });
 
 test('a file saved while speech is still being written down says so', async () => {
-  const { mvm, guest } = await talk();
+  const { mvm, meeting, guest } = await talk();
+  const speakerId = guest.participant.id;
+  await mvm.clock.advance(30_000);
   mvm.captioner.status = 'behind';
+  mvm.captioner.emit('hearing', meeting.id, {
+    sinceMs: 0,
+    untilMs: 30_000,
+    speakerIds: [speakerId],
+    unwritten: { speakerId, fromMs: 12_000 },
+  });
+  await expect.poll(() => mvm.ok('captionHistory', guest)).toMatchObject({ transcribing: true });
   const ticket = await ticketFor(mvm, guest, TEXT);
   expect([ticket.transcribing, (await fetched(mvm, ticket)).text]).toEqual([
     true,

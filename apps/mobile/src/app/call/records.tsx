@@ -8,7 +8,7 @@ import { KeptNote } from '@/components/note/kept-note';
 import { Fetched } from '@/components/records/fetched';
 import { ForgetButton } from '@/components/records/forget-button';
 import { KeptTranscript } from '@/components/records/kept-transcript';
-import { RecordsCard } from '@/components/records/records-card';
+import { RecordParts } from '@/components/records/records-card';
 import { Banner, Button, Notice, Screen, Spinner, Text } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
 import { namesOf } from '@/features/call/state/roster';
@@ -23,7 +23,6 @@ import { dateLocale } from '@/utils/date-locale';
 import { formatStart } from '@/utils/format-time';
 
 export { AttendedList } from '@/components/records/attended-list';
-export { HostRecord } from '@/components/records/records-card';
 
 type Kept = Extract<RecordState, { name: 'kept' }>;
 
@@ -88,7 +87,7 @@ function FrontPage({ access, meeting, keptUntil }: Kept) {
         </Text>
       </View>
       {until && <Banner message={t('saved.untilLeaving')} />}
-      <RecordsCard access={access} meeting={meeting} keptUntil={keptUntil} />
+      <RecordParts access={access} meeting={meeting} keptUntil={keptUntil} />
     </>
   );
 }

@@ -34,7 +34,7 @@ interface Props {
 }
 
 /** What is left of a meeting, for how long, and the ways to save it. */
-export function RecordsCard({ access, meeting, keptUntil }: Props) {
+export function RecordParts({ access, meeting, keptUntil }: Props) {
   const { t, i18n } = useTranslation(['records', 'captions']);
   const [{ language }, setLanguage] = useKeptViewer(meeting);
   const { languages } = meeting;
@@ -62,7 +62,7 @@ export function RecordsCard({ access, meeting, keptUntil }: Props) {
 }
 
 /** The record on an ended meeting's detail. */
-export function HostRecord({ meeting }: { meeting: Meeting }) {
+export function RecordsCard({ meeting }: { meeting: Meeting }) {
   const { t } = useTranslation(['records', 'app']);
   const session = useSession();
   const keptUntil = useKeptUntil(meeting);
@@ -70,5 +70,5 @@ export function HostRecord({ meeting }: { meeting: Meeting }) {
     return <Notice icon="flag-outline" title={t('app:error.meeting_ended')} message={t('gone.expired')} />;
   if (!session) return null;
   const access = { meetingId: meeting.id, server: session.server, token: session.token };
-  return <RecordsCard access={access} meeting={meeting} keptUntil={keptUntil} />;
+  return <RecordParts access={access} meeting={meeting} keptUntil={keptUntil} />;
 }

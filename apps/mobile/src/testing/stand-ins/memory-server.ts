@@ -10,6 +10,7 @@ import {
   type RouteReply,
 } from '@mvm/protocol';
 import { ROUTE_SCHEMAS } from '@mvm/protocol/schemas';
+import { describeExport } from '@mvm/protocol/transcript';
 import { HOST, type RecordStore } from './record-store';
 
 export const PASSWORD = 'correct horse battery';
@@ -95,6 +96,17 @@ export class MemoryServer {
     },
     getNote: () => ({ ...this.records.note, steps: [] }),
     listFiles: () => this.records.files,
+    getRecord: ({ token }) => ({
+      ...this.records.meeting,
+      until: null,
+      self: this.records.participant(SEATS[token ?? ''] ?? 'ann'),
+    }),
+    createDownload: ({ body }) => {
+      const { files, meeting } = this.records;
+      const file = body.kind === 'file' ? files.find(({ id }) => id === body.fileId) : describeExport(meeting, body);
+      if (!file) throw new Refusal('file_not_found');
+      return { ...file, path: '/downloads/meeting?ticket=one', expiresAt: new Date().toISOString() };
+    },
     reportError: () => undefined,
   };
 
