@@ -1,12 +1,19 @@
 import proxy from '@fastify/http-proxy';
 import { Problem } from '@mvm/captions';
-import { PDF_VIEWER_PATH, ROUTES } from '@mvm/protocol';
+import { CALENDAR_PATH, PDF_VIEWER_PATH, ROUTES } from '@mvm/protocol';
 import Fastify from 'fastify';
 import { LOOPBACK } from '../../apps/server/src/media/livekit/config.ts';
 
 const firstPart = (path: string) => path.split(/[/?]/)[1];
 const SERVER_PATHS = new Set(
-  [...Object.values(ROUTES).map(({ path }) => path), PDF_VIEWER_PATH, '/socket.io', '/rtc'].map(firstPart),
+  [
+    ...Object.values(ROUTES).map(({ path }) => path),
+    PDF_VIEWER_PATH,
+    CALENDAR_PATH,
+    '/downloads',
+    '/socket.io',
+    '/rtc',
+  ].map(firstPart),
 );
 
 /** Puts the server and Metro behind one address, since the web app talks only to its own origin. */
