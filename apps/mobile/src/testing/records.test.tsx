@@ -46,6 +46,8 @@ test('a guest comes back from Home to read the transcript, and saves everything 
 
 test('the link leads to the record, until its 24 hours have passed', async () => {
   await attend();
+  // Until the preview from joining is stale.
+  await settle(() => jest.advanceTimersByTime(60_000));
   await openLink(LINK);
   expect(screen.getByText('Meeting has ended')).toBeOnTheScreen();
   expect(screen.getByText(ROW)).toBeOnTheScreen();

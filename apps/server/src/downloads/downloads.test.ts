@@ -84,9 +84,10 @@ test('what can’t be saved is refused at once, and a ticket can’t be used wit
   const tried = (body) => mvm.call('createDownload', { token: guest.token, id: guest.id, body });
   expect(await tried({ kind: 'file', fileId: other.id })).toEqual(refused('file_not_found'));
   expect(await tried({ ...TEXT, language: 'fr' })).toEqual(refused('language_not_in_meeting'));
-  for (const bad of [{ kind: 'pdf' }, { timeZone: 'Mars/Olympus' }, { locale: '"><b>' }, { words: { chat: '' } }]) {
+  for (const bad of [{ kind: 'pdf' }, { locale: '"><b>' }, { words: { chat: '' } }]) {
     expect(await tried({ ...TEXT, ...bad })).toEqual(refused('invalid_request'));
   }
+  expect(await saved(mvm, guest, { ...TEXT, timeZone: 'Etc/Unknown' })).toMatch(/^Weekly sync\n.* UTC\n/);
 
   const ticket = await ticketFor(mvm, guest, TEXT);
   const uses = await Promise.all(Array.from({ length: USES_PER_MINUTE + 1 }, () => fetched(mvm, ticket)));

@@ -13,22 +13,27 @@ export const meetingRecord = meeting
     self: participant.optional(),
   });
 
-const knownToIntl = (what: string, tryOut: (value: string) => unknown) =>
-  z
-    .string()
-    .max(64)
-    .refine((value) => {
-      try {
-        return Boolean(tryOut(value));
-      } catch {
-        return false;
-      }
-    }, `Must be ${what}`);
+function isKnownToIntl(locale: string, timeZone?: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat(locale, { timeZone }));
+  } catch {
+    return false;
+  }
+}
 
 const wording = z.object({
   /** The language of `words` and of dates. */
-  locale: knownToIntl('a BCP-47 tag', (tag) => new Intl.Locale(tag)).default('en'),
-  timeZone: knownToIntl('an IANA time zone', (timeZone) => new Intl.DateTimeFormat('en', { timeZone })).default('UTC'),
+  locale: z
+    .string()
+    .max(64)
+    .refine((tag) => isKnownToIntl(tag), 'Must be a BCP-47 tag')
+    .default('en'),
+  /** Some devices report a zone that nobody else knows, and must still be able to save. Files name the one they use. */
+  timeZone: z
+    .string()
+    .max(64)
+    .overwrite((zone) => (isKnownToIntl('en', zone) ? zone : 'UTC'))
+    .default('UTC'),
   /** Those that are left out are English. */
   words: z.partialRecord(z.enum(WORD_NAMES), text({ min: 1, max: 200 })).optional(),
   traditionalChinese: z.boolean().optional(),

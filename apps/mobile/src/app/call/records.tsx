@@ -13,10 +13,9 @@ import { Banner, Button, Notice, Screen, Spinner, Text } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/default-server';
 import { namesOf } from '@/features/call/state/roster';
 import type { MemberAccess } from '@/features/meetings/member-access';
-import { useAttended } from '@/features/records/attended';
 import type { RecordKind } from '@/features/records/kinds';
 import { useKeptLines, useKeptParticipants } from '@/features/records/records';
-import { useRecord, type RecordState } from '@/features/records/use-record';
+import { useAttendedMeeting, useRecord, type RecordState } from '@/features/records/use-record';
 import { useGoBack } from '@/hooks';
 import { useSession } from '@/state/session';
 import { dateLocale } from '@/utils/date-locale';
@@ -34,7 +33,7 @@ export function RecordsScreen({ meetingId, kind }: { meetingId: string; kind: Re
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const record = useRecord(meetingId);
-  const attended = useAttended(({ meetings }) => meetings.find(({ id }) => id === meetingId));
+  const attended = useAttendedMeeting(meetingId);
   const guest = kind === 'record' && attended;
   const Page = PAGES[kind];
   const rejoin = guest && record.name === 'kept' && record.meeting.state === 'live' && (

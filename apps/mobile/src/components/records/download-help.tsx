@@ -17,7 +17,7 @@ export function DownloadHelp({ handed }: { handed: Handed | undefined }) {
   return (
     <View className="gap-1">
       <Banner message={t('help.nothingSaved', { minutes: TICKET_MINUTES })} />
-      <View className="flex-row flex-wrap justify-end">
+      <View className="flex-row flex-wrap justify-center">
         <Button
           compact
           variant="plain"

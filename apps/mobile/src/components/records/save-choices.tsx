@@ -31,6 +31,7 @@ export function SaveChoices(props: Props) {
   const { as, handed } = useSaving(props);
   return (
     <View className="gap-2">
+      <DownloadHelp handed={handed} />
       <Button variant="outline" icon="download-outline" label={t('save.everything')} {...as('html')} />
       <Text variant="note" color="muted" className="text-center">
         {t('save.everythingHint')}
@@ -39,7 +40,6 @@ export function SaveChoices(props: Props) {
         <Button compact variant="plain" icon="document-text-outline" label={t('save.text')} {...as('txt')} />
         <Button compact variant="plain" icon="film-outline" label={t('save.vtt')} {...as('vtt')} />
       </View>
-      <DownloadHelp handed={handed} />
     </View>
   );
 }

@@ -24,11 +24,21 @@ export const useAttended = create<{ meetings: Attended[] }>()(
 /** Where the secure store keeps the seat's token. */
 export const tokenKeyOf = (id: string): string => `mvm.attended.${id}`;
 
-/** Without `id`, all of them. */
-export function forgetAttended(id?: string): void {
-  const { meetings } = useAttended.getState();
-  const gone = meetings.filter((meeting) => !id || meeting.id === id);
-  if (gone.length === 0) return;
-  useAttended.setState({ meetings: meetings.filter((meeting) => !gone.includes(meeting)) });
-  void Promise.allSettled(gone.map(async (meeting) => secureStorage.removeItem(tokenKeyOf(meeting.id))));
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** One change at a time, each to the list as it is stored, since another tab may have added to it. */
+export function changeAttended(change: (meetings: Attended[]) => Attended[] | Promise<Attended[]>): void {
+  lastChange = lastChange
+    .then(() => useAttended.persist.rehydrate())
+    .then(async () => useAttended.setState({ meetings: await change(useAttended.getState().meetings) }))
+    // A meeting matters more than remembering it.
+    .catch(() => undefined);
 }
+
+/** Without `id`, all of them. */
+export const forgetAttended = (id?: string): void =>
+  changeAttended(async (meetings) => {
+    const gone = meetings.filter((meeting) => !id || meeting.id === id);
+    await Promise.allSettled(gone.map(async (meeting) => secureStorage.removeItem(tokenKeyOf(meeting.id))));
+    return meetings.filter((meeting) => !gone.includes(meeting));
+  });

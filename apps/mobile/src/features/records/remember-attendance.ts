@@ -1,18 +1,16 @@
 import type { Call } from '@/features/call/state/call';
 import type { Outcome, Seat } from '@/features/call/state/call-state';
 import { secureStorage } from '@/services/storage';
-import { forgetAttended, tokenKeyOf, useAttended } from './attended';
+import { changeAttended, forgetAttended, tokenKeyOf } from './attended';
 
 const LEAVES_NO_RECORD: Outcome[] = ['removed', 'deleted', 'rehearsal'];
 
-async function remember(server: string, { token, meeting: { id, code, title } }: Seat) {
-  const joinedAt = new Date().toISOString();
-  await secureStorage.setItem(tokenKeyOf(id), token);
-  // Another tab may have added one.
-  await useAttended.persist.rehydrate();
-  useAttended.setState(({ meetings }) => ({
-    meetings: [{ id, server, code, title, joinedAt }, ...meetings.filter((other) => other.id !== id)],
-  }));
+function remember(server: string, { token, meeting: { id, code, title } }: Seat): void {
+  changeAttended(async (meetings) => {
+    await secureStorage.setItem(tokenKeyOf(id), token);
+    const joinedAt = new Date().toISOString();
+    return [{ id, server, code, title, joinedAt }, ...meetings.filter((other) => other.id !== id)];
+  });
 }
 
 /**
@@ -27,7 +25,6 @@ export function rememberAttendance({ store }: Call, server: string): void {
     const { seat } = phase;
     if (seat.token === noted?.token || seat.projects || seat.self.role === 'host') return;
     noted = seat;
-    // The meeting matters more than remembering it.
-    remember(server, seat).catch(() => undefined);
+    remember(server, seat);
   });
 }

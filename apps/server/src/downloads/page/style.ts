@@ -14,19 +14,22 @@ p { margin: .25rem 0; white-space: pre-wrap }
 ul, ol { margin: .25rem 0; padding: 0 }
 li { margin-inline-start: 1.5rem }
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
-th, td { padding: 0 .5rem; text-align: start; vertical-align: top }
-thead th { padding-block: .25rem; color: var(--muted); font-size: .875rem }
+th, td { text-align: start; vertical-align: top }
+thead th { padding: .25rem .75rem; color: var(--muted); font-size: .875rem }
 tbody { border-top: 1px solid var(--line); break-inside: avoid }
 tbody th { padding: .5rem 0 0; font-size: .875rem }
-td { padding: 0 .5rem .5rem 0 }
-td p { padding-inline-start: .5rem; border-inline-start: 3px solid transparent }
+td { padding: 0 .5rem .5rem }
+td:first-child { padding-left: 0 }
+td p { padding-inline: .5rem; border-inline-start: 3px solid transparent }
 td .original { border-color: var(--primary) }
+.mark { display: inline-block }
 .time, .mark, .aside { color: var(--muted); font-size: .875rem; font-weight: 400 }
 @media screen and (max-width: 40rem) {
   thead { display: none }
   table, tbody, tr, th, td { display: block }
   tbody { padding-bottom: .5rem }
   td { padding: 0 }
+  td p { margin-block: .5rem }
 }
 @page { margin: 16mm }
 @media print { html { font-size: 10pt } body { max-width: none; padding: 0 } }
