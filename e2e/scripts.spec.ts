@@ -43,6 +43,10 @@ test('Arabic runs right to left around names, numbers and Latin words', async ({
   await send(page, text);
   expect(await fromLeftToRight(page.getByTestId('chat-text'), words)).toEqual(order);
 
+  meeting.say(2, 'Ask عمر 25 times', { sourceLanguage: 'en', translations: { ar: 'على +81 90 1234 الآن' } });
   await button(page, 'Subtitles').click();
-  expect(await fromLeftToRight(page.getByTestId('transcript-line'), words)).toEqual(order);
+  const call = page.getByTestId('transcript-line').filter({ hasText: '1234' });
+  expect(await fromLeftToRight(call, ['على', '1234', '90', '81'])).toEqual(['81', '90', '1234', 'على']);
+  expect(await fromLeftToRight(call, ['25', 'عمر'])).toEqual(['عمر', '25']);
+  expect(await fromLeftToRight(page.getByTestId('transcript-line').filter({ hasText: 'Zoom' }), words)).toEqual(order);
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { directionOf, isolate, isolated, marked } from './direction';
+import { directionOf, isolate, isolated, marked, withNumbersInPlace } from './direction';
 
 it.each([
   ['Zoom لا يعمل اليوم', undefined, 'rtl'],
@@ -15,6 +15,15 @@ it('marks only the paragraphs whose first letter would mislead', () => {
   expect(marked('مرحبا\n3 Zoom لا\n\n200 وحدة', 'rtl')).toBe('مرحبا\n\u200f3 Zoom لا\n\n200 وحدة');
   expect(marked('محمد will\nsend it', 'ltr')).toBe('\u200eمحمد will\nsend it');
 });
+
+it.each([
+  ['Ask عمر 25 questions', 'ltr', 'Ask عمر\u200e 25 questions'],
+  ['He said لدينا 200 وحدة today', 'ltr', 'He said لدينا 200 وحدة today'],
+  ['اتصل على +81 90 1234 الآن', 'rtl', 'اتصل على \u200e+81 90 1234 الآن'],
+  ['Call +81 90 1234', 'ltr', 'Call +81 90 1234'],
+])('keeps the numbers of “%s” in place', (text, direction, placed) =>
+  expect(withNumbersInPlace(text, direction)).toBe(placed),
+);
 
 it('leaves a name’s space outside its isolate, and other names alone', () => {
   expect(isolate('Ann  ', 'ltr')).toBe('\u2066Ann\u2069  ');

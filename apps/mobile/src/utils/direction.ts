@@ -25,10 +25,23 @@ export function directionOf(text: string, language?: string): Direction {
   return words.filter(hasRightToLeft).length * 2 >= words.length ? 'rtl' : 'ltr';
 }
 
-/** Opens with a mark each paragraph whose first letter would give it the other direction. */
+/** A number that follows a right-to-left word, with no other such word after it. */
+const NUMBER_AFTER = new RegExp(
+  `(${RIGHT_TO_LEFT.source})(?=[ ,]+\\d[\\d ,.:]*(?![\\d ,.:]|${RIGHT_TO_LEFT.source}))`,
+  'g',
+);
+const PHONE_NUMBER = /\+\d[\d ()-]{5,}/g;
+
+/** Unmarked, "ask عمر 25 questions" shows the number first, and the groups of "+81 90 1234" are reversed in Arabic. */
+export const withNumbersInPlace = (text: string, direction: Direction): string =>
+  direction === 'rtl'
+    ? text.replace(PHONE_NUMBER, `${DIRECTION_MARKS.ltr}$&`)
+    : text.replace(NUMBER_AFTER, `$1${DIRECTION_MARKS.ltr}`);
+
+/** Opens with a mark each paragraph whose first letter would give it the other direction, and places numbers. */
 export function marked(text: string, direction: Direction): string {
   if (direction === 'ltr' && !hasRightToLeft(text)) return text;
-  return text.replace(/^.+/gm, (paragraph) =>
+  return withNumbersInPlace(text, direction).replace(/^.+/gm, (paragraph) =>
     hasRightToLeft(LETTER.exec(paragraph)?.[0] ?? '') === (direction === 'rtl')
       ? paragraph
       : DIRECTION_MARKS[direction] + paragraph,
@@ -38,7 +51,7 @@ export function marked(text: string, direction: Direction): string {
 /** Keeps its words in their own order, and those around it in theirs. A space after it belongs to those. */
 export function isolate(text: string, direction: Direction): string {
   const words = text.trimEnd();
-  return ISOLATES[direction] + words + ISOLATES.end + text.slice(words.length);
+  return ISOLATES[direction] + withNumbersInPlace(words, direction) + ISOLATES.end + text.slice(words.length);
 }
 
 /** A name or title among the interface's words. A browser looks into an isolate for the first letter, hence the mark. */

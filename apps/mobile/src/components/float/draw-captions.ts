@@ -2,7 +2,7 @@ import { COLORS } from '@/config/theme';
 import { captionFont } from '@/features/captions/roll/caption-font';
 import { runsOf, type Run } from '@/features/captions/roll/runs';
 import { rowsOf, SMALL, type Word } from '@/features/captions/roll/words';
-import { directionOf, type Direction } from '@/utils/direction';
+import { directionOf, withNumbersInPlace, type Direction } from '@/utils/direction';
 
 const FONT_SIZE = 54;
 const ROW_HEIGHT = 72;
@@ -39,7 +39,12 @@ function write(pen: CanvasRenderingContext2D, runs: readonly Run[], direction: D
   let used = 0;
   for (const { kind, text, direction: own } of runs) {
     Object.assign(pen, PENS[kind], { direction: own, textAlign: direction === 'rtl' ? 'right' : 'left' });
-    pen.fillText(text.trimEnd(), MARGIN + (direction === 'rtl' ? room - used : used), baseline, room - used);
+    pen.fillText(
+      withNumbersInPlace(text.trimEnd(), own),
+      MARGIN + (direction === 'rtl' ? room - used : used),
+      baseline,
+      room - used,
+    );
     used += pen.measureText(text).width;
   }
 }

@@ -3,7 +3,14 @@ import { Platform, StyleSheet, Text as NativeText, type StyleProp, type TextProp
 import { useFont } from '@/config/fonts';
 import { TYPE, type ColorName } from '@/config/theme';
 import { useFontScale, useTheme } from '@/hooks';
-import { DIRECTION_MARKS, directionOf, hasRightToLeft, marked, type Direction } from '@/utils/direction';
+import {
+  DIRECTION_MARKS,
+  directionOf,
+  hasRightToLeft,
+  marked,
+  withNumbersInPlace,
+  type Direction,
+} from '@/utils/direction';
 import { leadingOf, withRoomFor } from '@/utils/leading';
 import { TextScaleLimit } from './bar-text';
 import { useTitleRef } from './titles';
@@ -28,11 +35,12 @@ function enlarged({ fontSize = 0, lineHeight = 0 }: TextStyle, scale: number): T
 }
 
 /** Android has no setting for a text's direction. */
-function withMark(children: ReactNode, direction: Direction): ReactNode {
-  if (typeof children === 'string') return marked(children, direction);
+function withMarks(children: ReactNode, direction: Direction): ReactNode {
+  if (typeof children === 'string') return (WEB ? withNumbersInPlace : marked)(children, direction);
+  if (WEB || direction === 'ltr') return children;
   return (
     <>
-      {direction === 'rtl' && DIRECTION_MARKS.rtl}
+      {DIRECTION_MARKS.rtl}
       {children}
     </>
   );
@@ -58,7 +66,7 @@ export function Text({ variant = 'body', color = 'text', lang, dir, style, child
   const language = WEB ? { lang, dir: direction } : { accessibilityLanguage: lang };
   return (
     <NativeText ref={ref} {...language} maxFontSizeMultiplier={limit} {...rest} style={styles}>
-      {direction && !WEB ? withMark(children, direction) : children}
+      {direction ? withMarks(children, direction) : children}
     </NativeText>
   );
 }

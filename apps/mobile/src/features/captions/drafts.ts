@@ -1,4 +1,4 @@
-import { type CaptionLine, LANGUAGE_CODES, LANGUAGES } from '@mvm/protocol';
+import { type CaptionLine, LANGUAGE_CODES, sentenceGap } from '@mvm/protocol';
 import type { CaptionEntry } from './caption-log';
 
 type Drafts = CaptionEntry['drafts'];
@@ -11,7 +11,7 @@ export function draftsOf(line: CaptionLine, known: CaptionEntry | undefined, add
   if (line.corrected || line.withdrawn) return {};
   const [drafts, more] = [shownOf(known), shownOf(added)];
   for (const code of LANGUAGE_CODES) {
-    if (drafts[code] && more[code]) drafts[code] += (LANGUAGES[code].spaced ? ' ' : '') + more[code];
+    if (drafts[code] && more[code]) drafts[code] += sentenceGap(code) + more[code];
   }
   return drafts;
 }

@@ -1,4 +1,4 @@
-import { LANGUAGES, type LanguageCode } from '@mvm/protocol';
+import { sentenceGap, type LanguageCode } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { useCall, useCaptions } from '@/features/call/hooks/use-call';
@@ -26,7 +26,7 @@ export function useParagraphs(language: LanguageCode): Paragraph[] {
     paragraphs.push({
       speakerId,
       name: names.get(speakerId) ?? t('captions.unknownSpeaker'),
-      text: [before, text].filter(Boolean).join(LANGUAGES[language].spaced ? ' ' : ''),
+      text: [before, text].filter(Boolean).join(sentenceGap(language)),
       tail: awaited?.text ?? '',
     });
   }
