@@ -25,6 +25,7 @@ import type { Metrics } from './monitoring/metrics.ts';
 import { addNotes } from './notes/notes.ts';
 import { participantEvents } from './participants/events.ts';
 import { joinRoute } from './participants/join.ts';
+import { askForLanguages } from './participants/language-requests.ts';
 import { identifyMember, memberOfHash } from './participants/members.ts';
 import { Presence } from './participants/presence.ts';
 import { Roster } from './participants/roster.ts';
@@ -100,6 +101,7 @@ export async function addFeatures(app: FastifyInstance, platform: Platform, opti
   joinRoute(platform, api, { accounts, meetings, lookUpCode, roster, seatTokens, presence });
   participantRoutes(api, roster.store);
   participantEvents(platform.clock, api, meetings, roster);
+  askForLanguages(api, { meetings, roster, translated: () => captioner.languages() });
   leaveOnSignOut(platform, { roster, seatTokens, presence });
 
   const rooms = new Rooms(platform, livekit, meetings.store, roster.store, seatTokens);

@@ -3,7 +3,6 @@ import { requireLanguage } from '../meetings/rules.ts';
 import type { Api } from '../platform/api.ts';
 import type { Clock } from '../platform/clock.ts';
 import { giveTheFloor } from './floor.ts';
-import { askForLanguages } from './language-requests.ts';
 import { passControl } from './presenter.ts';
 import type { Roster } from './roster.ts';
 
@@ -40,6 +39,5 @@ export function participantEvents(clock: Clock, api: Api, meetings: Meetings, ro
   });
 
   giveTheFloor(clock, api, meetings, roster);
-  askForLanguages(api, meetings, roster);
   passControl(api, meetings, roster);
 }

@@ -58,3 +58,10 @@ test('a request goes when it is taken back, or its asker leaves', async () => {
   const { participants } = (await mvm.connect(host)).snapshot;
   expect(participants.filter(({ asksFor }) => asksFor).map(({ id }) => id)).toEqual([guests[2].participant.id]);
 });
+
+test('a language that the translators don’t declare is neither asked for nor added', async () => {
+  const { mvm, host, guests } = await call();
+  mvm.captioner.declared = ['en', 'ja', 'ko'];
+  expect(await guests[0].send('language.ask', { language: 'sv' })).toMatchObject({ code: 'invalid_request' });
+  expect(await host.send('language.add', { language: 'sv' })).toMatchObject({ code: 'invalid_request' });
+});

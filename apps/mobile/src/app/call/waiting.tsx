@@ -1,4 +1,4 @@
-import { isBeforeStart, type Meeting } from '@mvm/protocol';
+import { isWellBeforeStart, type Meeting } from '@mvm/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,10 +17,9 @@ import { useScreenOn } from '@/hooks/use-screen-on';
 import { dateLocale } from '@/utils/date-locale';
 import { formatStart } from '@/utils/format-time';
 
-function StartTime({ meeting, startAt }: { meeting: Meeting; startAt: string }) {
+function StartTime({ meeting, startAt, isEarly }: { meeting: Meeting; startAt: string; isEarly: boolean }) {
   const { t, i18n } = useTranslation(['call', 'app']);
   const { addToCalendar } = useInvite(meeting);
-  const [isEarly] = useState(() => isBeforeStart(meeting, Date.now()));
   const time = formatStart(startAt, dateLocale(i18n.language));
   return (
     <View className="items-center gap-1">
@@ -52,6 +51,9 @@ export function WaitingScreen({ seat, awaiting }: { seat: Seat; awaiting: 'start
   const [leaving, setLeaving] = useState(false);
   const start = useAction(() => call.startMeeting());
   const canStart = self.role === 'host' && awaiting === 'start';
+  const [arrivedAtMs] = useState(() => Date.now());
+  const isEarly = awaiting === 'start' && isWellBeforeStart(meeting, arrivedAtMs);
+  const guestHint = isEarly ? 'waiting.earlyHint' : (`waiting.${awaiting}Hint` as const);
   const cannotCapture = useCannotCapture();
   // With no sound to keep it running, iOS would suspend the app as the screen locked, and the guest would miss the start.
   useScreenOn();
@@ -71,9 +73,11 @@ export function WaitingScreen({ seat, awaiting }: { seat: Seat; awaiting: 'start
       <Notice
         icon={awaiting === 'start' ? 'time-outline' : 'hourglass-outline'}
         title={t(`waiting.${awaiting}`)}
-        message={t(canStart ? 'waiting.hostHint' : `waiting.${awaiting}Hint`)}
+        message={t(canStart ? 'waiting.hostHint' : guestHint)}
       >
-        {awaiting === 'start' && meeting.startAt && <StartTime meeting={meeting} startAt={meeting.startAt} />}
+        {awaiting === 'start' && meeting.startAt && (
+          <StartTime meeting={meeting} startAt={meeting.startAt} isEarly={isEarly} />
+        )}
         {!cannotCapture && !justReads && !projects && (
           <View className="flex-row gap-3 pt-3">
             <DeviceToggle kind="microphone" size={52} />

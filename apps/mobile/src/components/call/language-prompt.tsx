@@ -21,7 +21,14 @@ function Request({ language, by }: { language: LanguageCode; by: Participant[] }
   useTapGuard();
   return (
     <Prompt text={number === 1 ? t('language.oneAsks', { person, name }) : t('language.manyAsk', { number, name })}>
-      <IconButton icon="close" label={t('language.declineName', { name })} onPress={decline.run} />
+      <Button
+        compact
+        variant="plain"
+        label={t('language.decline')}
+        accessibilityLabel={t('language.declineName', { name })}
+        busy={decline.busy}
+        onPress={decline.run}
+      />
       <Button
         compact
         label={t('language.add')}

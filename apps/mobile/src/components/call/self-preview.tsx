@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BarText, Button, Text } from '@/components/ui';
 import { useCallSession, useDevices } from '@/features/call/hooks/use-call';
+import { useLackedLanguage } from '@/features/call/hooks/use-language-wish';
 import { useTheme } from '@/hooks';
 import { Avatar } from './avatar';
 import { CameraPreview } from './camera-preview';
@@ -12,6 +13,7 @@ import { MicMeter } from './mic-meter';
 /** What the rest of Pre-join needs of the window's height, so that the caption language is in view without scrolling. */
 const REST_OF_PAGE = 400;
 const NAME_FIELD = 90;
+const LANGUAGE_NOTICE = 80;
 const HEIGHT = { least: 168, tall: 240, most: 360 };
 
 /** One's own picture, with `children` as buttons over it. */
@@ -22,7 +24,8 @@ export function SelfPreview({ children }: { children: ReactNode }) {
   const camera = useDevices((state) => state.camera.status);
   const unasked = useDevices((state) => camera === 'unasked' || state.microphone.status === 'unasked');
   const { top, bottom } = useSafeAreaInsets();
-  const spare = useWindowDimensions().height - top - bottom - REST_OF_PAGE - (entry.asksName ? NAME_FIELD : 0);
+  const extras = (entry.asksName ? NAME_FIELD : 0) + (useLackedLanguage() ? LANGUAGE_NOTICE : 0);
+  const spare = useWindowDimensions().height - top - bottom - REST_OF_PAGE - extras;
   const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, spare));
   // In a low picture a row of buttons would cover the face, so they stand at its side.
   const tall = height >= HEIGHT.tall;
