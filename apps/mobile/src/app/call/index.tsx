@@ -13,7 +13,7 @@ import { MeetingScreen } from './meeting';
 import { PrejoinScreen } from './prejoin';
 import { WaitingScreen } from './waiting';
 
-export { AttendedList, HostRecord, RecordsScreen } from './records';
+export { RecordsScreen } from './records';
 export { TermsScreen } from './terms';
 
 interface Props {

@@ -73,7 +73,7 @@ export function SubtitlesPane({ meeting, openAt, onMissed, onOptions, onCorrect,
           <CaptionStatus floats />
         </View>
       </View>
-      <SaveSheet visible={saving} meeting={meeting} onClose={() => setSaving(false)} />
+      <SaveSheet visible={saving} onClose={() => setSaving(false)} />
     </Pane>
   );
 }

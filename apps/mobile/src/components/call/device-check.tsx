@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text } from '@/components/ui';
 import { useCannotCapture } from '@/features/call/hooks/use-cannot-capture';
+import { hasWebRtc } from '@/utils/browser';
 import { DeviceBanner } from './device-banner';
 import { DevicePicker } from './device-picker';
 import { DeviceToggle } from './device-toggle';
@@ -12,7 +13,7 @@ const CONTROL = 48;
 
 /** One's own picture and devices on Pre-join, or what to do in a browser that has none. */
 export function DeviceCheck() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['app', 'call']);
   if (useCannotCapture()) {
     return (
       <Card role="status" className="gap-3">
@@ -22,6 +23,7 @@ export function DeviceCheck() {
             {t('join.cannotCapture')}
           </Text>
         </View>
+        {!hasWebRtc() && <Text variant="original">{t('call:builtIn.readOnly')}</Text>}
         <WaysToBrowser />
       </Card>
     );

@@ -6,6 +6,7 @@ import { useHand } from '@/features/call/hooks/use-hand';
 import { useSound } from '@/features/call/hooks/use-sound';
 import { useFloat } from '@/features/float/use-float';
 import { useLargeText } from '@/hooks';
+import { hasWebRtc } from '@/utils/browser';
 import { SoundOutputButton } from './sound-output-button';
 import { Badge, ToolbarButton } from './toolbar-button';
 
@@ -64,12 +65,14 @@ export function MoreButton({ onProjector }: { onProjector: () => void }) {
           hint={t('projector.hint')}
           onPress={closing(onProjector)}
         />
-        <Row
-          icon={sound.isOn ? 'volume-mute-outline' : 'volume-medium-outline'}
-          label={sound.label}
-          hint={t('sound.hint')}
-          onPress={closing(sound.toggle)}
-        />
+        {hasWebRtc() && (
+          <Row
+            icon={sound.isOn ? 'volume-mute-outline' : 'volume-medium-outline'}
+            label={sound.label}
+            hint={t('sound.hint')}
+            onPress={closing(sound.toggle)}
+          />
+        )}
         {Platform.OS !== 'web' && (
           <View className="flex-row items-center gap-3">
             <SoundOutputButton size={44} />
