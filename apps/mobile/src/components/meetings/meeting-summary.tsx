@@ -54,10 +54,17 @@ export function MeetingSummary({ meeting: { title, state, startAt, repeats, lang
         <Icon inText name="language-outline" size={16} color="muted" />
         <View className="flex-1 flex-row flex-wrap gap-x-2">
           {languages.map((code, index) => (
-            <Text key={code} variant="original" color="muted" lang={code}>
-              {LANGUAGES[code].nativeName}
-              {index < languages.length - 1 && '  ·'}
-            </Text>
+            <View key={code} className="flex-row items-baseline gap-2">
+              <Text variant="original" color="muted" lang={code}>
+                {LANGUAGES[code].nativeName}
+              </Text>
+              {/* Inside a right-to-left name, it would come out on the wrong side. */}
+              {index < languages.length - 1 && (
+                <Text variant="original" color="muted">
+                  ·
+                </Text>
+              )}
+            </View>
           ))}
         </View>
       </View>
