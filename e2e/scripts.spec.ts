@@ -35,18 +35,20 @@ test('Arabic runs right to left around names, numbers and Latin words', async ({
   const row = page.getByTestId('caption-row');
   await expect(row).toContainText('Aiko');
   await expect(row).toContainText(text);
-  expect(await fromLeftToRight(row, ['Aiko', ...words])).toEqual([...order, 'Aiko']);
+  await expect.poll(() => fromLeftToRight(row, ['Aiko', ...words])).toEqual([...order, 'Aiko']);
 
   await button(page, 'Chat').click();
   await composer(page).fill(text);
   await expect(composer(page)).toHaveCSS('direction', 'rtl');
   await send(page, text);
-  expect(await fromLeftToRight(page.getByTestId('chat-text'), words)).toEqual(order);
+  await expect.poll(() => fromLeftToRight(page.getByTestId('chat-text'), words)).toEqual(order);
 
   meeting.say(2, 'Ask عمر 25 times', { sourceLanguage: 'en', translations: { ar: 'على +81 90 1234 الآن' } });
   await button(page, 'Subtitles').click();
   const call = page.getByTestId('transcript-line').filter({ hasText: '1234' });
-  expect(await fromLeftToRight(call, ['على', '1234', '90', '81'])).toEqual(['81', '90', '1234', 'على']);
-  expect(await fromLeftToRight(call, ['25', 'عمر'])).toEqual(['عمر', '25']);
-  expect(await fromLeftToRight(page.getByTestId('transcript-line').filter({ hasText: 'Zoom' }), words)).toEqual(order);
+  await expect.poll(() => fromLeftToRight(call, ['على', '1234', '90', '81'])).toEqual(['81', '90', '1234', 'على']);
+  await expect.poll(() => fromLeftToRight(call, ['25', 'عمر'])).toEqual(['عمر', '25']);
+  await expect
+    .poll(() => fromLeftToRight(page.getByTestId('transcript-line').filter({ hasText: 'Zoom' }), words))
+    .toEqual(order);
 });
