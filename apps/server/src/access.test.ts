@@ -101,7 +101,7 @@ const SPOILERS = [
   ['endMeeting', 'deleteAccount'],
   ['meetAgain', 'deleteMeeting'],
   ['presenter.set', 'participant.admit', 'participant.leave'],
-  ['removeFile', 'participant.remove', 'participant.restore'],
+  ['removeFile', 'participant.restore', 'participant.remove'],
 ];
 
 function inputOf(name, { meeting, username, file, line, callers: { attendee, waiting, declined } }, noteVersion) {
