@@ -101,6 +101,6 @@ export default defineConfig(
     'captions',
     'captions/testing',
   ),
-  mayImport('apps/mobile', 'protocol', 'protocol/(chinese|fold|note|terms|transcript)'),
+  mayImport('apps/mobile', 'protocol', 'protocol/(chinese|fold|invitation-wording|note|terms|transcript)'),
   mayImport('apps/mobile/src/testing', 'protocol', 'protocol/(note|schemas)'),
 );
