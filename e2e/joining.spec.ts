@@ -107,7 +107,8 @@ test('a browser that can’t capture says so, and offers another browser, the co
   await test.step('WeChat, with no WebRTC and no way out, gives the steps and the code, and lets in to read', async () => {
     const page = await visitAs(`${IPHONE} MicroMessenger/8.0.49`, () => {
       // The media library would put the first back from the second.
-      for (const name of ['RTCPeerConnection', 'webkitRTCPeerConnection']) delete window[name];
+      delete window.RTCPeerConnection;
+      delete window.webkitRTCPeerConnection;
     });
     await openLink(page, code, 'Yuki');
     for (const text of [cannotCapture, 'copy the link into Chrome or Safari', formatCode(code)]) {

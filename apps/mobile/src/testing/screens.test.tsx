@@ -220,7 +220,10 @@ describe('in the call', () => {
     shows('Plan.pdf');
     await tap(/^Open Plan/);
     // Expo's file system in memory writes the address in place of the bytes.
-    expect(await sharedFile()).toMatchObject({ mimeType: A_PDF.mimeType, text: `mock:${ORIGIN}${A_PDF.url}` });
+    expect(await sharedFile()).toMatchObject({
+      mimeType: A_PDF.mimeType,
+      text: `mock:${ORIGIN}/downloads/meeting?ticket=one`,
+    });
 
     await tap(/^Shared note/);
     expect(screen.UNSAFE_getByType(WebView).props.source.uri).toContain('editor-page');
