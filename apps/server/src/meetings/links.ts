@@ -30,9 +30,10 @@ export const outlivedBy = (db: Database, time: string) =>
     .selectFrom('meetings as earlier')
     .select('earlier.id')
     .where('earlier.formerCode', 'is not', null)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('meetings as later')
+    .where((earlier) =>
+      earlier.exists(
+        earlier
+          .selectFrom('meetings as later')
           .select('later.id')
           .where((eb) =>
             eb('later.code', '=', eb.ref('earlier.formerCode')).or(
