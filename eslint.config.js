@@ -97,7 +97,7 @@ export default defineConfig(
   mayImport(
     'apps/server',
     'protocol',
-    'protocol/(note|schemas|terms|transcript|verbatim|writing)',
+    'protocol/(invitation-wording|note|schemas|terms|transcript|verbatim|writing)',
     'captions',
     'captions/testing',
   ),
