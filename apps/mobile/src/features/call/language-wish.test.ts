@@ -10,10 +10,10 @@ afterEach(() => vi.useRealTimers());
 const pass = (ms = 1000) => vi.advanceTimersByTimeAsync(ms);
 const host = (changes?) => aParticipant({ id: 'host', role: 'host', ...changes });
 
-async function joinWanting(language, prepare = (_server) => {}) {
+async function joinWanting(language, prepare?) {
   const server = new ScriptedServer();
   server.others = [host()];
-  prepare(server);
+  prepare?.(server);
   const notices = followNotices(server.call, { mute: () => false });
   const wish = followLanguageWish(server.call, notices, language);
   void server.call.join();

@@ -122,7 +122,10 @@ export class Call implements StreamHost {
       const { token, meeting, participant } = await api.join(this.state.captionLanguage);
       if (abandoned()) return;
       // The one that they meant to go back to is over, and the link has passed to the next.
-      if (this.held && !isSameSitting(this.held, meeting)) return this.finish('ended');
+      if (this.held && !isSameSitting(this.held, meeting)) {
+        this.finish('ended');
+        return;
+      }
       const purpose = projects ? { projects } : readsOnly && { justReads: true };
       this.store.setState({ phase: phaseOfSeat({ token, meeting, self: participant, ...purpose }) });
       // Side by side with the socket, as hearing the others needs nothing from it.
