@@ -2,6 +2,6 @@
 import 'intl-pluralrules';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 
-// Nor has it Web Crypto, with which `ics` draws an id for every calendar entry, even one that brings its own.
+// Nor has it Web Crypto, with which LiveKit's client draws ids.
 const runtime: { crypto?: object } = globalThis;
 runtime.crypto ??= { getRandomValues, randomUUID };
