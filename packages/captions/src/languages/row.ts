@@ -47,8 +47,8 @@ interface Known {
 export interface Row {
   /** Whisper's prompt. It punctuates as this does, and without one leaves most Chinese and Japanese bare. */
   seed: string;
-  /** Twice the fastest speech, so that only a loop reaches it. For scripts that Whisper spells in pieces of letters. */
-  maxTokensPerSecond?: number;
+  /** Models spell some scripts in pieces of letters. Limits on tokens are this many times as high for them. */
+  tokenFactor?: number;
   /** Languages that Whisper or the chat's detector takes this one for, and whose speakers understand it. */
   kin?: string[];
 

@@ -3,7 +3,7 @@ import type { Row } from '../row.ts';
 
 export const hi: Row = {
   seed: 'हाँ, यह सही है। तो, आगे बढ़ते हैं।',
-  maxTokensPerSecond: 40,
+  tokenFactor: 3,
   kin: ['ur'],
   fullStop: '।',
   closesWith: 'end',

@@ -2,7 +2,7 @@ import type { Row } from '../row.ts';
 
 export const th: Row = {
   seed: 'ใช่ครับ ถูกต้อง เรามาต่อกันเลย',
-  maxTokensPerSecond: 30,
+  tokenFactor: 2,
   fullStop: '',
   closingWord: /(?:ครับ|ค่ะ|คะ)$/u,
   closesWith: 'end',

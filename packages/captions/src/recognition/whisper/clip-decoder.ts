@@ -6,7 +6,7 @@ import { logProbability, softmax } from './softmax.ts';
 import { bonusFor, TermBias, type TermTries } from './term-bias.ts';
 import type { Vocabulary } from './vocabulary.ts';
 
-/** Twice the fastest speech, so that only a loop reaches it. A language's row may ask for more. */
+/** Twice the fastest speech, so that only a loop reaches it. */
 const MAX_TOKENS_PER_SECOND = 15;
 /** Half of the decoder's positions, as in Whisper's own decoding. */
 const MAX_TOKENS = 224;
@@ -29,7 +29,7 @@ export class ClipDecoder {
   /** It is written by the passes that follow. */
   begin(brief: Omit<Brief, 'limit' | 'bias'>): Hypothesis {
     const { vocabulary, tries, terms, audioMs } = this.parts;
-    const rate = RULES[languageOfTag(brief.language) ?? 'en'].maxTokensPerSecond ?? MAX_TOKENS_PER_SECOND;
+    const rate = MAX_TOKENS_PER_SECOND * (RULES[languageOfTag(brief.language) ?? 'en'].tokenFactor ?? 1);
     const limit = Math.min(MAX_TOKENS, 10 + (rate * audioMs) / 1000);
     const bias = new TermBias(tries.of(terms, brief.language), bonusFor(brief.language));
     const hypothesis = new Hypothesis({ ...brief, limit, bias }, vocabulary);

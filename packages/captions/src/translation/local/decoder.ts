@@ -6,6 +6,7 @@ import {
   type Token,
   TokenBias,
 } from 'node-llama-cpp';
+import { RULES } from '../../languages/rules.ts';
 import { type Job, VARIED_SAMPLING, withoutReasoning } from '../engine.ts';
 import { isHopeless } from '../guards/fault.ts';
 import { prefilled } from '../wordings.ts';
@@ -20,7 +21,7 @@ const CONTEXT_TOKENS = 512;
 /** The most that one pass takes, which bounds its memory and the wait after an abort. */
 const PASS_TOKENS = 48;
 /** An answer of more tokens than this, for its source's, has run away. */
-const answerLimit = (sourceTokens: number) => 3 * sourceTokens + 24;
+const answerLimit = (sourceTokens: number, { to }: Job) => (3 * sourceTokens + 24) * (RULES[to].tokenFactor ?? 1);
 
 async function loneTokenMs(sequence: LlamaContextSequence, tokens: Token[]): Promise<number> {
   sequence.model.llama.maxThreads = 1;
@@ -64,7 +65,10 @@ export class Decoder {
   async answer(job: Job, signal: AbortSignal): Promise<string | undefined> {
     const { model } = this.context;
     const prompt = this.prompter.prompt(job);
-    const limit = Math.min(answerLimit(this.prompter.plain(prefilled(job)).length), CONTEXT_TOKENS - prompt.length - 2);
+    const limit = Math.min(
+      answerLimit(this.prompter.plain(prefilled(job)).length, job),
+      CONTEXT_TOKENS - prompt.length - 2,
+    );
     if (limit <= 0) return undefined;
     const draft = this.#draftFor(job, limit);
     const tokens: Token[] = [];
