@@ -25,6 +25,8 @@ export interface Numerals {
   andJoinsFigures?: true;
   /** Stands between the ends of a range. */
   to?: string;
+  /** Stand before each end of one, as in "between 3 and 5". */
+  between?: [string, string];
   /** Makes the number after it rough, or a fraction. */
   vague?: string;
   /** Words that only start like a unit, or after a figure mean something else. */

@@ -12,7 +12,7 @@ export const withPlainDigits = (text: string): string =>
   text.replace(/[^\0-\u05ff]/g, (unit) => (DIGIT.test(unit) ? String(valueOf(unit)) : unit));
 
 /** Arabic's vowel signs and stretching, Hindi's dot for foreign sounds, and the dot that Turkish İ leaves in lower case. */
-const OPTIONAL_MARKS = /[\u0640\u064b-\u0652\u0670\u093c\u0307]/g;
+const OPTIONAL_MARKS = /[\u064b-\u0652]|\u0640|\u0670|\u093c|\u0307/g;
 
 /** Letters that writers put for each other. Turkish ı is among them because its capital is I. */
 const ALIKE: Record<string, string> = {

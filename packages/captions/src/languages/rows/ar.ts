@@ -26,6 +26,7 @@ export const ar: Row = {
     and: 'و',
     andJoinsFigures: true,
     to: '[إا]لى|أو',
+    between: ['بين', 'و'],
     metric: 'كيلو|متر|أمتار|سنتي|لتر|كم|كغ|سم',
   },
   currencies: {

@@ -29,6 +29,7 @@ export const de: Row = {
     and: 'und',
     spelling: { point: 'komma', zero: 'null', joins: true, onesFirst: true },
     to: 'bis|oder',
+    between: ['zwischen', 'und'],
     vague: anyOf('paar mehrere einige'),
   },
   plainCurrencies: { USD: 'Dollar', JPY: 'Yen', CNY: 'Yuan' },

@@ -36,6 +36,7 @@ export const en: Row = {
     and: 'and',
     spelling: { point: 'point', zero: 'zero|oh' },
     to: 'to|or',
+    between: ['between', 'and'],
     vague: anyOf('thanks of few several couple'),
   },
   plainCurrencies: { USD: 'dollars', JPY: 'yen', CNY: 'yuan' },

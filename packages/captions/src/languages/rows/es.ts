@@ -29,6 +29,7 @@ export const es: Row = {
     and: 'y',
     spelling: { point: 'coma|punto', zero: 'cero', joins: true },
     to: 'a|o',
+    between: ['entre', 'y'],
     vague: 'vari[oa]s|unos cuantos|por',
     of: {
       word: 'de',

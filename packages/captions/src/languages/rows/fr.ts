@@ -27,6 +27,7 @@ export const fr: Row = {
     and: 'et',
     spelling: { point: 'virgule', zero: 'zéro', teensAfterTens: true },
     to: 'à|ou',
+    between: ['entre', 'et'],
     vague: anyOf('quelques plusieurs pour'),
     // After a figure, "cents" are money.
     notUnits: String.raw`(?<=\d[ -]?)cent`,

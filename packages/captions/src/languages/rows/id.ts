@@ -20,6 +20,7 @@ export const id: Row = {
     units: { 10: 'puluh', 100: 'ratus', 1e3: 'ribu|rb', 1e6: 'juta|jt', 1e9: 'miliar|milyar', 1e12: 'triliun' },
     spelling: { point: 'koma', zero: 'nol', joins: true },
     to: anyOf('sampai hingga atau'),
+    between: ['antara', 'dan'],
     vague: 'beberapa',
   },
   currencies: { USD: 'dolar AS', IDR: 'rupiah' },

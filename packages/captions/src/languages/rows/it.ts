@@ -22,6 +22,7 @@ export const it: Row = {
     and: 'e',
     andJoinsFigures: true,
     to: 'a|o',
+    between: ['tra|fra', 'e'],
     vague: anyOf('qualche alcun[ie] divers[ie] per'),
     // Italian plurals have no ending of their own, so these are the usual things to count.
     of: {

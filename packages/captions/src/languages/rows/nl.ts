@@ -22,6 +22,7 @@ export const nl: Row = {
     spelling: { point: 'komma', zero: 'nul', joins: true, onesFirst: true },
     and: '[eë]n',
     to: 'tot|of|à',
+    between: ['tussen(?: de)?', 'en'],
     vague: anyOf('paar enkele'),
   },
   doubtfulCurrencies: { GBP: 'pond' },

@@ -22,6 +22,7 @@ export const pl: Row = {
       1e12: `${declined('bilion', CASES)}|bln`,
     },
     to: anyOf('do lub albo'),
+    between: ['między', 'a|i'],
   },
   currencies: {
     USD: 'dolar[a-zó]{0,3}',

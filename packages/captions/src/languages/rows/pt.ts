@@ -33,6 +33,7 @@ export const pt: Row = {
     and: 'e',
     andJoinsFigures: true,
     to: 'a|até|ou',
+    between: ['entre', 'e'],
     vague: anyOf('alguns algumas vári[oa]s por'),
     of: {
       word: 'de',

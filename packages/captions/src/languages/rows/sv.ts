@@ -27,6 +27,7 @@ export const sv: Row = {
     spelling: { point: 'komma', zero: 'noll', joins: true },
     and: 'och',
     to: 'till|eller',
+    between: ['mellan', 'och'],
     vague: anyOf('några flera par'),
   },
   currencies: { SEK: 'kr(?:on(?:a|or))?' },

@@ -13,6 +13,7 @@ export const vi: Row = {
     numbers: { 0.5: 'rưỡi' },
     units: { 100: 'trăm', 1e3: 'nghìn|ngàn', 1e4: 'vạn', 1e6: 'triệu|tr', 1e9: 'tỷ|tỉ' },
     to: anyOf('đến tới hoặc'),
+    between: ['giữa', 'và'],
     notUnits: 'triệu (?:chứng|phú|tập)|t[ỷỉ] (?:lệ|giá|trọng|phú|số|suất)',
     metric: 'mét|lít|héc',
   },

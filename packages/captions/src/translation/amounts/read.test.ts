@@ -47,6 +47,8 @@ test.each([
   ['fr', "1,5 milliard d'euros, quatre-vingt-dix mille, 3 M€", '1500000000EUR 90000 3000000EUR'],
   ['es', '3 mil millones de dólares, mil euros, un millón y medio', '3000000000USD 1000EUR 1500000'],
   ['pt', 'dois milhões e quinhentos mil dólares, 2 milhões e 500 mil, 3 bilhões', '2500000USD 2500000 3000000000'],
+  ['pt', 'entre 3 e 5 milhões de euros', '3000000EUR 5000000EUR'],
+  ['en', 'between $3 and $5 million, or one million, two billion', '3000000USD 5000000USD 1000000 2000000000'],
   ['pt', 'R$ 1.500,50 ou um milhão e meio de euros', '1500.5BRL 1500000EUR'],
   ['it', 'duecentomila euro, un milione e mezzo di dollari, 30 mila', '200000EUR 1500000USD 30000'],
   [

@@ -26,7 +26,7 @@ const MYRIAD = 10_000;
 /** A rough number, an ordinal, a weekday, a fraction or a saying. */
 const LOOSE_BEFORE = /([数數几幾何上第周週]|星期|礼拜|[수몇제] ?)$/;
 /** What follows is the end of a fraction or a decimal that can't be read whole, as in "1/2 million". */
-const IN_FRACTION = /(\d\/|\b(point|komm?a|v[ií]rg[uo]l[ea]|coma) |[\d일이삼사오육칠팔구십] ?점 ?)$/i;
+const IN_FRACTION = /(\d\/|[\d일이삼사오육칠팔구십] ?점 ?)$/i;
 /** What follows names something, however it is grouped. */
 const LABEL = /([a-z]-|#|\b(versi[oó]n|n[or°º]\.?|rooms?|raum|sizes|chapter|kapitel|section|art\.) )$/i;
 const ROUGH_RANGE = /^[一二两三四五六七八九]{2}[十百千万萬亿億]/;
@@ -51,10 +51,8 @@ export const narrowed = (text: string): string =>
     ),
   ).replace(/[٫٬İ]|(?<=\d)،(?=\d{3})/g, (mark) => PLAIN_FORMS[mark] ?? mark);
 
-function followsVagueWord(before: string, language: LanguageCode): boolean {
-  const { vague } = RULES[language].numerals;
-  return !!vague && new RegExp(`(?<![a-z])(?:${vague}) $`, 'i').test(before);
-}
+/** Whether a text ends with one of a row's words and a space. */
+const endsWith = (text: string, words?: string) => !!words && new RegExp(`(?<![a-z])(?:${words}) $`, 'i').test(text);
 
 export const isYear = ({ value, currency }: Pick<Quantity, 'value' | 'currency'>): boolean =>
   !currency && Number.isInteger(value) && value >= 1900 && value < 2100;
@@ -62,9 +60,11 @@ export const isYear = ({ value, currency }: Pick<Quantity, 'value' | 'currency'>
 function isSure(text: string, { tokens, first, last }: Compound, language: LanguageCode, currency?: Currency): boolean {
   const [before, after] = [text.slice(Math.max(0, first.start - 16), first.start), text.slice(last.end, last.end + 24)];
   const written = text.slice(first.start, last.end);
+  const { vague, spelling } = RULES[language].numerals;
   const isMoney = currency !== undefined && !currency.isDoubtful;
   if (tokens.some(({ otherwise }) => otherwise)) return false;
-  if (IN_FRACTION.test(before) && (first.kind !== 'figure' || (first.value < 10 && last.kind === 'word'))) return false;
+  const isInFraction = IN_FRACTION.test(before) || endsWith(before, spelling?.point);
+  if (isInFraction && (first.kind !== 'figure' || (first.value < 10 && last.kind === 'word'))) return false;
   // As in 1万数千.
   if (/^[数數几幾][十百千万萬]/.test(after)) return false;
   // A thousandth of an inch.
@@ -83,7 +83,7 @@ function isSure(text: string, { tokens, first, last }: Compound, language: Langu
     return !/^[\d ]+(조|兆)$/.test(written) || language === 'ja';
   }
   if (
-    (LOOSE_BEFORE.test(before) || followsVagueWord(before, language)) &&
+    (LOOSE_BEFORE.test(before) || endsWith(before, vague)) &&
     (first.isUnit || first.kind !== 'word' || /^a /i.test(written))
   )
     return false;
@@ -115,9 +115,17 @@ function quantityOf(text: string, compound: Compound, language: LanguageCode): Q
   return { ...span, atMost, value, readings: [value, ...others], parts, isSure: sure, isLarge, currency };
 }
 
-const TO = /^ ?([~〜–—、-]|から|[到至或]|에서) ?[$€£¥₩]?$/i;
-const AND = /^ (and|und|et|y|e|en|och|dan|và|и|i|ile) [$€£¥₩]?$/i;
-const BETWEEN = /(between|zwischen|entre|tra|fra|tussen|mellan|antara|giữa|между|między) [$€£¥₩]?$/i;
+const TO = '[~〜–—、-]|から|[到至或]|에서';
+const SIGN = '[$€£¥₩]?';
+
+function isRange(before: string, link: string, language: LanguageCode): boolean {
+  const { to = TO, between } = RULES[language].numerals;
+  const linksWith = (words: string) => new RegExp(`^ ?(?:${words}) ?${SIGN}$`, 'i').test(link);
+  return (
+    linksWith(`${TO}|${to}`) ||
+    (!!between && linksWith(between[1]) && endsWith(before.replace(new RegExp(`${SIGN}$`), ''), between[0]))
+  );
+}
 
 /** In "3 to 5 million yen", the first number has the second's currency and units, if these bring it just under it. */
 function asRangeStart(
@@ -128,12 +136,8 @@ function asRangeStart(
   language: LanguageCode,
 ): Quantity {
   const link = text.slice(low.end, high.start);
-  const { to = '(?!)' } = RULES[language].numerals;
-  const isRange =
-    TO.test(link) ||
-    new RegExp(`^ ?(?:${to}) ?[$€£¥₩]?$`, 'i').test(link) ||
-    (AND.test(link) && BETWEEN.test(text.slice(0, low.start)));
-  if (!isRange || !high.isSure || (isYear(low) && link.includes('、'))) return low;
+  if (!isRange(text.slice(0, low.start), link, language) || !high.isSure || (isYear(low) && link.includes('、')))
+    return low;
   const currency = low.currency ?? (high.currency && { ...high.currency, spans: [] });
   let { value } = low;
   for (const unit of tokens.slice(tokens.findLastIndex(({ isUnit }) => !isUnit) + 1).reverse()) {
@@ -164,7 +168,7 @@ function isHalfRead(text: string, found: Found[], index: number, language: Langu
     return isSpelled(b) ? !a.currency && UNREAD_WORDS.test(link) : /^ ?و?$/.test(link);
   };
   const lead = text.slice(Math.max(0, own.start - 16), own.start);
-  return isSpelled(own) || followsVagueWord(lead, language) || areOne(before, own) || areOne(own, next);
+  return isSpelled(own) || endsWith(lead, RULES[language].numerals.vague) || areOne(before, own) || areOne(own, next);
 }
 
 /** Every number in a text, in order, whether in digits, numerals or words. */
