@@ -26,7 +26,7 @@ const ROWS = {
   id: { nativeName: 'Bahasa Indonesia', script: LATIN, spaced: true },
   vi: { nativeName: 'Tiếng Việt', script: LATIN, spaced: true, heardPoorly: true },
   th: { nativeName: 'ไทย', script: /[\u0e01-\u0e4e]/, spaced: false },
-  tr: { nativeName: 'Türkçe', script: LATIN, spaced: true },
+  tr: { nativeName: 'Türkçe', script: LATIN, spaced: true, heardPoorly: true },
   ar: { nativeName: 'العربية', script: /[\u0621-\u06d3]/, spaced: true, rightToLeft: true, heardPoorly: true },
   hi: { nativeName: 'हिन्दी', script: /[\u0900-\u0963]/, spaced: true, heardPoorly: true },
   nl: { nativeName: 'Nederlands', script: LATIN, spaced: true },
