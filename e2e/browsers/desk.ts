@@ -3,6 +3,10 @@ import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+/** A browser that hangs must not keep the programs behind it running. */
+const PATIENCE_MS = 10_000;
 
 export type Desk = Awaited<ReturnType<typeof newDesk>>;
 
@@ -26,7 +30,8 @@ export async function newDesk() {
       return child;
     },
     async clear() {
-      for (const ending of endings) await ending().catch(() => undefined);
+      for (const ending of endings)
+        await Promise.race([ending().catch(() => undefined), sleep(PATIENCE_MS, null, { ref: false })]);
       await rm(home, { recursive: true, force: true, maxRetries: 10 });
     },
   };

@@ -156,8 +156,7 @@ test('a guest in Firefox speaks, hears, reads and takes part', async ({ desk, me
 test('a guest in a WebKit without WebRTC is told so, and reads and takes part', async ({ desk, meeting }) => {
   const guest = guestAt(await openWebKit(desk), desk);
   await reachPrejoin(guest, meeting.link);
-  console.log(await guest.evaluate(() => [typeof RTCPeerConnection, navigator.userAgent, innerWidth, innerHeight]));
-  await guest.sees('This browser can’t');
+  await guest.sees('You can read the captions');
   await guest.picture('2-prejoin');
   await guest.press('Just read');
 

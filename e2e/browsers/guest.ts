@@ -29,6 +29,14 @@ async function placeOf([selector, name]: string[]) {
   return null;
 }
 
+const FIELD = 'input, textarea, [role=textbox]';
+
+/** Runs in the page. */
+function focusedText(selector: string) {
+  const field = document.activeElement.closest<HTMLInputElement>(selector);
+  return field && (field.value ?? field.innerText);
+}
+
 export type Guest = ReturnType<typeof guestAt>;
 
 /** Someone who uses the page with a real pointer and real keys. Names may be cut short. */
@@ -57,8 +65,12 @@ export function guestAt(driver: Driver, desk: Desk) {
     faults: () => driver.evaluate(() => globalThis.faults),
     press: (name: string) => click('button, [role=button], [role=radio], a', name),
     async type(name: string, keys: string) {
-      await click('input, textarea, [role=textbox]', name);
+      // WebKit queues keys and clicks apart, so either could overtake the other.
+      const lastLine = keys.split('\n').at(-1);
+      await click(FIELD, name);
+      await expect.poll(() => driver.evaluate(focusedText, FIELD)).not.toBeNull();
       await driver.type(keys);
+      if (lastLine) await expect.poll(() => driver.evaluate(focusedText, FIELD)).toContain(lastLine);
     },
     async sees(text: string | RegExp, within = 'body') {
       const read = (selector: string) => document.querySelector<HTMLElement>(selector)?.innerText ?? '';

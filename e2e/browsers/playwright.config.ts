@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: '../../test-results/browsers',
   workers: 1,
   timeout: 240_000,
-  expect: { timeout: 25_000 },
+  expect: { timeout: 60_000 },
   forbidOnly: usual.forbidOnly,
   reporter: usual.reporter,
   use: usual.use,

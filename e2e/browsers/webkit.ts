@@ -2,10 +2,13 @@ import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
-import { Builder, Key } from 'selenium-webdriver';
+import { Builder } from 'selenium-webdriver';
 import { findFreePort } from 'selenium-webdriver/net/portprober.js';
 import type { Desk } from './desk.ts';
 import type { Driver } from './guest.ts';
+
+/** In pixels. The browser's toolbar allows no narrower window. */
+const [WIDTH, HEIGHT] = [480, 880];
 
 /** WebKitGTK's own small browser, in a window of a phone's shape, on a display that only this network can reach. */
 export async function openWebKit({ env, start, atEnd }: Desk): Promise<Driver> {
@@ -17,23 +20,36 @@ export async function openWebKit({ env, start, atEnd }: Desk): Promise<Driver> {
   const address = `http://127.0.0.1:${port}`;
   start('WebKitWebDriver', [`--port=${port}`, '--host=127.0.0.1']).stdout.resume();
   await expect(() => fetch(`${address}/status`)).toPass({ timeout: 60_000 });
-  const browser = await new Builder().usingServer(address).withCapabilities({ browserName: 'MiniBrowser' }).build();
+  // Otherwise each command first waits for a page load, which after `pushState` may never be reported.
+  const capabilities = { browserName: 'MiniBrowser', pageLoadStrategy: 'none' };
+  const browser = await new Builder().usingServer(address).withCapabilities(capabilities).build();
   atEnd(() => browser.quit());
-  // WebDriver's own resizing waits for a window manager, and there is none.
-  const resize = 'search --sync --onlyvisible --class MiniBrowser windowsize 390 844'.split(' ');
-  await promisify(execFile)('xdotool', resize, { env, timeout: 60_000 });
-  await expect.poll(() => browser.executeScript('return innerWidth')).toBeLessThan(500);
+
+  // With no window manager, WebDriver's own resizing waits for ever. So the pointer and keys are the display's too.
+  const xdotool = (...args: unknown[]) => promisify(execFile)('xdotool', args.map(String), { env, timeout: 60_000 });
+  await xdotool(
+    'search',
+    '--sync',
+    '--onlyvisible',
+    '--class',
+    'MiniBrowser',
+    'windowsize',
+    WIDTH,
+    HEIGHT,
+    'windowfocus',
+  );
+  await expect.poll(() => browser.executeScript('return innerWidth')).toBe(WIDTH);
+  const toolbarHeight = HEIGHT - (await browser.executeScript('return innerHeight'));
 
   return {
-    goto: (url) => browser.get(url),
+    async goto(url) {
+      await browser.get(url);
+      const state = () => browser.executeScript('return location.protocol + document.readyState');
+      await expect(async () => expect(await state()).toBe('http:complete')).toPass({ timeout: 60_000 });
+    },
     evaluate: (script, argument) => browser.executeScript(script, argument),
-    click: (point) =>
-      browser
-        .actions()
-        .move({ ...point, duration: 0 })
-        .click()
-        .perform(),
-    type: (keys) => browser.switchTo().activeElement().sendKeys(keys.replaceAll('\n', Key.RETURN)),
+    click: ({ x, y }) => xdotool('mousemove', x, y + toolbarHeight, 'click', 1),
+    type: (keys) => xdotool('type', keys.replaceAll('\n', '\r')),
     screenshot: async () => Buffer.from(await browser.takeScreenshot(), 'base64'),
   };
 }
