@@ -85,7 +85,7 @@ export function addDownloads(platform: Platform, { route, rateLimit }: Api, { ap
   app.get('/downloads/:name', async (request, reply) => {
     void reply.header('cache-control', 'no-store').header('x-robots-tag', 'noindex');
     try {
-      return sendDownload(reply, await redeem(request));
+      return await sendDownload(reply, await redeem(request));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const text = error.code === 'rate_limited' ? error.message : NO_LONGER;

@@ -61,8 +61,9 @@ export interface Wrappable {
 export function wrappable(text: string): Wrappable {
   const pieces = piecesOf(text);
   const starts = [0];
-  for (const piece of pieces) starts.push(starts.at(-1)! + widthOf(piece));
-  const width = (from: number, to: number) => starts[to]! - starts[from]! - Number(pieces[to - 1]!.endsWith(' '));
+  for (const piece of pieces) starts.push((starts.at(-1) ?? 0) + widthOf(piece));
+  const width = (from: number, to: number) =>
+    (starts[to] ?? 0) - (starts[from] ?? 0) - (pieces[to - 1]?.endsWith(' ') ? 1 : 0);
 
   /** Where a row from this piece can end, nearest first. */
   function endsFrom(from: number): number[] {
@@ -71,9 +72,10 @@ export function wrappable(text: string): Wrappable {
     return ends;
   }
 
-  const rowsNeededFrom = starts.map(() => 0);
+  const needed = new Map<number, number>();
+  const rowsNeededFrom = (from: number) => needed.get(from) ?? 0;
   for (let from = pieces.length - 1; from >= 0; from--) {
-    rowsNeededFrom[from] = 1 + rowsNeededFrom[endsFrom(from).at(-1)!]!;
+    needed.set(from, 1 + rowsNeededFrom(Math.max(...endsFrom(from))));
   }
 
   function rows(count: number): string[] {
@@ -82,7 +84,7 @@ export function wrappable(text: string): Wrappable {
       const share = width(from, pieces.length) / left;
       const cost = (to: number) => Math.abs(width(from, to) - share) + costOfBreak(pieces[to - 1], pieces[to]);
       const to = endsFrom(from)
-        .filter((end) => rowsNeededFrom[end]! < left && pieces.length - end >= left - 1)
+        .filter((end) => rowsNeededFrom(end) < left && pieces.length - end >= left - 1)
         .reduce((best, end) => (cost(end) < cost(best) ? end : best));
       set.push(pieces.slice(from, to).join('').trim());
       from = to;
@@ -90,5 +92,5 @@ export function wrappable(text: string): Wrappable {
     return set;
   }
 
-  return { fewestRows: rowsNeededFrom[0]!, rows };
+  return { fewestRows: rowsNeededFrom(0), rows };
 }

@@ -38,16 +38,16 @@ function screensOf({ passages, marks }: Entry): { rows: string[]; weight: number
   }));
   const rowCount = Math.max(...parts.map(({ fewestRows }) => fewestRows));
   const rowsOfEach = ROWS_PER_CUE / parts.length;
-  const screens = Array.from({ length: Math.ceil(rowCount / rowsOfEach) }, () => ({ rows: [] as string[], weight: 0 }));
-  for (const part of parts) {
-    part.rows(rowCount).forEach((row, index) => {
-      const screen = screens[Math.floor(index / rowsOfEach)]!;
-      const text = escaped(directedRow(row, part.rightToLeft));
-      screen.rows.push(passages.length > 0 ? `<lang ${part.language}>${text}</lang>` : text);
-      screen.weight += widthOf(row) + 1;
-    });
-  }
-  return screens;
+  const columns = parts.map((part) => ({ ...part, all: part.rows(rowCount) }));
+  return Array.from({ length: Math.ceil(rowCount / rowsOfEach) }, (_, screen) => {
+    const onScreen = columns.flatMap(({ all, language, rightToLeft }) =>
+      all.slice(screen * rowsOfEach, (screen + 1) * rowsOfEach).map((row) => {
+        const text = escaped(directedRow(row, rightToLeft));
+        return { text: passages.length > 0 ? `<lang ${language}>${text}</lang>` : text, width: widthOf(row) };
+      }),
+    );
+    return { rows: onScreen.map(({ text }) => text), weight: onScreen.reduce((sum, { width }) => sum + width + 1, 0) };
+  });
 }
 
 /** A line's cues share its time by their length, and give way to the speaker's next line. */

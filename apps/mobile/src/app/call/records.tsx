@@ -22,7 +22,6 @@ import { dateLocale } from '@/utils/date-locale';
 import { formatStart } from '@/utils/format-time';
 
 export { AttendedList } from '@/components/records/attended-list';
-export { RecordsCard as HostRecord } from '@/components/records/records-card';
 
 type Kept = Extract<RecordState, { name: 'kept' }>;
 

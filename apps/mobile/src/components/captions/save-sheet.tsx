@@ -9,7 +9,7 @@ function Choices({ seat, onSaved }: { seat: Seat; onSaved: () => void }) {
   return <SaveChoices {...useCallRecord(seat)} onSaved={onSaved} />;
 }
 
-export function SaveSheet({ visible, onClose }: { visible: boolean; meeting?: unknown; onClose: () => void }) {
+export function SaveSheet({ visible, onClose }: { visible: boolean; onClose: () => void }) {
   const { t } = useTranslation('captions');
   const seat = useCall(({ phase }) => seatOf(phase));
   return (

@@ -56,7 +56,9 @@ export function useDownload<Request extends DownloadRequest>(access: MemberAcces
   });
 
   return {
-    save: (body: Request) => void (isPending || mutate(body)),
+    save: (body: Request) => {
+      if (!isPending) mutate(body);
+    },
     busyWith: isPending ? variables.kind : undefined,
     /** How far a phone's download has come. A browser shows that itself. */
     fraction,
