@@ -46,14 +46,14 @@ test.each([
   ['caption.withdraw', ''],
 ])('words added after %s are a line of their own, translated once', async (event, text) => {
   const { mvm, captioner, speaker, viewer, say, history, texts } = await call();
-  const line = say('secret-words');
+  const line = say('secret-words', { durationMs: 1000 });
   await speaker.send(event, { lineId: line.id, text: 'Right' });
-  const [longer, addition] = captioner.extend(line, 'and more');
+  const [longer, addition] = captioner.extend(line, 'and more', { durationMs: 3500 });
   captioner.emit('line', { ...longer, translations: { ja: 'secret-translation' } }, addition);
 
   expect(await texts()).toEqual([text, 'and more']);
   const [, own] = await history();
-  expect(own).toEqual({ ...line, ...addition });
+  expect(own).toEqual({ ...line, ...addition, durationMs: 1500 });
   expect(captioner.retranslating.filter(({ id }) => id === addition.id)).toEqual([own]);
   expect(await viewer.heard('caption.drop')).toEqual([]);
   expect(await mvm.readStored()).not.toMatch('secret-');
