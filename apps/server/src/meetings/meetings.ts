@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import {
   isBeforeStart,
+  isWellBeforeStart,
   Refusal,
   SKIPPED_AFTER_MS,
   type Meeting,
@@ -14,7 +15,7 @@ import type { Platform } from '../platform/platform.ts';
 import { deleteLongContent, WORDS } from './long-content.ts';
 import { castOf, strikeRehearsal } from './rehearsals.ts';
 import { NOT_BEGUN, requireLive, requireNotEnded } from './rules.ts';
-import { isSameSchedule, rescheduled } from './schedule.ts';
+import { isSameSchedule, makesUpForSkipped, rescheduled } from './schedule.ts';
 import { Sequels } from './sequels.ts';
 import { MeetingStore } from './store.ts';
 
@@ -47,15 +48,30 @@ export class Meetings {
   edit(meeting: Meeting, { startAt, repeats, ...settings }: RouteBody<'editMeeting'>): Promise<Meeting> {
     requireNotEnded(meeting);
     const schedule = rescheduled(meeting, { startAt, repeats }, this.platform.clock.now());
-    const firstStartAt = isSameSchedule(meeting, schedule) ? undefined : schedule.startAt;
-    return this.change(meeting, { ...settings, ...schedule }, this.store.revision(meeting.id, firstStartAt));
+    const series = isSameSchedule(meeting, schedule)
+      ? undefined
+      : { firstStartAt: schedule.startAt, formerStartAt: this.startToRemember(meeting) };
+    return this.change(meeting, { ...settings, ...schedule }, this.store.revision(meeting.id, series));
+  }
+
+  /** A new time must not make a rehearsal of a meeting that is under way. Undefined keeps what an earlier edit noted. */
+  private startToRemember(meeting: Meeting): string | null | undefined {
+    if (meeting.state !== 'live') return null;
+    return isWellBeforeStart(meeting, this.platform.clock.now()) ? undefined : (meeting.startAt ?? meeting.startedAt);
+  }
+
+  /** The time to come that a meeting was given while under way, which is then the next one's. */
+  private async timeSetAhead(meeting: Meeting): Promise<string | null> {
+    const wasMoved = (await this.store.seriesOf(meeting.id))?.formerStartAt;
+    return wasMoved && isBeforeStart(meeting, this.platform.clock.now()) ? meeting.startAt : null;
   }
 
   /** Moves a repeating meeting that was not held to its next time, with its prepared files and whoever waits. */
   async skip(meeting: Meeting): Promise<Meeting> {
     // After a long stop, the server may come back while one is due.
     const due = await this.sequels.nextInSeries(meeting, this.platform.clock.now() - SKIPPED_AFTER_MS);
-    return due ? this.change(meeting, { startAt: due.startAt }, this.store.revision(meeting.id)) : meeting;
+    const revision = this.store.revision(meeting.id, { formerStartAt: meeting.startAt });
+    return due ? this.change(meeting, { startAt: due.startAt }, revision) : meeting;
   }
 
   muteListeners(meeting: Meeting, muted: boolean): Promise<Meeting> {
@@ -78,12 +94,17 @@ export class Meetings {
     // Meetings that start in the same instant may pass together, which is cheaper than making each wait for all others.
     if ((await this.store.count('state', 'live')) >= this.platform.capacity.liveMeetings)
       throw new Refusal('server_busy');
-    return this.change(meeting, { state: 'live', startedAt: timestamp(this.platform.clock) });
+    const { clock } = this.platform;
+    // Held late, it takes its own time back. It would else pass for a rehearsal of the next.
+    const skippedAt = (await this.store.seriesOf(meeting.id))?.formerStartAt;
+    const startAt = skippedAt && makesUpForSkipped(meeting, clock.now()) ? skippedAt : meeting.startAt;
+    const changes = { state: 'live', startAt, startedAt: timestamp(clock) } as const;
+    return this.change(meeting, changes, this.store.forgetFormerStart(meeting.id));
   }
 
   /** A repeating meeting's next is stored in the same write, so its link never says that it has ended. */
   async end(meeting: Meeting): Promise<Meeting> {
-    return this.finish(meeting, {}, meeting.repeats && (await this.sequels.of(meeting)).write);
+    return meeting.repeats ? this.endWithSequel(meeting) : this.finish(meeting, {});
   }
 
   /** Not even a repeating meeting is followed by another. */
@@ -95,9 +116,13 @@ export class Meetings {
   async endKeepingLink(meeting: Meeting): Promise<Meeting> {
     // A client that missed the reply.
     if (meeting.state === 'scheduled') return meeting;
-    if (meeting.state === 'live' && isBeforeStart(meeting, this.platform.clock.now()))
-      return this.endRehearsal(meeting);
-    return this.finish(meeting, {}, (await this.sequels.of(meeting)).write);
+    const isEarly = meeting.state === 'live' && isBeforeStart(meeting, this.platform.clock.now());
+    return isEarly && !(await this.timeSetAhead(meeting)) ? this.endRehearsal(meeting) : this.endWithSequel(meeting);
+  }
+
+  private async endWithSequel(meeting: Meeting): Promise<Meeting> {
+    const { write } = await this.sequels.of(meeting, await this.timeSetAhead(meeting));
+    return this.finish(meeting, {}, write);
   }
 
   private async finish(meeting: Meeting, changes: Partial<Meeting>, alongside?: Write): Promise<Meeting> {
@@ -110,11 +135,11 @@ export class Meetings {
   /** For a live meeting that nobody has entered. */
   async takeBackStart(meeting: Meeting): Promise<Meeting> {
     await this.platform.bus.publish('meeting.ending', meeting);
-    return this.change(meeting, { state: 'scheduled', startedAt: null });
+    return this.change(meeting, { state: 'scheduled', startedAt: null }, this.store.forgetFormerStart(meeting.id));
   }
 
   /** Schedules a live meeting again, with what its host prepared and nothing of what was said. */
-  async endRehearsal(before: Meeting): Promise<Meeting> {
+  private async endRehearsal(before: Meeting): Promise<Meeting> {
     const { bus, clock, db } = this.platform;
     const meeting = { ...before, ...NOT_BEGUN };
     await bus.publish('meeting.ending', before);

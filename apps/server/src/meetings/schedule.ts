@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isTooLongAgo, Refusal, type Meeting, type Repeats, type RouteBody } from '@mvm/protocol';
+import { isBeforeStart, isTooLongAgo, Refusal, type Meeting, type Repeats, type RouteBody } from '@mvm/protocol';
 import { Temporal } from 'temporal-polyfill';
 import { DAY_MS } from '../platform/clock.ts';
 
@@ -18,6 +18,22 @@ export const isSameSchedule = (a: Schedule, b: Schedule): boolean =>
 export const onTheClocksOf = ({ timeZone }: Repeats, instant: string): Temporal.ZonedDateTime =>
   Temporal.Instant.fromEpochMilliseconds(Date.parse(instant)).toZonedDateTimeISO(timeZone);
 
+/** With the zone's name in its usual case. Judged by what will count the repeats, since Intl takes more names ("JST"). */
+function inKnownZone(repeats: Repeats, startAt: string): Repeats {
+  try {
+    return { ...repeats, timeZone: onTheClocksOf(repeats, startAt).timeZoneId };
+  } catch {
+    throw new Refusal('invalid_request', 'The time zone must be one such as Asia/Tokyo');
+  }
+}
+
+/** The last part of a round, 42 hours of a week and 6 of a day, belongs to the meeting to come. */
+const LEAD_IN_SHARE = 1 / 4;
+
+/** Whether a series' meeting that starts now, after a skipped one, is that one held late. */
+export const makesUpForSkipped = ({ startAt, repeats }: Schedule, nowMs: number): boolean =>
+  !!repeats && isBeforeStart({ startAt }, nowMs + LEAD_IN_SHARE * DAYS[repeats.every] * DAY_MS);
+
 /** What a host's wish makes of a schedule. Whatever it leaves out stays. */
 export function rescheduled(before: Schedule, wish: Wish, nowMs: number): Schedule {
   const { startAt = before.startAt, repeats = before.repeats } = wish;
@@ -26,8 +42,9 @@ export function rescheduled(before: Schedule, wish: Wish, nowMs: number): Schedu
     return { startAt: null, repeats: undefined };
   }
   if (timeOf({ startAt }) !== timeOf(before) && isTooLongAgo(startAt, nowMs)) throw new Refusal('start_in_past');
+  if (!repeats) return { startAt, repeats: undefined };
   // In UTC, so that the store can find overdue ones by comparing text.
-  return repeats ? { startAt: new Date(startAt).toISOString(), repeats } : { startAt, repeats: undefined };
+  return { startAt: new Date(startAt).toISOString(), repeats: inKnownZone(repeats, startAt) };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { RETENTION_MS, SKIPPED_AFTER_MS } from '@mvm/protocol';
+import { EMPTY_MEETING_MS, RETENTION_MS, SKIPPED_AFTER_MS } from '@mvm/protocol';
 import { describe, expect, test } from 'vitest';
 import { OPERATOR_CHECK_MS } from '../platform/chores.ts';
 import { DAY_MS, HOUR_MS } from '../platform/clock.ts';
@@ -58,6 +58,20 @@ describe('meeting again', () => {
     expect(await meeting.asHost('listMeetings')).toHaveLength(3);
   });
 
+  test('several times in a day leaves each record its whole 24 hours', async () => {
+    const mvm = await start();
+    const { meeting, guest } = await markedMeeting(mvm, 'first');
+    await meeting.asHost('endMeeting');
+    for (let round = 0; round < 2; round++) {
+      const { id } = await meeting.asHost('meetAgain');
+      for (const move of ['startMeeting', 'endMeeting']) await mvm.ok(move, { token: meeting.hostToken, id });
+      await mvm.clock.advance(HOUR_MS);
+    }
+    await mvm.clock.advance(RETENTION_MS - 2 * HOUR_MS - 1);
+    expect((await mvm.ok('chatHistory', guest)).messages).toHaveLength(1);
+    expect(await meeting.asHost('listMeetings')).toHaveLength(3);
+  });
+
   test('survives the deletion of an earlier meeting, and gives the link back when it is deleted itself', async () => {
     const mvm = await start();
     const first = await mvm.meeting(WEEKLY);
@@ -72,6 +86,66 @@ describe('meeting again', () => {
     expect(await nextTime(mvm, first)).toBe(NEXT_MONDAY);
     await mvm.ok('deleteMeeting', { token, id: third.id });
     expect(await preview(mvm, first)).toEqual(refused('meeting_not_found'));
+  });
+});
+
+async function leftEmpty(mvm, _meeting, guest) {
+  await guest.send('participant.leave');
+  await mvm.clock.advance(EMPTY_MEETING_MS);
+}
+const ENDINGS = [
+  ['by itself', leftEmpty],
+  ['for all', (_, meeting) => meeting.asHost('endMeeting')],
+  ['with the link kept', (_, meeting) => meeting.asHost('endMeeting', { keepLink: true })],
+];
+
+/** The chat that is kept of a meeting in which a guest says one thing. */
+async function hold(mvm, meeting, end, meanwhile?) {
+  await meeting.asHost('startMeeting');
+  const seat = await mvm.enter(meeting);
+  await seat.send('chat.send', { id: 'a', text: 'Agreed: 40 each' });
+  await meanwhile?.();
+  await end(mvm, meeting, seat);
+  return (await meeting.asHost('chatHistory')).messages.map(({ text }) => text);
+}
+
+describe('a real meeting is not taken for a rehearsal', () => {
+  test.each(ENDINGS.flatMap((ending) => [1, 5].map((days) => [days, ...ending])))(
+    'when it is held %i days late, and ends %s',
+    async (days, _, end) => {
+      const mvm = await start();
+      const meeting = await mvm.meeting({ ...WEEKLY, start: false });
+      await mvm.clock.advance(days * DAY_MS);
+      expect(await nextTime(mvm, meeting)).toBe(NEXT_MONDAY);
+      expect(await hold(mvm, meeting, end)).toEqual(['Agreed: 40 each']);
+      expect(await meeting.asHost('listMeetings')).toMatchObject([
+        { state: 'scheduled', startAt: NEXT_MONDAY },
+        { id: meeting.id, state: 'ended', startAt: MONDAY },
+      ]);
+    },
+  );
+
+  test.each(ENDINGS)('when the next time is set during it, and it ends %s', async (_, end) => {
+    const mvm = await start();
+    const meeting = await mvm.meeting({ ...WEEKLY, start: false });
+    const startAt = '2031-03-12T13:00:00.000Z';
+    async function moveTwice() {
+      for (const time of [NEXT_MONDAY, startAt]) await meeting.asHost('editMeeting', { startAt: time });
+    }
+    expect(await hold(mvm, meeting, end, moveTwice)).toEqual(['Agreed: 40 each']);
+    expect((await preview(mvm, meeting)).body).toMatchObject({ state: 'scheduled', startAt });
+  });
+
+  test.each([
+    ['on the eve of the next', 6 * DAY_MS, {}],
+    ['once the host has set a new time', DAY_MS, { startAt: '2031-03-11T13:00:00.000Z' }],
+  ])('but after a skipped one there can be a rehearsal %s', async (_, laterMs, edit) => {
+    const mvm = await start();
+    const meeting = await mvm.meeting({ ...WEEKLY, start: false });
+    await mvm.clock.advance(laterMs);
+    const { startAt } = await meeting.asHost('editMeeting', edit);
+    expect(await hold(mvm, meeting, leftEmpty)).toEqual([]);
+    expect(await meeting.asHost('listMeetings')).toMatchObject([{ id: meeting.id, state: 'scheduled', startAt }]);
   });
 });
 
@@ -120,9 +194,9 @@ describe('a repeating meeting', () => {
 
   test('moves as a whole when its time is changed', async () => {
     const mvm = await start();
-    const meeting = await mvm.meeting(WEEKLY);
+    const meeting = await mvm.meeting({ ...WEEKLY, start: false });
     await meeting.asHost('editMeeting', { startAt: '2031-03-04T10:00:00-05:00' });
-    await meeting.asHost('endMeeting');
+    for (const move of ['startMeeting', 'endMeeting']) await meeting.asHost(move);
     expect(await nextTime(mvm, meeting)).toBe('2031-03-11T14:00:00.000Z');
   });
 
@@ -161,7 +235,7 @@ describe('a repeating meeting', () => {
 
   test.each([
     { repeats: WEEKLY.repeats },
-    ...['Mars/Olympus', '+09:00', ''].map((timeZone) => ({ ...WEEKLY, repeats: { every: 'week', timeZone } })),
+    ...['Mars/Olympus', 'JST', '+09:00', ''].map((timeZone) => ({ ...WEEKLY, repeats: { every: 'week', timeZone } })),
     { ...WEEKLY, repeats: { every: 'month', timeZone: 'UTC' } },
   ])('is refused as %j', async (schedule) => {
     const mvm = await start();

@@ -6,7 +6,7 @@ import { deleteLongContent } from './long-content.ts';
 type Row = Tables['meetings'];
 
 /** What the server knows of a meeting's schedule beyond the record. */
-export type Series = Pick<Row, 'firstStartAt' | 'revision'>;
+export type Series = Pick<Row, 'firstStartAt' | 'formerStartAt' | 'revision'>;
 
 function toRow({ link, endedAs, languages, autoAdmit, everyoneContributes, presentedFile, repeats, ...rest }: Meeting) {
   return {
@@ -53,14 +53,18 @@ export class MeetingStore {
     };
   }
 
-  /** Counts an edit. With a start time, repeats are counted from that one on. */
-  revision(id: string, firstStartAt?: string | null): Write {
+  /** Counts an edit. */
+  revision(id: string, changes?: Partial<Series>): Write {
     return (db) =>
       db
         .updateTable('meetings')
-        .set((eb) => ({ revision: eb('revision', '+', 1), firstStartAt }))
+        .set((eb) => ({ ...changes, revision: eb('revision', '+', 1) }))
         .where('id', '=', id)
         .execute();
+  }
+
+  forgetFormerStart(id: string): Write {
+    return (db) => db.updateTable('meetings').set({ formerStartAt: null }).where('id', '=', id).execute();
   }
 
   /** An ending is final, even against a server that was paused for longer than its turn lasts. */
@@ -86,7 +90,11 @@ export class MeetingStore {
   }
 
   async seriesOf(id: string): Promise<Series | undefined> {
-    return this.db.selectFrom('meetings').select(['firstStartAt', 'revision']).where('id', '=', id).executeTakeFirst();
+    return this.db
+      .selectFrom('meetings')
+      .select(['firstStartAt', 'formerStartAt', 'revision'])
+      .where('id', '=', id)
+      .executeTakeFirst();
   }
 
   async createdBy(hostUserId: string, requestId: string): Promise<string | undefined> {
@@ -182,16 +190,18 @@ export class MeetingStore {
 
   private async where(column: 'id' | 'code' | 'hostUserId' | 'state', value: string): Promise<Meeting[]> {
     const rows = await this.db.selectFrom('meetings').selectAll().where(column, '=', value).execute();
-    return rows.map(({ listenersMuted, repeats, formerCode, firstStartAt, revision, requestId, ...row }) => ({
-      ...row,
-      ...(listenersMuted === 1 && { listenersMuted: true }),
-      ...(repeats !== null && { repeats: JSON.parse(repeats) as Repeats }),
-      code: formerCode ?? row.code,
-      link: meetingLink(this.origin(), formerCode ?? row.code),
-      languages: JSON.parse(row.languages) as LanguageCode[],
-      autoAdmit: row.autoAdmit === 1,
-      everyoneContributes: row.everyoneContributes === 1,
-      presentedFile: JSON.parse(row.presentedFile) as PresentedFile | null,
-    }));
+    return rows.map(
+      ({ listenersMuted, repeats, formerCode, firstStartAt, formerStartAt, revision, requestId, ...row }) => ({
+        ...row,
+        ...(listenersMuted === 1 && { listenersMuted: true }),
+        ...(repeats !== null && { repeats: JSON.parse(repeats) as Repeats }),
+        code: formerCode ?? row.code,
+        link: meetingLink(this.origin(), formerCode ?? row.code),
+        languages: JSON.parse(row.languages) as LanguageCode[],
+        autoAdmit: row.autoAdmit === 1,
+        everyoneContributes: row.everyoneContributes === 1,
+        presentedFile: JSON.parse(row.presentedFile) as PresentedFile | null,
+      }),
+    );
   }
 }

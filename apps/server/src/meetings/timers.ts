@@ -18,7 +18,7 @@ export function keepTime({ chores, clock, inTurn }: Platform, meetings: Meetings
 
   async function settleEmpty(meeting: Meeting): Promise<void> {
     if (!(await store.wasEntered(meeting))) await meetings.takeBackStart(meeting);
-    else if (isWellBeforeStart(meeting, clock.now())) await meetings.endRehearsal(meeting);
+    else if (isWellBeforeStart(meeting, clock.now())) await meetings.endKeepingLink(meeting);
     // The invited are about to come, so their ten minutes count from the start time.
     else if (!isBeforeStart(meeting, clock.now() - EMPTY_MEETING_MS)) await meetings.end(meeting);
   }

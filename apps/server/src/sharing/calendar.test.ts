@@ -51,6 +51,7 @@ test('a title stays whole, and stays text', async () => {
 test.each([
   ['week', 'America/New_York', '2031-03-10T13:00:00.000Z'],
   ['day', 'Asia/Calcutta', '2031-03-04T14:00:00.000Z'],
+  ['day', 'asia/kolkata', '2031-03-04T14:00:00.000Z'],
   ['week', 'UTC', '2031-03-10T14:00:00.000Z'],
 ])('a calendar repeats it each %s in %s at the times that the server schedules', async (every, timeZone, second) => {
   const mvm = await start();

@@ -15,22 +15,8 @@ export const languageTag = z
   .meta({ pattern: `^(${LANGUAGE_CODES.join('|')})(-[A-Za-z0-9-]+)?$` })
   .pipe(languageCode);
 
-/** Undefined for an unknown zone. */
-function zoneNamed(name: string): string | undefined {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-  } catch {
-    return undefined;
-  }
-}
-
-/** An IANA name, in any case. An offset is none, since it knows no clock changes. */
-export const timeZone = z
-  .string()
-  .regex(/^[A-Za-z][\w+/-]{0,63}$/)
-  // Only its case is mended, since Intl also turns today's names into older ones: Kolkata into Calcutta.
-  .overwrite((name) => [zoneNamed(name)].find((known) => known?.toLowerCase() === name.toLowerCase()) ?? name)
-  .refine(zoneNamed, 'Must be a time zone such as Asia/Tokyo');
+/** An IANA name, in any case, which the server looks up. An offset is none, since it knows no clock changes. */
+export const timeZone = z.string().regex(/^[A-Za-z][\w+/-]{0,63}$/);
 
 export const text = (limit: LengthLimit, tidy: (typed: string) => string = singleLine) =>
   z

@@ -41,6 +41,8 @@ export interface Tables {
     repeats: string | null;
     /** The start time as the host last set it, from which repeats are counted. */
     firstStartAt: string | null;
+    /** Its start time before that was skipped, or moved while it was under way. A start or a new plan clears it. */
+    formerStartAt: string | null;
     /** Rises with each edit, and from each of a link's meetings to the next. */
     revision: number;
     /** The host's own id for the request that created it, if it gave one. */

@@ -13,6 +13,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     meetings.addColumn('formerCode', text),
     meetings.addColumn('repeats', text),
     meetings.addColumn('firstStartAt', text),
+    meetings.addColumn('formerStartAt', text),
     meetings.addColumn('revision', 'integer', (column) => column.notNull().defaultTo(0)),
     meetings.addColumn('requestId', text),
     schema.createIndex('meetings_formerCode').on('meetings').column('formerCode'),
