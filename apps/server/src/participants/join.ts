@@ -45,7 +45,8 @@ export function joinRoute({ clock, inTurn, storage }: Platform, { route }: Api, 
     if (person.role === 'host') return undefined;
     const held = await guestsOf([form.seatToken ?? [], form.otherSeatTokens ?? []].flat());
     const others = held.filter(({ id, meetingId }) => meetingId === person.meetingId && id !== person.id);
-    if (others.some(isRemoved)) throw new Refusal('removed');
+    // A seat that was let in outlives the decline of another. A removal has reached it already.
+    if (others.some(isRemoved) && !(await roster.store.attendance(person.id)).admittedAt) throw new Refusal('removed');
     return others[0];
   }
 

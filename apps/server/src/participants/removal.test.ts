@@ -60,6 +60,28 @@ describe('a seat that was left before a removal', () => {
     expect((await mvm.connect(earlier)).snapshot.self.status).toBe('waiting');
   });
 
+  test('is welcome again once every removal is undone', async () => {
+    const { mvm, meeting, host } = await call();
+    const [early, late, ...removed] = await Promise.all([1, 2, 3, 4].map(() => mvm.enter(meeting)));
+    for (const guest of [early, late]) await guest.send('participant.leave');
+    for (const guest of removed) await host.send('participant.remove', naming(guest));
+    await host.send('participant.restore', naming(removed[0]));
+    expect((await mvm.connect(early)).snapshot.self.status).toBe('waiting');
+    await host.send('participant.restore', naming(removed[1]));
+    expect((await mvm.connect(late)).snapshot.self.status).toBe('joined');
+  });
+
+  test('can be let in by a host who is no longer in the call', async () => {
+    const { mvm, meeting, host } = await call();
+    const guest = await mvm.enter(meeting);
+    await guest.send('participant.leave');
+    await host.send('participant.remove', naming(await mvm.enter(meeting)));
+    await host.send('participant.leave');
+    const back = await mvm.connect(guest);
+    await meeting.asHost('editMeeting', { autoAdmit: true });
+    expect((await back.heard('meeting.snapshot')).at(-1).self.status).toBe('joined');
+  });
+
   test('is not troubled when a stranger is only declined', async () => {
     const { mvm, meeting, host } = await call({ autoAdmit: false });
     const guest = await mvm.enter(meeting);
@@ -70,7 +92,32 @@ describe('a seat that was left before a removal', () => {
   });
 });
 
+test('a guest who was there at a removal comes and goes as before, with the host away', async () => {
+  const { mvm, meeting, host } = await call();
+  const guest = await mvm.enter(meeting);
+  await host.send('participant.remove', naming(await mvm.enter(meeting)));
+  await host.send('participant.leave');
+  await mvm.clock.advance(1);
+  // Joining starts the wait for a connection, and none comes.
+  await guest.send('participant.leave');
+  expect((await mvm.join(meeting, { seatToken: guest.token })).participant.status).toBe('joined');
+  await mvm.clock.advance(JOINED_GRACE_MS + MINUTE_MS);
+  expect(recordOf(await meeting.asHost('listParticipants'), guest).status).toBe('left');
+  expect((await mvm.connect(guest)).snapshot.self.status).toBe('joined');
+});
+
 describe('the seats of one device', () => {
+  test('are not all lost when the host declines one', async () => {
+    const { mvm, meeting, host, standing } = await call({ autoAdmit: false });
+    const guest = await mvm.enter(meeting);
+    await host.send('participant.admit', naming(guest));
+    const projector = await mvm.enter(meeting, { otherSeatTokens: [guest.token] });
+    await host.send('participant.remove', naming(projector));
+    expect([await standing(guest), await standing(projector)]).toEqual(['allowed', 'removed']);
+    const reloaded = await mvm.join(meeting, { seatToken: guest.token, otherSeatTokens: [projector.token] });
+    expect(reloaded.participant).toMatchObject({ id: guest.participant.id, status: 'joined' });
+  });
+
   test.each([0, 1, 2])('are removed and allowed back together, whichever is named: %i', async (named) => {
     const { mvm, meeting, host, standing } = await call();
     const seats = [await mvm.enter(meeting)];

@@ -73,7 +73,7 @@ export class Roster {
   async giveUpOn(participant: Participant, lastSeenAt: string): Promise<void> {
     const { id, meetingId } = participant;
     await this.leave(participant);
-    if (await this.store.anyRemovedSince(meetingId, lastSeenAt)) await this.store.withdrawAdmissions(meetingId, id);
+    if (await this.store.anyRemoved(meetingId, lastSeenAt)) await this.store.withdrawAdmissions(meetingId, id);
   }
 
   async admit(meeting: Meeting, participantId: string): Promise<void> {
@@ -85,13 +85,16 @@ export class Roster {
 
   /**
    * Takes every seat that the guest's device is known to hold. Any seat that was left earlier may be theirs too, and
-   * nothing tells which, so all of those wait on their return.
+   * nothing tells which, so all of those wait on their return. Declining spares the seats that were let in: the host
+   * who turns away an unknown "Projector" doesn't mean its owner.
    */
   async remove(meetingId: string, participantId: string): Promise<void> {
     const guest = await this.get(meetingId, participantId);
     if (guest.role === 'host') throw new Refusal('forbidden');
-    if ((await this.store.attendance(guest.id)).admittedAt) await this.store.withdrawAdmissions(meetingId);
+    const isDecline = !(await this.store.attendance(guest.id)).admittedAt;
+    if (!isDecline) await this.store.withdrawAdmissions(meetingId);
     for (const { id } of await this.store.seatsOfDevice(guest)) {
+      if (isDecline && (await this.store.attendance(id)).admittedAt) continue;
       // Read afresh, since one seat's departure can change another's role.
       await this.depart(await this.get(meetingId, id), 'removed');
     }
@@ -110,6 +113,7 @@ export class Roster {
         admittedAt !== null,
       );
     }
+    if (!(await this.store.anyRemoved(meetingId))) await this.store.reinstateAdmissions(meetingId);
   }
 
   /** Published even if the record says muted already, since only the person's own device vouches for that. */

@@ -2,7 +2,7 @@ import { RETENTION_MS } from '@mvm/protocol';
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../platform/clock.ts';
 import { EVENTS_PER_MINUTE } from '../platform/realtime/allowance.ts';
-import { PASSWORD, refused } from '../testing/client.ts';
+import { fileForm, PASSWORD, refused } from '../testing/client.ts';
 import { testServers } from '../testing/test-server.ts';
 
 const start = testServers();
@@ -20,6 +20,25 @@ test('a token lasts through a meeting of twelve hours, and expires after it', as
   for (const seat of [guest, absent]) expect((await mvm.call('captionHistory', seat)).status).toBe(200);
   await mvm.clock.advance(1);
   for (const seat of [guest, absent]) expect(await mvm.call('captionHistory', seat)).toEqual(refused('unauthorized'));
+});
+
+test('an expired token reads what a guest attended, and does no more', async () => {
+  const mvm = await start();
+  const meeting = await mvm.meeting();
+  const host = await mvm.enterAsHost(meeting);
+  const [stays, guest, removed] = await Promise.all([1, 2, 3].map(() => mvm.enter(meeting)));
+  await stays.send('chat.send', { id: 'a', text: 'before' });
+  await host.send('participant.remove', { participantId: removed.participant.id });
+  for (const seat of [guest, host]) await seat.send('participant.leave');
+  for (let minutes = 0; minutes < 2 * 60; minutes += 20) await mvm.clock.advance(20 * MINUTE_MS);
+  await stays.send('chat.send', { id: 'b', text: 'after' });
+
+  expect((await mvm.ok('chatHistory', guest)).messages).toMatchObject([{ text: 'before' }]);
+  await expect(mvm.connect(guest)).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await mvm.call('getNote', guest)).toEqual(refused('forbidden'));
+  expect(await mvm.call('uploadFile', { ...guest, body: fileForm() })).toEqual(refused('forbidden'));
+  expect(await mvm.call('chatHistory', removed)).toEqual(refused('removed'));
+  expect(await mvm.call('chatHistory', host)).toEqual(refused('unauthorized'));
 });
 
 test("signing out ends that device's hold on the host's seat, and no other's", async () => {

@@ -104,9 +104,19 @@ export class ParticipantStore {
     await (id ? left.where('id', '=', id) : left).execute();
   }
 
-  /** Whether someone who had been let in was removed at or after this time. */
-  async anyRemovedSince(meetingId: string, time: string): Promise<boolean> {
-    const removed = this.removed(meetingId).where('admittedAt', 'is not', null).where('leftAt', '>=', time);
+  /** Undoes `withdrawAdmissions`, for when nobody is kept out any more. */
+  async reinstateAdmissions(meetingId: string): Promise<void> {
+    await this.db
+      .updateTable('participants')
+      .set({ admission: null })
+      .where('meetingId', '=', meetingId)
+      .where('admission', '=', 'withdrawn')
+      .execute();
+  }
+
+  /** Whether someone who had been let in was removed, at or after this time if one is given. */
+  async anyRemoved(meetingId: string, since = ''): Promise<boolean> {
+    const removed = this.removed(meetingId).where('admittedAt', 'is not', null).where('leftAt', '>=', since);
     return (await removed.limit(1).executeTakeFirst()) !== undefined;
   }
 
