@@ -1,5 +1,6 @@
 // The zod schemas have their own entry, `@mvm/protocol/schemas`, which keeps zod out of the app.
 export * from './chat.ts';
+export * from './direction.ts';
 export * from './errors.ts';
 export type * from './events.ts';
 export * from './files.ts';

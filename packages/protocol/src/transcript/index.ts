@@ -1,5 +1,4 @@
 export { clockTime, gapLength } from './clock-time.ts';
-export { keptInOrder, runsRightToLeft } from './direction.ts';
 export { asSpoken, type Transcript } from './entries.ts';
 export { transcriptFileName } from './file-name.ts';
 export * from './note-lines.ts';

@@ -1,6 +1,6 @@
+import { directedRow, directionOf, isolated } from '../direction.ts';
 import { singleLine } from '../text.ts';
 import { clockTime } from './clock-time.ts';
-import { directedRow, isolated, runsRightToLeft } from './direction.ts';
 import { entriesOf, type Transcript } from './entries.ts';
 
 /** Each line under its time and speaker: what was said, then its translation. In parts, so that a server can pause. */
@@ -10,7 +10,7 @@ export function* textParts(transcript: Transcript): Generator<string> {
   yield heading;
   for (const { offsetMs, name, marks, passages } of entriesOf(transcript)) {
     const label = [`[${clockTime(offsetMs)}]`, isolated(name), marks].filter(Boolean).join(' ');
-    const rows = passages.map(({ text, language }) => directedRow(text, runsRightToLeft(text, language)));
+    const rows = passages.map(({ text, language }) => directedRow(text, directionOf(text, language)));
     yield gap + [label, ...rows].join('\n');
     gap = '\n\n';
   }

@@ -1,6 +1,6 @@
+import { directedRow, directionOf } from '../direction.ts';
 import { UNDETERMINED } from '../languages.ts';
 import { singleLine } from '../text.ts';
-import { directedRow, runsRightToLeft } from './direction.ts';
 import { entriesOf, type Entry, type Transcript } from './entries.ts';
 import { widthOf, wrappable } from './rows.ts';
 
@@ -33,16 +33,16 @@ function screensOf({ passages, marks }: Entry): { rows: string[]; weight: number
   const shown = passages.length > 0 ? passages : [{ language: UNDETERMINED, text: '' } as const];
   const parts = shown.map(({ language, text }, index) => ({
     language,
-    rightToLeft: runsRightToLeft(text, language),
+    direction: directionOf(text, language),
     ...wrappable(index === shown.length - 1 ? `${text} ${marks}` : text),
   }));
   const rowCount = Math.max(...parts.map(({ fewestRows }) => fewestRows));
   const rowsOfEach = ROWS_PER_CUE / parts.length;
   const columns = parts.map((part) => ({ ...part, all: part.rows(rowCount) }));
   return Array.from({ length: Math.ceil(rowCount / rowsOfEach) }, (_, screen) => {
-    const onScreen = columns.flatMap(({ all, language, rightToLeft }) =>
+    const onScreen = columns.flatMap(({ all, language, direction }) =>
       all.slice(screen * rowsOfEach, (screen + 1) * rowsOfEach).map((row) => {
-        const text = escaped(directedRow(row, rightToLeft));
+        const text = escaped(directedRow(row, direction));
         return { text: passages.length > 0 ? `<lang ${language}>${text}</lang>` : text, width: widthOf(row) };
       }),
     );

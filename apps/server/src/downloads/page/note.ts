@@ -1,6 +1,5 @@
-import { UNDETERMINED } from '@mvm/protocol';
+import { directionOf } from '@mvm/protocol';
 import type { NoteNode } from '@mvm/protocol/note';
-import { runsRightToLeft } from '@mvm/protocol/transcript';
 import { markup, type Content } from './markup.ts';
 
 const BLOCKS: Record<Exclude<NoteNode['type'], 'text'>, (inner: Content, dir: string) => Content> = {
@@ -24,5 +23,5 @@ const textOf = ({ text, content = [] }: NoteNode): string => text ?? content.map
 export function noteMarkup(node: NoteNode): Content {
   const { type, content = [], text, marks = [] } = node;
   if (type === 'text') return marks.reduce<Content>((inner, mark) => MARKS[mark.type](inner), text);
-  return BLOCKS[type](content.map(noteMarkup), runsRightToLeft(textOf(node), UNDETERMINED) ? 'rtl' : 'ltr');
+  return BLOCKS[type](content.map(noteMarkup), directionOf(textOf(node)));
 }

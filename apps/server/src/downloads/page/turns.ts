@@ -1,5 +1,12 @@
-import { LANGUAGES, sentenceGap, UNDETERMINED, type CaptionLine, type LanguageCode } from '@mvm/protocol';
-import { keptInOrder, runsRightToLeft } from '@mvm/protocol/transcript';
+import {
+  directionOf,
+  directionOfLanguage,
+  LANGUAGES,
+  sentenceGap,
+  UNDETERMINED,
+  withNumbersInPlace,
+} from '@mvm/protocol';
+import type { CaptionLine, LanguageCode } from '@mvm/protocol';
 import { markup, type Content, type Markup } from './markup.ts';
 
 type Language = CaptionLine['sourceLanguage'];
@@ -27,15 +34,14 @@ const markOf = (text: string, { locale }: Layout) => markup`<bdi class="mark" la
 
 /** `texts` has a hole for each sentence that wasn't translated. */
 function cell(texts: (string | undefined)[], language: Language, layout: Layout, role: string, span = 1): Markup {
-  const rightToLeft = runsRightToLeft(texts.join(' '), language);
+  const direction = directionOf(texts.join(' '), language);
   const gap = language === UNDETERMINED ? ' ' : sentenceGap(language);
   const sentences = texts
     .filter((text, index) => text || index === 0 || texts[index - 1])
     .map((text, index): Content => [
       index > 0 && gap,
-      text ? keptInOrder(text, rightToLeft) : markOf(layout.untranslated, layout),
+      text ? withNumbersInPlace(text, direction) : markOf(layout.untranslated, layout),
     ]);
-  const direction = rightToLeft ? 'rtl' : 'ltr';
   const paragraph = markup`<p class="${role}" lang="${layout.tagOf(language)}" dir="${direction}">${sentences}</p>`;
   return span > 1 ? markup`<td colspan="${String(span)}">${paragraph}</td>` : markup`<td>${paragraph}</td>`;
 }
@@ -71,8 +77,8 @@ function rowsOf({ language, sentences }: Turn, layout: Layout): Content {
 export function* tableOf(turns: Iterable<Turn>, layout: Layout): Generator<Markup> {
   const { columns, tagOf } = layout;
   const heads = columns.map((code) => {
-    const { nativeName, rightToLeft } = LANGUAGES[code];
-    return markup`<th scope="col" lang="${tagOf(code)}" dir="${rightToLeft ? 'rtl' : 'ltr'}">${nativeName}</th>`;
+    const { nativeName } = LANGUAGES[code];
+    return markup`<th scope="col" lang="${tagOf(code)}" dir="${directionOfLanguage(code)}">${nativeName}</th>`;
   });
   yield markup`<table><thead><tr>${heads}</tr></thead>\n`;
   for (const turn of turns) {

@@ -1,10 +1,12 @@
 import { expect, it } from 'vitest';
-import { directionOf, isolate, isolated, marked, withNumbersInPlace } from './direction';
+import { directionOf, isolate, isolated, marked, withNumbersInPlace } from './direction.ts';
 
 it.each([
   ['Zoom لا يعمل اليوم', undefined, 'rtl'],
   ['Zoom لا يعمل اليوم', 'und', 'rtl'],
   ['محمد will send it', 'en', 'ltr'],
+  ['Thanks, محمد!', 'en', 'ltr'],
+  ['عمرさんに送ってください。', 'ja', 'ltr'],
   ['iPhone 15 Pro', 'ar-EG', 'rtl'],
   ['שלום', undefined, 'rtl'],
   ['12:30', undefined, 'ltr'],
