@@ -78,8 +78,8 @@ test('a ticket ends with its time, its holder’s removal or sign-out, and its f
   expect(await statusOf({ path: '/downloads/meeting.txt' })).toBe(404);
 });
 
-test('what can’t be saved is refused at once, and a ticket can’t be used without end', async () => {
-  const { mvm, guest } = await talk();
+test('what can’t be saved is refused at once, and one person’s tickets can’t be used without end', async () => {
+  const { mvm, meeting, guest } = await talk();
   const other = await (await mvm.meeting()).asHost('uploadFile', fileForm());
   const tried = (body) => mvm.call('createDownload', { token: guest.token, id: guest.id, body });
   expect(await tried({ kind: 'file', fileId: other.id })).toEqual(refused('file_not_found'));
@@ -87,11 +87,14 @@ test('what can’t be saved is refused at once, and a ticket can’t be used wit
   for (const bad of [{ kind: 'pdf' }, { locale: '"><b>' }, { words: { chat: '' } }]) {
     expect(await tried({ ...TEXT, ...bad })).toEqual(refused('invalid_request'));
   }
-  expect(await saved(mvm, guest, { ...TEXT, timeZone: 'Etc/Unknown' })).toMatch(/^Weekly sync\n.* UTC\n/);
 
-  const ticket = await ticketFor(mvm, guest, TEXT);
-  const uses = await Promise.all(Array.from({ length: USES_PER_MINUTE + 1 }, () => fetched(mvm, ticket)));
+  const tickets = [await ticketFor(mvm, guest, TEXT), await ticketFor(mvm, guest, TEXT)];
+  const uses = await Promise.all(
+    Array.from({ length: USES_PER_MINUTE + 1 }, (_, use) => fetched(mvm, tickets[use % 2])),
+  );
   expect(uses.map(({ status }) => status).sort()).toEqual([...Array(USES_PER_MINUTE).fill(200), 429]);
+  const next = await mvm.join(meeting);
+  expect(await saved(mvm, next, { ...TEXT, timeZone: 'Etc/Unknown' })).toMatch(/^Weekly sync\n.* UTC\n/);
 });
 
 test('a guest who left keeps what came before, for as long as the record lasts', async () => {

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { ERRORS, honestFileName, Refusal } from '@mvm/protocol';
 import { describeExport, type DownloadRequest } from '@mvm/protocol/transcript';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -10,14 +11,15 @@ import { sendDownload } from '../platform/http/download.ts';
 import { bearerToken } from '../platform/http/route.ts';
 import type { Platform } from '../platform/platform.ts';
 import { hashToken } from '../platform/tokens.ts';
-import { createTurns } from '../platform/turns.ts';
 import { Contents } from './contents.ts';
+import { exportLine } from './export-line.ts';
 import { writeExport } from './export.ts';
 import { Tickets } from './tickets.ts';
 
-/** For each member. One who saves all of a meeting's files taps slower than this. */
+/** For each token. One who saves all of a meeting's files taps slower than this. */
 const TICKETS_PER_MINUTE = 60;
-export const USES_PER_MINUTE = 10;
+/** Of all its tickets together. A web view fetches each twice. */
+export const USES_PER_MINUTE = 2 * TICKETS_PER_MINUTE;
 
 /** A person reads this, in a browser that has nothing else of the app. */
 const NO_LONGER = 'This download link no longer works. Go back to the meeting, and save again.';
@@ -38,9 +40,11 @@ const pathOf = (name: string, secret: string) =>
 export function addDownloads(platform: Platform, { route, rateLimit }: Api, { app, meetings, memberOf }: Parts): void {
   const tickets = new Tickets(platform);
   const issued = rateLimit(TICKETS_PER_MINUTE, (request) => bearerToken(request) ?? '');
-  const used = rateLimit(USES_PER_MINUTE, secretOf);
-  // A crowd saves together at the end. One at a time in each meeting keeps few whole records in memory.
-  const inLine = createTurns();
+  const holders = new WeakMap<FastifyRequest, string>();
+  const used = rateLimit(USES_PER_MINUTE, (request) => holders.get(request) ?? '');
+  const inLine = exportLine((scope, request) =>
+    writeExport(new Contents(route, { ...scope, participant: undefined }), request),
+  );
 
   route('getRecord', async ({ caller: { meetingId, until, participant } }) => ({
     ...(await meetings.get(meetingId)),
@@ -74,12 +78,13 @@ export function addDownloads(platform: Platform, { route, rateLimit }: Api, { ap
   async function redeem(httpRequest: FastifyRequest) {
     const ticket = await tickets.find(secretOf(httpRequest));
     if (!ticket) throw new Refusal('not_found');
-    await used.spend(httpRequest);
     const { meetingId, tokenHash, request } = ticket;
-    const contents = new Contents(route, await memberOf(tokenHash, meetingId));
-    return request.kind === 'file'
-      ? contents.file(request.fileId)
-      : inLine(meetingId, () => writeExport(contents, request));
+    holders.set(httpRequest, tokenHash);
+    await used.spend(httpRequest);
+    const member = await memberOf(tokenHash, meetingId);
+    if (request.kind === 'file') return new Contents(route, member).file(request.fileId);
+    const { bytes, ...description } = await inLine(tokenHash, member, request);
+    return { ...description, sizeBytes: bytes.length, bytes: Readable.from([bytes]) };
   }
 
   app.get('/downloads/:name', async (request, reply) => {

@@ -1,11 +1,15 @@
-import { Readable } from 'node:stream';
 import { toTraditional } from '@mvm/captions';
 import { describeExport, noteLines, noteText, transcriptParts } from '@mvm/protocol/transcript';
 import type { Export, MeetingRecord } from '@mvm/protocol/transcript';
 import { giveWay } from '../platform/give-way.ts';
-import type { Download } from '../platform/http/download.ts';
 import type { Contents } from './contents.ts';
 import { pageParts } from './page/page.ts';
+
+export interface Written {
+  name: string;
+  mimeType: string;
+  bytes: Buffer;
+}
 
 /** Made when first needed, since its dictionaries take a while to load. */
 let traditional: ((text: string) => string) | undefined;
@@ -27,13 +31,12 @@ async function partsOf(contents: Contents, meeting: MeetingRecord, request: Expo
 }
 
 /** Writes a file from what the meeting holds now. */
-export async function writeExport(contents: Contents, request: Export): Promise<Download> {
+export async function writeExport(contents: Contents, request: Export): Promise<Written> {
   const meeting = await contents.meeting();
   let text = '';
   for (const part of await partsOf(contents, meeting, request)) {
     text += part;
     await giveWay();
   }
-  const bytes = Buffer.from(text);
-  return { ...describeExport(meeting, request), sizeBytes: bytes.length, bytes: Readable.from([bytes]) };
+  return { ...describeExport(meeting, request), bytes: Buffer.from(text) };
 }
