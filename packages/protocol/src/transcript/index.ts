@@ -5,4 +5,4 @@ export * from './note-lines.ts';
 export * from './saved-file.ts';
 export { transcriptText } from './text.ts';
 export { transcriptVtt } from './vtt.ts';
-export { marksOf, WORD_NAMES, type Words } from './words.ts';
+export { ENGLISH_WORDS, marksOf, WORD_NAMES, type Words } from './words.ts';
