@@ -10,6 +10,9 @@ export const wholeWords = (words: string): RegExp =>
 
 export const beforeWords = (words: string): RegExp => new RegExp(`(?<= )(?=(?:${anyOf(words)}) )`, 'gu');
 
+/** For `unread`, where the same words after a figure are no part of it. */
+export const afterUnit = (words: string): string => `(?<=[\\p{L}\\p{M}] ?)(?:${anyOf(words)})`;
+
 export const counted = (words: string, step = 1, first = 1): NumberWords =>
   Object.fromEntries(words.split(' ').map((word, index) => [first + index * step, word.replaceAll('_', ' ')]));
 

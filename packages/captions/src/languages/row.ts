@@ -29,6 +29,10 @@ export interface Numerals {
   between?: [string, string];
   /** Makes the number after it rough, or a fraction. */
   vague?: string;
+  /** After a number, these make it another in a way that isn't read: a spelled part, slang, or a unit with two meanings. */
+  unread?: string;
+  /** The last unit is often left out, so that "un milione e due" is 1,200,000. Taken as so wherever there is no `spelling`. */
+  dropsLastUnit?: true;
   /** Words that only start like a unit, or after a figure mean something else. */
   notUnits?: string;
   /** Large numbers are grouped by ten thousands. */

@@ -18,6 +18,9 @@ const MAX_HALVINGS = 2;
 /** A translation in order, with undefined for each part that failed. */
 type Parts = (string | undefined)[];
 
+/** Some Vietnamese keyboards type accents apart. Only Latin letters are composed, since NFC also changes kanji in names. */
+const composed = (text: string) => text.replace(/\p{sc=Latin}\p{M}+/gu, (letter) => letter.normalize('NFC'));
+
 const isWhole = (parts: Parts) => !parts.includes(undefined);
 
 function joined(parts: Parts, to: LanguageCode): string {
@@ -48,7 +51,7 @@ export class GuardedTranslator {
     if (from === to) return text;
     const way = { terms, signal };
     const earlier = new Earlier(request);
-    const source = linesOf(text).map(sentencesOf);
+    const source = linesOf(composed(text)).map(sentencesOf);
     let left = source.flat().length;
     const lines: Parts[] = [];
     for (const sentences of source) {

@@ -28,11 +28,11 @@ export function apart<S extends Span>(spans: readonly S[]): S[] {
 const areBoth = (kind: RegExp, a = '', b = '') => kind.test(a) && kind.test(b);
 const escaped = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-/** What every form of a word starts with, and a pattern for them all. */
+/** What every form of a word starts with, and a pattern for them all. Газпром only seems to have an ending. */
 function formsOf(word: string, endings?: string): { stem: string; pattern: string } {
   const stem = endings ? word.replace(new RegExp(`(?:${endings})$`, 'u'), '') : '';
   return endings && stem.length >= SHORTEST_STEM.withEnding
-    ? { stem, pattern: `${escaped(stem)}(?:${endings}|)(?!\\p{L})` }
+    ? { stem, pattern: `(?:${escaped(word)}|${escaped(stem)})(?:${endings}|)(?!\\p{L})` }
     : { stem: word, pattern: escaped(word) };
 }
 

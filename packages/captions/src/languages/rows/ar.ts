@@ -23,6 +23,9 @@ export const ar: Row = {
       1e9: `${declined('مليار', COUNTED)}|مليارات|بليون`,
       1e12: `${declined('تريليون', COUNTED)}|تريليونات|ترليون`,
     },
+    // Two thousands, millions or billions are one word.
+    vague: '(?:[أا]لف|مليون|مليار)(?:ين|ان) و',
+    unread: 'و ?(?:ربع|ثلث|\\p{L}*ما?ئ[ةت]\\p{L}*)',
     and: 'و',
     andJoinsFigures: true,
     to: '[إا]لى|أو',

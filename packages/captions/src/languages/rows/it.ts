@@ -12,13 +12,17 @@ export const it: Row = {
   numerals: {
     numbers: {
       0.5: 'mezzo|e mezzo',
-      ...counted('un|uno|una due tre|tré quattro cinque sei sette otto nove dieci undici dodici tredici quattordici'),
+      ...counted(
+        'un|uno|una due tre|tré quattro cinque sei sette otto|tto nove dieci undici dodici tredici quattordici',
+      ),
       ...counted('quindici sedici diciassette diciotto diciannove', 1, 15),
       ...tens('venti|vent trenta|trent quaranta|quarant cinquanta|cinquant sessanta|sessant settanta|settant'),
-      ...counted('ottanta|ottant novanta|novant', 10, 80),
+      // "Centotto" and "centottanta" share an o.
+      ...counted('ottanta|ottant|ttanta|ttant novanta|novant', 10, 80),
     },
     units: { 100: 'cento', 1e3: 'mille|mila', 1e6: 'milione|milioni|mln', 1e9: 'miliardo|miliardi|mld' },
     spelling: { point: 'virgola', zero: 'zero', joins: true },
+    dropsLastUnit: true,
     and: 'e',
     andJoinsFigures: true,
     to: 'a|o',

@@ -13,6 +13,8 @@ export const nl: Row = {
   numerals: {
     numbers: {
       0.5: 'een half|half|eneenhalf|ëneenhalf',
+      0.25: 'een kwart',
+      0.75: 'driekwart',
       1.5: 'anderhalf|anderhalve',
       ...counted('een|één twee drie vier vijf zes zeven acht negen tien elf twaalf dertien veertien vijftien zestien'),
       ...counted('zeventien achttien negentien', 1, 17),
@@ -23,6 +25,8 @@ export const nl: Row = {
     and: '[eë]n',
     to: 'tot|of|à',
     between: ['tussen(?: de)?', 'en'],
+    // A "ton" is also 100,000 euros, and "half 3" is 2:30.
+    unread: String.raw`(?<=(?<![\d.])\d(?:,\d)? )ton|mille|(?<=half \d\d?)`,
     vague: anyOf('paar enkele'),
   },
   doubtfulCurrencies: { GBP: 'pond' },

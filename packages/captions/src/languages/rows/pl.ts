@@ -1,4 +1,4 @@
-import { anyOf, beforeWords, declined, lastWord, wholeWords } from '../patterns.ts';
+import { afterUnit, anyOf, beforeWords, declined, lastWord, wholeWords } from '../patterns.ts';
 import type { Row } from '../row.ts';
 
 const CASES = 'a y ów owi em ie om ami ach';
@@ -21,6 +21,7 @@ export const pl: Row = {
       1e9: `${declined('miliard', `${CASES} zie`)}|mld`,
       1e12: `${declined('bilion', CASES)}|bln`,
     },
+    unread: afterUnit('sto dwieście trzysta czterysta \\p{L}+set'),
     to: anyOf('do lub albo'),
     between: ['między', 'a|i'],
   },

@@ -30,6 +30,8 @@ export const pt: Row = {
       1e12: 'trilhão|trilhões|bilião|biliões',
     },
     spelling: { point: 'vírgula', zero: 'zero' },
+    dropsLastUnit: true,
+    notUnits: 'bi-',
     and: 'e',
     andJoinsFigures: true,
     to: 'a|até|ou',

@@ -1,4 +1,4 @@
-import { anyOf, beforeWords, declined, lastWord, wholeWords } from '../patterns.ts';
+import { afterUnit, anyOf, beforeWords, declined, lastWord, wholeWords } from '../patterns.ts';
 import type { Row } from '../row.ts';
 
 const CASES = 'а у ом е ы ов ам ами ах';
@@ -23,6 +23,7 @@ export const ru: Row = {
       1e9: `${declined('миллиард', CASES)}|млрд.|млрд`,
       1e12: `${declined('триллион', CASES)}|трлн.|трлн`,
     },
+    unread: `(?<=\\d)кк?|лям[а-я]*|с четвертью|${afterUnit('сто двести триста четыреста [а-я]+сот')}`,
     to: 'до|или',
     between: ['между', 'и'],
     metric: 'к[мг]|см|м(?![а-я])|метр|кило|санти|литр|гектар',
@@ -33,10 +34,9 @@ export const ru: Row = {
     GBP: 'фунт[а-я]{0,3} стерлингов',
     JPY: '[ий]ен[а-я]{0,3}',
     CNY: 'юан[а-я]{1,3}',
-    KRW: 'вон[аы]?',
     RUB: 'руб(?:л[а-я]{1,3})?',
   },
-  doubtfulCurrencies: { GBP: 'фунт[а-я]{0,3}' },
+  doubtfulCurrencies: { GBP: 'фунт[а-я]{0,3}', KRW: 'вон[аы]?' },
   examples: [
     'Всем меня слышно?',
     'Новый офис откроется 15 числа.',

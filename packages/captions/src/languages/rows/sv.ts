@@ -12,14 +12,16 @@ export const sv: Row = {
   // On the long scale, where a "biljon" is a million millions.
   numerals: {
     numbers: {
+      0.25: 'en kvarts',
       0.5: 'en halv|ett halvt',
-      ...counted('en|ett|et två tre fyra fem sex sju åtta nio tio elva tolv tretton fjorton femton sexton sjutton'),
+      ...counted('en|ett två tre fyra fem sex sju åtta nio tio elva tolv tretton fjorton femton sexton sjutton'),
       ...counted('arton nitton', 1, 18),
       ...tens('tjugo trettio fyrtio femtio sextio sjuttio åttio nittio'),
     },
     units: {
       100: 'hundra',
-      1e3: 'tusen',
+      // "Ettusen" shares a t.
+      1e3: 'tusen|usen',
       1e6: 'miljon|miljoner|milj.|mn',
       1e9: 'miljard|miljarder|mdr|md',
       1e12: 'biljon|biljoner',
@@ -28,6 +30,8 @@ export const sv: Row = {
     and: 'och',
     to: 'till|eller',
     between: ['mellan', 'och'],
+    // A "mil" is ten kilometres, and "halv 3" is 2:30.
+    unread: String.raw`(?:m[dn]?|t|k)(?:kr|sek)|mil|(?<=halv \d\d?)`,
     vague: anyOf('några flera par'),
   },
   currencies: { SEK: 'kr(?:on(?:a|or))?' },

@@ -1,3 +1,4 @@
+import { afterUnit } from '../patterns.ts';
 import type { Row } from '../row.ts';
 
 export const th: Row = {
@@ -18,6 +19,8 @@ export const th: Row = {
   numerals: {
     numbers: { 0.5: 'ครึ่ง' },
     units: { 100: 'ร้อย', 1e3: 'พัน', 1e4: 'หมื่น', 1e5: 'แสน', 1e6: 'ล้าน', 1e12: 'ล้านล้าน' },
+    // The evening's hours count from six.
+    unread: `ทุ่ม|${afterUnit('หนึ่ง เอ็ด สอง ยี่สิบ สาม สี่ ห้า หก เจ็ด แปด เก้า สิบ')}`,
     to: 'ถึง|หรือ',
     notUnits: 'ร้อยละ|พันธ|ล้านนา',
     metric: 'กิโล|เมตร|เซนติ|ลิตร|ก[มก]|ซม',

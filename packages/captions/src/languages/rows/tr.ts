@@ -22,6 +22,7 @@ export const tr: Row = {
       1e9: declined('milyar', 'a ı ın da dan la lık dır dı'),
       1e12: declined('trilyon', AFTER_O),
     },
+    unread: '(?:mily(?:on|ar)|trilyon)\\p{L}+',
     to: 'ila|veya',
   },
   currencies: {

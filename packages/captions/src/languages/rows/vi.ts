@@ -1,4 +1,4 @@
-import { anyOf, beforeWords, lastWord, wholeWords } from '../patterns.ts';
+import { afterUnit, anyOf, beforeWords, lastWord, wholeWords } from '../patterns.ts';
 import type { Row } from '../row.ts';
 
 export const vi: Row = {
@@ -12,6 +12,7 @@ export const vi: Row = {
   numerals: {
     numbers: { 0.5: 'rưỡi' },
     units: { 100: 'trăm', 1e3: 'nghìn|ngàn', 1e4: 'vạn', 1e6: 'triệu|tr', 1e9: 'tỷ|tỉ' },
+    unread: `chục|${afterUnit('mốt hai ba bốn tư năm sáu bảy tám chín')}`,
     to: anyOf('đến tới hoặc'),
     between: ['giữa', 'và'],
     notUnits: 'triệu (?:chứng|phú|tập)|t[ỷỉ] (?:lệ|giá|trọng|phú|số|suất)',
@@ -20,11 +21,10 @@ export const vi: Row = {
   currencies: {
     USD: 'đô(?:[ -]?la)?(?: Mỹ)?(?! thị)',
     GBP: 'bảng Anh',
-    JPY: 'yên',
-    CNY: '(?:nhân dân )?tệ',
+    CNY: 'nhân dân tệ',
     VND: 'đồng|đ|VN[DĐ]',
   },
-  doubtfulCurrencies: { GBP: 'bảng' },
+  doubtfulCurrencies: { GBP: 'bảng', JPY: 'yên', CNY: 'tệ' },
   plainCurrencies: { USD: 'đô la', JPY: 'yên', CNY: 'nhân dân tệ' },
   examples: [
     'Mọi người có nghe thấy tôi không?',

@@ -59,12 +59,11 @@ export function compared({ text, from, to }: Pick<Job, 'text' | 'from' | 'to'>, 
   const counts = ({ currency }: Quantity) => !mayDiffer || currency?.isDoubtful === false;
   // What was said in words may be written in words that can't be read.
   const isMissed = ({ parts }: Quantity) => parts.length > 0 || RULES[to].numerals.spelling !== undefined;
-  return {
-    said,
-    written,
-    lost: missing(said, source, written, target).filter(counts).filter(isMissed),
-    gained: missing(written, target, said, source).filter(counts),
-  };
+  const lost = missing(said, source, written, target).filter(counts).filter(isMissed);
+  const gained = missing(written, target, said, source).filter(counts);
+  const mayBeHalfRead = ({ value }: Quantity) =>
+    !isStandInFigure(value) && written.some(({ bounds }) => bounds && bounds[0] <= value && value < bounds[1]);
+  return { said, written, gained, lost: gained.length > 0 ? lost : lost.filter((it) => !mayBeHalfRead(it)) };
 }
 
 export const matters = (said: Quantity): boolean => isAmount(said) || isStandInFigure(said.value);

@@ -92,7 +92,9 @@ function mayEnd(text: string, tokens: Token[], last: Token, next: Token | undefi
   if (last.kind === 'word')
     return last.value < 1 || (before.value <= 1000 && !/^a$/i.test(text.slice(last.start, last.end)));
   if (last.kind === 'hangul') return /^ ?[원명]/.test(after);
-  if (last.gap === ' ') return language === 'ko' && last.value >= 100;
+  // As in Turkish "2 bin 500".
+  const isHundreds = before.value === 1000 && !RULES[language].numerals.spelling && before.kind === 'word';
+  if (last.gap === ' ') return (language === 'ko' || isHundreds) && last.value >= 100;
   if (before.kind === 'word') return false;
   // 5万一台 is 50,000 for each, and 300万三年 is 3 million for three years.
   const isRate =

@@ -54,13 +54,13 @@ export interface Currency {
   spans: Span[];
 }
 
+const formats = new Map<string, Intl.NumberFormat>();
+
 function formalNameOf(currency: Code, language: LanguageCode, value: number): string {
-  const format = new Intl.NumberFormat(language, {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'name',
-    minimumFractionDigits: 0,
-  });
+  const format =
+    formats.get(language + currency) ??
+    new Intl.NumberFormat(language, { style: 'currency', currency, currencyDisplay: 'name', minimumFractionDigits: 0 });
+  formats.set(language + currency, format);
   return format.formatToParts(value).find(({ type }) => type === 'currency')?.value ?? currency;
 }
 
@@ -81,6 +81,8 @@ function compile(language: LanguageCode) {
     return {
       codes,
       isDoubtful,
+      // The patterns that mind word ends take milliseconds to compile, so they are only run where this one matches.
+      hint: new RegExp(`${words}|${signs}`, 'iu'),
       before: new RegExp(`(?<!\\d ?)(?:${signs}) ?$`, 'i'),
       after: new RegExp(`^[ -]?(?:[多余] ?)?[块塊]?${link}(?:${words}|(?:${signs})(?!\\d))${NOT_IN_WORD}`, 'iu'),
       anywhere: new RegExp(`${NOT_IN_WORD}(?:${words}|${signs})${NOT_IN_WORD}`, 'iu'),
@@ -116,7 +118,8 @@ const REACH = 40;
 export function currencyAt(text: string, { start, end }: Span, language: LanguageCode): Currency | undefined {
   const [before, after] = [text.slice(Math.max(0, start - REACH), start), text.slice(end, end + REACH)];
   const rows = rowsOf(language);
-  const [sign, word] = [rows.find((row) => row.before.test(before)), rows.find((row) => row.after.test(after))];
+  const sign = rows.find((row) => row.before.test(before));
+  const word = rows.find((row) => row.hint.test(after) && row.after.test(after));
   // A bare 元 only repeats the sign, as in 港币300元, and a word tells which dollar a sign means.
   const row = sign && word?.codes[0] === 'CNY' && sign.codes.length === 1 ? sign : (word ?? sign);
   if (!row || PESOS.test(after)) return undefined;
@@ -133,4 +136,4 @@ export const agree = (a: Pick<Currency, 'codes'>, b: Pick<Currency, 'codes'>): b
 
 /** Whether the text names this currency anywhere, or without one, any currency. */
 export const mentions = (text: string, language: LanguageCode, currency?: Currency): boolean =>
-  rowsOf(language).some((row) => (!currency || agree(row, currency)) && row.anywhere.test(text));
+  rowsOf(language).some((row) => (!currency || agree(row, currency)) && row.hint.test(text) && row.anywhere.test(text));

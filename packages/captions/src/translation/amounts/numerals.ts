@@ -36,3 +36,7 @@ export function numeralsOf(language: LanguageCode): Map<string, Numeral> {
 
 export const decimalMarkOf = (language: LanguageCode): string =>
   (0.5).toLocaleString(language, { numberingSystem: 'latn' }).charAt(1);
+
+/** Whether a text ends with one of a row's words. */
+export const endsWith = (text: string, words?: string): boolean =>
+  !!words && new RegExp(`(?<![a-z])(?:${words}) ?$`, 'i').test(text);

@@ -68,6 +68,10 @@ test.each([
   ['th', 'ราคา 2 ล้าน 5 แสนบาท และ๓หมื่นล้าน กับ 1 ล้านครึ่ง', '2500000THB 30000000000 1500000'],
   ['tr', '3 milyon dolara, 250 bin TL, 2 buçuk milyara', '3000000USD 250000TRY 2500000000'],
   ['ar', '٣ ملايين و٥٠٠ ألف دولار، 15 مليونًا', '3500000USD 15000000'],
+  ['tr', '2 bin 500 dolar, 1 milyon 250 bin 300', '2500USD 1250300'],
+  ['sv', 'ettusen femhundra euro, tjugoettusen, en kvarts miljon', '1500EUR 21000 250000'],
+  ['it', 'duecentottantamila euro', '280000EUR'],
+  ['en', '5 lakh rupees or 2.5 crore', '500000INR 25000000'],
   ['hi', '₹२ लाख ५० हज़ार, 3 करोड़ डॉलर, 2 लाख करोड़', '250000INR 30000000USD 2000000000000'],
 ])('in %s, %s is %s', (language, text, amounts) => {
   expect(amountsIn(text, language)).toBe(amounts);
@@ -97,6 +101,10 @@ test.each([
   ['hi', 'साढ़े 3 लाख, दो लाख पच्चीस हज़ार'],
   ['tr', '5 yeni ürün, 3 bina, iki yüz elli bin'],
   ['id', 'Selamat sore semua, beberapa juta orang, ribuan dolar'],
+  ['vi', 'Năm 2023 tệ hơn, có 5 yên xe'],
+  ['ru', 'Дом 5 вон там'],
+  ['hi', '5 अरब देशों में'],
+  ['pt', 'Temos 2 bi-campeões'],
   ['pt', 'Trinta por cento, milhões de euros'],
 ])('in %s, there is no amount in %s', (language, text) => {
   expect(amountsIn(text, language)).toBe('');

@@ -4,7 +4,8 @@ import { withPlainDigits } from '@mvm/protocol/writing';
 import { RULES } from '../../languages/rules.ts';
 import { type Compound, compoundsIn, exact } from './compounds.ts';
 import { type Currency, currencyAt, KOREAN_END } from './currencies.ts';
-import { decimalMarkOf } from './numerals.ts';
+import { boundsIfHalfRead } from './half-read.ts';
+import { decimalMarkOf, endsWith } from './numerals.ts';
 
 export interface Quantity extends Span {
   value: number;
@@ -19,6 +20,8 @@ export interface Quantity extends Span {
   currency?: Currency;
   /** The upper end of a rough range, such as 40,000 for 三四万. */
   atMost?: number;
+  /** What it lies between, where only a part of it could be read. */
+  bounds?: [number, number];
 }
 
 const LARGE = 1000;
@@ -50,9 +53,6 @@ export const narrowed = (text: string): string =>
       wide.normalize('NFKC'),
     ),
   ).replace(/[٫٬İ]|(?<=\d)،(?=\d{3})/g, (mark) => PLAIN_FORMS[mark] ?? mark);
-
-/** Whether a text ends with one of a row's words and a space. */
-const endsWith = (text: string, words?: string) => !!words && new RegExp(`(?<![a-z])(?:${words}) $`, 'i').test(text);
 
 export const isYear = ({ value, currency }: Pick<Quantity, 'value' | 'currency'>): boolean =>
   !currency && Number.isInteger(value) && value >= 1900 && value < 2100;
@@ -149,28 +149,6 @@ function asRangeStart(
   return low.value < high.value && !isYear(low) ? { ...low, currency } : low;
 }
 
-type Found = Quantity & { compound: Compound };
-
-/** Up to two words, which may be the unread part of a number. */
-const UNREAD_WORDS = /^ ?([\p{L}\p{M}]{1,12} ?){0,2}$/u;
-
-/**
- * Where a language's spelled numbers aren't read, whether this is one, or may be part of one. It is in "два миллиона
- * 500 тысяч", in "साढ़े 3 लाख", and in "2 triệu 5", whose last unit is left out.
- */
-function isHalfRead(text: string, found: Found[], index: number, language: LanguageCode): boolean {
-  const [before, own, next] = [found[index - 1], found[index], found[index + 1]];
-  if (!own || RULES[language].numerals.spelling) return false;
-  const isSpelled = ({ compound }: Found) => compound.first.kind === 'word';
-  const areOne = (a?: Found, b?: Found) => {
-    if (!a?.compound.last.isUnit || !b || b.compound.last.value >= a.compound.last.value) return false;
-    const link = text.slice(a.end, b.start);
-    return isSpelled(b) ? !a.currency && UNREAD_WORDS.test(link) : /^ ?و?$/.test(link);
-  };
-  const lead = text.slice(Math.max(0, own.start - 16), own.start);
-  return isSpelled(own) || endsWith(lead, RULES[language].numerals.vague) || areOne(before, own) || areOne(own, next);
-}
-
 /** Every number in a text, in order, whether in digits, numerals or words. */
 export function quantitiesIn(wide: string, language: LanguageCode): Quantity[] {
   const text = narrowed(wide);
@@ -179,7 +157,8 @@ export function quantitiesIn(wide: string, language: LanguageCode): Quantity[] {
     // Korean's numerals are among its commonest syllables.
     .filter(({ compound: { first, tokens }, isSure }) => isSure || first.kind !== 'hangul' || tokens.length > 1);
   return found.map(({ compound, ...quantity }, index) => {
-    if (isHalfRead(text, found, index, language)) return { ...quantity, isSure: false, isLarge: false, parts: [] };
+    const bounds = boundsIfHalfRead(text, found, index, language);
+    if (bounds) return { ...quantity, isSure: false, isLarge: false, parts: [], bounds };
     const [before, next] = [found[index - 1], found[index + 1]];
     // In "two fifty dollars" and "tres con cincuenta euros", the last word is not the price.
     const isTail =
