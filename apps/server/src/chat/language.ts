@@ -3,7 +3,7 @@ import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import { withoutVerbatim } from '@mvm/protocol/verbatim';
 import { languagesByScript } from '@mvm/protocol/writing';
 import { japaneseLead } from './han.ts';
-import { inMainScript } from './main-script.ts';
+import { GREETING, inMainScript } from './main-script.ts';
 import { hasWords } from './words.ts';
 
 /** The detector takes `Hello` for Spanish. */
@@ -21,11 +21,20 @@ const isShort = (words: string) =>
 /** A phrase that the message is about, as in `What does 「お疲れ様」 mean?` */
 const CITED = /「[^「」]{1,10}」|“[^“”]{1,10}”|«[^«»]{1,10}»|"[^"]{1,10}"/gu;
 
+/** Capitalised words inside a sentence, up to the last that has an accent. */
+const ACCENTED_NAME = /(?<=[\p{L},] )(?:\p{Lu}\p{Ll}+ )*(?=[A-Za-z]*(?![A-Za-z])\p{sc=Latin})\p{Lu}\p{Ll}+/gu;
+
+/** Nguyễn or Çağrı would outvote a whole sentence. German's nouns look the same, so they stay where little else does. */
+function withoutNames(words: string): string {
+  const rest = words.replace(ACCENTED_NAME, ' ');
+  return isShort(rest) && !GREETING.test(rest) ? words : rest;
+}
+
 /** The part of a message that tells its language. */
 function wordsOf(text: string, senderReads: LanguageCode): string {
   const prose = withoutVerbatim(text).normalize('NFKC');
   const uncited = prose.replace(CITED, ' ');
-  return inMainScript(isShort(uncited) ? prose : uncited, senderReads);
+  return withoutNames(inMainScript(isShort(uncited) ? prose : uncited, senderReads));
 }
 
 async function scoresOf(words: string): Promise<Record<string, number>> {

@@ -15,7 +15,7 @@ const GLUED_WORDS = new RegExp(
 export const TITLES = /(?:(?<!\p{sc=Hiragana})\p{sc=Hiragana}{2,3})?(?:さん|さま|くん|ちゃん)|[님씨](?!\p{L})/gu;
 const GREETINGS = Object.values(RULES).flatMap(({ greetings }) => greetings ?? []);
 /** By its shape, `Thanks 田中` is no different from `Zoom 了解`. */
-const GREETING = new RegExp(String.raw`^\P{L}*(?:${GREETINGS.join('|')})(?!\p{sc=Latin})`, 'iu');
+export const GREETING = new RegExp(String.raw`^\P{L}*(?:${GREETINGS.join('|')})(?!\p{sc=Latin})`, 'iu');
 
 const LETTERS_PER_CJK_WORD = 1.5;
 /** In words, like every weight here. */
