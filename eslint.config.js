@@ -66,7 +66,7 @@ export default defineConfig(
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
-  { files: [...TESTS, '**/*.config.{js,ts}'], extends: [ts.configs.disableTypeChecked] },
+  { files: [...TESTS, '**/*.config.{js,ts}', 'apps/mobile/public/*.js'], extends: [ts.configs.disableTypeChecked] },
   {
     files: ['apps/mobile/*.config.js', '**/testing/**/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
