@@ -106,7 +106,8 @@ async function install(needsApp, lock) {
   if (!needsApp && !existsSync(INSTALLED)) {
     console.error("Installing the server's dependencies. A first start takes a few minutes.");
     await runNpm(['ci', ...SERVER_PART], lock);
-    return writeFileSync(SERVER_INSTALLED, bothLockfiles());
+    writeFileSync(SERVER_INSTALLED, bothLockfiles());
+    return;
   }
   console.error('Installing dependencies.');
   if (!existsSync(INSTALLED)) return runNpm(['ci'], lock);

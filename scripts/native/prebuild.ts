@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { cp, symlink } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { ROOT, tool } from '../setup/run.ts';
 
@@ -11,16 +11,18 @@ const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 
 const run = promisify(execFile);
 
-/** Generates `android/` and `ios/` in a copy of the app within `root`, and returns its folder. Nothing is compiled. */
+/**
+ * Generates `android/` and `ios/` in a copy of the app within `root`, and returns its folder. Nothing is compiled. As
+ * under EAS, the plugins first run without writing, and before any font is cut.
+ */
 export async function prebuild(root: string, variables: Record<string, string>): Promise<string> {
   const folder = join(root, 'apps', 'mobile');
-  const options = { recursive: true, filter: (path: string) => !basename(path).startsWith('.') };
+  const options = { recursive: true, filter: (path: string) => !path.endsWith('.ttf') };
   for (const path of INPUTS) await cp(join(APP, path), join(folder, path), options);
   for (const name of ['node_modules', 'scripts']) await symlink(join(ROOT, name), join(root, name));
-  await run(tool('expo'), ['prebuild', '--no-install'], {
-    cwd: folder,
-    env: { ...process.env, ...OFFLINE, ...variables },
-  });
+  const inCopy = { cwd: folder, env: { ...process.env, ...OFFLINE, ...variables } };
+  await run(tool('expo'), ['config', '--type', 'introspect', '--json'], inCopy);
+  await run(tool('expo'), ['prebuild', '--no-install'], inCopy);
   return folder;
 }
 

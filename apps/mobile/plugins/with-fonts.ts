@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { withDangerousMod, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
-/** Not in git. Its dot keeps it from counting as a change to the web build. */
+/** Empty in git. Its dot keeps it from counting as a change to the web build. */
 const CUT = './assets/fonts/.cut';
 const STYLES = { 400: '400Regular', 600: '600SemiBold', 700: '700Bold' };
 
@@ -11,14 +11,13 @@ const family = (fontFamily: string, weights: (keyof typeof STYLES)[], pathOf: (s
 });
 
 /** Android knows each family by the name given here, and iOS by the one in its files, so the two must agree. */
-const FAMILIES = [
-  family('Inter', [400, 600, 700], (style) => `@expo-google-fonts/inter/${style}/Inter_${style}.ttf`),
-  ...['JP', 'SC', 'TC'].map((region) =>
-    family(`Noto Sans ${region}`, [400, 600], (style) => `${CUT}/NotoSans${region}_${style}.ttf`),
-  ),
-];
+const INTER = family('Inter', [400, 600, 700], (style) => `@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
+const NOTO = ['JP', 'SC', 'TC'].map((region) =>
+  family(`Noto Sans ${region}`, [400, 600], (style) => `${CUT}/NotoSans${region}_${style}.ttf`),
+);
 
-const files = FAMILIES.flatMap(({ fontDefinitions }) => fontDefinitions.map(({ path }) => path));
+/** Names Noto's folder, since `eas build` reads the Info.plist before any prebuild, and a missing file would fail it. */
+const ON_IOS = [...INTER.fontDefinitions.map(({ path }) => path), CUT];
 
 /** Only a prebuild runs this, so nothing else waits for the fonts. */
 const withCutFonts: ConfigPlugin<'android' | 'ios'> = (config, platform) =>
@@ -34,7 +33,7 @@ const withCutFonts: ConfigPlugin<'android' | 'ios'> = (config, platform) =>
 /** Builds the fonts into the app, so that nothing waits for one to load. Expo runs the last of these steps first. */
 const withFonts: ConfigPlugin = (config) =>
   withPlugins(config, [
-    ['expo-font', { ios: { fonts: files }, android: { fonts: FAMILIES } }],
+    ['expo-font', { ios: { fonts: ON_IOS }, android: { fonts: [INTER, ...NOTO] } }],
     [withCutFonts, 'android'],
     [withCutFonts, 'ios'],
   ]);
