@@ -1,17 +1,12 @@
 import { basename } from 'node:path';
 import type { CaptionLine } from '@mvm/protocol';
-import { transcriptText, transcriptVtt } from '@mvm/protocol/transcript';
+import { ENGLISH_WORDS, marksOf, transcriptText, transcriptVtt } from '@mvm/protocol/transcript';
 import type { Reader } from './languages.ts';
 
 /** Turns one recording's lines into what is printed. Each piece ends with a line break. */
 type View = (lines: AsyncIterable<CaptionLine>, file: string, reader: Reader) => AsyncIterable<string>;
 
-const MARKS = {
-  uncertain: '?',
-  corrected: 'corrected',
-  untranslated: 'not translated',
-  gap: (length: string) => `captions missing for ${length}`,
-};
+const MARKS = marksOf(ENGLISH_WORDS);
 
 function inScript(line: CaptionLine, { convertChinese }: Reader): CaptionLine {
   if (!convertChinese) return line;
