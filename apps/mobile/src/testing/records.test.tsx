@@ -42,6 +42,8 @@ test('a guest comes back from Home to read the transcript, and saves everything 
 
   await tap('Transcript');
   expect(screen.getByTestId('kept-line')).toHaveTextContent(/Good morning/);
+  await tap('Back');
+  expect(screen.getByText('Save everything')).toBeOnTheScreen();
 });
 
 test('the link leads to the record, until its 24 hours have passed', async () => {

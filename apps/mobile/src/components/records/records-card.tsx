@@ -1,5 +1,5 @@
 import type { Meeting } from '@mvm/protocol';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, LanguagePicker, LinkRow, Notice } from '@/components/ui';
 import type { MemberAccess } from '@/features/meetings/member-access';
@@ -21,7 +21,8 @@ export function RecordLink({ id, kind }: { id: string; kind: keyof typeof ICONS 
       icon={ICONS[kind]}
       label={t(`kind.${kind}`)}
       disabled={!useOnline()}
-      onPress={() => navigation.navigate('Records', { id, kind })}
+      // `navigate` would take the place of the record's front page, which is the same route.
+      onPress={() => navigation.dispatch(StackActions.push('Records', { id, kind }))}
     />
   );
 }
