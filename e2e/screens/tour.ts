@@ -20,7 +20,10 @@ function wordsIn(language: string): (key: string) => string {
     ]),
   );
   const words = Object.fromEntries(entries);
-  return (key) => words[key];
+  return (key) => {
+    if (!(key in words)) throw new Error(`No catalogue in "${language}" has ${key}.`);
+    return words[key];
+  };
 }
 
 interface Tour {
@@ -75,10 +78,14 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await see('home', 'app:home.yours');
   await tap('app:settings.title');
   await see('settings', 'app:settings.theme');
+  await page.goto('/app/new');
+  await see('create-meeting', 'app:meetingForm.languages');
+  await page.getByLabel(word('languages:picker.search')).fill('h');
+  await page.getByRole('checkbox', { name: 'हिन्दी' }).scrollIntoViewIfNeeded();
+  await see('language-picker', 'languages:picker.heardPoorly');
   for (const [screen, path, key] of [
     ['change-password', 'account/password', 'app:account.currentPassword'],
     ['delete-account', 'account/delete', 'app:account.deleteConfirm'],
-    ['create-meeting', 'new', 'app:meetingForm.languages'],
     ['request-language', 'request-language', 'app:languageRequest.send'],
     ['terms', `meetings/${id}/terms`, 'terms:terms.label'],
     ['meeting-detail', `meetings/${id}`, 'app:detail.start'],
@@ -141,13 +148,16 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await tap('call:leave.endForAll');
   await see('meeting-ended', 'captions:ended.duration');
   await page.goto(`/app/meetings/${id}`);
-  await see('meeting-detail-ended', 'app:records.kind.transcript');
-  await shown(page, word('app:records.kind.transcript')).last().click();
+  await see('meeting-detail-ended', 'records:kind.transcript');
+  await shown(page, word('records:kind.transcript')).last().click();
   await expect(shown(page, /ですね|too high/).first()).toBeVisible();
   await visit(page, 'kept-transcript');
   await tap('app:common.back');
-  await tap('app:records.kind.shared');
+  await tap('records:kind.shared');
   await see('kept-note-and-files', 'note:kept.save');
+  await tap('app:common.back');
+  await tap('app:again.title');
+  await see('meet-again', 'app:again.intro');
   await page.goto('/');
   await expect(shown(page, 'Spring catalogue')).toBeVisible();
   await page.context().setOffline(true);
