@@ -44,6 +44,17 @@ test('the host’s mute and one’s own camera-off hold over Join again, and ove
   expect(captures()).toEqual(['audio']);
 });
 
+test('Join again leads into the link’s next meeting, with the devices as they were left', async () => {
+  await joinAsGuest();
+  await tap('Turn off camera');
+  await leave();
+  records.changeMeeting({ id: 'next-week' });
+  await tap('Join again');
+  await tap('Join now');
+  expect(screen.getByTestId('caption-strip')).toBeOnTheScreen();
+  expect(captures()).toEqual(['audio']);
+});
+
 test('someone who was removed is told when they are allowed back, and no device opens before they tap', async () => {
   await joinAsGuest();
   await settle(() => put('me', { status: 'removed' }), 4000);
@@ -61,6 +72,7 @@ test('the host hands over on leaving', async () => {
   await joinAsHost();
   await tap('Leave');
   await tap('Ben', 'radio');
+  expect(screen.getByRole('button', { name: 'End for all' })).toBeDisabled();
   await tap('Hand over and leave');
   expect(socket.received.slice(-2)).toEqual([
     { name: 'presenter.set', payload: { participantId: 'ben' } },

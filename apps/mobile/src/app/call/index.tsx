@@ -26,11 +26,12 @@ interface Props {
 
 /** The app's one lazy import: everything from Pre-join to Meeting ended. */
 export default function CallScreens({ entry, onExit, onBack }: Props) {
-  const [session] = useState(() => new CallSession(entry));
+  const [session, setSession] = useState(() => new CallSession(entry));
   const phase = useStore(session.call.store, (state) => state.phase);
   useRetryWhenOnline(session.call);
   useEffect(() => followPhone(session.call, session.devices), [session]);
   useEffect(() => session.followSignIn(), [session]);
+  useEffect(() => session.followLink(setSession), [session]);
   useEffect(() => {
     session.enterUnaided();
     return () => session.close();

@@ -75,7 +75,7 @@ export function HostLeaveDialog({ seat: { meeting, self }, visible, onClose }: P
           {cancel}
           <Button
             compact
-            variant="outline"
+            variant={successor ? 'solid' : 'outline'}
             label={t(successor ? 'leave.handOverAndLeave' : 'leave.leave')}
             busy={handOver.busy}
             onPress={handOver.run}
@@ -84,6 +84,8 @@ export function HostLeaveDialog({ seat: { meeting, self }, visible, onClose }: P
             compact
             variant="destructive"
             label={t('leave.endForAll')}
+            // It stands right under the names, where it would pass for the way to confirm one.
+            disabled={Boolean(successor)}
             busy={end.busy}
             onPress={() => (isBeforeStart(meeting, Date.now()) ? setEarly(true) : end.run())}
           />

@@ -132,6 +132,17 @@ export class CallSession {
     });
   }
 
+  /** Hands over to a fresh session, which goes in unaided, if the link turns out to lead to a later meeting. */
+  followLink(onPassed: (next: CallSession) => void): () => void {
+    return this.call.store.subscribe(({ successor: preview, captionLanguage }, before) => {
+      if (!preview || before.successor) return;
+      const { displayName, accountToken } = this;
+      const changes = { preview, displayName, accountToken, captionLanguage, over: undefined, waitingAs: this.wayIn() };
+      changeCallEntry(changes);
+      onPassed(new CallSession({ ...this.entry, ...changes }));
+    });
+  }
+
   /** Lets go of the seat and the devices, when the call's screens are taken away. */
   close(): void {
     this.closed = true;
@@ -155,15 +166,19 @@ export class CallSession {
     this.memory.keep({ off: DEVICE_KINDS.filter(isOff) });
   }
 
+  private wayIn(): CallEntry['waitingAs'] {
+    const { readsOnly } = this.call.store.getState();
+    const { microphone, camera } = this.devices.store.getState();
+    return { readsOnly, microphone: isWanted(microphone), camera: isWanted(camera) };
+  }
+
   private keepForReload(): void {
-    const { phase, captionLanguage, readsOnly } = this.call.store.getState();
+    const { phase, captionLanguage } = this.call.store.getState();
     // By the time that a closed call has let go of its devices, the entry may be the next call's.
     if (this.closed || phase.name === 'joining') return;
-    const { microphone, camera } = this.devices.store.getState();
-    const choices = { readsOnly, microphone: isWanted(microphone), camera: isWanted(camera) };
     changeCallEntry({
       captionLanguage,
-      waitingAs: phase.name === 'waiting' ? choices : undefined,
+      waitingAs: phase.name === 'waiting' ? this.wayIn() : undefined,
       over: phase.name === 'over' && phase.attended ? phase : undefined,
     });
   }

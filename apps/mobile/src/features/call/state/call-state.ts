@@ -50,6 +50,8 @@ export interface CallState {
   /** This person chose captions alone, so no media connection is made. */
   readsOnly: boolean;
   links: Record<LinkName, LinkStatus>;
+  /** Join again found that the link has passed to this meeting. It needs a new call, as this one holds the last one's words. */
+  successor?: Meeting;
 }
 
 export const initialCallState = (captionLanguage: LanguageCode): CallState => ({

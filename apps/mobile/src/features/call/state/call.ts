@@ -121,9 +121,8 @@ export class Call implements StreamHost {
     try {
       const { token, meeting, participant } = await api.join(this.state.captionLanguage);
       if (abandoned()) return;
-      // The one that they meant to go back to is over, and the link has passed to the next.
       if (this.held && !isSameSitting(this.held, meeting)) {
-        this.finish('ended');
+        this.store.setState({ successor: meeting });
         return;
       }
       const purpose = projects ? { projects } : readsOnly && { justReads: true };
