@@ -113,3 +113,10 @@ test('when the screen changes, the place of the last tap is deaf for a moment, a
   await settle(undefined, 200);
   expect(isCaught(100)).toBe(false);
 });
+
+test('an ended meeting shows when it was held, not when it was planned', async () => {
+  records.changeMeeting({ state: 'ended', startAt: '2099-06-15T12:00:00Z', startedAt: '2001-06-15T12:00:00Z' });
+  await launch({ signedIn: true });
+  expect(screen.getByText(/2001/)).toBeOnTheScreen();
+  expect(screen.queryByText(/2099/)).toBeNull();
+});

@@ -1,4 +1,4 @@
-import { LANGUAGES, type MeetingPreview } from '@mvm/protocol';
+import { LANGUAGES, type Meeting, type MeetingPreview } from '@mvm/protocol';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Icon, Text, type IconName } from '@/components/ui';
@@ -9,7 +9,7 @@ import { formatStart } from '@/utils/format-time';
 const STATUS = { scheduled: 'idle', live: 'live', ended: undefined } as const;
 
 interface Props {
-  meeting: MeetingPreview;
+  meeting: MeetingPreview & Partial<Pick<Meeting, 'startedAt'>>;
   /** In a list, the title is smaller and cut short. */
   inList?: boolean;
 }
@@ -26,10 +26,12 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 }
 
 /** A meeting's title, state, time and languages. */
-export function MeetingSummary({ meeting: { title, state, startAt, repeats, languages }, inList }: Props) {
+export function MeetingSummary({ meeting: { title, state, startAt, startedAt, repeats, languages }, inList }: Props) {
   const { t, i18n } = useTranslation();
   const stacked = useLargeText();
-  const time = startAt && formatStart(startAt, dateLocale(i18n.language));
+  // Ended meetings may share a title and a code, and were not always held when planned.
+  const when = state === 'ended' ? (startedAt ?? startAt) : startAt;
+  const time = when && formatStart(when, dateLocale(i18n.language));
   return (
     <View className="gap-2">
       <View className={`items-start ${stacked ? 'gap-1' : 'flex-row gap-3'}`}>
