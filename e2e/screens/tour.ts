@@ -140,7 +140,8 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await tap('controls:more.title');
   await see('more', 'controls:projector.title');
   await tap('controls:projector.title');
-  await see('projector', 'controls:projector.close');
+  await expect(page.getByTestId('projector')).toBeVisible();
+  await visit(page, 'projector');
   await tap('controls:projector.close');
 
   await tap('call:leave.leave');
