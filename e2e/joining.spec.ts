@@ -218,7 +218,7 @@ test('the Join form outlasts an unreachable server, keeps names as text, and ask
   });
 });
 
-test('the interface follows the device, and can be changed on Join to every caption language', async ({
+test('the interface follows the device, and can be changed on Join to each of its languages', async ({
   request,
   openPerson,
 }) => {
@@ -233,6 +233,9 @@ test('the interface follows the device, and can be changed on Join to every capt
     Español: 'Unirse a la reunión',
     Français: 'Rejoindre la réunion',
     Deutsch: 'Meeting beitreten',
+    Português: 'Entrar na reunião',
+    'Tiếng Việt': 'Tham gia họp',
+    'Bahasa Indonesia': 'Gabung ke rapat',
     日本語: '参加する',
     English: 'Join meeting',
     中文: '加入會議',

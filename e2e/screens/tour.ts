@@ -150,7 +150,7 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await see('meeting-ended', 'captions:ended.duration');
   await page.goto(`/app/meetings/${id}`);
   await see('meeting-detail-ended', 'records:kind.transcript');
-  await shown(page, word('records:kind.transcript')).last().click();
+  await tap('records:kind.transcript');
   await expect(shown(page, /ですね|too high/).first()).toBeVisible();
   await visit(page, 'kept-transcript');
   await tap('app:common.back');

@@ -12,7 +12,7 @@ export const WALL_WORDS: Record<LanguageCode, { scan: string; empty: string }> =
   pt: { scan: 'Leia no seu celular', empty: 'As legendas aparecem aqui quando alguém fala.' },
   it: { scan: 'Leggi sul telefono', empty: 'I sottotitoli compaiono qui quando qualcuno parla.' },
   ru: { scan: 'Читайте на телефоне', empty: 'Субтитры появятся здесь, когда кто-нибудь заговорит.' },
-  id: { scan: 'Baca di ponsel Anda', empty: 'Teks akan muncul di sini saat ada yang berbicara.' },
+  id: { scan: 'Baca di ponsel Anda', empty: 'Subtitel akan muncul di sini saat ada yang berbicara.' },
   vi: { scan: 'Đọc trên điện thoại', empty: 'Phụ đề sẽ hiện ở đây khi có người nói.' },
   th: { scan: 'อ่านบนโทรศัพท์ของคุณ', empty: 'คำบรรยายจะปรากฏที่นี่เมื่อมีคนพูด' },
   tr: { scan: 'Telefonunuzdan okuyun', empty: 'Biri konuştuğunda altyazılar burada görünür.' },
