@@ -44,7 +44,7 @@ test('lines join into paragraphs in every language, until the speaker, language 
     'o und ltr Habari',
     ...['o de ltr Hallo', 't ja ltr (not translated)', 't en ltr Hello', 't ar rtl (not translated)'],
   ]);
-  expect(html).toContain('(captions missing for 0:12)');
+  expect(html).toContain('(captions missing for 0:12)</bdi></th>');
   expect(passagesOf(page({ languages: ['en'], lines: [line(0, 'A.'), line(60, 'B.')] }))).toHaveLength(2);
 });
 

@@ -57,7 +57,7 @@ function* sections(meeting: MeetingRecord, request: TranscriptExport, everything
       const [{ speakerParticipantId, offsetMs, sourceLanguage: language, uncertain, gap }] = paragraph;
       const marks = [
         gap && marksOf(words).gap(gapLength(gap.durationMs)),
-        uncertain && words.uncertain,
+        uncertain && !gap && words.uncertain,
         paragraph.some(({ corrected }) => corrected) && words.corrected,
       ];
       yield {
