@@ -18,7 +18,12 @@ async function placeOf([selector, name]: string[]) {
   for (const element of document.querySelectorAll<HTMLElement>(selector)) {
     // An icon is a character for private use.
     const label = element.getAttribute('aria-label') ?? element.innerText.replace(/\p{Co}/gu, '').trim();
-    if (!label.startsWith(name) || element.matches('[aria-disabled=true]') || !element.offsetParent) continue;
+    if (
+      !label.startsWith(name) ||
+      element.matches('[aria-disabled=true], [aria-readonly=true]') ||
+      !element.offsetParent
+    )
+      continue;
     element.scrollIntoView({ block: 'nearest' });
     const before = JSON.stringify(element.getBoundingClientRect());
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));

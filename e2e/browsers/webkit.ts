@@ -1,7 +1,10 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
+import { PNG } from 'pngjs';
 import { Builder } from 'selenium-webdriver';
 import { findFreePort } from 'selenium-webdriver/net/portprober.js';
 import type { Desk } from './desk.ts';
@@ -10,9 +13,32 @@ import type { Driver } from './guest.ts';
 /** In pixels. The browser's toolbar allows no narrower window. */
 const [WIDTH, HEIGHT] = [480, 880];
 
+/** From the display's memory, an XWD file, since WebDriver's own screenshot of a still page can wait for ever. */
+async function windowIn(frameBuffer: string): Promise<Buffer> {
+  const xwd = await readFile(frameBuffer);
+  const [headerBytes, rowBytes, colours] = [0, 48, 76].map((field) => xwd.readUInt32BE(field));
+  const pixels = xwd.subarray(headerBytes + 12 * colours);
+  const png = new PNG({ width: WIDTH, height: HEIGHT });
+  for (let pixel = 0; pixel < WIDTH * HEIGHT; pixel++) {
+    const at = Math.floor(pixel / WIDTH) * rowBytes + 4 * (pixel % WIDTH);
+    png.data.set([pixels[at + 2], pixels[at + 1], pixels[at], 255], 4 * pixel);
+  }
+  return PNG.sync.write(png);
+}
+
 /** WebKitGTK's own small browser, in a window of a phone's shape, on a display that only this network can reach. */
 export async function openWebKit({ env, start, atEnd }: Desk): Promise<Driver> {
-  const display = start('Xvfb', ['-displayfd', '1', '-nolisten', 'unix', '-screen', '0', '1280x1024x24']);
+  const display = start('Xvfb', [
+    '-displayfd',
+    '1',
+    '-nolisten',
+    'unix',
+    '-fbdir',
+    env.HOME,
+    '-screen',
+    '0',
+    '1280x1024x24',
+  ]);
   const [number] = await once(display.stdout, 'data');
   Object.assign(env, { DISPLAY: `:${String(number).trim()}`, WEBKIT_DISABLE_COMPOSITING_MODE: '1', NO_AT_BRIDGE: '1' });
 
@@ -20,7 +46,7 @@ export async function openWebKit({ env, start, atEnd }: Desk): Promise<Driver> {
   const address = `http://127.0.0.1:${port}`;
   start('WebKitWebDriver', [`--port=${port}`, '--host=127.0.0.1']).stdout.resume();
   await expect(() => fetch(`${address}/status`)).toPass({ timeout: 60_000 });
-  // Otherwise each command first waits for a page load, which after `pushState` may never be reported.
+  // No command waits for a page load, since the test waits for what it needs.
   const capabilities = { browserName: 'MiniBrowser', pageLoadStrategy: 'none' };
   const browser = await new Builder().usingServer(address).withCapabilities(capabilities).build();
   atEnd(() => browser.quit());
@@ -50,6 +76,6 @@ export async function openWebKit({ env, start, atEnd }: Desk): Promise<Driver> {
     evaluate: (script, argument) => browser.executeScript(script, argument),
     click: ({ x, y }) => xdotool('mousemove', x, y + toolbarHeight, 'click', 1),
     type: (keys) => xdotool('type', keys.replaceAll('\n', '\r')),
-    screenshot: async () => Buffer.from(await browser.takeScreenshot(), 'base64'),
+    screenshot: () => windowIn(join(env.HOME, 'Xvfb_screen0')),
   };
 }

@@ -1,4 +1,4 @@
-/* global document, navigator */
+/* global document */
 // Puts index.html's plain page into the browser's language. It is ES5, since the app and its catalogues can't be run.
 (function () {
   var IDS = ['old', 'failed', 'retry', 'elsewhere', 'code'];
