@@ -80,8 +80,8 @@ export async function tour({ language, forShow, request, openPerson, visit }: To
   await see('settings', 'app:settings.theme');
   await page.goto('/app/new');
   await see('create-meeting', 'app:meetingForm.languages');
-  await page.getByLabel(word('languages:picker.search')).fill('h');
-  await page.getByRole('checkbox', { name: 'हिन्दी' }).scrollIntoViewIfNeeded();
+  await page.getByLabel(word('languages:picker.search')).fill('t');
+  await page.getByRole('checkbox', { name: 'Tiếng Việt' }).scrollIntoViewIfNeeded();
   await see('language-picker', 'languages:picker.heardPoorly');
   for (const [screen, path, key] of [
     ['change-password', 'account/password', 'app:account.currentPassword'],
