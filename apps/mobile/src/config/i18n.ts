@@ -1,7 +1,6 @@
-import { LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
+import { isolated, LANGUAGE_CODES, type LanguageCode } from '@mvm/protocol';
 import { createInstance, type BackendModule, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { isolated } from '@/utils/direction';
 import app from './locales/en/app.json';
 import type call from './locales/en/call.json';
 import type captions from './locales/en/captions.json';

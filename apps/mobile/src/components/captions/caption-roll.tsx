@@ -1,4 +1,4 @@
-import type { LanguageCode } from '@mvm/protocol';
+import { directionOfLanguage, type Direction, type LanguageCode } from '@mvm/protocol';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
@@ -8,7 +8,6 @@ import { useRoll } from '@/features/captions/hooks/use-roll';
 import { endOf, type Block } from '@/features/captions/roll/blocks';
 import { runsOf } from '@/features/captions/roll/runs';
 import { marginOf, rowHeightOf } from '@/features/captions/strip-layout';
-import { directionOfLanguage, type Direction } from '@/utils/direction';
 import { Glide } from './glide';
 import { RollRow } from './roll-row';
 

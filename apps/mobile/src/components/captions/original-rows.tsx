@@ -1,4 +1,4 @@
-import type { LanguageCode } from '@mvm/protocol';
+import { directionOf, type LanguageCode } from '@mvm/protocol';
 import { View } from 'react-native';
 import { useCaptions } from '@/features/call/hooks/use-call';
 import type { CaptionEntry, CaptionState } from '@/features/captions/caption-log';
@@ -8,7 +8,6 @@ import { readingOf } from '@/features/captions/reading';
 import { awaitedOf } from '@/features/captions/roll/sentences';
 import { rowsOf } from '@/features/captions/roll/words';
 import { ORIGINAL_LEADING } from '@/features/captions/strip-layout';
-import { directionOf } from '@/utils/direction';
 import { leadingOf, leadingOfLanguage } from '@/utils/leading';
 import { Glide } from './glide';
 import { RowText } from './row-text';

@@ -1,3 +1,4 @@
+import { DIRECTION_MARKS, isolate, type Direction } from '@mvm/protocol';
 import { memo } from 'react';
 import { Platform, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui';
@@ -5,7 +6,6 @@ import { mixesDirections, type Run } from '@/features/captions/roll/runs';
 import { SMALL } from '@/features/captions/roll/words';
 import { marginOf } from '@/features/captions/strip-layout';
 import { useTheme } from '@/hooks';
-import { DIRECTION_MARKS, isolate, type Direction } from '@/utils/direction';
 import { RowText } from './row-text';
 
 const TEST_IDS = { large: 'caption-main', foreign: 'caption-foreign', name: 'speaker', note: 'caption-note' };

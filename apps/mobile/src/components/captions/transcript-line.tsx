@@ -1,3 +1,4 @@
+import { directionOf, marked } from '@mvm/protocol';
 import { clockTime } from '@mvm/protocol/transcript';
 import { setStringAsync } from 'expo-clipboard';
 import { memo } from 'react';
@@ -14,7 +15,6 @@ import type { Passage } from '@/features/captions/reading';
 import { splitAtMatches } from '@/features/captions/search';
 import { captionType, TEXT_SIZES } from '@/features/captions/strip-layout';
 import { useTheme, useWindowShape } from '@/hooks';
-import { directionOf, marked } from '@/utils/direction';
 import { withRoomFor } from '@/utils/leading';
 import { GapLine } from './gap-line';
 import { LineHeading, WithdrawnNote } from './line-heading';

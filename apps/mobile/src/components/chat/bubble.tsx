@@ -1,10 +1,10 @@
+import { directionOf, directionOfLanguage } from '@mvm/protocol';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useViewer } from '@/features/captions/hooks/use-viewer';
 import type { ShownMessage } from '@/features/chat/chat';
 import { readingOfMessage } from '@/features/chat/reading';
 import { useTheme } from '@/hooks';
-import { directionOf, directionOfLanguage } from '@/utils/direction';
 
 /** A message's text, and below it the translation for this reader. */
 export function Bubble({ message, isOwn }: { message: ShownMessage; isOwn: boolean }) {

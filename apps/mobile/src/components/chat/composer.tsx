@@ -1,4 +1,4 @@
-import { fitsMessage, LENGTHS, messageText } from '@mvm/protocol';
+import { directionOf, fitsMessage, LENGTHS, messageText } from '@mvm/protocol';
 import { useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -10,7 +10,6 @@ import { useCallSession } from '@/features/call/hooks/use-call';
 import { useViewerTag } from '@/features/captions/hooks/use-viewer';
 import { useChat } from '@/features/chat/use-chat';
 import { useTheme } from '@/hooks';
-import { directionOf } from '@/utils/direction';
 import { typingProps } from './typing';
 
 /** A pill that grows to four lines, and then scrolls. */

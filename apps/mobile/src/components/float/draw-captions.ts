@@ -1,8 +1,8 @@
+import { directionOf, withNumbersInPlace, type Direction } from '@mvm/protocol';
 import { COLORS } from '@/config/theme';
 import { captionFont } from '@/features/captions/roll/caption-font';
 import { runsOf, type Run } from '@/features/captions/roll/runs';
 import { rowsOf, SMALL, type Word } from '@/features/captions/roll/words';
-import { directionOf, withNumbersInPlace, type Direction } from '@/utils/direction';
 
 const FONT_SIZE = 54;
 const ROW_HEIGHT = 72;

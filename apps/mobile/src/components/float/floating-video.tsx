@@ -1,3 +1,4 @@
+import { directionOfLanguage } from '@mvm/protocol';
 import { useEffect, useRef, useState, type CSSProperties, type RefObject } from 'react';
 import { useCall, useName } from '@/features/call/hooks/use-call';
 import { useParagraphs } from '@/features/captions/hooks/use-paragraphs';
@@ -5,7 +6,6 @@ import { useRoll } from '@/features/captions/hooks/use-roll';
 import { useViewerTag } from '@/features/captions/hooks/use-viewer';
 import { useOfferFloat } from '@/features/float/use-float';
 import { useFloatNotice } from '@/features/float/use-float-notice';
-import { directionOfLanguage } from '@/utils/direction';
 import { CANVAS, drawCaptions, endOfWords, ROW_EMS, ROWS } from './draw-captions';
 
 /** Safari floats no video that isn't laid out. */

@@ -1,9 +1,8 @@
-import { LANGUAGES, type LanguageCode } from '@mvm/protocol';
+import { directionOfLanguage, LANGUAGES, type LanguageCode } from '@mvm/protocol';
 import { View } from 'react-native';
 import { RollingCaptions } from '@/components/captions/rolling-captions';
 import { useCaptions } from '@/features/call/hooks/use-call';
 import { WALL_WORDS } from '@/features/projector/wall-words';
-import { directionOfLanguage } from '@/utils/direction';
 import { WallText } from './wall-text';
 
 /** The size of what is no caption, as a share of the captions'. */

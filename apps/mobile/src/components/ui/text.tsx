@@ -1,8 +1,3 @@
-import { use, type ReactNode } from 'react';
-import { Platform, StyleSheet, Text as NativeText, type StyleProp, type TextProps, type TextStyle } from 'react-native';
-import { useFont } from '@/config/fonts';
-import { TYPE, type ColorName } from '@/config/theme';
-import { useFontScale, useTheme } from '@/hooks';
 import {
   DIRECTION_MARKS,
   directionOf,
@@ -10,7 +5,12 @@ import {
   marked,
   withNumbersInPlace,
   type Direction,
-} from '@/utils/direction';
+} from '@mvm/protocol';
+import { use, type ReactNode } from 'react';
+import { Platform, StyleSheet, Text as NativeText, type StyleProp, type TextProps, type TextStyle } from 'react-native';
+import { useFont } from '@/config/fonts';
+import { TYPE, type ColorName } from '@/config/theme';
+import { useFontScale, useTheme } from '@/hooks';
 import { leadingOf, withRoomFor } from '@/utils/leading';
 import { TextScaleLimit } from './bar-text';
 import { useTitleRef } from './titles';

@@ -1,7 +1,7 @@
+import { directionOf, marked } from '@mvm/protocol';
 import notifee, { AndroidImportance, AndroidStyle, AuthorizationStatus } from 'react-native-notify-kit';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { oneAtATime } from '@/services/native/in-turn';
-import { directionOf, marked } from '@/utils/direction';
 
 const ID = 'captions';
 /** Android drops updates that come faster than a few a second. */

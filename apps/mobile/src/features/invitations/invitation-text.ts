@@ -1,6 +1,13 @@
-import { findCode, formatCode, type Meeting } from '@mvm/protocol';
+import {
+  DIRECTION_MARKS,
+  directionOf,
+  directionOfLanguage,
+  findCode,
+  formatCode,
+  type Direction,
+  type Meeting,
+} from '@mvm/protocol';
 import { WORDING } from '@mvm/protocol/invitation-wording';
-import { DIRECTION_MARKS, directionOf, directionOfLanguage, type Direction } from '@/utils/direction';
 import { formatStart } from '@/utils/format-time';
 
 export type InvitedMeeting = Pick<Meeting, 'title' | 'startAt' | 'languages' | 'code' | 'link'>;

@@ -1,4 +1,4 @@
-import { directionOf, hasRightToLeft, type Direction } from '@/utils/direction';
+import { directionOf, hasRightToLeft, type Direction } from '@mvm/protocol';
 import type { Word } from './words';
 
 /** The words of a row that are drawn as one: a name, a note, or a part of one sentence. */
