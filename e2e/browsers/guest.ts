@@ -29,9 +29,25 @@ async function placeOf([selector, name]: string[]) {
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
     const box = element.getBoundingClientRect();
     const [x, y] = [Math.round(box.x + box.width / 2), Math.round(box.y + box.height / 2)];
-    if (JSON.stringify(box) === before && element.contains(document.elementFromPoint(x, y))) return { x, y };
+    if (JSON.stringify(box) !== before || !element.contains(document.elementFromPoint(x, y))) continue;
+    globalThis.aim = { element, hit: true, done: false };
+    return { x, y };
   }
   return null;
+}
+
+/** Runs in the page. A control may move before the click arrives. Such a click is noted, and kept from what is there now. */
+function watchAim() {
+  function check(event: Event) {
+    const { aim } = globalThis;
+    if (!aim) return;
+    if (!aim.done) aim.hit &&= aim.element.contains(event.target);
+    if (event.type === 'pointerup') aim.done = true;
+    if (aim.hit) return;
+    event.stopImmediatePropagation();
+    event.preventDefault();
+  }
+  for (const type of ['pointerdown', 'mousedown', 'pointerup', 'mouseup', 'click']) addEventListener(type, check, true);
 }
 
 const FIELD = 'input, textarea, [role=textbox]';
@@ -51,15 +67,19 @@ export function guestAt(driver: Driver, desk: Desk) {
   desk.atEnd(() => picture('last'));
 
   async function click(selector: string, name: string) {
-    let place;
-    await expect.poll(async () => (place = await driver.evaluate(placeOf, [selector, name])), name).not.toBeNull();
-    await driver.click(place);
+    do {
+      let place;
+      await expect.poll(async () => (place = await driver.evaluate(placeOf, [selector, name])), name).not.toBeNull();
+      await driver.click(place);
+      await expect.poll(() => driver.evaluate(() => globalThis.aim.done), name).toBe(true);
+    } while (!(await driver.evaluate(() => globalThis.aim.hit)));
   }
 
   return {
     evaluate: driver.evaluate,
     async open(url: string) {
       await driver.goto(url);
+      await driver.evaluate(watchAim);
       await driver.evaluate(() => {
         const faults = (globalThis.faults = []);
         addEventListener('error', ({ error }) => error && faults.push(`${error}\n${error.stack}`));
