@@ -102,5 +102,5 @@ export default defineConfig(
     'captions/testing',
   ),
   mayImport('apps/mobile', 'protocol', 'protocol/(chinese|fold|invitation-wording|note|terms|transcript)'),
-  mayImport('apps/mobile/src/testing', 'protocol', 'protocol/(note|schemas)'),
+  mayImport('apps/mobile/src/testing', 'protocol', 'protocol/(note|schemas|transcript)'),
 );

@@ -3,9 +3,8 @@ import { Problem } from '@mvm/captions';
 import which from 'which';
 import { runToExit } from '../apps/server/src/cli/exit.ts';
 import { canUseApt, installFromDebian } from './setup/debian.ts';
-import { inOwnNetwork } from './setup/own-network.ts';
 import { prepareTests } from './setup/prepare-tests.ts';
-import { succeeds, tool } from './setup/run.ts';
+import { runTests } from './setup/run-tests.ts';
 
 /** Debian's package for each program. */
 const PACKAGES = {
@@ -28,7 +27,5 @@ await runToExit(async () => {
   const missing = missingPackages().join(' ');
   if (missing) throw new Problem(`These tests need Debian's browsers. Run "sudo apt-get install ${missing}".`);
 
-  const env = await prepareTests();
-  const playwright = inOwnNetwork(tool('playwright'), ['test', '--config', 'e2e/browsers', ...process.argv.slice(2)]);
-  if (!(await succeeds(...playwright, { stdio: 'inherit', env }))) throw new Problem('Tests failed: see above.');
+  await runTests('playwright', ['test', '--config', 'e2e/browsers', ...process.argv.slice(2)], await prepareTests());
 });
