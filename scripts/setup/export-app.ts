@@ -20,19 +20,14 @@ export const EXPO_OFFLINE = {
   MVM_APP_APPLE_TEAM: 'none',
 };
 
-/** Expo prints a line for each file that it writes, so only its progress is passed on, unless it fails. */
+/** Expo prints a line for each file that it writes, so its output is shown only if it fails. */
 async function runExpo(platform: Platform, folder: string): Promise<void> {
   const args = ['export', '--platform', platform, '--output-dir', folder];
   // Hermes' compiler is not published for Linux on Arm.
   if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
   const env = { ...process.env, ...EXPO_OFFLINE, NODE_ENV: 'production', CI: '1' };
   const printed: string[] = [];
-  let quarters = 0;
-  function onLine(line: string) {
-    printed.push(line);
-    const reached = Math.floor(Number(/([\d.]+)% +\(/.exec(line)?.[1]) / 25);
-    if (reached > quarters) console.error(`Building the app for ${platform}: ${(quarters = reached) * 25}%`);
-  }
+  const onLine = (line: string) => printed.push(line);
   console.error(`Building the app for ${platform}.`);
   if (await succeeds(tool('expo'), args, { cwd: APP, env, onLine })) return;
   console.error(printed.join('\n'));

@@ -11,6 +11,8 @@ export const PROGRAM_NAME = 'livekit-server';
 
 const RELEASE_URL = `https://github.com/livekit/livekit/releases/download/v${LIVEKIT_VERSION}`;
 const GO_PACKAGE = `github.com/livekit/livekit-server/cmd/server@v${LIVEKIT_VERSION}`;
+/** It compiles sooner so. */
+const NO_DEBUG_INFO = ['-gcflags=all=-dwarf=false', '-ldflags=-w'];
 /** The makers publish no archive for macOS. */
 const RELEASE_TARGETS: Partial<Record<string, string>> = { 'linux-x64': 'linux_amd64', 'linux-arm64': 'linux_arm64' };
 
@@ -49,8 +51,10 @@ export async function buildFromSource(path: string): Promise<void> {
   console.error(`Building LiveKit ${LIVEKIT_VERSION} with Go. This takes a minute or two, once.`);
   const folder = dirname(path);
   const env = { ...process.env, GOBIN: folder };
-  await promisify(execFile)(go, ['install', GO_PACKAGE], { cwd: folder, env }).catch((error: unknown) => {
-    throw new Error(`Go failed with "${String(error).trim().split('\n').at(-1) ?? ''}"`);
-  });
+  await promisify(execFile)(go, ['install', ...NO_DEBUG_INFO, GO_PACKAGE], { cwd: folder, env }).catch(
+    (error: unknown) => {
+      throw new Error(`Go failed with "${String(error).trim().split('\n').at(-1) ?? ''}"`);
+    },
+  );
   await rename(join(folder, 'server'), path);
 }
