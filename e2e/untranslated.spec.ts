@@ -3,7 +3,10 @@ import { button, expectAccessible, newHost, shown } from './support/hosting.ts';
 
 test.use({ settings: { MVM_TRANSLATOR: 'none' } });
 
-test('with no translator, Create says what goes untranslated, and still creates @models', async ({ openPerson, request }) => {
+test('with no translator, Create says what goes untranslated, and still creates @models', async ({
+  openPerson,
+  request,
+}) => {
   const page = await openPerson();
   await (await newHost(request)).open(page, '/app/new');
   await page.getByRole('textbox', { name: 'Title' }).fill('Weekly sync');

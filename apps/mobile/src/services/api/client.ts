@@ -11,7 +11,9 @@ import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from
 import { currentServer } from '@/state/server';
 import { ApiError, refusalOf } from './errors';
 
-type Part<Key extends string, Value> = undefined extends Value ? { [K in Key]?: NonNullable<Value> } : { [K in Key]: Value };
+type Part<Key extends string, Value> = undefined extends Value
+  ? { [K in Key]?: NonNullable<Value> }
+  : { [K in Key]: Value };
 
 export type RequestOptions<Name extends RouteName> = Part<'params', RouteParams<Name>> &
   Part<'query', RouteQuery<Name>> &
