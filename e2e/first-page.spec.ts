@@ -49,3 +49,20 @@ test('an open meeting’s page names it before any script runs, and its form nee
   await expect(page.getByRole('radio', { name: '日本語' })).toBeVisible();
   await expect(page.getByText('Weekly sync')).toHaveCount(1);
 });
+
+test('icons whose code or font doesn’t arrive break nothing, and come once the network is back', async ({
+  openPerson,
+}) => {
+  const page = await openPerson();
+  const failure = (address: RegExp) => page.waitForEvent('requestfailed', (request) => address.test(request.url()));
+  const [code, font] = [/Ionicons.*\.js/, /Ionicons.*\.ttf/];
+  await page.route(code, (route) => route.abort());
+  await page.route(font, (route) => route.abort());
+  await Promise.all([failure(code), page.goto('/')]);
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Join meeting' })).toBeDisabled();
+  await page.unroute(code);
+  await Promise.all([failure(font), page.context().setOffline(false)]);
+  await expect(page.getByRole('button', { name: 'Settings' })).toHaveText(/\p{Co}/u);
+});
